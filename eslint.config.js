@@ -1,0 +1,173 @@
+import js from '@eslint/js';
+import jest from 'eslint-plugin-jest';
+import react from 'eslint-plugin-react';
+import reactHooks from 'eslint-plugin-react-hooks';
+import globals from 'globals';
+
+const APP = 'frontend/mobile/src';
+const API = 'services/api/src';
+
+const ban = (regex, message) => ({ regex, message });
+const folders = (...names) => `(^|/)(${names.join('|')})(/|$)`;
+const importRule = (files, ...patterns) => ({
+  files,
+  rules: { 'no-restricted-imports': ['error', { patterns }] },
+});
+
+const NO_IO = ban(
+  '^(#api|#stand-in|express|pg$|kysely|socket\\.io|node:(http|net))|(^|/)(services|frontend)/',
+  'Packages are pure: no HTTP, no SQL, nothing from a service or the app.',
+);
+const NO_STAND_IN = ban(
+  'stand-in',
+  'The real service has no scenario controls.',
+);
+const ONLY_RULES = ban(
+  '^#(roads|planner|api|stand-in)|(^|/)packages/',
+  'A front end shares only #rules with the backend.',
+);
+const DEVICE_PACKAGES = ban(
+  '^(@notifee|@op-engineering|@sentry|@adrianso|@react-native-async-storage|@react-native-community/(geolocation|netinfo)|react-native-(maps|keychain|permissions|device-info|background-fetch))',
+  'Reach a device facility through its module in src/device.',
+);
+const NO_VIEWS = ban(
+  folders('screens', 'components', 'hooks'),
+  'Imports run screen -> hook -> slice or service -> API client.',
+);
+
+export default [
+  { ignores: ['**/dist/', '**/build/', '**/.cache/', 'data/', 'coverage/'] },
+  js.configs.recommended,
+  {
+    files: ['**/*.{js,jsx,mjs,cjs}'],
+    languageOptions: { ecmaVersion: 'latest', globals: globals.node },
+    rules: {
+      eqeqeq: ['error', 'always', { null: 'ignore' }],
+      'max-lines': [
+        'error',
+        { max: 350, skipBlankLines: true, skipComments: true },
+      ],
+      'no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+      'prefer-const': 'error',
+    },
+  },
+  {
+    files: ['frontend/**/*.{js,jsx}'],
+    plugins: { react, 'react-hooks': reactHooks },
+    languageOptions: {
+      parserOptions: { ecmaFeatures: { jsx: true } },
+      globals: { ...globals.browser, __DEV__: 'readonly' },
+    },
+    rules: {
+      'react/jsx-key': 'error',
+      'react/jsx-no-undef': 'error',
+      'react/jsx-uses-vars': 'error',
+      'react/no-danger': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+      'react-hooks/rules-of-hooks': 'error',
+    },
+  },
+  {
+    files: ['**/{test,tests}/**/*.{js,jsx,mjs}'],
+    plugins: { jest },
+    languageOptions: { globals: { ...globals.jest, ...globals.browser } },
+    rules: {
+      'max-lines': [
+        'error',
+        { max: 600, skipBlankLines: true, skipComments: true },
+      ],
+      'jest/expect-expect': [
+        'error',
+        { assertFunctionNames: ['expect*', 'fc.assert'] },
+      ],
+      'jest/no-disabled-tests': 'error',
+      'jest/no-focused-tests': 'error',
+      'jest/valid-expect': 'error',
+    },
+  },
+
+  importRule(
+    ['packages/rules/src/**'],
+    NO_IO,
+    ban(
+      '^(#|node:)',
+      'The rules run on the phone too, and depend on nothing of ours.',
+    ),
+  ),
+  importRule(
+    ['packages/roads/src/**'],
+    NO_IO,
+    ban('^#planner', 'Roads know nothing of fuel.'),
+  ),
+  importRule(['packages/planner/src/**'], NO_IO),
+  importRule([`${API}/**`], NO_STAND_IN),
+  importRule(
+    [`${API}/services/**`],
+    NO_STAND_IN,
+    ban(
+      folders('routes', 'controllers'),
+      'Imports run routes -> controllers -> services -> repositories.',
+    ),
+  ),
+  importRule(
+    [`${API}/repositories/**`],
+    NO_STAND_IN,
+    ban(
+      folders('routes', 'controllers', 'services'),
+      'Imports run routes -> controllers -> services -> repositories.',
+    ),
+  ),
+  importRule(['frontend/console/src/**', `${APP}/device/**`], ONLY_RULES),
+  importRule(
+    [`${APP}/{config,navigation,utils}/**`],
+    ONLY_RULES,
+    DEVICE_PACKAGES,
+  ),
+  importRule(
+    [`${APP}/{screens,components}/**`],
+    ONLY_RULES,
+    DEVICE_PACKAGES,
+    ban(
+      `${folders('api', 'store', 'services')}|^react-redux$`,
+      'A screen reaches data through a hook.',
+    ),
+  ),
+  importRule(
+    [`${APP}/hooks/**`],
+    ONLY_RULES,
+    DEVICE_PACKAGES,
+    ban(
+      folders('api', 'screens'),
+      'A hook reaches the backend through a slice or service.',
+    ),
+  ),
+  importRule(
+    [`${APP}/{store,services}/**`],
+    ONLY_RULES,
+    DEVICE_PACKAGES,
+    NO_VIEWS,
+  ),
+  importRule(
+    [`${APP}/api/**`],
+    ONLY_RULES,
+    DEVICE_PACKAGES,
+    NO_VIEWS,
+    ban(folders('store', 'services'), 'The client does not import the store.'),
+  ),
+  {
+    files: [`${APP}/**/*.{js,jsx}`],
+    ignores: [`${APP}/config/theme.js`],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
+          message: 'Colours come from the theme.',
+        },
+      ],
+    },
+  },
+];
