@@ -1,0 +1,13 @@
+import { DAY_MS, MINUTE_MS } from './koreanTime.js';
+
+export const STATUS_LIFETIME_MS = 30 * MINUTE_MS;
+export const FUEL_PRICE_LIFETIME_MS = 7 * DAY_MS;
+
+const ageMs = (time, now) => now - new Date(time).getTime();
+
+/** A charger's status as a driver should read it; `now` is epoch ms. */
+export const currentStatus = ({ status, statusAt }, now) =>
+  statusAt && ageMs(statusAt, now) <= STATUS_LIFETIME_MS ? status : 'unknown';
+
+export const isPriceFresh = (confirmedAt, now) =>
+  ageMs(confirmedAt, now) < FUEL_PRICE_LIFETIME_MS;

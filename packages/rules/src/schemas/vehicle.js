@@ -1,0 +1,72 @@
+import {
+  CONNECTORS,
+  FUEL_TYPES,
+  plugsIn,
+  POWERTRAINS,
+  usesFuel,
+} from '../vocabulary.js';
+import {
+  choiceField,
+  groupField,
+  idField,
+  listField,
+  numberField,
+  REQUIRED,
+  requiredNumberField,
+  textField,
+  WHOLE_NUMBER,
+} from './fields.js';
+import { mixed } from 'yup';
+
+export const VEHICLE_RANGES = {
+  tankL: { min: 20, max: 150 },
+  kmPerL: { min: 3, max: 40 },
+  batteryKWh: { min: 10, max: 200 },
+  kmPerKWh: { min: 2, max: 10 },
+  maxDcKw: { min: 10, max: 500 },
+  maxAcKw: { min: 1, max: 44 },
+  year: { min: 1970, max: 2100 },
+};
+
+/** A field that counts only for some powertrains, and is dropped for the others. */
+const onlyIf = (applies, field) =>
+  mixed().when('powertrain', ([powertrain]) =>
+    POWERTRAINS.includes(powertrain) && applies({ powertrain })
+      ? field
+      : mixed().transform(() => undefined),
+  );
+
+const PICK_ONE = { code: 'pickOne' };
+
+/** What planning needs to know of a vehicle. */
+export const vehicleFiguresSchema = groupField({
+  id: idField(),
+  powertrain: choiceField(POWERTRAINS).required({
+    code: 'oneOf',
+    values: POWERTRAINS,
+  }),
+  fuelType: onlyIf(
+    usesFuel,
+    choiceField(FUEL_TYPES).required({ code: 'oneOf', values: FUEL_TYPES }),
+  ),
+  tankL: onlyIf(usesFuel, requiredNumberField(VEHICLE_RANGES.tankL)),
+  kmPerL: onlyIf(usesFuel, requiredNumberField(VEHICLE_RANGES.kmPerL)),
+  batteryKWh: onlyIf(plugsIn, requiredNumberField(VEHICLE_RANGES.batteryKWh)),
+  kmPerKWh: onlyIf(plugsIn, requiredNumberField(VEHICLE_RANGES.kmPerKWh)),
+  connectors: onlyIf(
+    plugsIn,
+    listField(choiceField(CONNECTORS), CONNECTORS.length)
+      .required(PICK_ONE)
+      .min(1, PICK_ONE),
+  ),
+  maxDcKw: onlyIf(plugsIn, numberField(VEHICLE_RANGES.maxDcKw)),
+  maxAcKw: onlyIf(plugsIn, numberField(VEHICLE_RANGES.maxAcKw)),
+});
+
+/** A vehicle as its driver registers it. */
+export const vehicleSchema = vehicleFiguresSchema.shape({
+  nickname: textField(30).required(REQUIRED),
+  modelCode: textField(120),
+  modelName: textField(120).required(REQUIRED),
+  year: requiredNumberField(VEHICLE_RANGES.year).integer(WHOLE_NUMBER),
+});

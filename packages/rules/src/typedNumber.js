@@ -1,0 +1,11 @@
+const GROUPED_THOUSANDS = /^[-+]?[1-9]\d{0,2}(,\d{3})+(\.\d+)?$/;
+const DECIMAL_COMMA = /^[-+]?\d+,\d{1,2}$/;
+const PLAIN = /^[-+]?(\d+\.?\d*|\.\d+)$/;
+
+/** The number that a person meant by "12,5", " 77 " or "1,600"; NaN when it is not clear. */
+export function parseTypedNumber(typed) {
+  const text = typed.normalize('NFKC').trim();
+  if (GROUPED_THOUSANDS.test(text)) return Number(text.replace(/,/g, ''));
+  if (DECIMAL_COMMA.test(text)) return Number(text.replace(',', '.'));
+  return PLAIN.test(text) ? Number(text) : NaN;
+}
