@@ -1,0 +1,132 @@
+-- Positions, prices and sanctions arrive in separate files, in any order, so they have no foreign
+-- keys to the stations. The view fuel_station_details puts them together.
+
+create table fuel_stations (
+  id text collate "C" primary key,
+  name text not null,
+  brand text not null,
+  brand_name text not null,
+  address text not null,
+  district text not null,
+  address_key text collate "C",
+  name_key text collate "C",
+  is_self boolean,
+  is_highway boolean not null,
+  -- A site in both of Opinet's lists often has another brand for its LPG.
+  described_by text not null check (described_by in ('fuel', 'lpg')),
+  described_at timestamptz not null,
+  quality_certified boolean,
+  quality_checked_at timestamptz
+) with (fillfactor = 50);
+
+-- The newest word on each fuel. A price of 0 says "not sold", and keeps an older file from undoing that.
+create table fuel_prices (
+  station_id text collate "C" not null,
+  fuel_type text collate "C" not null check (fuel_type in ('gasoline', 'premium', 'diesel', 'lpg')),
+  won integer not null check (won >= 0),
+  confirmed_at timestamptz not null,
+  primary key (station_id, fuel_type)
+) with (fillfactor = 50);
+
+-- A row a day would make 10 million rows a year; a row a month makes 340,000. Both arrays are
+-- indexed by the day of the month in Korea, and hold null for a day that nobody reported.
+create table fuel_price_months (
+  station_id text collate "C" not null,
+  fuel_type text collate "C" not null,
+  month date not null,
+  won smallint[] not null,
+  minute_of_day smallint[] not null,
+  primary key (station_id, fuel_type, month)
+);
+
+create table fuel_positions (
+  station_id text collate "C" primary key,
+  lat double precision,
+  lng double precision,
+  has_car_wash boolean,
+  has_store boolean,
+  given_at timestamptz not null
+);
+
+-- Positions given with no station id, under each key that a station may share with them.
+-- A key that one file puts in two places has no position.
+create table fuel_keyed_positions (
+  key text collate "C" primary key,
+  lat double precision,
+  lng double precision,
+  has_car_wash boolean,
+  has_store boolean,
+  given_at timestamptz not null
+);
+
+create table sanctions (
+  id text primary key,
+  name text not null,
+  address text not null,
+  given_station_id text,
+  violation text not null,
+  starts_on date,
+  ends_on date,
+  listed_at timestamptz not null,
+  -- Set once an operator has chosen its stations. Matching then leaves it alone.
+  settled_at timestamptz
+);
+
+create table sanction_stations (
+  sanction_id text not null references sanctions on delete cascade,
+  station_id text collate "C" not null,
+  primary key (sanction_id, station_id)
+);
+
+-- When a publisher last gave a whole part (a district, an operator) of one of its lists.
+-- What that part held before and did not hold then has gone.
+create table listed_parts (
+  list text not null check (list in ('fuel', 'lpg', 'chargers')),
+  part text not null,
+  listed_at timestamptz not null,
+  primary key (list, part)
+);
+
+create view fuel_price_days as
+select m.station_id, m.fuel_type, m.month + (d.day::integer - 1) as date, d.won::integer as won
+from fuel_price_months m, unnest(m.won) with ordinality as d (won, day)
+where d.won > 0;
+
+-- Every station that sells something. lat and lng are null until it has been placed.
+create view fuel_station_details as
+select
+  s.id, s.name, s.brand, s.brand_name, s.address, s.district,
+  coalesce(own.lat, by_address.lat, by_name.lat) as lat,
+  coalesce(own.lng, by_address.lng, by_name.lng) as lng,
+  sold.prices, sold.prev_prices, sold.confirmed_at_ms, sold.updated_at,
+  s.is_self,
+  coalesce(own.has_car_wash, by_address.has_car_wash, by_name.has_car_wash) as has_car_wash,
+  coalesce(own.has_store, by_address.has_store, by_name.has_store) as has_store,
+  s.is_highway,
+  coalesce(s.quality_certified, false) as quality_certified,
+  s.id in (
+    select station_id
+    from sanction_stations join sanctions on sanctions.id = sanction_id
+    where ends_on is null or ends_on >= (now() at time zone interval '9 hours')::date
+  ) as sanction_listed
+from fuel_stations s
+join (
+  select
+    p.station_id,
+    json_object_agg(p.fuel_type, p.won) as prices,
+    coalesce(json_object_agg(p.fuel_type, m.won[eve.day]) filter (where m.won[eve.day] > 0), '{}') as prev_prices,
+    json_object_agg(p.fuel_type, (date_part('epoch', p.confirmed_at) * 1000)::bigint) as confirmed_at_ms,
+    max(p.confirmed_at) as updated_at
+  from fuel_prices p
+  cross join lateral (
+    select date_trunc('month', clock)::date as month, date_part('day', clock)::integer as day
+    from (select p.confirmed_at at time zone interval '9 hours' - interval '1 day' as clock) korea
+  ) eve
+  left join fuel_price_months m
+    on (m.station_id, m.fuel_type, m.month) = (p.station_id, p.fuel_type, eve.month)
+  where p.won > 0
+  group by p.station_id
+) sold on sold.station_id = s.id
+left join fuel_positions own on own.station_id = s.id
+left join fuel_keyed_positions by_address on by_address.key = s.address_key
+left join fuel_keyed_positions by_name on by_name.key = s.name_key;
