@@ -1,0 +1,31 @@
+import { spawnSync } from 'node:child_process';
+import { fileURLToPath } from 'node:url';
+
+export const ROOT = fileURLToPath(new URL('..', import.meta.url));
+
+/** Runs a Node script from the project's root, and ends this process if it fails. */
+export function runNode(args, env = {}) {
+  const { status } = spawnSync(process.execPath, args, {
+    cwd: ROOT,
+    env: { ...process.env, ...env },
+    stdio: 'inherit',
+  });
+  if (status !== 0) process.exit(status ?? 1);
+}
+
+const JEST = 'node_modules/jest/bin/jest.js';
+
+/** Jest on native ES modules, as the backend and the browser journeys need it. */
+export const runNodeJest = (args, env) =>
+  runNode(
+    [
+      '--experimental-vm-modules',
+      '--disable-warning=ExperimentalWarning',
+      JEST,
+      ...args,
+    ],
+    env,
+  );
+
+export const runAppJest = args =>
+  runNode([JEST, '-c', 'frontend/mobile/jest.config.js', ...args]);
