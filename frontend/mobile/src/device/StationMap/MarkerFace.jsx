@@ -1,0 +1,98 @@
+import Icon from '@react-native-vector-icons/material-design-icons';
+import { StyleSheet, View } from 'react-native';
+import { Text, useTheme } from 'react-native-paper';
+import { isPin, toneColors } from './appearance';
+
+const ICONS = {
+  fuel: 'gas-station',
+  charge: 'ev-station',
+  destination: 'flag-checkered',
+};
+
+function Pin({ marker }) {
+  const theme = useTheme();
+  const { inverseSurface, inverseOnSurface } = theme.colors;
+  const { fill, ink, rim } =
+    marker.kind === 'destination'
+      ? { fill: inverseSurface, ink: inverseOnSurface, rim: inverseSurface }
+      : toneColors(theme, marker.tone);
+  return (
+    <View style={[styles.pin, marker.hangs && styles.hanging]}>
+      <View style={[styles.plate, { backgroundColor: fill, borderColor: rim }]}>
+        <Icon name={ICONS[marker.kind]} size={14} color={ink} />
+        {marker.label ? (
+          <Text
+            variant="labelMedium"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+            style={{ color: ink }}
+          >
+            {marker.label}
+          </Text>
+        ) : null}
+      </View>
+      <View style={[styles.stem, { backgroundColor: rim }]} />
+    </View>
+  );
+}
+
+function Cluster({ count }) {
+  const { colors } = useTheme();
+  const paint = {
+    backgroundColor: colors.primaryContainer,
+    borderColor: colors.primary,
+  };
+  return (
+    <View style={[styles.cluster, paint]}>
+      <Text variant="labelLarge" style={{ color: colors.onPrimaryContainer }}>
+        {count}
+      </Text>
+    </View>
+  );
+}
+
+function Dot({ kind }) {
+  const { colors } = useTheme();
+  const paint =
+    kind === 'here'
+      ? { backgroundColor: colors.mapHere, borderColor: colors.surface }
+      : { backgroundColor: colors.surface, borderColor: colors.onSurface };
+  return <View style={[styles.dot, paint]} />;
+}
+
+/** A marker as both maps draw it. */
+export function MarkerFace({ marker }) {
+  if (isPin(marker)) return <Pin marker={marker} />;
+  if (marker.kind === 'cluster') return <Cluster count={marker.count} />;
+  return <Dot kind={marker.kind} />;
+}
+
+const styles = StyleSheet.create({
+  pin: {
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    minWidth: 44,
+    minHeight: 44,
+  },
+  hanging: { flexDirection: 'column-reverse' },
+  plate: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 3,
+    minHeight: 24,
+    paddingHorizontal: 6,
+    borderRadius: 12,
+    borderWidth: 1.5,
+  },
+  stem: { width: 2, height: 8 },
+  cluster: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: 44,
+    height: 44,
+    paddingHorizontal: 6,
+    borderRadius: 22,
+    borderWidth: 2,
+  },
+  dot: { width: 16, height: 16, borderRadius: 8, borderWidth: 3 },
+});

@@ -1,0 +1,85 @@
+export const NAVIGATION_APPS = ['naver', 'kakao', 'tmap', 'apple'];
+
+export const ANDROID_PACKAGES = {
+  naver: 'com.nhn.android.nmap',
+  kakao: 'net.daum.android.map',
+  tmap: 'com.skt.tmap.ku',
+};
+
+// Naver refuses a link that does not name its caller.
+const APPLICATION_ID = 'com.evfuel';
+const VIA_POINTS = 5;
+
+const pair = ({ lat, lng }) => `${lat},${lng}`;
+
+const query = entries =>
+  entries.map(([key, value]) => `${key}=${value}`).join('&');
+
+const named = ({ name, lat, lng }, [nameKey, latKey, lngKey]) => [
+  [latKey, lat],
+  [lngKey, lng],
+  [nameKey, encodeURIComponent(name)],
+];
+
+const naverLink = ({ via, goal }) =>
+  `nmap://route/car?${query([
+    ...named(goal, ['dname', 'dlat', 'dlng']),
+    ...via.flatMap((stop, index) =>
+      named(
+        stop,
+        ['name', 'lat', 'lng'].map(key => `v${index + 1}${key}`),
+      ),
+    ),
+    ['appname', APPLICATION_ID],
+  ])}`;
+
+const kakaoLink = ({ origin, via, goal }) =>
+  `kakaomap://route?${query([
+    ...(origin ? [['sp', pair(origin)]] : []),
+    ...via.map((stop, index) => [`vp${index ? index + 1 : ''}`, pair(stop)]),
+    ['ep', pair(goal)],
+    ['by', 'car'],
+  ])}`;
+
+// TMAP documents no link. Android and iOS are known to read different keys, so both are sent.
+const tmapLink = ({ goal }) =>
+  `tmap://route?${query([
+    ...named(goal, ['goalname', 'goaly', 'goalx']),
+    ...named(goal, ['rGoName', 'rGoY', 'rGoX']),
+  ])}`;
+
+const appleLink = ({ via, goal }) =>
+  `https://maps.apple.com/directions?${query([
+    ['destination', pair(goal)],
+    ...via.map(stop => ['waypoint', pair(stop)]),
+    ['mode', 'driving'],
+  ])}`;
+
+const oldAppleLink = ({ goal }) =>
+  `https://maps.apple.com/?daddr=${pair(goal)}&dirflg=d`;
+
+function hasAppleWaypoints(osVersion) {
+  const [major, minor = 0] = String(osVersion).split('.').map(Number);
+  return major > 18 || (major === 18 && minor >= 4);
+}
+
+function linkFormat(app, osVersion) {
+  if (app === 'naver') return { write: naverLink, viaPoints: VIA_POINTS };
+  if (app === 'kakao') return { write: kakaoLink, viaPoints: VIA_POINTS };
+  if (app === 'tmap') return { write: tmapLink, viaPoints: 0 };
+  return hasAppleWaypoints(osVersion)
+    ? { write: appleLink, viaPoints: VIA_POINTS }
+    : { write: oldAppleLink, viaPoints: 0 };
+}
+
+/**
+ * The link that opens `app` on a trip, and the place where its guidance ends.
+ * A link with too few via points ends at a stop instead of skipping it.
+ */
+export function navigationLink(app, trip, osVersion) {
+  const { write, viaPoints } = linkFormat(app, osVersion);
+  const { origin, stops = [], destination } = trip;
+  const via = [...stops, destination].slice(0, viaPoints + 1);
+  const goal = via.pop();
+  return { url: write({ origin, via, goal }), goal };
+}
