@@ -1,0 +1,17 @@
+-- Ids follow commit order, with no gaps.
+CREATE TABLE changes (
+  id bigint PRIMARY KEY,
+  change json NOT NULL,
+  created_at timestamptz NOT NULL DEFAULT now()
+);
+
+-- Ids follow commit order, so an id is a cursor. An alert with no user is for everyone.
+CREATE TABLE alerts (
+  id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+  user_id uuid REFERENCES users ON DELETE CASCADE,
+  type text NOT NULL,
+  target_id text NOT NULL,
+  data jsonb NOT NULL,
+  created_at timestamptz NOT NULL DEFAULT now()
+);
+CREATE INDEX ON alerts (user_id, id);

@@ -1,0 +1,32 @@
+import { randomBytes } from 'node:crypto';
+import compression from 'compression';
+import cors from 'cors';
+import express from 'express';
+import helmet from 'helmet';
+import { errorHandler, unknownRoute } from './http/errorHandler.js';
+import { requireDriver } from './http/guards.js';
+import { jsonBody, limitEachAddress, limitEachDriver } from './http/limits.js';
+import { DRIVER_ROUTES, SELF_GUARDED_ROUTES } from './routes/index.js';
+
+/** The Express app. `extraRoutes`, a router, comes before every other and is not guarded. */
+export function createApp(service, { extraRoutes } = {}) {
+  const { settings, log } = service;
+  const app = express();
+  app.locals.commandToken = randomBytes(32).toString('base64url');
+  app.set('trust proxy', settings.proxyHops);
+  app.set('etag', false);
+
+  app.use(helmet());
+  // Any origin may call: a token is sent by its holder, never by the browser on its own.
+  app.use(cors({ maxAge: 7200, exposedHeaders: ['Retry-After'] }));
+  app.use(compression());
+  if (extraRoutes) app.use(extraRoutes);
+  app.use(limitEachAddress(settings));
+  for (const routes of SELF_GUARDED_ROUTES) app.use(routes(service));
+
+  app.use(requireDriver(service), limitEachDriver(settings), jsonBody);
+  for (const routes of DRIVER_ROUTES) app.use(routes(service));
+
+  app.use(unknownRoute, errorHandler(log));
+  return app;
+}

@@ -1,0 +1,125 @@
+import { takeWritersTurn } from './recordChange.js';
+
+const PAGE = 20;
+
+/** A notification can be lost with its connection, so the feed is also read this often. */
+const POLL_MS = 2000;
+
+/** A subscriber that keeps failing while the database answers must not hold back all later changes. */
+const MAX_ATTEMPTS = 3;
+
+const RELOAD_EVERYTHING = [
+  'sessions',
+  'fuel',
+  'chargers',
+  'fees',
+  'places',
+  'roads',
+  'models',
+].map(what => ({ type: 'reload', what }));
+
+/** Delivers the changes that any process commits, in commit order, to each subscriber in turn. */
+export async function openChangeFeed(db, log) {
+  const subscribers = new Set();
+  let { readUpTo } = await db
+    .selectFrom('changes')
+    .select(({ fn, lit }) => fn.coalesce(fn.max('id'), lit(0)).as('readUpTo'))
+    .executeTakeFirstOrThrow();
+  const deliveries = [];
+  let running = Promise.resolve();
+  let queued = null;
+  let poll = null;
+
+  const enqueue = change =>
+    subscribers.forEach(apply => deliveries.push({ apply, change, failed: 0 }));
+
+  async function readPage() {
+    const rows = await db
+      .selectFrom('changes')
+      .select(['id', 'change'])
+      .where('id', '>', readUpTo)
+      .orderBy('id')
+      .limit(PAGE)
+      .execute();
+    for (const { id, change } of rows) {
+      // Ids have no gaps, so this process was cut off for longer than changes are kept.
+      if (id !== readUpTo + 1) RELOAD_EVERYTHING.forEach(enqueue);
+      enqueue(change);
+      readUpTo = id;
+    }
+    return rows.length === PAGE;
+  }
+
+  async function deliver() {
+    for (; deliveries.length > 0; deliveries.shift()) {
+      const [delivery] = deliveries;
+      try {
+        await delivery.apply(delivery.change);
+      } catch (error) {
+        if (++delivery.failed < MAX_ATTEMPTS) throw error;
+        log.error('A change could not be applied', {
+          type: delivery.change.type,
+          stack: error.stack,
+        });
+      }
+    }
+  }
+
+  async function drain() {
+    queued = null;
+    for (let more = true; more && poll;) {
+      more = await readPage();
+      await deliver();
+    }
+  }
+
+  /** Resolves once every change committed before the call is applied in this process. */
+  function caughtUp() {
+    queued ??= running.then(drain);
+    running = queued.catch(({ message }) =>
+      log.warn('Changes will be read again', { reason: message }),
+    );
+    return queued;
+  }
+
+  return {
+    caughtUp,
+
+    /** Like `caughtUp`, but a failure is only logged: the feed tries again by itself. */
+    wake() {
+      if (!queued) caughtUp();
+      return running;
+    },
+
+    /** `apply(change)` may be async. It must not wait for `caughtUp` or `commit`. */
+    subscribe(apply) {
+      subscribers.add(apply);
+      return () => subscribers.delete(apply);
+    },
+
+    /**
+     * Runs `write(trx)` as one transaction and resolves once its changes are applied here. Writers
+     * take their turn before they touch a row, so they cannot deadlock.
+     */
+    async commit(write) {
+      const result = await db.transaction().execute(async trx => {
+        await takeWritersTurn(trx);
+        return write(trx);
+      });
+      await this.wake();
+      return result;
+    },
+
+    /** Starts delivering, from where the feed stood when it was opened. */
+    start() {
+      poll = setInterval(() => this.wake(), POLL_MS).unref();
+      return caughtUp();
+    },
+
+    close() {
+      clearInterval(poll);
+      poll = null;
+      return running;
+    },
+  };
+}

@@ -1,0 +1,22 @@
+import { readFileSync } from 'node:fs';
+import { Command } from 'commander';
+
+const { version, description } = JSON.parse(
+  readFileSync(new URL('../../../../package.json', import.meta.url), 'utf8'),
+);
+
+/** A command's module, with its `run`, is loaded only when it runs, so that every other starts fast. */
+const lazily =
+  load =>
+  async (...args) =>
+    (await load()).run(...args);
+
+export const program = new Command('evfuel')
+  .description(description)
+  .version(version)
+  .showHelpAfterError('(see evfuel --help)');
+
+program
+  .command('serve')
+  .description('run the backend on the imported data')
+  .action(lazily(() => import('./serve.js')));

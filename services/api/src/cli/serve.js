@@ -1,0 +1,19 @@
+import { once } from 'node:events';
+import { readSettings } from '../config/settings.js';
+import { listen } from '../listen.js';
+import { openService } from '../service.js';
+
+export async function run() {
+  const service = await openService(readSettings());
+  try {
+    const server = await listen(service);
+    const stopAsked = ['SIGINT', 'SIGTERM'].map(name => once(process, name));
+    console.log(`Serving ${service.settings.dataDir} at ${server.url}`);
+    const reason = service.whyNotReady();
+    if (reason) console.log(reason);
+    await Promise.race(stopAsked);
+    await server.close();
+  } finally {
+    await service.close();
+  }
+}

@@ -1,0 +1,48 @@
+import { sql } from 'kysely';
+
+/** Rows in one statement: few enough that encoding them does not hold up the event loop. */
+const BATCH_ROWS = 5000;
+
+export function* inBatches(rows, size = BATCH_ROWS) {
+  for (let start = 0; start < rows.length; start += size)
+    yield rows.slice(start, start + size);
+}
+
+export const asJson = value => sql`${JSON.stringify(value)}::jsonb`;
+
+/**
+ * Plain objects as a table called `alias`, for a FROM clause. `columns` maps each camelCase key to its
+ * SQL type; the table's columns are in snake_case.
+ */
+export function rowsAsTable(rows, columns, alias = 'incoming') {
+  const keys = Object.keys(columns);
+  const typed = keys.map(key => `"${key}" ${columns[key]}`).join(', ');
+  const renamed = keys.map(
+    key => sql`${sql.raw(`"${key}"`)} AS ${sql.id(key)}`,
+  );
+  return sql`(
+    SELECT ${sql.join(renamed)}
+    FROM json_to_recordset(${JSON.stringify(rows)}::json) AS given(${sql.raw(typed)})
+  ) AS ${sql.id(alias)}`;
+}
+
+/**
+ * Inserts any number of plain objects. With `key`, a row that exists has its other columns replaced;
+ * `rows` must then hold each key once.
+ */
+export async function writeRows(trx, table, columns, rows, { key } = {}) {
+  const names = Object.keys(columns);
+  const list = some => sql.join(some.map(name => sql.id(name)));
+  const others = names.filter(name => !key?.includes(name));
+  const incoming = others.map(name => sql.ref(`excluded.${name}`));
+  const action = others.length
+    ? sql`UPDATE SET (${list(others)}) = ROW(${sql.join(incoming)})`
+    : sql`NOTHING`;
+  const onConflict = key ? sql`ON CONFLICT (${list(key)}) DO ${action}` : sql``;
+
+  for (const batch of inBatches(rows))
+    await sql`
+      INSERT INTO ${sql.table(table)} (${list(names)})
+      SELECT * FROM ${rowsAsTable(batch, columns)}
+      ${onConflict}`.execute(trx);
+}

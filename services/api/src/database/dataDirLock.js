@@ -1,0 +1,48 @@
+import { randomUUID } from 'node:crypto';
+import { mkdirSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+
+const CLAIM = /^(?<pid>\d+)_(?<at>\d+)_(?<host>.*)_[\w-]{36}$/;
+
+/** Whether the process that had id `pid` at epoch ms `at` still runs. Ids are reused after a restart. */
+export function isStillRunning(pid, at) {
+  const uptimeS = pid === process.pid ? process.uptime() : os.uptime();
+  if (at < Date.now() - (uptimeS + 1) * 1000) return false;
+  try {
+    return process.kill(pid, 0);
+  } catch ({ code }) {
+    return code === 'EPERM';
+  }
+}
+
+/**
+ * Claims DATA_DIR for this process, or throws. Each contender writes its own claim before it reads
+ * the others, so two can never both win. Returns how to give it up.
+ */
+export function lockDataDir(dataDir) {
+  const claims = path.join(dataDir, 'lock');
+  mkdirSync(claims, { recursive: true, mode: 0o700 });
+  const own = [process.pid, Date.now(), os.hostname(), randomUUID()].join('_');
+  const withdraw = name => rmSync(path.join(claims, name), { force: true });
+  writeFileSync(path.join(claims, own), '');
+
+  for (const name of readdirSync(claims)) {
+    const claim = CLAIM.exec(name)?.groups;
+    if (!claim || name === own) continue;
+    const { pid, at, host } = claim;
+    if (host === os.hostname() && !isStillRunning(Number(pid), Number(at))) {
+      withdraw(name);
+      continue;
+    }
+    withdraw(own);
+    throw Object.assign(
+      new Error(
+        `${dataDir} is in use by process ${pid} on ${host}. The embedded database takes one process: ` +
+          `stop that one, or set another DATA_DIR. If it is gone, delete ${claims}.`,
+      ),
+      { code: 'dataDirInUse' },
+    );
+  }
+  return () => withdraw(own);
+}

@@ -1,0 +1,42 @@
+import express from 'express';
+import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
+import { MINUTE_MS } from '#rules';
+import { ApiError } from './ApiError.js';
+
+/** Thousands of phones can share one carrier address, so an address gets this many users' allowance. */
+const USERS_PER_ADDRESS = 50;
+
+export const jsonBody = express.json({ limit: '256kb' });
+
+const addressOf = request => ipKeyGenerator(request.ip ?? '');
+
+/** Answers 429 past `limit` calls in a window, counted by `keyGenerator(request)` in this process. */
+export const limitCalls = options =>
+  rateLimit({
+    windowMs: MINUTE_MS,
+    keyGenerator: addressOf,
+    legacyHeaders: false,
+    validate: false,
+    handler({ rateLimit: { resetTime } }, _response, next) {
+      const retryAfterS = Math.max(
+        1,
+        Math.ceil((resetTime - Date.now()) / 1000),
+      );
+      const wording = {
+        en: `Too many requests. Try again in ${retryAfterS} s.`,
+        ko: `요청이 너무 많습니다. ${retryAfterS}초 후에 다시 시도하세요.`,
+      };
+      next(new ApiError(429, 'tooManyRequests', wording, { retryAfterS }));
+    },
+    ...options,
+  });
+
+export const limitEachAddress = ({ callsPerMinute }) =>
+  limitCalls({ limit: callsPerMinute * USERS_PER_ADDRESS });
+
+export const limitEachDriver = ({ callsPerMinute }, options) =>
+  limitCalls({
+    limit: callsPerMinute,
+    keyGenerator: request => request.session.userId,
+    ...options,
+  });

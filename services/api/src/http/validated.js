@@ -1,0 +1,23 @@
+import { ValidationError } from 'yup';
+import { describeProblem } from '#rules';
+import { ApiError } from './ApiError.js';
+
+function invalidInput(field, problem) {
+  const word = language =>
+    `${field ?? 'body'}: ${describeProblem(problem, language)}`;
+  const wording = { en: word('en'), ko: word('ko') };
+  return new ApiError(400, 'invalidInput', wording, { field });
+}
+
+/** `input` cast by a yup schema, less unknown keys; or a 400 that names the field and its range. */
+export function validated(schema, input) {
+  try {
+    return schema.validateSync(input ?? {}, { stripUnknown: true });
+  } catch (error) {
+    if (ValidationError.isError(error))
+      throw invalidInput(error.path || undefined, error.errors[0]);
+    // yup throws this when a transform meets a value of a kind that it cannot read.
+    if (error.name === 'TypeError') throw invalidInput();
+    throw error;
+  }
+}

@@ -1,0 +1,75 @@
+import { sql } from 'kysely';
+import { recordChange } from '#api/changes/recordChange.js';
+import { asJson, writeRows } from '#api/database/bulk.js';
+import { startTestService } from './support/testService.js';
+
+let api, db, changes;
+beforeAll(async () => {
+  api = await startTestService();
+  ({ db, changes } = api.service);
+});
+afterAll(() => api.close());
+
+const first = async query => (await query.execute(db)).rows[0];
+
+test('values read back alike on either database', async () => {
+  const at = new Date('2026-08-01T00:00:00+09:00');
+  const row = await first(sql`
+    SELECT '2026-08-01'::date AS day, ${at}::timestamptz AS at, count(*) AS row_count,
+      324.4 AS won, ${['똠', 'b,"']}::text[] AS names, ${asJson([{ a_b: 1 }])} AS nested,
+      current_setting('fsync') AS fsync`);
+  expect({ ...row, at: row.at.toISOString() }).toEqual({
+    day: '2026-08-01',
+    at: at.toISOString(),
+    rowCount: 1,
+    won: 324.4,
+    names: ['똠', 'b,"'],
+    nested: [{ a_b: 1 }],
+    fsync: 'on',
+  });
+});
+
+test('a bulk write spans batches and replaces rows by key', async () => {
+  await sql`CREATE TABLE bulk (row_id int PRIMARY KEY, tag_list text[], extra jsonb)`.execute(
+    db,
+  );
+  const columns = { rowId: 'int', tagList: 'text[]', extra: 'jsonb' };
+  const rows = Array.from({ length: 12_000 }, (_, rowId) => ({
+    rowId,
+    tagList: ['old'],
+  }));
+  const replacement = {
+    rowId: 7,
+    tagList: ['new', "it's"],
+    extra: { deep: 1 },
+  };
+  await writeRows(db, 'bulk', columns, rows);
+  await writeRows(db, 'bulk', columns, [replacement], { key: ['rowId'] });
+
+  expect(await first(sql`SELECT count(*) FROM bulk`)).toEqual({
+    count: 12_000,
+  });
+  expect(await first(sql`SELECT * FROM bulk WHERE row_id = 7`)).toEqual(
+    replacement,
+  );
+});
+
+test('a failed transaction gives its SQL code and leaves no change behind', async () => {
+  const seen = [];
+  const stop = changes.subscribe(change => seen.push(change));
+  await expect(
+    changes.commit(async trx => {
+      await recordChange(trx, { type: 'lost' });
+      await sql`SELECT 1 / ${0}::int`.execute(trx);
+    }),
+  ).rejects.toMatchObject({ code: '22012' });
+  await changes.commit(trx => recordChange(trx, { type: 'kept' }));
+  stop();
+  expect(seen).toEqual([{ type: 'kept' }]);
+});
+
+test('a change reaches subscribers unasked', async () => {
+  const seen = new Promise(resolve => changes.subscribe(resolve));
+  await db.transaction().execute(trx => recordChange(trx, { type: 'pushed' }));
+  expect(await seen).toEqual({ type: 'pushed' });
+});
