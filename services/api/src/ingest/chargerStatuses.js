@@ -1,0 +1,82 @@
+import { sql } from 'kysely';
+import { recordChange } from '../changes/recordChange.js';
+import { batchesOf, given, isoTime } from './batches.js';
+import { countSessions } from './chargerUsage.js';
+
+/** When the status of the charger row called `old` was last confirmed. */
+export const CONFIRMED_AT = sql`case when old.synced
+  then greatest(old.status_at, (select confirmed_at from charger_sync)) else old.status_at end`;
+
+const STATUS_TYPES = {
+  stationId: 'text',
+  chargerId: 'text',
+  status: 'text',
+  statusAt: 'timestamptz',
+  endedAt: 'timestamptz',
+  sessionMinutes: 'real',
+};
+
+export async function recordStatusMoves(trx, rows) {
+  if (!rows.length) return;
+  const moves = rows.map(({ stationId, chargerId, from, to, statusAt }) => ({
+    stationId,
+    chargerId,
+    from,
+    to,
+    statusAt: isoTime(statusAt),
+  }));
+  await recordChange(trx, { type: 'chargerStatuses', moves });
+}
+
+async function applyStatuses(trx, statuses) {
+  const { rows } = await sql`
+    with compared as (
+      select given.*, old.status as was, old.session_ended_at as counted_until,
+        given.status_at < ${CONFIRMED_AT} as outdated
+      from ${given(statuses, STATUS_TYPES)}
+      join chargers old on (old.station_id, old.id) = (given.station_id, given.charger_id)
+      where not old.removed
+    ), saved as (
+      update chargers set
+        status = compared.status,
+        status_at = compared.status_at,
+        session_ended_at = greatest(ended_at, counted_until)
+      from compared
+      where (chargers.station_id, chargers.id) = (compared.station_id, charger_id) and not outdated
+    ), fresh as (
+      select * from compared where not outdated
+    ), counted as (${countSessions('fresh')})
+    select station_id, charger_id, was as "from", status as "to", status_at, outdated from compared
+  `.execute(trx);
+  return rows;
+}
+
+/**
+ * Saves `{ stationId, chargerId, status }`, with any of `at` and the charger's last session
+ * (`endedAt`, `sessionMinutes`). A charger that no list has described is counted as `unknown`.
+ */
+export async function saveChargerStatuses(trx, rows, { asOf }) {
+  const result = { saved: 0, outdated: 0, unknown: 0 };
+  const keyOf = row => `${row.stationId} ${row.chargerId}`;
+  for (const batch of batchesOf(rows, keyOf)) {
+    const known = await applyStatuses(
+      trx,
+      batch.map(row => ({ ...row, statusAt: isoTime(row.at ?? asOf) })),
+    );
+    const saved = known.filter(({ outdated }) => !outdated);
+    await recordStatusMoves(trx, saved);
+    result.saved += saved.length;
+    result.outdated += known.length - saved.length;
+    result.unknown += batch.length - known.length;
+  }
+  return result;
+}
+
+/** An unbroken sync vouches for the status of every synced charger at `asOf`, with no row written. */
+export async function confirmChargers(trx, { asOf }) {
+  const at = isoTime(asOf);
+  await sql`
+    update charger_sync set confirmed_at = greatest(confirmed_at, ${at})
+  `.execute(trx);
+  await recordChange(trx, { type: 'chargersConfirmed', at });
+}

@@ -1,0 +1,55 @@
+import { sql } from 'kysely';
+import { MINUTE_MS, koreanHour } from '#rules';
+import { isoTime } from './batches.js';
+
+const SAMPLE_EVERY_MS = 30 * MINUTE_MS;
+// What an earlier observation still weighs after a new one. At two samples of an hour a day, the
+// bars reflect about the last three weeks, and the dwell time about the last hundred sessions.
+const SAMPLE_FADE = 0.975;
+const SESSION_FADE = 0.99;
+
+/**
+ * A statement that counts the sessions in `source` (station_id, ended_at, session_minutes, and
+ * counted_until: the end of that charger's last counted session) that are new.
+ */
+export const countSessions = source => sql`
+  insert into charge_usage as old (station_id, sessions, session_minutes)
+  select station_id, count(*), sum(session_minutes) from ${sql.table(source)}
+  where ended_at > coalesce(counted_until, '-infinity')
+  group by station_id
+  on conflict (station_id) do update set
+    sessions = old.sessions * ${sql.lit(SESSION_FADE)}::float8 ^ least(excluded.sessions, 500) + excluded.sessions,
+    session_minutes = old.session_minutes * ${sql.lit(SESSION_FADE)}::float8 ^ least(excluded.sessions, 500) + excluded.session_minutes
+`;
+
+// Rounded, as PostgreSQL refuses a real that has faded to almost nothing.
+const faded = (column, slot) =>
+  sql.raw(
+    `${column}[${slot}] = round(old.${column}[${slot}] * ${SAMPLE_FADE * 1000}) / 1000 + excluded.${column}[${slot}]`,
+  );
+
+const onlyInHour = (hour, count) =>
+  sql`array_fill(0::real, array[${sql.lit(hour)}]) || ${count}::real || array_fill(0::real, array[${sql.lit(23 - hour)}])`;
+
+/** Adds the synced chargers' present statuses to the hour of `asOf`, at most twice an hour. */
+export async function sampleCongestion(trx, { asOf }) {
+  const due = isoTime(new Date(asOf) - SAMPLE_EVERY_MS);
+  const { rows } = await sql`
+    update charger_sync set sampled_at = ${isoTime(asOf)}
+    where coalesce(sampled_at, '-infinity') <= ${due} returning sampled_at
+  `.execute(trx);
+  if (!rows.length) return false;
+
+  const hour = koreanHour(asOf);
+  await sql`
+    insert into charge_usage as old (station_id, busy, seen)
+    select station_id,
+      ${onlyInHour(hour, sql`(count(*) filter (where status = 'charging'))`)},
+      ${onlyInHour(hour, sql`count(*)`)}
+    from chargers
+    where synced and not removed and not restricted and status in ('available', 'charging')
+    group by station_id
+    on conflict (station_id) do update set ${faded('busy', hour + 1)}, ${faded('seen', hour + 1)}
+  `.execute(trx);
+  return true;
+}

@@ -1,0 +1,95 @@
+import { sql } from 'kysely';
+
+// Lists lose about 0.1% of their rows a day. One that loses a fifth was cut or filtered.
+const MOST_MISSING_SHARE = 0.2;
+const USUAL_CLOSURES_IN_A_PART = 3;
+const EVERY_PART = '*';
+
+/** Whether so many of `total` rows are `missing` from a newer list that it cannot be believed. */
+export const hasShrunk = ({ total, missing }) =>
+  missing > total * MOST_MISSING_SHARE && (missing > 2 || missing * 2 > total);
+
+const partHasShrunk = part =>
+  part.missing > USUAL_CLOSURES_IN_A_PART && hasShrunk(part);
+
+const sumOf = (parts, count) =>
+  parts.reduce((sum, part) => sum + part[count], 0);
+
+/** The parts that a file gave in full. One that lacks a part may also stop within its last. */
+async function partsGiven(trx, members, parts) {
+  const { rows: large } = await sql`
+    select part from (${members}) member
+    group by part having count(*) > ${USUAL_CLOSURES_IN_A_PART}::integer
+  `.execute(trx);
+  const present = new Set(parts);
+  return large.every(({ part }) => present.has(part))
+    ? [EVERY_PART]
+    : parts.slice(0, -1);
+}
+
+async function noteListed(trx, list, parts, asOf) {
+  await sql`
+    insert into listed_parts as old
+    select ${list}::text, unnest(${parts}::text[]), ${asOf}::timestamptz
+    on conflict (list, part) do update set listed_at = greatest(old.listed_at, excluded.listed_at)
+  `.execute(trx);
+}
+
+async function countMissing(trx, list, members) {
+  const { rows } = await sql`
+    with member as materialized (
+      select part, seen_at, count(*) as size from (${members}) member group by part, seen_at
+    )
+    select part, listed_at, sum(size)::integer as total,
+      coalesce(sum(size) filter (where seen_at < listed_at), 0)::integer as missing
+    from member, lateral (
+      select max(listed_at) as listed_at from listed_parts
+      where list = ${list} and listed_parts.part in (member.part, ${EVERY_PART})
+    ) listed
+    where listed_at is not null
+    group by part, listed_at
+  `.execute(trx);
+  const byListing = new Map();
+  for (const row of rows) {
+    const listedAt = row.listedAt.toISOString();
+    if (!byListing.has(listedAt)) byListing.set(listedAt, []);
+    byListing.get(listedAt).push({ ...row, listedAt });
+  }
+  return byListing;
+}
+
+/**
+ * Decides which rows of a publisher's list have gone. It judges what is stored, not the file, so
+ * that files give the same result in any order.
+ *
+ * `members` selects (part, seen_at) for each live row; `parts` are the file's, in its order.
+ * `whole` says that the source itself vouches for having every part; `replace` that the operator
+ * does, however much is missing. Returns the `{ part, listedAt }` whose older rows have gone, and
+ * how many rows that this file lacks are kept because it looks incomplete.
+ */
+export async function findDepartures(trx, listing) {
+  const { list, members, parts, asOf, whole, replace } = listing;
+  if (parts.length) {
+    const covered =
+      whole || replace ? [EVERY_PART] : await partsGiven(trx, members, parts);
+    await noteListed(trx, list, covered, asOf);
+  }
+
+  const departed = [];
+  let kept = 0;
+  for (const [listedAt, counts] of await countMissing(trx, list, members)) {
+    const isThisFile = listedAt === asOf && parts.length > 0;
+    const shrunk = hasShrunk({
+      total: sumOf(counts, 'total'),
+      missing: sumOf(counts, 'missing'),
+    });
+    for (const part of counts.filter(({ missing }) => missing > 0)) {
+      const believed =
+        (isThisFile && replace) ||
+        (!shrunk && ((isThisFile && whole) || !partHasShrunk(part)));
+      if (believed) departed.push(part);
+      else if (isThisFile) kept += part.missing;
+    }
+  }
+  return { departed, gone: sumOf(departed, 'missing'), kept };
+}
