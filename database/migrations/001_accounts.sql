@@ -25,8 +25,8 @@ CREATE TABLE favorites (
   nickname text,
   fuel_type text,
   target_price integer,
-  -- False from a target's alert until the price rises above the target again.
-  target_armed boolean NOT NULL DEFAULT true,
+  -- New whenever the fuel or the target changes, which arms the target afresh.
+  target_id uuid NOT NULL DEFAULT gen_random_uuid(),
   notify_free_slot boolean NOT NULL,
   position bigint GENERATED ALWAYS AS IDENTITY,
   PRIMARY KEY (user_id, station_id)
@@ -50,8 +50,8 @@ CREATE INDEX ON subsidy_subscriptions (region_code);
 
 CREATE TABLE model_subscriptions (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  position integer NOT NULL,
   model_code text,
-  model_name text NOT NULL
+  model_name text NOT NULL,
+  PRIMARY KEY (user_id, position)
 );
-CREATE INDEX ON model_subscriptions (user_id);
-CREATE INDEX ON model_subscriptions (model_name);

@@ -15,3 +15,9 @@ CREATE TABLE alerts (
   created_at timestamptz NOT NULL DEFAULT now()
 );
 CREATE INDEX ON alerts (user_id, id);
+
+-- Targets that have alerted and wait for the price to rise above them. Kept apart from favorites,
+-- so that a price import and a driver's edit never wait for each other's rows.
+CREATE TABLE reached_targets (
+  target_id uuid PRIMARY KEY
+);

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { createApp } from './app.js';
 import { announceServer } from './runningServer.js';
+import { serveSockets } from './sockets.js';
 
 /** Longer than a proxy keeps an idle connection, so that it is never closed under a request. */
 const KEEP_ALIVE_MS = 75_000;
@@ -19,7 +20,9 @@ export async function listen(service, options) {
   const { host, port, dataDir } = service.settings;
   const app = createApp(service, options);
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, app);
+  const closeSockets = await serveSockets(server, service);
   await once(server.listen(port, host), 'listening').catch(cause => {
+    closeSockets();
     const message = `Cannot listen on ${host}:${port} (${cause.code}). Set another PORT or HOST.`;
     throw new Error(message, { cause });
   });
@@ -30,6 +33,7 @@ export async function listen(service, options) {
     url,
     async close() {
       retract();
+      closeSockets();
       const closed = once(server.close(), 'close');
       const sweep = setInterval(() => server.closeIdleConnections(), 20);
       const cutOff = setTimeout(

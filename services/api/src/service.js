@@ -1,5 +1,8 @@
 import { openSessions } from './services/sessions.js';
 import { openStore } from './store.js';
+import { openMirror } from './mirror/mirror.js';
+import { startHousekeeping } from './services/housekeeping.js';
+import { openRecalls } from './services/recalls.js';
 
 /**
  * Each is `open(service)`, in this order, and becomes `service[name]`. A feature may have `close()`,
@@ -7,6 +10,9 @@ import { openStore } from './store.js';
  */
 const FEATURES = {
   sessions: openSessions,
+  mirror: openMirror,
+  recalls: openRecalls,
+  housekeeping: startHousekeeping,
 };
 
 /** Everything behind the HTTP app. `features` are opened after the service's own. */

@@ -18,20 +18,27 @@ const RELOAD_EVERYTHING = [
   'models',
 ].map(what => ({ type: 'reload', what }));
 
+export async function lastChangeId(db) {
+  const { id } = await db
+    .selectFrom('changes')
+    .select(({ fn }) => fn.max('id').as('id'))
+    .executeTakeFirstOrThrow();
+  return id ?? 0;
+}
+
 /** Delivers the changes that any process commits, in commit order, to each subscriber in turn. */
 export async function openChangeFeed(db, log) {
   const subscribers = new Set();
-  let { readUpTo } = await db
-    .selectFrom('changes')
-    .select(({ fn, lit }) => fn.coalesce(fn.max('id'), lit(0)).as('readUpTo'))
-    .executeTakeFirstOrThrow();
+  let readUpTo = await lastChangeId(db);
   const deliveries = [];
   let running = Promise.resolve();
   let queued = null;
   let poll = null;
 
-  const enqueue = change =>
-    subscribers.forEach(apply => deliveries.push({ apply, change, failed: 0 }));
+  function enqueue(change, id) {
+    for (const apply of subscribers)
+      deliveries.push({ apply, change, id, failed: 0 });
+  }
 
   async function readPage() {
     const rows = await db
@@ -43,8 +50,9 @@ export async function openChangeFeed(db, log) {
       .execute();
     for (const { id, change } of rows) {
       // Ids have no gaps, so this process was cut off for longer than changes are kept.
-      if (id !== readUpTo + 1) RELOAD_EVERYTHING.forEach(enqueue);
-      enqueue(change);
+      if (id !== readUpTo + 1)
+        RELOAD_EVERYTHING.forEach(reload => enqueue(reload, id));
+      enqueue(change, id);
       readUpTo = id;
     }
     return rows.length === PAGE;
@@ -54,7 +62,7 @@ export async function openChangeFeed(db, log) {
     for (; deliveries.length > 0; deliveries.shift()) {
       const [delivery] = deliveries;
       try {
-        await delivery.apply(delivery.change);
+        await delivery.apply(delivery.change, delivery.id);
       } catch (error) {
         if (++delivery.failed < MAX_ATTEMPTS) throw error;
         log.error('A change could not be applied', {
@@ -91,7 +99,7 @@ export async function openChangeFeed(db, log) {
       return running;
     },
 
-    /** `apply(change)` may be async. It must not wait for `caughtUp` or `commit`. */
+    /** `apply(change, id)` may be async. It must not wait for `caughtUp` or `commit`. */
     subscribe(apply) {
       subscribers.add(apply);
       return () => subscribers.delete(apply);

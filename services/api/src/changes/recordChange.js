@@ -1,6 +1,23 @@
 import { sql } from 'kysely';
+import { alertFreeSlots } from '../alerts/freeSlotAlerts.js';
+import {
+  alertInboxItem,
+  alertRecalls,
+  alertReopenedRegions,
+} from '../alerts/newsAlerts.js';
+import { alertPriceMoves } from '../alerts/priceAlerts.js';
 import { inBatches } from '../database/bulk.js';
 import { CHANGES_CHANNEL } from '../database/openDatabase.js';
+
+const ALERT_RULES = {
+  fuelPrices: alertPriceMoves,
+  chargerStatuses: alertFreeSlots,
+  subsidyStatuses: alertReopenedRegions,
+  recalls: alertRecalls,
+  inbox: alertInboxItem,
+};
+
+export const canAlert = change => change.type in ALERT_RULES;
 
 /**
  * Held until the transaction ends, so changes and alerts get their ids in commit order, and a reader
@@ -15,9 +32,13 @@ const inParts = change =>
     ? [...inBatches(change.moves)].map(moves => ({ ...change, moves }))
     : [change];
 
-/** Stores a change in the transaction that makes it. Every API process applies it once that commits. */
+/**
+ * Stores a change, and the drivers' alerts that follow from it, in the transaction that makes it.
+ * Every API process applies it once that commits.
+ */
 export async function recordChange(trx, change) {
   await takeWritersTurn(trx);
+  await ALERT_RULES[change.type]?.(trx, change);
   for (const part of inParts(change))
     await sql`
       INSERT INTO changes (id, change)

@@ -1,4 +1,8 @@
+import { existsSync } from 'node:fs';
 import path from 'node:path';
+
+/** A file by this name marks a DATA_DIR as the sample world's, whichever command opens it. */
+export const SAMPLE_MARKER = 'sample-world';
 
 const LOG_LEVELS = ['silent', 'error', 'warn', 'info', 'debug'];
 
@@ -39,6 +43,6 @@ export function readSettings(env = process.env) {
       min: 1,
       max: 100_000_000,
     }),
-    sample: false,
+    sample: existsSync(path.join(dataDir, SAMPLE_MARKER)),
   };
 }

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
 /** Rows in one statement: few enough that encoding them does not hold up the event loop. */
-const BATCH_ROWS = 5000;
+export const BATCH_ROWS = 5000;
 
 export function* inBatches(rows, size = BATCH_ROWS) {
   for (let start = 0; start < rows.length; start += size)

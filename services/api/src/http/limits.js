@@ -8,7 +8,7 @@ const USERS_PER_ADDRESS = 50;
 
 export const jsonBody = express.json({ limit: '256kb' });
 
-const addressOf = request => ipKeyGenerator(request.ip ?? '');
+export const addressOf = request => ipKeyGenerator(request.ip ?? '');
 
 /** Answers 429 past `limit` calls in a window, counted by `keyGenerator(request)` in this process. */
 export const limitCalls = options =>

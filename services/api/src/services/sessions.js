@@ -5,14 +5,15 @@ import { replaceSecret, sharedSecret } from '../repositories/secrets.js';
 
 const SECRET = 'driverSessions';
 
-/** Ends the session, or every session of the user, that has this id. */
-export async function revoke(trx, id) {
+/** Ends one of a user's sessions, or with no `sessionId` all of them. */
+export async function revoke(trx, { userId, sessionId }) {
+  const id = sessionId ?? userId;
   await trx
     .insertInto('revocations')
     .values({ id })
     .onConflict(conflict => conflict.doNothing())
     .execute();
-  await recordChange(trx, { type: 'revoked', id });
+  await recordChange(trx, { type: 'revoked', id, userId });
 }
 
 /**

@@ -1,0 +1,43 @@
+import { sql } from 'kysely';
+
+export async function lastAlertId(db) {
+  const { id } = await db
+    .selectFrom('alerts')
+    .select(({ fn }) => fn.max('id').as('id'))
+    .executeTakeFirstOrThrow();
+  return id ?? 0;
+}
+
+/** The newest id for each user with an alert after `after`; a null user is everyone. */
+export const usersAlertedAfter = (db, after) =>
+  db
+    .selectFrom('alerts')
+    .select(({ fn }) => ['userId', fn.max('id').as('id')])
+    .where('id', '>', after)
+    .groupBy('userId')
+    .execute();
+
+/**
+ * A user's alerts in an id range, oldest first. `stands` is what the database knows of whether each
+ * still holds: no later one of its kind, still wanted, and its region, recall or item unchanged.
+ */
+export async function readAlerts(db, userId, { after, upTo, limit }) {
+  const page = owner => sql`(
+    SELECT * FROM alerts WHERE ${owner} AND id > ${after} AND id <= ${upTo} ORDER BY id LIMIT ${limit})`;
+  const { rows } = await sql`
+    SELECT a.id, a.type, a.target_id, a.data, a.created_at,
+      NOT EXISTS (
+        SELECT FROM alerts later
+        WHERE later.user_id = a.user_id AND later.id > a.id AND (later.type, later.target_id) = (a.type, a.target_id)
+      ) AND CASE a.type
+        WHEN 'subsidy' THEN EXISTS (
+          SELECT FROM subsidy_region_statuses WHERE region_code = a.target_id AND status <> 'closed')
+        WHEN 'recall' THEN EXISTS (SELECT FROM recalls WHERE id = a.target_id)
+        WHEN 'inbox' THEN EXISTS (
+          SELECT FROM inbox_items WHERE id = a.target_id AND coalesce(expires_at > now(), true))
+        ELSE EXISTS (SELECT FROM favorites WHERE (user_id, station_id) = (a.user_id, a.target_id))
+      END AS stands
+    FROM (${page(sql`user_id = ${userId}`)} UNION ALL ${page(sql`user_id IS NULL`)}) a
+    ORDER BY a.id LIMIT ${limit}`.execute(db);
+  return rows;
+}
