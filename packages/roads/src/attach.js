@@ -1,0 +1,215 @@
+import {
+  angleBetween,
+  bearing,
+  lineMetres,
+  METRES_PER_UNIT,
+  narrowingAt,
+  segmentMetres,
+  toUnits,
+} from './geometry.js';
+import {
+  EDGE_SIZE,
+  ENDS_ONLY,
+  EXPRESSWAY,
+  FLAGS,
+  isCarriageway,
+  OFF_GROUND,
+  REST_AREA,
+  SCRAP,
+  TWO_WAY,
+} from './layout.js';
+import { BACKWARD, FORWARD, makeSpot, NO_SPOT, WHOLE_EDGE } from './spots.js';
+
+const END_REACH_METRES = 5000;
+const STOP_REACH_METRES = 1000;
+const FIRST_RADIUS_METRES = 50;
+const HEADING_TOLERANCE_DEGREES = 60;
+
+// A point attaches to the road with the least distance plus handicaps. All are in metres.
+const SCRAP_HANDICAP = 1000;
+const PRIVATE_HANDICAP = 40;
+const AGAINST_HEADING_HANDICAP = 80;
+/** Traffic keeps right, so a rest area lies on the right of its own carriageway. */
+const ACROSS_MEDIAN_HANDICAP = 150;
+const HANDICAPS = {
+  standing: {
+    street: 0,
+    restArea: 20,
+    ramp: 60,
+    carriageway: 60,
+    offGround: 150,
+  },
+  moving: { street: 0, restArea: 0, ramp: 0, carriageway: 0, offGround: 15 },
+  stop: {
+    street: 0,
+    restArea: 40,
+    ramp: 1000,
+    carriageway: 1000,
+    offGround: 150,
+  },
+  restAreaStop: {
+    street: 600,
+    restArea: 0,
+    ramp: 60,
+    carriageway: 100,
+    offGround: 50,
+  },
+};
+
+function roadHandicap(handicaps, flags) {
+  let metres = handicaps.ramp;
+  if (!(flags & EXPRESSWAY)) metres = handicaps.street;
+  else if (flags & REST_AREA) metres = handicaps.restArea;
+  else if (isCarriageway(flags)) metres = handicaps.carriageway;
+  if (flags & OFF_GROUND) metres += handicaps.offGround;
+  if (flags & ENDS_ONLY) metres += PRIVATE_HANDICAP;
+  if (flags & SCRAP) metres += SCRAP_HANDICAP;
+  return metres;
+}
+
+/** The nearest place on an edge: its segment, the share of that segment, its distance and the side the point is on. */
+function project({ points, pointStart }, edge, lat, lng, narrowing) {
+  const nearest = {
+    edge,
+    segment: 0,
+    share: 0,
+    metres: Infinity,
+    onRight: true,
+  };
+  let least = Infinity;
+  for (
+    let segment = pointStart[edge];
+    segment < pointStart[edge + 1] - 1;
+    segment++
+  ) {
+    const north = lat - points[2 * segment];
+    const east = (lng - points[2 * segment + 1]) * narrowing;
+    const runNorth = points[2 * segment + 2] - points[2 * segment];
+    const runEast =
+      (points[2 * segment + 3] - points[2 * segment + 1]) * narrowing;
+    const squaredLength = runNorth * runNorth + runEast * runEast || 1;
+    const share = Math.max(
+      0,
+      Math.min(1, (north * runNorth + east * runEast) / squaredLength),
+    );
+    const squared =
+      (north - share * runNorth) ** 2 + (east - share * runEast) ** 2;
+    if (squared >= least) continue;
+    least = squared;
+    nearest.segment = segment;
+    nearest.share = share;
+    nearest.onRight = east * runNorth >= north * runEast;
+  }
+  nearest.metres = Math.sqrt(least) * METRES_PER_UNIT;
+  return nearest;
+}
+
+/** Looks ever further until no road beyond could score better. `placeHandicap(place, flags)` adds to the road's own. */
+function bestPlace(graph, point, reach, handicaps, placeHandicap) {
+  const [lat, lng] = [toUnits(point.lat), toUnits(point.lng)];
+  if (!Number.isFinite(lat + lng)) return null;
+  const narrowing = narrowingAt(lat);
+  let best = null;
+  let bestScore = Infinity;
+  const consider = (edge, west, south, east, north) => {
+    const flags = graph.edges[edge * EDGE_SIZE + FLAGS];
+    const handicap = roadHandicap(handicaps, flags);
+    const toBox = Math.max(
+      south - lat,
+      lat - north,
+      (west - lng) * narrowing,
+      (lng - east) * narrowing,
+      0,
+    );
+    if (toBox * METRES_PER_UNIT + handicap >= bestScore) return;
+    const place = project(graph, edge, lat, lng, narrowing);
+    const score = place.metres + handicap + placeHandicap(place, flags);
+    if (place.metres > reach || score >= bestScore) return;
+    best = place;
+    bestScore = score;
+  };
+  for (
+    let radius = FIRST_RADIUS_METRES;
+    ;
+    radius = Math.min(4 * radius, bestScore, reach)
+  ) {
+    const height = radius / METRES_PER_UNIT;
+    const width = height / narrowing;
+    graph.edgeIndex.search(
+      lng - width,
+      lat - height,
+      lng + width,
+      lat + height,
+      consider,
+    );
+    if (bestScore <= radius || radius >= reach) return best;
+  }
+}
+
+/** `facing` is the one direction that the car must have, or 0 for any that the road allows. */
+function spotAt(
+  { points, pointStart, edges },
+  { edge, segment, share },
+  facing,
+) {
+  const before =
+    lineMetres(points, pointStart[edge], segment) +
+    share * segmentMetres(points, segment);
+  const whole = lineMetres(points, pointStart[edge], pointStart[edge + 1] - 1);
+  const along = whole > 0 ? Math.round((before / whole) * WHOLE_EDGE) : 0;
+  // A spot at the very end of an edge is on the junction, where a car could face any way.
+  if (facing)
+    return makeSpot(edge, facing, Math.max(1, Math.min(WHOLE_EDGE - 1, along)));
+  return makeSpot(
+    edge,
+    edges[edge * EDGE_SIZE + FLAGS] & TWO_WAY ? FORWARD | BACKWARD : FORWARD,
+    along,
+  );
+}
+
+/** The spot for the start or the end of a trip. A `heading` (degrees from north) picks the road and the direction. */
+export function attachEnd(graph, point) {
+  const moving = Number.isFinite(point.heading);
+  const facing = ({ edge, segment }) => {
+    if (!moving) return 0;
+    const angle = angleBetween(
+      bearing(graph.points, segment, segment + 1),
+      point.heading,
+    );
+    if (angle <= HEADING_TOLERANCE_DEGREES) return FORWARD;
+    const twoWay = graph.edges[edge * EDGE_SIZE + FLAGS] & TWO_WAY;
+    return twoWay && angle >= 180 - HEADING_TOLERANCE_DEGREES ? BACKWARD : 0;
+  };
+  const place = bestPlace(
+    graph,
+    point,
+    END_REACH_METRES,
+    moving ? HANDICAPS.moving : HANDICAPS.standing,
+    candidate => (moving && !facing(candidate) ? AGAINST_HEADING_HANDICAP : 0),
+  );
+  return place ? spotAt(graph, place, facing(place)) : NO_SPOT;
+}
+
+/** The spot for a stop beside the road. One with `isHighway` is in a rest area, and belongs to one carriageway. */
+export function attachStop(graph, point) {
+  const handicaps = point.isHighway ? HANDICAPS.restAreaStop : HANDICAPS.stop;
+  const place = bestPlace(
+    graph,
+    point,
+    STOP_REACH_METRES,
+    handicaps,
+    ({ onRight }, flags) =>
+      isCarriageway(flags) && !(flags & TWO_WAY) && !onRight
+        ? ACROSS_MEDIAN_HANDICAP
+        : 0,
+  );
+  if (!place) return NO_SPOT;
+  // On an expressway drawn as one two-way line, a stop must not become a place to turn round.
+  const flags = graph.edges[place.edge * EDGE_SIZE + FLAGS];
+  const ownSide = place.onRight ? FORWARD : BACKWARD;
+  return spotAt(
+    graph,
+    place,
+    isCarriageway(flags) && flags & TWO_WAY ? ownSide : 0,
+  );
+}

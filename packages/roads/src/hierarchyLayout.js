@@ -1,0 +1,19 @@
+import { NO_ARC } from './layout.js';
+
+// A hierarchy lists, for each vertex, its links with higher vertices, in three runs: those that only lead up,
+// those that are the same both ways, and those that only lead down to it. `runs[3 * vertex]` and the three numbers
+// after it bound them. Most roads are two-way, so sharing the middle run nearly halves the size.
+
+/** A link is three doubles: major, minor, and then two Int32 in the room of the third. */
+export const LINK_DOUBLES = 3;
+export const LINK_INTS = 6;
+/** Among the link's Int32: the higher vertex. */
+export const OTHER = 4;
+/** Among the link's Int32: the vertex that a shortcut skips, or `~label`. In the middle run, the label is the upward one. */
+export const VIA = 5;
+
+/** The `via` of the same link driven the other way. */
+export const oppositeVia = via => (via >= 0 || via === ~NO_ARC ? via : via ^ 1);
+
+export const intsOf = links =>
+  new Int32Array(links.buffer, links.byteOffset, 2 * links.length);

@@ -1,0 +1,10 @@
+export { attachEnd, attachStop } from './attach.js';
+export { roadsInBox } from './backdrop.js';
+export { buildGraph, importPbf } from './build/assemble.js';
+export { WEIGHTINGS } from './costs.js';
+export { RoadFileError } from './errors.js';
+export { readGraph, writeGraph } from './graphFile.js';
+export { GRAPH_VERSION, openGraph } from './graphFormat.js';
+export { namedPlaces } from './names.js';
+export { createPlainQuery, createQuery } from './search/query.js';
+export { describeSpot, NO_SPOT } from './spots.js';

@@ -1,0 +1,53 @@
+// An edge is a stretch of road between two junctions. Arc 2e drives edge e along its points and
+// arc 2e + 1 against them, so `arc ^ 1` is the opposite arc. A one-way edge always runs along its points.
+
+/** `graph.edges` holds one record of this many Int32 for each edge: half a cache line. */
+export const EDGE_SIZE = 8;
+/** Fields of the record. Those in pairs are indexed by direction: `ENTRY + (arc & 1)`. */
+export const ENTRY = 0; // the vertex from which the arc is entered
+export const EXIT = 2; // the vertex that the arc leads to
+export const CENTISECONDS = 4;
+export const DECIMETRES = 6;
+export const FLAGS = 7;
+
+export const NO_VERTEX = -1;
+
+/** The low bits of FLAGS are an index into this list. */
+export const ROAD_CLASSES = [
+  'motorway',
+  'trunk',
+  'primary',
+  'secondary',
+  'tertiary',
+  'minor',
+  'service',
+];
+export const CLASS_MASK = 7;
+export const MOTORWAY = ROAD_CLASSES.indexOf('motorway');
+export const MINOR = ROAD_CLASSES.indexOf('minor');
+export const SERVICE = ROAD_CLASSES.indexOf('service');
+
+export const LINK = 1 << 3;
+export const TWO_WAY = 1 << 4;
+export const EXPRESSWAY = 1 << 5;
+export const REST_AREA = 1 << 6;
+/** A bridge or a tunnel. */
+export const OFF_GROUND = 1 << 7;
+/** Private, or for destination traffic only. */
+export const ENDS_ONLY = 1 << 8;
+/** Leads from public roads onto ENDS_ONLY ones, or through a private gate. */
+export const GATEWAY = 1 << 9;
+/** Cut off from the network, or a place that a car could enter but not leave. */
+export const SCRAP = 1 << 10;
+
+/** The main line of an expressway, as against its ramps and rest areas. */
+export const isCarriageway = flags =>
+  (flags & (CLASS_MASK | LINK)) === MOTORWAY;
+
+export const isDrivable = (flags, arc) =>
+  (arc & 1) === 0 || (flags & TWO_WAY) !== 0;
+
+/** A link joins two vertices of the search graph. Its label is an arc, with or without U_TURN, or NO_ARC. */
+export const U_TURN = 1 << 29;
+export const NO_ARC = (1 << 30) - 1;
+export const ARC_MASK = U_TURN - 1;

@@ -1,0 +1,241 @@
+import {
+  ENDS_ONLY,
+  EXPRESSWAY,
+  LINK,
+  MOTORWAY,
+  OFF_GROUND,
+  ROAD_CLASSES,
+  TWO_WAY,
+} from '../layout.js';
+
+/** highway=* -> road class, and the usual km/h with waits at junctions included. */
+const HIGHWAYS = new Map([
+  ['motorway', ['motorway', 95]],
+  ['motorway_link', ['motorway', 50]],
+  ['trunk', ['trunk', 70]],
+  ['trunk_link', ['trunk', 40]],
+  ['primary', ['primary', 50]],
+  ['primary_link', ['primary', 35]],
+  ['secondary', ['secondary', 42]],
+  ['secondary_link', ['secondary', 30]],
+  ['tertiary', ['tertiary', 35]],
+  ['tertiary_link', ['tertiary', 25]],
+  ['unclassified', ['minor', 24]],
+  ['residential', ['minor', 22]],
+  ['road', ['minor', 20]],
+  ['living_street', ['minor', 10]],
+  ['service', ['service', 15]],
+]);
+
+/** Traffic averages this share of the posted limit; less where there are junctions to wait at. */
+const SHARE_OF_LIMIT = { motorway: 0.95, trunk: 0.875 };
+const SHARE_OF_LIMIT_ELSEWHERE = 0.75;
+/** A high limit does not make a lane fast: it raises the usual speed by at most this factor. */
+const MOST_OVER_USUAL = 1.25;
+const UNPAVED_KMH = 20;
+
+const KMH_PER_UNIT = { mph: 1.609344, knots: 1.852 };
+const ZONE_KMH = new Map([
+  ['walk', 6],
+  ['living_street', 20],
+  ['urban', 50],
+  ['rural', 80],
+  ['trunk', 90],
+  ['motorway', 110],
+  ['none', 130],
+]);
+
+/** From the most specific to the most general; the first one present decides. */
+const ACCESS_KEYS = ['motorcar', 'motor_vehicle', 'vehicle', 'access'];
+const CAR_MODES = ACCESS_KEYS.slice(0, -1);
+
+export const OPEN = 0;
+export const PRIVATE = 1;
+export const CLOSED = 2;
+const ACCESS = new Map([
+  ...['yes', 'permissive', 'designated', 'public', 'official'].map(value => [
+    value,
+    OPEN,
+  ]),
+  ...[
+    'destination',
+    'private',
+    'customers',
+    'delivery',
+    'residents',
+    'permit',
+  ].map(value => [value, PRIVATE]),
+  ...[
+    'no',
+    'agricultural',
+    'forestry',
+    'emergency',
+    'military',
+    'psv',
+    'bus',
+    'taxi',
+  ].map(value => [value, CLOSED]),
+]);
+
+const SOLID_BARRIERS = new Set([
+  'block',
+  'bollard',
+  'bus_trap',
+  'chain',
+  'cycle_barrier',
+  'debris',
+  'fence',
+  'full-height_turnstile',
+  'guard_rail',
+  'jersey_barrier',
+  'kissing_gate',
+  'log',
+  'motorcycle_barrier',
+  'planter',
+  'stile',
+  'sump_buster',
+  'turnstile',
+  'wall',
+  'yes',
+]);
+const UNPAVED = new Set([
+  'unpaved',
+  'gravel',
+  'dirt',
+  'earth',
+  'ground',
+  'grass',
+  'sand',
+  'mud',
+]);
+
+const isSet = value => value !== undefined && value !== 'no';
+const listed = value => value.split(';').map(item => item.trim());
+
+/** OPEN, PRIVATE or CLOSED to a car, or undefined where the tags do not say. */
+function carAccess(tags, suffix = '') {
+  for (const key of ACCESS_KEYS) {
+    const value = tags[key + suffix];
+    if (value === undefined) continue;
+    const levels = listed(value)
+      .map(item => ACCESS.get(item))
+      .filter(level => level !== undefined);
+    if (levels.length > 0) return Math.min(...levels);
+  }
+  return undefined;
+}
+
+/** km/h from a maxspeed value such as `60`, `60 km/h`, `40 mph`, `KR:urban`, `DE:zone30` or `80;100`; else undefined. */
+export function speedLimitKmh(value = '') {
+  const limits = value
+    .toLowerCase()
+    .split(/[;|]/)
+    .map(item => {
+      const [, figure, unit] =
+        /(\d+(?:\.\d+)?)\s*(mph|knots)?/.exec(item) ?? [];
+      return figure
+        ? figure * (KMH_PER_UNIT[unit] ?? 1)
+        : ZONE_KMH.get(item.split(':').at(-1).trim());
+    })
+    .filter(kmh => kmh >= 1);
+  return limits.length > 0 ? Math.min(...limits) : undefined;
+}
+
+function drivingKmh(tags, roadClass, usualKmh, direction) {
+  const limit = speedLimitKmh(tags[`maxspeed:${direction}`] ?? tags.maxspeed);
+  const share = SHARE_OF_LIMIT[roadClass] ?? SHARE_OF_LIMIT_ELSEWHERE;
+  const kmh = limit
+    ? Math.min(limit * share, usualKmh * MOST_OVER_USUAL)
+    : usualKmh;
+  return UNPAVED.has(tags.surface) ? Math.min(kmh, UNPAVED_KMH) : kmh;
+}
+
+/** Whether a car may drive [along, against] the order of the way's nodes. */
+function allowedDirections(tags) {
+  const oneway =
+    tags['oneway:motorcar'] ??
+    tags['oneway:motor_vehicle'] ??
+    tags['oneway:vehicle'] ??
+    tags.oneway;
+  if (['yes', 'true', '1'].includes(oneway)) return [true, false];
+  if (['-1', 'reverse'].includes(oneway)) return [false, true];
+  // Which way a reversible road runs depends on the hour.
+  if (oneway === 'reversible') return [false, false];
+  if (['no', 'false', '0', 'alternating'].includes(oneway)) return [true, true];
+  const implied =
+    tags.highway === 'motorway' ||
+    ['roundabout', 'circular'].includes(tags.junction);
+  return [true, !implied];
+}
+
+/**
+ * What a way is to a car: `{ flags, reversed, forwardKmh, backwardKmh }`, or null if it is no road for one.
+ * `reversed` means one-way against its nodes; forward is then the direction of travel.
+ */
+export function carRoad(tags) {
+  const highway = HIGHWAYS.get(tags.highway);
+  if (
+    !highway ||
+    tags.area === 'yes' ||
+    tags.impassable === 'yes' ||
+    tags.smoothness === 'impassable'
+  )
+    return null;
+  const access =
+    carAccess(tags) ?? (tags.service === 'emergency_access' ? CLOSED : OPEN);
+  const [along, against] = allowedDirections(tags).map(
+    (allowed, backward) =>
+      allowed &&
+      (carAccess(tags, backward ? ':backward' : ':forward') ?? access) !==
+        CLOSED,
+  );
+  if (!along && !against) return null;
+
+  const [roadClass, usualKmh] = highway;
+  let flags = ROAD_CLASSES.indexOf(roadClass);
+  if (flags === MOTORWAY) flags |= EXPRESSWAY;
+  if (tags.highway.endsWith('_link')) flags |= LINK;
+  if (along && against) flags |= TWO_WAY;
+  if (isSet(tags.bridge) || isSet(tags.tunnel)) flags |= OFF_GROUND;
+  if (access === PRIVATE) flags |= ENDS_ONLY;
+  return {
+    flags,
+    reversed: !along,
+    forwardKmh: drivingKmh(
+      tags,
+      roadClass,
+      usualKmh,
+      along ? 'forward' : 'backward',
+    ),
+    backwardKmh: drivingKmh(tags, roadClass, usualKmh, 'backward'),
+  };
+}
+
+/** OPEN, PRIVATE or CLOSED: whether a car can pass a node. */
+export function nodePassage(tags) {
+  if (!isSet(tags.barrier)) return OPEN;
+  const access = carAccess(tags);
+  if (access !== undefined) return access;
+  if (tags.locked === 'yes') return PRIVATE;
+  return SOLID_BARRIERS.has(tags.barrier) && tags.bollard !== 'rising'
+    ? CLOSED
+    : OPEN;
+}
+
+/** 'no' or 'only' for a turn restriction that binds cars at all hours; else undefined. */
+export function restrictionKind(tags) {
+  if (!tags.type?.startsWith('restriction')) return undefined;
+  if (listed(tags.except ?? '').some(mode => CAR_MODES.includes(mode)))
+    return undefined;
+  const forCars = CAR_MODES.map(mode => tags[`restriction:${mode}`]).find(
+    Boolean,
+  );
+  const typedFor = tags.type.split(':')[1];
+  const value =
+    forCars ??
+    (!typedFor || CAR_MODES.includes(typedFor) ? tags.restriction : undefined);
+  // A ban on turning at a red light leaves the turn itself legal.
+  return value?.endsWith('_on_red')
+    ? undefined
+    : /^(no|only)_/.exec(value ?? '')?.[1];
+}

@@ -1,0 +1,51 @@
+const SETTLEMENTS = [
+  'city',
+  'town',
+  'borough',
+  'suburb',
+  'quarter',
+  'village',
+  'neighbourhood',
+  'hamlet',
+  'island',
+];
+
+/** [key, values, kind]; the first match wins. A settlement's kind is its own `place` value. */
+const KINDS = [
+  ['place', SETTLEMENTS],
+  ['railway', ['station', 'halt'], 'station'],
+  ['aeroway', ['aerodrome'], 'airport'],
+  ['highway', ['services', 'rest_area'], 'restArea'],
+  [
+    'amenity',
+    [
+      'bus_station',
+      'ferry_terminal',
+      'hospital',
+      'marketplace',
+      'townhall',
+      'university',
+      'college',
+    ],
+    'landmark',
+  ],
+  [
+    'tourism',
+    ['attraction', 'museum', 'theme_park', 'zoo', 'aquarium', 'resort'],
+    'landmark',
+  ],
+  ['leisure', ['park', 'stadium', 'golf_course', 'water_park'], 'landmark'],
+  ['historic', ['castle', 'palace', 'monument'], 'landmark'],
+  ['natural', ['beach', 'peak'], 'landmark'],
+  ['shop', ['mall', 'department_store'], 'landmark'],
+];
+
+export const nameOf = tags => tags['name:ko'] ?? tags.name;
+
+/** `{ name, kind }` for a node or way that a driver might head for; else undefined. */
+export function namedPlace(tags) {
+  const name = nameOf(tags);
+  const match =
+    name && KINDS.find(([key, values]) => values.includes(tags[key]));
+  return match ? { name, kind: match[2] ?? tags.place } : undefined;
+}

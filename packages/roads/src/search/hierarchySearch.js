@@ -1,0 +1,164 @@
+import FlatQueue from 'flatqueue';
+import { isCheaper } from '../costs.js';
+import {
+  intsOf,
+  LINK_DOUBLES,
+  LINK_INTS,
+  oppositeVia,
+  OTHER,
+  VIA,
+} from '../hierarchyLayout.js';
+
+/**
+ * Lazy RPHAST on a contraction hierarchy. `reset` climbs from the seeds to the top. After that, a vertex's cost is
+ * the least of its cost from the climb and its higher neighbours' costs plus the links down, worked out on demand
+ * and remembered. Targets share most of their higher vertices, so each further one costs only a few steps.
+ */
+export class HierarchySearch {
+  constructor(graph, weighting, backward) {
+    this.runs = graph[`${weighting}Runs`];
+    this.links = graph[`${weighting}Links`];
+    this.ints = intsOf(this.links);
+    this.backward = backward;
+    /** The first of the two runs that the climb follows, and of the two that lead down. */
+    this.climbRun = backward ? 1 : 0;
+    this.descentRun = backward ? 0 : 1;
+    // Vertices get slots in the order met, which keeps the costs in a few cache lines and makes clearing cheap.
+    /** 0 for a vertex not met, minus its slot for one only climbed to, and its slot once settled. */
+    this.slotOf = new Int32Array(graph.vertexCount);
+    this.slotCount = 1;
+    this.vertexAt = new Int32Array(graph.vertexCount + 1);
+    /** The vertex that the best link comes from, or -1 at a seed. */
+    this.parentAt = new Int32Array(graph.vertexCount + 1);
+    this.major = new Float64Array(graph.vertexCount + 1);
+    this.minor = new Float64Array(graph.vertexCount + 1);
+    this.queue = new FlatQueue();
+  }
+
+  reset(seeds) {
+    const { slotOf, vertexAt, queue, runs, links, ints, major, minor } = this;
+    for (let slot = 1; slot < this.slotCount; slot++)
+      slotOf[vertexAt[slot]] = 0;
+    this.slotCount = 1;
+    for (const seed of seeds)
+      this.#climbTo(seed.vertex, seed.major, seed.minor, -1);
+    while (queue.length > 0) {
+      const cost = queue.peekValue();
+      const slot = queue.pop();
+      if (cost > major[slot]) continue;
+      const vertex = vertexAt[slot];
+      const run = 3 * vertex + this.climbRun;
+      for (let link = runs[run]; link < runs[run + 2]; link++) {
+        const at = link * LINK_DOUBLES;
+        this.#climbTo(
+          ints[link * LINK_INTS + OTHER],
+          cost + links[at],
+          minor[slot] + links[at + 1],
+          vertex,
+        );
+      }
+    }
+  }
+
+  #climbTo(vertex, major, minor, parent) {
+    let slot = -this.slotOf[vertex] | 0;
+    if (slot === 0) {
+      slot = this.slotCount++;
+      this.slotOf[vertex] = -slot;
+      this.vertexAt[slot] = vertex;
+    } else if (!isCheaper(major, minor, this.major[slot], this.minor[slot])) {
+      return;
+    }
+    this.major[slot] = major;
+    this.minor[slot] = minor;
+    this.parentAt[slot] = parent;
+    this.queue.push(slot, major);
+  }
+
+  settle(vertex) {
+    const slot = this.slotOf[vertex];
+    return slot > 0 ? slot : this.#descendTo(vertex);
+  }
+
+  #descendTo(vertex) {
+    const { slotOf, runs, links, ints, major, minor } = this;
+    let slot = -slotOf[vertex] | 0;
+    let bestMajor = Infinity;
+    let bestMinor = 0;
+    let parent = -1;
+    if (slot > 0) {
+      bestMajor = major[slot];
+      bestMinor = minor[slot];
+      parent = this.parentAt[slot];
+    } else {
+      slot = this.slotCount++;
+      this.vertexAt[slot] = vertex;
+    }
+    const run = 3 * vertex + this.descentRun;
+    for (let link = runs[run], end = runs[run + 2]; link < end; link++) {
+      const higher = ints[link * LINK_INTS + OTHER];
+      let from = slotOf[higher];
+      if (from <= 0) from = this.#descendTo(higher);
+      const totalMajor = major[from] + links[link * LINK_DOUBLES];
+      if (totalMajor > bestMajor) continue;
+      const totalMinor = minor[from] + links[link * LINK_DOUBLES + 1];
+      if (totalMajor === bestMajor && totalMinor >= bestMinor) continue;
+      bestMajor = totalMajor;
+      bestMinor = totalMinor;
+      parent = higher;
+    }
+    major[slot] = bestMajor;
+    minor[slot] = bestMinor;
+    this.parentAt[slot] = parent;
+    slotOf[vertex] = slot;
+    return slot;
+  }
+
+  trace(vertex, labels) {
+    for (;;) {
+      const parent = this.parentAt[Math.abs(this.slotOf[vertex])];
+      if (parent < 0) return vertex;
+      const [tail, head] = this.backward ? [vertex, parent] : [parent, vertex];
+      this.#unpack(
+        tail,
+        head,
+        this.#viaUp(tail, head) ?? this.#viaDown(tail, head),
+        labels,
+      );
+      vertex = parent;
+    }
+  }
+
+  /** Adds the labels that a link stands for, in the order that `trace` walks: towards the seeds. */
+  #unpack(tail, head, via, labels) {
+    if (via < 0) {
+      labels.push(~via);
+    } else if (this.backward) {
+      this.#unpack(tail, via, this.#viaDown(tail, via), labels);
+      this.#unpack(via, head, this.#viaUp(via, head), labels);
+    } else {
+      this.#unpack(via, head, this.#viaUp(via, head), labels);
+      this.#unpack(tail, via, this.#viaDown(tail, via), labels);
+    }
+  }
+
+  #viaUp(tail, head) {
+    const link = this.#find(3 * tail, head);
+    return link < 0 ? undefined : this.ints[link * LINK_INTS + VIA];
+  }
+
+  #viaDown(tail, head) {
+    const link = this.#find(3 * head + 1, tail);
+    const via = this.ints[link * LINK_INTS + VIA];
+    return link < this.runs[3 * head + 2] ? oppositeVia(via) : via;
+  }
+
+  /** The link with `other` in two runs that follow each other, or -1. */
+  #find(run, other) {
+    const { runs, ints } = this;
+    for (let link = runs[run], end = runs[run + 2]; link < end; link++) {
+      if (ints[link * LINK_INTS + OTHER] === other) return link;
+    }
+    return -1;
+  }
+}

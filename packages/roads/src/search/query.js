@@ -1,0 +1,106 @@
+import { metresOf, secondsOf, WEIGHTINGS } from '../costs.js';
+import { allLinks } from '../links.js';
+import { HierarchySearch } from './hierarchySearch.js';
+import { PlainSearch } from './plainSearch.js';
+import { routePath } from './routePath.js';
+import { SpotSearch } from './spotSearch.js';
+
+function measureAll(search, root, spots) {
+  search.setRoot(root);
+  const [weight, seconds, metres, offExpresswayMetres] = [0, 1, 2, 3].map(
+    () => new Float64Array(spots.length),
+  );
+  for (let index = 0; index < spots.length; index++) {
+    search.measure(spots[index]);
+    const { major, minor } = search;
+    weight[index] = secondsOf(major);
+    seconds[index] = secondsOf(minor);
+    metres[index] = major === Infinity ? Infinity : metresOf(major);
+    offExpresswayMetres[index] =
+      major === Infinity ? Infinity : metresOf(minor);
+  }
+  return { weight, seconds, metres, offExpresswayMetres };
+}
+
+/**
+ * The working memory for searches on one graph; keep one for each thread. For each weighting it remembers the search
+ * from the last origin and the one to the last destination, and further questions about those ends carry on from there.
+ */
+class Query {
+  #graph;
+  #searches = new Map();
+
+  constructor(graph, createVertexSearch) {
+    this.#graph = graph;
+    for (const weighting of WEIGHTINGS) {
+      const [forward, backward] = [false, true].map(
+        isBackward =>
+          new SpotSearch(
+            graph,
+            createVertexSearch(weighting, isBackward),
+            weighting,
+            isBackward,
+          ),
+      );
+      this.#searches.set(weighting, { forward, backward });
+    }
+  }
+
+  #searchesFor(weighting) {
+    const searches = this.#searches.get(weighting);
+    if (!searches)
+      throw new RangeError(
+        `The weighting must be ${WEIGHTINGS.join(' or ')}, not ${weighting}.`,
+      );
+    return searches;
+  }
+
+  /** `{ weight, seconds, metres, offExpresswayMetres }` from the origin to each spot; Infinity where no road leads. */
+  from(weighting, origin, spots) {
+    return measureAll(this.#searchesFor(weighting).forward, origin, spots);
+  }
+
+  /** The same from each spot to the destination. */
+  to(weighting, destination, spots) {
+    return measureAll(
+      this.#searchesFor(weighting).backward,
+      destination,
+      spots,
+    );
+  }
+
+  /** The best route between two spots with its line, or null where no road leads. */
+  route(weighting, from, to) {
+    const { forward, backward } = this.#searchesFor(weighting);
+    const search =
+      forward.root !== from && backward.root === to ? backward : forward;
+    search.setRoot(search === forward ? from : to);
+    search.measure(search === forward ? to : from);
+    const { major, minor } = search;
+    if (major === Infinity) return null;
+    const metres = metresOf(major);
+    return {
+      weight: secondsOf(major),
+      seconds: secondsOf(minor),
+      metres,
+      expresswayMetres: metres - metresOf(minor),
+      offExpresswayMetres: metresOf(minor),
+      path: routePath(this.#graph, from, to, search.arcs(), metres),
+    };
+  }
+}
+
+export const createQuery = graph =>
+  new Query(
+    graph,
+    (weighting, backward) => new HierarchySearch(graph, weighting, backward),
+  );
+
+/** Gives the same figures as `createQuery` by one forward and one backward Dijkstra, with no use of the hierarchy. */
+export function createPlainQuery(graph) {
+  const links = allLinks(graph);
+  return new Query(
+    graph,
+    (weighting, backward) => new PlainSearch(graph, links, weighting, backward),
+  );
+}

@@ -1,0 +1,49 @@
+import { lineMetres, segmentMetres, UNITS_PER_DEGREE } from './geometry.js';
+import { EDGE_SIZE, EXPRESSWAY, FLAGS } from './layout.js';
+
+// A spot is a place on an edge, with the directions in which a car may be facing there, packed into one double.
+
+export const NO_SPOT = -1;
+/** Directions, as bits: `1 << (arc & 1)`. */
+export const FORWARD = 1;
+export const BACKWARD = 2;
+
+const STEPS = 2 ** 20;
+/** `along` runs from 0 at the edge's first point to this at its last. */
+export const WHOLE_EDGE = STEPS - 1;
+
+export const makeSpot = (edge, directions, along) =>
+  (edge * 4 + directions) * STEPS + along;
+export const edgeOf = spot => (spot / (4 * STEPS)) | 0;
+export const directionsOf = spot => (spot / STEPS) & 3;
+export const alongOf = spot => (spot - ((spot / STEPS) | 0) * STEPS) | 0;
+
+/** Where a spot lies: `lat` and `lng` in units, and the index of the edge's point before it. */
+export function locate({ points, pointStart }, spot) {
+  const edge = edgeOf(spot);
+  const last = pointStart[edge + 1] - 1;
+  let before = pointStart[edge];
+  let left = (lineMetres(points, before, last) * alongOf(spot)) / WHOLE_EDGE;
+  let length = segmentMetres(points, before);
+  while (left > length && before + 1 < last) {
+    left -= length;
+    length = segmentMetres(points, ++before);
+  }
+  const share = length > 0 ? Math.min(1, left / length) : 0;
+  const between = axis =>
+    points[2 * before + axis] +
+    share * (points[2 * before + 2 + axis] - points[2 * before + axis]);
+  return { before, lat: between(0), lng: between(1) };
+}
+
+/** The spot's position on its road, and whether that road is part of an expressway. Null for NO_SPOT. */
+export function describeSpot(graph, spot) {
+  if (spot === NO_SPOT) return null;
+  const { lat, lng } = locate(graph, spot);
+  return {
+    lat: lat / UNITS_PER_DEGREE,
+    lng: lng / UNITS_PER_DEGREE,
+    onExpressway:
+      (graph.edges[edgeOf(spot) * EDGE_SIZE + FLAGS] & EXPRESSWAY) !== 0,
+  };
+}
