@@ -36,7 +36,15 @@ const NO_VIEWS = ban(
 );
 
 export default [
-  { ignores: ['**/dist/', '**/build/', '**/.cache/', 'data/', 'coverage/'] },
+  {
+    ignores: [
+      '**/dist/',
+      'frontend/mobile/**/build/',
+      '**/.cache/',
+      'data/',
+      'coverage/',
+    ],
+  },
   js.configs.recommended,
   {
     files: ['**/*.{js,jsx,mjs,cjs}'],
