@@ -8,6 +8,7 @@ export * from './prices.js';
 export * from './schemas/driver.js';
 export * from './schemas/fields.js';
 export * from './schemas/filters.js';
+export * from './schemas/operator.js';
 export * from './schemas/plan.js';
 export * from './schemas/problems.js';
 export * from './schemas/vehicle.js';

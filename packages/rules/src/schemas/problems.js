@@ -38,6 +38,24 @@ const WORDING = {
     en: () => 'Must be an email address',
     ko: () => '이메일 주소를 입력하세요',
   },
+  date: {
+    en: () => 'Must be a date such as 2026-08-01',
+    ko: () => '2026-08-01과 같은 날짜여야 합니다',
+  },
+  order: {
+    en: () => 'Must come after the start of the range',
+    ko: () => '범위의 시작보다 뒤여야 합니다',
+  },
+  future: {
+    en: () => 'Must be in the future',
+    ko: () => '지금보다 뒤여야 합니다',
+  },
+  barcode: {
+    en: ({ characters, digits }) =>
+      `Must be up to ${digits} digits, or up to ${characters} Latin letters, digits and signs`,
+    ko: ({ characters, digits }) =>
+      `숫자 ${digits}자리 이하, 또는 영문·숫자·기호 ${characters}자 이하여야 합니다`,
+  },
   time: {
     en: () => 'Must be a time with its zone, such as 2026-08-01T09:00:00+09:00',
     ko: () => '2026-08-01T09:00:00+09:00처럼 시간대를 포함한 시각이어야 합니다',

@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
 /** A file by this name marks a DATA_DIR as the sample world's, whichever command opens it. */
@@ -42,6 +43,12 @@ export function readSettings(env = process.env) {
       fallback: 1200,
       min: 1,
       max: 100_000_000,
+    }),
+    // One core is left to the event loop and the embedded database.
+    planWorkers: wholeNumber(env, 'PLAN_WORKERS', {
+      fallback: Math.max(1, Math.min(4, availableParallelism() - 1)),
+      min: 1,
+      max: 64,
     }),
     sample: existsSync(path.join(dataDir, SAMPLE_MARKER)),
   };

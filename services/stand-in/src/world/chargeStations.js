@@ -1,5 +1,4 @@
-import { koreanHour, MINUTE_MS } from '#rules';
-import { between, chance, noise, oneOf, wholeBetween } from './noise.js';
+import { between, oneOf, wholeBetween } from './noise.js';
 import { OPERATORS } from './operators.js';
 import { placeSites } from './sites.js';
 
@@ -106,17 +105,3 @@ function chargeStation({ setting, name, address, lat, lng }, index) {
 
 export const placeChargeStations = network =>
   placeSites(network, 'charge', DENSITY).map(chargeStation);
-
-/** A charger's status at epoch ms `time`. Visits last the station's dwell time and follow its congestion. */
-export function simulatedStatus(station, chargerId, time) {
-  const keys = [station.id, chargerId];
-  if (chance(0.04, ...keys, 'broken')) return 'maintenance';
-  if (chance(0.02, ...keys, 'silent')) return 'unknown';
-  const visit = Math.floor(
-    time / (station.avgDwellMin * MINUTE_MS) + noise(...keys, 'shift'),
-  );
-  const began =
-    (visit - noise(...keys, 'shift')) * station.avgDwellMin * MINUTE_MS;
-  const busyShare = station.hourlyBusy[koreanHour(began)] / 100;
-  return chance(busyShare, ...keys, visit) ? 'charging' : 'available';
-}

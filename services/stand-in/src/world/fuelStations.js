@@ -1,4 +1,4 @@
-import { between, chance, noise, oneOf, wholeBetween } from './noise.js';
+import { between, chance, oneOf } from './noise.js';
 import { placeSites } from './sites.js';
 
 const DENSITY = {
@@ -21,7 +21,6 @@ const BRAND_NAMES = {
   e1: 'E1',
   other: '자가상표',
 };
-const NATIONAL_WON = { gasoline: 1665, premium: 1905, diesel: 1545, lpg: 1010 };
 
 // Won over the national level. A rest area costs no detour and is dearer; the best prices lie off the route.
 const MARKUP_WON = {
@@ -78,18 +77,3 @@ function fuelStation({ setting, name, address, town, lat, lng }, index) {
 
 export const placeFuelStations = network =>
   placeSites(network, 'fuel', DENSITY).map(fuelStation);
-
-const wave = (day, periodDays, ...keys) =>
-  Math.sin(2 * Math.PI * (day / periodDays + noise(...keys)));
-
-/** A station's price on `day`, counted from the day when the world was made. It reprices every few days. */
-export function priceWon({ id, markupWon }, fuelType, day) {
-  const everyDays = wholeBetween(2, 9, id, 'every');
-  const shift = wholeBetween(0, everyDays - 1, id, 'shift');
-  const setOn = Math.floor((day + shift) / everyDays) * everyDays - shift;
-  const market =
-    45 * wave(setOn, 290, 'crude') + 16 * wave(setOn, 67, fuelType);
-  const scale = fuelType === 'lpg' ? 0.5 : 1;
-  const own = markupWon + between(-6, 6, id, fuelType, setOn);
-  return Math.round(NATIONAL_WON[fuelType] + scale * (market + own));
-}

@@ -1,0 +1,141 @@
+import { string } from 'yup';
+import {
+  CARD_TYPES,
+  CHARGER_SPEEDS,
+  INBOX_KINDS,
+  SUBSIDY_STATUSES,
+} from '../vocabulary.js';
+import {
+  choiceField,
+  flagField,
+  groupField,
+  idField,
+  listField,
+  numberField,
+  REQUIRED,
+  requiredNumberField,
+  textField,
+  timeField,
+  WHOLE_NUMBER,
+} from './fields.js';
+
+/**
+ * CODE128 spends 11 bars' width on a character or a pair of digits, and 55 on its ends and margins.
+ * These lengths keep a bar at least 1.2 dp wide on a 320 dp phone.
+ */
+const BARCODE_LIMITS = { characters: 16, digits: 24 };
+const BARCODE = new RegExp(
+  `^([ -~]{1,${BARCODE_LIMITS.characters}}|\\d{1,${BARCODE_LIMITS.digits}})$`,
+);
+
+// A form's empty control sends '', which means "not given".
+const optional = field => field.transform(value => value || undefined);
+
+const isRealDate = text =>
+  /^\d{4}-\d\d-\d\d$/.test(text) &&
+  new Date(text).toJSON()?.startsWith(text) &&
+  text >= '1900';
+
+const dateField = () =>
+  optional(textField(10)).test(
+    'date',
+    { code: 'date' },
+    text => !text || Boolean(isRealDate(text)),
+  );
+
+const notBefore = (field, other, isInOrder) =>
+  field.test(
+    'order',
+    { code: 'order' },
+    (value, { parent }) =>
+      value == null || parent[other] == null || isInOrder(parent[other], value),
+  );
+
+export const operatorSignInSchema = groupField({
+  name: textField(64).lowercase().required(REQUIRED),
+  password: string()
+    .typeError(REQUIRED)
+    .required(REQUIRED)
+    .max(128, { code: 'tooLong', max: 128 }),
+});
+
+export const operatorAccountSchema = operatorSignInSchema.shape({
+  password: operatorSignInSchema.fields.password.min(12, {
+    code: 'tooShort',
+    min: 12,
+  }),
+});
+
+export const inboxItemSchema = groupField({
+  kind: choiceField(INBOX_KINDS).required(REQUIRED),
+  title: textField(80).required(REQUIRED),
+  body: textField(2000).required(REQUIRED),
+  barcode: optional(textField(200)).when('kind', {
+    is: 'coupon',
+    then: field =>
+      field
+        .required(REQUIRED)
+        .matches(BARCODE, { message: { code: 'barcode', ...BARCODE_LIMITS } }),
+    otherwise: field => field.transform(() => undefined),
+  }),
+  popup: flagField().default(false),
+  expiresAt: optional(timeField()).test(
+    'future',
+    { code: 'future' },
+    time => !time || !(Date.parse(time) <= Date.now()),
+  ),
+});
+
+const kwField = () => numberField({ min: 0, max: 2000 });
+
+export const feeRateSchema = groupField({
+  operator: textField(20).required(REQUIRED),
+  cardType: choiceField(CARD_TYPES).required(REQUIRED),
+  speed: optional(choiceField(CHARGER_SPEEDS)),
+  minKw: kwField(),
+  maxKw: notBefore(kwField(), 'minKw', (min, max) => min < max),
+  wonPerKWh: requiredNumberField({ min: 1, max: 3000 }),
+  validFrom: dateField().required(REQUIRED),
+});
+
+export const subsidyStatusSchema = groupField({
+  status: choiceField(SUBSIDY_STATUSES).required(REQUIRED),
+  remaining: numberField({ min: 0, max: 1_000_000 }).integer(WHOLE_NUMBER),
+});
+
+export const recallSchema = groupField({
+  maker: textField(100).required(REQUIRED),
+  title: textField(200).required(REQUIRED),
+  defect: textField(4000).required(REQUIRED),
+  publishedAt: dateField().required(REQUIRED),
+  periods: listField(
+    groupField({
+      modelName: textField(200).required(REQUIRED),
+      productionFrom: dateField(),
+      productionTo: notBefore(
+        dateField(),
+        'productionFrom',
+        (from, to) => from <= to,
+      ),
+    }),
+    500,
+  )
+    .required({ code: 'pickOne' })
+    .min(1, { code: 'pickOne' }),
+});
+
+export const reportOutcomeSchema = groupField({
+  resolved: flagField().required(REQUIRED),
+  note: textField(500),
+});
+
+/** No station at all says that the sanction concerns none of ours. */
+export const sanctionStationsSchema = groupField({
+  stationIds: listField(idField(), 50).required(REQUIRED),
+});
+
+// Within Korea, so that swapped figures are refused.
+export const stationPositionSchema = groupField({
+  lat: requiredNumberField({ min: 33, max: 39 }),
+  lng: requiredNumberField({ min: 124, max: 132 }),
+});

@@ -1,0 +1,114 @@
+import { writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { sql } from 'kysely';
+import { SAMPLE_MARKER } from '#api/config/settings.js';
+import { publishInboxItem } from '#api/services/inbox.js';
+import * as ingest from '#api/ingest/index.js';
+import { openStore } from '#api/store.js';
+import { buildGraph, writeGraph } from '#roads';
+import { koreanDate } from '#rules';
+import { sampleSettings, stationsFile } from './sampleService.js';
+import { catchUpPrices, STILL_TIME } from './simulatedFeed.js';
+import { takeSnapshot } from './snapshot.js';
+import { INBOX_ITEMS, sampleRecalls } from './world/announcements.js';
+import { placeChargeStations } from './world/chargeStations.js';
+import { placeFuelStations } from './world/fuelStations.js';
+import { FEE_RATES } from './world/operators.js';
+import { samplePlaces } from './world/places.js';
+import { drawRoadNetwork } from './world/roadNetwork.js';
+import { chargerStatus } from './world/simulation.js';
+import { modelSubsidies, SUBSIDY_INTAKE } from './world/subsidies.js';
+import { createWorldState } from './worldState.js';
+
+async function storeFuel(trx, stations, asOf) {
+  const keyed = stations.map(station => ({
+    ...station,
+    stationId: station.id,
+  }));
+  await ingest.saveFuelStations(trx, stations, { asOf });
+  await ingest.saveFuelPositions(
+    trx,
+    keyed.map(({ stationId, lat, lng, hasCarWash, hasStore }) => ({
+      stationId,
+      lat,
+      lng,
+      hasCarWash,
+      hasStore,
+    })),
+    { asOf },
+  );
+  await catchUpPrices(trx, stations, asOf.getTime());
+  const sanctions = keyed
+    .filter(({ sanctionListed }) => sanctionListed)
+    .map(({ stationId, name, address }) => ({
+      stationId,
+      name,
+      address,
+      violation: '[샘플 Sample] 정량 미달 판매',
+    }));
+  await ingest.saveSanctions(trx, sanctions, { asOf });
+}
+
+async function storeChargers(trx, stations, asOf) {
+  const withStatuses = stations.map(station => ({
+    ...station,
+    chargers: station.chargers.map(charger => ({
+      ...charger,
+      status: chargerStatus(station, charger.id, STILL_TIME),
+    })),
+  }));
+  await ingest.saveChargers(trx, withStatuses, { asOf, synced: true });
+  await ingest.saveFees(trx, FEE_RATES, { asOf });
+  const usage = stations.map(({ id, hourlyBusy, avgDwellMin }) => ({
+    stationId: id,
+    busy: hourlyBusy,
+    seen: hourlyBusy.map(() => 100),
+    sessions: 1,
+    sessionMinutes: avgDwellMin,
+  }));
+  await trx.insertInto('chargeUsage').values(usage).execute();
+}
+
+async function storeLists(trx, asOf) {
+  const year = Number(koreanDate(asOf).slice(0, 4));
+  await ingest.saveModelSubsidies(trx, modelSubsidies(year), { asOf });
+  await ingest.saveSubsidyStatuses(trx, SUBSIDY_INTAKE, { asOf });
+  await ingest.saveRecalls(trx, sampleRecalls(asOf.getTime()), { asOf });
+  for (const item of INBOX_ITEMS) await publishInboxItem(trx, item);
+}
+
+/** Generates the sample world into the empty `dataDir`, through the code that stores real data. */
+export async function buildWorld(dataDir, key) {
+  const network = drawRoadNetwork();
+  const stations = {
+    fuel: placeFuelStations(network),
+    charge: placeChargeStations(network),
+  };
+  writeFileSync(path.join(dataDir, SAMPLE_MARKER), key);
+  writeFileSync(stationsFile(dataDir), JSON.stringify(stations));
+  const settings = sampleSettings(dataDir);
+  await writeGraph(settings.graphFile, buildGraph(network.osm));
+
+  const store = await openStore(settings);
+  const asOf = new Date();
+  try {
+    await store.changes.commit(async trx => {
+      await createWorldState(trx, {
+        madeOn: koreanDate(asOf),
+        pricedAt: 0,
+        pinnedWon: {},
+        pinnedStatus: {},
+      });
+      await ingest.savePlaces(trx, samplePlaces());
+      await storeFuel(trx, stations.fuel, asOf);
+      await storeChargers(trx, stations.charge, asOf);
+      await storeLists(trx, asOf);
+      // What the world starts with is not news to anyone.
+      await trx.deleteFrom('alerts').execute();
+      await takeSnapshot(trx);
+    });
+    await sql`VACUUM ANALYZE`.execute(store.db);
+  } finally {
+    await store.close();
+  }
+}
