@@ -9,13 +9,16 @@ async function serve({ port, fresh = false }) {
     ['SIGINT', 'SIGTERM', 'disconnect'].map(name => once(process, name)),
   );
   const { startStandIn } = await import('../src/launch.js');
-  const { url, close } = await startStandIn({
+  const { url, operator, close } = await startStandIn({
     port,
     fresh,
     onBuild: () => console.log('Generating the sample world…'),
   });
   console.log(`The stand-in serves sample data at ${url}`);
-  if (process.connected) process.send({ url });
+  console.log(
+    `Its console is at ${url}/console: sign in as ${operator.name} with ${operator.password}`,
+  );
+  if (process.connected) process.send({ url, operator });
   await stopAsked;
   await close();
   if (process.connected) process.disconnect();

@@ -107,7 +107,13 @@ export async function buildWorld(dataDir, key) {
       await trx.deleteFrom('alerts').execute();
       await takeSnapshot(trx);
     });
-    await sql`VACUUM ANALYZE`.execute(store.db);
+    // Every start copies the cluster, so it keeps no spare log files.
+    for (const statement of [
+      'VACUUM ANALYZE',
+      'SET wal_recycle = off',
+      'CHECKPOINT',
+    ])
+      await sql.raw(statement).execute(store.db);
   } finally {
     await store.close();
   }

@@ -4,7 +4,7 @@ import {
   saveFuelPrices,
 } from '#api/ingest/index.js';
 import { DAY_MS, HOUR_MS, koreanDate, MINUTE_MS, TREND_DAYS } from '#rules';
-import { chargerStatus, priceWon } from './world/simulation.js';
+import { chargerStatus, dailyPrices } from './world/simulation.js';
 import { readWorldState, writeWorldState } from './worldState.js';
 
 const TICK_MS = MINUTE_MS;
@@ -24,16 +24,14 @@ export async function catchUpPrices(trx, fuelStations, now) {
   );
   if (missedDays <= 0 && now - state.pricedAt < HOUR_MS) return;
 
-  const rows = [];
-  for (let daysAgo = Math.max(missedDays - 1, 0); daysAgo >= 0; daysAgo--) {
-    for (const station of fuelStations) {
-      const prices = {};
-      for (const fuelType of station.fuelTypes)
-        prices[fuelType] = priceWon(station, fuelType, today - daysAgo);
-      Object.assign(prices, state.pinnedWon[station.id]);
-      rows.push({ stationId: station.id, prices, at: now - daysAgo * DAY_MS });
-    }
-  }
+  const firstDay = Math.min(today - missedDays + 1, today);
+  const rows = fuelStations.flatMap(station =>
+    Array.from(dailyPrices(station, firstDay, today), ({ day, prices }) => ({
+      stationId: station.id,
+      prices: { ...prices, ...state.pinnedWon[station.id] },
+      at: now - (today - day) * DAY_MS,
+    })),
+  );
   await saveFuelPrices(trx, rows, { asOf: new Date(now) });
   await writeWorldState(trx, { ...state, pricedAt: now });
 }

@@ -20,3 +20,12 @@ program
   .command('serve')
   .description('run the backend on the imported data')
   .action(lazily(() => import('./serve.js')));
+
+program
+  .command('operator <name>')
+  .description(
+    "create a console operator, or replace one's password, and print the new password",
+  )
+  .option('--password-stdin', 'read the password from standard input instead')
+  .option('--remove', 'remove the operator')
+  .action(lazily(() => import('./operator.js')));
