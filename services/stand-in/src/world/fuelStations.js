@@ -1,5 +1,7 @@
+import { straightKm } from '#rules';
 import { between, chance, oneOf } from './noise.js';
 import { placeSites } from './sites.js';
+import { TOWNS } from './towns.js';
 
 const DENSITY = {
   capital: 60,
@@ -24,13 +26,18 @@ const BRAND_NAMES = {
 
 // Won over the national level. A rest area costs no detour and is dearer; the best prices lie off the route.
 const MARKUP_WON = {
-  restArea: [5, 45],
-  interchange: [-40, 30],
-  roadside: [-75, 10],
-  town: [-70, 50],
+  restArea: [-5, 35],
+  interchange: [-20, 35],
+  roadside: [-85, 10],
+  town: [-85, 50],
 };
-const CAPITAL_MARKUP_WON = 85;
-const ISLAND_MARKUP_WON = 40;
+const SEOUL = TOWNS.find(({ size }) => size === 'capital');
+
+// Land is dear in and around the big cities, so filling up at the start of a trip is seldom best.
+function landMarkupWon(town) {
+  if (town.isOnJeju || town.size === 'metropolis') return 45;
+  return 105 * Math.max(0, 1 - straightKm(town, SEOUL) / 85);
+}
 
 function fuelTypesAt(id, setting) {
   if (setting !== 'restArea' && chance(0.1, id, 'lpgOnly')) return ['lpg'];
@@ -51,9 +58,8 @@ function fuelStation({ setting, name, address, town, lat, lng }, index) {
   const sanctionListed = !isHighway && chance(0.02, id, 'sanction');
   const brand = isHighway ? 'thrifty' : oneOf(BRANDS, id, 'brand');
   const markupWon =
-    (sanctionListed ? -95 : between(...MARKUP_WON[setting], id, 'markup')) +
-    (town.size === 'capital' ? CAPITAL_MARKUP_WON : 0) +
-    (town.isOnJeju ? ISLAND_MARKUP_WON : 0);
+    (sanctionListed ? -110 : between(...MARKUP_WON[setting], id, 'markup')) +
+    (isHighway ? 0 : landMarkupWon(town));
   const shownBrand = sanctionListed ? 'other' : isLpgOnly ? 'e1' : brand;
   return {
     id,

@@ -14,14 +14,14 @@ export const OPERATORS = [
   {
     id: 'S2',
     name: '달토끼에너지',
-    at: OFF_HIGHWAY,
-    memberWon: { fast: 298, slow: 255 },
+    at: ['interchange', 'roadside'],
+    memberWon: { fast: 288, slow: 255 },
   },
   {
     id: 'S3',
     name: '해태전기',
     at: OFF_HIGHWAY,
-    memberWon: { fast: 318, slow: 270 },
+    memberWon: { fast: 328, slow: 270 },
   },
   // It publishes no fees, so its stops show "price unknown".
   { id: 'S4', name: '구미호파워', at: ['town'] },
