@@ -41,17 +41,20 @@ CREATE TABLE favorite_edits (
   PRIMARY KEY (user_id, edit_id)
 );
 
+-- Cars and regions are set on each phone, so each session has its own and a user hears of them all.
 CREATE TABLE subsidy_subscriptions (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  session_id uuid NOT NULL,
   region_code text NOT NULL,
-  PRIMARY KEY (user_id, region_code)
+  PRIMARY KEY (user_id, session_id, region_code)
 );
 CREATE INDEX ON subsidy_subscriptions (region_code);
 
 CREATE TABLE model_subscriptions (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  session_id uuid NOT NULL,
   position integer NOT NULL,
   model_code text,
   model_name text NOT NULL,
-  PRIMARY KEY (user_id, position)
+  PRIMARY KEY (user_id, session_id, position)
 );

@@ -1,5 +1,8 @@
 import { openSessions } from './services/sessions.js';
+import { openPlanning } from './planning/planning.js';
 import { openStore } from './store.js';
+import { openPlaceSearch } from './search/placeSearch.js';
+import { openModelCatalog } from './services/modelCatalog.js';
 import { openMirror } from './mirror/mirror.js';
 import { startHousekeeping } from './services/housekeeping.js';
 import { openRecalls } from './services/recalls.js';
@@ -11,6 +14,9 @@ import { openRecalls } from './services/recalls.js';
 const FEATURES = {
   sessions: openSessions,
   mirror: openMirror,
+  planning: openPlanning,
+  places: openPlaceSearch,
+  models: openModelCatalog,
   recalls: openRecalls,
   housekeeping: startHousekeeping,
 };

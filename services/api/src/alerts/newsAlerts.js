@@ -9,7 +9,7 @@ export async function alertReopenedRegions(trx, { moves }) {
   const codes = moves.filter(reopens).map(move => move.regionCode);
   await sql`
     INSERT INTO alerts (user_id, type, target_id, data)
-    SELECT user_id, 'subsidy', region_code,
+    SELECT DISTINCT user_id, 'subsidy', region_code,
       jsonb_build_object('regionName', region_name, 'status', status, 'remaining', remaining)
     FROM subsidy_subscriptions JOIN subsidy_region_statuses USING (region_code)
     WHERE region_code = ANY (${codes}::text[])`.execute(trx);

@@ -29,3 +29,15 @@ program
   .option('--password-stdin', 'read the password from standard input instead')
   .option('--remove', 'remove the operator')
   .action(lazily(() => import('./operator.js')));
+
+program
+  .command('backup')
+  .description('copy the database and the road graph, also while serving')
+  .argument('<folder>', 'a new folder')
+  .action(lazily(() => import('./backup.js')));
+
+program
+  .command('restore')
+  .description('restore a backup where there is no database yet')
+  .argument('<folder>', 'a folder made by evfuel backup')
+  .action(lazily(() => import('./restore.js')));

@@ -16,7 +16,7 @@ export function validated(schema, input) {
   } catch (error) {
     if (ValidationError.isError(error))
       throw invalidInput(error.path || undefined, error.errors[0]);
-    // yup throws this when a transform meets a value of a kind that it cannot read.
+    // yup throws this for a key that every object inherits, such as "constructor".
     if (error.name === 'TypeError') throw invalidInput();
     throw error;
   }

@@ -9,8 +9,9 @@ import {
   WHOLE_NUMBER,
 } from '#rules';
 import { validated } from '../http/validated.js';
+import { replaceSubscriptions } from '../repositories/subscriptions.js';
+import { writeAsUser } from '../services/accounts.js';
 import { alertsAfter } from '../services/alerts.js';
-import { replaceSubscriptions } from '../services/subscriptions.js';
 
 const { modelCode, modelName } = vehicleSchema.fields;
 
@@ -30,9 +31,10 @@ export const alertRoutes = service =>
   Router()
     .put('/subscriptions', async ({ session, body }, response) => {
       const wanted = validated(subscriptionsSchema, body);
-      response.json(
-        await replaceSubscriptions(service.db, session.userId, wanted),
+      await writeAsUser(service.db, session.userId, trx =>
+        replaceSubscriptions(trx, session, wanted),
       );
+      response.json(wanted);
     })
     .get('/alerts', async ({ session, query }, response) => {
       const { after } = validated(cursorQuery, query);

@@ -10,9 +10,11 @@ import { reportRoutes } from './reports.js';
 import { alertRoutes } from './alerts.js';
 import { newsRoutes } from './news.js';
 import { searchRoutes } from './search.js';
+import { backupRoutes } from './backups.js';
 
 /** Each is `(service) => Router`. These come before the driver's token, and guard themselves. */
 export const SELF_GUARDED_ROUTES = [
+  backupRoutes,
   healthRoutes,
   signInRoutes,
   accessRoutes,

@@ -1,5 +1,6 @@
 import { ApiError } from '../http/ApiError.js';
 import { signInRequired } from '../http/guards.js';
+import { deleteSubscriptions } from '../repositories/subscriptions.js';
 import {
   claimUser,
   deleteUser,
@@ -80,10 +81,10 @@ export const deleteAccount = ({ changes }, { userId }) =>
   changes.commit(trx => erase(trx, userId));
 
 /** A guest who signs out can never return, so their data goes too. */
-export const signOut = ({ changes }, { userId, sessionId }) =>
+export const signOut = ({ changes }, session) =>
   changes.commit(async trx => {
-    const user = await claimUser(trx, userId);
-    await (user?.email
-      ? revoke(trx, { userId, sessionId })
-      : erase(trx, userId));
+    const user = await claimUser(trx, session.userId);
+    if (!user?.email) return erase(trx, session.userId);
+    await deleteSubscriptions(trx, session);
+    await revoke(trx, session);
   });

@@ -1,5 +1,5 @@
-/** Calls an API with a token. Each call gives `{ status, headers, body }`. */
-export function httpClient(url, token) {
+/** Calls an API with a token. Each call gives `{ status, headers, body }`, which `inspect` sees first. */
+export function httpClient(url, token, inspect) {
   async function call(method, path, { body, headers } = {}) {
     const response = await fetch(url + path, {
       method,
@@ -12,11 +12,13 @@ export function httpClient(url, token) {
     });
     const text = await response.text();
     const isJson = response.headers.get('Content-Type')?.includes('/json');
-    return {
+    const reply = {
       status: response.status,
       headers: response.headers,
       body: isJson ? JSON.parse(text) : text,
     };
+    inspect?.(method, path, reply);
+    return reply;
   }
 
   return {
@@ -32,7 +34,10 @@ export function httpClient(url, token) {
 }
 
 /** A client signed in as a new guest, or with `{ email, password }`. */
-export async function signIn(url, credentials) {
-  const { body } = await httpClient(url).post('/auth/session', credentials);
-  return { ...httpClient(url, body.token), user: body.user };
+export async function signIn(url, credentials, inspect) {
+  const { body } = await httpClient(url, undefined, inspect).post(
+    '/auth/session',
+    credentials,
+  );
+  return { ...httpClient(url, body.token, inspect), user: body.user };
 }

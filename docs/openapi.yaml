@@ -1,0 +1,1013 @@
+openapi: 3.1.0
+info:
+  title: evfuel API
+  version: 1.0.0
+  description: >-
+    The calls that the phone app makes. Times are ISO 8601, dates are Korean calendar days, and prices
+    are in won. Errors are worded in English or Korean by Accept-Language. See api.md for limits and sockets.
+servers:
+  - url: http://127.0.0.1:3000
+security:
+  - session: []
+
+paths:
+  /health:
+    get:
+      summary: 200 once the server can plan, else 503
+      security: []
+      responses:
+        '200':
+          description: Ready
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [status, sample]
+                properties: { status: { const: ok }, sample: { type: boolean } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /auth/session:
+    post:
+      summary: Start a guest session with {}, or sign in to an account
+      security: []
+      requestBody:
+        content:
+          application/json:
+            schema:
+              oneOf:
+                - { type: object, maxProperties: 0 }
+                - $ref: '#/components/schemas/Credentials'
+      responses:
+        '200': { $ref: '#/components/responses/Session' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      summary: Sign out. A guest's data is deleted
+      responses:
+        '204': { description: Signed out }
+        default: { $ref: '#/components/responses/Error' }
+
+  /auth/account:
+    post:
+      summary: Turn this guest into an account, keeping their data
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/Credentials' }
+      responses:
+        '200': { $ref: '#/components/responses/Session' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      summary: Delete the user with all their data, and end all their sessions
+      responses:
+        '204': { description: Deleted }
+        default: { $ref: '#/components/responses/Error' }
+
+  /stations/fuel:
+    get:
+      summary: Fuel stations near a point, nearest first
+      parameters:
+        - $ref: '#/components/parameters/lat'
+        - $ref: '#/components/parameters/lng'
+        - $ref: '#/components/parameters/radius'
+        - {
+            name: fuelType,
+            in: query,
+            description: The fuel whose cheapest stations a bounded reply must keep,
+            schema: { $ref: '#/components/schemas/FuelType' },
+          }
+        - { name: self, in: query, schema: { type: boolean } }
+        - { name: carWash, in: query, schema: { type: boolean } }
+        - { name: store, in: query, schema: { type: boolean } }
+        - {
+            name: brands,
+            in: query,
+            explode: false,
+            schema:
+              { type: array, items: { $ref: '#/components/schemas/Brand' } },
+          }
+      responses:
+        '200':
+          description: At most 500 of `total` stations
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [asOf, total, stations]
+                properties:
+                  asOf: { $ref: '#/components/schemas/Time' }
+                  total: { type: integer }
+                  stations:
+                    type: array
+                    maxItems: 500
+                    items:
+                      type: object
+                      allOf: [$ref: '#/components/schemas/FuelStation']
+                      required: [distanceKm]
+                      properties: { distanceKm: { type: number } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /stations/charge:
+    get:
+      summary: Charging stations near a point that have a matching public charger, nearest first
+      parameters:
+        - $ref: '#/components/parameters/lat'
+        - $ref: '#/components/parameters/lng'
+        - $ref: '#/components/parameters/radius'
+        - {
+            name: connectors,
+            in: query,
+            explode: false,
+            schema: { $ref: '#/components/schemas/Connectors' },
+          }
+        - {
+            name: speed,
+            in: query,
+            schema: { $ref: '#/components/schemas/Speed' },
+          }
+        - {
+            name: operators,
+            in: query,
+            explode: false,
+            schema: { type: array, items: { type: string } },
+          }
+        - {
+            name: stationTypes,
+            in: query,
+            explode: false,
+            schema:
+              {
+                type: array,
+                items: { $ref: '#/components/schemas/StationType' },
+              },
+          }
+        - { name: highway, in: query, schema: { type: boolean } }
+        - { name: parkingFee, in: query, schema: { enum: [free, paid] } }
+        - { name: availableOnly, in: query, schema: { type: boolean } }
+        - { name: cardType, in: query, schema: { enum: [ministry, member] } }
+        - {
+            name: cardOperator,
+            in: query,
+            description: Required with a member card,
+            schema: { type: string },
+          }
+      responses:
+        '200':
+          description: At most 500 of `total` stations
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [asOf, total, stations]
+                properties:
+                  asOf: { $ref: '#/components/schemas/Time' }
+                  total: { type: integer }
+                  stations:
+                    type: array
+                    maxItems: 500
+                    items:
+                      type: object
+                      allOf: [$ref: '#/components/schemas/ChargeSite']
+                      required:
+                        [distanceKm, counts, statusAt, speeds, wonPerKWh]
+                      properties:
+                        distanceKm: { type: number }
+                        counts:
+                          description: Of the matching chargers
+                          type: object
+                          required:
+                            [total, available, charging, maintenance, unknown]
+                          additionalProperties: { type: integer }
+                        statusAt: { $ref: '#/components/schemas/Time' }
+                        speeds:
+                          {
+                            type: array,
+                            items: { $ref: '#/components/schemas/Speed' },
+                          }
+                        wonPerKWh:
+                          {
+                            type: [number, 'null'],
+                            description: Of the cheapest matching charger; null when unknown,
+                          }
+        default: { $ref: '#/components/responses/Error' }
+
+  /stations:
+    get:
+      summary: Stations by id. An id that is not listed is left out
+      parameters:
+        - {
+            name: ids,
+            in: query,
+            explode: false,
+            schema: { type: array, maxItems: 200, items: { type: string } },
+          }
+      responses:
+        '200':
+          description: In the order asked
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [asOf, stations]
+                properties:
+                  asOf: { $ref: '#/components/schemas/Time' }
+                  stations:
+                    type: array
+                    items:
+                      type: object
+                      oneOf:
+                        - $ref: '#/components/schemas/FuelStation'
+                        - $ref: '#/components/schemas/ChargeStation'
+        default: { $ref: '#/components/responses/Error' }
+
+  /stations/{id}:
+    get:
+      summary: One station, with a charging station's congestion and fees
+      parameters: [$ref: '#/components/parameters/id']
+      responses:
+        '200':
+          description: The station
+          content:
+            application/json:
+              schema:
+                type: object
+                oneOf:
+                  - $ref: '#/components/schemas/FuelStation'
+                  - allOf: [$ref: '#/components/schemas/ChargeStation']
+                    required: [hourlyBusy, avgDwellMin, fees]
+                    properties:
+                      hourlyBusy:
+                        description: Percent in use for each hour in Korea; null where nothing was observed
+                        type: [array, 'null']
+                        minItems: 24
+                        maxItems: 24
+                        items:
+                          { type: [integer, 'null'], minimum: 0, maximum: 100 }
+                      avgDwellMin: { type: [integer, 'null'] }
+                      fees:
+                        {
+                          description: The operator's rates in force today,
+                          type: array,
+                          items: { $ref: '#/components/schemas/FeeRate' },
+                        }
+        default: { $ref: '#/components/responses/Error' }
+
+  /stations/{id}/chargers:
+    get:
+      summary: A station's chargers now
+      parameters: [$ref: '#/components/parameters/id']
+      responses:
+        '200':
+          description: Also the data of the socket topic `station:ID`
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [stationId, asOf, chargers]
+                properties:
+                  stationId: { type: string }
+                  asOf: { $ref: '#/components/schemas/Time' }
+                  chargers:
+                    {
+                      type: array,
+                      items: { $ref: '#/components/schemas/Charger' },
+                    }
+        default: { $ref: '#/components/responses/Error' }
+
+  /prices/{stationId}:
+    get:
+      summary: A fuel station's daily prices up to today
+      parameters:
+        - {
+            name: stationId,
+            in: path,
+            required: true,
+            schema: { type: string },
+          }
+        - {
+            name: range,
+            in: query,
+            schema: { enum: [4w, 3m, 6m, 1y], default: 4w },
+          }
+      responses:
+        '200':
+          description: Oldest first. A day that nobody reported is absent
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [stationId, range, series]
+                properties:
+                  stationId: { type: string }
+                  range: { enum: [4w, 3m, 6m, 1y] }
+                  series:
+                    type: object
+                    propertyNames: { $ref: '#/components/schemas/FuelType' }
+                    additionalProperties:
+                      type: array
+                      items:
+                        type: object
+                        required: [date, won]
+                        properties:
+                          {
+                            date: { type: string, format: date },
+                            won: { type: integer },
+                          }
+        default: { $ref: '#/components/responses/Error' }
+
+  /fees:
+    get:
+      summary: Every charging rate, past and announced, and the operators
+      responses:
+        '200':
+          description: The rates
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [rates, operators]
+                properties:
+                  rates:
+                    {
+                      type: array,
+                      items: { $ref: '#/components/schemas/FeeRate' },
+                    }
+                  operators:
+                    type: array
+                    items:
+                      type: object
+                      required: [id, name]
+                      properties:
+                        { id: { type: string }, name: { type: string } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /places:
+    get:
+      summary: Destination search
+      parameters: [$ref: '#/components/parameters/q']
+      responses:
+        '200':
+          description: The best first
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [places]
+                properties:
+                  places:
+                    type: array
+                    items:
+                      type: object
+                      allOf: [$ref: '#/components/schemas/NamedPoint']
+                      required: [kind]
+                      properties:
+                        {
+                          kind: { type: string },
+                          region: { type: [string, 'null'] },
+                        }
+        default: { $ref: '#/components/responses/Error' }
+
+  /models:
+    get:
+      summary: Search the car models of the subsidy and recall lists
+      parameters: [$ref: '#/components/parameters/q']
+      responses:
+        '200':
+          description: The best first
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [models]
+                properties:
+                  models:
+                    {
+                      type: array,
+                      items: { $ref: '#/components/schemas/Model' },
+                    }
+        default: { $ref: '#/components/responses/Error' }
+
+  /subsidies:
+    get:
+      summary: Each region's intake status, the subsidised models, and one model's amounts
+      parameters:
+        - {
+            name: modelCode,
+            in: query,
+            description: Adds `amounts`,
+            schema: { type: string },
+          }
+        - {
+            name: regionCode,
+            in: query,
+            description: Narrows `amounts`,
+            schema: { type: string },
+          }
+      responses:
+        '200':
+          description: A status that nobody has published is null
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [regions, models]
+                properties:
+                  regions:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        [
+                          regionCode,
+                          regionName,
+                          province,
+                          status,
+                          remaining,
+                          updatedAt,
+                        ]
+                      properties:
+                        regionCode: { type: string }
+                        regionName: { type: string }
+                        province: { type: string }
+                        status: { enum: [open, closed, reallocated, null] }
+                        remaining: { type: [integer, 'null'] }
+                        updatedAt: { type: [string, 'null'], format: date-time }
+                  models:
+                    {
+                      type: array,
+                      items: { $ref: '#/components/schemas/Model' },
+                    }
+                  amounts:
+                    type: array
+                    items:
+                      type: object
+                      required: [regionCode, nationalWon, localWon, totalWon]
+                      properties:
+                        regionCode: { type: string }
+                        nationalWon: { type: integer }
+                        localWon: { type: integer }
+                        totalWon: { type: integer }
+        default: { $ref: '#/components/responses/Error' }
+
+  /recalls:
+    get:
+      summary: A model's recalls, newest first. Give modelCode or modelName
+      parameters:
+        - { name: modelCode, in: query, schema: { type: string } }
+        - { name: modelName, in: query, schema: { type: string } }
+      responses:
+        '200':
+          description: '`matched: false` means that no listed name is this model, not that it has no recalls'
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [matched, matchedNames, recalls]
+                properties:
+                  matched: { type: boolean }
+                  matchedNames: { type: array, items: { type: string } }
+                  recalls:
+                    type: array
+                    items:
+                      type: object
+                      required: [id, maker, title, defect, publishedAt, periods]
+                      properties:
+                        id: { type: string }
+                        maker: { type: string }
+                        title: { type: string }
+                        defect: { type: string }
+                        publishedAt: { type: string, format: date }
+                        periods:
+                          type: array
+                          items:
+                            type: object
+                            required: [modelName, productionFrom, productionTo]
+                            properties:
+                              modelName: { type: string }
+                              productionFrom:
+                                { type: [string, 'null'], format: date }
+                              productionTo:
+                                { type: [string, 'null'], format: date }
+        default: { $ref: '#/components/responses/Error' }
+
+  /inbox:
+    get:
+      summary: The newest 100 notices, events and coupons that have not expired
+      responses:
+        '200':
+          description: Newest first
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        [
+                          id,
+                          kind,
+                          title,
+                          body,
+                          barcode,
+                          popup,
+                          receivedAt,
+                          expiresAt,
+                        ]
+                      properties:
+                        id: { type: string }
+                        kind: { enum: [notice, event, coupon] }
+                        title: { type: string }
+                        body: { type: string }
+                        barcode: { type: [string, 'null'] }
+                        popup: { type: boolean }
+                        receivedAt: { $ref: '#/components/schemas/Time' }
+                        expiresAt: { type: [string, 'null'], format: date-time }
+        default: { $ref: '#/components/responses/Error' }
+
+  /reports:
+    post:
+      summary: Report a wrong status or price
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [stationId, type]
+              properties:
+                id:
+                  {
+                    type: string,
+                    maxLength: 64,
+                    description: A report sent again with the same id is kept once,
+                  }
+                stationId: { type: string }
+                type: { enum: [wrongStatus, wrongPrice, closed, other] }
+                text: { type: string, maxLength: 500 }
+                appVersion: { type: string, maxLength: 40 }
+                createdAt: { $ref: '#/components/schemas/Time' }
+      responses:
+        '201':
+          description: Stored
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [id]
+                properties: { id: { type: string } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /favorites:
+    get:
+      summary: The user's favorites
+      responses:
+        '200': { $ref: '#/components/responses/Favorites' }
+        default: { $ref: '#/components/responses/Error' }
+    put:
+      summary: Remove some favorites, then add or replace others by station. The rest stay
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [favorites]
+              properties:
+                favorites:
+                  {
+                    type: array,
+                    maxItems: 200,
+                    items: { $ref: '#/components/schemas/Favorite' },
+                  }
+                removed:
+                  {
+                    type: array,
+                    maxItems: 200,
+                    items: { type: string },
+                    description: Station ids,
+                  }
+                editId:
+                  {
+                    type: string,
+                    maxLength: 64,
+                    description: An edit sent again with the same id is applied once,
+                  }
+      responses:
+        '200': { $ref: '#/components/responses/Favorites' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /subscriptions:
+    put:
+      summary: Replace the subsidy regions and car models of this session. A user is alerted for those of all their sessions
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/Subscriptions' }
+      responses:
+        '200':
+          description: As stored
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Subscriptions' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /alerts:
+    get:
+      summary: The user's alerts after a cursor, oldest first
+      parameters:
+        - {
+            name: after,
+            in: query,
+            description: "The last reply's cursor, or 0 for all. Without it, the reply has only the cursor to start from",
+            schema: { type: string },
+          }
+      responses:
+        '200':
+          description: At most 100. With `more`, ask again at once
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [cursor, more, alerts]
+                properties:
+                  cursor: { type: string }
+                  more: { type: boolean }
+                  alerts:
+                    {
+                      type: array,
+                      maxItems: 100,
+                      items: { $ref: '#/components/schemas/Alert' },
+                    }
+        default: { $ref: '#/components/responses/Error' }
+
+  /map/backdrop:
+    get:
+      summary: Roads and place names in a box, for a map with no tile server
+      parameters:
+        - { name: west, in: query, required: true, schema: { type: number } }
+        - { name: south, in: query, required: true, schema: { type: number } }
+        - { name: east, in: query, required: true, schema: { type: number } }
+        - { name: north, in: query, required: true, schema: { type: number } }
+      responses:
+        '200':
+          description: Bounded, the most important first
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [roads, places]
+                properties:
+                  roads:
+                    {
+                      description: A GeoJSON FeatureCollection of lines with a `class`,
+                      type: object,
+                      required: [type, features],
+                      additionalProperties: true,
+                    }
+                  places:
+                    type: array
+                    items:
+                      type: object
+                      allOf: [$ref: '#/components/schemas/NamedPoint']
+                      required: [kind]
+                      properties: { kind: { type: string } }
+        default: { $ref: '#/components/responses/Error' }
+
+components:
+  securitySchemes:
+    session: { type: http, scheme: bearer }
+
+  parameters:
+    id: { name: id, in: path, required: true, schema: { type: string } }
+    q: { name: q, in: query, schema: { type: string } }
+    lat:
+      {
+        name: lat,
+        in: query,
+        required: true,
+        schema: { type: number, minimum: -90, maximum: 90 },
+      }
+    lng:
+      {
+        name: lng,
+        in: query,
+        required: true,
+        schema: { type: number, minimum: -180, maximum: 180 },
+      }
+    radius:
+      {
+        name: radius,
+        in: query,
+        description: In km,
+        schema: { type: number, minimum: 1, maximum: 20, default: 5 },
+      }
+
+  responses:
+    Error:
+      description: A refusal or a failure
+      content:
+        application/json:
+          schema:
+            type: object
+            required: [error]
+            properties:
+              error:
+                type: object
+                required: [code, message]
+                properties:
+                  code: { type: string }
+                  message: { type: string }
+                  field: { type: string }
+    Session:
+      description: A session
+      content:
+        application/json:
+          schema:
+            type: object
+            required: [token, user, sample]
+            properties:
+              token: { type: string }
+              user:
+                type: object
+                required: [id, email]
+                properties:
+                  id: { type: string, format: uuid }
+                  email: { type: [string, 'null'] }
+              sample:
+                {
+                  type: boolean,
+                  description: Whether this server holds the sample world,
+                }
+    Favorites:
+      description: All the user's favorites, oldest first
+      content:
+        application/json:
+          schema:
+            type: object
+            required: [favorites]
+            properties:
+              favorites:
+                {
+                  type: array,
+                  items: { $ref: '#/components/schemas/Favorite' },
+                }
+
+  schemas:
+    Time: { type: string, format: date-time }
+    FuelType: { enum: [gasoline, premium, diesel, lpg] }
+    Brand: { enum: [sk, gs, hyundai, soil, thrifty, nh, e1, other] }
+    Speed: { enum: [fast, slow] }
+    StationKind: { enum: [fuel, charge] }
+    StationType:
+      {
+        enum:
+          [
+            public,
+            parking,
+            restStop,
+            tourism,
+            commercial,
+            garage,
+            residential,
+            neighbourhood,
+            education,
+            other,
+          ],
+      }
+    Connectors:
+      { type: array, items: { enum: [dcCombo, chademo, acSlow, nacs] } }
+
+    NamedPoint:
+      type: object
+      required: [name, lat, lng]
+      properties:
+        { name: { type: string }, lat: { type: number }, lng: { type: number } }
+
+    Credentials:
+      type: object
+      required: [email, password]
+      properties:
+        email: { type: string, format: email, maxLength: 254 }
+        password: { type: string, minLength: 8, maxLength: 128 }
+
+    Prices:
+      description: Won per litre. A fuel that is not sold is absent
+      type: object
+      propertyNames: { $ref: '#/components/schemas/FuelType' }
+      additionalProperties: { type: integer, minimum: 1 }
+
+    FuelStation:
+      type: object
+      required:
+        [
+          id,
+          kind,
+          name,
+          brand,
+          brandName,
+          address,
+          lat,
+          lng,
+          prices,
+          prevPrices,
+          isSelf,
+          hasCarWash,
+          hasStore,
+          isHighway,
+          qualityCertified,
+          sanctionListed,
+          updatedAt,
+        ]
+      properties:
+        id: { type: string }
+        kind: { const: fuel }
+        name: { type: string }
+        brand: { $ref: '#/components/schemas/Brand' }
+        brandName: { type: string }
+        address: { type: string }
+        lat:
+          {
+            type: [number, 'null'],
+            description: 'Null for a station with no known position, which is found only by id',
+          }
+        lng: { type: [number, 'null'] }
+        prices: { $ref: '#/components/schemas/Prices' }
+        prevPrices: { $ref: '#/components/schemas/Prices' }
+        isSelf: { type: [boolean, 'null'], description: Null is unknown }
+        hasCarWash: { type: [boolean, 'null'] }
+        hasStore: { type: [boolean, 'null'] }
+        isHighway: { type: boolean }
+        qualityCertified: { type: boolean }
+        sanctionListed: { type: boolean }
+        updatedAt: { $ref: '#/components/schemas/Time' }
+
+    ChargeSite:
+      type: object
+      allOf: [$ref: '#/components/schemas/NamedPoint']
+      required:
+        [
+          id,
+          kind,
+          address,
+          operator,
+          operatorName,
+          stationType,
+          isHighway,
+          parkingFee,
+          hoursText,
+        ]
+      properties:
+        id: { type: string }
+        kind: { const: charge }
+        address: { type: string }
+        operator: { type: string }
+        operatorName: { type: string }
+        stationType: { $ref: '#/components/schemas/StationType' }
+        isHighway: { type: boolean }
+        parkingFee: { enum: [free, paid, unknown] }
+        hoursText: { type: string }
+
+    ChargeStation:
+      type: object
+      allOf: [$ref: '#/components/schemas/ChargeSite']
+      required: [chargers]
+      properties:
+        chargers:
+          { type: array, items: { $ref: '#/components/schemas/Charger' } }
+
+    Charger:
+      type: object
+      required: [id, speed, kw, connectors, status, statusAt, restricted]
+      properties:
+        id: { type: string }
+        speed: { $ref: '#/components/schemas/Speed' }
+        kw: { type: [number, 'null'] }
+        connectors: { $ref: '#/components/schemas/Connectors' }
+        status:
+          {
+            enum: [available, charging, maintenance, unknown],
+            description: Unknown once statusAt is over 30 minutes old,
+          }
+        statusAt: { $ref: '#/components/schemas/Time' }
+        restricted: { type: boolean }
+
+    FeeRate:
+      description: speed, minKw and maxKw (exclusive) each narrow the rate when they are not null
+      type: object
+      required: [operator, speed, minKw, maxKw, cardType, wonPerKWh, validFrom]
+      properties:
+        operator: { type: string }
+        speed: { enum: [fast, slow, null] }
+        minKw: { type: [number, 'null'] }
+        maxKw: { type: [number, 'null'] }
+        cardType: { enum: [ministry, member, roaming] }
+        wonPerKWh: { type: number }
+        validFrom: { type: string, format: date }
+
+    Model:
+      type: object
+      required: [modelCode, modelName, maker]
+      properties:
+        {
+          modelCode: { type: string },
+          modelName: { type: string },
+          maker: { type: string },
+        }
+
+    Favorite:
+      type: object
+      required: [kind, stationId]
+      properties:
+        id: { type: string, maxLength: 64 }
+        kind: { $ref: '#/components/schemas/StationKind' }
+        stationId: { type: string, maxLength: 64 }
+        nickname: { type: [string, 'null'], maxLength: 30 }
+        fuelType:
+          {
+            enum: [gasoline, premium, diesel, lpg, null],
+            description: The fuel that alerts; by default the first that the station sells,
+          }
+        targetPrice: { type: [integer, 'null'], minimum: 100, maximum: 9999 }
+        notifyFreeSlot: { type: boolean }
+
+    Subscriptions:
+      type: object
+      required: [subsidyRegions, models]
+      properties:
+        subsidyRegions: { type: array, maxItems: 200, items: { type: string } }
+        models:
+          type: array
+          maxItems: 100
+          items:
+            type: object
+            required: [modelName]
+            properties:
+              { modelCode: { type: string }, modelName: { type: string } }
+
+    Alert:
+      type: object
+      required: [id, type, targetId, data, createdAt, stillTrue]
+      properties:
+        id: { type: string }
+        type:
+          { enum: [priceChange, targetPrice, freeSlot, subsidy, recall, inbox] }
+        targetId:
+          {
+            type: string,
+            description: 'The station, region, recall or inbox item',
+          }
+        createdAt: { $ref: '#/components/schemas/Time' }
+        stillTrue:
+          {
+            type: boolean,
+            description: 'False when it no longer holds, or a later alert replaces it',
+          }
+        data:
+          type: object
+          oneOf:
+            - title: priceChange and targetPrice
+              required:
+                [stationName, fuelType, fromWon, toWon, targetWon, underTarget]
+              properties:
+                stationName: { type: string }
+                fuelType: { $ref: '#/components/schemas/FuelType' }
+                fromWon: { type: [integer, 'null'] }
+                toWon: { type: integer }
+                targetWon: { type: [integer, 'null'] }
+                underTarget:
+                  {
+                    type: boolean,
+                    description: A further drop below a target that has already alerted,
+                  }
+            - title: freeSlot
+              required: [stationName, available]
+              properties:
+                { stationName: { type: string }, available: { type: integer } }
+            - title: subsidy
+              required: [regionName, status, remaining]
+              properties:
+                {
+                  regionName: { type: string },
+                  status: { enum: [open, reallocated] },
+                  remaining: { type: [integer, 'null'] },
+                }
+            - title: recall
+              required: [modelName, modelCode, title]
+              properties:
+                {
+                  modelName: { type: string },
+                  modelCode: { type: [string, 'null'] },
+                  title: { type: string },
+                }
+            - title: inbox
+              required: [kind, title]
+              properties:
+                {
+                  kind: { enum: [notice, event, coupon] },
+                  title: { type: string },
+                }

@@ -1,0 +1,456 @@
+import fc from 'fast-check';
+import { sql } from 'kysely';
+import { DAY_MS, koreanDate } from '#rules';
+import {
+  deleteRecall,
+  saveFuelPrices,
+  saveModelSubsidies,
+  saveRecalls,
+  saveSubsidyStatuses,
+} from '#api/ingest/index.js';
+import { prune } from '#api/services/housekeeping.js';
+import { publishInboxItem } from '#api/services/inbox.js';
+import { setUpApi } from './support/describedApi.js';
+import { charger } from './support/smallWorld.js';
+import { connectSocket } from './support/socketClient.js';
+
+const api = setUpApi({ settings: { callsPerMinute: 100_000 } });
+
+/** A driver whose `news()` gives the alerts since it was last called. */
+async function driverWith({
+  favorites = [],
+  subsidyRegions = [],
+  models = [],
+}) {
+  const driver = await api.guest();
+  let { cursor } = (await driver.get('/alerts')).body;
+  await driver.put('/favorites', { favorites });
+  await driver.put('/subscriptions', { subsidyRegions, models });
+  driver.news = async () => {
+    const { body } = await driver.get('/alerts', { after: cursor });
+    cursor = body.cursor;
+    return body.more ? [...body.alerts, ...(await driver.news())] : body.alerts;
+  };
+  return driver;
+}
+
+let stations = 0;
+async function watchedFuel(favorite) {
+  const stationId = `F${++stations}`;
+  await api.addFuel([
+    { id: stationId, prices: { gasoline: 1620, diesel: 1500 } },
+  ]);
+  const driver = await driverWith({
+    favorites: [{ kind: 'fuel', stationId, ...favorite }],
+  });
+  const move = gasoline => api.setPrices(stationId, { gasoline });
+  const typesAfter = async won => (
+    await move(won),
+    (await driver.news()).map(({ type }) => type)
+  );
+  return { stationId, driver, move, typesAfter };
+}
+
+async function watchedCharge(chargers, notifyFreeSlot = true) {
+  const stationId = `C${++stations}`;
+  await api.addCharge([{ id: stationId, chargers }]);
+  const driver = await driverWith({
+    favorites: [{ kind: 'charge', stationId, notifyFreeSlot }],
+  });
+  return {
+    stationId,
+    driver,
+    set: statuses => api.setStatuses(stationId, statuses),
+  };
+}
+
+describe('prices', () => {
+  test('a target alerts once, and again only after the price has been above it', async () => {
+    const { stationId, driver, move, typesAfter } = await watchedFuel({
+      targetPrice: 1600,
+    });
+    await move(1590);
+    expect(await driver.news()).toMatchObject([
+      {
+        type: 'targetPrice',
+        targetId: stationId,
+        stillTrue: true,
+        data: {
+          stationName: `${stationId} 주유소`,
+          fromWon: 1620,
+          toWon: 1590,
+          targetWon: 1600,
+        },
+      },
+    ]);
+    await move(1580);
+    expect(await driver.news()).toMatchObject([
+      { type: 'priceChange', data: { underTarget: true } },
+    ]);
+    expect(await typesAfter(1600)).toEqual(['priceChange']);
+    expect(await typesAfter(1601)).toEqual(['priceChange']);
+    expect(await typesAfter(1600)).toEqual(['targetPrice']);
+  });
+
+  test('saving a favorite again leaves its target spent; a new target is armed', async () => {
+    const { stationId, driver, typesAfter } = await watchedFuel({
+      targetPrice: 1600,
+    });
+    const save = fields =>
+      driver.put('/favorites', {
+        favorites: [{ kind: 'fuel', stationId, ...fields }],
+      });
+    await typesAfter(1590);
+    await save({ targetPrice: 1600, nickname: '단골' });
+    expect(await typesAfter(1580)).toEqual(['priceChange']);
+    await save({ targetPrice: 1570 });
+    expect(await typesAfter(1560)).toEqual(['targetPrice']);
+  });
+
+  test('the same price, another fuel, past days and a withdrawn fuel alert nobody', async () => {
+    const { stationId, driver, move } = await watchedFuel({
+      targetPrice: 1600,
+    });
+    await api.setPrices(stationId, { gasoline: 1620, diesel: 1400 });
+    await api.write(saveFuelPrices, [
+      { stationId, prices: { gasoline: 1000 }, at: Date.now() - DAY_MS },
+    ]);
+    await move(0);
+    expect(await driver.news()).toEqual([]);
+  });
+
+  test('a closed app gets every alert, and only what still holds is marked true', async () => {
+    const { driver, move } = await watchedFuel({ targetPrice: 1600 });
+    for (const won of [1590, 1610, 1590, 1610]) await move(won);
+    expect(
+      (await driver.news()).map(({ type, stillTrue }) => [type, stillTrue]),
+    ).toEqual([
+      ['targetPrice', false],
+      ['priceChange', false],
+      ['targetPrice', false],
+      ['priceChange', true],
+    ]);
+  });
+
+  test('any run of prices gives one alert for each move, a target on each crossing', async () => {
+    const run = fc.array(fc.constantFrom(1590, 1600, 1601, 1620), {
+      minLength: 6,
+      maxLength: 10,
+    });
+    await fc.assert(
+      fc.asyncProperty(run, async prices => {
+        const { driver, move } = await watchedFuel({ targetPrice: 1600 });
+        for (const won of prices) await move(won);
+        const expected = prices.flatMap((won, index) => {
+          const before = prices[index - 1] ?? 1620;
+          if (won === before) return [];
+          return won <= 1600 && before > 1600 ? 'targetPrice' : 'priceChange';
+        });
+        expect((await driver.news()).map(({ type }) => type)).toEqual(expected);
+      }),
+      { seed: 7, numRuns: 6 },
+    );
+  });
+});
+
+describe('free slots', () => {
+  const busy = id => charger(id, 'charging');
+
+  test('only the first charger to free up alerts', async () => {
+    const { driver, set } = await watchedCharge([
+      busy('A'),
+      busy('B'),
+      busy('C'),
+    ]);
+    await set({ A: 'available', B: 'available' });
+    expect(await driver.news()).toMatchObject([
+      { type: 'freeSlot', stillTrue: true, data: { available: 2 } },
+    ]);
+    await set({ A: 'available', C: 'available' });
+    await set({ A: 'charging', B: 'charging' });
+    await set({ A: 'available', C: 'charging' });
+    expect(await driver.news()).toEqual([]);
+  });
+
+  test('a slot that is taken again before the app looks is no longer true', async () => {
+    const { driver, set } = await watchedCharge([busy('A')]);
+    await set({ A: 'available' });
+    await set({ A: 'charging' });
+    expect(await driver.news()).toMatchObject([
+      { type: 'freeSlot', stillTrue: false },
+    ]);
+  });
+
+  test('a restricted charger neither alerts nor hides a public one', async () => {
+    const { driver, set } = await watchedCharge([
+      busy('A'),
+      { ...busy('R'), restricted: true },
+    ]);
+    await set({ R: 'available' });
+    expect(await driver.news()).toEqual([]);
+    await set({ A: 'available' });
+    expect(await driver.news()).toMatchObject([{ data: { available: 1 } }]);
+  });
+
+  test('with the switch off there is no alert', async () => {
+    const { driver, set } = await watchedCharge([busy('A')], false);
+    await set({ A: 'available' });
+    expect(await driver.news()).toEqual([]);
+  });
+});
+
+describe('news', () => {
+  test('a region alerts its subscribers when it reopens', async () => {
+    const amount = {
+      modelName: '가상 EV',
+      maker: '가상',
+      year: 2026,
+      nationalWon: 1,
+      localWon: 1,
+    };
+    await api.write(saveModelSubsidies, [
+      { ...amount, regionCode: '1100', regionName: '서울특별시' },
+    ]);
+    const set = (status, remaining) =>
+      api.write(saveSubsidyStatuses, [
+        { regionCode: '1100', status, remaining },
+      ]);
+    const [seoul, busan] = [
+      await driverWith({ subsidyRegions: ['1100'] }),
+      await driverWith({ subsidyRegions: ['2600'] }),
+    ];
+    await set('open', 5);
+    await set('closed', 0);
+    await set('reallocated', 300);
+    await set('reallocated', 290);
+    expect(await seoul.news()).toMatchObject([
+      {
+        type: 'subsidy',
+        targetId: '1100',
+        stillTrue: true,
+        data: { remaining: 300 },
+      },
+    ]);
+    for (const status of ['closed', 'open', 'closed']) await set(status, 0);
+    expect(await seoul.news()).toMatchObject([
+      { stillTrue: false, data: { status: 'open' } },
+    ]);
+    expect(await busan.news()).toEqual([]);
+  });
+
+  test('only a new recall alerts, once for each owner of that model', async () => {
+    const recall = (id, publishedAt = koreanDate(Date.now())) => ({
+      id,
+      publishedAt,
+      maker: '현대',
+      title: id,
+      defect: id,
+      periods: ['아이오닉5 (NE)', '아이오닉5NE)'].map(modelName => ({
+        modelName,
+      })),
+    });
+    await api.write(saveRecalls, [recall('before')]);
+    const owner = await driverWith({
+      models: [
+        { modelName: 'Ioniq 5' },
+        { modelName: '둘째 차', modelCode: '아이오닉5' },
+      ],
+    });
+    const other = await driverWith({ models: [{ modelName: '아이오닉6' }] });
+    await api.write(
+      saveRecalls,
+      [recall('history', '2019-05-01'), recall('before')],
+      { archive: true },
+    );
+    expect(await owner.news()).toEqual([]);
+
+    await api.write(saveRecalls, [recall('fresh'), recall('mistaken')]);
+    await api.write(deleteRecall, 'mistaken');
+    expect(await owner.news()).toMatchObject([
+      {
+        type: 'recall',
+        targetId: 'fresh',
+        stillTrue: true,
+        data: { modelName: 'Ioniq 5', title: 'fresh' },
+      },
+      { targetId: 'mistaken', stillTrue: false },
+    ]);
+    expect(await other.news()).toEqual([]);
+  });
+
+  test("an account hears of each phone's cars until that phone signs out", async () => {
+    const credentials = { email: 'two@example.com', password: 'two phones' };
+    const first = await driverWith({ models: [{ modelName: '레이' }] });
+    await first.post('/auth/account', credentials);
+    const second = await api.guest(credentials);
+    await second.put('/subscriptions', {
+      subsidyRegions: [],
+      models: [{ modelName: '니로' }],
+    });
+    const recallBoth = defect =>
+      api.write(
+        saveRecalls,
+        ['레이', '니로'].map(modelName => ({
+          maker: '기아',
+          defect: defect + modelName,
+          publishedAt: koreanDate(Date.now()),
+          periods: [{ modelName }],
+        })),
+      );
+
+    await recallBoth('제동');
+    expect(await first.news()).toHaveLength(2);
+    await second.delete('/auth/session');
+    await recallBoth('조향');
+    expect(await first.news()).toMatchObject([{ data: { modelName: '레이' } }]);
+  });
+
+  test('an inbox item alerts everyone once, and an edit or a back-dated item nobody', async () => {
+    const driver = await driverWith({});
+    const item = { id: 'hello', kind: 'notice', title: '안내', body: '' };
+    for (const fields of [
+      {},
+      { title: '고침' },
+      { id: 'old', publishedAt: '2026-01-01T00:00:00Z' },
+    ])
+      await api.write(publishInboxItem, { ...item, ...fields });
+    expect(await driver.news()).toMatchObject([
+      { type: 'inbox', targetId: 'hello', data: { title: '안내' } },
+    ]);
+  });
+});
+
+describe('the cursor', () => {
+  test('a reader loses none and gets none twice while slow and fast writers overlap', async () => {
+    const driver = await driverWith({});
+    const ids = Array.from({ length: 130 }, (_, index) => `item${index}`);
+    let isWriting = true;
+    const writeEvery = async (step, offset) => {
+      for (const id of ids.filter((_, index) => index % step === offset))
+        await api.service.db.transaction().execute(async trx => {
+          await publishInboxItem(trx, {
+            id,
+            kind: 'notice',
+            title: id,
+            body: '',
+          });
+          await sql`SELECT pg_sleep(${offset * 0.003})`.execute(trx);
+        });
+    };
+    const writers = Promise.all(
+      [0, 1, 2, 3].map(offset => writeEvery(4, offset)),
+    ).finally(() => (isWriting = false));
+    const sleeper = await driverWith({});
+    const seen = [];
+    while (isWriting) seen.push(...(await driver.news()));
+    await writers;
+    seen.push(...(await driver.news()));
+
+    expect(seen.map(({ targetId }) => targetId).sort()).toEqual(ids.toSorted());
+    const { body } = await sleeper.get('/alerts', { after: seen[0].id });
+    expect(body).toMatchObject({ more: true, cursor: seen[100].id });
+  });
+
+  test('pruning removes the old and keeps the feed and cursors working', async () => {
+    const { db, changes } = api.service;
+    const { driver, move, typesAfter } = await watchedFuel({
+      targetPrice: 1600,
+    });
+    await typesAfter(1590);
+    for (const table of ['alerts', 'changes'])
+      await db
+        .updateTable(table)
+        .set({ createdAt: sql`now() - interval '31 days'` })
+        .execute();
+    await changes.commit(prune);
+    expect((await driver.get('/alerts', { after: 0 })).body.alerts).toEqual([]);
+    expect(await db.selectFrom('changes').select('id').execute()).toHaveLength(
+      1,
+    );
+    await move(1580);
+    expect(await driver.news()).toMatchObject([
+      { type: 'priceChange', stillTrue: true },
+    ]);
+  });
+});
+
+describe('sockets', () => {
+  test("a station's topic carries its chargers until it is left", async () => {
+    const [one, other] = [
+      await watchedCharge([charger('A')], false),
+      await watchedCharge([charger('A')], false),
+    ];
+    const client = await connectSocket(one.driver);
+    for (const { stationId } of [one, other])
+      expect(await client.subscribe(`station:${stationId}`)).toEqual({
+        ok: true,
+      });
+
+    await one.set({ A: 'charging' });
+    const { chargers } = (
+      await one.driver.get(`/stations/${one.stationId}/chargers`)
+    ).body;
+    expect(await client.nextMessage()).toMatchObject({
+      topic: `station:${one.stationId}`,
+      data: { chargers },
+    });
+    await client.socket.emitWithAck('unsubscribe', `station:${one.stationId}`);
+    await one.set({ A: 'available' });
+    await other.set({ A: 'maintenance' });
+    expect((await client.nextMessage()).data).toMatchObject({
+      stationId: other.stationId,
+      chargers: [{ status: 'maintenance' }],
+    });
+  });
+
+  test("the alerts topic tells of the user's own alerts and of inbox items, not of others'", async () => {
+    const [mine, theirs] = [await watchedFuel(), await watchedFuel()];
+    const client = await connectSocket(mine.driver);
+    await client.subscribe('alerts');
+    await theirs.move(1500);
+    await mine.move(1500);
+    await api.write(publishInboxItem, {
+      kind: 'event',
+      title: '행사',
+      body: '',
+    });
+    const hints = [await client.nextMessage(), await client.nextMessage()];
+    expect(hints).toEqual(
+      (await mine.driver.news()).map(({ id }) => ({
+        topic: 'alerts',
+        data: { cursor: id },
+      })),
+    );
+  });
+
+  test('a socket needs a live session and a real topic', async () => {
+    await expect(
+      connectSocket({ url: api.url, token: 'made up' }),
+    ).rejects.toMatchObject({ data: { code: 'signInRequired' } });
+    const [driver, other] = [await api.guest(), await api.guest()];
+    const client = await connectSocket(driver);
+    for (const topic of [
+      `alerts:${other.user.id}`,
+      'station:gone',
+      { not: 'text' },
+    ])
+      expect((await client.subscribe(topic)).ok).toBe(false);
+    await driver.delete('/auth/session');
+    expect(await client.dropped).toBe('io server disconnect');
+  });
+
+  test('topics and connections are limited', async () => {
+    const ids = Array.from({ length: 51 }, (_, index) => `many${index}`);
+    await api.addCharge(ids.map(id => ({ id })));
+    const driver = await api.guest();
+    const client = await connectSocket(driver);
+    const acks = await Promise.all(
+      ids.map(id => client.subscribe(`station:${id}`)),
+    );
+    expect(acks.map(({ ok }) => ok)).toEqual([...Array(50).fill(true), false]);
+    for (let open = 1; open < 20; open++) await connectSocket(driver);
+    await expect(connectSocket(driver)).rejects.toMatchObject({
+      data: { code: 'tooManyRequests' },
+    });
+  });
+});

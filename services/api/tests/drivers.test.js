@@ -1,0 +1,331 @@
+import { sql } from 'kysely';
+import {
+  saveModelSubsidies,
+  saveRecalls,
+  saveSubsidyStatuses,
+} from '#api/ingest/index.js';
+import { publishInboxItem } from '#api/services/inbox.js';
+import { setUpApi } from './support/describedApi.js';
+
+const api = setUpApi();
+const fuel = (stationId, more) => ({ kind: 'fuel', stationId, ...more });
+const stationIds = ({ body }) =>
+  body.favorites.map(({ stationId }) => stationId);
+const account = name => ({
+  email: `${name}@example.com`,
+  password: '비밀 번호 1234',
+});
+
+beforeAll(() =>
+  api.addFuel([{ id: 'F1' }, { id: 'LPG', prices: { lpg: 990 } }]),
+);
+
+/** The tables that hold a row of this user's. */
+async function tablesHolding({ id }) {
+  const { db } = api.service;
+  const { rows } = await sql`
+    SELECT table_name FROM information_schema.columns WHERE column_name = 'user_id' AND table_schema = 'public' ORDER BY 1`.execute(
+    db,
+  );
+  const holding = [];
+  for (const [table, column] of [
+    ['users', 'id'],
+    ...rows.map(row => [row.tableName, 'userId']),
+  ])
+    if (
+      await db
+        .selectFrom(table)
+        .select(column)
+        .where(column, '=', id)
+        .executeTakeFirst()
+    )
+      holding.push(table);
+  return holding;
+}
+
+describe('accounts', () => {
+  test('a guest becomes an account with their favorites, and signs in elsewhere', async () => {
+    const guest = await api.guest();
+    expect(guest.user.email).toBeNull();
+    await guest.put('/favorites', { favorites: [fuel('F1')] });
+    const created = await guest.post('/auth/account', account(' Keeper'));
+    expect(created.body.user).toEqual({
+      id: guest.user.id,
+      email: 'keeper@example.com',
+    });
+
+    const otherPhone = await api.guest(account('KEEPER'));
+    expect(stationIds(await otherPhone.get('/favorites'))).toEqual(['F1']);
+    expect((await guest.post('/auth/account', account('keeper'))).status).toBe(
+      200,
+    );
+    expect(
+      (await guest.post('/auth/account', account('second'))).body.error.code,
+    ).toBe('hasAccount');
+
+    await guest.delete('/auth/session');
+    const headers = { Authorization: `Bearer ${created.body.token}` };
+    expect((await guest.get('/favorites')).status).toBe(401);
+    expect((await guest.call('GET', '/favorites', { headers })).status).toBe(
+      401,
+    );
+    expect(stationIds(await otherPhone.get('/favorites'))).toEqual(['F1']);
+  });
+
+  test('of two guests who race for one email, one gets it', async () => {
+    const guests = [await api.guest(), await api.guest()];
+    const replies = await Promise.all(
+      guests.map(guest => guest.post('/auth/account', account('race'))),
+    );
+    expect(replies.map(({ body }) => body.error?.code).sort()).toEqual([
+      'emailTaken',
+      undefined,
+    ]);
+  });
+
+  test('a wrong password and an unknown email read alike, and guessing is stopped', async () => {
+    await (await api.guest()).post('/auth/account', account('guessed'));
+    const guess = name =>
+      api.anonymous.post('/auth/session', {
+        ...account(name),
+        password: 'not the one',
+      });
+    const [unknown, ...wrong] = await Promise.all([
+      guess('nobody'),
+      ...Array.from({ length: 10 }, () => guess('guessed')),
+    ]);
+    for (const { status, body } of wrong)
+      expect([status, body]).toEqual([401, unknown.body]);
+    expect((await guess(' GUESSED')).status).toBe(429);
+    expect((await guess('nobody')).status).toBe(401);
+  });
+
+  test.each([
+    [{ email: 'a@example.com' }, 'password'],
+    [{ email: 'nonsense', password: 'long enough' }, 'email'],
+    [{ email: 'a@example.com', password: 'short' }, 'password'],
+  ])('%j never gives a session', async (body, field) => {
+    expect(await api.anonymous.post('/auth/session', body)).toMatchObject({
+      status: 400,
+      body: { error: { field } },
+    });
+  });
+
+  test.each([
+    ['deleting an account', '/auth/account', account('leaver')],
+    ['signing a guest out', '/auth/session', undefined],
+  ])('%s leaves none of its data or sessions', async (_, path, credentials) => {
+    const driver = await api.guest();
+    if (credentials) await driver.post('/auth/account', credentials);
+    const otherPhone = credentials ? await api.guest(credentials) : driver;
+    await driver.put('/favorites', { favorites: [fuel('F1')], editId: 'one' });
+    await driver.put('/subscriptions', {
+      subsidyRegions: ['1100'],
+      models: [{ modelName: '레이' }],
+    });
+    await driver.post('/reports', { stationId: 'F1', type: 'closed' });
+    await api.setPrices('F1', { gasoline: credentials ? 1601 : 1602 });
+    expect(await tablesHolding(driver.user)).toHaveLength(7);
+
+    expect((await driver.delete(path)).status).toBe(204);
+    expect(await tablesHolding(driver.user)).toEqual([]);
+    expect((await otherPhone.get('/favorites')).status).toBe(401);
+  });
+});
+
+describe('favorites', () => {
+  test('an edit names only what it changes, and keeps the order', async () => {
+    const driver = await api.guest();
+    await driver.put('/favorites', {
+      favorites: [
+        fuel('F1'),
+        fuel('LPG'),
+        { kind: 'charge', stationId: 'C1', notifyFreeSlot: true },
+      ],
+    });
+    const nickname = `집 앞'); --<b>`;
+    const { body } = await driver.put('/favorites', {
+      favorites: [fuel('F1', { nickname, targetPrice: '1,600' })],
+      removed: ['C1'],
+    });
+    expect(body.favorites).toMatchObject([
+      { stationId: 'F1', nickname, targetPrice: 1600, fuelType: 'gasoline' },
+      { stationId: 'LPG', nickname: null, targetPrice: null, fuelType: 'lpg' },
+    ]);
+    expect((await driver.put('/favorites', body)).body).toEqual(body);
+  });
+
+  test('a repeated edit does not undo a later one', async () => {
+    const driver = await api.guest();
+    const add = { favorites: [fuel('F1')], editId: 'add' };
+    await driver.put('/favorites', add);
+    await driver.put('/favorites', {
+      favorites: [],
+      removed: ['F1'],
+      editId: 'remove',
+    });
+    expect(stationIds(await driver.put('/favorites', add))).toEqual([]);
+  });
+
+  test('the limit holds under concurrent edits, and a refused edit changes nothing', async () => {
+    const driver = await api.guest();
+    const many = prefix => ({
+      favorites: Array.from({ length: 150 }, (_, index) =>
+        fuel(prefix + index),
+      ),
+    });
+    const replies = await Promise.all(
+      ['a', 'b'].map(prefix => driver.put('/favorites', many(prefix))),
+    );
+    expect(replies.map(({ body }) => body.error?.code).sort()).toEqual([
+      'tooManyFavorites',
+      undefined,
+    ]);
+    expect(stationIds(await driver.get('/favorites'))).toHaveLength(150);
+  });
+});
+
+describe('reports', () => {
+  test('a report is kept once, however often it is sent', async () => {
+    const driver = await api.guest();
+    const report = {
+      id: 'r1',
+      stationId: 'F1',
+      type: 'wrongPrice',
+      text: '가'.repeat(500),
+      createdAt: '2026-03-01T09:00:00Z',
+    };
+    const replies = await Promise.all(
+      [1, 2, 3].map(() => driver.post('/reports', report)),
+    );
+    expect(replies.map(({ status, body }) => [status, body.id])).toEqual(
+      Array(3).fill([201, 'r1']),
+    );
+    const rows = await api.service.db
+      .selectFrom('reports')
+      .selectAll()
+      .where('userId', '=', driver.user.id)
+      .execute();
+    expect(rows.map(row => [row.text, row.createdAt.toISOString()])).toEqual([
+      [report.text, '2026-03-01T09:00:00.000Z'],
+    ]);
+  });
+
+  test.each([
+    [{ text: 'x'.repeat(501) }, 400],
+    [{ text: 'a\0b' }, 400],
+    [{ text: 'half an emoji \ud83d' }, 201],
+    [{ createdAt: '0000-01-01T00:00:00Z' }, 201],
+    [{ type: 'praise' }, 400],
+    [{ stationId: 'gone' }, 404],
+  ])('case %# gets the right status', async (fields, status) => {
+    const reply = await (
+      await api.guest()
+    ).post('/reports', { stationId: 'F1', type: 'other', ...fields });
+    expect(reply.status).toBe(status);
+  });
+});
+
+describe('news', () => {
+  let driver;
+  beforeAll(async () => {
+    driver = await api.guest();
+  });
+
+  test('subsidies add up by model and region, and an unpublished status is null', async () => {
+    const amount = {
+      modelName: '가상 EV',
+      maker: '가상',
+      year: 2026,
+      nationalWon: 5_700_000,
+    };
+    await api.write(saveModelSubsidies, [
+      {
+        ...amount,
+        regionCode: '1100',
+        regionName: '서울특별시',
+        localWon: 1_710_000,
+      },
+      {
+        ...amount,
+        regionCode: '2600',
+        regionName: '부산광역시',
+        localWon: 2_000_000,
+      },
+    ]);
+    await api.write(saveSubsidyStatuses, [
+      { regionCode: '1100', status: 'closed', remaining: 12 },
+    ]);
+
+    const { body } = await driver.get('/subsidies');
+    expect(body.regions).toMatchObject([
+      { status: 'closed', remaining: 12 },
+      { status: null, remaining: null },
+    ]);
+    const { modelCode } = body.models[0];
+    const totals = async query =>
+      (await driver.get('/subsidies', query)).body.amounts.map(
+        ({ totalWon }) => totalWon,
+      );
+    expect(await totals({ modelCode })).toEqual([7_410_000, 7_700_000]);
+    expect(await totals({ modelCode, regionCode: '2600' })).toEqual([
+      7_700_000,
+    ]);
+  });
+
+  test("recalls follow the model's spellings, with only its own production periods", async () => {
+    const period = modelName => ({
+      modelName,
+      productionFrom: '2021-01-01',
+      productionTo: null,
+    });
+    const recall = (id, publishedAt, ...names) => ({
+      id,
+      maker: '현대',
+      defect: id,
+      publishedAt,
+      periods: names.map(period),
+    });
+    await api.write(saveRecalls, [
+      recall('both', '2024-03-01', '아이오닉5 (NE)', '아이오닉6'),
+      recall('five', '2025-03-01', '아이오닉 5'),
+      recall('six', '2025-04-01', '아이오닉6'),
+    ]);
+    expect(
+      (await driver.get('/recalls', { modelName: 'Ioniq 5' })).body.recalls,
+    ).toMatchObject([
+      { id: 'five' },
+      { id: 'both', periods: [period('아이오닉5 (NE)')] },
+    ]);
+    expect(
+      (await driver.get('/recalls', { modelCode: '아이오닉6' })).body.recalls,
+    ).toHaveLength(2);
+    expect(
+      (await driver.get('/recalls', { modelName: '내 차' })).body.matched,
+    ).toBe(false);
+    expect((await driver.get('/recalls')).status).toBe(400);
+  });
+
+  test('the inbox is newest first, without what has expired, and an edit keeps its date', async () => {
+    const publish = item =>
+      api.write(publishInboxItem, {
+        kind: 'notice',
+        title: item.id,
+        body: '',
+        ...item,
+      });
+    await publish({ id: 'old', publishedAt: '2026-01-01T00:00:00Z' });
+    await publish({ id: 'over', expiresAt: '2026-01-01T00:00:00Z' });
+    await publish({
+      id: 'coupon',
+      kind: 'coupon',
+      barcode: '8801234',
+      popup: true,
+    });
+    await publish({ id: 'old', title: 'edited' });
+    expect((await driver.get('/inbox')).body.items).toMatchObject([
+      { id: 'coupon', barcode: '8801234', popup: true },
+      { title: 'edited', receivedAt: '2026-01-01T00:00:00.000Z' },
+    ]);
+  });
+});
