@@ -1,5 +1,7 @@
+// Runs as a worker, so that a server keeps none of the memory that generating takes.
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { workerData } from 'node:worker_threads';
 import { sql } from 'kysely';
 import { SAMPLE_MARKER } from '#api/config/settings.js';
 import { publishInboxItem } from '#api/services/inbox.js';
@@ -78,7 +80,7 @@ async function storeLists(trx, asOf) {
 }
 
 /** Generates the sample world into the empty `dataDir`, through the code that stores real data. */
-export async function buildWorld(dataDir, key) {
+async function buildWorld({ dataDir, key }) {
   const network = drawRoadNetwork();
   const stations = {
     fuel: placeFuelStations(network),
@@ -118,3 +120,5 @@ export async function buildWorld(dataDir, key) {
     await store.close();
   }
 }
+
+await buildWorld(workerData);

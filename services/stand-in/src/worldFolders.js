@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { once } from 'node:events';
 import {
   accessSync,
   constants,
@@ -17,11 +18,13 @@ import { createRequire } from 'node:module';
 import os from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { Worker } from 'node:worker_threads';
 import { SAMPLE_MARKER } from '#api/config/settings.js';
 import { isStillRunning, lockDataDir } from '#api/database/dataDirLock.js';
 import { koreanDate, MINUTE_MS } from '#rules';
 
 const ROOT = fileURLToPath(new URL('../../..', import.meta.url));
+const BUILDER = path.join(ROOT, 'services/stand-in/src/buildWorld.js');
 
 /** A change to any of these may change what a build stores. */
 const SOURCES = [
@@ -95,8 +98,10 @@ async function template(cache, key, onBuild) {
     onBuild?.();
     const draft = ownFolder(cache);
     try {
-      const { buildWorld } = await import('./buildWorld.js');
-      await buildWorld(draft, key);
+      await once(
+        new Worker(BUILDER, { workerData: { dataDir: draft, key } }),
+        'exit',
+      );
       renameSync(draft, folder);
     } catch (error) {
       remove(draft);
