@@ -4,8 +4,8 @@ import notifee, {
   AuthorizationStatus,
   EventType,
 } from '@notifee/react-native';
-import { t } from 'i18next';
 import { Linking, Platform } from 'react-native';
+import { i18n } from '@/i18n';
 import { createTapQueue } from '@/utils/tapQueue';
 
 const WATCH_ID = 'guidance-watch';
@@ -75,7 +75,7 @@ export async function showNotification({ id, title, body, mode, data }) {
   const channelId = `alerts-${mode}`;
   await notifee.createChannel({
     id: channelId,
-    name: t(`alerts.channels.${mode}`),
+    name: i18n.t(`alerts.channels.${mode}`),
     ...channel,
   });
   await notifee.displayNotification({
@@ -114,7 +114,7 @@ export async function startWatchService({ title, body }) {
   if (Platform.OS !== 'android') return;
   await notifee.createChannel({
     id: WATCH_ID,
-    name: t('alerts.channels.watch'),
+    name: i18n.t('alerts.channels.watch'),
     importance: AndroidImportance.LOW,
     vibration: false,
   });

@@ -1,4 +1,4 @@
-import { t } from 'i18next';
+import { i18n } from '@/i18n';
 import { createTapQueue } from '@/utils/tapQueue';
 
 const taps = createTapQueue();
@@ -15,7 +15,7 @@ export async function requestNotificationPermission() {
 }
 
 export async function openNotificationSettings() {
-  window.alert(t('alerts.browserSettings'));
+  window.alert(i18n.t('alerts.browserSettings'));
 }
 
 export async function showNotification({ id, title, body, mode, data }) {

@@ -7,12 +7,9 @@ const LONGEST_RETRY_MS = 15_000;
 export function createSocketChannel() {
   let socket;
   let retry;
-  const joinHandlers = new Set();
 
   const join = topic =>
-    socket.emit('subscribe', topic, () =>
-      joinHandlers.forEach(handler => handler(topic)),
-    );
+    socket.emit('subscribe', topic, ({ ok }) => ok && topics.confirm(topic));
 
   const topics = createTopics({
     open: topic => socket?.connected && join(topic),
@@ -31,7 +28,9 @@ export function createSocketChannel() {
       retry = setTimeout(() => socket.connect(), LONGEST_RETRY_MS);
   }
 
+  /** Leaves a live connection of the same session alone, and cuts short the wait of a lost one. */
   function connect({ url, token }) {
+    if (socket?.connected && socket.auth.token === token) return;
     disconnect();
     socket = io(url, {
       auth: { token },
@@ -45,15 +44,5 @@ export function createSocketChannel() {
       .on('disconnect', retryIfGivenUp);
   }
 
-  return {
-    ...topics.channel,
-    connect,
-    disconnect,
-
-    /** Calls `handler(topic)` each time the server confirms a topic. What came before was missed. */
-    onJoined(handler) {
-      joinHandlers.add(handler);
-      return () => joinHandlers.delete(handler);
-    },
-  };
+  return { ...topics.channel, connect, disconnect };
 }

@@ -1,0 +1,48 @@
+export const en = {
+  title: 'Recalls',
+  free: 'Recall repairs are free at the maker’s service centres.',
+  howTo:
+    'Compare your car’s production date with each table, then tap the status to record it.',
+  fromAlert: 'From your alert',
+  model: 'Model',
+  from: 'Made from',
+  to: 'Made until',
+  status: {
+    unchecked: 'Unchecked',
+    affected: 'Affected',
+    notAffected: 'Not affected',
+    repaired: 'Repaired',
+  },
+  statusHint: 'Changes to the next status',
+  unmatchedTitle: '“{{name}}” is not in the recall list',
+  unmatchedText:
+    'Its recalls could not be checked. Pick the model from the list, or ask the maker.',
+  editVehicle: 'Edit vehicle',
+  noVehicleTitle: 'No vehicle yet',
+  noVehicleText: 'Add a vehicle to see its recalls.',
+  addVehicle: 'Add vehicle',
+};
+
+export const ko = {
+  title: '리콜',
+  free: '리콜 수리는 제조사 서비스센터에서 무상으로 받을 수 있어요.',
+  howTo: '내 차의 생산일을 표와 비교한 뒤, 상태를 눌러 기록하세요.',
+  fromAlert: '알림으로 받은 리콜',
+  model: '차명',
+  from: '생산 시작',
+  to: '생산 종료',
+  status: {
+    unchecked: '미확인',
+    affected: '대상',
+    notAffected: '대상 아님',
+    repaired: '수리 완료',
+  },
+  statusHint: '다음 상태로 바꿔요',
+  unmatchedTitle: '리콜 목록에서 “{{name}}” 차종을 찾지 못했어요',
+  unmatchedText:
+    '리콜 여부를 확인하지 못했어요. 목록에서 차종을 고르거나 제조사에 문의하세요.',
+  editVehicle: '차량 수정',
+  noVehicleTitle: '등록된 차량이 없어요',
+  noVehicleText: '차량을 추가하면 리콜을 확인할 수 있어요.',
+  addVehicle: '차량 추가',
+};

@@ -1,0 +1,7 @@
+import { StyleSheet } from 'react-native';
+import { SPACE } from '@/config/theme';
+
+export const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACE.md, padding: SPACE.md },
+  words: { flex: 1, gap: SPACE.xs },
+});

@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text, useTheme } from 'react-native-paper';
+import { ActionButton } from '@/components/common/ActionButton';
+import { Caption } from '@/components/common/Caption';
+import { NotificationsOffNotice } from '@/components/common/NotificationsOffNotice';
+import { SwitchRow } from '@/components/common/SwitchRow';
+import { formatRemaining } from '@/utils/alertText';
+import { formatTime, joinFacts } from '@/utils/format';
+import { styles } from './styles';
+
+/** One region's intake. The status is its own fact: a closed region can still list units. */
+export function RegionSummary({ region, subsidy, onShowMine }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { regionCode, regionName, province, status, remaining, updatedAt } =
+    region;
+  const isMine = regionCode === subsidy.myRegionCode;
+  const watched = subsidy.isWatched(regionCode);
+  const statusColor =
+    { open: colors.primary, reallocated: colors.primary, closed: colors.error }[
+      status
+    ] ?? colors.onSurfaceVariant;
+  return (
+    <View style={styles.block}>
+      <Caption>
+        {joinFacts(
+          isMine && t('subsidy.myRegion'),
+          province !== regionName && province,
+        )}
+      </Caption>
+      <Text variant="headlineSmall" role="heading">
+        {regionName}
+      </Text>
+      <View style={styles.line}>
+        <Text variant="titleLarge" style={{ color: statusColor }}>
+          {t(`subsidy.status.${status ?? 'unknown'}`)}
+        </Text>
+        <Text variant="titleMedium">{formatRemaining(remaining)}</Text>
+      </View>
+      {updatedAt && (
+        <Caption>
+          {t('subsidy.updated', { time: formatTime(updatedAt) })}
+        </Caption>
+      )}
+      {(status === 'closed' || watched) && (
+        <SwitchRow
+          label={t('subsidy.notify')}
+          value={watched}
+          onChange={on => subsidy.watch(regionCode, on)}
+        />
+      )}
+      {watched && <NotificationsOffNotice />}
+      {!isMine && (
+        <View style={styles.actions}>
+          <ActionButton
+            mode="outlined"
+            onPress={() => subsidy.chooseMyRegion(regionCode)}
+          >
+            {t('subsidy.makeMine')}
+          </ActionButton>
+          {subsidy.myRegionCode && (
+            <ActionButton mode="text" onPress={onShowMine}>
+              {t('subsidy.backToMine')}
+            </ActionButton>
+          )}
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,59 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+import { Divider } from 'react-native-paper';
+import { LinkRow } from '@/components/common/LinkRow';
+import { SearchField } from '@/components/common/SearchField';
+import { ServerData } from '@/components/common/ServerData';
+import { StateMessage } from '@/components/common/StateMessage';
+import { ScreenFrame } from '@/components/layout/ScreenFrame';
+import { useSubsidy } from '@/hooks/useSubsidy';
+import { matchesSearch } from './regionList';
+import { styles } from './styles';
+
+export function SubsidyModelScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { lists, chooseModel } = useSubsidy();
+  const [search, setSearch] = useState('');
+
+  function choose(modelCode) {
+    chooseModel(modelCode);
+    navigation.goBack();
+  }
+  return (
+    <ScreenFrame scroll={false} padded={false} savedAt={lists.savedAt}>
+      <View style={styles.header}>
+        <SearchField
+          label={t('subsidy.searchModels')}
+          value={search}
+          onChange={setSearch}
+        />
+      </View>
+      <ServerData query={lists}>
+        {({ models }) => (
+          <FlatList
+            data={models.filter(({ maker, modelName }) =>
+              matchesSearch(search, maker, modelName),
+            )}
+            keyExtractor={({ modelCode }) => modelCode}
+            keyboardShouldPersistTaps="handled"
+            ListEmptyComponent={
+              <StateMessage
+                title={t('subsidy.noMatch')}
+                text={t('subsidy.noMatchText')}
+              />
+            }
+            ItemSeparatorComponent={Divider}
+            renderItem={({ item }) => (
+              <LinkRow
+                title={item.modelName}
+                description={item.maker}
+                onPress={() => choose(item.modelCode)}
+              />
+            )}
+          />
+        )}
+      </ServerData>
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,21 @@
+const squeezed = text => text.replace(/\s/g, '').toLowerCase();
+
+/** Whether every word of `search` is somewhere in `texts`, whatever its spacing and case. */
+export function matchesSearch(search, ...texts) {
+  const all = squeezed(texts.join(''));
+  return search.split(/\s+/).every(word => all.includes(squeezed(word)));
+}
+
+/** The regions that match `search`, in the listed order or by a figure, with unknown ones last. */
+export function listRegions(regions, { search, order, amounts }) {
+  const figureOf = {
+    region: () => 0,
+    remaining: ({ remaining }) => remaining ?? -1,
+    total: ({ regionCode }) => amounts?.get(regionCode)?.totalWon ?? -1,
+  }[order];
+  return regions
+    .filter(({ province, regionName }) =>
+      matchesSearch(search, province, regionName),
+    )
+    .sort((first, second) => figureOf(second) - figureOf(first));
+}

@@ -1,0 +1,97 @@
+import { request, sessionToken } from '@/api/client';
+import { ENDPOINTS } from '@/api/endpoints';
+import { showNotification } from '@/device/notifications';
+import { saveState } from '@/store/persistence';
+import { alertsReceived, eventKey } from '@/store/slices/alertsSlice';
+import { describeAlert } from '@/utils/alertText';
+import { inTurn } from '../keepInStep';
+
+const FROM_THE_START = '0';
+
+const subjectOf = ({ type, targetId }) => `${type} ${targetId}`;
+
+/** Of several alerts on one subject only the last can interrupt, and only if it is still news. */
+function worthNotifying(alerts, { muted }) {
+  const latest = new Map(alerts.map(alert => [subjectOf(alert), alert]));
+  const isWanted = alert =>
+    latest.get(subjectOf(alert)) === alert &&
+    alert.stillTrue &&
+    !alert.data.underTarget &&
+    !muted.includes(alert.type);
+  return alerts.filter(isWanted);
+}
+
+function notify(alert, mode) {
+  const { id, type, targetId } = alert;
+  // One that the system refuses still reaches the history.
+  return showNotification({
+    id,
+    mode,
+    ...describeAlert(alert),
+    data: { id, type, targetId },
+  }).catch(() => {});
+}
+
+/**
+ * Notifies, then saves. If the app is killed between the two, the alert is read again and its
+ * notification replaces itself without a sound.
+ */
+const receive = (alerts, position) => async (dispatch, getState) => {
+  const {
+    alertPrefs,
+    alerts: { seen },
+  } = getState();
+  const known = new Set(seen);
+  const fresh = alerts.filter(
+    alert => !known.has(eventKey(alert)) && known.add(eventKey(alert)),
+  );
+
+  // A batch makes one sound, not one for each alert.
+  for (const [index, alert] of worthNotifying(fresh, alertPrefs).entries())
+    await notify(alert, index === 0 ? alertPrefs.mode : 'silent');
+  dispatch(
+    alertsReceived({
+      alerts: fresh,
+      receivedAt: new Date().toISOString(),
+      ...position,
+    }),
+  );
+  await dispatch(saveState());
+};
+
+/** Records and notifies an alert that the app itself raises: `{ id, type, targetId, data }`. */
+export const recordAlert = alert =>
+  inTurn('notifying', receive([{ ...alert, stillTrue: true }]));
+
+async function readAlertsAfter(start) {
+  const alerts = [];
+  let page = { cursor: start };
+  do {
+    page = await request(ENDPOINTS.alerts, { params: { after: page.cursor } });
+    alerts.push(...page.alerts);
+  } while (page.more);
+  return { alerts, cursor: page.cursor };
+}
+
+/**
+ * A first read starts from the beginning, so nothing can slip in before it. Earlier news is in the
+ * Inbox already, and an account's earlier alerts were for its other phones.
+ */
+const asBacklog = (alerts, user) =>
+  alerts
+    .filter(({ type }) => type !== 'inbox')
+    .map(alert => (user.email ? { ...alert, stillTrue: false } : alert));
+
+/** Reads and handles every alert since this account's cursor. */
+export const catchUp = inTurn('catchingUp', async (dispatch, getState) => {
+  await sessionToken();
+  const { user } = getState().session;
+  const start = getState().alerts.cursors[user.id];
+  const { alerts, cursor } = await readAlertsAfter(start ?? FROM_THE_START);
+  // A new session starts a round of its own.
+  if (getState().session.user !== user) return;
+  const news = start ? alerts : asBacklog(alerts, user);
+  await dispatch(
+    inTurn('notifying', receive(news, { userId: user.id, cursor })),
+  );
+});

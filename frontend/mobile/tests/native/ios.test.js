@@ -1,0 +1,164 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import plist from 'plist';
+import xcode from 'xcode';
+import { FONTS } from '@/config/theme';
+import { name as componentName } from '../../app.json';
+import {
+  captures,
+  inApp,
+  iosFiles,
+  parseCode,
+  parseXml,
+  read,
+  syntaxErrors,
+} from './sources';
+
+// Nothing here is compiled. These tests find slips of syntax and wiring, not misuse of Apple's APIs.
+const PROJECT = 'ios/EvFuel.xcodeproj/project.pbxproj';
+
+const sections = xcode.project(inApp(PROJECT)).parseSync().hash.project.objects;
+const objects = Object.assign({}, ...Object.values(sections));
+const info = plist.parse(read('ios/EvFuel/Info.plist'));
+
+const unquoted = text => text.replace(/^"|"$/g, '');
+const listed = references => references.map(({ value }) => objects[value]);
+const allOf = isa =>
+  Object.values(objects).filter(object => object.isa === isa);
+const target = name =>
+  allOf('PBXNativeTarget').find(each => each.name === name);
+const phase = (name, isa) =>
+  listed(target(name).buildPhases).find(each => each.isa === isa);
+const settingsOf = ({ buildConfigurationList }) =>
+  listed(objects[buildConfigurationList].buildConfigurations).map(
+    each => each.buildSettings,
+  );
+
+const filesOf = (name, isa) =>
+  listed(phase(name, isa).files)
+    .map(({ fileRef }) => objects[fileRef])
+    .flatMap(file => (file.children ? listed(file.children) : file))
+    .map(file => `ios/${unquoted(file.path)}`);
+
+test.each(iosFiles(/\.swift$/))(
+  '%s parses, and would not with a brace missing',
+  file => {
+    expect(syntaxErrors(parseCode(file))).toEqual([]);
+    expect(
+      syntaxErrors(parseCode(file, read(file).replace(/}\s*$/, ''))),
+    ).not.toEqual([]);
+  },
+);
+
+test.each(iosFiles(/\.(plist|entitlements|xcprivacy)$/))(
+  '%s is a property list',
+  file => {
+    expect(parseXml(read(file)).documentElement.tagName).toBe('plist');
+    expect(Object.keys(plist.parse(read(file)))).not.toEqual([]);
+  },
+);
+
+test('the project refers only to objects and files that exist', () => {
+  expect(
+    captures(read(PROJECT), /\b([0-9A-F]{24})\b/g).filter(id => !objects[id]),
+  ).toEqual([]);
+  const ownFiles = allOf('PBXFileReference')
+    .filter(
+      file => file.sourceTree === '"<group>"' && !file.path.includes('Pods'),
+    )
+    .map(file => unquoted(file.path));
+  expect(ownFiles.filter(file => !existsSync(inApp('ios', file)))).toEqual([]);
+});
+
+test.each(['EvFuel', 'Widgets'])(
+  '%s builds its own and the shared sources, and ships its resources',
+  name => {
+    const own = pattern =>
+      iosFiles(pattern).filter(file =>
+        [name, 'Shared'].includes(file.split('/')[1]),
+      );
+    expect(filesOf(name, 'PBXSourcesBuildPhase').sort()).toEqual(
+      own(/\.swift$/).sort(),
+    );
+    expect(filesOf(name, 'PBXResourcesBuildPhase')).toEqual(
+      expect.arrayContaining(own(/\.(strings|wav|xcprivacy|xcassets)$/)),
+    );
+  },
+);
+
+test('the app embeds the widget extension, and both are in one App Group', () => {
+  const PLUG_INS_FOLDER = 13;
+  expect(phase('EvFuel', 'PBXCopyFilesBuildPhase').dstSubfolderSpec).toBe(
+    PLUG_INS_FOLDER,
+  );
+  expect(filesOf('EvFuel', 'PBXCopyFilesBuildPhase')).toEqual([
+    'ios/Widgets.appex',
+  ]);
+  expect(
+    listed(target('EvFuel').dependencies).map(
+      each => objects[each.target].name,
+    ),
+  ).toEqual(['Widgets']);
+  expect(
+    plist.parse(read('ios/Widgets/Info.plist')).NSExtension
+      .NSExtensionPointIdentifier,
+  ).toBe('com.apple.widgetkit-extension');
+
+  for (const settings of settingsOf(allOf('PBXProject')[0]))
+    expect(unquoted(settings.APP_GROUP)).toMatch(/^group\./);
+  for (const settings of allOf('PBXNativeTarget').flatMap(settingsOf)) {
+    const { AppGroup } = plist.parse(read(`ios/${settings.INFOPLIST_FILE}`));
+    expect(AppGroup).toBe('$(APP_GROUP)');
+    expect(
+      plist.parse(read(`ios/${settings.CODE_SIGN_ENTITLEMENTS}`))[
+        'com.apple.security.application-groups'
+      ],
+    ).toEqual([AppGroup]);
+  }
+});
+
+test('Info.plist allows the watch, the background fetch and the links, but not plain HTTP', () => {
+  expect(info).toMatchObject({
+    UIBackgroundModes: ['fetch', 'location'],
+    BGTaskSchedulerPermittedIdentifiers: ['com.transistorsoft.fetch'],
+    CFBundleURLTypes: [{ CFBundleURLSchemes: ['evfuel'] }],
+    LSApplicationQueriesSchemes: ['nmap', 'kakaomap', 'tmap'],
+    NSAppTransportSecurity: { NSAllowsArbitraryLoads: false },
+    NSLocationWhenInUseUsageDescription:
+      expect.stringContaining('guidance watch'),
+  });
+  expect(read('ios/EvFuel/AppDelegate.swift')).toContain(
+    `withModuleName: "${componentName}"`,
+  );
+});
+
+test('each of the theme’s fonts is listed and bundled, as is the vibrate mode’s sound', () => {
+  const fonts = Object.values(FONTS).map(font => `${font}.otf`);
+  const sounds = captures(read('src/device/notifications.js'), /'(\w+\.wav)'/g);
+  expect(info.UIAppFonts).toEqual(['MaterialDesignIcons.ttf', ...fonts]);
+  expect(
+    filesOf('EvFuel', 'PBXResourcesBuildPhase').map(file =>
+      path.basename(file),
+    ),
+  ).toEqual(expect.arrayContaining([...fonts, ...sounds]));
+});
+
+test.each(['en', 'ko'])(
+  '%s words each permission and each of the widgets’ own texts',
+  language => {
+    const keysOf = file =>
+      captures(read(file), /^"(\w+)" = "[^"]+";$/gm).sort();
+    const usageKeys = Object.keys(info).filter(key =>
+      key.endsWith('UsageDescription'),
+    );
+    expect(keysOf(`ios/EvFuel/${language}.lproj/InfoPlist.strings`)).toEqual(
+      ['CFBundleDisplayName', ...usageKeys].sort(),
+    );
+    const used = iosFiles(/\.swift$/).flatMap(file =>
+      captures(read(file), /"(widget_\w+)"/g),
+    );
+    expect(keysOf(`ios/Widgets/${language}.lproj/Localizable.strings`)).toEqual(
+      used.sort(),
+    );
+  },
+);
