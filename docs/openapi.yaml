@@ -645,6 +645,22 @@ paths:
                     }
         default: { $ref: '#/components/responses/Error' }
 
+  /routes/plan:
+    post:
+      summary: Where to stop on a recommended and a highway-first route
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PlanRequest' }
+      responses:
+        '200':
+          description: With no eligible stop, `options` is empty and `reason`, `message` and `nearest` are set
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Plan' }
+        default: { $ref: '#/components/responses/Error' }
+
   /map/backdrop:
     get:
       summary: Roads and place names in a box, for a map with no tile server
@@ -675,7 +691,11 @@ paths:
                       type: object
                       allOf: [$ref: '#/components/schemas/NamedPoint']
                       required: [kind]
-                      properties: { kind: { type: string } }
+                      properties:
+                        {
+                          kind: { type: string },
+                          region: { type: [string, 'null'] },
+                        }
         default: { $ref: '#/components/responses/Error' }
 
 components:
@@ -1011,3 +1031,399 @@ components:
                   kind: { enum: [notice, event, coupon] },
                   title: { type: string },
                 }
+
+    OptionKind: { enum: [recommended, highway] }
+    Percent: { type: number, minimum: 0, maximum: 100 }
+    Figure: { type: number, minimum: 0 }
+    Won: { type: [number, 'null'], description: Null when the price is unknown }
+    Reason:
+      {
+        enum:
+          [
+            range,
+            connector,
+            allBusy,
+            stale,
+            closed,
+            filters,
+            noStations,
+            maxAddedMin,
+            noRoad,
+            originOffRoad,
+            destinationOffRoad,
+          ],
+      }
+
+    Destination:
+      type: object
+      required: [lat, lng]
+      properties:
+        { name: { type: string }, lat: { type: number }, lng: { type: number } }
+
+    PlanRequest:
+      type: object
+      required: [origin, destination, levelPct, targetPct, vehicle]
+      properties:
+        origin:
+          type: object
+          required: [lat, lng]
+          properties:
+            {
+              lat: { type: number },
+              lng: { type: number },
+              heading: { type: number, minimum: 0, maximum: 360 },
+            }
+        destination: { $ref: '#/components/schemas/Destination' }
+        levelPct: { $ref: '#/components/schemas/Percent' }
+        targetPct:
+          { $ref: '#/components/schemas/Percent', description: Above levelPct }
+        battery:
+          description: A plug-in hybrid's own pair for its battery
+          type: object
+          required: [levelPct, targetPct]
+          properties:
+            levelPct: { $ref: '#/components/schemas/Percent' }
+            targetPct: { $ref: '#/components/schemas/Percent' }
+        vehicle:
+          description: The fuel fields are required unless it is an EV; the battery's and connectors for an EV or PHEV
+          type: object
+          required: [powertrain]
+          properties:
+            id: { type: string }
+            powertrain: { enum: [ICE, HEV, PHEV, EV] }
+            fuelType: { $ref: '#/components/schemas/FuelType' }
+            tankL: { type: number, minimum: 20, maximum: 150 }
+            kmPerL: { type: number, minimum: 3, maximum: 40 }
+            batteryKWh: { type: number, minimum: 10, maximum: 200 }
+            kmPerKWh: { type: number, minimum: 2, maximum: 10 }
+            connectors: { $ref: '#/components/schemas/Connectors' }
+            maxDcKw: { type: number, minimum: 10, maximum: 500 }
+            maxAcKw: { type: number, minimum: 1, maximum: 44 }
+        departAt:
+          {
+            $ref: '#/components/schemas/Time',
+            description: Sets the tariff and the opening hours,
+          }
+        card:
+          type: object
+          required: [type]
+          properties:
+            { type: { enum: [ministry, member] }, operator: { type: string } }
+        filters:
+          type: object
+          properties:
+            self: { type: boolean }
+            carWash: { type: boolean }
+            store: { type: boolean }
+            brands:
+              { type: array, items: { $ref: '#/components/schemas/Brand' } }
+            connectors: { $ref: '#/components/schemas/Connectors' }
+            speed: { $ref: '#/components/schemas/Speed' }
+            operators: { type: array, items: { type: string } }
+            stationTypes:
+              {
+                type: array,
+                items: { $ref: '#/components/schemas/StationType' },
+              }
+            highway: { type: boolean }
+            parkingFee: { enum: [free, paid] }
+        maxAddedMin: { type: number, minimum: 0, maximum: 600 }
+        pick:
+          description: Makes an eligible station that option's stop
+          type: object
+          properties:
+            { recommended: { type: string }, highway: { type: string } }
+        avoidStationIds: { type: array, maxItems: 20, items: { type: string } }
+
+    Plan:
+      type: object
+      required:
+        [
+          id,
+          vehicleId,
+          destination,
+          levelPct,
+          targetPct,
+          sample,
+          sameOptions,
+          notes,
+          options,
+          omitted,
+        ]
+      properties:
+        id: { type: string }
+        vehicleId: { type: [string, 'null'] }
+        destination: { $ref: '#/components/schemas/Destination' }
+        levelPct: { $ref: '#/components/schemas/Percent' }
+        targetPct: { $ref: '#/components/schemas/Percent' }
+        sample: { type: boolean }
+        sameOptions: { type: boolean }
+        notes:
+          type: array
+          items:
+            type: object
+            required: [code, message]
+            properties: { code: { type: string }, message: { type: string } }
+            additionalProperties:
+              { description: The figures that the note is about }
+        options:
+          {
+            type: array,
+            maxItems: 2,
+            items: { $ref: '#/components/schemas/Option' },
+          }
+        omitted:
+          type: array
+          items:
+            type: object
+            required: [kind, reason]
+            properties:
+              kind: { $ref: '#/components/schemas/OptionKind' }
+              reason: { $ref: '#/components/schemas/Reason' }
+        reason: { $ref: '#/components/schemas/Reason' }
+        message: { type: string }
+        nearest:
+          type: array
+          items:
+            type: object
+            allOf: [$ref: '#/components/schemas/Stop']
+            required: [id, kind, straightKm, unitPriceWon]
+            properties:
+              id: { type: string }
+              kind: { $ref: '#/components/schemas/StationKind' }
+              straightKm: { $ref: '#/components/schemas/Figure' }
+              unitPriceWon: { $ref: '#/components/schemas/Won' }
+              available: { type: integer }
+              need: { $ref: '#/components/schemas/Need' }
+
+    Stop:
+      type: object
+      allOf: [$ref: '#/components/schemas/NamedPoint']
+      properties:
+        address: { type: string }
+        brand: { $ref: '#/components/schemas/Brand' }
+        operatorName: { type: string }
+        isHighway: { type: boolean }
+        hoursText: { type: string }
+
+    Need:
+      description: What a charger must match to count for this stop
+      type: object
+      required: [connectors]
+      properties:
+        connectors: { $ref: '#/components/schemas/Connectors' }
+        speed: { enum: [fast, slow, null] }
+
+    Visit:
+      type: object
+      required:
+        [
+          stopStationId,
+          stopKind,
+          stop,
+          unitPriceWon,
+          costWon,
+          amount,
+          detourKm,
+          addedMin,
+          arriveLevelPct,
+          leaveLevelPct,
+          hoursUnknown,
+        ]
+      properties:
+        stopStationId: { type: string }
+        stopKind: { $ref: '#/components/schemas/StationKind' }
+        stop: { $ref: '#/components/schemas/Stop' }
+        unitPriceWon: { $ref: '#/components/schemas/Won' }
+        costWon:
+          {
+            $ref: '#/components/schemas/Won',
+            description: The purchase and the energy that the detour uses,
+          }
+        amount:
+          { $ref: '#/components/schemas/Figure', description: Litres or kWh }
+        detourKm: { $ref: '#/components/schemas/Figure' }
+        addedMin:
+          {
+            $ref: '#/components/schemas/Figure',
+            description: Driving time alone,
+          }
+        arriveLevelPct: { $ref: '#/components/schemas/Percent' }
+        leaveLevelPct: { $ref: '#/components/schemas/Percent' }
+        hoursUnknown: { type: boolean }
+        chargeMin:
+          { $ref: '#/components/schemas/Figure', description: An estimate }
+        chargerKw: { type: [number, 'null'] }
+        chargerSpeed: { $ref: '#/components/schemas/Speed' }
+        freeChargers: { type: integer }
+        need: { $ref: '#/components/schemas/Need' }
+
+    Choice:
+      description: An eligible first stop
+      type: object
+      allOf: [$ref: '#/components/schemas/Visit']
+      required:
+        [purchaseWon, detourWon, toStopKm, toStopMin, staysOnHighway, tags]
+      properties:
+        purchaseWon: { $ref: '#/components/schemas/Won' }
+        detourWon: { $ref: '#/components/schemas/Won' }
+        toStopKm: { $ref: '#/components/schemas/Figure' }
+        toStopMin: { $ref: '#/components/schemas/Figure' }
+        staysOnHighway: { type: boolean }
+        tags:
+          {
+            type: array,
+            items: { enum: [cheapest, quickest, restArea, fewerStops, better] },
+          }
+        furtherStopCount: { type: integer }
+
+    BriefStop:
+      description: A stop that is not eligible has no cost, detour or time
+      type: object
+      required: [stopStationId, name, unitPriceWon]
+      properties:
+        stopStationId: { type: string }
+        name: { type: string }
+        unitPriceWon: { $ref: '#/components/schemas/Won' }
+        costWon: { $ref: '#/components/schemas/Won' }
+        detourKm: { $ref: '#/components/schemas/Figure' }
+        addedMin: { $ref: '#/components/schemas/Figure' }
+
+    HybridSide:
+      type: [object, 'null']
+      oneOf:
+        - type: 'null'
+        - allOf: [$ref: '#/components/schemas/Choice']
+          required: [wonPerKm]
+          properties: { wonPerKm: { $ref: '#/components/schemas/Won' } }
+
+    Option:
+      type: object
+      allOf: [$ref: '#/components/schemas/Choice']
+      required:
+        [
+          kind,
+          directKm,
+          directMin,
+          totalKm,
+          totalMin,
+          totalChargeMin,
+          expresswayKm,
+          destinationLevelPct,
+          path,
+          noStopNeeded,
+          canFinish,
+          leavesHighway,
+          picked,
+          toTarget,
+          savingWon,
+          medianCostWon,
+          eligibleCount,
+          alternatives,
+          cheapest,
+          chart,
+          lowerPriceLost,
+          furtherStops,
+          gap,
+          levels,
+        ]
+      properties:
+        kind: { $ref: '#/components/schemas/OptionKind' }
+        directKm: { $ref: '#/components/schemas/Figure' }
+        directMin: { $ref: '#/components/schemas/Figure' }
+        totalKm: { $ref: '#/components/schemas/Figure' }
+        totalMin:
+          {
+            $ref: '#/components/schemas/Figure',
+            description: Driving time alone,
+          }
+        totalChargeMin: { $ref: '#/components/schemas/Figure' }
+        expresswayKm: { $ref: '#/components/schemas/Figure' }
+        destinationLevelPct:
+          {
+            type: [number, 'null'],
+            description: Null when the car does not get there,
+          }
+        path:
+          {
+            type: string,
+            description: 'An encoded polyline through the stops, precision 5',
+          }
+        noStopNeeded: { type: boolean }
+        canFinish: { type: boolean }
+        leavesHighway: { type: boolean }
+        picked: { type: boolean }
+        toTarget:
+          description: What reaching the target level at the stop would take
+          type: object
+          required: [amount, costWon]
+          properties:
+            amount: { $ref: '#/components/schemas/Figure' }
+            costWon: { $ref: '#/components/schemas/Won' }
+        savingWon:
+          {
+            $ref: '#/components/schemas/Won',
+            description: Against the median eligible stop,
+          }
+        medianCostWon: { $ref: '#/components/schemas/Won' }
+        eligibleCount: { type: integer }
+        alternatives:
+          {
+            type: array,
+            maxItems: 5,
+            items: { $ref: '#/components/schemas/Choice' },
+          }
+        cheapest:
+          {
+            type: array,
+            maxItems: 3,
+            items: { $ref: '#/components/schemas/Choice' },
+          }
+        chart:
+          { type: array, items: { $ref: '#/components/schemas/BriefStop' } }
+        lowerPriceLost:
+          description: The station with a lower unit price, and why it lost
+          type: [object, 'null']
+          oneOf:
+            - type: 'null'
+            - allOf: [$ref: '#/components/schemas/BriefStop']
+              required: [reason]
+              properties: { reason: { type: string } }
+        furtherStops:
+          type: array
+          items:
+            type: object
+            allOf: [$ref: '#/components/schemas/Visit']
+            required: [atKm]
+            properties: { atKm: { $ref: '#/components/schemas/Figure' } }
+        gap:
+          description: A stretch that no chain of stops can cross
+          type: [object, 'null']
+          required: [fromKm, toKm]
+          properties: { fromKm: { type: number }, toKm: { type: number } }
+        levels:
+          type: array
+          items:
+            type: object
+            required: [km, pct]
+            properties:
+              {
+                km: { type: number },
+                pct: { type: number },
+                fuelPct: { type: number },
+                batteryPct: { type: number },
+              }
+        hybrid:
+          type: object
+          required: [fuel, charge, better, fuelRequired]
+          properties:
+            fuel: { $ref: '#/components/schemas/HybridSide' }
+            charge: { $ref: '#/components/schemas/HybridSide' }
+            better: { enum: [fuel, charge, null] }
+            fuelRequired: { type: boolean }
+            missing:
+              type: object
+              required: [kind, reason]
+              properties:
+                kind: { $ref: '#/components/schemas/StationKind' }
+                reason: { $ref: '#/components/schemas/Reason' }

@@ -34,4 +34,7 @@ max_connections = 300
 CONF
 sh -c "$pg_ctl start"
 
-TEST_DATABASE_URL="postgres://evfuel:$password@127.0.0.1:$port/postgres" "$@"
+export TEST_DATABASE_URL="postgres://evfuel:$password@127.0.0.1:$port/postgres"
+# For the test that stops and starts its cluster.
+export TEST_PG_CTL=$pg_ctl
+"$@"

@@ -55,10 +55,12 @@ async function onTestServer(statement) {
 
 /**
  * Settings for an empty database: embedded, or a new one on the server at TEST_DATABASE_URL.
- * `env` gives a child process the same settings, and `discard()` removes everything.
+ * `env` gives a child process the same settings, and `discard()` removes everything. A `bare`
+ * DATA_DIR has no embedded database yet.
  */
 export async function freshSettings({
   embedded = !process.env.TEST_DATABASE_URL,
+  bare = false,
 } = {}) {
   const env = {
     DATA_DIR: scratchFolder(),
@@ -69,7 +71,7 @@ export async function freshSettings({
   const name = `evfuel_${randomUUID().replaceAll('-', '')}`;
   if (embedded) {
     const cluster = path.join(env.DATA_DIR, 'database');
-    cpSync(await templateCluster(), cluster, { recursive: true });
+    if (!bare) cpSync(await templateCluster(), cluster, { recursive: true });
   } else {
     await onTestServer(`CREATE DATABASE ${name}`);
     env.DATABASE_URL = new URL(name, process.env.TEST_DATABASE_URL).href;

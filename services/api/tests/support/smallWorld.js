@@ -1,4 +1,5 @@
 // Invented stations around Seoul City Hall, written through the same functions as real data.
+import { buildGraph, writeGraph } from '#roads';
 import { KM_PER_DEGREE } from '#rules';
 import {
   saveChargers,
@@ -15,8 +16,37 @@ export const kmNorth = km => ({
   lng: CENTRE.lng,
 });
 
+/** One road, due north from the centre for 300 km. */
+export function writeNorthRoad({ graphFile }) {
+  const nodes = Array.from({ length: 301 }, (_, km) => ({
+    id: km + 1,
+    lat: kmNorth(km).lat,
+    lon: CENTRE.lng,
+  }));
+  const ways = [
+    { id: 1, refs: nodes.map(({ id }) => id), tags: { highway: 'primary' } },
+  ];
+  return writeGraph(graphFile, buildGraph({ nodes, ways }));
+}
+
+export const FUEL_CAR = {
+  powertrain: 'ICE',
+  fuelType: 'gasoline',
+  tankL: 50,
+  kmPerL: 12,
+};
+
+export const tripNorth = (km, more) => ({
+  origin: CENTRE,
+  destination: { name: '북쪽', ...kmNorth(km) },
+  levelPct: 20,
+  targetPct: 80,
+  vehicle: FUEL_CAR,
+  ...more,
+});
+
 /** Runs ingest functions on a store or service, as `write(saveX, rows)`. */
-export const writer =
+const writer =
   ({ changes }) =>
   (save, rows, options) =>
     changes.commit(trx => save(trx, rows, { asOf: new Date(), ...options }));

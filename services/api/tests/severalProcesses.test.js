@@ -1,0 +1,158 @@
+// These need a PostgreSQL server: scripts/with-postgres.sh npm test
+import { exec, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createInterface } from 'node:readline';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+import { openService } from '#api/service.js';
+import { openStore } from '#api/store.js';
+import { httpClient, signIn } from './support/httpClient.js';
+import { setUpProcesses } from './support/processes.js';
+import { eventually, runCommand } from './support/serverProcess.js';
+import {
+  kmNorth,
+  tripNorth,
+  worldOf,
+  writeNorthRoad,
+} from './support/smallWorld.js';
+import { connectSocket } from './support/socketClient.js';
+
+const WITH_POSTGRES = fileURLToPath(
+  new URL('../../../scripts/with-postgres.sh', import.meta.url),
+);
+const describeOnServer = process.env.TEST_DATABASE_URL
+  ? describe
+  : describe.skip;
+const { fresh, serve, atTheEnd } = setUpProcesses();
+
+async function openWorld(settings) {
+  const store = await openStore(settings);
+  atTheEnd(store.close);
+  const world = worldOf(store);
+  await world.addFuel([
+    { id: 'F1', ...kmNorth(10), prices: { gasoline: 1600 } },
+    { id: 'F2', ...kmNorth(20), prices: { gasoline: 1650 } },
+  ]);
+  return world;
+}
+
+async function watching(url, stationId) {
+  const driver = await signIn(url);
+  await driver.put('/favorites', { favorites: [{ kind: 'fuel', stationId }] });
+  return driver;
+}
+
+async function listening(driver) {
+  const client = await connectSocket(driver);
+  await client.subscribe('alerts');
+  return client;
+}
+
+describeOnServer('two API processes on one PostgreSQL', () => {
+  let env, one, other, world;
+  const onOther = ({ token }) => httpClient(other.url, token);
+
+  beforeAll(async () => {
+    const made = await fresh();
+    env = made.env;
+    await writeNorthRoad(made.settings);
+    // Together, so that they race to migrate and to make the secrets.
+    [one, other] = await Promise.all([serve(env), serve(env)]);
+    world = await openWorld(made.settings);
+  });
+
+  test('a session, and its end, hold on both', async () => {
+    const driver = await watching(one.url, 'F1');
+    expect(
+      (await onOther(driver).get('/favorites')).body.favorites,
+    ).toHaveLength(1);
+    const client = await listening(onOther(driver));
+    await driver.delete('/auth/session');
+    await client.dropped;
+    expect((await onOther(driver).get('/fees')).status).toBe(401);
+  });
+
+  test('a change through one reaches a socket and a plan on the other', async () => {
+    const driver = onOther(await watching(one.url, 'F2'));
+    const stop = async () =>
+      (await driver.post('/routes/plan', tripNorth(100))).body.options[0]
+        .stopStationId;
+    expect(await stop()).toBe('F1');
+    const client = await listening(driver);
+
+    const first = await openService({
+      ...(await fresh()).settings,
+      databaseUrl: env.DATABASE_URL,
+    });
+    await worldOf(first)
+      .setPrices('F2', { gasoline: 1500 })
+      .finally(first.close);
+    expect((await client.nextMessage()).topic).toBe('alerts');
+    expect(await stop()).toBe('F2');
+  });
+
+  test('killing one loses no event', async () => {
+    const driver = await watching(one.url, 'F1');
+    const client = await listening(driver);
+    const prices = Array.from({ length: 30 }, (_, index) => 1700 + index);
+    const writing = (async () => {
+      for (const gasoline of prices) await world.setPrices('F1', { gasoline });
+    })();
+
+    await client.nextMessage();
+    const { body: before } = await driver.get('/alerts', { after: 0 });
+    await one.stop('SIGKILL');
+    await writing;
+    const { body: after } = await onOther(driver).get('/alerts', {
+      after: before.cursor,
+    });
+    expect(
+      [...before.alerts, ...after.alerts].map(({ data }) => data.toWon),
+    ).toEqual(prices);
+  });
+});
+
+/** A cluster of its own, since stopping the shared one would fail the other test files. */
+async function startOwnCluster() {
+  const script = 'echo "$TEST_DATABASE_URL"; echo "$TEST_PG_CTL"; cat';
+  const holder = spawn(WITH_POSTGRES, ['sh', '-c', script], {
+    stdio: ['pipe', 'pipe', 'inherit'],
+  });
+  atTheEnd(() => (holder.stdin.end(), once(holder, 'exit')));
+  const lines = createInterface(holder.stdout)[Symbol.asyncIterator]();
+  const [url, pgCtl] = [(await lines.next()).value, (await lines.next()).value];
+  return { url, control: action => promisify(exec)(`${pgCtl} ${action}`) };
+}
+
+describeOnServer('a database that crashes and restarts', () => {
+  test('plans go on, writes get 503, and afterwards nothing is lost and pushes resume', async () => {
+    const cluster = await startOwnCluster();
+    const { env, settings } = await fresh();
+    env.DATABASE_URL = cluster.url;
+    await writeNorthRoad(settings);
+    const world = await openWorld({ ...settings, databaseUrl: cluster.url });
+    const driver = await watching((await serve(env)).url, 'F1');
+    const client = await listening(driver);
+
+    await cluster.control('--mode=immediate stop');
+    expect(
+      (await driver.post('/routes/plan', tripNorth(100))).body.options,
+    ).toHaveLength(2);
+    expect(
+      await driver.put('/favorites', { favorites: [], removed: ['F1'] }),
+    ).toMatchObject({
+      status: 503,
+      body: { error: { code: 'databaseUnavailable' } },
+    });
+    expect((await runCommand(env, 'serve')).stderr).toMatch(
+      /DATABASE_URL cannot be reached/,
+    );
+
+    await cluster.control('start');
+    await eventually(() => world.setPrices('F1', { gasoline: 1400 }));
+    await client.nextMessage();
+    expect(
+      (await driver.get('/alerts', { after: 0 })).body.alerts,
+    ).toMatchObject([{ data: { toWon: 1400 }, stillTrue: true }]);
+  });
+});
