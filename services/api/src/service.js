@@ -1,5 +1,6 @@
 import { openSessions } from './services/sessions.js';
 import { openPlanning } from './planning/planning.js';
+import { openFeeds } from './feeds/scheduler.js';
 import { openStore } from './store.js';
 import { openPlaceSearch } from './search/placeSearch.js';
 import { openModelCatalog } from './services/modelCatalog.js';
@@ -19,6 +20,7 @@ const FEATURES = {
   models: openModelCatalog,
   recalls: openRecalls,
   housekeeping: startHousekeeping,
+  feeds: openFeeds,
 };
 
 /** Everything behind the HTTP app. `features` are opened after the service's own. */

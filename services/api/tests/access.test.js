@@ -1,6 +1,7 @@
 import { PassThrough } from 'node:stream';
 import { Router } from 'express';
 import jwt from 'jsonwebtoken';
+import { oneEachTurn } from '#api/http/limits.js';
 import { httpClient } from './support/httpClient.js';
 import { setUpApi } from './support/describedApi.js';
 import { mountedRoutes } from './support/mountedRoutes.js';
@@ -147,6 +148,20 @@ describe('limits', () => {
     expect(refused).toHaveLength(5);
     expect(Number(refused[0].headers.get('Retry-After'))).toBeGreaterThan(0);
     expect((await neighbour.get('/fees')).status).toBe(200);
+  });
+
+  test('calls past what can wait their turn are refused at once, and later ones are served', async () => {
+    const inTurn = oneEachTurn(2);
+    const ask = () =>
+      new Promise(resolve => inTurn({}, {}, () => resolve('served'))).catch(
+        ({ status }) => status,
+      );
+    expect(await Promise.all([ask(), ask(), ask()])).toEqual([
+      'served',
+      'served',
+      503,
+    ]);
+    expect(await ask()).toBe('served');
   });
 
   test('a socket past the rate is closed', async () => {

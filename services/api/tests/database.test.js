@@ -73,3 +73,29 @@ test('a change reaches subscribers unasked', async () => {
   await db.transaction().execute(trx => recordChange(trx, { type: 'pushed' }));
   expect(await seen).toEqual({ type: 'pushed' });
 });
+
+test('a subscriber that fails once gets the change again, in order', async () => {
+  const seen = [];
+  const stop = changes.subscribe(({ type }) => {
+    if (seen.push(type) === 1) throw new Error('The database went away.');
+  });
+  for (const type of ['first', 'second'])
+    await changes.commit(trx => recordChange(trx, { type }));
+  await changes.caughtUp();
+  stop();
+  expect(seen).toEqual(['first', 'first', 'second']);
+});
+
+test('a process that missed changes which are no longer kept reloads everything', async () => {
+  const seen = [];
+  const stop = changes.subscribe(change => seen.push(change));
+  await changes.commit(async trx => {
+    for (const type of ['pruned', 'kept']) await recordChange(trx, { type });
+    await sql`DELETE FROM changes WHERE change->>'type' = 'pruned'`.execute(
+      trx,
+    );
+  });
+  stop();
+  expect(seen).toContainEqual({ type: 'reload', what: 'chargers' });
+  expect(seen.at(-1)).toEqual({ type: 'kept' });
+});

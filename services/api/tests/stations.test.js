@@ -389,3 +389,13 @@ describe('properties', () => {
     );
   });
 });
+
+test('sign-in and nearby queries are answered while an import holds the database', async () => {
+  const ids = await api.service.changes.commit(async () => {
+    const { body } = await (
+      await api.guest()
+    ).get('/stations/fuel', { ...CENTRE, radius: 1 });
+    return body.stations.map(({ id }) => id);
+  });
+  expect(ids).toEqual(['near']);
+});

@@ -7,6 +7,7 @@ export async function run() {
   const service = await openService(readSettings());
   try {
     const server = await listen(service);
+    service.feeds.start();
     const stopAsked = ['SIGINT', 'SIGTERM'].map(name => once(process, name));
     console.log(`Serving ${service.settings.dataDir} at ${server.url}`);
     const reason = service.whyNotReady();

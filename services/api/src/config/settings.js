@@ -28,6 +28,14 @@ function databaseUrl({ DATABASE_URL }) {
   throw new Error('DATABASE_URL must start with postgres://.');
 }
 
+function importToken({ IMPORT_TOKEN }) {
+  if (!IMPORT_TOKEN) return null;
+  if (/^\S{24,}$/.test(IMPORT_TOKEN)) return IMPORT_TOKEN;
+  throw new Error(
+    'IMPORT_TOKEN must be 24 characters or more, with no spaces.',
+  );
+}
+
 /** The service's settings. Every one has a default, so an empty environment runs. */
 export function readSettings(env = process.env) {
   const dataDir = path.resolve(env.DATA_DIR || 'data');
@@ -38,6 +46,7 @@ export function readSettings(env = process.env) {
     graphFile: path.join(dataDir, 'roads.graph'),
     databaseUrl: databaseUrl(env),
     logLevel: logLevel(env),
+    importToken: importToken(env),
     proxyHops: wholeNumber(env, 'PROXY_HOPS', { fallback: 0, min: 0, max: 8 }),
     callsPerMinute: wholeNumber(env, 'CALLS_PER_MINUTE', {
       fallback: 1200,

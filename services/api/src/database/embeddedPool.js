@@ -2,6 +2,10 @@ import path from 'node:path';
 import { Worker } from 'node:worker_threads';
 import { lockDataDir } from './dataDirLock.js';
 
+/** A long import holds the connection. Past this many, callers are refused rather than kept in memory. */
+const MAX_WAITING = 2500;
+const TOO_MANY_CONNECTIONS = '53300';
+
 export const clusterIn = folder => path.join(folder, 'database');
 
 function startWorker(workerData, onNotify) {
@@ -56,15 +60,25 @@ export async function openEmbeddedPool({ dataDir }, { channel, onNotify }) {
 
   const query = (text, values) => worker.ask({ text, values });
   let lastTurn = Promise.resolve();
-  const connect = () =>
+  let waiting = 0;
+  const takeTurn = () =>
     new Promise(resolve => {
-      lastTurn = lastTurn.then(
-        () => new Promise(release => resolve({ query, release })),
-      );
+      lastTurn = lastTurn.then(() => new Promise(resolve));
     });
 
+  async function connect() {
+    if (waiting >= MAX_WAITING)
+      throw Object.assign(new Error('Too many calls wait for the database.'), {
+        code: TOO_MANY_CONNECTIONS,
+      });
+    waiting += 1;
+    const release = await takeTurn();
+    waiting -= 1;
+    return { query, release };
+  }
+
   async function end() {
-    const { release } = await connect();
+    const release = await takeTurn();
     await worker.ask({ close: true });
     await worker.stop();
     unlock();

@@ -40,3 +40,30 @@ export const limitEachDriver = ({ callsPerMinute }, options) =>
     keyGenerator: request => request.session.userId,
     ...options,
   });
+
+const BUSY = new ApiError(
+  503,
+  'busy',
+  {
+    en: 'The server is busy. Try again shortly.',
+    ko: '서버가 혼잡합니다. 잠시 후 다시 시도하세요.',
+  },
+  { retryAfterS: 1 },
+);
+
+/**
+ * For calls that compute on the event loop. One runs in each turn, so that alerts and other calls
+ * get through between them, and past `maxWaiting` they are refused at once.
+ */
+export function oneEachTurn(maxWaiting) {
+  const waiting = [];
+  function admit() {
+    const next = waiting.shift();
+    if (waiting.length > 0) setImmediate(admit);
+    next();
+  }
+  return (_request, _response, next) => {
+    if (waiting.length >= maxWaiting) throw BUSY;
+    if (waiting.push(next) === 1) setImmediate(admit);
+  };
+}

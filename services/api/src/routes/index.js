@@ -1,5 +1,6 @@
 import { accountRoutes, signInRoutes } from './auth.js';
 import { healthRoutes } from './health.js';
+import { importRoutes } from './imports.js';
 import { planningRoutes } from './planning.js';
 import { accessRoutes } from './operator/access.js';
 import { consoleFileRoutes } from './operator/consoleFiles.js';
@@ -18,6 +19,7 @@ export const SELF_GUARDED_ROUTES = [
   healthRoutes,
   signInRoutes,
   accessRoutes,
+  importRoutes,
   tableRoutes,
   consoleFileRoutes,
 ];

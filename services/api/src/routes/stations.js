@@ -15,6 +15,7 @@ import {
   REQUIRED,
   TREND_DAYS,
 } from '#rules';
+import { oneEachTurn } from '../http/limits.js';
 import { validated } from '../http/validated.js';
 import { nearbyCharge, nearbyFuel } from '../services/nearby.js';
 import {
@@ -30,6 +31,9 @@ import {
 } from '../services/stationViews.js';
 
 const DEFAULT_RADIUS_KM = 5;
+
+/** About a second of the heaviest queries. */
+const MAX_WAITING_QUERIES = 64;
 
 const areaShape = {
   ...positionShape,
@@ -70,13 +74,14 @@ function readQuery(schema, query) {
 
 export function stationRoutes(service) {
   const { mirror } = service;
+  const inTurn = oneEachTurn(MAX_WAITING_QUERIES);
   return Router()
-    .get('/stations/fuel', ({ query }, response) => {
+    .get('/stations/fuel', inTurn, ({ query }, response) => {
       response.json(
         nearbyFuel(mirror, readQuery(fuelQuery, query), Date.now()),
       );
     })
-    .get('/stations/charge', ({ query }, response) => {
+    .get('/stations/charge', inTurn, ({ query }, response) => {
       response.json(
         nearbyCharge(mirror, readQuery(chargeQuery, query), Date.now()),
       );
