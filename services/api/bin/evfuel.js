@@ -1,5 +1,11 @@
 #!/usr/bin/env node
+import { addPlanCommand } from '../src/cli/plan/command.js';
 import { program } from '../src/cli/program.js';
+
+// The service knows nothing of the stand-in, so the sample world is handed in from here.
+addPlanCommand(program, async options =>
+  (await import('#stand-in/sampleService.js')).openSampleService(options),
+);
 
 try {
   await program.parseAsync();

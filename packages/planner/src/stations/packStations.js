@@ -1,0 +1,246 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { attachStop } from '#roads';
+import { CHARGER_STATUSES, FUEL_TYPES } from '#rules';
+import { chordKm, placeOnGlobe } from '../geometry/globe.js';
+import { sortedByKey } from '../lists.js';
+import {
+  asBuffer,
+  Catalogue,
+  hashOfId,
+  sharedArray,
+  sharedCopy,
+} from './columns.js';
+
+const CELL_DEGREES = 0.02;
+const STATIONS_PER_TURN = 1000;
+
+/** Visits each item, letting the event loop run between slices. */
+async function inSlices(items, visit) {
+  for (let at = 0; at < items.length; at++) {
+    visit(items[at], at);
+    if (at % STATIONS_PER_TURN === STATIONS_PER_TURN - 1) await nextTurn();
+  }
+}
+
+/** NaN marks a station that has not been attached to the roads yet. */
+const noSpots = count => sharedArray(Float64Array, count).fill(NaN);
+
+const cellOf = ({ lat, lng }) =>
+  Math.floor((lat + 90) / CELL_DEGREES) * 2 ** 15 +
+  Math.floor((lng + 180) / CELL_DEGREES);
+
+/** A ball around each run of stations that share a grid cell. */
+async function packCells(points, starts) {
+  const cellStart = sharedCopy(Uint32Array, [...starts, points.length / 3]);
+  const cellCentres = sharedArray(Float64Array, 3 * starts.length);
+  const cellRadiusKm = sharedArray(Float64Array, starts.length);
+  await inSlices(starts, (start, cell) => {
+    const end = cellStart[cell + 1];
+    const centre = cellCentres.subarray(3 * cell, 3 * cell + 3);
+    for (let at = 3 * start; at < 3 * end; at++)
+      centre[at % 3] += points[at] / (end - start);
+    for (let index = start; index < end; index++)
+      cellRadiusKm[cell] = Math.max(
+        cellRadiusKm[cell],
+        chordKm(points, index, centre),
+      );
+  });
+  return { cellStart, cellCentres, cellRadiusKm };
+}
+
+/** Station `i` has its id at text 2i and its name at text 2i + 1. */
+async function packTexts(stations) {
+  const textStart = sharedArray(Uint32Array, 2 * stations.length + 1);
+  await inSlices(stations, ({ id, name }, index) => {
+    textStart[2 * index + 1] = textStart[2 * index] + Buffer.byteLength(id);
+    textStart[2 * index + 2] =
+      textStart[2 * index + 1] + Buffer.byteLength(name);
+  });
+  const texts = sharedArray(Uint8Array, textStart.at(-1));
+  const writer = asBuffer(texts);
+  await inSlices(stations, ({ id, name }, index) =>
+    writer.write(id + name, textStart[2 * index]),
+  );
+  return { texts, textStart };
+}
+
+/** The columns that both kinds have, with neighbours side by side. */
+async function packPlaces(unordered, traitsOf) {
+  const stations = sortedByKey(unordered, cellOf);
+  await nextTurn();
+  const column = (Type, width = 1) =>
+    sharedArray(Type, width * stations.length);
+  const columns = {
+    lat: column(Float64Array),
+    lng: column(Float64Array),
+    points: column(Float64Array, 3),
+    isHighway: column(Uint8Array),
+    idHash: column(Uint32Array),
+    traitsNumber: column(Uint32Array),
+    spot: noSpots(stations.length),
+  };
+  const traits = new Catalogue();
+  const indexById = new Map();
+  const cellStarts = [];
+  await inSlices(stations, (station, index) => {
+    indexById.set(station.id, index);
+    columns.lat[index] = station.lat;
+    columns.lng[index] = station.lng;
+    placeOnGlobe(columns.points, index, station.lat, station.lng);
+    columns.isHighway[index] = Number(Boolean(station.isHighway));
+    columns.idHash[index] = hashOfId(station.id);
+    columns.traitsNumber[index] = traits.numberOf(traitsOf(station));
+    if (index === 0 || cellOf(station) !== cellOf(stations[index - 1]))
+      cellStarts.push(index);
+  });
+  Object.assign(
+    columns,
+    await packCells(columns.points, cellStarts),
+    await packTexts(stations),
+    {
+      traits: traits.toBytes(),
+    },
+  );
+  return { stations, columns, indexById };
+}
+
+const fuelTraits = station => ({
+  brand: station.brand,
+  isSelf: station.isSelf,
+  hasCarWash: station.hasCarWash,
+  hasStore: station.hasStore,
+  sanctionListed: station.sanctionListed,
+});
+
+/**
+ * FuelStations, each with `confirmedAtMs` by fuel, as flat shared arrays: `{ columns, indexById }`.
+ * Those that are `unplaced` are only counted.
+ */
+export async function packFuelStations(fuelStations, unplaced = []) {
+  const { stations, columns, indexById } = await packPlaces(
+    fuelStations,
+    fuelTraits,
+  );
+  const priceWon = sharedArray(
+    Uint32Array,
+    FUEL_TYPES.length * stations.length,
+  );
+  const confirmedAt = sharedArray(Float64Array, priceWon.length);
+  const coverage = FUEL_TYPES.map(fuelType => ({
+    placed: 0,
+    unplaced: unplaced.filter(({ prices }) => prices[fuelType]).length,
+  }));
+  await inSlices(stations, (station, index) =>
+    FUEL_TYPES.forEach((fuelType, fuel) => {
+      if (!station.prices[fuelType]) return;
+      coverage[fuel].placed += 1;
+      priceWon[index * FUEL_TYPES.length + fuel] = station.prices[fuelType];
+      confirmedAt[index * FUEL_TYPES.length + fuel] =
+        station.confirmedAtMs[fuelType];
+    }),
+  );
+  return {
+    columns: { ...columns, priceWon, confirmedAt, coverage },
+    indexById,
+  };
+}
+
+const chargeTraits = station => ({
+  operator: station.operator,
+  operatorName: station.operatorName,
+  stationType: station.stationType,
+  isHighway: station.isHighway,
+  parkingFee: station.parkingFee,
+  hoursText: station.hoursText,
+});
+
+/** ChargeStations, with each `statusAt` in epoch ms, as flat shared arrays: `{ columns, indexById }`. */
+export async function packChargeStations(chargeStations) {
+  const { stations, columns, indexById } = await packPlaces(
+    chargeStations,
+    chargeTraits,
+  );
+  const chargerStart = sharedArray(Uint32Array, stations.length + 1);
+  await inSlices(stations, ({ chargers }, index) => {
+    chargerStart[index + 1] = chargerStart[index] + chargers.length;
+  });
+  const column = Type => sharedArray(Type, chargerStart.at(-1));
+  Object.assign(columns, {
+    chargerStart,
+    modelNumber: column(Uint32Array),
+    status: column(Uint8Array),
+    statusAt: column(Float64Array),
+    synced: column(Uint8Array),
+    syncConfirmedAt: sharedArray(Float64Array, 1),
+  });
+
+  const models = new Catalogue();
+  const table = { columns, indexById };
+  await inSlices(stations, (station, index) => {
+    station.chargers.forEach(({ speed, kw, connectors, restricted }, at) => {
+      const model = {
+        operator: station.operator,
+        speed,
+        kw,
+        connectors,
+        restricted,
+      };
+      columns.modelNumber[chargerStart[index] + at] = models.numberOf(model);
+    });
+    writeStatuses(table, station);
+  });
+  columns.models = models.toBytes();
+  return table;
+}
+
+/** Puts a station's statuses where the next plan of every worker reads them. */
+export function writeStatuses({ columns, indexById }, { id, chargers }) {
+  const index = indexById.get(id);
+  const start = columns.chargerStart[index];
+  // A station that is new or has other chargers now comes with the next packing.
+  if (columns.chargerStart[index + 1] - start !== chargers.length) return;
+  chargers.forEach((charger, at) => {
+    columns.status[start + at] = CHARGER_STATUSES.indexOf(charger.status);
+    columns.statusAt[start + at] = charger.statusAt;
+    columns.synced[start + at] = Number(Boolean(charger.synced));
+  });
+}
+
+/** An unbroken sync vouches, at `time`, for the status of every charger that it covers. */
+export function confirmStatuses({ columns }, time) {
+  columns.syncConfirmedAt[0] = time;
+}
+
+/** The same stations and statuses, to be attached to another graph. */
+export const detached = table => ({
+  ...table,
+  columns: { ...table.columns, spot: noSpots(table.columns.spot.length) },
+});
+
+/** Takes over the road attachments of the stations that have not moved since `earlier`. */
+export async function keepSpots({ columns, indexById }, earlier) {
+  await inSlices([...indexById.keys()], (id, index) => {
+    const was = earlier.indexById.get(id);
+    const unmoved = ['lat', 'lng', 'isHighway'].every(
+      name => earlier.columns[name][was] === columns[name][index],
+    );
+    if (unmoved) columns.spot[index] = earlier.columns.spot[was];
+  });
+}
+
+/** Attaches to `graph` those stations from `start` to `end` that have no spot yet. */
+export function attachStations(
+  graph,
+  { lat, lng, isHighway, spot },
+  start = 0,
+  end = spot.length,
+) {
+  for (let index = start; index < end; index++) {
+    if (!Number.isNaN(spot[index])) continue;
+    spot[index] = attachStop(graph, {
+      lat: lat[index],
+      lng: lng[index],
+      isHighway: isHighway[index] === 1,
+    });
+  }
+}

@@ -1,0 +1,65 @@
+import {
+  FUEL_TYPES,
+  isPriceFresh,
+  koreanHour,
+  passesFuelFilters,
+} from '#rules';
+import { Candidate } from './Candidate.js';
+
+const NIGHT = { fromHour: 22, toHour: 6 };
+
+/** The fuel stations as one request sees them. */
+export class FuelMarket {
+  kind = 'fuel';
+  #fuel;
+  #now;
+  #avoided;
+  #passes;
+
+  constructor(table, { vehicle, filters, avoidStationIds = [] }, now) {
+    this.table = table;
+    this.#fuel = FUEL_TYPES.indexOf(vehicle.fuelType);
+    this.#now = now;
+    this.#avoided = avoidStationIds.map(id => table.indexOf(id));
+    this.#passes = table.filter(traits => passesFuelFilters(traits, filters));
+  }
+
+  /** How many of this fuel's stations are `placed` on the map, and how many `unplaced`. */
+  get coverage() {
+    return this.table.columns.coverage[this.#fuel];
+  }
+
+  /** A Candidate, or the reason why the station is of no use; 'noStations' is never shown. */
+  consider(index) {
+    const { priceWon, confirmedAt } = this.table.columns;
+    const at = index * FUEL_TYPES.length + this.#fuel;
+    if (
+      !priceWon[at] ||
+      this.table.traitsOf(index).sanctionListed ||
+      this.#avoided.includes(index)
+    )
+      return 'noStations';
+    if (!this.#passes(index)) return 'filters';
+    if (!isPriceFresh(confirmedAt[at], this.#now)) return 'stale';
+    return new Candidate(this, index, { unitPriceWon: priceWon[at] }, 0);
+  }
+
+  /** Fuel files carry no hours, so no station is known to be closed. */
+  isOpen() {
+    return true;
+  }
+
+  hoursUnknown(_index, time) {
+    const hour = koreanHour(time);
+    return hour >= NIGHT.fromHour || hour < NIGHT.toHour;
+  }
+
+  stopOf(index) {
+    const { table } = this;
+    return {
+      ...table.placeOf(index),
+      brand: table.traitsOf(index).brand,
+      isHighway: table.columns.isHighway[index] === 1,
+    };
+  }
+}

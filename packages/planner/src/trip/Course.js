@@ -1,0 +1,64 @@
+import { describeSpot } from '#roads';
+import { Corridor } from '../geometry/corridor.js';
+
+/** A rest area on the route's own carriageway adds less than this; the one opposite adds more. */
+const OWN_CARRIAGEWAY_DETOUR_M = 1500;
+const OFF_EXPRESSWAY_SLACK_M = 50;
+
+/** The direct route under one weighting, and the drive through any stop under the same. */
+export class Course {
+  #trip;
+  #corridor;
+  #along = new Map();
+
+  constructor(trip, weighting, direct) {
+    this.#trip = trip;
+    this.weighting = weighting;
+    this.direct = direct;
+    this.directM = Math.round(direct.metres);
+    this.directS = Math.round(direct.seconds);
+  }
+
+  /** The indices of the table's stations within the corridor. */
+  stationsAlong(table) {
+    this.#corridor ??= new Corridor(this.direct.path);
+    if (!this.#along.has(table))
+      this.#along.set(table, this.#corridor.stationsOf(table.columns));
+    return this.#along.get(table);
+  }
+
+  leg(fromSpot, toSpot) {
+    return this.#trip.query.route(this.weighting, fromSpot, toSpot);
+  }
+
+  /** Sets each candidate's road figures. */
+  measure(candidates) {
+    const { graph, query, originSpot, destinationSpot } = this.#trip;
+    const { direct } = this;
+    const spots = new Float64Array(candidates.length);
+    for (let at = 0; at < spots.length; at++) spots[at] = candidates[at].spot;
+    const there = query.from(this.weighting, originSpot, spots);
+    const onward = query.to(this.weighting, destinationSpot, spots);
+
+    for (let at = 0; at < spots.length; at++) {
+      const metres = there.metres[at] + onward.metres[at];
+      if (metres === Infinity) continue;
+      const addedS = there.seconds[at] + onward.seconds[at] - direct.seconds;
+      const offExpresswayM =
+        there.offExpresswayMetres[at] + onward.offExpresswayMetres[at];
+      const stop = candidates[at];
+      stop.routed = true;
+      stop.toStopM = Math.round(there.metres[at]) | 0;
+      stop.toStopS = Math.round(there.seconds[at]) | 0;
+      stop.onwardM = Math.round(onward.metres[at]) | 0;
+      stop.onwardS = Math.round(onward.seconds[at]) | 0;
+      stop.detourM = Math.max(0, Math.round(metres - direct.metres) | 0);
+      stop.addedTenths = Math.max(0, Math.round(addedS / 6) | 0);
+      stop.staysOnHighway =
+        stop.detourM < OWN_CARRIAGEWAY_DETOUR_M &&
+        direct.expresswayMetres > 0 &&
+        offExpresswayM <= direct.offExpresswayMetres + OFF_EXPRESSWAY_SLACK_M &&
+        describeSpot(graph, spots[at]).onExpressway;
+    }
+  }
+}

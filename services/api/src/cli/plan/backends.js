@@ -1,0 +1,64 @@
+import { existsSync, readdirSync } from 'node:fs';
+import { findRunningServer } from '../../runningServer.js';
+
+async function serverBackend(url) {
+  const headers = { 'Content-Type': 'application/json' };
+  async function call(path, body) {
+    const response = await fetch(url + path, {
+      method: body ? 'POST' : 'GET',
+      headers,
+      body: JSON.stringify(body),
+    }).catch(cause => {
+      throw new Error(`The server at ${url} does not answer.`, { cause });
+    });
+    const reply = await response.json();
+    if (!response.ok) throw new Error(reply.error.message);
+    return reply;
+  }
+
+  await call('/health');
+  const { token } = await call('/auth/session', {});
+  headers.Authorization = `Bearer ${token}`;
+  return {
+    search: async q =>
+      (await call(`/places?${new URLSearchParams({ q })}`)).places,
+    plan: request => call('/routes/plan', request),
+    close() {},
+  };
+}
+
+const serviceBackend = service => ({
+  search: service.places.search,
+  plan: service.planning.plan,
+  close: () => service.close(),
+});
+
+/** The service on what has been imported, or null if nothing has. */
+async function openImported(settings) {
+  const { dataDir, databaseUrl } = settings;
+  if (!databaseUrl && !(existsSync(dataDir) && readdirSync(dataDir).length > 0))
+    return null;
+
+  const { openService } = await import('../../service.js');
+  const service = await openService({ ...settings, logLevel: 'silent' });
+  const problem = service.planning.whyNotReady();
+  if (!problem) return service;
+
+  const { fuel, charge } = service.mirror;
+  const stationCount =
+    fuel.stations.length + fuel.unplaced.length + charge.stations.length;
+  await service.close();
+  if (stationCount > 0 || existsSync(settings.graphFile))
+    throw new Error(problem);
+  return null;
+}
+
+/** `{ search, plan, close }` on the running server, else on the imported data, else on the sample world. */
+export async function openBackend(settings, openSample) {
+  const server = findRunningServer(settings);
+  if (server) return serverBackend(server.url);
+  const onBuild = () => console.error('Generating the sample world…');
+  return serviceBackend(
+    (await openImported(settings)) ?? (await openSample({ onBuild })),
+  );
+}

@@ -1,0 +1,74 @@
+import { Option } from 'commander';
+import { CONNECTORS, FUEL_BRANDS, FUEL_TYPES, POWERTRAINS } from '#rules';
+
+const EXAMPLES = `
+Examples:
+  evfuel plan --from 서울 --to 부산 --level 20 --target 80 --fuel gasoline --tank 50 --economy 12
+  evfuel plan --from 37.5663,126.9779 --to 강릉 --level 40 --target 80 --battery 77 --efficiency 5
+A plug-in hybrid takes the flags of both.`;
+
+const commaList = text => text.split(',').map(item => item.trim());
+
+/** `openSample({ onBuild })` gives the service to plan on when nothing has been imported. */
+export function addPlanCommand(program, openSample) {
+  program
+    .command('plan')
+    .description('find the best stop on a trip')
+    .optionsGroup('Trip:')
+    .requiredOption('--from <place>', 'a place name, or lat,lng')
+    .requiredOption('--to <place>', 'a place name, or lat,lng')
+    .requiredOption('--level <percent>', 'the level now')
+    .requiredOption('--target <percent>', 'the level to fill to')
+    .option('--heading <degrees>', 'the direction of travel at the start')
+    .option(
+      '--depart <time>',
+      'such as 2026-08-01T09:00:00+09:00 (default: now)',
+    )
+    .option('--max-added <minutes>', 'the most driving that a stop may add')
+    .option('--pick <id>', 'make this eligible station the stop')
+    .option('--avoid <ids>', 'stations to leave out', commaList)
+    .addOption(
+      new Option(
+        '--powertrain <kind>',
+        'by default, what the figures imply',
+      ).choices(POWERTRAINS),
+    )
+    .option('--json', 'print the reply of POST /routes/plan')
+    .optionsGroup('Fuel:')
+    .option('--fuel <type>', FUEL_TYPES.join(', '))
+    .option('--tank <litres>', 'tank capacity')
+    .option('--economy <km per litre>', 'fuel economy')
+    .option('--brands <list>', FUEL_BRANDS.join(', '), commaList)
+    .option('--self', 'self-service stations only')
+    .optionsGroup('Charging:')
+    .option('--battery <kWh>', 'battery capacity')
+    .option('--efficiency <km per kWh>', 'electric efficiency')
+    .option(
+      '--connectors <list>',
+      `${CONNECTORS.join(', ')} (default: dcCombo,acSlow)`,
+      commaList,
+    )
+    .addOption(
+      new Option(
+        '--speed <speed>',
+        'by default, fast for a car with a fast connector',
+      ).choices(['fast', 'slow', 'any']),
+    )
+    .option(
+      '--card <card>',
+      '"ministry", or the id of the operator whose member card you hold',
+    )
+    .option('--operators <ids>', 'these operators only', commaList)
+    .option('--max-dc <kW>', 'the most that the car takes on DC (default: 100)')
+    .option('--max-ac <kW>', 'the most that the car takes on AC (default: 7)')
+    .option(
+      '--battery-level <percent>',
+      "a plug-in hybrid's battery level, if not --level",
+    )
+    .option(
+      '--battery-target <percent>',
+      "a plug-in hybrid's battery target, if not --target",
+    )
+    .addHelpText('after', EXAMPLES)
+    .action(async flags => (await import('./run.js')).run(flags, openSample));
+}

@@ -1,0 +1,103 @@
+import { hasFastConnector, planRequestSchema } from '#rules';
+import { validated } from '../../http/validated.js';
+
+const DEFAULT_CONNECTORS = ['dcCombo', 'acSlow'];
+const POSITION = /^\s*(-?\d+(?:\.\d+)?)\s*,\s*(-?\d+(?:\.\d+)?)\s*$/;
+
+/** The flag behind each part of a request, so that a refusal names what the user typed. */
+const FLAGS = {
+  'origin.heading': '--heading',
+  origin: '--from',
+  destination: '--to',
+  levelPct: '--level',
+  targetPct: '--target',
+  'battery.levelPct': '--battery-level',
+  'battery.targetPct': '--battery-target',
+  'vehicle.fuelType': '--fuel',
+  'vehicle.tankL': '--tank',
+  'vehicle.kmPerL': '--economy',
+  'vehicle.batteryKWh': '--battery',
+  'vehicle.kmPerKWh': '--efficiency',
+  'vehicle.connectors': '--connectors',
+  'vehicle.maxDcKw': '--max-dc',
+  'vehicle.maxAcKw': '--max-ac',
+  departAt: '--depart',
+  maxAddedMin: '--max-added',
+  card: '--card',
+  'filters.brands': '--brands',
+  'filters.operators': '--operators',
+  pick: '--pick',
+  avoidStationIds: '--avoid',
+};
+
+function powertrainOf({
+  powertrain,
+  fuel,
+  tank,
+  economy,
+  battery,
+  efficiency,
+}) {
+  if (powertrain) return powertrain;
+  if (!battery && !efficiency) return 'ICE';
+  return fuel || tank || economy ? 'PHEV' : 'EV';
+}
+
+function cardOf({ card }) {
+  if (!card) return undefined;
+  return card === 'ministry'
+    ? { type: 'ministry' }
+    : { type: 'member', operator: card };
+}
+
+/** `{ lat, lng }` for text of that form; undefined for a name. */
+export function readPosition(text) {
+  const [, lat, lng] = POSITION.exec(text) ?? [];
+  return lat && { lat: Number(lat), lng: Number(lng) };
+}
+
+/** The plan request for the command's flags between two places, or an error that names the bad flag. */
+export function requestFrom(flags, origin, destination) {
+  const connectors = flags.connectors ?? DEFAULT_CONNECTORS;
+  const speed =
+    flags.speed ?? (hasFastConnector({ connectors }) ? 'fast' : 'any');
+  const hasBatteryPair = flags.batteryLevel || flags.batteryTarget;
+  const request = {
+    origin: { ...origin, heading: flags.heading },
+    destination,
+    levelPct: flags.level,
+    targetPct: flags.target,
+    battery: hasBatteryPair && {
+      levelPct: flags.batteryLevel ?? flags.level,
+      targetPct: flags.batteryTarget ?? flags.target,
+    },
+    vehicle: {
+      powertrain: powertrainOf(flags),
+      fuelType: flags.fuel,
+      tankL: flags.tank,
+      kmPerL: flags.economy,
+      batteryKWh: flags.battery,
+      kmPerKWh: flags.efficiency,
+      connectors,
+      maxDcKw: flags.maxDc,
+      maxAcKw: flags.maxAc,
+    },
+    departAt: flags.depart,
+    card: cardOf(flags),
+    filters: {
+      speed: speed === 'any' ? undefined : speed,
+      brands: flags.brands,
+      self: flags.self,
+      operators: flags.operators,
+    },
+    maxAddedMin: flags.maxAdded,
+    pick: { recommended: flags.pick, highway: flags.pick },
+    avoidStationIds: flags.avoid,
+  };
+  try {
+    return validated(planRequestSchema, request);
+  } catch (cause) {
+    const part = Object.keys(FLAGS).find(name => cause.field?.startsWith(name));
+    throw new Error(cause.message.replace(cause.field, FLAGS[part]), { cause });
+  }
+}

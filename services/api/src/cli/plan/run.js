@@ -1,0 +1,43 @@
+import { readSettings } from '../../config/settings.js';
+import { openBackend } from './backends.js';
+import { planText } from './planText.js';
+import { readPosition, requestFrom } from './request.js';
+
+const SAMPLE_NOTICE =
+  'Sample data: nothing has been imported, so these roads, stations and prices are made up.';
+
+async function findPlace(backend, text) {
+  const position = readPosition(text);
+  if (position) return { name: text, ...position };
+  const [place] = await backend.search(text);
+  if (place) return place;
+  throw new Error(
+    `No place is called "${text}". Give lat,lng, or import names with: evfuel import places FILE`,
+  );
+}
+
+export async function run(flags, openSample) {
+  // Loading the data takes seconds, so a bad flag is refused first.
+  const anywhere = { lat: 0, lng: 0 };
+  requestFrom(
+    flags,
+    readPosition(flags.from) ?? anywhere,
+    readPosition(flags.to) ?? anywhere,
+  );
+
+  const backend = await openBackend(readSettings(), openSample);
+  try {
+    const [from, to] = [
+      await findPlace(backend, flags.from),
+      await findPlace(backend, flags.to),
+    ];
+    const plan = await backend.plan(requestFrom(flags, from, to));
+    if (plan.sample)
+      (flags.json ? console.error : console.log)(`${SAMPLE_NOTICE}\n`);
+    console.log(
+      flags.json ? JSON.stringify(plan, null, 2) : planText(plan, from, to),
+    );
+  } finally {
+    await backend.close();
+  }
+}
