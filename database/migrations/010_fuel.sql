@@ -92,24 +92,34 @@ select m.station_id, m.fuel_type, m.month + (d.day::integer - 1) as date, d.won:
 from fuel_price_months m, unnest(m.won) with ordinality as d (won, day)
 where d.won > 0;
 
+create view current_sanctions as
+select * from sanctions
+where ends_on is null or ends_on >= (now() at time zone interval '9 hours')::date;
+
+create view fuel_station_places as
+select
+  s.id,
+  coalesce(own.lat, by_address.lat, by_name.lat) as lat,
+  coalesce(own.lng, by_address.lng, by_name.lng) as lng,
+  coalesce(own.has_car_wash, by_address.has_car_wash, by_name.has_car_wash) as has_car_wash,
+  coalesce(own.has_store, by_address.has_store, by_name.has_store) as has_store
+from fuel_stations s
+left join fuel_positions own on own.station_id = s.id
+left join fuel_keyed_positions by_address on by_address.key = s.address_key
+left join fuel_keyed_positions by_name on by_name.key = s.name_key;
+
 -- Every station that sells something. lat and lng are null until it has been placed.
 create view fuel_station_details as
 select
-  s.id, s.name, s.brand, s.brand_name, s.address, s.district,
-  coalesce(own.lat, by_address.lat, by_name.lat) as lat,
-  coalesce(own.lng, by_address.lng, by_name.lng) as lng,
+  s.id, s.name, s.brand, s.brand_name, s.address, s.district, place.lat, place.lng,
   sold.prices, sold.prev_prices, sold.confirmed_at_ms, sold.updated_at,
-  s.is_self,
-  coalesce(own.has_car_wash, by_address.has_car_wash, by_name.has_car_wash) as has_car_wash,
-  coalesce(own.has_store, by_address.has_store, by_name.has_store) as has_store,
-  s.is_highway,
+  s.is_self, place.has_car_wash, place.has_store, s.is_highway,
   coalesce(s.quality_certified, false) as quality_certified,
   s.id in (
-    select station_id
-    from sanction_stations join sanctions on sanctions.id = sanction_id
-    where ends_on is null or ends_on >= (now() at time zone interval '9 hours')::date
+    select station_id from sanction_stations join current_sanctions c on c.id = sanction_id
   ) as sanction_listed
 from fuel_stations s
+join fuel_station_places place on place.id = s.id
 join (
   select
     p.station_id,
@@ -126,7 +136,4 @@ join (
     on (m.station_id, m.fuel_type, m.month) = (p.station_id, p.fuel_type, eve.month)
   where p.won > 0
   group by p.station_id
-) sold on sold.station_id = s.id
-left join fuel_positions own on own.station_id = s.id
-left join fuel_keyed_positions by_address on by_address.key = s.address_key
-left join fuel_keyed_positions by_name on by_name.key = s.name_key;
+) sold on sold.station_id = s.id;

@@ -6,6 +6,7 @@ export * from './freshness.js';
 export * from './koreanTime.js';
 export * from './prices.js';
 export * from './schemas/driver.js';
+export * from './schemas/feed.js';
 export * from './schemas/fields.js';
 export * from './schemas/filters.js';
 export * from './schemas/operator.js';

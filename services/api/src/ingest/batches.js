@@ -1,9 +1,5 @@
 import { sql } from 'kysely';
-
-// Few enough rows that preparing a statement never holds the event loop for long.
-const BATCH_ROWS = 5000;
-
-const snakeCase = name => name.replace(/[A-Z]/g, '_$&').toLowerCase();
+import { BATCH_ROWS, rowsAsTable } from '../database/bulk.js';
 
 export const isoTime = time => new Date(time).toISOString();
 
@@ -22,15 +18,15 @@ export function* batchesOf(rows, keyOf, size = BATCH_ROWS) {
   if (batch.size) yield [...batch.values()];
 }
 
-/** `rows` as a table called `given`. `types` maps each property to its SQL type. */
+/** `rows` as a table called `given`, with only the properties that `types` maps to SQL types. */
 export function given(rows, types) {
   const names = Object.keys(types);
-  const columns = names.map(name => {
-    const values = rows.map(row => row[name] ?? null);
-    return sql`${values}::${sql.raw(types[name])}[]`;
+  const narrowed = rows.map(row => {
+    const picked = {};
+    for (const name of names) picked[name] = row[name];
+    return picked;
   });
-  const heading = sql.raw(names.map(snakeCase).join(', '));
-  return sql`unnest(${sql.join(columns)}) as given (${heading})`;
+  return rowsAsTable(narrowed, types, 'given');
 }
 
 /** The SET list of an upsert that takes these columns from the new row. */

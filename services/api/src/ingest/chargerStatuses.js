@@ -28,7 +28,7 @@ export async function recordStatusMoves(trx, rows) {
   await recordChange(trx, { type: 'chargerStatuses', moves });
 }
 
-async function applyStatuses(trx, statuses) {
+async function applyStatuses(trx, statuses, synced) {
   const { rows } = await sql`
     with compared as (
       select given.*, old.status as was, old.session_ended_at as counted_until,
@@ -40,6 +40,7 @@ async function applyStatuses(trx, statuses) {
       update chargers set
         status = compared.status,
         status_at = compared.status_at,
+        synced = synced or ${synced}::boolean,
         session_ended_at = greatest(ended_at, counted_until)
       from compared
       where (chargers.station_id, chargers.id) = (compared.station_id, charger_id) and not outdated
@@ -54,14 +55,17 @@ async function applyStatuses(trx, statuses) {
 /**
  * Saves `{ stationId, chargerId, status }`, with any of `at` and the charger's last session
  * (`endedAt`, `sessionMinutes`). A charger that no list has described is counted as `unknown`.
+ * confirmChargers vouches for `synced` rows from then on.
  */
-export async function saveChargerStatuses(trx, rows, { asOf }) {
+export async function saveChargerStatuses(trx, rows, options) {
+  const { asOf, synced = false } = options;
   const result = { saved: 0, outdated: 0, unknown: 0 };
   const keyOf = row => `${row.stationId} ${row.chargerId}`;
   for (const batch of batchesOf(rows, keyOf)) {
     const known = await applyStatuses(
       trx,
       batch.map(row => ({ ...row, statusAt: isoTime(row.at ?? asOf) })),
+      synced,
     );
     const saved = known.filter(({ outdated }) => !outdated);
     await recordStatusMoves(trx, saved);

@@ -40,7 +40,7 @@ const chargerRows = stations =>
     station.chargers.map(charger => ({
       stationId: station.id,
       id: charger.id,
-      speed: chargerSpeed(charger),
+      speed: charger.speed ?? chargerSpeed(charger),
       kw: charger.kw,
       connectors: charger.connectors.join(),
       restricted: charger.restricted ?? false,
@@ -95,13 +95,14 @@ async function saveChargerRows(trx, chargers, asOf, synced) {
   return rows;
 }
 
-async function removeDeparted(trx, listing) {
+async function removeDeparted(trx, { spared, ...listing }) {
+  const live = sql`not removed and station_id <> all (${spared}::text[])`;
   const { departed, gone, kept } = await findDepartures(trx, {
     ...listing,
     list: 'chargers',
     members: sql`
       select operator as part, chargers.described_at as seen_at
-      from chargers join charge_stations station on station.id = station_id where not removed
+      from chargers join charge_stations station on station.id = station_id where ${live}
     `,
   });
   if (gone)
@@ -109,7 +110,7 @@ async function removeDeparted(trx, listing) {
       update chargers set removed = true, described_at = given.listed_at
       from charge_stations station
       join ${given(departed, { part: 'text', listedAt: 'timestamptz' })} on given.part = station.operator
-      where station.id = station_id and not removed and chargers.described_at < given.listed_at
+      where station.id = station_id and ${live} and chargers.described_at < given.listed_at
     `.execute(trx);
   return { gone, kept };
 }
@@ -123,14 +124,14 @@ const unsyncUnlisted = (trx, asOf) =>
 
 /**
  * Saves ChargeStations, each with `chargers: [{ id, kw, connectors, status }]` that may also carry
- * `restricted`, `removed` and their last session (`endedAt`, `sessionMinutes`).
+ * `speed`, `restricted`, `removed` and their last session (`endedAt`, `sessionMinutes`).
  *
  * `synced` rows are the sync's own full list, for confirmChargers to vouch for. `operators` are
  * those that the rows cover as a full list: chargers missing from it then leave, as findDepartures
- * decides.
+ * decides, unless their station is `spared`.
  */
 export async function saveChargers(trx, rows, options) {
-  const { synced = false, operators, whole, replace } = options;
+  const { synced = false, operators, whole, replace, spared = [] } = options;
   const asOf = isoTime(options.asOf);
   let outdated = 0;
   for (const stations of batchesOf(rows, ({ id }) => id, STATIONS_PER_BATCH)) {
@@ -149,7 +150,13 @@ export async function saveChargers(trx, rows, options) {
     );
   }
   const departures = operators
-    ? await removeDeparted(trx, { parts: operators, asOf, whole, replace })
+    ? await removeDeparted(trx, {
+        parts: operators,
+        asOf,
+        whole,
+        replace,
+        spared,
+      })
     : { gone: 0, kept: 0 };
   if (synced) await unsyncUnlisted(trx, asOf);
   await recordChange(trx, { type: 'reload', what: 'chargers' });

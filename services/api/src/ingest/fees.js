@@ -12,7 +12,7 @@ const RATE_TYPES = {
   validFrom: 'date',
 };
 
-export const feeKey = rate =>
+const feeKey = rate =>
   [
     rate.operator,
     rate.cardType,

@@ -23,22 +23,13 @@ function koreanClock(time) {
   };
 }
 
-const arrayLiteral = values =>
-  `{${Array.from(values, value => value ?? 'null').join()}}`;
-
 /** Each day keeps the price that was seen latest in it. */
 async function mergeMonths(trx, months) {
   const keyOf = month => `${priceKey(month)} ${month.month}`;
   for (const batch of batchesOf(months, keyOf)) {
-    const rows = batch.map(month => ({
-      ...month,
-      won: arrayLiteral(month.won),
-      minutes: arrayLiteral(month.minutes),
-    }));
     await sql`
       insert into fuel_price_months as old
-      select station_id, fuel_type, month, won::smallint[], minutes::smallint[]
-      from ${given(rows, { stationId: 'text', fuelType: 'text', month: 'date', won: 'text', minutes: 'text' })}
+      select * from ${given(batch, { stationId: 'text', fuelType: 'text', month: 'date', won: 'smallint[]', minutes: 'smallint[]' })}
       on conflict (station_id, fuel_type, month) do update set (won, minute_of_day) = (
         select
           array_agg(case when new_minute >= coalesce(old_minute, 0) then new_won else old_won end),
@@ -103,8 +94,9 @@ async function saveCurrent(trx, prices) {
   return rows;
 }
 
-async function withdrawDeparted(trx, list, listing) {
-  const sold = sql`won > 0 and fuel_type = any (${FUELS_OF_LIST[list]}::text[])`;
+async function withdrawDeparted(trx, list, { spared, ...listing }) {
+  const sold = sql`won > 0 and fuel_type = any (${FUELS_OF_LIST[list]}::text[])
+    and station_id <> all (${spared}::text[])`;
   const { departed, gone, kept } = await findDepartures(trx, {
     ...listing,
     list,
@@ -129,10 +121,11 @@ async function withdrawDeparted(trx, list, listing) {
  * the history, and becomes the current price unless a newer one is stored.
  *
  * `listings` maps 'fuel' or 'lpg' to the districts that the rows cover as a full list (none for
- * history). Stations missing from that list then leave, as findDepartures decides.
+ * history). Stations missing from that list then leave, as findDepartures decides, unless
+ * their ids are `spared`.
  */
 export async function saveFuelPrices(trx, rows, options) {
-  const { listings = {}, replace } = options;
+  const { listings = {}, replace, spared = [] } = options;
   const asOf = isoTime(options.asOf);
   const moves = [];
   const result = { outdated: 0, gone: 0, kept: 0 };
@@ -144,7 +137,7 @@ export async function saveFuelPrices(trx, rows, options) {
     }
   }
   for (const [list, parts] of Object.entries(listings)) {
-    const listing = { parts, asOf, replace };
+    const listing = { parts, asOf, replace, spared };
     const { gone, kept } = await withdrawDeparted(trx, list, listing);
     result.gone += gone;
     result.kept += kept;

@@ -10,3 +10,4 @@ export { saveFuelStations } from './fuelStations.js';
 export { deleteRecall, saveRecalls } from './recalls.js';
 export { saveSanctions, settleSanction } from './sanctions.js';
 export { saveModelSubsidies, saveSubsidyStatuses } from './subsidies.js';
+export { savePlaces } from './places.js';

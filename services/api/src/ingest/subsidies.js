@@ -107,7 +107,7 @@ function placeOf(row, regions) {
 
 /**
  * Saves `{ status, remaining }` for a `regionCode`, or for a `regionName` and its `province`.
- * Returns the rows that name no region as `unknown`, and counts those still `waiting` for theirs.
+ * Returns the rows that name no region as `unknown`, and the names still `waiting` for theirs.
  */
 export async function saveSubsidyStatuses(trx, rows, { asOf }) {
   const regions = await regionsIn(trx);
@@ -127,14 +127,16 @@ export async function saveSubsidyStatuses(trx, rows, { asOf }) {
       where excluded.updated_at >= old.updated_at
       returning *
     )
-    select earlier.region_code, earlier.status as "from", saved.status as "to"
+    select region_name, earlier.region_code, earlier.status as "from", saved.status as "to"
     from saved left join subsidy_region_statuses earlier using (province, region_name)
   `.execute(trx);
-  const moves = saved.filter(row => row.regionCode && row.from !== row.to);
+  const moves = saved
+    .filter(row => row.regionCode && row.from !== row.to)
+    .map(({ regionName, ...move }) => move);
   if (moves.length) await recordChange(trx, { type: 'subsidyStatuses', moves });
   return {
     unknown,
     outdated: statuses.size - saved.length,
-    waiting: saved.filter(row => !row.regionCode).length,
+    waiting: saved.filter(row => !row.regionCode).map(row => row.regionName),
   };
 }

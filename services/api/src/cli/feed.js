@@ -1,0 +1,72 @@
+import path from 'node:path';
+import { text } from 'node:stream/consumers';
+import {
+  isUrl,
+  listFeeds,
+  runFeedNow,
+  setFeed,
+  stopFeed,
+} from '../feeds/feedSettings.js';
+import { koreanClock } from './koreanClock.js';
+import { onServerOrStore } from './onServerOrStore.js';
+
+function describeFeed(feed) {
+  const { kind, sources, dataAsOf, lastError } = feed;
+  const pace = feed.everyMinutes
+    ? `every ${feed.everyMinutes} min`
+    : `${feed.callsToday} of ${feed.dailyCallBudget} calls made today`;
+  const next = () =>
+    feed.running ? 'running now' : `next at ${koreanClock(feed.nextRunAt)}`;
+  return [
+    `${kind}: ${dataAsOf ? `as of ${koreanClock(dataAsOf)}` : 'nothing imported'}`,
+    ...sources.map(source => `  from ${source.replace(/\?.*/s, '?…')}`),
+    ...(sources.length ? [`  ${pace}, ${next()}`] : []),
+    ...(lastError
+      ? [`  failed at ${koreanClock(feed.lastErrorAt)}: ${lastError}`]
+      : []),
+  ].join('\n');
+}
+
+async function changeAndShow({ method, kind, suffix = '', change, input }) {
+  const feeds = await onServerOrStore({
+    async onServer(call) {
+      const feed = kind ? `/${encodeURIComponent(kind)}${suffix}` : '';
+      const response = await call(method, `/operator/feeds${feed}`, {
+        headers: { 'Content-Type': 'application/json' },
+        body: JSON.stringify(input),
+      });
+      return (await response.json()).feeds;
+    },
+    async onStore(store) {
+      await change?.(store, kind, input);
+      if (change) console.log('Feeds run while "evfuel serve" does.');
+      return listFeeds(store.db);
+    },
+  });
+  const shown = feeds.filter(feed => !kind || feed.kind === kind);
+  console.log(shown.map(describeFeed).join('\n'));
+}
+
+const ACTIONS = {
+  list: () => ({ method: 'GET' }),
+  stop: kind => ({ method: 'DELETE', kind, change: stopFeed }),
+  run: kind => ({ method: 'POST', kind, suffix: '/run', change: runFeedNow }),
+  set: async (kind, sources, { every, keyStdin, dailyCalls }) => ({
+    method: 'PUT',
+    kind,
+    change: setFeed,
+    input: {
+      sources: sources.map(source =>
+        isUrl(source) ? source : path.resolve(source),
+      ),
+      everyMinutes: every,
+      serviceKey: keyStdin ? await text(process.stdin) : undefined,
+      dailyCallBudget: dailyCalls,
+    },
+  }),
+};
+
+export async function run(...args) {
+  const command = args.at(-1);
+  await changeAndShow(await ACTIONS[command.name()](...args));
+}

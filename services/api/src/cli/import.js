@@ -1,0 +1,75 @@
+import { openAsBlob } from 'node:fs';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+import { Readable } from 'node:stream';
+import { readSettings } from '../config/settings.js';
+import { grouped } from '../importers/report.js';
+import { checkFiles, checkImport, runImport } from '../importers/runImport.js';
+import { koreanClock } from './koreanClock.js';
+import { onServerOrStore } from './onServerOrStore.js';
+
+async function upload(call, kind, files, { asOf, replace, onProgress }) {
+  const body = new FormData();
+  for (const file of files)
+    body.append('file', await openAsBlob(file.path), file.name);
+  const query = new URLSearchParams({
+    ...(asOf && { asOf }),
+    ...(replace && { replace }),
+  });
+  onProgress('Handing the work to the running server');
+  const response = await call('POST', `/imports/${kind}?${query}`, {
+    body,
+    headers: { Accept: 'application/x-ndjson' },
+  });
+
+  const stopped =
+    'The server stopped before it answered. "evfuel feed list" shows whether the import went in.';
+  let outcome = { error: { message: stopped } };
+  try {
+    for await (const line of createInterface(Readable.fromWeb(response.body))) {
+      const step = JSON.parse(line);
+      if (step.progress) onProgress(step.progress);
+      if (step.report || step.error) outcome = step;
+    }
+  } catch (cause) {
+    throw new Error(stopped, { cause });
+  }
+  if (outcome.error) throw new Error(outcome.error.message);
+  return outcome.report;
+}
+
+const describeReport = ({ kind, asOf, files, counts, skipped, notes }) => [
+  `Imported ${kind} as of ${koreanClock(asOf)}`,
+  ...files.map(
+    ({ name, format, rows }) => `  ${name}: ${grouped(rows)} rows of ${format}`,
+  ),
+  ...Object.entries(counts).map(
+    ([noun, count]) => `  ${noun}: ${grouped(count)}`,
+  ),
+  ...skipped.flatMap(({ reason, count, examples }) => [
+    `Skipped ${grouped(count)}: ${reason}`,
+    ...examples.map(example => `  ${example}`),
+  ]),
+  ...notes,
+];
+
+export async function run(kind, paths, { asOf, replace, json }) {
+  const files = paths.map(given => ({
+    path: path.resolve(given),
+    name: path.basename(given),
+  }));
+  checkImport(readSettings(), kind, { asOf });
+  await checkFiles(files);
+
+  const onProgress = step =>
+    console.error(`[${process.uptime().toFixed(1).padStart(5)} s] ${step}`);
+  const options = { asOf, replace, onProgress };
+  const report = await onServerOrStore({
+    onServer: call => upload(call, kind, files, options),
+    onStore: store => runImport(store, kind, files, options),
+  });
+  onProgress('Done');
+  console.log(
+    json ? JSON.stringify(report) : describeReport(report).join('\n'),
+  );
+}

@@ -1,0 +1,24 @@
+import { MINUTE_MS, timeField } from '#rules';
+import { ImportError } from './ImportError.js';
+
+const CLOCK_DRIFT_MS = 5 * MINUTE_MS;
+const TIME =
+  /^(\d{4})-?(\d\d)-?(\d\d)(?:[T ](\d\d:\d\d(?::\d\d(?:\.\d+)?)?)(Z|[-+ ]\d\d:\d\d)?)?$/;
+
+/** `now`, a date or a time, as ISO text. With no zone it is Korean time. */
+export function parseAsOf(given, now = Date.now()) {
+  if (given === 'now') return new Date(now).toISOString();
+  const [, year, month, day, time = '00:00', zone = '+09:00'] =
+    TIME.exec(given) ?? [];
+  // A plus sign arrives as a space when a query string leaves it unescaped.
+  const text = `${year}-${month}-${day}T${time}${zone.replace(' ', '+')}`;
+  if (!timeField().isValidSync(text))
+    throw new ImportError(
+      '--as-of takes now, a date such as 2026-02-20, or a time such as "2026-02-20 09:00" (Korean time unless it has a zone).',
+    );
+  if (Date.parse(text) > now + CLOCK_DRIFT_MS)
+    throw new ImportError(
+      `--as-of ${given} is in the future, and would make every later file look older.`,
+    );
+  return new Date(Math.min(Date.parse(text), now)).toISOString();
+}

@@ -1,0 +1,25 @@
+import { saveFuelPositions } from '../../ingest/index.js';
+import { fuelCoverage } from '../../repositories/placement.js';
+import { grouped } from '../report.js';
+
+export async function noteCoverage(trx, report) {
+  const coverage = await fuelCoverage(trx);
+  const shares = coverage.map(
+    ({ fuelType, placed, stations }) =>
+      `${fuelType} ${grouped(placed)} of ${grouped(stations)}`,
+  );
+  if (!coverage.length)
+    report.notes.push(
+      'No station has a price yet. Each shows once it has one.',
+    );
+  else if (coverage.some(({ placed, stations }) => placed < stations))
+    report.notes.push(
+      `Stations with a position: ${shares.join(', ')}. Drivers do not see the others; "evfuel export unplaced" lists them.`,
+    );
+}
+
+export async function save(trx, { positions }, { asOf, report }) {
+  await saveFuelPositions(trx, positions, { asOf });
+  report.counts.positions = positions.length;
+  await noteCoverage(trx, report);
+}

@@ -1,0 +1,28 @@
+import { saveSanctions } from '../../ingest/index.js';
+import { listSanctions } from '../../repositories/operatorLists.js';
+import { noteOutcome } from '../report.js';
+
+export async function save(trx, { sanctions }, options) {
+  const { report } = options;
+  report.counts.sanctions = sanctions.length;
+  noteOutcome(
+    report,
+    'sanctions',
+    await saveSanctions(trx, sanctions, options),
+  );
+
+  const { rows, total } = await listSanctions(trx, {
+    page: 1,
+    q: '',
+    all: false,
+  });
+  if (total) report.counts['to settle in the console'] = total;
+  for (const { name, address, givenStationId, stations } of rows) {
+    const who = [name, address, givenStationId].filter(Boolean).join(', ');
+    report.notes.push(
+      stations.length
+        ? `${who} matches ${stations.length} stations. All stay out of plans until it is settled.`
+        : `${who} matches no station.`,
+    );
+  }
+}

@@ -1,0 +1,162 @@
+import { isDeepStrictEqual } from 'node:util';
+import { bare } from './header.js';
+import { numbersMeantBy } from './numbers.js';
+
+const LONGEST_TEXT = 500;
+const BLANK = /^(null|#?n\/a|nan|-)?$/i;
+// Excel's ="007" keeps zeros, and an apostrophe keeps a cell from running as a formula.
+const EXCEL_GUARD = /^="(.*)"$|^'(?=[-=+@\d])(.*)$/s;
+// eslint-disable-next-line no-control-regex
+const NEEDS_TIDYING = /[\0-\x1f\u00a0\u1100-\u11ff\u200b-\u200f\ufeff]|^[=']/;
+// eslint-disable-next-line no-control-regex
+const INVISIBLE = /[\0-\x08\x0b\x0c\x0e-\x1f\u200b-\u200f\ufeff]/g;
+
+/** A lookup for Row.choice, from `{ value: [its other spellings] }`. */
+export const spellings = table =>
+  new Map(
+    Object.entries(table).flatMap(([value, others]) =>
+      [value, ...others].map(label => [bare(label), value]),
+    ),
+  );
+
+const YES_OR_NO = spellings({
+  yes: ['y', 'true', '1', 'o', '예', '유', '있음', '셀프'],
+  no: ['n', 'false', '0', 'x', '아니오', '아니요', '무', '없음', '일반'],
+});
+
+/**
+ * Why a row is left out. It is not an Error, as a stack trace for each of a million rows is slow.
+ * An `expected` skip is no fault of the file; a cell with several `meanings` stops the import.
+ */
+export class RowProblem {
+  constructor(reason, { value, expected, meanings } = {}) {
+    Object.assign(this, { reason, value, expected, meanings });
+  }
+}
+
+const tidy = text =>
+  text
+    .replace(INVISIBLE, '')
+    .replace(/\r\n?/g, '\n')
+    .replaceAll('\u00a0', ' ')
+    .normalize('NFC')
+    .trim()
+    .replace(EXCEL_GUARD, '$1$2');
+
+/** One row's cells, by the keys of its format's columns. A blank or absent cell reads as undefined. */
+export class Row {
+  /** `table` is `{ columns, datesMeantBy }`; `cells` are indexed by each column's `at`. */
+  constructor(table, cells) {
+    this.table = table;
+    this.cells = cells;
+  }
+
+  has(key) {
+    return this.table.columns.has(key);
+  }
+
+  heading(key) {
+    return this.table.columns.get(key)?.heading ?? key;
+  }
+
+  skip(reason, details) {
+    throw new RowProblem(reason, details);
+  }
+
+  /** Skips the row unless each of these cells is filled. */
+  need(...keys) {
+    const blank = keys.find(key => this.cell(key) === undefined);
+    if (blank) this.skip(`${this.heading(blank)} is blank`);
+  }
+
+  /** Keeps `value` under `key` in a Map, or skips this row if an earlier one had that key. */
+  keepOnce(kept, key, value) {
+    if (kept.has(key))
+      this.skip(
+        isDeepStrictEqual(kept.get(key), value)
+          ? 'repeats an earlier row'
+          : 'contradicts an earlier row, which is kept',
+        { expected: true },
+      );
+    kept.set(key, value);
+  }
+
+  cell(key) {
+    const raw = String(this.cells[this.table.columns.get(key)?.at] ?? '');
+    const text = NEEDS_TIDYING.test(raw) ? tidy(raw) : raw.trim();
+    return BLANK.test(text) ? undefined : text;
+  }
+
+  text(key, longest = LONGEST_TEXT) {
+    const text = this.cell(key);
+    if (text?.length > longest)
+      this.skip(`${this.heading(key)} is over ${longest} characters`);
+    return text;
+  }
+
+  /** An identifier. Publishers' ids are in capitals. */
+  code(key) {
+    const text = this.text(key, 64)?.normalize('NFKC').toUpperCase();
+    if (text && !/^[\w.-]+$/.test(text))
+      this.skip(`${this.heading(key)} is not an id`, { value: text });
+    return text;
+  }
+
+  /** The one meaning that `meaningsOf` finds for a cell; `wanted` describes a good cell. */
+  read(key, wanted, meaningsOf) {
+    const value = this.cell(key);
+    if (value === undefined) return undefined;
+    const meanings = meaningsOf(value);
+    if (meanings.length === 1) return meanings[0];
+    if (!meanings.length)
+      this.skip(`${this.heading(key)} is not ${wanted()}`, { value });
+    return this.skip(this.heading(key), { value, meanings });
+  }
+
+  /** A number from `min` to `max`; 0 too with `orZero`. */
+  number(key, { min, max, whole = false, orZero = false }) {
+    const fits = number =>
+      ((number >= min && number <= max) || (orZero && number === 0)) &&
+      (!whole || Number.isInteger(number));
+    return this.read(
+      key,
+      () => `a ${whole ? 'whole ' : ''}number from ${min} to ${max}`,
+      value => numbersMeantBy(value, fits),
+    );
+  }
+
+  /** YYYY-MM-DD. */
+  date(key) {
+    return this.read(key, () => 'a date', this.table.datesMeantBy);
+  }
+
+  /** `[from, to]` of a cell such as "2026.01.05 ~ 2026.07.04". An open end is undefined. */
+  dateRange(key) {
+    const ends = this.cell(key)?.split(/[~∼～]/) ?? [];
+    const { at } = this.table.columns.get(key) ?? {};
+    return ends.map(end => new Row(this.table, { [at]: end }).date(key));
+  }
+
+  /** A value of a `spellings` table. */
+  choice(key, table) {
+    return this.read(
+      key,
+      () => `one of ${[...new Set(table.values())].join(', ')}`,
+      value => [table.get(value) ?? table.get(bare(value))].filter(Boolean),
+    );
+  }
+
+  flag(key) {
+    const answer = this.choice(key, YES_OR_NO);
+    return answer && answer === 'yes';
+  }
+
+  /** `{ lat, lng }` in Korea, which also catches swapped columns and projected coordinates. */
+  position() {
+    this.need('lat', 'lng');
+    return {
+      lat: this.number('lat', { min: 32, max: 39 }),
+      lng: this.number('lng', { min: 124, max: 132 }),
+    };
+  }
+}

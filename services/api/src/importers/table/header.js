@@ -1,0 +1,106 @@
+import { parse } from 'csv-parse/sync';
+import { ImportError } from '../ImportError.js';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const MOST_TITLE_LINES = 50;
+const LINE = /[^\r\n]*(\r\n|\r|\n|$)/g;
+
+/** A heading or a label, less the case, spacing and punctuation that people vary. */
+export const bare = text =>
+  text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]/gu, '');
+
+// "휘발유(원/L)" is 휘발유. A scale such as 만원 changes the meaning, so it is never dropped.
+const UNIT = /\s*[([]\s*(원|won|krw|kw|대)(\s*\/\s*\S+)?\s*[)\]]\s*$/i;
+
+const headingsOf = (format, key) => [...format.columns[key], key];
+
+function columnsIn(cells, format) {
+  const headings = cells.map(cell => [
+    bare(cell),
+    bare(cell.replace(UNIT, '')),
+  ]);
+  const columns = new Map();
+  for (const key of Object.keys(format.columns)) {
+    const places = headingsOf(format, key)
+      .map(bare)
+      .map(wanted =>
+        cells.flatMap((_, at) => (headings[at].includes(wanted) ? [at] : [])),
+      )
+      .find(found => found.length);
+    if (!places) continue;
+    const [at] = places;
+    columns.set(key, {
+      at,
+      heading: cells[at].trim(),
+      twice: places.length > 1,
+    });
+  }
+  return columns;
+}
+
+/** Each entry of `required` is a column, or a list of which one will do. */
+const lacking = (format, columns) =>
+  format.required
+    .map(need => [need].flat())
+    .filter(keys => !keys.some(key => columns.has(key)));
+
+const describeNeeds = (format, needs) =>
+  needs
+    .map(keys => keys.map(key => headingsOf(format, key)[0]).join(' or '))
+    .join(', ');
+
+function cellsOf(line, delimiter) {
+  const options = { delimiter, quote: false, relax_column_count: true };
+  const [cells = []] = parse(line, options);
+  return cells.map(cell => cell.replace(/^\s*"|"\s*$/g, ''));
+}
+
+function* candidates(start, formats) {
+  let linesBefore = 0;
+  for (const { 0: line, index: offset } of start.matchAll(LINE)) {
+    for (const delimiter of DELIMITERS) {
+      const cells = cellsOf(line, delimiter);
+      for (const format of formats) {
+        const columns = columnsIn(cells, format);
+        yield { format, columns, cells, delimiter, offset, linesBefore };
+      }
+    }
+    if (++linesBefore > MOST_TITLE_LINES) return;
+  }
+}
+
+function noHeader(name, formats, closest) {
+  if (closest?.columns.size >= 2) {
+    const { format, columns } = closest;
+    const needs = describeNeeds(format, lacking(format, columns));
+    return `${name} looks like ${format.name}, but has no column ${needs}.`;
+  }
+  const expected = formats.map(
+    format =>
+      `${format.name} (${describeNeeds(format, lacking(format, new Map()))})`,
+  );
+  return `${name} is not a file of this kind: no line names the columns of ${expected.join(', or ')}.`;
+}
+
+/** Finds the line that names the columns of one of `formats`, under any title rows, and its delimiter. */
+export function findHeader(name, start, formats) {
+  let closest;
+  for (const header of candidates(start, formats)) {
+    const { format, columns } = header;
+    if (format.absent?.some(key => columns.has(key))) continue;
+    if (lacking(format, columns).length) {
+      if (columns.size >= (closest?.columns.size ?? 0)) closest = header;
+      continue;
+    }
+    const repeated = [...columns.values()].find(column => column.twice);
+    if (repeated)
+      throw new ImportError(
+        `${name} has two columns called ${repeated.heading}. Remove one.`,
+      );
+    return header;
+  }
+  throw new ImportError(noHeader(name, formats, closest));
+}

@@ -1,0 +1,53 @@
+import { createReadStream } from 'node:fs';
+import { open } from 'node:fs/promises';
+import chardet from 'chardet';
+import iconv from 'iconv-lite';
+import { ImportError } from '../ImportError.js';
+
+const SAMPLE_BYTES = 64 * 1024;
+const CHUNK_BYTES = 1024 * 1024;
+
+// chardet ranks every encoding it knows; only these occur here. iconv-lite's EUC-KR is all of CP949.
+const ENCODINGS = ['UTF-8', 'EUC-KR', 'UTF-16LE', 'UTF-16BE'];
+
+const SAVE_AS_CSV = 'In Excel, use Save As and choose CSV.';
+const NOT_TEXT = {
+  '504b0304': `is an Excel workbook or a ZIP archive. ${SAVE_AS_CSV}`,
+  d0cf11e0: `is an Excel workbook. ${SAVE_AS_CSV}`,
+  '1f8b08': 'is compressed with gzip. Unpack it first.',
+  25504446: 'is a PDF document, not a table.',
+};
+
+async function firstBytes(path) {
+  const handle = await open(path);
+  try {
+    const { buffer, bytesRead } = await handle.read(Buffer.alloc(SAMPLE_BYTES));
+    return buffer.subarray(0, bytesRead);
+  } finally {
+    await handle.close();
+  }
+}
+
+/** A file `{ path, name }` as text: its `start`, and `chunks()` of the whole. */
+export async function openText({ path, name }) {
+  const sample = await firstBytes(path);
+  const signature = sample.toString('hex', 0, 4);
+  for (const [mark, problem] of Object.entries(NOT_TEXT))
+    if (signature.startsWith(mark)) throw new ImportError(`${name} ${problem}`);
+
+  const encoding = chardet
+    .analyse(sample)
+    .find(match => ENCODINGS.includes(match.name))?.name;
+  if (!encoding)
+    throw new ImportError(`${name} is not text in UTF-8, CP949 or UTF-16.`);
+  const start = iconv.decode(sample, encoding);
+  if (!start.trim()) throw new ImportError(`${name} is empty.`);
+
+  async function* chunks() {
+    const decoder = iconv.getDecoder(encoding);
+    const stream = createReadStream(path, { highWaterMark: CHUNK_BYTES });
+    for await (const bytes of stream) yield decoder.write(bytes);
+    yield decoder.end() ?? '';
+  }
+  return { start, encoding, chunks };
+}
