@@ -1,0 +1,45 @@
+const path = require('node:path');
+
+const inPackage = (name, file) =>
+  path.join(path.dirname(require.resolve(`${name}/package.json`)), file);
+
+const SHIPPED_AS_SOURCE = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@op-engineering',
+  '@reduxjs',
+  'immer',
+  'jsbarcode',
+  'kdbush',
+  'react-redux',
+  'standard-navigation',
+  'supercluster',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/src', '<rootDir>/tests'],
+  testMatch: ['**/*.test.js'],
+  testTimeout: 120_000,
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFilesAfterEnv: ['<rootDir>/tests/support/setup.js'],
+  // Node's builds of these two use real sockets and real SQLite.
+  moduleNameMapper: {
+    '^axios$': inPackage('axios', 'dist/node/axios.cjs'),
+    '^@op-engineering/op-sqlite$': inPackage(
+      '@op-engineering/op-sqlite',
+      'node/dist/index.js',
+    ),
+  },
+  transform: {
+    '^.+\\.(js|jsx|mjs|ts|tsx)$': [
+      'babel-jest',
+      { configFile: path.join(__dirname, 'babel.config.js') },
+    ],
+    '^.+\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+  },
+  transformIgnorePatterns: [
+    `node_modules/(?!(${SHIPPED_AS_SOURCE.join('|')})/)`,
+  ],
+};

@@ -1,0 +1,5 @@
+import { version } from '../../package.json';
+
+export const appVersion = () => `${version}-preview`;
+
+export const phoneLocale = () => navigator.language;

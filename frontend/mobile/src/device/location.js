@@ -1,0 +1,49 @@
+import Geolocation from '@react-native-community/geolocation';
+import { Platform } from 'react-native';
+import {
+  checkMultiple,
+  PERMISSIONS,
+  requestMultiple,
+  RESULTS,
+} from 'react-native-permissions';
+import { positionsFrom } from './geolocation';
+
+// Android lets the driver grant only an approximate position, which is enough to search nearby.
+const NEEDED = Platform.select({
+  ios: [PERMISSIONS.IOS.LOCATION_WHEN_IN_USE],
+  android: [
+    PERMISSIONS.ANDROID.ACCESS_FINE_LOCATION,
+    PERMISSIONS.ANDROID.ACCESS_COARSE_LOCATION,
+  ],
+});
+
+const verdict = results =>
+  Object.values(results).includes(RESULTS.GRANTED) ? 'granted' : 'denied';
+
+export const locationPermission = () => checkMultiple(NEEDED).then(verdict);
+
+export const requestLocationPermission = () =>
+  requestMultiple(NEEDED).then(verdict);
+
+const allowBackground = enableBackgroundLocationUpdates =>
+  Geolocation.setRNConfiguration({
+    skipPermissionRequests: true,
+    authorizationLevel: 'whenInUse',
+    enableBackgroundLocationUpdates,
+  });
+
+allowBackground(false);
+
+const positions = positionsFrom(Geolocation);
+
+export const { currentPosition } = positions;
+
+/** With `background`, iOS keeps the app running behind another until the watch is stopped. */
+export function watchPosition(onPosition, { background = false } = {}) {
+  if (background) allowBackground(true);
+  const stop = positions.watchPosition(onPosition);
+  return () => {
+    stop();
+    if (background) allowBackground(false);
+  };
+}

@@ -1,0 +1,73 @@
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import * as common from './common';
+import * as account from './account';
+import * as favorites from './favorites';
+import * as filters from './filters';
+import * as home from './home';
+import * as onboarding from './onboarding';
+import * as region from './region';
+import * as report from './report';
+import * as settings from './settings';
+import * as station from './station';
+import * as vehicles from './vehicles';
+import * as handOff from './handOff';
+import * as more from './more';
+import * as terms from './terms';
+import * as alerts from './alerts';
+import * as inbox from './inbox';
+import * as recalls from './recalls';
+import * as subsidy from './subsidy';
+import * as widgets from './widgets';
+import * as plan from './plan';
+import * as result from './result';
+import * as watch from './watch';
+
+const FEATURES = {
+  account,
+  favorites,
+  filters,
+  home,
+  onboarding,
+  region,
+  report,
+  settings,
+  station,
+  vehicles,
+  common,
+  handOff,
+  more,
+  plan,
+  result,
+  terms,
+  watch,
+  alerts,
+  inbox,
+  recalls,
+  subsidy,
+  widgets,
+};
+
+export const LANGUAGES = ['en', 'ko'];
+
+const stringsIn = language => ({
+  translation: Object.fromEntries(
+    Object.entries(FEATURES).map(([name, strings]) => [
+      name,
+      strings[language],
+    ]),
+  ),
+});
+
+export const i18n = createInstance();
+
+i18n.use(initReactI18next).init({
+  lng: 'en',
+  fallbackLng: 'en',
+  initAsync: false,
+  resources: Object.fromEntries(
+    LANGUAGES.map(language => [language, stringsIn(language)]),
+  ),
+  // React Native draws text as text, so nothing needs escaping.
+  interpolation: { escapeValue: false },
+});

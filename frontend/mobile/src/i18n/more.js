@@ -1,0 +1,3 @@
+export const en = { title: 'More' };
+
+export const ko = { title: '더보기' };

@@ -1,0 +1,114 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Divider, Text, useTheme } from 'react-native-paper';
+import { ActionButton } from '@/components/common/ActionButton';
+import { Caption } from '@/components/common/Caption';
+import { ConfirmDialog } from '@/components/common/ConfirmDialog';
+import { Notice } from '@/components/common/Notice';
+import { Segments } from '@/components/common/Segments';
+import { ScreenFrame } from '@/components/layout/ScreenFrame';
+import { useAccount } from '@/hooks/useAccount';
+import { useSession } from '@/hooks/useSession';
+import { useToast } from '@/hooks/useToast';
+import { CredentialsForm } from './CredentialsForm';
+
+/** A button that asks first. `name` is signOut, deleteAccount or deleteGuest. */
+function Departure({ name, destructive, onConfirm }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      <ActionButton
+        mode={destructive ? 'text' : 'outlined'}
+        textColor={destructive ? colors.error : undefined}
+        onPress={() => setAsking(true)}
+      >
+        {t(`account.${name}`)}
+      </ActionButton>
+      <ConfirmDialog
+        visible={asking}
+        destructive={destructive}
+        title={t(`account.confirm.${name}.title`)}
+        text={t(`account.confirm.${name}.text`)}
+        confirmLabel={t(destructive ? 'common.delete' : 'account.signOut')}
+        onConfirm={() => {
+          setAsking(false);
+          onConfirm();
+        }}
+        onDismiss={() => setAsking(false)}
+      />
+    </>
+  );
+}
+
+export function AccountScreen({ navigation }) {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const { user, expired } = useSession();
+  const account = useAccount();
+  const [purpose, setPurpose] = useState('createAccount');
+
+  async function perform(action, credentials) {
+    await account[action](credentials);
+    toast(
+      t(
+        `account.done.${credentials || action !== 'signIn' ? action : 'asGuest'}`,
+      ),
+    );
+    if (navigation.isFocused()) navigation.goBack();
+  }
+  const attempt = action => () =>
+    perform(action).catch(({ message }) => toast(message));
+
+  if (expired)
+    return (
+      <ScreenFrame>
+        <Notice icon="account-alert-outline" text={t('account.expired')} />
+        <CredentialsForm
+          purpose="signIn"
+          email={user.email ?? ''}
+          onSubmit={credentials => perform('signIn', credentials)}
+        />
+        <ActionButton mode="outlined" onPress={attempt('signIn')}>
+          {t('account.continueAsGuest')}
+        </ActionButton>
+      </ScreenFrame>
+    );
+  if (user?.email)
+    return (
+      <ScreenFrame>
+        <Caption>{t('account.signedInAs')}</Caption>
+        <Text variant="titleLarge">{user.email}</Text>
+        <Departure name="signOut" onConfirm={attempt('signOut')} />
+        <Departure
+          destructive
+          name="deleteAccount"
+          onConfirm={attempt('deleteAccount')}
+        />
+      </ScreenFrame>
+    );
+  return (
+    <ScreenFrame>
+      <Caption>{t('account.guestHint')}</Caption>
+      <Segments
+        options={['createAccount', 'signIn'].map(value => ({
+          value,
+          label: t(`account.purposes.${value}`),
+        }))}
+        value={purpose}
+        onChange={setPurpose}
+      />
+      <CredentialsForm
+        purpose={purpose}
+        onSubmit={credentials => perform(purpose, credentials)}
+      />
+      <Divider />
+      <Departure
+        destructive
+        name="deleteGuest"
+        onConfirm={attempt('deleteAccount')}
+      />
+    </ScreenFrame>
+  );
+}

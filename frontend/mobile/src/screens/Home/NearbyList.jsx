@@ -1,0 +1,113 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { FlatList, ScrollView, View } from 'react-native';
+import { Divider } from 'react-native-paper';
+import { StationRow } from '@/components/cards/StationRow';
+import { ActionButton } from '@/components/common/ActionButton';
+import { Caption } from '@/components/common/Caption';
+import { Segments } from '@/components/common/Segments';
+import { ServerData } from '@/components/common/ServerData';
+import { StateMessage } from '@/components/common/StateMessage';
+import { useNearbyChoices } from '@/hooks/useNearby';
+import { formatKm, formatNumber, joinFacts } from '@/utils/format';
+import { brandOf } from '@/utils/stationSummary';
+import { styles } from './styles';
+
+function Controls() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { sort, chooseSort, canSortByDistance, changedFilterCount } =
+    useNearbyChoices();
+  return (
+    <View style={[styles.bar, styles.controls]}>
+      {canSortByDistance ? (
+        <Segments
+          options={['price', 'distance'].map(value => ({
+            value,
+            label: t(`home.sort.${value}`),
+          }))}
+          value={sort}
+          onChange={chooseSort}
+        />
+      ) : (
+        <Caption style={styles.fill}>{t('home.cheapestFirst')}</Caption>
+      )}
+      <ActionButton
+        mode={changedFilterCount ? 'contained-tonal' : 'text'}
+        icon="tune-variant"
+        onPress={() => navigation.navigate('Filters')}
+      >
+        {changedFilterCount
+          ? `${t('filters.title')} ${changedFilterCount}`
+          : t('filters.title')}
+      </ActionButton>
+    </View>
+  );
+}
+
+function NoStations({ isCached }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <StateMessage
+      title={t('home.empty')}
+      text={t(isCached ? 'home.emptyOffline' : 'home.emptyHint')}
+      action={{
+        label: t('home.changeFilters'),
+        onPress: () => navigation.navigate('Filters'),
+      }}
+    />
+  );
+}
+
+export function NearbyList({ query, stations, summarize }) {
+  const { t } = useTranslation();
+  const { kind, sort, canSortByDistance } = useNearbyChoices();
+  const { data } = query;
+
+  const factsOf = station =>
+    joinFacts(
+      canSortByDistance && formatKm(station.distanceKm),
+      brandOf(station),
+      station.isSelf && t('station.self'),
+      station.speeds?.map(speed => t(`terms.speed.${speed}`)).join('/'),
+    );
+  const shortened = data?.total > data?.stations.length && (
+    <Caption style={styles.listFoot}>
+      {t('home.shortened', {
+        shown: formatNumber(data.stations.length),
+        total: formatNumber(data.total),
+      })}
+    </Caption>
+  );
+  return (
+    <>
+      <Controls />
+      <Divider />
+      {data ? (
+        <FlatList
+          // A new order starts from its top.
+          key={`${kind}-${sort}`}
+          testID="nearby-list"
+          data={stations}
+          extraData={summarize}
+          contentContainerStyle={styles.growing}
+          renderItem={({ item }) => (
+            <StationRow
+              station={item}
+              facts={factsOf(item)}
+              summary={summarize(item)}
+            />
+          )}
+          ItemSeparatorComponent={Divider}
+          ListEmptyComponent={<NoStations isCached={Boolean(data.savedAt)} />}
+          ListFooterComponent={shortened || null}
+        />
+      ) : (
+        <ScrollView contentContainerStyle={styles.growing}>
+          <ServerData query={query} />
+        </ScrollView>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,16 @@
+import { ENDPOINTS } from '@/api/endpoints';
+import { defineQuery } from './queries';
+
+export const placesQuery = defineQuery('places', q => [
+  ENDPOINTS.places,
+  { params: { q } },
+]);
+
+export const modelsQuery = defineQuery('models', q => [
+  ENDPOINTS.models,
+  { params: { q } },
+]);
+
+export const feesQuery = defineQuery('fees', () => [ENDPOINTS.fees], {
+  keepOffline: true,
+});

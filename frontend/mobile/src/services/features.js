@@ -1,0 +1,23 @@
+import { connection } from './connection';
+import { language } from './language';
+import { outbox } from './outbox';
+import { alerts } from './alerts';
+import { subscriptions } from './alerts/subscriptions';
+import { pushConnection } from './pushConnection';
+import { widgets } from './widgets';
+import { guidance } from './guidance';
+
+/**
+ * Work that runs apart from any screen, started in this order. `start(app)` may return a function
+ * that stops it, and `background(app)` runs in the periodic background fetch.
+ */
+export const FEATURES = [
+  language,
+  connection,
+  outbox,
+  pushConnection,
+  subscriptions,
+  alerts,
+  widgets,
+  guidance,
+];

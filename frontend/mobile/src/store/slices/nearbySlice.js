@@ -1,0 +1,63 @@
+import { createSelector, createSlice, isAnyOf } from '@reduxjs/toolkit';
+import {
+  selectActiveVehicle,
+  vehicleActivated,
+  vehicleDeleted,
+  vehicleSaved,
+} from './vehiclesSlice';
+
+const DEFAULT_RADIUS_KM = 5;
+
+/** What Home shows. A null `kind` and absent filters follow the active vehicle. */
+export const nearbySlice = createSlice({
+  name: 'nearby',
+  initialState: {
+    kind: null,
+    sort: 'price',
+    filters: { fuel: {}, charge: {} },
+  },
+  reducers: {
+    kindChosen(state, { payload: kind }) {
+      state.kind = kind;
+    },
+    sortChosen(state, { payload: sort }) {
+      state.sort = sort;
+    },
+    filtersChosen(state, { payload: { kind, filters } }) {
+      state.filters[kind] = filters;
+    },
+  },
+  extraReducers: builder =>
+    builder.addMatcher(
+      isAnyOf(vehicleActivated, vehicleDeleted, vehicleSaved),
+      state => {
+        state.kind = null;
+        delete state.filters.fuel.fuelType;
+        delete state.filters.charge.connectors;
+      },
+    ),
+});
+
+export const { kindChosen, sortChosen, filtersChosen } = nearbySlice.actions;
+
+export const selectNearbyChoices = createSelector(
+  [state => state.nearby, selectActiveVehicle],
+  (nearby, vehicle) => {
+    const kind =
+      nearby.kind ?? (vehicle?.powertrain === 'EV' ? 'charge' : 'fuel');
+    const usualFuel = vehicle?.fuelType ?? 'gasoline';
+    const defaults = {
+      radius: DEFAULT_RADIUS_KM,
+      ...(kind === 'fuel'
+        ? { fuelType: usualFuel }
+        : { connectors: vehicle?.connectors ?? [] }),
+    };
+    return {
+      kind,
+      sort: nearby.sort,
+      fuelType: nearby.filters.fuel.fuelType ?? usualFuel,
+      defaults,
+      filters: { ...defaults, ...nearby.filters[kind] },
+    };
+  },
+);

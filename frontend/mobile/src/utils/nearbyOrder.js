@@ -1,0 +1,23 @@
+import { straightKm } from '#rules';
+import { unitPriceOf } from './stationSummary';
+
+const byDistance = (a, b) => a.distanceKm - b.distanceKm;
+
+/**
+ * Stations by 'price' or 'distance', measured from `position` when there is one. The price order
+ * hides a fuel station that has no price for the fuel, and puts a charger with no known fee last.
+ */
+export function orderStations(stations, { sort, fuelType, position }) {
+  const measured = position
+    ? stations.map(station => ({
+        ...station,
+        distanceKm: straightKm(position, station),
+      }))
+    : [...stations];
+  if (sort === 'distance') return measured.sort(byDistance);
+  const won = station =>
+    unitPriceOf(station, fuelType) ?? Number.MAX_SAFE_INTEGER;
+  return measured
+    .filter(station => station.kind === 'charge' || station.prices[fuelType])
+    .sort((a, b) => won(a) - won(b) || byDistance(a, b));
+}

@@ -1,0 +1,70 @@
+import { countChargers, currentStatus, dayChangeWon, FUEL_TYPES } from '#rules';
+import { i18n } from '@/i18n';
+import { formatNumber, formatWon } from './format';
+
+export const brandOf = station =>
+  station.kind === 'charge'
+    ? station.operatorName
+    : (station.brand === 'other' && station.brandName) ||
+      i18n.t(`terms.brand.${station.brand}`);
+
+export const unitPriceOf = (station, fuelType) =>
+  (station.kind === 'fuel' ? station.prices[fuelType] : station.wonPerKWh) ??
+  null;
+
+/** `{ total, available }` of a station with its chargers or with counts. `available` is null when unknown. */
+export function availabilityOf(station, now, need = {}) {
+  const counts = station.chargers
+    ? countChargers(station.chargers, need, now)
+    : station.counts;
+  const hasAged =
+    !station.chargers &&
+    currentStatus({ status: 'available', statusAt: station.statusAt }, now) ===
+      'unknown';
+  const isUnknown =
+    hasAged || (counts.total > 0 && counts.unknown === counts.total);
+  return {
+    total: counts.total,
+    available: isUnknown ? null : counts.available,
+  };
+}
+
+export function describeAvailability({ total, available }) {
+  if (total === 0) return i18n.t('station.noneUsable');
+  return available === null
+    ? i18n.t('station.statusUnknown')
+    : i18n.t('station.freeOf', { available, total });
+}
+
+/** What a list row and a map marker say of a station. */
+export function summarize(station, { fuelType, need, now }) {
+  const won = unitPriceOf(station, fuelType);
+  if (station.kind === 'fuel')
+    return {
+      price: won === null ? i18n.t('station.noPrice') : formatWon(won),
+      hasPrice: won !== null,
+      changeWon: dayChangeWon(station, fuelType),
+      markerLabel: won === null ? '–' : formatNumber(won),
+      isUsable: won !== null && !station.sanctionListed,
+    };
+  const availability = availabilityOf(station, now, need);
+  return {
+    price: won === null ? i18n.t('station.noPrice') : formatWon(won, 1),
+    hasPrice: won !== null,
+    availability: describeAvailability(availability),
+    markerLabel: `${availability.available ?? '?'}/${availability.total}`,
+    isUsable: availability.available > 0,
+  };
+}
+
+export const fuelsSoldAt = ({ prices }) =>
+  FUEL_TYPES.filter(fuelType => prices[fuelType]);
+
+/** The driver's fuel if the station sells it, or else the first that it does. */
+export const fuelToShow = (station, preferred) =>
+  station.prices[preferred]
+    ? preferred
+    : (fuelsSoldAt(station)[0] ?? preferred);
+
+export const describePower = ({ speed, kw }) =>
+  `${i18n.t(`terms.speed.${speed}`)}${kw ? ` ${formatNumber(kw, 1)} kW` : ''}`;

@@ -1,0 +1,152 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { startPreview } from '../../../preview/index.mjs';
+import { startStandIn } from '../../../../../services/stand-in/src/launch.js';
+import { launchChromium } from '../../../../tests/support/chromium.js';
+
+const SEOUL = { lat: 37.5663, lng: 126.9779 };
+const LOCALES = { en: 'en-US', ko: 'ko-KR' };
+
+export const FUEL_CAR = {
+  nickname: 'Family car',
+  powertrain: 'ICE',
+  modelName: 'Sonata',
+  year: 2021,
+  tankL: 50,
+  kmPerL: 12,
+};
+export const EV = {
+  nickname: 'Commuter',
+  powertrain: 'EV',
+  modelName: 'Ioniq 5',
+  year: 2024,
+  batteryKWh: 77,
+  kmPerKWh: 5,
+};
+export const PHEV = {
+  ...FUEL_CAR,
+  nickname: 'Plug-in',
+  powertrain: 'PHEV',
+  batteryKWh: 14,
+  kmPerKWh: 5,
+};
+
+/** Fills and saves the vehicle form, in either language. The fuel and connectors are the form's own. */
+export async function saveVehicle(page, { powertrain, ...fields }) {
+  await page.getByTestId(`choice-${powertrain}`).click();
+  for (const [name, value] of Object.entries(fields))
+    await page.getByTestId(`field-${name}`).fill(String(value));
+  await page.getByTestId('save-vehicle').click();
+  await page.getByTestId('save-vehicle').waitFor({ state: 'detached' });
+}
+
+async function openPhone(browser, url, options) {
+  const {
+    scheme = 'light',
+    language = 'en',
+    position = SEOUL,
+    viewport = { width: 390, height: 844 },
+    vehicle,
+  } = options;
+  const context = await browser.newContext({
+    viewport,
+    deviceScaleFactor: options.pixelRatio,
+    colorScheme: scheme,
+    locale: LOCALES[language],
+    timezoneId: 'Asia/Seoul',
+    ...(position && {
+      geolocation: { latitude: position.lat, longitude: position.lng },
+      permissions: ['geolocation', 'notifications'],
+    }),
+  });
+  const page = await context.newPage();
+  page.setDefaultTimeout(20_000);
+  let errors = [];
+  page.on('pageerror', error => errors.push(error.stack));
+  page.on(
+    'console',
+    message =>
+      message.type() === 'error' &&
+      errors.push(`${message.text()} ${message.location().url}`),
+  );
+  await page.goto(url);
+  if (vehicle) {
+    await page.getByTestId('allow-location').click();
+    await page.getByTestId('skip-notifications').click();
+    await saveVehicle(page, vehicle);
+  }
+
+  return {
+    page,
+    context,
+    moveTo: ({ lat, lng }) =>
+      context.setGeolocation({ latitude: lat, longitude: lng }),
+    /** Forgets the errors so far that match, such as the browser's own for a refused request. */
+    excuseErrors(pattern) {
+      errors = errors.filter(error => !pattern.test(error));
+    },
+    /** Saves a picture of the screen in the SCREENSHOTS folder, when that is set. */
+    async shot(name) {
+      const folder = process.env.SCREENSHOTS;
+      if (!folder) return;
+      fs.mkdirSync(folder, { recursive: true });
+      await page.waitForTimeout(400);
+      await page.screenshot({
+        path: path.join(folder, `${name}-${scheme}-${language}.png`),
+      });
+    },
+    /** Throws if the page logged an error. */
+    async close() {
+      await context.close();
+      if (errors.length > 0)
+        throw new Error(`The browser logged:\n${errors.join('\n')}`);
+    },
+  };
+}
+
+/** Chromium on the preview, against a fresh stand-in or else the backend at `backendUrl`. */
+export async function openStage({ backendUrl } = {}) {
+  const standIn = backendUrl ? null : await startStandIn();
+  const backend = backendUrl ?? standIn.url;
+  const preview = await startPreview({ backendUrl: backend });
+  const browser = await launchChromium();
+  return {
+    /** A newly installed app. With `vehicle`, it has been through onboarding and shows Home. */
+    openPhone: (options = {}) => openPhone(browser, preview.url, options),
+    async control(name, body = {}) {
+      const reply = await fetch(`${backend}/stand-in/${name}`, {
+        method: 'POST',
+        headers: { 'Content-Type': 'application/json' },
+        body: JSON.stringify(body),
+      });
+      if (!reply.ok) throw new Error(`${name}: ${await reply.text()}`);
+      return reply.json();
+    },
+    async close() {
+      await browser.close();
+      await preview.close();
+      await standIn?.close();
+    },
+  };
+}
+
+/** Call once at the top of a journey file. Each test's phones are closed, and checked for errors, after it. */
+export function setUpJourneys() {
+  let stage;
+  const phones = [];
+  beforeAll(async () => {
+    stage = await openStage();
+  });
+  afterEach(async () => {
+    await stage.control('reset');
+    await Promise.all(phones.splice(0).map(phone => phone.close()));
+  });
+  afterAll(() => stage?.close());
+  return {
+    control: (name, body) => stage.control(name, body),
+    async openPhone(options) {
+      phones.push(await stage.openPhone(options));
+      return phones.at(-1);
+    },
+  };
+}

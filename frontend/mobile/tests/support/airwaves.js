@@ -1,0 +1,69 @@
+import { once } from 'node:events';
+import net from 'node:net';
+
+/** A relay between the app and the backend, so that a test can cut real connections. */
+export async function openAirwaves(backendUrl) {
+  const { hostname, port } = new URL(backendUrl);
+  const sockets = new Set();
+  let cut = false;
+  let doomedRequest = null;
+  let hold = null;
+  const requests = [];
+
+  const server = net.createServer(phoneSide => {
+    if (cut) return phoneSide.destroy();
+    const serverSide = net.connect(port, hostname);
+    let losesReply = false;
+    phoneSide.on('data', bytes => {
+      const [line] =
+        /^[A-Z]+ \/\S*/.exec(bytes.toString('latin1', 0, 2000)) ?? [];
+      if (line) requests.push(line);
+      if (doomedRequest && line?.startsWith(doomedRequest))
+        [losesReply, doomedRequest] = [true, null];
+      if (hold && line?.startsWith(hold.request)) {
+        hold.socket = serverSide.pause();
+        hold = null;
+      }
+      serverSide.write(bytes);
+    });
+    serverSide.on('data', bytes =>
+      losesReply ? phoneSide.destroy() : phoneSide.write(bytes),
+    );
+    for (const [socket, other] of [
+      [phoneSide, serverSide],
+      [serverSide, phoneSide],
+    ]) {
+      sockets.add(socket);
+      socket.setNoDelay().on('error', () => other.destroy());
+      socket.on('close', () => {
+        sockets.delete(socket);
+        other.end();
+      });
+    }
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+
+  const dropConnections = () => sockets.forEach(socket => socket.destroy());
+  return {
+    url: `http://127.0.0.1:${server.address().port}`,
+    /** Each request so far, as "GET /path?query". */
+    requests,
+    setCut(value) {
+      cut = value;
+      if (cut) dropConnections();
+    },
+    /** The next request that starts so, such as "POST /reports", is served but its reply is lost. */
+    loseReplyTo(request) {
+      doomedRequest = request;
+    },
+    /** The reply to the next request that starts so waits until the returned function is called. */
+    holdReplyTo(request) {
+      const held = (hold = { request });
+      return () => held.socket.resume();
+    },
+    close() {
+      server.close();
+      dropConnections();
+    },
+  };
+}

@@ -1,0 +1,136 @@
+import { format } from 'node:util';
+import {
+  act,
+  cleanupAsync,
+  renderAsync,
+  screen,
+} from '@testing-library/react-native';
+import { sessionToken } from '@/api/client';
+import { App } from '@/App';
+import { env } from '@/config/env';
+import { openApp } from '@/services/runtime';
+import { settingsChanged } from '@/store/slices/settingsSlice';
+import { vehicleSaved } from '@/store/slices/vehiclesSlice';
+import { openAirwaves } from './airwaves';
+import { phone } from './phone';
+import { FUEL_CAR, SEOUL } from './samples';
+import { forkStandIn } from './standIn';
+
+export { phone } from './phone';
+export * from './samples';
+
+const START_TIMEOUT_MS = 300_000;
+
+/**
+ * Call once at the top of a test file. It runs one stand-in for the file, and gives each test a
+ * wiped phone and a reset world. A test fails if the app logs an error.
+ */
+export function setUpApp() {
+  let standIn;
+  let loggedErrors;
+
+  const app = {
+    /** The running app: `getState`, `dispatch`. Null while it is closed. */
+    store: null,
+    airwaves: null,
+
+    /** Starts the app as an onboarded driver (the last vehicle is active), or `fresh` from install. */
+    async launch({
+      fresh,
+      vehicles = [FUEL_CAR],
+      position = SEOUL,
+      language = 'en',
+      settings,
+    } = {}) {
+      Object.assign(phone, {
+        position,
+        locale: language,
+        locationGranted: !fresh && Boolean(position),
+      });
+      if (!fresh) {
+        const { dispatch } = await openApp();
+        dispatch(settingsChanged({ onboarded: true, ...settings }));
+        for (const vehicle of vehicles) dispatch(vehicleSaved(vehicle));
+      }
+      await app.open();
+    },
+
+    /** Starts the app on whatever the phone has saved. */
+    async open() {
+      app.store = await openApp();
+      await renderAsync(<App />);
+      await act(async () => {});
+      // Replies arrive between a test's steps, as on a phone, and not inside act().
+      globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+      await screen.findAllByRole('button');
+    },
+
+    async close() {
+      await cleanupAsync();
+      await (await openApp()).close();
+      app.store = null;
+    },
+
+    async relaunch() {
+      await app.close();
+      await app.open();
+    },
+
+    setAirplaneMode(on) {
+      app.airwaves.setCut(on);
+      phone.setConnected(!on);
+    },
+
+    /** Runs one of the stand-in's scenario controls. */
+    control: (name, data = {}) =>
+      standIn.call('POST', `/stand-in/${name}`, { data }),
+
+    reports: async () =>
+      (await standIn.call('GET', '/stand-in/reports')).reports,
+
+    /** Reads the backend directly, as another guest. */
+    async get(route, params) {
+      const { token } = await standIn.call('POST', '/auth/session', {
+        data: {},
+      });
+      return standIn.call('GET', route, { token, params });
+    },
+
+    /** Calls the backend directly with the app's own session. */
+    callAsDriver: async (method, route, data) =>
+      standIn.call(method, route, { token: await sessionToken(), data }),
+  };
+
+  beforeAll(async () => {
+    process.env.no_proxy = '127.0.0.1';
+    standIn = await forkStandIn();
+  }, START_TIMEOUT_MS);
+
+  let worldIsUsed = false;
+  beforeEach(async () => {
+    if (worldIsUsed) await app.control('reset');
+    worldIsUsed = true;
+    phone.wipe();
+    app.airwaves = await openAirwaves(standIn.url);
+    env.apiUrl = app.airwaves.url;
+    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+    loggedErrors = [];
+    jest
+      .spyOn(console, 'error')
+      .mockImplementation((...parts) => loggedErrors.push(format(...parts)));
+  });
+
+  afterEach(async () => {
+    phone.storageFull = false;
+    if (app.store) await app.close();
+    app.airwaves.close();
+    console.error.mockRestore();
+    expect(loggedErrors).toEqual([]);
+  });
+
+  afterAll(async () => {
+    phone.wipe();
+    await standIn?.stop();
+  });
+  return app;
+}
