@@ -1,6 +1,5 @@
-import Icon from '@react-native-vector-icons/material-design-icons';
 import { StyleSheet, View } from 'react-native';
-import { Text, useTheme } from 'react-native-paper';
+import { Icon, Text, useTheme } from 'react-native-paper';
 import { isPin, toneColors } from './appearance';
 
 const ICONS = {
@@ -9,7 +8,15 @@ const ICONS = {
   destination: 'flag-checkered',
 };
 
+const FLOW_BY_SIDE = {
+  above: 'column',
+  below: 'column-reverse',
+  left: 'row',
+  right: 'row-reverse',
+};
+
 function Pin({ marker }) {
+  const flexDirection = FLOW_BY_SIDE[marker.side ?? 'above'];
   const theme = useTheme();
   const { inverseSurface, inverseOnSurface } = theme.colors;
   const { fill, ink, rim } =
@@ -17,9 +24,9 @@ function Pin({ marker }) {
       ? { fill: inverseSurface, ink: inverseOnSurface, rim: inverseSurface }
       : toneColors(theme, marker.tone);
   return (
-    <View style={[styles.pin, marker.hangs && styles.hanging]}>
+    <View style={[styles.pin, { flexDirection }]}>
       <View style={[styles.plate, { backgroundColor: fill, borderColor: rim }]}>
-        <Icon name={ICONS[marker.kind]} size={14} color={ink} />
+        <Icon source={ICONS[marker.kind]} size={14} color={ink} />
         {marker.label ? (
           <Text
             variant="labelMedium"
@@ -31,7 +38,12 @@ function Pin({ marker }) {
           </Text>
         ) : null}
       </View>
-      <View style={[styles.stem, { backgroundColor: rim }]} />
+      <View
+        style={[
+          flexDirection.startsWith('row') ? styles.arm : styles.stem,
+          { backgroundColor: rim },
+        ]}
+      />
     </View>
   );
 }
@@ -74,7 +86,7 @@ const styles = StyleSheet.create({
     minWidth: 44,
     minHeight: 44,
   },
-  hanging: { flexDirection: 'column-reverse' },
+
   plate: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -85,6 +97,7 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
   },
   stem: { width: 2, height: 8 },
+  arm: { width: 16, height: 2 },
   cluster: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,6 +1,13 @@
 const PIN_KINDS = ['fuel', 'charge', 'destination'];
 const LAYER_BY_TONE = { best: 3, alternate: 2, warning: 2, muted: 0 };
 
+const PIN_ANCHORS = {
+  above: { x: 0.5, y: 1 },
+  below: { x: 0.5, y: 0 },
+  left: { x: 1, y: 0.5 },
+  right: { x: 0, y: 0.5 },
+};
+
 export const DASH_DP = [9, 8];
 
 export const toneColors = ({ colors }, tone = 'plain') =>
@@ -24,8 +31,9 @@ export const isPin = ({ kind }) => PIN_KINDS.includes(kind);
 
 /** The point of a marker's box, as shares of its width and height, that sits on its position. */
 export function anchorOf(marker) {
-  if (!isPin(marker)) return { x: 0.5, y: 0.5 };
-  return { x: 0.5, y: marker.hangs ? 0 : 1 };
+  return isPin(marker)
+    ? PIN_ANCHORS[marker.side ?? 'above']
+    : { x: 0.5, y: 0.5 };
 }
 
 export const layerOf = ({ tone }) => LAYER_BY_TONE[tone] ?? 1;
@@ -35,11 +43,16 @@ export const spokenLabel = marker =>
 
 /** The strokes that draw `lines`, bottom first. A solid line gets a casing that lifts it off the roads. */
 export const strokesOf = (theme, lines) =>
-  lines.flatMap(({ id, points, tone, dashed }) => {
+  lines.flatMap(({ id, points, tone, dashed, thin }) => {
     const color = toneColors(theme, tone).rim;
-    if (dashed) return [{ id, points, color, width: 3.5, dashed }];
+    if (dashed) return [{ id, points, color, width: thin ? 2 : 4, dashed }];
     return [
-      { id: `${id}-casing`, points, color: theme.colors.surface, width: 8 },
-      { id, points, color, width: 5 },
+      {
+        id: `${id}-casing`,
+        points,
+        color: theme.colors.surface,
+        width: thin ? 6 : 8,
+      },
+      { id, points, color, width: thin ? 3 : 5 },
     ];
   });

@@ -15,7 +15,6 @@ import { describeViewport, FIT_PADDING, WHOLE_COUNTRY } from './viewport';
 const NONE = [];
 const MOVE_MS = 300;
 const REDRAW_MS = 500;
-const PIN_HEIGHT_DP = 44;
 
 const toCoordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
 
@@ -35,26 +34,39 @@ const fromNativeRegion = region => ({
 function MapMarker({ marker, onPress }) {
   const { dark } = useTheme();
   // Android copies a tracked marker to a bitmap on every frame, so track only just after a change.
-  const look = [marker.label, marker.count, marker.tone, dark].join();
+  const look = [
+    marker.label,
+    marker.count,
+    marker.tone,
+    marker.side,
+    dark,
+  ].join();
   const [drawnLook, setDrawnLook] = useState(null);
   useEffect(() => {
     const timer = setTimeout(() => setDrawnLook(look), REDRAW_MS);
     return () => clearTimeout(timer);
   }, [look]);
 
+  // Google Maps takes the anchor as shares, Apple Maps as an offset in points.
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const anchor = anchorOf(marker);
   return (
     <Marker
       coordinate={toCoordinate(marker)}
       anchor={anchor}
-      centerOffset={{ x: 0, y: (0.5 - anchor.y) * PIN_HEIGHT_DP }}
+      centerOffset={{
+        x: (0.5 - anchor.x) * width,
+        y: (0.5 - anchor.y) * height,
+      }}
       zIndex={layerOf(marker)}
       tracksViewChanges={drawnLook !== look}
       accessibilityLabel={spokenLabel(marker)}
       stopPropagation
       onPress={() => onPress?.(marker)}
     >
-      <MarkerFace marker={marker} />
+      <View onLayout={event => setSize(event.nativeEvent.layout)}>
+        <MarkerFace marker={marker} />
+      </View>
     </Marker>
   );
 }

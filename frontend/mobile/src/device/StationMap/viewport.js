@@ -1,7 +1,7 @@
 const TILE_DP = 256;
 
 /** Room around `fitTo` for the markers' labels, in dp. */
-export const FIT_PADDING = { top: 40, right: 48, bottom: 40, left: 48 };
+export const FIT_PADDING = { top: 36, right: 56, bottom: 28, left: 56 };
 
 export const WHOLE_COUNTRY = { lat: 36, lng: 127.8, latSpan: 6, lngSpan: 4 };
 

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { FAST_CHARGER_KW, hasFastConnector, plugsIn } from '#rules';
+import { SPACE } from '@/config/theme';
+import { ChoiceChips } from './ChoiceChips';
+import { SectionTitle } from './SectionTitle';
+
+/** A plan's Fast / Any choice, for a car that can charge fast. */
+export function SpeedControl({ vehicle, value, onChange }) {
+  const { t } = useTranslation();
+  if (!plugsIn(vehicle) || !hasFastConnector(vehicle)) return null;
+  const options = ['fast', 'any'].map(speed => ({
+    value: speed,
+    label: t(`plan.speeds.${speed}`, { kw: FAST_CHARGER_KW }),
+  }));
+  return (
+    <View style={styles.row}>
+      <SectionTitle>{t('plan.speed')}</SectionTitle>
+      <ChoiceChips options={options} value={value} onChange={onChange} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACE.sm,
+  },
+});

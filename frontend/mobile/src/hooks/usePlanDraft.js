@@ -1,0 +1,20 @@
+import { useDispatch, useSelector } from 'react-redux';
+import {
+  draftChanged,
+  NO_LIMITS,
+  recentForgotten,
+} from '@/store/slices/planSlice';
+
+/** The trip being put together, and what is remembered from earlier ones. */
+export function usePlanDraft() {
+  const dispatch = useDispatch();
+  const change = patch => dispatch(draftChanged(patch));
+  return {
+    draft: useSelector(state => state.plan.draft),
+    recents: useSelector(state => state.plan.recents),
+    targets: useSelector(state => state.plan.targets),
+    change,
+    clearLimits: () => change({ limits: NO_LIMITS }),
+    forget: place => dispatch(recentForgotten(place)),
+  };
+}

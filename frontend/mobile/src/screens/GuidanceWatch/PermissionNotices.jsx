@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { Notice } from '@/components/common/Notice';
+import { useNotificationPermission } from '@/hooks/useNotificationPermission';
+import { useOrigin } from '@/hooks/useOrigin';
+import { useToast } from '@/hooks/useToast';
+
+/** Says when a missing permission would keep the alert from reaching the driver. */
+export function PermissionNotices() {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const { permission, refresh } = useOrigin();
+  const { granted, enable } = useNotificationPermission();
+  async function allowLocation() {
+    const answer = await refresh({ ask: true });
+    if (answer.permission !== 'granted') toast(t('watch.allowInSettings'));
+  }
+  const allow = onPress => ({ label: t('watch.allow'), onPress });
+  return (
+    <>
+      {granted === false && (
+        <Notice
+          icon="bell-off-outline"
+          text={t('watch.noNotifications')}
+          action={allow(enable)}
+        />
+      )}
+      {permission === 'denied' && (
+        <Notice
+          icon="crosshairs-off"
+          text={t('watch.noLocation')}
+          action={allow(allowLocation)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Divider, Icon, Text, useTheme } from 'react-native-paper';
+import { NearestRow } from '@/components/cards/NearestRow';
+import { StopRow } from '@/components/cards/StopRow';
+import { Caption } from '@/components/common/Caption';
+import { Notice } from '@/components/common/Notice';
+import { SectionTitle } from '@/components/common/SectionTitle';
+import { ServerData } from '@/components/common/ServerData';
+import { formatKm } from '@/utils/format';
+import { formatPct } from '@/utils/planWording';
+import { styles } from './styles';
+
+function ChoiceList({ choices, onSwitch }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return choices.map(choice => (
+    <Fragment key={choice.stopStationId}>
+      <Divider />
+      <StopRow
+        role="button"
+        testID="replacement"
+        choice={choice}
+        onPress={() => onSwitch(choice)}
+      >
+        <View style={styles.row}>
+          <Text variant="labelLarge" style={styles.fill}>
+            {t('watch.ahead', {
+              km: formatKm(choice.toStopKm),
+              level: formatPct(choice.arriveLevelPct),
+            })}
+          </Text>
+          <View style={[styles.switch, { backgroundColor: colors.primary }]}>
+            <Icon
+              source="navigation-variant"
+              size={16}
+              color={colors.onPrimary}
+            />
+            <Text variant="labelLarge" style={{ color: colors.onPrimary }}>
+              {t('watch.switch')}
+            </Text>
+          </View>
+        </View>
+      </StopRow>
+    </Fragment>
+  ));
+}
+
+/** The three best other stops from where the car is. A tap anywhere on one switches to it. */
+export function Replacements({
+  choices,
+  nearest,
+  failure,
+  hasPosition,
+  onSwitch,
+  onRetry,
+}) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const caveat = (!hasPosition && 'fromStart') || (failure && 'notRefreshed');
+  return (
+    <View style={styles.group}>
+      <SectionTitle>{t('watch.alternatives')}</SectionTitle>
+      <ServerData query={{ data: choices, error: failure, retry: onRetry }}>
+        {() => (
+          <>
+            {caveat ? <Caption>{t(`watch.${caveat}`)}</Caption> : null}
+            {choices.length === 0 && (
+              <Notice icon="alert-outline" text={t('watch.noneInRange')} />
+            )}
+            <View style={styles.bleed}>
+              <ChoiceList choices={choices} onSwitch={onSwitch} />
+              {nearest.map(station => (
+                <NearestRow
+                  key={station.id}
+                  station={station}
+                  onPress={() =>
+                    navigation.navigate('StationDetail', {
+                      stationId: station.id,
+                    })
+                  }
+                />
+              ))}
+            </View>
+          </>
+        )}
+      </ServerData>
+    </View>
+  );
+}

@@ -1,0 +1,87 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Divider, Text, useTheme } from 'react-native-paper';
+import { STATION_KINDS } from '#rules';
+import { Caption } from '@/components/common/Caption';
+import { Tag } from '@/components/common/Tag';
+import { formatKm, formatMinutes, formatWon } from '@/utils/format';
+import { describeCost, formatAmount } from '@/utils/planWording';
+import { ChoiceCard } from './ChoiceCard';
+import { Figure } from './Figure';
+import { Section } from './Section';
+import { styles } from './styles';
+
+function Side({ kind, option, onPick }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { better, missing, [kind]: choice } = option.hybrid;
+  const title = t(`result.hybrid.${kind}`);
+  if (!choice)
+    return (
+      <ChoiceCard title={title} color={colors.onSurfaceVariant} chosen={false}>
+        <Caption variant="bodySmall">
+          {t(`result.reasons.${missing.reason}`)}
+        </Caption>
+      </ChoiceCard>
+    );
+  const { wonPerKm } = choice;
+  return (
+    <ChoiceCard
+      testID={`hybrid-${kind}`}
+      title={title}
+      color={colors.onSurface}
+      chosen={option.stopKind === kind}
+      onPress={onPick && (() => onPick(choice.stopStationId))}
+      mark={better === kind && <Tag strong text={t('result.hybrid.better')} />}
+    >
+      <Text
+        variant="titleLarge"
+        maxFontSizeMultiplier={1.15}
+        style={styles.cost}
+      >
+        {wonPerKm === null ? t('result.priceUnknown') : formatWon(wonPerKm, 1)}
+        {wonPerKm !== null && <Caption variant="bodySmall">/km</Caption>}
+      </Text>
+      <Text variant="labelLarge" numberOfLines={2} style={styles.growing}>
+        {choice.stop.name}
+      </Text>
+      <Divider style={styles.cardRule} />
+      <Figure
+        label={formatAmount(kind, choice.amount)}
+        value={describeCost(t, choice.costWon)}
+      />
+      <Figure
+        label={t('result.figures.detour')}
+        value={`+${formatKm(choice.detourKm)}`}
+      />
+      <Figure
+        label={t('result.figures.added')}
+        value={`+${formatMinutes(choice.addedMin)}`}
+      />
+      <Figure
+        label={t('result.figures.charging')}
+        value={
+          kind === 'charge'
+            ? t('result.about', { time: formatMinutes(choice.chargeMin) })
+            : '–'
+        }
+      />
+    </ChoiceCard>
+  );
+}
+
+/** A plug-in hybrid's best fuel stop beside its best charging stop. Either can be made the stop. */
+export function HybridChoice({ option, onPick }) {
+  const { t } = useTranslation();
+  const title = t('result.hybrid.title');
+  return (
+    <Section title={title}>
+      <View role="radiogroup" aria-label={title} style={styles.pair}>
+        {STATION_KINDS.map(kind => (
+          <Side key={kind} kind={kind} option={option} onPick={onPick} />
+        ))}
+      </View>
+      <Caption variant="bodySmall">{t('result.hybrid.explained')}</Caption>
+    </Section>
+  );
+}

@@ -1,0 +1,55 @@
+import { useLayoutEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import { Caption } from '@/components/common/Caption';
+import { StateMessage } from '@/components/common/StateMessage';
+import { ScreenFrame } from '@/components/layout/ScreenFrame';
+import { usePlan } from '@/hooks/usePlan';
+import { NoStop } from './NoStop';
+import { PlanView } from './PlanView';
+import { styles } from './styles';
+
+export function PlanResultScreen({ navigation }) {
+  const { t } = useTranslation();
+  const planning = usePlan();
+  const { request, plan, failure, retry } = planning;
+  const [chosenKind, setChosenKind] = useState('recommended');
+  const { origin, destination } = request;
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      title: t('result.title', { from: origin.name, to: destination.name }),
+    });
+  }, [navigation, t, origin.name, destination.name]);
+
+  if (plan?.options.length > 0) {
+    const option =
+      plan.options.find(({ kind }) => kind === chosenKind) ?? plan.options[0];
+    return (
+      <PlanView planning={planning} option={option} onChoose={setChosenKind} />
+    );
+  }
+  if (failure)
+    return (
+      <ScreenFrame>
+        <StateMessage
+          icon="alert-circle-outline"
+          title={t('result.failed')}
+          text={failure.message}
+          action={{ label: t('common.retry'), onPress: retry }}
+        />
+      </ScreenFrame>
+    );
+  if (!planning.loading) return <NoStop planning={planning} />;
+  return (
+    <ScreenFrame>
+      <View style={styles.waiting}>
+        <ActivityIndicator
+          size="large"
+          accessibilityLabel={t('common.loading')}
+        />
+        <Caption style={styles.centred}>{t('result.working')}</Caption>
+      </View>
+    </ScreenFrame>
+  );
+}

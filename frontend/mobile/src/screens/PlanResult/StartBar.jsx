@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { ActionButton } from '@/components/common/ActionButton';
+import { Caption } from '@/components/common/Caption';
+import { FieldProblem } from '@/components/common/FieldProblem';
+import { NavigationAppChooser } from '@/components/common/NavigationAppChooser';
+import { useNavigationHandOff } from '@/hooks/useNavigationHandOff';
+import { useStartTrip } from '@/hooks/useStartTrip';
+import { formatMinutes, joinFacts } from '@/utils/format';
+import { describeCost } from '@/utils/planWording';
+import { styles } from './styles';
+
+/** What Start would start, always in view. */
+export function StartBar({
+  planning: { plan, request, loading, failure },
+  option,
+}) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const startTrip = useStartTrip();
+  const { navigateTo, chooser } = useNavigationHandOff();
+
+  async function start() {
+    await startTrip(plan, request, option);
+    if (option.stopKind === 'charge') navigation.navigate('GuidanceWatch');
+    const stops = [option, ...option.furtherStops].map(({ stop }) => stop);
+    await navigateTo({ stops, destination: request.destination });
+  }
+
+  return (
+    <>
+      <FieldProblem
+        error={
+          failure && {
+            message: t('result.unchanged', { reason: failure.message }),
+          }
+        }
+        padding="none"
+      />
+      <View style={styles.startBar}>
+        <View style={styles.fill} aria-live="polite">
+          <Caption variant="bodySmall" numberOfLines={1}>
+            {option.stop.name}
+          </Caption>
+          <Text variant="titleMedium">
+            {joinFacts(
+              describeCost(t, option.costWon),
+              `+${formatMinutes(option.addedMin)}`,
+            )}
+          </Text>
+        </View>
+        <ActionButton
+          icon="navigation-variant"
+          loading={loading}
+          disabled={loading}
+          onPress={start}
+          contentStyle={styles.startButton}
+        >
+          {t('result.start')}
+        </ActionButton>
+      </View>
+      <NavigationAppChooser {...chooser} />
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import { StyleSheet } from 'react-native';
+import { SPACE } from '@/config/theme';
+
+const BADGE = 24;
+const row = { flexDirection: 'row', alignItems: 'center' };
+const centre = { alignItems: 'center', justifyContent: 'center' };
+
+export const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  growing: { flexGrow: 1 },
+  centred: { textAlign: 'center' },
+  inert: { pointerEvents: 'none' },
+  bleed: { marginHorizontal: -SPACE.md },
+  pair: { flexDirection: 'row', gap: SPACE.sm },
+  waiting: { ...centre, flexGrow: 1, gap: SPACE.md },
+
+  mapButton: { position: 'absolute', top: SPACE.sm, right: SPACE.sm },
+  answer: { padding: SPACE.md, paddingTop: 12, gap: 12 },
+  section: { padding: SPACE.md, gap: 12, borderTopWidth: SPACE.sm },
+
+  card: { flex: 1, borderRadius: 12, borderWidth: 2 },
+  // The thinner border is made up in padding, so that choosing a card moves nothing.
+  unchosenCard: { borderWidth: 1, padding: 1 },
+  cardBody: { flexGrow: 1, paddingHorizontal: 10, paddingVertical: 10 },
+  cardHead: { ...row, gap: SPACE.xs, minHeight: 22 },
+  cardRule: { marginVertical: 6 },
+  cost: { marginTop: 2 },
+  figure: {
+    ...row,
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACE.xs,
+  },
+  figureValue: { marginLeft: 'auto' },
+  lineKey: { ...row, width: 18 },
+  dashedKey: { gap: 3 },
+  keyPiece: { flex: 1, height: 3 },
+
+  line: { flexDirection: 'row', gap: SPACE.md },
+  insight: { flexDirection: 'row', gap: SPACE.sm },
+  badge: {
+    ...centre,
+    width: BADGE,
+    height: BADGE,
+    borderRadius: BADGE / 2,
+    borderWidth: 1.5,
+  },
+
+  step: { flexDirection: 'row', gap: 12 },
+  rail: { alignItems: 'center' },
+  railLine: { flex: 1, width: 2, marginVertical: 2 },
+  endMark: { ...centre, width: BADGE, height: BADGE },
+  stepBody: { flex: 1, paddingTop: 2, paddingBottom: SPACE.md, gap: 2 },
+
+  startBar: { ...row, gap: SPACE.md },
+  startButton: { minHeight: 48, paddingHorizontal: SPACE.sm },
+});

@@ -1,0 +1,146 @@
+import { useLayoutEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Divider, List } from 'react-native-paper';
+import { straightKm } from '#rules';
+import { IconAction } from '@/components/common/IconAction';
+import { LinkRow } from '@/components/common/LinkRow';
+import { SearchField } from '@/components/common/SearchField';
+import { ServerData } from '@/components/common/ServerData';
+import { StateMessage } from '@/components/common/StateMessage';
+import { ScreenFrame } from '@/components/layout/ScreenFrame';
+import { usePlaceSearch } from '@/hooks/useCatalog';
+import { useOrigin } from '@/hooks/useOrigin';
+import { usePlanDraft } from '@/hooks/usePlanDraft';
+import { useToast } from '@/hooks/useToast';
+import { formatKm, joinFacts } from '@/utils/format';
+import { placeKey } from '@/utils/planRequest';
+import { styles } from './styles';
+
+const KIND_ICONS = {
+  station: 'train',
+  airport: 'airplane',
+  road: 'road-variant',
+  restArea: 'coffee-outline',
+};
+
+function PlaceRow({ place, icon, from, onChoose, children }) {
+  const { t } = useTranslation();
+  const away =
+    from && t('plan.straight', { distance: formatKm(straightKm(from, place)) });
+  return (
+    <View style={styles.placeRow}>
+      <LinkRow
+        icon={icon ?? KIND_ICONS[place.kind] ?? 'map-marker-outline'}
+        title={place.name}
+        description={joinFacts(place.region, away)}
+        right={undefined}
+        style={styles.fill}
+        onPress={() => onChoose(place)}
+      />
+      {children}
+    </View>
+  );
+}
+
+/** Chooses one `end` of the trip: by search, from the recent ones, on the map, or where the driver is. */
+export function PlacePickerScreen({
+  navigation,
+  route: {
+    params: { end },
+  },
+}) {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const [text, setText] = useState('');
+  const search = usePlaceSearch(text);
+  const { origin: here, refresh } = useOrigin();
+  const { draft, recents, change, forget } = usePlanDraft();
+  useLayoutEffect(() => {
+    navigation.setOptions({ title: t(`plan.ends.${end}`) });
+  }, [navigation, t, end]);
+
+  function choose(place) {
+    change({ [end]: place });
+    navigation.goBack();
+  }
+
+  async function startHere() {
+    const { position } = await refresh({ ask: true });
+    if (!position) toast(t('plan.picker.noPosition'));
+    else if (navigation.isFocused()) choose(null);
+  }
+
+  const pointOnMap = () => navigation.navigate('MapPoint', { end });
+  const rowProps = {
+    from: end === 'destination' ? (draft.origin ?? here) : null,
+    onChoose: choose,
+  };
+  const results = ({ places }) =>
+    places.length === 0 ? (
+      <StateMessage
+        icon="map-search-outline"
+        title={t('plan.picker.noMatch')}
+        text={t('plan.picker.noMatchText')}
+        action={{ label: t('plan.picker.onMap'), onPress: pointOnMap }}
+      />
+    ) : (
+      places.map(place => (
+        <PlaceRow
+          key={place.name + placeKey(place)}
+          place={place}
+          {...rowProps}
+        />
+      ))
+    );
+
+  return (
+    <ScreenFrame padded={false}>
+      <SearchField
+        autoFocus
+        maxLength={60}
+        label={t('plan.picker.search')}
+        value={text}
+        onChange={setText}
+        style={styles.search}
+      />
+      {text.trim() ? (
+        <ServerData query={search}>{results}</ServerData>
+      ) : (
+        <>
+          {end === 'origin' && (
+            <LinkRow
+              icon="crosshairs-gps"
+              title={t('plan.here')}
+              onPress={startHere}
+            />
+          )}
+          <LinkRow
+            icon="map-outline"
+            title={t('plan.picker.onMap')}
+            onPress={pointOnMap}
+          />
+          <Divider />
+          {recents.length > 0 && (
+            <List.Subheader>{t('plan.picker.recent')}</List.Subheader>
+          )}
+          {recents.map(place => (
+            <PlaceRow
+              key={placeKey(place)}
+              place={place}
+              icon="history"
+              {...rowProps}
+            >
+              <IconAction
+                icon="close"
+                size={20}
+                label={t('plan.picker.forget', { name: place.name })}
+                onPress={() => forget(place)}
+              />
+            </PlaceRow>
+          ))}
+        </>
+      )}
+    </ScreenFrame>
+  );
+}

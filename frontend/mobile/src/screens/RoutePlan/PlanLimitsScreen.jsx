@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ActionButton } from '@/components/common/ActionButton';
+import { Caption } from '@/components/common/Caption';
+import { ChoiceChips } from '@/components/common/ChoiceChips';
+import { SectionTitle } from '@/components/common/SectionTitle';
+import { StationFilterFields } from '@/components/common/StationFilterFields';
+import { ScreenFrame } from '@/components/layout/ScreenFrame';
+import { usePlanDraft } from '@/hooks/usePlanDraft';
+import { useVehicles } from '@/hooks/useVehicles';
+import { formatMinutes } from '@/utils/format';
+import { stopKindsOf } from '@/utils/planRequest';
+import { styles } from './styles';
+
+const LIMITS_MIN = [null, 3, 5, 10, 20, 30];
+
+export function PlanLimitsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { active } = useVehicles();
+  const {
+    draft: { limits },
+    change,
+    clearLimits,
+  } = usePlanDraft();
+  const set = patch => change({ limits: { ...limits, ...patch } });
+  const footer = (
+    <View style={styles.pair}>
+      <ActionButton mode="outlined" style={styles.fill} onPress={clearLimits}>
+        {t('common.clear')}
+      </ActionButton>
+      <ActionButton style={styles.fill} onPress={navigation.goBack}>
+        {t('common.done')}
+      </ActionButton>
+    </View>
+  );
+  return (
+    <ScreenFrame footer={footer}>
+      <View style={styles.group}>
+        <ChoiceChips
+          label={t('plan.limits.addedTime')}
+          options={LIMITS_MIN.map(value => ({
+            value,
+            label: value ? formatMinutes(value) : t('plan.limits.noLimit'),
+          }))}
+          value={limits.maxAddedMin}
+          onChange={maxAddedMin => set({ maxAddedMin })}
+        />
+        <Caption>{t('plan.limits.addedTimeHint')}</Caption>
+      </View>
+      {stopKindsOf(active).map(kind => (
+        <View key={kind} style={styles.section}>
+          <SectionTitle>{t(`plan.limits.kinds.${kind}`)}</SectionTitle>
+          <StationFilterFields
+            kind={kind}
+            value={limits[kind]}
+            onChange={filters => set({ [kind]: filters })}
+          />
+        </View>
+      ))}
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Divider } from 'react-native-paper';
+import { plugsIn } from '#rules';
+import { LinkRow } from '@/components/common/LinkRow';
+import { SpeedControl } from '@/components/common/SpeedControl';
+import { useFees } from '@/hooks/useCatalog';
+import { usePlanDraft } from '@/hooks/usePlanDraft';
+import { useSettings } from '@/hooks/useSettings';
+import { describeLimits } from '@/utils/planWording';
+import { filtersFor, speedFor } from '@/utils/planRequest';
+import { styles } from './styles';
+
+function CardRow() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { card } = useSettings();
+  const { data } = useFees({ skip: !card?.operator });
+  const operator =
+    data?.operators.find(({ id }) => id === card?.operator)?.name ??
+    card?.operator;
+  return (
+    <LinkRow
+      icon="credit-card-outline"
+      title={t('plan.card')}
+      description={t(`plan.cards.${card?.type ?? 'none'}`, { operator })}
+      onPress={() => navigation.navigate('ChargingCard')}
+    />
+  );
+}
+
+/** Which stops count, and at what rate: charging speed, card, filters and the limit on added time. */
+export function StopPreferences({ vehicle }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { draft, change } = usePlanDraft();
+  const { speed, limits } = draft;
+  return (
+    <>
+      <SpeedControl
+        vehicle={vehicle}
+        value={speedFor(vehicle, speed)}
+        onChange={chosen => change({ speed: chosen })}
+      />
+      <View style={styles.bleed}>
+        <Divider />
+        {plugsIn(vehicle) && <CardRow />}
+        <LinkRow
+          icon="tune-variant"
+          title={t('plan.limits.title')}
+          description={
+            describeLimits(
+              t,
+              filtersFor(vehicle, limits),
+              limits.maxAddedMin,
+            ) || t('plan.limits.none')
+          }
+          onPress={() => navigation.navigate('PlanLimits')}
+        />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import { currentPosition, watchPosition } from '@/device/location';
+import { startWatchService, stopWatchService } from '@/device/notifications';
+import { i18n } from '@/i18n';
+import { carMoved, selectRunningWatch } from '@/store/slices/watchSlice';
+import { describeCounts } from '@/utils/watchWording';
+
+/**
+ * Follows the car, and with that keeps the app alive behind the navigation app: a foreground
+ * service on Android, background location on iOS. Returns the function that ends both.
+ */
+export function trackCar({ dispatch, getState, subscribe }) {
+  let isOn = true;
+  let hasFix = false;
+  const stopPositions = watchPosition(
+    position => {
+      hasFix = true;
+      dispatch(carMoved(position));
+    },
+    { background: true },
+  );
+  // A standing car sends no updates.
+  currentPosition().then(position => {
+    if (position && isOn && !hasFix) dispatch(carMoved(position));
+  });
+
+  // In turn, or a slow start could outlive the stop. If the system refuses, the watch goes on in front.
+  let lastCall = Promise.resolve();
+  const inTurn = call => (lastCall = lastCall.then(call).catch(() => {}));
+  let shown;
+  function showStatus() {
+    const watch = selectRunningWatch(getState());
+    if (!watch) return;
+    const title = watch.stop.name;
+    const body = describeCounts(i18n.t, getState().watch.reading);
+    if (title === shown?.title && body === shown?.body) return;
+    shown = { title, body };
+    inTurn(() => startWatchService({ title, body }));
+  }
+  showStatus();
+  const unsubscribe = subscribe(showStatus);
+
+  return () => {
+    isOn = false;
+    unsubscribe();
+    stopPositions();
+    inTurn(stopWatchService);
+  };
+}

@@ -1,0 +1,7 @@
+import { availabilityOf } from './watchRules';
+
+/** The watched station's last reading in a few words. */
+export const describeCounts = (t, reading) =>
+  reading
+    ? t(`watch.counts.${availabilityOf(reading.counts)}`, { ...reading.counts })
+    : t('watch.counts.checking');

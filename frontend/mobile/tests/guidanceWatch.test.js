@@ -1,0 +1,269 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { HOUR_MS, KM_PER_DEGREE, straightKm } from '#rules';
+import { pushChannel } from '@/services/pushChannel';
+import { vehicleDeleted } from '@/store/slices/vehiclesSlice';
+import { press, shownTitles, untilHistoryHas } from './support/alerting';
+import { tray } from './support/fakes/notifee';
+import { EV, FUEL_CAR, phone, PHEV, SEOUL, setUpApp } from './support/harness';
+import {
+  enter,
+  installApps,
+  planTrip,
+  startWatch,
+  watchOf,
+} from './support/planning';
+
+const app = setUpApp();
+
+const SOME_FREE = /^\d+ of \d+ free$/;
+
+let intervals;
+let timeouts;
+beforeEach(() => {
+  intervals = jest.spyOn(globalThis, 'setInterval');
+  timeouts = jest.spyOn(globalThis, 'setTimeout');
+  installApps('nmap');
+});
+afterEach(() => {
+  intervals.mockRestore();
+  timeouts.mockRestore();
+});
+
+const launch = (options = {}) =>
+  app.launch({
+    vehicles: [EV],
+    settings: { navigationApp: 'naver' },
+    ...options,
+  });
+
+async function launchAndStart(options) {
+  await launch(options);
+  const option = await startWatch(app);
+  return { ...option, stationId: option.stopStationId };
+}
+
+/** Runs what the watch has asked to be run every 60 s. */
+const passOneMinute = () =>
+  intervals.mock.calls.findLast(([, ms]) => ms === 60_000)[0]();
+
+const north = ({ lat, lng }, km) => ({ lat: lat + km / KM_PER_DEGREE, lng });
+
+const replacementsOf = () => app.store.getState().watch.replacements.choices;
+
+async function fill(stationId) {
+  await app.control('fill-station', { stationId });
+  await screen.findAllByTestId('replacement');
+}
+
+describe('the count', () => {
+  test('covers only the chargers that the plan could use', async () => {
+    const { stationId } = await launchAndStart();
+    const { chargers } = await app.get(`/stations/${stationId}/chargers`);
+    const usable = chargers.filter(
+      ({ speed, connectors, restricted }) =>
+        speed === 'fast' && connectors.includes('dcCombo') && !restricted,
+    );
+    const free = usable.filter(({ status }) => status === 'available');
+    expect(
+      screen.getByText(`${free.length} of ${usable.length} free`),
+    ).toBeVisible();
+  });
+
+  test('is polled each minute when no push comes, and a failed poll is unknown, not full', async () => {
+    const { stationId } = await launchAndStart();
+    pushChannel.disconnect();
+    app.setAirplaneMode(true);
+    passOneMinute();
+    await screen.findByText('Status unknown');
+    expect(watchOf(app).state).toBe('watching');
+
+    app.setAirplaneMode(false);
+    await screen.findByText(SOME_FREE);
+    pushChannel.disconnect();
+    await app.control('fill-station', { stationId });
+    expect(watchOf(app).state).toBe('watching');
+    passOneMinute();
+    await screen.findByText('None free');
+    await untilHistoryHas(app, 1);
+  });
+
+  test('is one tap from any other screen', async () => {
+    const { stop } = await launchAndStart();
+    await press('Back');
+    await press('Back');
+    await userEvent.press(screen.getByLabelText('More'));
+    await press(/^Guidance Watch: /);
+    expect(await screen.findByRole('button', { name: 'Stop' })).toBeVisible();
+    expect(screen.getByText(stop.name)).toBeVisible();
+  });
+});
+
+describe('the alert', () => {
+  test('comes once for a filling, also across a restart, and again after a charger was free', async () => {
+    const { stationId } = await launchAndStart();
+    await fill(stationId);
+    await untilHistoryHas(app, 1);
+    expect(tray.shown[0].body).toBe('Tap to see 3 alternatives.');
+    passOneMinute();
+
+    await app.relaunch();
+    await tray.tap(tray.shown[0]);
+    expect(await screen.findAllByTestId('replacement')).toHaveLength(3);
+    await app.control('free-station', { stationId });
+    await screen.findByText(SOME_FREE);
+    expect(shownTitles()).toHaveLength(1);
+
+    await fill(stationId);
+    await untilHistoryHas(app, 2);
+  });
+
+  test('comes for a station that filled while the app was closed', async () => {
+    const { stationId, stop } = await launchAndStart();
+    await app.close();
+    await app.control('fill-station', { stationId });
+    await app.open();
+    await untilHistoryHas(app, 1);
+    expect(shownTitles()).toEqual([`No free charger at ${stop.name}`]);
+  });
+
+  test('comes even when no alternative can be fetched', async () => {
+    const { stationId } = await launchAndStart();
+    await app.control('fail', { path: '/routes/plan', status: 429, times: 1 });
+    await app.control('fill-station', { stationId });
+    await untilHistoryHas(app, 1);
+    await press('Try again');
+    expect(await screen.findAllByTestId('replacement')).toHaveLength(3);
+  });
+
+  test('offers stops from where the car is, on the charge that is left or that the driver enters', async () => {
+    const { stationId } = await launchAndStart();
+    // 38.5 km is a tenth of this car's 385 km.
+    for (let step = 1; step <= 35; step++)
+      phone.moveTo(north(SEOUL, -1.1 * step));
+    await screen.findByText('Battery about 30%');
+    await fill(stationId);
+    for (const { toStopKm, arriveLevelPct, stop } of replacementsOf()) {
+      expect(arriveLevelPct).toBeCloseTo(30 - toStopKm / 3.85, 0);
+      expect(toStopKm).toBeLessThan(straightKm(SEOUL, stop));
+    }
+
+    await press('Correct the battery level');
+    await enter('Battery now', 0);
+    await press('Save');
+    await screen.findByText(
+      /^No other free charger on the route is within range/,
+    );
+    expect(screen.getAllByText(/straight line/).length).toBeGreaterThan(0);
+  });
+
+  test('offers a plug-in hybrid other chargers, though its plan would buy fuel', async () => {
+    await launch({ vehicles: [PHEV] });
+    const [{ stopKind, hybrid }] = (await planTrip(app)).options;
+    expect(stopKind).toBe('fuel');
+    await userEvent.press(await screen.findByTestId('hybrid-charge'));
+    await waitFor(() =>
+      expect(screen.getByTestId('hybrid-charge')).toBeChecked(),
+    );
+    await press('Start');
+    await screen.findByText(SOME_FREE);
+    await fill(hybrid.charge.stopStationId);
+    expect(replacementsOf().map(choice => choice.stopKind)).toEqual([
+      'charge',
+      'charge',
+      'charge',
+    ]);
+  });
+
+  test('works without location, and says what is lost', async () => {
+    await launch({ position: null });
+    const { stopStationId } = await startWatch(app, {
+      from: '서울특별시',
+      level: 40,
+    });
+    expect(screen.getByText(/^Without location/)).toBeVisible();
+    await fill(stopStationId);
+    expect(screen.getByText(/measured from the start/)).toBeVisible();
+    expect(phone.positionListeners.size).toBe(0);
+  });
+});
+
+describe('the end', () => {
+  const phoneOs = Platform.OS;
+  beforeEach(() => (Platform.OS = 'android'));
+  afterEach(() => (Platform.OS = phoneOs));
+
+  async function startInBackground(options) {
+    const option = await launchAndStart(options);
+    await waitFor(() =>
+      expect(tray.service).toMatchObject({
+        title: option.stop.name,
+        body: expect.stringMatching(SOME_FREE),
+      }),
+    );
+    expect(phone.positionListeners.size).toBe(1);
+    return option;
+  }
+
+  async function expectEnded(endedBy) {
+    await waitFor(() => expect(tray.service).toBeNull());
+    expect(watchOf(app)).toMatchObject({ state: 'ended', endedBy });
+    expect(watchOf(app)).not.toHaveProperty('position');
+    expect(phone.positionListeners.size).toBe(0);
+  }
+
+  test('by Stop, after which a full station raises nothing', async () => {
+    const { stationId } = await startInBackground();
+    await press('Stop');
+    await screen.findByText('Watch stopped');
+    await expectEnded('stopped');
+    await app.control('fill-station', { stationId });
+    const asked = app.airwaves.requests.length;
+    await app.relaunch();
+    await expectEnded('stopped');
+    expect(app.airwaves.requests.slice(asked).join()).not.toContain(
+      '/chargers',
+    );
+    expect(shownTitles()).toEqual([]);
+  });
+
+  test('within 200 m of the stop, and not at 210 m', async () => {
+    const { stop } = await startInBackground();
+    phone.moveTo(north(stop, 0.21));
+    expect(watchOf(app).state).toBe('watching');
+    phone.moveTo(north(stop, 0.19));
+    await screen.findByText('You have arrived');
+    await expectEnded('arrived');
+  });
+
+  test('after 3 hours', async () => {
+    await startInBackground();
+    const [expire, ms] = timeouts.mock.calls.findLast(
+      ([, wait]) => wait > 2 * HOUR_MS,
+    );
+    expect(ms / HOUR_MS).toBeCloseTo(3, 2);
+    expire();
+    await screen.findByText('The watch ended after 3 hours');
+    await expectEnded('expired');
+  });
+
+  test('when the 3 hours passed while the app was closed', async () => {
+    await startInBackground();
+    await app.close();
+    const realNow = Date.now;
+    const clock = jest
+      .spyOn(Date, 'now')
+      .mockImplementation(() => realNow() + 3 * HOUR_MS);
+    await app.open().finally(() => clock.mockRestore());
+    await expectEnded('expired');
+  });
+
+  test('when its vehicle is deleted, and not another', async () => {
+    await startInBackground({ vehicles: [FUEL_CAR, EV] });
+    app.store.dispatch(vehicleDeleted(FUEL_CAR.id));
+    expect(watchOf(app).state).toBe('watching');
+    app.store.dispatch(vehicleDeleted(EV.id));
+    await screen.findByText('Its vehicle was deleted.');
+    await expectEnded('vehicleDeleted');
+  });
+});

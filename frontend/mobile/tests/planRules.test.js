@@ -1,0 +1,147 @@
+import fc from 'fast-check';
+import { i18n } from '@/i18n';
+import { layOutChart, stopNear } from '@/utils/detourChart';
+import { noticesFor } from '@/utils/planNotices';
+import { compareOptions } from '@/utils/planWording';
+import {
+  availabilityOf,
+  drivenKm,
+  levelsAfter,
+  replacementRequest,
+} from '@/utils/watchRules';
+import { EV, PHEV, SEOUL } from './support/samples';
+
+const t = i18n.getFixedT('en');
+
+describe('the sentence on how the options differ', () => {
+  const option = (
+    kind,
+    [costWon, totalMin, totalChargeMin = 0, stopKind = 'fuel'],
+  ) => ({ kind, costWon, directMin: 230, totalMin, totalChargeMin, stopKind });
+  test.each([
+    [
+      [49_000, 251],
+      [49_280, 240],
+      'Recommended is ₩280 cheaper, 11 min longer.',
+    ],
+    [
+      [50_000, 251],
+      [49_000, 240],
+      'Highway-first is ₩1,000 cheaper and 11 min quicker.',
+    ],
+    [
+      [49_000, 240.2],
+      [49_280, 239.8],
+      'Recommended is ₩280 cheaper and takes as long.',
+    ],
+    [
+      [9000, 240, 60],
+      [9000, 250, 30],
+      'Highway-first is 20 min quicker for the same cost.',
+    ],
+    [[9000, 240], [9000, 240], 'Both cost the same and take as long.'],
+    [[null, 240], [9000, 250], 'Recommended is 10 min quicker.'],
+    [[3000, 240, 70, 'charge'], [49_000, 250], 'Highway-first is 1 h quicker.'],
+  ])('%j against %j', (first, second, sentence) => {
+    expect(
+      compareOptions(t, {
+        options: [option('recommended', first), option('highway', second)],
+      }),
+    ).toBe(sentence);
+  });
+});
+
+test('an option gets its own notices, the gravest first', () => {
+  const option = {
+    kind: 'recommended',
+    stopKind: 'charge',
+    costWon: null,
+    totalChargeMin: 400,
+    hoursUnknown: true,
+    stop: { hoursText: '상이' },
+    gap: { fromKm: 120, toKm: 390 },
+  };
+  const notes = [
+    { code: 'highwayTooSlow' },
+    { code: 'pickNotEligible', kinds: ['highway'] },
+    { code: 'slowFallback', kinds: ['recommended'] },
+  ];
+  expect(noticesFor(t, { notes }, option).map(({ text }) => text)).toEqual([
+    expect.stringContaining('between 120 km and 390 km'),
+    expect.stringContaining('6 h 40 min'),
+    expect.stringContaining('rate is not known'),
+    'Check the opening hours: 상이',
+  ]);
+});
+
+test('every numbered stop is on the chart and can be tapped, however the stops crowd', () => {
+  const box = { left: 52, right: 274, top: 28, bottom: 180 };
+  const crowded = fc.record({
+    detourKm: fc.constantFrom(0, 0.05, 1, 12),
+    unitPriceWon: fc.constantFrom(324.4, 1620, 1621, 2400),
+  });
+  fc.assert(
+    fc.property(
+      fc.array(crowded, { minLength: 2, maxLength: 40, size: 'max' }),
+      field => {
+        const stops = field.map((stop, at) => ({
+          ...stop,
+          stopStationId: `S${at}`,
+        }));
+        const ids = stops.slice(0, 6).map(stop => stop.stopStationId);
+        const layout = layOutChart(stops, ids, box);
+        expect(layout.badges.map(badge => stopNear(layout, badge))).toEqual(
+          ids,
+        );
+        for (const { x, y } of [...layout.dots, ...layout.badges])
+          expect([
+            x >= box.left,
+            x <= box.right,
+            y >= box.top,
+            y <= box.bottom,
+          ]).not.toContain(false);
+      },
+    ),
+    { seed: 4, numRuns: 300 },
+  );
+});
+
+describe('the watch', () => {
+  test.each([
+    [{ total: 3, available: 1, unknown: 2 }, 'free'],
+    [{ total: 3, available: 0, unknown: 1 }, 'full'],
+    [{ total: 0, available: 0, unknown: 0 }, 'full'],
+    [{ total: 3, available: 0, unknown: 3 }, 'unknown'],
+    [null, 'unknown'],
+  ])('reads %j as %s', (counts, availability) => {
+    expect(availabilityOf(counts)).toBe(availability);
+  });
+
+  test('counts no distance for a parked car, and more than the straight line across a gap', () => {
+    expect(drivenKm(SEOUL, { ...SEOUL, lat: SEOUL.lat + 0.0003 })).toBe(0);
+    expect(drivenKm(SEOUL, { ...SEOUL, lat: SEOUL.lat + 0.09 })).toBeCloseTo(
+      12.5,
+      1,
+    );
+  });
+
+  test('drains a plug-in hybrid’s battery before its tank', () => {
+    expect(levelsAfter({ chargePct: 50, fuelPct: 20 }, PHEV, 95)).toEqual({
+      chargePct: 0,
+      fuelPct: 10,
+    });
+  });
+
+  test('still has something to buy when the corrected level is past the target', () => {
+    const watch = {
+      request: { origin: SEOUL, vehicle: EV, targetPct: 80 },
+      levels: { chargePct: 100 },
+      stationId: 'C1',
+    };
+    expect(replacementRequest(watch)).toMatchObject({
+      levelPct: 99,
+      targetPct: 100,
+      avoidStationIds: ['C1'],
+    });
+  });
+});

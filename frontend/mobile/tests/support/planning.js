@@ -1,0 +1,73 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { press } from './alerting';
+
+export const BUSAN = '부산광역시';
+
+/** Gives the phone navigation apps by their link's scheme. Returns the list of links that get opened. */
+export function installApps(...schemes) {
+  const opened = [];
+  const isInstalled = url =>
+    schemes.some(scheme => url.startsWith(`${scheme}:`));
+  Linking.canOpenURL = async url => isInstalled(url);
+  Linking.openURL = async url => {
+    if (!isInstalled(url)) throw new Error(`No app opens ${url}`);
+    opened.push(url);
+  };
+  return opened;
+}
+
+export const resultOf = app => app.store.getState().plan.result;
+
+export const watchOf = app => app.store.getState().watch.current;
+
+export const untilPlanned = app =>
+  waitFor(() => expect(resultOf(app).awaitedId).toBeNull());
+
+export const openRoutePlan = async () =>
+  userEvent.press(await screen.findByLabelText('Route Plan'));
+
+export async function choosePlace(end, name) {
+  await press(new RegExp(`^${end}:`));
+  await userEvent.paste(
+    await screen.findByLabelText('City, district or landmark'),
+    name,
+  );
+  const [best] = await screen.findAllByRole('button', {
+    name: new RegExp(`^${name},`),
+  });
+  await userEvent.press(best);
+}
+
+export const enter = async (label, value) =>
+  userEvent.paste(await screen.findByLabelText(label), String(value));
+
+/** Submits the form, and gives the plan that the app then holds. */
+export async function submitTrip(app) {
+  await press('Find the cheapest stop');
+  await screen.findByLabelText('Back');
+  await untilPlanned(app);
+  return resultOf(app).plan;
+}
+
+export async function fillTrip({ from, to = BUSAN, level = 20, target } = {}) {
+  await openRoutePlan();
+  if (from) await choosePlace('From', from);
+  await choosePlace('To', to);
+  await enter('Level now', level);
+  if (target) await enter('Target', target);
+}
+
+/** From any tab to a plan, through the screens. */
+export async function planTrip(app, trip) {
+  await fillTrip(trip);
+  return submitTrip(app);
+}
+
+/** Plans for the active plug-in car and starts the recommended option, which it gives. */
+export async function startWatch(app, trip = { level: 40 }) {
+  const { options } = await planTrip(app, trip);
+  await press('Start');
+  await screen.findByText(/^\d+ of \d+ free$/);
+  return options[0];
+}
