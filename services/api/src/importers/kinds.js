@@ -8,6 +8,10 @@
  * has a `length`. Options are `{ asOf, replace, whole, report, settings }`.
  */
 export const KINDS = {
+  roads: {
+    reader: () => import('./read/roads.js'),
+    saver: () => import('./save/roads.js'),
+  },
   places: {
     reader: () => import('./read/places.js'),
     saver: () => import('./save/places.js'),
