@@ -29,8 +29,8 @@ const HEADING_TOLERANCE_DEGREES = 60;
 const SCRAP_HANDICAP = 1000;
 const PRIVATE_HANDICAP = 40;
 const AGAINST_HEADING_HANDICAP = 80;
-/** Traffic keeps right, so a rest area lies on the right of its own carriageway. */
-const ACROSS_MEDIAN_HANDICAP = 150;
+/** Traffic keeps right, so a rest area lies on the right of its own carriageway, and so do its roads. */
+const FAR_SIDE_HANDICAP = 200;
 const HANDICAPS = {
   standing: {
     street: 0,
@@ -54,6 +54,13 @@ const HANDICAPS = {
     carriageway: 100,
     offGround: 50,
   },
+  mainLineOnly: {
+    street: Infinity,
+    restArea: Infinity,
+    ramp: Infinity,
+    carriageway: 0,
+    offGround: 0,
+  },
 };
 
 function roadHandicap(handicaps, flags) {
@@ -67,13 +74,15 @@ function roadHandicap(handicaps, flags) {
   return metres;
 }
 
-/** The nearest place on an edge: its segment, the share of that segment, its distance and the side the point is on. */
+/** The nearest place on an edge: its segment, the share of that segment, its distance, the way to it in units and the side that the point is on. */
 function project({ points, pointStart }, edge, lat, lng, narrowing) {
   const nearest = {
     edge,
     segment: 0,
     share: 0,
-    metres: Infinity,
+    metres: 0,
+    north: 0,
+    east: 0,
     onRight: true,
   };
   let least = Infinity;
@@ -98,6 +107,8 @@ function project({ points, pointStart }, edge, lat, lng, narrowing) {
     least = squared;
     nearest.segment = segment;
     nearest.share = share;
+    nearest.north = share * runNorth - north;
+    nearest.east = share * runEast - east;
     nearest.onRight = east * runNorth >= north * runEast;
   }
   nearest.metres = Math.sqrt(least) * METRES_PER_UNIT;
@@ -190,18 +201,28 @@ export function attachEnd(graph, point) {
   return place ? spotAt(graph, place, facing(place)) : NO_SPOT;
 }
 
+/** Whether a place is on the other side of the road on which `road` lies, seen from the point that both were found for. */
+const liesBeyond = (place, road) =>
+  place.north * road.north + place.east * road.east >
+  road.north ** 2 + road.east ** 2;
+
 /** The spot for a stop beside the road. One with `isHighway` is in a rest area, and belongs to one carriageway. */
 export function attachStop(graph, point) {
   const handicaps = point.isHighway ? HANDICAPS.restAreaStop : HANDICAPS.stop;
+  const mainLine =
+    point.isHighway &&
+    bestPlace(graph, point, STOP_REACH_METRES, HANDICAPS.mainLineOnly, () => 0);
   const place = bestPlace(
     graph,
     point,
     STOP_REACH_METRES,
     handicaps,
-    ({ onRight }, flags) =>
-      isCarriageway(flags) && !(flags & TWO_WAY) && !onRight
-        ? ACROSS_MEDIAN_HANDICAP
-        : 0,
+    (candidate, flags) => {
+      const isFarSide = isCarriageway(flags)
+        ? !(flags & TWO_WAY) && !candidate.onRight
+        : mainLine && liesBeyond(candidate, mainLine);
+      return isFarSide ? FAR_SIDE_HANDICAP : 0;
+    },
   );
   if (!place) return NO_SPOT;
   // On an expressway drawn as one two-way line, a stop must not become a place to turn round.

@@ -3,6 +3,7 @@ import { NO_ARC } from './layout.js';
 // A hierarchy lists, for each vertex, its links with higher vertices, in three runs: those that only lead up,
 // those that are the same both ways, and those that only lead down to it. `runs[3 * vertex]` and the three numbers
 // after it bound them. Most roads are two-way, so sharing the middle run nearly halves the size.
+// It has its own numbers for the vertices, `ids[vertex]`, which keep those searched together close in memory.
 
 /** A link is three doubles: major, minor, and then two Int32 in the room of the third. */
 export const LINK_DOUBLES = 3;

@@ -39,6 +39,8 @@ export const ENDS_ONLY = 1 << 8;
 export const GATEWAY = 1 << 9;
 /** Cut off from the network, or a place that a car could enter but not leave. */
 export const SCRAP = 1 << 10;
+/** A motorway that is one-way by default, with no tag to say so. */
+export const IMPLIED_FLOW = 1 << 11;
 
 /** The main line of an expressway, as against its ramps and rest areas. */
 export const isCarriageway = flags =>

@@ -1,11 +1,12 @@
+import { Worker } from 'node:worker_threads';
 import Flatbush from 'flatbush';
 import { WEIGHTINGS } from '../costs.js';
 import { emptyBox, extendBox } from '../geometry.js';
 import { packGraph } from '../graphFormat.js';
-import { allLinks } from '../links.js';
 import { extractFromMemory } from '../osm/extract.js';
 import { extractFromPbf } from '../osm/pbfFile.js';
 import { buildHierarchy } from './contraction.js';
+import { alignMotorways } from './motorwayFlow.js';
 import { listNames } from './names.js';
 import { Network } from './network.js';
 import { separateRestAreas } from './restAreas.js';
@@ -25,25 +26,24 @@ function indexEdges(network) {
 /** Everything but the hierarchies. */
 function buildRoads(extract) {
   const network = new Network(extract);
+  alignMotorways(network);
   separateRestAreas(network);
   const { bans, skipped } = restrictionBans(network, extract);
   const searchGraph = buildSearchGraph(network, [
     ...bans,
     ...hairpinBans(network),
   ]);
-  const links = allLinks(searchGraph);
   const names = listNames(network, extract);
   const { edges, turnLinks, junctionCount, vertexCount } = searchGraph;
   return {
     searchGraph,
-    links,
     summary: {
       ways: extract.roads.length,
       km: Math.round(
         network.metres.reduce((sum, metres) => sum + metres) / 1000,
       ),
       edges: network.edgeCount,
-      scrapEdges: markScraps(network, searchGraph, links),
+      scrapEdges: markScraps(network, searchGraph),
       junctions: junctionCount,
       vertices: vertexCount,
       restrictions: extract.restrictions.length - skipped,
@@ -62,25 +62,35 @@ function buildRoads(extract) {
   };
 }
 
-function finish({ searchGraph, links, summary, sections }, onProgress) {
-  const hierarchies = WEIGHTINGS.flatMap((weighting, done) => {
-    const hierarchy = buildHierarchy(searchGraph, links, weighting, share =>
-      onProgress('shortcuts', (done + share) / WEIGHTINGS.length),
-    );
-    return [
-      [`${weighting}Runs`, hierarchy.runs],
-      [`${weighting}Links`, hierarchy.links],
-    ];
+function withHierarchies({ summary, sections }, hierarchies) {
+  const more = WEIGHTINGS.flatMap((weighting, index) =>
+    Object.entries(hierarchies[index]).map(([name, array]) => [
+      `${weighting}.${name}`,
+      array,
+    ]),
+  );
+  return packGraph(summary, { ...sections, ...Object.fromEntries(more) });
+}
+
+function buildHierarchyInWorker(searchGraph, weighting, onShare) {
+  const worker = new Worker(new URL('hierarchyWorker.js', import.meta.url), {
+    workerData: { searchGraph, weighting },
   });
-  return packGraph(summary, {
-    ...sections,
-    ...Object.fromEntries(hierarchies),
+  return new Promise((resolve, reject) => {
+    worker.on('message', ({ share, hierarchy }) =>
+      hierarchy ? resolve(hierarchy) : onShare(share),
+    );
+    worker.on('error', reject);
   });
 }
 
 /** A graph from OSM entities in memory: `{ nodes, ways, relations }`. */
 export function buildGraph(osm) {
-  return finish(buildRoads(extractFromMemory(osm)), () => {});
+  const roads = buildRoads(extractFromMemory(osm));
+  return withHierarchies(
+    roads,
+    WEIGHTINGS.map(weighting => buildHierarchy(roads.searchGraph, weighting)),
+  );
 }
 
 /** A graph from an .osm.pbf file. `onProgress(stage, share)` follows 'ways', 'nodes', 'junctions' and 'shortcuts'. */
@@ -90,5 +100,12 @@ export async function importPbf(file, { onProgress = () => {} } = {}) {
     return buildRoads(extract);
   });
   onProgress('junctions', 1);
-  return finish(roads, onProgress);
+  const shares = WEIGHTINGS.map(() => 0);
+  const hierarchies = WEIGHTINGS.map((weighting, index) =>
+    buildHierarchyInWorker(roads.searchGraph, weighting, share => {
+      shares[index] = share;
+      onProgress('shortcuts', Math.min(...shares));
+    }),
+  );
+  return withHierarchies(roads, await Promise.all(hierarchies));
 }

@@ -1,11 +1,15 @@
 import FlatQueue from 'flatqueue';
 import { isCheaper, linkCosts } from '../costs.js';
+import { allLinks } from '../links.js';
 import { packHierarchy } from './packHierarchy.js';
 import { LinkLists } from './linkLists.js';
 
 /** A search for a path round a vertex gives up after this many vertices. That costs a needless shortcut, never a wrong answer. */
 const WITNESS_LIMIT = 300;
-const LEVEL_WEIGHT = 0.25;
+/** How strongly contraction is spread evenly over the map, which keeps searches short. */
+const LEVEL_WEIGHT = 0.7;
+/** A vertex this close to the front is taken at once, which saves weighing it again. */
+const PRIORITY_SLACK = 0.3;
 const PROGRESS_EVERY = 10_000;
 
 /** Takes vertices out of the graph one by one, adding the shortcuts that keep all remaining costs the same. */
@@ -162,12 +166,9 @@ class Contractor {
 }
 
 /** The contraction hierarchy of the search graph under one weighting. */
-export function buildHierarchy(
-  { edges, vertexCount },
-  links,
-  weighting,
-  onShare,
-) {
+export function buildHierarchy(searchGraph, weighting, onShare = () => {}) {
+  const { edges, vertexCount } = searchGraph;
+  const links = allLinks(searchGraph);
   const contractor = new Contractor(
     links,
     linkCosts(edges, links.labels, weighting),
@@ -180,7 +181,7 @@ export function buildHierarchy(
   while (queue.length > 0) {
     const vertex = queue.pop();
     const priority = contractor.weigh(vertex);
-    if (queue.length > 0 && priority > queue.peekValue()) {
+    if (queue.length > 0 && priority > queue.peekValue() + PRIORITY_SLACK) {
       queue.push(vertex, priority);
       continue;
     }

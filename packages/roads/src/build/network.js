@@ -142,6 +142,25 @@ export class Network {
     this.junctionCount++;
   }
 
+  /** Turns a one-way edge round. */
+  reverse(edge) {
+    const shape = this.points
+      .subarray(2 * this.pointStart[edge], 2 * this.pointStart[edge + 1])
+      .reverse();
+    for (let at = 0; at < shape.length; at += 2)
+      shape.subarray(at, at + 2).reverse();
+    const { start, items } = this.byJunction;
+    for (const junction of new Set(
+      this.startJunction.subarray(2 * edge, 2 * edge + 2),
+    )) {
+      for (let at = start[junction]; at < start[junction + 1]; at++) {
+        if (items[at] >> 1 === edge) items[at] ^= 1;
+      }
+    }
+    this.startNode.subarray(2 * edge, 2 * edge + 2).reverse();
+    this.startJunction.subarray(2 * edge, 2 * edge + 2).reverse();
+  }
+
   /** The arcs that start at a junction, those against a one-way included. */
   arcsAt(junction) {
     const { start, items } = this.byJunction;

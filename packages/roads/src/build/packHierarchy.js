@@ -7,6 +7,24 @@ import {
   VIA,
 } from '../hierarchyLayout.js';
 
+/** Numbers the vertices depth first along their links upward, the order in which a search meets them. */
+function numberForSearch(up, down, vertexCount) {
+  const ids = new Int32Array(vertexCount).fill(-1);
+  const order = new Int32Array(vertexCount);
+  let count = 0;
+  const visit = vertex => {
+    if (ids[vertex] >= 0) return;
+    ids[vertex] = count;
+    order[count++] = vertex;
+    for (let slot = up.first[vertex]; slot < up.end[vertex]; slot++)
+      visit(up.other[slot]);
+    for (let slot = down.first[vertex]; slot < down.end[vertex]; slot++)
+      visit(down.other[slot]);
+  };
+  for (let vertex = 0; vertex < vertexCount; vertex++) visit(vertex);
+  return { ids, order };
+}
+
 /** Lays out the lists left by contraction as hierarchyLayout.js describes. */
 export function packHierarchy(up, down, vertexCount) {
   let most = 0;
@@ -14,6 +32,7 @@ export function packHierarchy(up, down, vertexCount) {
     most +=
       up.end[vertex] - up.first[vertex] + down.end[vertex] - down.first[vertex];
   }
+  const { ids, order } = numberForSearch(up, down, vertexCount);
   const runs = new Int32Array(3 * vertexCount + 1);
   const links = new Float64Array(most * LINK_DOUBLES);
   const ints = intsOf(links);
@@ -30,17 +49,18 @@ export function packHierarchy(up, down, vertexCount) {
       if (hasTwin !== twoWay) continue;
       links[count * LINK_DOUBLES] = lists.major[slot];
       links[count * LINK_DOUBLES + 1] = lists.minor[slot];
-      ints[count * LINK_INTS + OTHER] = lists.other[slot];
-      ints[count * LINK_INTS + VIA] = lists.via[slot];
+      ints[count * LINK_INTS + OTHER] = ids[lists.other[slot]];
+      ints[count * LINK_INTS + VIA] =
+        lists.via[slot] < 0 ? lists.via[slot] : ids[lists.via[slot]];
       count++;
     }
     return count;
   };
 
-  for (let vertex = 0; vertex < vertexCount; vertex++) {
-    runs[3 * vertex + 1] = copyRun(vertex, up, down, false);
-    runs[3 * vertex + 2] = copyRun(vertex, up, down, true);
-    runs[3 * vertex + 3] = copyRun(vertex, down, up, false);
-  }
-  return { runs, links: links.subarray(0, count * LINK_DOUBLES) };
+  order.forEach((vertex, id) => {
+    runs[3 * id + 1] = copyRun(vertex, up, down, false);
+    runs[3 * id + 2] = copyRun(vertex, up, down, true);
+    runs[3 * id + 3] = copyRun(vertex, down, up, false);
+  });
+  return { ids, runs, links: links.subarray(0, count * LINK_DOUBLES) };
 }

@@ -1,6 +1,8 @@
 import {
   CLASS_MASK,
+  ENDS_ONLY,
   EXPRESSWAY,
+  GATEWAY,
   isCarriageway,
   MINOR,
   REST_AREA,
@@ -29,12 +31,14 @@ function innerJunctions(network) {
 }
 
 /**
- * Counts the service roads that hang on an expressway as part of it, and parts them and the expressway from
+ * Counts the open service roads that hang on an expressway as part of it, and parts them and the expressway from
  * every lane and staff gate, so that ramps stay the only way on and off.
  */
 export function separateRestAreas(network) {
   const inner = innerJunctions(network);
-  const isServiceArc = arc => isService(network.flagsOf(arc));
+  const isServiceArc = arc =>
+    isService(network.flagsOf(arc)) &&
+    !(network.flagsOf(arc) & (ENDS_ONLY | GATEWAY));
   const reached = network.metresFrom(inner, REACH_METRES, isServiceArc);
   for (const junction of reached.keys()) {
     for (const arc of network.arcsAt(junction)) {

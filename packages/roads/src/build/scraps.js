@@ -1,5 +1,6 @@
 import { DisjointSets, groupByKey } from '../groups.js';
 import { ARC_MASK, EDGE_SIZE, FLAGS, NO_ARC, SCRAP } from '../layout.js';
+import { allLinks } from '../links.js';
 
 /** Roads joined to nothing else are a scrap when shorter in all than both of these; otherwise an island. */
 const ISLAND_METRES = 50_000;
@@ -45,7 +46,9 @@ function strongComponents({ tails, heads }, vertexCount) {
 }
 
 /** Flags the edges that points should not attach to while a usable road is near. Returns how many. */
-export function markScraps(network, { edges, vertexCount }, links) {
+export function markScraps(network, searchGraph) {
+  const { edges, vertexCount } = searchGraph;
+  const links = allLinks(searchGraph);
   const islands = new DisjointSets(network.junctionCount);
   for (let edge = 0; edge < network.edgeCount; edge++) {
     islands.join(

@@ -1,6 +1,7 @@
 import {
   ENDS_ONLY,
   EXPRESSWAY,
+  IMPLIED_FLOW,
   LINK,
   MOTORWAY,
   OFF_GROUND,
@@ -196,6 +197,7 @@ export function carRoad(tags) {
   if (flags === MOTORWAY) flags |= EXPRESSWAY;
   if (tags.highway.endsWith('_link')) flags |= LINK;
   if (along && against) flags |= TWO_WAY;
+  if (tags.highway === 'motorway' && !tags.oneway) flags |= IMPLIED_FLOW;
   if (isSet(tags.bridge) || isSet(tags.tunnel)) flags |= OFF_GROUND;
   if (access === PRIVATE) flags |= ENDS_ONLY;
   return {

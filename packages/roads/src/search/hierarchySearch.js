@@ -16,8 +16,9 @@ import {
  */
 export class HierarchySearch {
   constructor(graph, weighting, backward) {
-    this.runs = graph[`${weighting}Runs`];
-    this.links = graph[`${weighting}Links`];
+    this.ids = graph[`${weighting}.ids`];
+    this.runs = graph[`${weighting}.runs`];
+    this.links = graph[`${weighting}.links`];
     this.ints = intsOf(this.links);
     this.backward = backward;
     /** The first of the two runs that the climb follows, and of the two that lead down. */
@@ -28,7 +29,7 @@ export class HierarchySearch {
     this.slotOf = new Int32Array(graph.vertexCount);
     this.slotCount = 1;
     this.vertexAt = new Int32Array(graph.vertexCount + 1);
-    /** The vertex that the best link comes from, or -1 at a seed. */
+    /** The vertex that the best link comes from, or `~index` at a seed. */
     this.parentAt = new Int32Array(graph.vertexCount + 1);
     this.major = new Float64Array(graph.vertexCount + 1);
     this.minor = new Float64Array(graph.vertexCount + 1);
@@ -40,8 +41,9 @@ export class HierarchySearch {
     for (let slot = 1; slot < this.slotCount; slot++)
       slotOf[vertexAt[slot]] = 0;
     this.slotCount = 1;
-    for (const seed of seeds)
-      this.#climbTo(seed.vertex, seed.major, seed.minor, -1);
+    seeds.forEach((seed, index) =>
+      this.#climbTo(this.ids[seed.vertex], seed.major, seed.minor, ~index),
+    );
     while (queue.length > 0) {
       const cost = queue.peekValue();
       const slot = queue.pop();
@@ -76,8 +78,9 @@ export class HierarchySearch {
   }
 
   settle(vertex) {
-    const slot = this.slotOf[vertex];
-    return slot > 0 ? slot : this.#descendTo(vertex);
+    const id = this.ids[vertex];
+    const slot = this.slotOf[id];
+    return slot > 0 ? slot : this.#descendTo(id);
   }
 
   #descendTo(vertex) {
@@ -114,10 +117,10 @@ export class HierarchySearch {
     return slot;
   }
 
-  trace(vertex, labels) {
-    for (;;) {
+  trace(target, labels) {
+    for (let vertex = this.ids[target]; ;) {
       const parent = this.parentAt[Math.abs(this.slotOf[vertex])];
-      if (parent < 0) return vertex;
+      if (parent < 0) return ~parent;
       const [tail, head] = this.backward ? [vertex, parent] : [parent, vertex];
       this.#unpack(
         tail,

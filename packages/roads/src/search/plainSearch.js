@@ -16,6 +16,7 @@ export class PlainSearch {
     this.costs = linkCosts(graph.edges, this.labels, weighting);
     this.major = new Float64Array(graph.vertexCount);
     this.minor = new Float64Array(graph.vertexCount);
+    /** The vertex that the best link comes from, or `~index` at a seed. */
     this.parent = new Int32Array(graph.vertexCount);
     this.parentLabel = new Int32Array(graph.vertexCount);
     this.queue = new FlatQueue(items.length + 2, Float64Array, Int32Array);
@@ -24,8 +25,9 @@ export class PlainSearch {
   reset(seeds) {
     this.major.fill(Infinity);
     this.queue.clear();
-    for (const { vertex, major, minor } of seeds)
-      this.#offer(vertex, major, minor, -1, 0);
+    seeds.forEach(({ vertex, major, minor }, index) =>
+      this.#offer(vertex, major, minor, ~index, 0),
+    );
   }
 
   #offer(vertex, major, minor, parent, label) {
@@ -62,6 +64,6 @@ export class PlainSearch {
   trace(vertex, labels) {
     for (; this.parent[vertex] >= 0; vertex = this.parent[vertex])
       labels.push(this.parentLabel[vertex]);
-    return vertex;
+    return ~this.parent[vertex];
   }
 }

@@ -28,7 +28,7 @@ const stepsBefore = (along, direction) =>
  * Costs between one root spot and any others: from the root, or to it when `backward`.
  *
  * It adds the parts of edges to a search between vertices, which offers `reset(seeds)`; `settle(vertex)`, giving
- * an index into its `major` and `minor`; and `trace(vertex, labels)`, which lists the links back to a seed and returns that.
+ * an index into its `major` and `minor`; and `trace(vertex, labels)`, which lists the links back to a seed and returns its index.
  */
 export class SpotSearch {
   root = NO_SPOT;
@@ -78,10 +78,6 @@ export class SpotSearch {
         minor: arcMinor(this.edges, arc, share),
       });
     }
-    // Both ends of a loop are one vertex, and `arcs` must find the cheaper.
-    this.seeds.sort(
-      (one, other) => one.major - other.major || one.minor - other.minor,
-    );
     this.search.reset(this.seeds);
   }
 
@@ -150,12 +146,12 @@ export class SpotSearch {
   arcs() {
     if (this.#vertex === NO_VERTEX) return [this.#arc];
     const labels = [];
-    const seedVertex = this.search.trace(this.#vertex, labels);
+    const seed = this.search.trace(this.#vertex, labels);
     const arcs = [this.#arc];
     for (const label of labels) {
       if (label !== NO_ARC) arcs.push(label & ARC_MASK);
     }
-    arcs.push(this.seeds.find(seed => seed.vertex === seedVertex).arc);
+    arcs.push(this.seeds[seed].arc);
     return this.backward ? arcs : arcs.reverse();
   }
 }
