@@ -109,7 +109,9 @@ export function matchQuality(slots, entry) {
   const { length } = slots;
   const { address } = entry;
   let best = nameQuality(slots, 0, length, entry);
-  if (best >= NAME_START || length < 3) return best;
+  // A region is read only from whole syllables: initials alone would fit most addresses.
+  if (best >= NAME_START || length < 3 || slots[0].low < slots[0].high)
+    return best;
 
   const leading = slotsInAddress(slots, 0, length, address);
   if (leading === length && entry.foundByAddress) {

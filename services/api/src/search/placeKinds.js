@@ -41,11 +41,7 @@ const OTHER_KIND = { importance: 30, level: SPOT };
 
 const AREA_SUFFIX = /(?<=..)(특별자치[시도]|특별시|광역시|[시군구읍면동리도])$/;
 
-/** Our own spelling of a kind, whatever its letter case in a file. */
-export const knownKind = kind =>
-  [...BY_KIND.keys()].find(
-    known => known.toLowerCase() === kind.toLowerCase(),
-  ) ?? kind.toLowerCase();
+export const PLACE_KINDS = [...BY_KIND.keys()];
 
 export const importanceOf = ({ kind }) =>
   (BY_KIND.get(kind) ?? OTHER_KIND).importance;

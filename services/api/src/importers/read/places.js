@@ -1,8 +1,10 @@
 import { provinceNamed } from '../../ingest/provinces.js';
-import { areaKind, knownKind } from '../../search/placeKinds.js';
+import { areaKind, PLACE_KINDS } from '../../search/placeKinds.js';
+import { bare } from '../table/header.js';
 import { readTable } from '../table/readTable.js';
 
 const LONGEST_NAME = 200;
+const KINDS = new Map(PLACE_KINDS.map(kind => [bare(kind), kind]));
 
 /** An administrative list has no kinds, and names an area in full: "서울특별시 종로구 청운동". */
 function administrativeArea(fullName) {
@@ -37,7 +39,7 @@ export async function read(files, context) {
       const area = !kind && row.has('code') && administrativeArea(name);
       const named = {
         name,
-        kind: knownKind(kind ?? 'landmark'),
+        kind: kind ? (KINDS.get(bare(kind)) ?? kind) : 'landmark',
         region: row.text('region', LONGEST_NAME),
       };
       places.push({ ...(area || named), ...row.position() });
