@@ -286,6 +286,9 @@ describe('publishing', () => {
       { type: 'recall', targetId: id },
     ]);
 
+    const twin = { ...recall, periods: [{ modelName: '다른 차' }] };
+    expect((await operator.post('/operator/recalls', twin)).status).toBe(409);
+
     const [listed] = await rowsOf('recalls', { q: 'ev' });
     await operator.put(`/operator/recalls/${id}`, {
       ...listed,

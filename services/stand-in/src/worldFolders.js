@@ -131,12 +131,21 @@ export async function lastingWorldFolder({ onBuild }) {
   const [cache, key] = [cacheFolder(), sourcesKey()];
   const dataDir = path.join(cache, 'lasting');
   const marker = path.join(dataDir, SAMPLE_MARKER);
-  if (!existsSync(marker) || readFileSync(marker, 'utf8') !== key) {
-    // This throws if a stand-in still runs on the old copy.
-    lockDataDir(dataDir)();
-    const copy = await copyOfTemplate(cache, key, onBuild);
-    remove(dataDir);
-    renameSync(copy, dataDir);
+  const isCurrent = () =>
+    existsSync(marker) && readFileSync(marker, 'utf8') === key;
+  if (isCurrent()) return { dataDir };
+
+  const copy = await copyOfTemplate(cache, key, onBuild);
+  try {
+    // Another process may have got there during the build.
+    if (!isCurrent()) {
+      // This throws if a stand-in still runs on the old copy.
+      lockDataDir(dataDir)();
+      remove(dataDir);
+      renameSync(copy, dataDir);
+    }
+  } finally {
+    remove(copy);
   }
   return { dataDir };
 }

@@ -1,22 +1,27 @@
 // The console's tables. Each takes `{ page, q, all }` and gives `{ rows, total, page, pageSize }`.
 import { sql } from 'kysely';
 
-export const PAGE_SIZE = 25;
+const PAGE_SIZE = 25;
 
 /** A page past the end gives the last one, as when the last row of a list has just been dealt with. */
+async function paged(total, asked, rowsFrom) {
+  const page = Math.max(1, Math.min(asked, Math.ceil(total / PAGE_SIZE)));
+  const rows = await rowsFrom((page - 1) * PAGE_SIZE);
+  return { rows, total, page, pageSize: PAGE_SIZE };
+}
+
 async function pageOf(query, page) {
   const { total } = await query
     .clearSelect()
     .clearOrderBy()
     .select(({ fn }) => fn.countAll().as('total'))
     .executeTakeFirstOrThrow();
-  const shown = Math.max(1, Math.min(page, Math.ceil(total / PAGE_SIZE)));
-  const rows = await query
-    .limit(PAGE_SIZE)
-    .offset((shown - 1) * PAGE_SIZE)
-    .execute();
-  return { rows, total, page: shown, pageSize: PAGE_SIZE };
+  return paged(total, page, first =>
+    query.limit(PAGE_SIZE).offset(first).execute(),
+  );
 }
+
+const wordsOf = q => q.toLowerCase().split(/\s+/).filter(Boolean);
 
 /** Every word of `q` occurs somewhere in `texts`, which are column names or SQL. */
 function holdsWords(q, ...texts) {
@@ -24,8 +29,7 @@ function holdsWords(q, ...texts) {
     typeof text === 'string' ? sql.ref(text) : text,
   );
   const haystack = sql`lower(concat_ws(' ', ${sql.join(parts)}))`;
-  const words = q.split(/\s+/).filter(Boolean);
-  const tests = words.map(word => sql`strpos(${haystack}, lower(${word})) > 0`);
+  const tests = wordsOf(q).map(word => sql`strpos(${haystack}, ${word}) > 0`);
   return sql.join([sql`true`, ...tests], sql` and `);
 }
 
@@ -134,7 +138,9 @@ const SANCTION_STATIONS = sql`
   from sanction_stations join fuel_stations station on station.id = station_id
   where sanction_id = sanctions.id`;
 
-const NEEDS_SETTLING = sql`settled_at is null and (select count(*) ${SANCTION_STATIONS}) <> 1`;
+const NEEDS_SETTLING = sql`settled_at is null
+  and sanctions.id in (select id from current_sanctions)
+  and (select count(*) ${SANCTION_STATIONS}) <> 1`;
 
 export function listSanctions(db, { page, q, all }) {
   const stations = sql`(
@@ -161,22 +167,35 @@ export function listSanctions(db, { page, q, all }) {
   return pageOf(query, page);
 }
 
-export const listFuelStations = (db, { page, q, all }) =>
-  pageOf(
-    db
-      .selectFrom('fuelStationDetails')
-      .select(['id', 'name', 'brandName', 'address', 'lat', 'lng'])
-      .where(holdsWords(q, 'id', 'name', 'address'))
-      .$if(!all, unplaced => unplaced.where('lat', 'is', null))
-      .orderBy('id'),
-    page,
+// From memory: the database takes half a second to place every station, and this is searched while typing.
+export function listFuelStations(_db, { page, q, all }, { fuel }) {
+  const words = wordsOf(q);
+  const found = [...fuel.unplaced, ...(all ? fuel.stations : [])]
+    .filter(({ id, name, address }) => {
+      const text = `${id} ${name} ${address}`.toLowerCase();
+      return words.every(word => text.includes(word));
+    })
+    .sort((a, b) => (a.id < b.id ? -1 : 1));
+  return paged(found.length, page, first =>
+    found
+      .slice(first, first + PAGE_SIZE)
+      .map(({ id, name, brandName, address, lat, lng }) => ({
+        id,
+        name,
+        brandName,
+        address,
+        lat,
+        lng,
+      })),
   );
+}
 
 /** How much waits for an operator. */
 export async function countWaiting(db) {
   const { rows } = await sql`
     select
       (select count(*) from reports where resolved_at is null) as open_reports,
+      (select count(*) from feeds where last_error is not null) as failing_feeds,
       (select count(*) from sanctions where ${NEEDS_SETTLING}) as unsettled_sanctions`.execute(
     db,
   );

@@ -77,7 +77,17 @@ export async function saveSubsidyStatus(
 
 export async function saveRecall(trx, id, recall) {
   if (id) await mustExist(trx, 'recalls', id);
-  const { ids } = await ingest.saveRecalls(trx, [{ ...recall, id }], now());
+  const { ids, added } = await ingest.saveRecalls(
+    trx,
+    [{ ...recall, id }],
+    now(),
+  );
+  // A recall's id comes from these three facts, so a second one would replace the first one's models.
+  if (!id && !added)
+    throw new ApiError(409, 'duplicate', {
+      en: 'A recall with this maker, date and defect exists. Add the models to that one.',
+      ko: '제작사, 게시일, 결함 내용이 같은 리콜이 이미 있습니다. 그 리콜에 차종을 추가하세요.',
+    });
   return { id: ids[0] };
 }
 

@@ -60,7 +60,7 @@ const TABLES = {
 };
 
 export function tableRoutes(service) {
-  const { db, changes } = service;
+  const { db, changes, mirror } = service;
   const router = Router();
   const guard = requireOperator(service);
   router.get('/operator/overview', guard, async (_request, response) =>
@@ -70,7 +70,9 @@ export function tableRoutes(service) {
   for (const [name, { list, schema, save, remove }] of Object.entries(TABLES)) {
     const path = `/operator/${name}`;
     router.get(path, guard, async (request, response) =>
-      response.json(await list(db, validated(listSchema, request.query))),
+      response.json(
+        await list(db, validated(listSchema, request.query), mirror),
+      ),
     );
 
     async function saveRow({ params, body, operator }, response) {

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { formatNumber } from '../utils/format.js';
+import { Button } from './Button.jsx';
+import { Dialog } from './Dialog.jsx';
+import { Notice } from './Notice.jsx';
+import { Titled } from './Titled.jsx';
+
+/** What an import took, and what it skipped and why. */
+export function ImportReport({
+  report: { kind, files, counts, skipped, notes },
+  onClose,
+}) {
+  const { t } = useTranslation();
+  return (
+    <Dialog
+      title={`${t('feeds.imported')}: ${t(`feedKind.${kind}`)}`}
+      onDismiss={onClose}
+    >
+      <p className="text-sm wrap-anywhere text-ink-soft">
+        {files.map(({ name }) => name).join(', ')}
+      </p>
+      <dl className="text-sm tabular-nums">
+        {Object.entries(counts).map(([noun, count]) => (
+          <div
+            key={noun}
+            className="flex justify-between gap-4 border-b border-rule py-2"
+          >
+            <dt>{noun}</dt>
+            <dd className="font-semibold">{formatNumber(count)}</dd>
+          </div>
+        ))}
+      </dl>
+      {skipped.map(({ reason, count, examples }) => (
+        <div key={reason} className="text-sm">
+          <Titled
+            title={t('feeds.skipped', { number: formatNumber(count), reason })}
+            detail={examples.join('; ')}
+          />
+        </div>
+      ))}
+      {notes.map(note => (
+        <Notice key={note}>{note}</Notice>
+      ))}
+      <div className="flex justify-end">
+        <Button onClick={onClose}>{t('common.close')}</Button>
+      </div>
+    </Dialog>
+  );
+}

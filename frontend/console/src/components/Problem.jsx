@@ -1,0 +1,8 @@
+export const Problem = ({ children }) => (
+  <div
+    role="alert"
+    className="flex items-center justify-between gap-4 rounded-xl bg-danger/8 px-4 py-3 text-sm wrap-anywhere whitespace-pre-wrap text-danger"
+  >
+    {children}
+  </div>
+);

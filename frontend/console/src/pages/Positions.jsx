@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { stationPositionSchema } from '#rules';
+import { downloadExport } from '../api/files.js';
+import { saveRow } from '../api/http.js';
+import { ActButton } from '../components/ActButton.jsx';
+import { Field, FieldRow } from '../components/Field.jsx';
+import { FormButton } from '../components/FormButton.jsx';
+import { PagedGrid } from '../components/PagedGrid.jsx';
+import { Titled } from '../components/Titled.jsx';
+import { UploadButton } from '../components/UploadButton.jsx';
+import { useSession } from '../hooks/useSession.js';
+import { NONE } from '../utils/format.js';
+
+export function Positions() {
+  const { t } = useTranslation();
+  const { sample } = useSession();
+  const columns = {
+    station: row => (
+      <Titled title={row.name} detail={`${row.id} · ${row.brandName}`} />
+    ),
+    address: row => row.address,
+    position: ({ lat, lng }) =>
+      lat === null ? NONE : `${lat.toFixed(5)}, ${lng.toFixed(5)}`,
+  };
+  const actions = ({ id, name, address, lat, lng }) => (
+    <FormButton
+      label={t('positions.place')}
+      title={name}
+      schema={stationPositionSchema}
+      values={{ lat, lng }}
+      onSubmit={position => saveRow('fuel-stations', id, position)}
+    >
+      <p className="rounded-xl bg-mist p-4 text-sm">{address}</p>
+      <FieldRow>
+        <Field name="lat" inputMode="decimal" />
+        <Field name="lng" inputMode="decimal" />
+      </FieldRow>
+    </FormButton>
+  );
+  const tools = !sample && (
+    <>
+      <ActButton act={() => downloadExport('unplaced')}>
+        {t('positions.export')}
+      </ActButton>
+      <UploadButton
+        kind="fuel-positions"
+        look="solid"
+        label={t('positions.import')}
+        hint={t('positions.importHint')}
+      />
+    </>
+  );
+  return (
+    <PagedGrid
+      table="fuel-stations"
+      columns={columns}
+      actions={actions}
+      tools={tools}
+      allLabel={t('positions.all')}
+      empty={t('positions.empty')}
+    />
+  );
+}

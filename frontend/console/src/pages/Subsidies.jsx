@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { SUBSIDY_STATUSES, subsidyStatusSchema } from '#rules';
+import { saveRow } from '../api/http.js';
+import { Field, FieldRow } from '../components/Field.jsx';
+import { FormButton } from '../components/FormButton.jsx';
+import { PagedGrid } from '../components/PagedGrid.jsx';
+import { Tag } from '../components/Tag.jsx';
+import { Titled } from '../components/Titled.jsx';
+import { termOptions } from '../i18n/index.js';
+import { formatNumber, formatTime } from '../utils/format.js';
+
+const TONES = { open: 'good', closed: 'bad', reallocated: 'notice' };
+
+export function Subsidies() {
+  const { t } = useTranslation();
+  const columns = {
+    region: row => (
+      <Titled
+        title={row.regionName}
+        detail={`${row.province} ${row.regionCode}`}
+      />
+    ),
+    status: row => (
+      <Tag tone={TONES[row.status]}>
+        {t(`subsidyStatus.${row.status ?? 'unknown'}`)}
+      </Tag>
+    ),
+    remaining: row => formatNumber(row.remaining),
+    updatedAt: row => formatTime(row.updatedAt),
+  };
+  const actions = ({ regionCode, regionName, status, remaining }) => (
+    <FormButton
+      label={t('common.edit')}
+      title={regionName}
+      schema={subsidyStatusSchema}
+      values={{ status: status ?? 'open', remaining }}
+      onSubmit={values => saveRow('subsidies', regionCode, values)}
+    >
+      <FieldRow>
+        <Field
+          name="status"
+          options={termOptions('subsidyStatus', SUBSIDY_STATUSES)}
+          hint={t('subsidies.statusHint')}
+        />
+        <Field
+          name="remaining"
+          inputMode="numeric"
+          hint={t('subsidies.remainingHint')}
+        />
+      </FieldRow>
+    </FormButton>
+  );
+  return (
+    <PagedGrid
+      table="subsidies"
+      idOf={row => row.regionCode}
+      columns={columns}
+      actions={actions}
+      empty={t('subsidies.empty')}
+    />
+  );
+}

@@ -1,0 +1,251 @@
+import { execFile } from 'node:child_process';
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+import { setOperatorPassword } from '../../../../services/api/src/services/operators.js';
+import { startTestService } from '../../../../services/api/tests/support/testService.js';
+import { launchChromium } from '../../../tests/support/chromium.js';
+import { en } from '../../src/i18n/en.js';
+import { ko } from '../../src/i18n/ko.js';
+
+const CONSOLE = fileURLToPath(new URL('../..', import.meta.url));
+const VITE = path.join(CONSOLE, '../../node_modules/vite/bin/vite.js');
+const PASSWORD = 'a long enough password';
+const PRICES = `고유번호,지역,상호,주소,상표,셀프여부,고급휘발유,휘발유,경유,실내등유
+A0000001,경기 이천시,가람주유소,경기 이천시 가람로 1,자가상표,셀프,0,1610,1500,0
+A0000002,경기 이천시,가람주유소,경기 이천시 가람로 200,자가상표,일반,0,1620,1510,0`;
+
+let api;
+let driver;
+let browser;
+let page;
+const faults = [];
+
+const button = (name, within = page) =>
+  within.getByRole('button', { name, exact: true });
+const field = label =>
+  page.getByRole('dialog').last().getByLabel(label, { exact: true });
+const row = text => page.getByRole('row').filter({ hasText: text });
+const open = name =>
+  page.getByRole('navigation').getByRole('link', { name }).click();
+const see = text => page.getByText(text).first().waitFor();
+const read = async (call, query) => (await driver.get(call, query)).body;
+const csv = text => ({
+  name: '자료.csv',
+  mimeType: 'text/csv',
+  buffer: Buffer.from(text),
+});
+
+async function signIn(password) {
+  await page.getByLabel('Operator name').fill('kim');
+  await page.getByLabel('Password').fill(password);
+  await button('Sign in').click();
+}
+
+async function submit(name) {
+  await button(name, page.getByRole('dialog')).click();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+}
+
+beforeAll(async () => {
+  await promisify(execFile)(process.execPath, [VITE, 'build'], {
+    cwd: CONSOLE,
+    env: { ...process.env, NODE_ENV: 'production' },
+  });
+  api = await startTestService();
+  await setOperatorPassword(api.service.db, 'kim', PASSWORD);
+  driver = await api.guest();
+  browser = await launchChromium();
+  page = await browser.newPage({ locale: 'en-US' });
+  page.setDefaultTimeout(60_000);
+  page.on('pageerror', ({ message }) => faults.push(message));
+  page.on('dialog', question => question.accept());
+});
+
+afterAll(async () => {
+  await browser?.close();
+  await api?.close();
+});
+
+test('an operator signs in, and only with the right password', async () => {
+  await page.goto(`${api.url}/console/reports`);
+  await signIn('admin');
+  await see('The name or the password is wrong.');
+  await signIn(PASSWORD);
+  await see('No report is waiting.');
+  await page.reload();
+  expect(await page.getByRole('heading', { level: 1 }).textContent()).toBe(
+    'Reports',
+  );
+});
+
+test('an upload needs its time, and then reports what it took', async () => {
+  await open('Data');
+  await button('Upload', row('Fuel prices')).click();
+  await field('Files').setInputFiles(csv(PRICES));
+  await button('Import').click();
+  await page
+    .getByRole('alert')
+    .getByText('does not say when it was published')
+    .waitFor();
+  await field('The files were published just now').check();
+  await button('Import').click();
+  await see('Imported: Fuel prices');
+  await submit('Close');
+  expect((await read('/stations/A0000001')).prices.gasoline).toBe(1610);
+});
+
+test('unplaced stations are exported, filled in and imported', async () => {
+  await open('Positions');
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    button('Export unplaced').click(),
+  ]);
+  const exported = await readFile(await download.path(), 'utf8');
+  await button('Import positions').click();
+  await field('Files').setInputFiles(
+    csv(exported.replaceAll(',,,,', ',37.27,127.43,,')),
+  );
+  await button('Import').click();
+  await see('Imported: Station positions');
+  await submit('Close');
+  await see('No station lacks a position.');
+  expect((await read('/stations/A0000002')).lat).toBe(37.27);
+});
+
+test('a sanction that fits two stations is settled on one', async () => {
+  await open('Data');
+  await button('Upload', row('Sanctions')).click();
+  await field('Files').setInputFiles(
+    csv('name,address\n가람주유소,경기 이천시'),
+  );
+  await button('Import').click();
+  await see('Imported: Sanctions');
+  await submit('Close');
+
+  await open('Sanctions');
+  await button('Settle', row('Fits 2 stations')).click();
+  await page.getByLabel('가람로 200').uncheck();
+  await submit('Save');
+  const { stations } = await read('/stations', { ids: 'A0000001,A0000002' });
+  expect(stations.map(station => station.sanctionListed)).toEqual([
+    true,
+    false,
+  ]);
+});
+
+test('a coupon is published, and survives a bad barcode and an ended session', async () => {
+  await open('Inbox');
+  await button('New item').click();
+  await field('Kind').selectOption('coupon');
+  await field('Title').fill('세차 반값');
+  await field('Text').fill('이번 주만');
+  await field('Last day').fill('2099-12-31');
+  await field('Also show it as a popup when the app opens').check();
+  await field('Barcode').fill('쿠폰');
+  await button('Publish').click();
+  await see('Must be up to 24 digits');
+
+  await field('Barcode').fill('8801234567890');
+  await setOperatorPassword(api.service.db, 'kim', PASSWORD);
+  await button('Publish').click();
+  await see('Your session has ended');
+  await signIn(PASSWORD);
+  await page.getByText('Your session has ended').waitFor({ state: 'detached' });
+  await submit('Publish');
+
+  await row('8801234567890').waitFor();
+  expect((await read('/inbox')).items).toMatchObject([
+    {
+      kind: 'coupon',
+      title: '세차 반값',
+      barcode: '8801234567890',
+      popup: true,
+      expiresAt: '2099-12-31T14:59:59.000Z',
+    },
+  ]);
+});
+
+test('a report that holds HTML shows as text, and is resolved', async () => {
+  const text = '<b>가격</b> <img src="x" alt="그림"> &amp;';
+  await driver.post('/reports', {
+    id: 'r1',
+    stationId: 'A0000001',
+    type: 'wrongPrice',
+    text,
+  });
+  await open('Reports');
+  await button('Resolve', row(text)).click();
+  expect(await page.getByRole('dialog').textContent()).toContain(text);
+  expect(await page.locator('main b, main img').count()).toBe(0);
+  await field('Note').fill('Price corrected');
+  await submit('Mark resolved');
+  await see('No report is waiting.');
+  await page.getByLabel('Show resolved ones too').check();
+  expect(await row(text).textContent()).toContain('kim: Price corrected');
+});
+
+test('a fee is edited, and a recall is published and deleted', async () => {
+  await open('Charging fees');
+  await button('Edit', row('393.1').first()).click();
+  await field('Won per kWh').fill('399.9');
+  await submit('Save');
+  expect((await read('/fees')).rates).toContainEqual(
+    expect.objectContaining({
+      wonPerKWh: 399.9,
+      minKw: 200,
+      maxKw: null,
+      speed: null,
+    }),
+  );
+
+  await open('Recalls');
+  await button('New recall').click();
+  for (const label of ['Maker', 'Title', 'Defect', 'Model'])
+    await field(label).fill('가람 EV');
+  await submit('Publish');
+  expect(
+    (await read('/recalls', { modelName: '가람 EV' })).recalls,
+  ).toHaveLength(1);
+  await button('Delete', row('가람 EV')).click();
+  await see('There are no recalls.');
+});
+
+test("a feed's last error shows beside it, until it is stopped", async () => {
+  await open('Data');
+  await button('Feed', row('Recalls')).click();
+  await field('Sources').fill(
+    path.join(api.service.settings.dataDir, 'missing.csv'),
+  );
+  await submit('Save');
+  await api.service.feeds.runDue();
+  await row('Recalls').getByText('Failed').waitFor();
+  expect(await row('Recalls').textContent()).toMatch(
+    /Failed.*missing\.csv.*Every 60 min/,
+  );
+  await button('Stop', row('Recalls')).click();
+  await row('Recalls').getByText('By upload').waitFor();
+});
+
+test('a failed call shows its reason and no rows, and can be tried again', async () => {
+  await page.route('**/operator/subsidies*', route => route.abort());
+  await open('Subsidies');
+  await see('The server did not answer');
+  expect(await page.getByRole('row').count()).toBe(0);
+  await page.unroute('**/operator/subsidies*');
+  await button('Try again').click();
+  await see('There are no regions yet.');
+});
+
+test('it speaks Korean too, and signs out', async () => {
+  const keysOf = wording =>
+    Object.entries(wording).flatMap(([group, texts]) =>
+      Object.keys(texts).map(key => `${group}.${key}`),
+    );
+  expect(keysOf(ko)).toEqual(keysOf(en));
+  await button('한국어').click();
+  await button('로그아웃').click();
+  await page.getByLabel('운영자 이름').waitFor();
+  expect(faults).toEqual([]);
+});
