@@ -9,7 +9,7 @@ export const keepReply = (db, key, reply) =>
     ],
     [
       `DELETE FROM cached_replies WHERE key IN
-         (SELECT key FROM cached_replies ORDER BY saved_at DESC LIMIT -1 OFFSET ${MAX_REPLIES})`,
+         (SELECT key FROM cached_replies ORDER BY rowid DESC LIMIT -1 OFFSET ${MAX_REPLIES})`,
     ],
   ]);
 
@@ -21,7 +21,7 @@ export const recallReply = (db, key, family = key) =>
   db
     .execute(
       `SELECT json, saved_at FROM cached_replies WHERE instr(key, ?) = 1
-       ORDER BY key = ? DESC, saved_at DESC LIMIT 1`,
+       ORDER BY key = ? DESC, rowid DESC LIMIT 1`,
       [family, key],
     )
     .then(withItsTime);
@@ -32,7 +32,7 @@ export const recallListedStation = (db, stationId) =>
     .execute(
       `SELECT station.value AS json, saved_at
        FROM cached_replies, json_each(cached_replies.json, '$.stations') AS station
-       WHERE station.value ->> 'id' = ? ORDER BY saved_at DESC LIMIT 1`,
+       WHERE station.value ->> 'id' = ? ORDER BY cached_replies.rowid DESC LIMIT 1`,
       [stationId],
     )
     .then(withItsTime);

@@ -1,6 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { fill, openStation, press } from '../support/gestures';
-import { SEOUL, setUpApp } from '../support/harness';
+import { screen } from '@testing-library/react-native';
+import { expectGone, fill, openStation, press } from '../support/gestures';
+import { setUpApp } from '../support/harness';
+import { fuelStationsByPrice } from '../support/nearby';
 
 const app = setUpApp();
 
@@ -54,10 +55,7 @@ test('check 2: a tank of 10 L blocks the save with a range message', async () =>
 });
 
 test('check 8: in airplane mode the cached map is dated, Route Plan is disabled, and a report goes after reconnecting', async () => {
-  const { stations } = await app.get('/stations/fuel', { ...SEOUL, radius: 5 });
-  const [cheapest] = stations
-    .filter(({ prices }) => prices.gasoline)
-    .sort((a, b) => a.prices.gasoline - b.prices.gasoline);
+  const [cheapest] = await fuelStationsByPrice(app);
   await app.launch();
   await screen.findByTestId(`station-${cheapest.id}`);
 
@@ -86,9 +84,7 @@ test('check 8: in airplane mode the cached map is dated, Route Plan is disabled,
   expect(await app.reports()).toEqual([]);
 
   app.setAirplaneMode(false);
-  await waitFor(() =>
-    expect(screen.queryByText('Your report is waiting to be sent.')).toBeNull(),
-  );
+  await expectGone('Your report is waiting to be sent.');
   expect(await app.reports()).toMatchObject([
     {
       stationId: cheapest.id,

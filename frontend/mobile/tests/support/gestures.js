@@ -20,3 +20,13 @@ export async function openStation(stationId) {
   await fireEventAsync.press(await screen.findByTestId(`station-${stationId}`));
   await screen.findByText('Navigate');
 }
+
+/** Waits until this text has left the screen. A failing matcher would print the element on every try. */
+export const expectGone = text =>
+  waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
+
+/** The ids of the station rows on screen, from the top. */
+export const listedStationIds = () =>
+  screen
+    .queryAllByTestId(/^station-/)
+    .map(row => row.props.testID.replace('station-', ''));

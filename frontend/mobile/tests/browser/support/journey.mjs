@@ -61,13 +61,14 @@ async function openPhone(browser, url, options) {
   });
   const page = await context.newPage();
   page.setDefaultTimeout(20_000);
-  let errors = [];
-  page.on('pageerror', error => errors.push(error.stack));
+  const logged = [];
+  const excused = [];
+  page.on('pageerror', error => logged.push(error.stack));
   page.on(
     'console',
     message =>
       message.type() === 'error' &&
-      errors.push(`${message.text()} ${message.location().url}`),
+      logged.push(`${message.text()} ${message.location().url}`),
   );
   await page.goto(url);
   if (vehicle) {
@@ -81,10 +82,8 @@ async function openPhone(browser, url, options) {
     context,
     moveTo: ({ lat, lng }) =>
       context.setGeolocation({ latitude: lat, longitude: lng }),
-    /** Forgets the errors so far that match, such as the browser's own for a refused request. */
-    excuseErrors(pattern) {
-      errors = errors.filter(error => !pattern.test(error));
-    },
+    /** Allows errors that match, such as the browser's own for a refused request. */
+    excuseErrors: pattern => excused.push(pattern),
     /** Saves a picture of the screen in the SCREENSHOTS folder, when that is set. */
     async shot(name) {
       const folder = process.env.SCREENSHOTS;
@@ -98,6 +97,9 @@ async function openPhone(browser, url, options) {
     /** Throws if the page logged an error. */
     async close() {
       await context.close();
+      const errors = logged.filter(
+        error => !excused.some(pattern => pattern.test(error)),
+      );
       if (errors.length > 0)
         throw new Error(`The browser logged:\n${errors.join('\n')}`);
     },

@@ -1,0 +1,146 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
+import { THEMES } from '@/config/theme';
+import { expectGone, fill, openStation, press } from './support/gestures';
+import { EV, FUEL_CAR, phone, setUpApp } from './support/harness';
+import { fuelStationsByPrice } from './support/nearby';
+
+const app = setUpApp();
+
+const CREDENTIALS = {
+  Email: 'driver@example.com',
+  Password: 'a long password',
+};
+
+const favoriteIds = () =>
+  app.store.getState().favorites.all.map(({ stationId }) => stationId);
+const expectOnServer = ids =>
+  waitFor(async () => {
+    const { favorites } = await app.callAsDriver('GET', '/favorites');
+    expect(favorites.map(({ stationId }) => stationId).sort()).toEqual(
+      [...ids].sort(),
+    );
+  });
+
+async function addFavorite({ id }) {
+  await press('Home');
+  await openStation(id);
+  await press('Add to favorites');
+  await press('Back');
+}
+
+async function openSettings() {
+  await press('More');
+  await press('Settings');
+}
+
+test('an account keeps a guest’s favorites through signing out and in, until it is deleted', async () => {
+  const [first, second] = await fuelStationsByPrice(app);
+  await app.launch();
+  await addFavorite(first);
+  await openSettings();
+  await press('Account, Guest');
+  await fill(CREDENTIALS);
+  await press('Create account');
+
+  await press(`Account, ${CREDENTIALS.Email}`);
+  await press('Sign out');
+  await press('Sign out');
+  await screen.findByText('Signed out.');
+  expect(favoriteIds()).toEqual([]);
+
+  await press('Back');
+  await addFavorite(second);
+  await openSettings();
+  await press('Account, Guest');
+  await fill(CREDENTIALS);
+  await press('Create account');
+  expect(await screen.findByRole('alert')).toHaveTextContent(/account|email/i);
+  await press('I have one');
+  await fill({ Password: 'the wrong password' });
+  await press('Sign in');
+  await screen.findByText(/password is (wrong|incorrect)|wrong/i);
+  await fill(CREDENTIALS);
+  await press('Sign in');
+  await screen.findByText('Signed in.');
+  await waitFor(() =>
+    expect(favoriteIds().sort()).toEqual([first.id, second.id].sort()),
+  );
+
+  await press(`Account, ${CREDENTIALS.Email}`);
+  await press('Delete account');
+  await press('Delete');
+  await screen.findByLabelText('Account, Guest');
+  expect(favoriteIds()).toEqual([]);
+  expect(app.store.getState().vehicles.all).toMatchObject([
+    { id: FUEL_CAR.id },
+  ]);
+});
+
+test('a 401 leads to sign-in, and favorites and an unsent report go on to the next session', async () => {
+  const [first] = await fuelStationsByPrice(app);
+  await app.launch();
+  await addFavorite(first);
+  await expectOnServer([first.id]);
+  await openStation(first.id);
+  app.setAirplaneMode(true);
+  await press('Report');
+  await press('Send report');
+  await screen.findByText('Your report is waiting to be sent.');
+
+  await app.control('revoke-sessions');
+  app.setAirplaneMode(false);
+  await screen.findByText('Continue as a guest');
+  await app.relaunch();
+  await press('Continue as a guest');
+  await expectGone('Continue as a guest');
+  await expectOnServer([first.id]);
+  expect(await app.reports()).toHaveLength(1);
+  await screen.findByText(/^\d+ stations/);
+  await expectGone(/as of /);
+});
+
+test('the token is in the keychain alone, lasts over a restart, and is not reused after a reinstall', async () => {
+  await app.launch();
+  await screen.findByText(/^\d+ stations/);
+  await app.relaunch();
+  await screen.findByText(/^\d+ stations/);
+  const [token] = phone.keychain.values();
+  expect(
+    app.airwaves.requests.filter(line => line === 'POST /auth/session'),
+  ).toHaveLength(1);
+  expect(
+    JSON.stringify([app.store.getState(), ...phone.settings.values()]),
+  ).not.toContain(token);
+
+  await app.close();
+  phone.settings.clear();
+  await app.open();
+  await waitFor(() =>
+    expect([...phone.keychain.values()]).not.toEqual([token]),
+  );
+});
+
+test('the language follows the phone, and theme, language, card and navigation app can be set for good', async () => {
+  const { operators } = await app.get('/fees');
+  const { name } = operators.find(({ id }) => id === 'S1');
+  await app.launch({ vehicles: [EV], language: 'ko-KR' });
+  await press('더보기');
+  await press('설정');
+  await press('English');
+  await press('Dark');
+  await press('TMAP');
+  await press('Charging card, No card');
+  await press(name);
+
+  await app.relaunch();
+  await openSettings();
+  expect(await screen.findByText(`${name} member card`)).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'TMAP' })).toBeChecked();
+  expect(StyleSheet.flatten(screen.getByText('Theme').props.style).color).toBe(
+    THEMES.dark.colors.onSurface,
+  );
+  expect(
+    app.airwaves.requests.findLast(line => line.includes('/stations/charge')),
+  ).toContain('cardType=member&cardOperator=S1');
+});

@@ -1,0 +1,182 @@
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { REGIONS } from '@/config/regions';
+import { listedStationIds, press } from './support/gestures';
+import { EV, FUEL_CAR, phone, SEOUL, setUpApp } from './support/harness';
+import { chargeStationsByPrice, fuelStationsByPrice } from './support/nearby';
+
+const app = setUpApp();
+
+const BUSAN = REGIONS.find(({ englishName }) => englishName === 'Busan');
+const BUSAN_CENTRE = { lat: BUSAN.lat, lng: BUSAN.lng };
+// The list mounts this many rows before it is scrolled.
+const FIRST_ROWS = 10;
+
+async function expectListed(stations) {
+  const expected = stations.slice(0, FIRST_ROWS).map(({ id }) => id);
+  expect(expected).not.toEqual([]);
+  await waitFor(() =>
+    expect(listedStationIds().slice(0, FIRST_ROWS)).toEqual(expected),
+  );
+}
+
+const panTo = async ({ lat, lng }, span) => {
+  const map = screen.getByTestId('map');
+  await fireEventAsync(map, 'panDrag');
+  await fireEventAsync(map, 'regionChangeComplete', {
+    latitude: lat,
+    longitude: lng,
+    latitudeDelta: span,
+    longitudeDelta: span,
+  });
+};
+
+test('the price order hides stations with no price for the fuel, and the distance order shows them', async () => {
+  const { stations: all } = await app.get('/stations/fuel', {
+    ...SEOUL,
+    radius: 5,
+  });
+  const selling = await fuelStationsByPrice(app, { fuelType: 'premium' });
+  expect(selling.length).toBeLessThan(all.length);
+
+  await app.launch({ vehicles: [{ ...FUEL_CAR, fuelType: 'premium' }] });
+  await expectListed(selling);
+  expect(
+    screen.getByText(new RegExp(`^${selling.length} stations`)),
+  ).toBeOnTheScreen();
+
+  await press('Distance');
+  await expectListed(all.sort((a, b) => a.distanceKm - b.distanceKm));
+  expect(screen.getAllByText('No price').length).toBeGreaterThan(0);
+});
+
+test('the fuel filters narrow the list, outlive a restart and can be reset', async () => {
+  await app.launch();
+  await press('Filters');
+  for (const choice of [
+    'Diesel',
+    '20 km',
+    'Self-service',
+    'Car wash',
+    'Convenience store',
+    'SK Energy',
+    'GS Caltex',
+  ])
+    await press(choice);
+  await press('Show stations');
+  const filtered = await fuelStationsByPrice(app, {
+    fuelType: 'diesel',
+    radius: 20,
+    self: true,
+    carWash: true,
+    store: true,
+    brands: 'sk,gs',
+  });
+  await expectListed(filtered);
+
+  await app.relaunch();
+  await expectListed(filtered);
+  await press('Filters 6');
+  await press('Reset');
+  await press('Show stations');
+  await expectListed(await fuelStationsByPrice(app));
+});
+
+test('the charger filters start from the vehicle’s connectors, and each reaches the backend', async () => {
+  const { operators } = await app.get('/fees');
+  const ministry = operators.find(({ id }) => id === 'ME');
+  await app.launch({ vehicles: [EV] });
+  await expectListed(await chargeStationsByPrice(app));
+
+  await press('Filters');
+  for (const choice of [
+    'Available only',
+    'AC slow',
+    'Fast',
+    '20 km',
+    ministry.name,
+  ])
+    await press(choice);
+  await press('Show stations');
+  await expectListed(
+    await chargeStationsByPrice(app, {
+      availableOnly: true,
+      connectors: 'dcCombo',
+      speed: 'fast',
+      radius: 20,
+      operators: 'ME',
+    }),
+  );
+
+  await press('Filters 5');
+  for (const choice of [
+    'Highway rest areas only',
+    'Paid parking',
+    'Apartments',
+  ])
+    await press(choice);
+  await press('Show stations');
+  expect(await screen.findByText('No station matches here')).toBeOnTheScreen();
+  expect(
+    app.airwaves.requests.findLast(line => line.includes('/stations/charge')),
+  ).toMatch(/highway=true&parkingFee=paid&stationTypes=residential/);
+});
+
+test('with location denied, the picked region is searched and there is no order by distance', async () => {
+  phone.grantsLocation = false;
+  await app.launch({ fresh: true });
+  await press('Allow location');
+  await press('Busan');
+  await press('Not now');
+  await press('Back');
+
+  await expectListed(await fuelStationsByPrice(app, BUSAN_CENTRE));
+  expect(screen.queryByLabelText('Distance')).toBeNull();
+  expect(screen.queryByLabelText('My position')).toBeNull();
+});
+
+test('a position abroad asks for a region, which can be searched for by name', async () => {
+  const {
+    places: [place],
+  } = await app.get('/places', { q: '강릉' });
+  await app.launch({ position: { lat: 52.52, lng: 13.4 } });
+  await press('Pick a region');
+  await fireEventAsync.changeText(
+    await screen.findByPlaceholderText('Search for a town or place'),
+    '강릉',
+  );
+  await press(place.name);
+  await expectListed(
+    await fuelStationsByPrice(app, { lat: place.lat, lng: place.lng }),
+  );
+});
+
+test('a cluster opens into markers that open Station Detail, and a panned map offers a search there', async () => {
+  const [cheapest] = await fuelStationsByPrice(app);
+  await app.launch();
+  await expectListed(await fuelStationsByPrice(app));
+  await panTo(SEOUL, 5);
+  const markerLabel = new RegExp(`^${cheapest.name} · `);
+  expect(screen.queryByLabelText(markerLabel)).toBeNull();
+  const [whole] = screen.getAllByLabelText(/stations here$/);
+  await fireEventAsync.press(whole);
+  expect(screen.getAllByLabelText(/stations here$|₩/).length).toBeGreaterThan(
+    1,
+  );
+
+  await panTo(cheapest, 0.002);
+  await press(markerLabel);
+  expect(
+    await screen.findByRole('heading', { name: cheapest.name }),
+  ).toBeOnTheScreen();
+  await press('Back');
+
+  await panTo(BUSAN, 0.1);
+  await press('Search this area');
+  const [cheapestThere] = await fuelStationsByPrice(app, BUSAN_CENTRE);
+  // Distances are still from the driver.
+  expect(
+    await screen.findByTestId(`station-${cheapestThere.id}`),
+  ).toHaveTextContent(/3\d\d km/);
+  await press('Back to my position');
+  await expectListed(await fuelStationsByPrice(app));
+});
