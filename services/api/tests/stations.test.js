@@ -271,11 +271,18 @@ describe('details', () => {
       (
         await driver.get('/stations', { ids: 'synced,filed' })
       ).body.stations.map(({ chargers }) => chargers[0].status);
+    const available = () =>
+      idsNear('charge', { ...kmNorth(50), availableOnly: true });
     expect(await statuses()).toEqual(['unknown', 'unknown']);
+    expect(await available()).toEqual([]);
     await api.service.changes.commit(trx =>
       confirmChargers(trx, { asOf: new Date() }),
     );
     expect(await statuses()).toEqual(['available', 'unknown']);
+    expect(await available()).toEqual(['synced']);
+    await api.setStatuses('synced', { '01': 'charging' });
+    await api.setStatuses('filed', { '01': 'available' });
+    expect(await available()).toEqual(['filed']);
   });
 });
 
@@ -349,9 +356,10 @@ describe('properties', () => {
         point,
         fc.integer({ min: 1, max: 20 }),
         (points, centre, km) => {
-          const found = indexStations(points)
-            .within(centre, km)
-            .map(({ station }) => station);
+          const { stations, within } = indexStations(points);
+          const found = within(centre, km, () => true).numbers.map(
+            number => stations[number],
+          );
           expect(new Set(found)).toEqual(
             new Set(
               points.filter(station => straightKm(centre, station) <= km),
@@ -364,24 +372,36 @@ describe('properties', () => {
   });
 
   test('a shortlist is bounded and holds the best of every ranking, ties and all', () => {
-    const item = fc.record({
-      station: point,
-      distanceKm: fc.nat(20),
+    const station = fc.record({
+      lat: degrees(37, 38),
+      lng: degrees(126, 127),
       won: fc.constantFrom(1, 2, 3, Infinity),
     });
-    const rankings = [
-      ({ won, distanceKm }) => won * 100 + distanceKm,
-      ({ distanceKm }) => distanceKm,
-    ];
     fc.assert(
       fc.property(
-        fc.array(item, { minLength: 400, maxLength: 1500, size: 'max' }),
-        items => {
-          const kept = shortlist(items, rankings);
+        fc.array(station, { minLength: 400, maxLength: 1500, size: 'max' }),
+        point,
+        (stations, centre) => {
+          const index = indexStations(stations);
+          const found = index.within(centre, 200, () => true);
+          const rankings = [
+            number => index.stations[number].won,
+            (_, distanceKm) => distanceKm,
+          ];
+          const kept = shortlist(index, found, rankings);
           expect(kept.length).toBeLessThanOrEqual(MAX_NEARBY);
+          const top = ranks => ranks.sort((a, b) => a - b).slice(0, 100);
           for (const rank of rankings)
-            expect(Math.min(...kept.map(rank))).toBe(
-              Math.min(...items.map(rank)),
+            expect(
+              top(
+                kept.map(({ number, distanceKm }) => rank(number, distanceKm)),
+              ),
+            ).toEqual(
+              top(
+                found.numbers.map((number, at) =>
+                  rank(number, found.distancesKm[at]),
+                ),
+              ),
             );
         },
       ),

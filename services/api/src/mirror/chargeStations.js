@@ -1,7 +1,10 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { inBatches } from '../database/bulk.js';
 import {
   readChargersConfirmedAt,
   readChargeStations,
 } from '../repositories/stations.js';
+import { OfferTable } from './OfferTable.js';
 import { indexStations } from './stationIndex.js';
 
 /** Half a million of these are held, so what chargers have in common is one shared `model`. */
@@ -49,60 +52,62 @@ function pool() {
   };
 }
 
+const CHARGER_LINE = /^([^|]*)\|(\w+)\|(-?\d+)\|(.*)$/s;
+
+function readModel(text) {
+  const [speed, kw, connectors, restricted, synced] = text.split(' ');
+  return {
+    speed,
+    kw: kw ? Number(kw) : null,
+    connectors: connectors ? connectors.split(',') : [],
+    restricted: restricted === 't',
+    synced: synced === 't',
+  };
+}
+
 export async function loadChargeStations(db) {
   const mirrored = { confirmedAt: await readChargersConfirmedAt(db) };
   const [text, models] = [pool(), pool()];
   const operatorNames = new Map();
 
-  function readCharger(operator, fields) {
-    const [id, speed, kw, plugs, restricted, status, at, synced] = fields;
-    const model = models(
-      `${operator}|${speed}|${kw}|${plugs}|${restricted}|${synced}`,
-      () => ({
-        operator,
-        speed,
-        kw,
-        connectors: plugs ? plugs.split(',') : [],
-        restricted,
-        synced,
-        mirrored,
-      }),
-    );
-    return new Charger(id, model, text(status), at);
+  function readCharger(operator, line) {
+    const [, made, status, at, id] = CHARGER_LINE.exec(line);
+    const model = models(`${made}|${operator}`, () => ({
+      operator,
+      ...readModel(made),
+      mirrored,
+    }));
+    return new Charger(text(id), model, text(status), Number(at));
   }
 
   const stations = [];
   for await (const page of readChargeStations(db))
-    for (const row of page) {
-      operatorNames.set(row.operator, row.operatorName);
-      stations.push({
-        id: row.id,
-        kind: 'charge',
-        name: row.name,
-        address: row.address,
-        operator: text(row.operator),
-        operatorName: text(row.operatorName),
-        stationType: text(row.stationType),
-        isHighway: row.isHighway,
-        parkingFee: text(row.parkingFee),
-        hoursText: text(row.hoursText),
-        lat: row.lat,
-        lng: row.lng,
-        chargers: JSON.parse(row.chargers).map(fields =>
-          readCharger(row.operator, fields),
-        ),
-      });
+    for (const station of page) {
+      const { operator } = station;
+      station.kind = 'charge';
+      station.chargers = station.chargers.map(line =>
+        readCharger(operator, line),
+      );
+      operatorNames.set(operator, station.operatorName);
+      stations.push(station);
     }
-  return Object.assign(mirrored, indexStations(stations), { operatorNames });
+
+  const index = indexStations(stations);
+  const offers = new OfferTable();
+  for (const batch of inBatches(index.stations)) {
+    await nextTurn();
+    for (const station of batch) offers.add(station);
+  }
+  return Object.assign(mirrored, index, { offers, operatorNames });
 }
 
 export function applyStatusMoves(charge, moves) {
   for (const { stationId, chargerId, to, statusAt } of moves) {
-    const charger = charge
-      .get(stationId)
-      ?.chargers.find(({ id }) => id === chargerId);
+    const station = charge.get(stationId);
+    const charger = station?.chargers.find(({ id }) => id === chargerId);
     if (!charger) continue;
     charger.status = to;
     charger.ownStatusAt = new Date(statusAt).getTime();
+    charge.offers.update(station);
   }
 }

@@ -3,33 +3,79 @@ import { sql } from 'kysely';
 /** Charge stations in one query: few enough to read without holding up the event loop or the database. */
 const PAGE = 2000;
 
-export const readFuelStations = db =>
-  db
-    .selectFrom('fuelStationDetails')
-    .selectAll()
-    .select(sql.lit('fuel').as('kind'))
-    .orderBy('id')
-    .execute();
+const FUEL_KEYS = [
+  'id',
+  'name',
+  'brand',
+  'brandName',
+  'address',
+  'district',
+  'lat',
+  'lng',
+  'prices',
+  'prevPrices',
+  'confirmedAtMs',
+  'updatedAt',
+  'isSelf',
+  'hasCarWash',
+  'hasStore',
+  'isHighway',
+  'qualityCertified',
+  'sanctionListed',
+];
+const CHARGE_KEYS = [
+  'id',
+  'name',
+  'address',
+  'operator',
+  'operatorName',
+  'stationType',
+  'isHighway',
+  'parkingFee',
+  'hoursText',
+  'lat',
+  'lng',
+  'chargers',
+];
+
+/** Rows by way of one JSON text, which leaves the embedded database four times as fast as rows do. */
+async function readAsJson(db, keys, source) {
+  const columns = keys.map(
+    key => sql`${sql.id(key)} AS ${sql.raw(`"${key}"`)}`,
+  );
+  const { rows } = await sql`
+    SELECT coalesce(json_agg(listed), '[]')::text AS json
+    FROM (SELECT ${sql.join(columns)} FROM ${source} ORDER BY id) listed`.execute(
+    db,
+  );
+  return JSON.parse(rows[0].json);
+}
+
+export async function readFuelStations(db) {
+  const stations = await readAsJson(db, FUEL_KEYS, sql`fuel_station_details`);
+  for (const station of stations) {
+    station.kind = 'fuel';
+    station.updatedAt = new Date(station.updatedAt).toISOString();
+  }
+  return stations;
+}
 
 /**
- * Pages of the stations that have a charger. `chargers` is JSON text, which crosses from the database's
- * thread far faster than objects do: `[id, speed, kw, connectors, restricted, status, epoch ms, synced]`.
+ * Pages of the stations that have a charger. Each charger is a line of text, since building half a
+ * million objects in SQL takes twice as long: `speed kw connectors restricted synced|status|epoch ms|id`.
  */
 export async function* readChargeStations(db) {
   for (let after = ''; ;) {
-    const { rows } = await sql`
-      SELECT s.id, s.name, s.address, s.operator, s.operator_name, s.station_type, s.is_highway,
-        s.parking_fee, s.hours_text, s.lat, s.lng,
-        (SELECT json_agg(json_build_array(
-            c.id, c.speed, c.kw, c.connectors, c.restricted, c.status,
-            (date_part('epoch', c.status_at) * 1000)::bigint, c.synced) ORDER BY c.id)::text
-          FROM chargers c WHERE c.station_id = s.id AND NOT c.removed) AS chargers
-      FROM charge_stations s WHERE s.id > ${after} ORDER BY s.id LIMIT ${PAGE}`.execute(
-      db,
-    );
-    yield rows.filter(row => row.chargers);
-    if (rows.length < PAGE) return;
-    after = rows.at(-1).id;
+    const page = sql`(
+      SELECT *, ARRAY(
+        SELECT concat(speed, ' ', kw, ' ', connectors, ' ', restricted, ' ', synced, '|', status, '|',
+          (date_part('epoch', status_at) * 1000)::bigint, '|', id)
+        FROM chargers WHERE station_id = station.id AND NOT removed ORDER BY id) AS chargers
+      FROM charge_stations station WHERE id > ${after} ORDER BY id LIMIT ${PAGE}) page`;
+    const stations = await readAsJson(db, CHARGE_KEYS, page);
+    yield stations.filter(({ chargers }) => chargers.length > 0);
+    if (stations.length < PAGE) return;
+    after = stations.at(-1).id;
   }
 }
 

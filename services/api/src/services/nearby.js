@@ -1,8 +1,8 @@
+import { groupRates } from '#planner';
 import {
   cardTypeAt,
   chargerMatches,
   countChargers,
-  currentStatus,
   feeRateFor,
   FUEL_TYPES,
   koreanDate,
@@ -12,108 +12,89 @@ import {
 import { shortlist } from './shortlist.js';
 import { fuelStationView, isoTime } from './stationViews.js';
 
-const nearest = item => item.distanceKm;
+const nearest = (_number, distanceKm) => distanceKm;
 
 /** A tenth of a won outweighs the largest radius, so distance only breaks ties. */
-const cheapest = priceOf => item =>
-  (priceOf(item) ?? Infinity) * 1000 + item.distanceKm;
+const cheapest = priceOf => (number, distanceKm) =>
+  (priceOf(number) ?? Infinity) * 1000 + distanceKm;
 
-const toTheMetre = km => Math.round(km * 1000) / 1000;
+function listNearby(index, query, now, { accept, rankings, describe }) {
+  const found = index.within(query, query.radius, accept);
+  const stations = shortlist(index, found, [...rankings, nearest]).map(
+    ({ number, distanceKm }) =>
+      Object.assign(describe(number), {
+        distanceKm: Math.round(distanceKm * 1000) / 1000,
+      }),
+  );
+  return { asOf: isoTime(now), total: found.numbers.length, stations };
+}
 
 /** Stations that do not sell `fuelType` are listed too; it only says whose cheapest must be kept. */
-export function nearbyFuel(mirror, query, now) {
-  const found = mirror.fuel
-    .within(query, query.radius)
-    .filter(({ station }) => passesFuelFilters(station, query));
-  const rankings = (query.fuelType ? [query.fuelType] : FUEL_TYPES).flatMap(
-    fuelType => [
-      cheapest(({ station }) => station.prices[fuelType]),
-      item => (item.station.prices[fuelType] ? nearest(item) : Infinity),
-    ],
-  );
-  return {
-    asOf: isoTime(now),
-    total: found.length,
-    stations: shortlist(found, [...rankings, nearest]).map(
-      ({ station, distanceKm }) => ({
-        ...fuelStationView(station),
-        distanceKm: toTheMetre(distanceKm),
-      }),
+export function nearbyFuel({ fuel }, query, now) {
+  const { stations } = fuel;
+  return listNearby(fuel, query, now, {
+    accept: number => passesFuelFilters(stations[number], query),
+    rankings: (query.fuelType ? [query.fuelType] : FUEL_TYPES).flatMap(
+      fuelType => {
+        const priceOf = number => stations[number].prices[fuelType];
+        return [
+          cheapest(priceOf),
+          (number, distanceKm) => (priceOf(number) ? distanceKm : Infinity),
+        ];
+      },
     ),
-  };
+    describe: number => fuelStationView(stations[number]),
+  });
 }
 
 /** Won per kWh of a charger model: Infinity when unknown, and null when the driver cannot use it. */
 function modelPricer(fees, need, card, now) {
+  const ratesByOperator = groupRates(fees);
   const date = koreanDate(now);
-  const prices = new Map();
-  function price(model) {
+  return model => {
     if (!chargerMatches(model, need)) return null;
     const { operator, speed, kw } = model;
-    const cardType = cardTypeAt(operator, card);
+    const wanted = {
+      operator,
+      speed,
+      kw,
+      cardType: cardTypeAt(operator, card),
+      date,
+    };
     return (
-      feeRateFor(fees, { operator, speed, kw, cardType, date })?.wonPerKWh ??
+      feeRateFor(ratesByOperator.get(operator) ?? [], wanted)?.wonPerKWh ??
       Infinity
     );
-  }
-  return model => {
-    let won = prices.get(model);
-    if (won === undefined) prices.set(model, (won = price(model)));
-    return won;
   };
 }
 
-function chargeSummary({ station, distanceKm, won }, need, now) {
-  const { chargers, ...summary } = station;
+function chargeSummary({ chargers, ...summary }, won, need, now) {
   const matching = chargers.filter(charger => chargerMatches(charger, need));
-  return {
-    ...summary,
-    distanceKm: toTheMetre(distanceKm),
+  return Object.assign(summary, {
     counts: countChargers(matching, need, now),
     statusAt: isoTime(Math.max(...matching.map(charger => charger.statusAt))),
     speeds: [...new Set(matching.map(charger => charger.speed))].sort(),
     wonPerKWh: won < Infinity ? won : null,
-  };
+  });
 }
 
 /** Stations with a charger that the driver may use, each priced by the cheapest such charger. */
-export function nearbyCharge(mirror, query, now) {
+export function nearbyCharge({ charge, fees }, query, now) {
+  const { stations, offers, confirmedAt } = charge;
   const need = { connectors: query.connectors, speed: query.speed };
   const card = query.cardType && {
     type: query.cardType,
     operator: query.cardOperator,
   };
-  const priceOf = modelPricer(mirror.fees, need, card, now);
-
-  function lowestPrice({ chargers }) {
-    let lowest = null;
-    let counted;
-    for (const charger of chargers) {
-      if (charger.model === counted) continue;
-      if (query.availableOnly && currentStatus(charger, now) !== 'available')
-        continue;
-      counted = charger.model;
-      const won = priceOf(counted);
-      if (won !== null && (lowest === null || won < lowest)) lowest = won;
-    }
-    return lowest;
-  }
-
-  const found = [];
-  for (const { station, distanceKm } of mirror.charge.within(
-    query,
-    query.radius,
-  )) {
-    const won = passesChargeFilters(station, query)
-      ? lowestPrice(station)
-      : null;
-    if (won !== null) found.push({ station, distanceKm, won });
-  }
-  return {
-    asOf: isoTime(now),
-    total: found.length,
-    stations: shortlist(found, [cheapest(item => item.won), nearest]).map(
-      item => chargeSummary(item, need, now),
-    ),
-  };
+  const priceOf = offers.lowestPrices(modelPricer(fees, need, card, now), {
+    availableAt: query.availableOnly && now,
+    confirmedAt,
+  });
+  return listNearby(charge, query, now, {
+    accept: number =>
+      priceOf(number) !== null && passesChargeFilters(stations[number], query),
+    rankings: [cheapest(priceOf)],
+    describe: number =>
+      chargeSummary(stations[number], priceOf(number), need, now),
+  });
 }
