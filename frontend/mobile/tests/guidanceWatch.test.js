@@ -1,34 +1,34 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, fireEventAsync, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { HOUR_MS, KM_PER_DEGREE, straightKm } from '#rules';
+import { HOUR_MS, KM_PER_DEGREE, MINUTE_MS, straightKm } from '#rules';
 import { pushChannel } from '@/services/pushChannel';
 import { vehicleDeleted } from '@/store/slices/vehiclesSlice';
-import { press, shownTitles, untilHistoryHas } from './support/alerting';
+import { shownTitles, untilHistoryHas } from './support/alerting';
+import { fill, press } from './support/gestures';
 import { tray } from './support/fakes/notifee';
 import { EV, FUEL_CAR, phone, PHEV, SEOUL, setUpApp } from './support/harness';
-import {
-  enter,
-  installApps,
-  planTrip,
-  startWatch,
-  watchOf,
-} from './support/planning';
+import { installApps, planTrip, startWatch, watchOf } from './support/planning';
 
 const app = setUpApp();
 
 const SOME_FREE = /^\d+ of \d+ free$/;
 
-let intervals;
-let timeouts;
+// Long timers are noted so that a test can run them. Fake timers would also stop real HTTP.
+const { setInterval, setTimeout } = globalThis;
+let timers;
+const noting =
+  start =>
+  (run, ms, ...rest) => {
+    if (ms >= MINUTE_MS) timers.push({ run, ms, start });
+    return start(run, ms, ...rest);
+  };
 beforeEach(() => {
-  intervals = jest.spyOn(globalThis, 'setInterval');
-  timeouts = jest.spyOn(globalThis, 'setTimeout');
+  timers = [];
+  globalThis.setInterval = noting(setInterval);
+  globalThis.setTimeout = noting(setTimeout);
   installApps('nmap');
 });
-afterEach(() => {
-  intervals.mockRestore();
-  timeouts.mockRestore();
-});
+afterAll(() => Object.assign(globalThis, { setInterval, setTimeout }));
 
 const launch = (options = {}) =>
   app.launch({
@@ -45,13 +45,15 @@ async function launchAndStart(options) {
 
 /** Runs what the watch has asked to be run every 60 s. */
 const passOneMinute = () =>
-  intervals.mock.calls.findLast(([, ms]) => ms === 60_000)[0]();
+  timers
+    .findLast(({ start, ms }) => start === setInterval && ms === MINUTE_MS)
+    .run();
 
 const north = ({ lat, lng }, km) => ({ lat: lat + km / KM_PER_DEGREE, lng });
 
 const replacementsOf = () => app.store.getState().watch.replacements.choices;
 
-async function fill(stationId) {
+async function fillStation(stationId) {
   await app.control('fill-station', { stationId });
   await screen.findAllByTestId('replacement');
 }
@@ -92,7 +94,7 @@ describe('the count', () => {
     const { stop } = await launchAndStart();
     await press('Back');
     await press('Back');
-    await userEvent.press(screen.getByLabelText('More'));
+    await press('More');
     await press(/^Guidance Watch: /);
     expect(await screen.findByRole('button', { name: 'Stop' })).toBeVisible();
     expect(screen.getByText(stop.name)).toBeVisible();
@@ -102,7 +104,7 @@ describe('the count', () => {
 describe('the alert', () => {
   test('comes once for a filling, also across a restart, and again after a charger was free', async () => {
     const { stationId } = await launchAndStart();
-    await fill(stationId);
+    await fillStation(stationId);
     await untilHistoryHas(app, 1);
     expect(tray.shown[0].body).toBe('Tap to see 3 alternatives.');
     passOneMinute();
@@ -114,7 +116,7 @@ describe('the alert', () => {
     await screen.findByText(SOME_FREE);
     expect(shownTitles()).toHaveLength(1);
 
-    await fill(stationId);
+    await fillStation(stationId);
     await untilHistoryHas(app, 2);
   });
 
@@ -142,14 +144,17 @@ describe('the alert', () => {
     for (let step = 1; step <= 35; step++)
       phone.moveTo(north(SEOUL, -1.1 * step));
     await screen.findByText('Battery about 30%');
-    await fill(stationId);
+    await press('Back');
+    await press('Start');
+    await screen.findByText('Battery about 30%');
+    await fillStation(stationId);
     for (const { toStopKm, arriveLevelPct, stop } of replacementsOf()) {
       expect(arriveLevelPct).toBeCloseTo(30 - toStopKm / 3.85, 0);
       expect(toStopKm).toBeLessThan(straightKm(SEOUL, stop));
     }
 
     await press('Correct the battery level');
-    await enter('Battery now', 0);
+    await fill({ 'Battery now': '0' });
     await press('Save');
     await screen.findByText(
       /^No other free charger on the route is within range/,
@@ -161,13 +166,13 @@ describe('the alert', () => {
     await launch({ vehicles: [PHEV] });
     const [{ stopKind, hybrid }] = (await planTrip(app)).options;
     expect(stopKind).toBe('fuel');
-    await userEvent.press(await screen.findByTestId('hybrid-charge'));
+    await fireEventAsync.press(await screen.findByTestId('hybrid-charge'));
     await waitFor(() =>
       expect(screen.getByTestId('hybrid-charge')).toBeChecked(),
     );
     await press('Start');
     await screen.findByText(SOME_FREE);
-    await fill(hybrid.charge.stopStationId);
+    await fillStation(hybrid.charge.stopStationId);
     expect(replacementsOf().map(choice => choice.stopKind)).toEqual([
       'charge',
       'charge',
@@ -182,7 +187,7 @@ describe('the alert', () => {
       level: 40,
     });
     expect(screen.getByText(/^Without location/)).toBeVisible();
-    await fill(stopStationId);
+    await fillStation(stopStationId);
     expect(screen.getByText(/measured from the start/)).toBeVisible();
     expect(phone.positionListeners.size).toBe(0);
   });
@@ -238,8 +243,8 @@ describe('the end', () => {
 
   test('after 3 hours', async () => {
     await startInBackground();
-    const [expire, ms] = timeouts.mock.calls.findLast(
-      ([, wait]) => wait > 2 * HOUR_MS,
+    const { run: expire, ms } = timers.findLast(
+      timer => timer.ms > 2 * HOUR_MS,
     );
     expect(ms / HOUR_MS).toBeCloseTo(3, 2);
     expire();

@@ -1,17 +1,15 @@
 import {
-  fireEvent,
   screen,
-  userEvent,
+  fireEventAsync,
   waitFor,
   within,
 } from '@testing-library/react-native';
 import { formatWon } from '@/utils/format';
-import { press } from './support/alerting';
+import { fill, press } from './support/gestures';
 import { EV, PHEV, setUpApp } from './support/harness';
 import {
   BUSAN,
   choosePlace,
-  enter,
   fillTrip,
   installApps,
   openRoutePlan,
@@ -37,11 +35,11 @@ describe('the form', () => {
     await planTrip(app, { target: 90 });
     await app.relaunch();
 
-    const taps = jest.spyOn(userEvent, 'press');
+    const taps = jest.spyOn(fireEventAsync, 'press');
     await openRoutePlan();
     await press(`Recent destination: ${BUSAN}`);
-    await userEvent.press(screen.getByLabelText('Level now'));
-    await enter('Level now', 35);
+    await press('Level now');
+    await fill({ 'Level now': '35' });
     const plan = await submitTrip(app);
 
     expect(await screen.findByRole('button', { name: 'Start' })).toBeEnabled();
@@ -57,7 +55,7 @@ describe('the form', () => {
   test('says what is missing or out of range beside its field, and asks for no plan', async () => {
     await app.launch();
     await openRoutePlan();
-    await enter('Level now', 90);
+    await fill({ 'Level now': '90' });
     await press('Find the cheapest stop');
     expect(await screen.findByText('Choose a destination')).toBeOnTheScreen();
     expect(
@@ -65,7 +63,7 @@ describe('the form', () => {
         'Must be above the current level and at most 100',
       ),
     ).toBeOnTheScreen();
-    await enter('Level now', 101);
+    await fill({ 'Level now': '101' });
     expect(
       await screen.findByText('Must be a number from 0 to 100'),
     ).toBeOnTheScreen();
@@ -78,11 +76,11 @@ describe('the form', () => {
     await choosePlace('From', BUSAN);
     await press(/^To:/);
     await press('Choose on the map');
-    await fireEvent.press(await screen.findByTestId('map'), {
+    await fireEventAsync.press(await screen.findByTestId('map'), {
       nativeEvent: { coordinate: { latitude: 35.8714, longitude: 128.6014 } },
     });
     await press('Go here');
-    await enter('Level now', 30);
+    await fill({ 'Level now': '30' });
     const { options, destination } = await submitTrip(app);
     expect(destination).toMatchObject({
       name: 'Pin at 35.871, 128.601',
@@ -112,8 +110,8 @@ describe('the form', () => {
     await fillTrip({ level: 40 });
     expect(screen.getByRole('radio', { name: /^Fast/ })).toBeChecked();
     await press(/^Filters and added time/);
-    await press('5 min', 'radio');
-    await press(/rest area/i, 'switch');
+    await press('5 min');
+    await press(/rest area/i);
     await press('Done');
     const [option] = (await submitTrip(app)).options;
     expect(resultOf(app).request).toMatchObject({
@@ -126,7 +124,7 @@ describe('the form', () => {
       stop: { isHighway: true },
     });
 
-    await press('Any', 'radio');
+    await press('Any');
     await untilPlanned(app);
     expect(resultOf(app).request.filters).toEqual({ highway: true });
   });
@@ -138,7 +136,7 @@ describe('the result', () => {
     const [best] = (await planTrip(app)).options;
     const other = best.alternatives.at(-1);
     const list = within(await screen.findByLabelText('Stops to choose from'));
-    await userEvent.press(list.getByText(other.stop.name));
+    await fireEventAsync.press(list.getByText(other.stop.name));
     expect(
       await (await card('recommended')).findByText(other.stop.name),
     ).toBeVisible();
@@ -186,7 +184,7 @@ describe('the result', () => {
     const { plan } = resultOf(app);
     await failOnce();
     const list = within(screen.getByLabelText('Stops to choose from'));
-    await userEvent.press(
+    await fireEventAsync.press(
       list.getByText(plan.options[0].alternatives[0].stop.name),
     );
     await screen.findByText(/^The plan was not changed/);
@@ -207,7 +205,7 @@ describe('the result', () => {
     await app.launch();
     await fillTrip({ level: 5 });
     await press(/^Filters and added time/);
-    await press('E1', 'checkbox');
+    await press('E1');
     await press('Done');
     await submitTrip(app);
     await screen.findByText(NO_STOP);
@@ -232,12 +230,12 @@ describe('the result', () => {
       settings: { navigationApp: 'naver' },
     });
     await fillTrip();
-    await press('The battery is at another level', 'switch');
-    await enter('Battery now', 50);
+    await press('The battery is at another level');
+    await fill({ 'Battery now': '50' });
     const [{ hybrid }] = (await submitTrip(app)).options;
     expect(hybrid.charge.amount).toBe(7);
 
-    await userEvent.press(await screen.findByTestId('hybrid-charge'));
+    await fireEventAsync.press(await screen.findByTestId('hybrid-charge'));
     await (await card('recommended')).findByText(hybrid.charge.stop.name);
     await press('Start');
     await screen.findByText(/^\d+ of \d+ free$/);
@@ -259,7 +257,7 @@ describe('Start', () => {
     const via = ({ stop }) => `vp=${stop.lat},${stop.lng}&`;
     await press('Start');
     await press(/^Kakao Map/);
-    await userEvent.press(screen.getByTestId('option-highway'));
+    await fireEventAsync.press(screen.getByTestId('option-highway'));
     await press('Start');
 
     await waitFor(() => expect(opened).toHaveLength(2));

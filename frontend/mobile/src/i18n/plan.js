@@ -26,14 +26,9 @@ export const en = {
   buying: 'buying {{amount}}',
   or: ' or ',
   ownBattery: 'The battery is at another level',
-  speed: 'Chargers',
+  speed: 'Charger speed',
   speeds: { fast: 'Fast ({{kw}} kW+)', any: 'Any' },
   card: 'Charging card',
-  cards: {
-    none: 'None set: each operator’s member rate',
-    ministry: 'Ministry card',
-    member: '{{operator}} member',
-  },
   limits: {
     title: 'Filters and added time',
     none: 'Every station counts',
@@ -88,14 +83,9 @@ export const ko = {
   buying: '{{amount}} 필요',
   or: ' 또는 ',
   ownBattery: '배터리 잔량 따로 입력',
-  speed: '충전기',
+  speed: '충전 속도',
   speeds: { fast: '급속 ({{kw}} kW 이상)', any: '전체' },
   card: '충전 카드',
-  cards: {
-    none: '미설정: 사업자별 회원 요금으로 계산',
-    ministry: '환경부 카드',
-    member: '{{operator}} 회원',
-  },
   limits: {
     title: '필터와 추가 시간',
     none: '조건 없음',

@@ -1,5 +1,5 @@
 export const en = {
-  title: '{{from}} → {{to}}',
+  title: 'To {{name}}',
   working: 'Weighing price against detour for every station on the way…',
   failed: 'Could not plan this trip',
   unchanged: 'The plan was not changed. {{reason}}',
@@ -16,12 +16,12 @@ export const en = {
   about: '~{{time}}',
   priceUnknown: 'Price unknown',
   detour: 'Detour +{{km}} · +{{time}}',
-  chargeTime: 'about {{time}} charging',
+  chargeTime: '~{{time}} charging',
   freeChargers: '{{count}} free',
   noneKnownFree: 'none known to be free',
-  staysOnHighway: 'no exit needed',
-  leavesHighway: 'leaves the expressway',
-  cannotFinish: 'does not reach the end',
+  staysOnHighway: 'Stays on the expressway',
+  leavesHighway: 'Leaves the expressway',
+  cannotFinish: 'Does not reach the end',
   moreStops_one: '1 more stop later',
   moreStops_other: '{{count}} more stops later',
   tags: {
@@ -179,7 +179,7 @@ export const en = {
 };
 
 export const ko = {
-  title: '{{from}} → {{to}}',
+  title: '{{name}}까지',
   working: '가는 길의 가격과 우회 거리를 비교하고 있어요…',
   failed: '경로를 계획하지 못했어요',
   unchanged: '경로를 바꾸지 못했어요. {{reason}}',
@@ -199,10 +199,10 @@ export const ko = {
   chargeTime: '충전 약 {{time}}',
   freeChargers: '{{count}}대 가능',
   noneKnownFree: '확인된 빈 충전기 없음',
-  staysOnHighway: '고속도로 안',
-  leavesHighway: '고속도로 밖',
+  staysOnHighway: '고속도로 안에 있음',
+  leavesHighway: '고속도로 밖에 있음',
   cannotFinish: '목적지 도착 불가',
-  moreStops: '이후 {{count}}번 더 들름',
+  moreStops: '추가 경유 {{count}}곳',
   tags: {
     cheapest: '최저 비용',
     quickest: '최소 시간',
@@ -313,7 +313,7 @@ export const ko = {
     driving: '주행 {{time}}',
     allStops: '경유지 비용 합계 {{won}}',
   },
-  noStop: '주행 가능 거리 안에 들를 수 있는 곳이 이 경로에 없어요',
+  noStop: '지금 잔량으로 들를 수 있는 곳이 경로에 없어요',
   nearest: '가장 가까운 곳',
   nearestText: '경로와 상관없이 출발지에서 가까운 순서예요.',
   reasons: {

@@ -7,11 +7,16 @@ export const en = {
     full: 'None free',
     unknown: 'Status unknown',
   },
+  others: {
+    charging: '{{count}} in use',
+    maintenance: '{{count}} under maintenance',
+    unknown: '{{count}} not reporting',
+  },
   checked: 'checked {{time}}',
   pollFailed: 'The last check failed. The next one is within a minute.',
   noStatus: 'These chargers have not reported for 30 minutes.',
   charge: 'Battery about {{level}}',
-  chargeRange: '{{km}} km left, estimated from the distance driven',
+  chargeRange: '{{km}} km left, by the distance driven',
   correct: 'Edit',
   correctLabel: 'Correct the battery level',
   map: 'Map of your car and the stop',
@@ -61,13 +66,18 @@ export const en = {
 };
 
 export const ko = {
-  title: '충전기 지켜보기',
-  strip: '충전기 지켜보기: {{name}}, {{counts}}',
+  title: '충전소 지켜보기',
+  strip: '충전소 지켜보기: {{name}}, {{counts}}',
   counts: {
     checking: '확인 중…',
     free: '{{total}}대 중 {{available}}대 가능',
     full: '빈 충전기 없음',
     unknown: '상태 미확인',
+  },
+  others: {
+    charging: '충전 중 {{count}}대',
+    maintenance: '점검 중 {{count}}대',
+    unknown: '미확인 {{count}}대',
   },
   checked: '{{time}} 확인',
   pollFailed: '상태를 가져오지 못했어요. 1분 안에 다시 확인해요.',

@@ -1,11 +1,12 @@
 import {
   screen,
-  userEvent,
+  fireEventAsync,
   waitFor,
   within,
 } from '@testing-library/react-native';
 import { formatKm, formatMinutes, formatWon } from '@/utils/format';
-import { press, shownTitles } from '../support/alerting';
+import { shownTitles } from '../support/alerting';
+import { press } from '../support/gestures';
 import { EV, PHEV, setUpApp } from '../support/harness';
 import {
   installApps,
@@ -105,7 +106,7 @@ test('check 6: when every target charger is taken, an alert arrives with alterna
 
   const [best] = app.store.getState().watch.replacements.choices;
   expect(best.stopStationId).not.toBe(stationId);
-  await userEvent.press(alternatives[0]);
+  await fireEventAsync.press(alternatives[0]);
   await screen.findByText(/^\d+ of \d+ free$/);
   expect(watchOf(app)).toMatchObject({
     state: 'watching',

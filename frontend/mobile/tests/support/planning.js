@@ -1,6 +1,6 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, fireEventAsync, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { press } from './alerting';
+import { fill, press } from './gestures';
 
 export const BUSAN = '부산광역시';
 
@@ -24,23 +24,14 @@ export const watchOf = app => app.store.getState().watch.current;
 export const untilPlanned = app =>
   waitFor(() => expect(resultOf(app).awaitedId).toBeNull());
 
-export const openRoutePlan = async () =>
-  userEvent.press(await screen.findByLabelText('Route Plan'));
+export const openRoutePlan = () => press('Route Plan');
 
 export async function choosePlace(end, name) {
   await press(new RegExp(`^${end}:`));
-  await userEvent.paste(
-    await screen.findByLabelText('City, district or landmark'),
-    name,
-  );
-  const [best] = await screen.findAllByRole('button', {
-    name: new RegExp(`^${name},`),
-  });
-  await userEvent.press(best);
+  await fill({ 'City, district or landmark': name });
+  const [best] = await screen.findAllByLabelText(new RegExp(`^${name}(,|$)`));
+  await fireEventAsync.press(best);
 }
-
-export const enter = async (label, value) =>
-  userEvent.paste(await screen.findByLabelText(label), String(value));
 
 /** Submits the form, and gives the plan that the app then holds. */
 export async function submitTrip(app) {
@@ -54,8 +45,8 @@ export async function fillTrip({ from, to = BUSAN, level = 20, target } = {}) {
   await openRoutePlan();
   if (from) await choosePlace('From', from);
   await choosePlace('To', to);
-  await enter('Level now', level);
-  if (target) await enter('Target', target);
+  await fill({ 'Level now': String(level) });
+  if (target) await fill({ Target: String(target) });
 }
 
 /** From any tab to a plan, through the screens. */

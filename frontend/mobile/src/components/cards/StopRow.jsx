@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple, useTheme } from 'react-native-paper';
 import { Caption } from '@/components/common/Caption';
-import { Tag } from '@/components/common/Tag';
+import { Badge } from '@/components/common/Badge';
 import { SPACE } from '@/config/theme';
 import { joinFacts } from '@/utils/format';
 import {
@@ -13,22 +13,25 @@ import {
   describeUnitPrice,
 } from '@/utils/planWording';
 
-/** A stop that a plan offers. `lead` goes before it, `aside` under its cost, and `children` under its facts. */
+/** A stop that a plan offers. `lead` goes before it, `headline` under its name and `aside` under its cost. */
 export function StopRow({
   choice,
   lead,
+  headline,
   aside,
   highlighted,
-  children,
   ...props
 }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { stop, stopKind, unitPriceWon, costWon, tags } = choice;
-  const chargers = joinFacts(
-    describeChargers(t, choice),
-    describeChargeTime(t, choice),
-  );
+  const facts = [
+    joinFacts(
+      describeDetour(t, choice),
+      describeUnitPrice(stopKind, unitPriceWon),
+    ),
+    joinFacts(describeChargers(t, choice), describeChargeTime(t, choice)),
+  ];
   return (
     <TouchableRipple
       {...props}
@@ -37,28 +40,28 @@ export function StopRow({
       <View style={styles.row}>
         {lead}
         <View style={styles.body}>
-          <View style={styles.head}>
-            <Text variant="titleSmall" numberOfLines={3} style={styles.fill}>
-              {stop.name}
-            </Text>
-            <Text variant={costWon === null ? 'labelLarge' : 'titleMedium'}>
-              {describeCost(t, costWon)}
-            </Text>
-          </View>
-          <View style={styles.head}>
-            <Caption style={styles.fill}>{describeDetour(t, choice)}</Caption>
-            {aside ? <Caption variant="labelLarge">{aside}</Caption> : null}
-          </View>
-          {chargers ? <Caption>{chargers}</Caption> : null}
-          <View style={styles.tags}>
-            {unitPriceWon !== null && (
-              <Caption>{describeUnitPrice(stopKind, unitPriceWon)}</Caption>
-            )}
-            {tags.map(tag => (
-              <Tag key={tag} text={t(`result.tags.${tag}`)} />
-            ))}
-          </View>
-          {children}
+          <Text variant="titleSmall" numberOfLines={3}>
+            {stop.name}
+          </Text>
+          {headline ? <Text variant="labelLarge">{headline}</Text> : null}
+          {facts.filter(Boolean).map(fact => (
+            <Caption key={fact} variant="bodySmall">
+              {fact}
+            </Caption>
+          ))}
+          {tags.length > 0 && (
+            <View style={styles.tags}>
+              {tags.map(tag => (
+                <Badge key={tag} tone="good" label={t(`result.tags.${tag}`)} />
+              ))}
+            </View>
+          )}
+        </View>
+        <View style={styles.side}>
+          <Text variant={costWon === null ? 'labelMedium' : 'titleMedium'}>
+            {describeCost(t, costWon)}
+          </Text>
+          {aside}
         </View>
       </View>
     </TouchableRipple>
@@ -69,18 +72,11 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'flex-start',
-    gap: 12,
+    gap: 10,
     paddingHorizontal: SPACE.md,
     paddingVertical: 12,
   },
-  body: { flex: 1, gap: 2 },
-  fill: { flex: 1 },
-  head: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE.sm },
-  tags: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: 6,
-    rowGap: 2,
-  },
+  body: { flex: 1, gap: 3 },
+  side: { alignItems: 'flex-end', gap: 2, marginTop: -2 },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs, marginTop: 2 },
 });

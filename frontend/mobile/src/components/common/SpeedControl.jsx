@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
 import { FAST_CHARGER_KW, hasFastConnector, plugsIn } from '#rules';
 import { SPACE } from '@/config/theme';
-import { ChoiceChips } from './ChoiceChips';
-import { SectionTitle } from './SectionTitle';
+import { Segments } from './Segments';
 
 /** A plan's Fast / Any choice, for a car that can charge fast. */
 export function SpeedControl({ vehicle, value, onChange }) {
@@ -15,8 +15,8 @@ export function SpeedControl({ vehicle, value, onChange }) {
   }));
   return (
     <View style={styles.row}>
-      <SectionTitle>{t('plan.speed')}</SectionTitle>
-      <ChoiceChips options={options} value={value} onChange={onChange} />
+      <Text variant="bodyLarge">{t('plan.speed')}</Text>
+      <Segments options={options} value={value} onChange={onChange} />
     </View>
   );
 }

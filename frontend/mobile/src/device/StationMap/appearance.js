@@ -45,7 +45,7 @@ export const spokenLabel = marker =>
 export const strokesOf = (theme, lines) =>
   lines.flatMap(({ id, points, tone, dashed, thin }) => {
     const color = toneColors(theme, tone).rim;
-    if (dashed) return [{ id, points, color, width: thin ? 2 : 4, dashed }];
+    if (dashed) return [{ id, points, color, width: thin ? 2.5 : 4.5, dashed }];
     return [
       {
         id: `${id}-casing`,

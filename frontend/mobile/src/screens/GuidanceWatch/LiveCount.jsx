@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
-import { CHARGER_STATUSES } from '#rules';
+import { CHARGER_STATUSES, chargerSpeed } from '#rules';
 import { formatTime, joinFacts } from '@/utils/format';
 import { availabilityOf } from '@/utils/watchRules';
 import { describeCounts } from '@/utils/watchWording';
@@ -29,7 +29,7 @@ function breakdownOf(t, reading) {
   return joinFacts(
     ...CHARGER_STATUSES.filter(
       status => status !== 'available' && counts[status] > 0,
-    ).map(status => `${t(`terms.chargerStatus.${status}`)} ${counts[status]}`),
+    ).map(status => t(`watch.others.${status}`, { count: counts[status] })),
   );
 }
 
@@ -41,6 +41,11 @@ export function LiveCount({ watch: { stop, need }, reading }) {
   const ink = { color: colors[look.ink] };
   const breakdown = breakdownOf(t, reading);
   const plugs = need.connectors
+    .filter(
+      connector =>
+        chargerSpeed({ connectors: [connector] }) === 'fast' ||
+        need.speed !== 'fast',
+    )
     .map(connector => t(`terms.connector.${connector}`))
     .join('/');
   return (

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Divider, Icon, Text, useTheme } from 'react-native-paper';
+import { Divider, Text, useTheme } from 'react-native-paper';
 import { NearestRow } from '@/components/cards/NearestRow';
 import { StopRow } from '@/components/cards/StopRow';
 import { Caption } from '@/components/common/Caption';
@@ -16,6 +16,7 @@ import { styles } from './styles';
 function ChoiceList({ choices, onSwitch }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const paint = { backgroundColor: colors.primary, color: colors.onPrimary };
   return choices.map(choice => (
     <Fragment key={choice.stopStationId}>
       <Divider />
@@ -23,27 +24,17 @@ function ChoiceList({ choices, onSwitch }) {
         role="button"
         testID="replacement"
         choice={choice}
-        onPress={() => onSwitch(choice)}
-      >
-        <View style={styles.row}>
-          <Text variant="labelLarge" style={styles.fill}>
-            {t('watch.ahead', {
-              km: formatKm(choice.toStopKm),
-              level: formatPct(choice.arriveLevelPct),
-            })}
+        headline={t('watch.ahead', {
+          km: formatKm(choice.toStopKm),
+          level: formatPct(choice.arriveLevelPct),
+        })}
+        aside={
+          <Text variant="labelLarge" style={[styles.switch, paint]}>
+            {t('watch.switch')}
           </Text>
-          <View style={[styles.switch, { backgroundColor: colors.primary }]}>
-            <Icon
-              source="navigation-variant"
-              size={16}
-              color={colors.onPrimary}
-            />
-            <Text variant="labelLarge" style={{ color: colors.onPrimary }}>
-              {t('watch.switch')}
-            </Text>
-          </View>
-        </View>
-      </StopRow>
+        }
+        onPress={() => onSwitch(choice)}
+      />
     </Fragment>
   ));
 }

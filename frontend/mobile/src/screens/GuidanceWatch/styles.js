@@ -14,10 +14,10 @@ export const styles = StyleSheet.create({
   correction: { ...row, alignItems: 'flex-start' },
   saveCorrection: { marginTop: 12 },
   switch: {
-    ...row,
-    gap: SPACE.xs,
-    minHeight: 36,
-    paddingHorizontal: 14,
+    marginTop: SPACE.xs,
+    paddingVertical: SPACE.sm,
+    paddingHorizontal: SPACE.md,
     borderRadius: 18,
+    overflow: 'hidden',
   },
 });

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Divider, Text, useTheme } from 'react-native-paper';
 import { STATION_KINDS } from '#rules';
 import { Caption } from '@/components/common/Caption';
-import { Tag } from '@/components/common/Tag';
+import { Badge } from '@/components/common/Badge';
 import { formatKm, formatMinutes, formatWon } from '@/utils/format';
 import { describeCost, formatAmount } from '@/utils/planWording';
 import { ChoiceCard } from './ChoiceCard';
@@ -32,7 +32,11 @@ function Side({ kind, option, onPick }) {
       color={colors.onSurface}
       chosen={option.stopKind === kind}
       onPress={onPick && (() => onPick(choice.stopStationId))}
-      mark={better === kind && <Tag strong text={t('result.hybrid.better')} />}
+      mark={
+        better === kind && (
+          <Badge tone="good" label={t('result.hybrid.better')} />
+        )
+      }
     >
       <Text
         variant="titleLarge"

@@ -26,18 +26,18 @@ function LineKey({ color, dashed }) {
   );
 }
 
-function remarkOn(
+function remarksOn(
   t,
   { canFinish, furtherStops, leavesHighway, staysOnHighway },
 ) {
-  return joinFacts(
+  return [
     leavesHighway && t('result.leavesHighway'),
     staysOnHighway && t('result.staysOnHighway'),
     !canFinish && t('result.cannotFinish'),
     canFinish &&
       furtherStops.length > 0 &&
       t('result.moreStops', { count: furtherStops.length }),
-  );
+  ];
 }
 
 export function OptionCard({ option, chosen, onPress }) {
@@ -47,7 +47,11 @@ export function OptionCard({ option, chosen, onPress }) {
   const { kind, stop, stopKind, costWon } = option;
   const look = OPTION_LOOK[kind];
   const color = colors[look.color];
-  const remark = remarkOn(t, option);
+  const offer = joinFacts(
+    describeUnitPrice(stopKind, option.unitPriceWon),
+    stopKind === 'charge' &&
+      t('result.freeChargers', { count: option.freeChargers }),
+  );
   const hasRoom = width / fontScale >= LEAST_WIDTH_FOR_KEY;
   return (
     <ChoiceCard
@@ -68,9 +72,13 @@ export function OptionCard({ option, chosen, onPress }) {
       <Text variant="labelLarge" numberOfLines={2}>
         {stop.name}
       </Text>
-      <Caption variant="bodySmall" style={styles.growing}>
-        {joinFacts(describeUnitPrice(stopKind, option.unitPriceWon), remark)}
-      </Caption>
+      <View style={styles.growing}>
+        {[offer, ...remarksOn(t, option)].filter(Boolean).map(fact => (
+          <Caption key={fact} variant="bodySmall">
+            {fact}
+          </Caption>
+        ))}
+      </View>
       <Divider style={styles.cardRule} />
       <Figure
         label={t('result.figures.detour')}

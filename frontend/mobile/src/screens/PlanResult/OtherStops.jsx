@@ -50,6 +50,13 @@ export function OtherStops({ request, option, onPick, onSpeed }) {
   };
   return (
     <Section title={t('result.others.title')}>
+      {option.stopKind === 'charge' && onSpeed && (
+        <SpeedControl
+          vehicle={request.vehicle}
+          value={request.filters.speed ?? 'any'}
+          onChange={onSpeed}
+        />
+      )}
       {option.chart.length > 1 && (
         <DetourChart
           option={option}
@@ -72,9 +79,11 @@ export function OtherStops({ request, option, onPick, onSpeed }) {
             choice={choice}
             lead={numberOf(choice, index)}
             aside={
-              choice === option
-                ? t('result.others.yours')
-                : differenceFrom(option, choice)
+              <Caption variant="labelMedium">
+                {choice === option
+                  ? t('result.others.yours')
+                  : differenceFrom(option, choice)}
+              </Caption>
             }
             highlighted={choice === option}
             onPress={
@@ -96,13 +105,6 @@ export function OtherStops({ request, option, onPick, onSpeed }) {
         >
           {t('result.others.reset')}
         </ActionButton>
-      )}
-      {option.stopKind === 'charge' && onSpeed && (
-        <SpeedControl
-          vehicle={request.vehicle}
-          value={request.filters.speed ?? 'any'}
-          onChange={onSpeed}
-        />
       )}
     </Section>
   );

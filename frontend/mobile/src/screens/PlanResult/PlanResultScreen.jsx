@@ -15,12 +15,12 @@ export function PlanResultScreen({ navigation }) {
   const planning = usePlan();
   const { request, plan, failure, retry } = planning;
   const [chosenKind, setChosenKind] = useState('recommended');
-  const { origin, destination } = request;
+  const { name } = request.destination;
   useLayoutEffect(() => {
     navigation.setOptions({
-      title: t('result.title', { from: origin.name, to: destination.name }),
+      title: t('result.title', { name }),
     });
-  }, [navigation, t, origin.name, destination.name]);
+  }, [navigation, t, name]);
 
   if (plan?.options.length > 0) {
     const option =

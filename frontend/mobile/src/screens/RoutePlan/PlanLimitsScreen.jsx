@@ -12,7 +12,7 @@ import { formatMinutes } from '@/utils/format';
 import { stopKindsOf } from '@/utils/planRequest';
 import { styles } from './styles';
 
-const LIMITS_MIN = [null, 3, 5, 10, 20, 30];
+const LIMITS_MIN = [null, 3, 5, 10, 20];
 
 export function PlanLimitsScreen({ navigation }) {
   const { t } = useTranslation();

@@ -5,9 +5,8 @@ import { Divider } from 'react-native-paper';
 import { plugsIn } from '#rules';
 import { LinkRow } from '@/components/common/LinkRow';
 import { SpeedControl } from '@/components/common/SpeedControl';
-import { useFees } from '@/hooks/useCatalog';
+import { useCardName } from '@/hooks/useCardName';
 import { usePlanDraft } from '@/hooks/usePlanDraft';
-import { useSettings } from '@/hooks/useSettings';
 import { describeLimits } from '@/utils/planWording';
 import { filtersFor, speedFor } from '@/utils/planRequest';
 import { styles } from './styles';
@@ -15,16 +14,12 @@ import { styles } from './styles';
 function CardRow() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { card } = useSettings();
-  const { data } = useFees({ skip: !card?.operator });
-  const operator =
-    data?.operators.find(({ id }) => id === card?.operator)?.name ??
-    card?.operator;
+  const cardName = useCardName();
   return (
     <LinkRow
       icon="credit-card-outline"
       title={t('plan.card')}
-      description={t(`plan.cards.${card?.type ?? 'none'}`, { operator })}
+      description={cardName}
       onPress={() => navigation.navigate('ChargingCard')}
     />
   );

@@ -47,6 +47,16 @@ function ended({ current: { planId, stationId, stop, startedAt } }, endedBy) {
   return { ...initialState, current };
 }
 
+const departureOf = ({ vehicle, origin, levelPct, battery }) =>
+  JSON.stringify([vehicle.id, origin, levelPct, battery]);
+
+/** Starting the same plan again on the road must not give back the charge already used. */
+function progressFor(request, watch) {
+  return isRunning(watch) && departureOf(watch.request) === departureOf(request)
+    ? { levels: watch.levels, position: watch.position }
+    : { levels: startingLevels(request), position: null };
+}
+
 /** A reducer that does nothing once the watch has ended. */
 const whileRunning = reduce => (state, action) =>
   isRunning(state.current) ? reduce(state, action.payload) : state;
@@ -55,7 +65,7 @@ export const watchSlice = createSlice({
   name: 'watch',
   initialState,
   reducers: {
-    watchStarted: (_state, { payload: { planId, request, option, at } }) => ({
+    watchStarted: (state, { payload: { planId, request, option, at } }) => ({
       ...initialState,
       current: {
         ...aimedAt(option, at),
@@ -63,8 +73,7 @@ export const watchSlice = createSlice({
         request,
         optionKind: option.kind,
         furtherStops: option.furtherStops.map(({ stop }) => stop),
-        levels: startingLevels(request),
-        position: null,
+        ...progressFor(request, state.current),
       },
     }),
     watchSwitched: whileRunning(({ current }, { choice, at }) => ({
