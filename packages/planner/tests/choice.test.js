@@ -297,7 +297,7 @@ describe('charging speed', () => {
       await planWith({ charge: [{ ...fast, ...km(140) }, slow], rates }, FAST),
     ).toMatchObject({
       notes: [{ code: 'slowFallback' }],
-      recommended: { stopStationId: 'slow', need: { speed: 'slow' } },
+      recommended: { stopStationId: 'slow', chargerSpeed: 'slow' },
     });
   });
 

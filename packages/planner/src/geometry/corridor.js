@@ -3,6 +3,7 @@ import { placeOnGlobe, segmentKm } from './globe.js';
 
 // Distances are judged to the whole metre.
 const LIMIT_KM = CORRIDOR_KM + 0.0005;
+const NEARLY_STRAIGHT_KM = 0.8;
 
 /**
  * A route halved again and again. Each stretch knows how far it can stray from its own chord,
@@ -45,25 +46,46 @@ export class Corridor {
     );
   }
 
+  /** Lists, as pairs of points, the nearly straight stretches that may come within `km` of a point. */
+  #gather(points, at, km, first, last, stretches) {
+    const middle = (first + last) >> 1;
+    const stray = last - first < 2 ? 0 : this.#strayKm[middle];
+    if (segmentKm(points, at, this.#line, first, last) - stray > km) return;
+    if (stray <= NEARLY_STRAIGHT_KM) {
+      stretches.push(first, last);
+    } else {
+      this.#gather(points, at, km, first, middle, stretches);
+      this.#gather(points, at, km, middle, last, stretches);
+    }
+  }
+
+  #isWithinAny(points, at, km, stretches) {
+    for (let next = 0; next < stretches.length; next += 2) {
+      if (this.#isWithin(points, at, km, stretches[next], stretches[next + 1]))
+        return true;
+    }
+    return false;
+  }
+
   /** The indices of a table's stations that lie within 5 km of the route. */
   stationsOf({ points, cellStart, cellCentres, cellRadiusKm }) {
     const found = [];
-    const end = this.#last;
+    let near = [];
     for (let cell = 0; cell < cellRadiusKm.length; cell++) {
       const radius = cellRadiusKm[cell];
-      if (!this.#isWithin(cellCentres, cell, LIMIT_KM + radius, 0, end))
-        continue;
-      const whole = this.#isWithin(
+      this.#gather(cellCentres, cell, LIMIT_KM + radius, 0, this.#last, near);
+      if (near.length === 0) continue;
+      const whole = this.#isWithinAny(
         cellCentres,
         cell,
         LIMIT_KM - radius,
-        0,
-        end,
+        near,
       );
       for (let index = cellStart[cell]; index < cellStart[cell + 1]; index++) {
-        if (whole || this.#isWithin(points, index, LIMIT_KM, 0, end))
+        if (whole || this.#isWithinAny(points, index, LIMIT_KM, near))
           found.push(index);
       }
+      near = [];
     }
     return found;
   }

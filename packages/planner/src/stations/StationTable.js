@@ -6,6 +6,7 @@ export class StationTable {
   #texts;
   #traits;
   #hours;
+  #hoursByText = new Map();
 
   constructor(columns) {
     this.columns = columns;
@@ -55,8 +56,12 @@ export class StationTable {
   /** null when the station's hours are not known. */
   hoursOf(index) {
     const number = this.columns.traitsNumber[index];
-    if (this.#hours[number] === undefined)
-      this.#hours[number] = readOpeningHours(this.#traits[number].hoursText);
+    if (this.#hours[number] === undefined) {
+      const { hoursText } = this.#traits[number];
+      if (!this.#hoursByText.has(hoursText))
+        this.#hoursByText.set(hoursText, readOpeningHours(hoursText));
+      this.#hours[number] = this.#hoursByText.get(hoursText);
+    }
     return this.#hours[number];
   }
 

@@ -145,7 +145,8 @@ function spansOf(rules) {
  */
 export function readOpeningHours(written) {
   const plain = (written ?? '').normalize('NFKC').trim();
-  if (CLOSED_TO_THE_PUBLIC.test(plain)) return { open: [], barred: [] };
+  if (CLOSED_TO_THE_PUBLIC.test(plain))
+    return { open: [], barred: [], always: false, never: true };
 
   const text = REWRITES.reduce(
     (sofar, [from, to]) => sofar.replace(from, to),
@@ -160,7 +161,7 @@ export function readOpeningHours(written) {
   const always = rules.every(
     rule => rule.window === WHOLE_DAY && !rule.days && !rule.months,
   );
-  return { ...hours, always };
+  return { ...hours, always, never: hours.open.length === 0 };
 }
 
 /** Hours that could not be read count as open. */

@@ -29,6 +29,17 @@ const cellOf = ({ lat, lng }) =>
   Math.floor((lat + 90) / CELL_DEGREES) * 2 ** 15 +
   Math.floor((lng + 180) / CELL_DEGREES);
 
+/** Along a Z-order curve, as the roads are stored, so that a sweep over stations moves steadily through memory. */
+function placeInCell({ lat, lng }) {
+  const [row, column] = [lat + 90, lng + 180].map(degrees =>
+    Math.floor((degrees / CELL_DEGREES) * 64),
+  );
+  let place = 0;
+  for (let bit = 5; bit >= 0; bit--)
+    place = 4 * place + 2 * ((row >> bit) & 1) + ((column >> bit) & 1);
+  return place;
+}
+
 /** A ball around each run of stations that share a grid cell. */
 async function packCells(points, starts) {
   const cellStart = sharedCopy(Uint32Array, [...starts, points.length / 3]);
@@ -66,7 +77,9 @@ async function packTexts(stations) {
 
 /** The columns that both kinds have, with neighbours side by side. */
 async function packPlaces(unordered, traitsOf) {
-  const stations = sortedByKey(unordered, cellOf);
+  const byPlaceInCell = sortedByKey(unordered, placeInCell);
+  await nextTurn();
+  const stations = sortedByKey(byPlaceInCell, cellOf);
   await nextTurn();
   const column = (Type, width = 1) =>
     sharedArray(Type, width * stations.length);

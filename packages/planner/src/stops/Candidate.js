@@ -1,3 +1,8 @@
+import { chordKm } from '../geometry/globe.js';
+
+/** A station may stand 1 km from its road, and the roads' own lengths are rounded. */
+const ATTACHMENT_SLACK_KM = 1.5;
+
 /**
  * A station that the driver could use, with its figures on one option's roads. A plan makes tens
  * of thousands of these, so each figure is a small integer, which V8 stores in place.
@@ -10,8 +15,8 @@ export class Candidate {
     this.offer = offer;
     this.freeChargers = freeChargers;
 
-    /** Whether the figures below are set: there is a road to the stop, and one from it. */
-    this.routed = false;
+    /** null until it is routed; then whether a road leads to it and on, so that the figures below are set. */
+    this.reachable = null;
     this.toStopM = 0;
     this.toStopS = 0;
     this.onwardM = 0;
@@ -32,6 +37,20 @@ export class Candidate {
 
   get spot() {
     return this.market.table.columns.spot[this.index];
+  }
+
+  /** No drive between the stop and a globe point on a road is shorter than this. */
+  leastKmTo(point) {
+    return (
+      chordKm(this.market.table.columns.points, this.index, point) -
+      ATTACHMENT_SLACK_KM
+    );
+  }
+
+  isAt(other) {
+    return (
+      this.index === other.index && this.market.table === other.market.table
+    );
   }
 
   get isRestArea() {

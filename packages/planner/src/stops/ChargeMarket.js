@@ -36,9 +36,11 @@ export class ChargeMarket {
   #ratesByOperator;
   #date;
   #freshSince;
-  #avoided;
   #passes;
   #offers;
+  /** By station, so that both options read its chargers once. 0: not read; below 0: a shortfall; else 1 + its best model. */
+  #verdicts;
+  #freeChargers;
 
   constructor(table, request, { ratesByOperator, speed, now, departAt }) {
     const { vehicle, filters, avoidStationIds = [] } = request;
@@ -55,9 +57,12 @@ export class ChargeMarket {
     this.#ratesByOperator = ratesByOperator;
     this.#date = koreanDate(departAt);
     this.#freshSince = now - STATUS_LIFETIME_MS;
-    this.#avoided = avoidStationIds.map(id => table.indexOf(id));
     this.#passes = table.filter(traits => passesChargeFilters(traits, filters));
     this.#offers = new Array(table.models.length).fill(undefined);
+    this.#verdicts = new Int32Array(table.count);
+    this.#freeChargers = new Uint16Array(table.count);
+    for (const id of avoidStationIds)
+      this.#verdicts[table.indexOf(id)] = ~RESTRICTED;
   }
 
   /** What a make of charger offers this car, or its shortfall. */
@@ -91,11 +96,9 @@ export class ChargeMarket {
     };
   }
 
-  /** A Candidate at the price of its cheapest free charger, or the reason why it is of no use. */
-  consider(index) {
-    if (this.#avoided.length > 0 && this.#avoided.includes(index))
-      return 'noStations';
-    if (!this.#passes(index)) return 'filters';
+  #verdictOn(index) {
+    if (this.table.hoursOf(index)?.never) return ~RESTRICTED;
+    if (!this.#passes(index)) return ~FILTERS;
 
     const {
       chargerStart,
@@ -108,6 +111,7 @@ export class ChargeMarket {
     const syncIsFresh = syncConfirmedAt[0] >= this.#freshSince;
     let shortfall = RESTRICTED;
     let best = null;
+    let bestModel = 0;
     let free = 0;
     for (let at = chargerStart[index]; at < chargerStart[index + 1]; at++) {
       const offer = (this.#offers[modelNumber[at]] ??= this.#offerOf(
@@ -121,8 +125,10 @@ export class ChargeMarket {
         (syncIsFresh && synced[at] === 1) || statusAt[at] >= this.#freshSince;
       if (fresh && status[at] === AVAILABLE) {
         free += 1;
-        if (best === null || (offer !== best && isBetterOffer(offer, best)))
+        if (best === null || (offer !== best && isBetterOffer(offer, best))) {
           best = offer;
+          bestModel = modelNumber[at];
+        }
       } else {
         shortfall = Math.max(
           shortfall,
@@ -130,9 +136,21 @@ export class ChargeMarket {
         );
       }
     }
-    return best === null
-      ? SHORTFALLS[shortfall]
-      : new Candidate(this, index, best, free);
+    this.#freeChargers[index] = free;
+    return best === null ? ~shortfall : 1 + bestModel;
+  }
+
+  /** A Candidate at the price of its cheapest free charger, or the reason why it is of no use. */
+  consider(index) {
+    const verdict = (this.#verdicts[index] ||= this.#verdictOn(index));
+    return verdict < 0
+      ? SHORTFALLS[~verdict]
+      : new Candidate(
+          this,
+          index,
+          this.#offers[verdict - 1],
+          this.#freeChargers[index],
+        );
   }
 
   isOpen(index, time) {

@@ -1,10 +1,6 @@
 import { stopCostWon } from '#rules';
-import { chordKm } from '../geometry/globe.js';
 import { longestLegM } from '../trip/Car.js';
 import { Candidate } from './Candidate.js';
-
-// No road is shorter than the straight line, but a station may stand this far from its road.
-const ATTACHMENT_SLACK_KM = 3;
 
 /** Reasons for having no stop, from the least telling to the most. */
 const REASONS = [
@@ -17,41 +13,40 @@ const REASONS = [
   'maxAddedMin',
 ];
 
-export const mostTelling = reasons =>
+const mostTelling = reasons =>
   REASONS.findLast(reason => reasons.includes(reason)) ?? 'noStations';
 
 /** One market's stations along one course: which can be the first stop, and at what cost. */
 export class Survey {
   #trip;
   #course;
-  /** Usable stations that even a straight line puts out of range. They are routed only on demand. */
-  #unrouted = [];
+  #rangeM;
 
   constructor(trip, course, market) {
     this.#trip = trip;
     this.#course = course;
+    this.#rangeM = longestLegM(trip.car.start.km);
     this.market = market;
     this.usable = [];
 
+    // Those that even a straight line puts out of range are routed only if a further stop needs them.
     const nearby = [];
     for (const index of course.stationsAlong(market.table)) {
       const stop = market.consider(index);
       if (typeof stop === 'string') continue;
       this.usable.push(stop);
-      (this.#mayBeInRange(index) ? nearby : this.#unrouted).push(stop);
+      if (this.#mayBeInRange(stop)) nearby.push(stop);
     }
     course.measure(nearby);
     this.eligible = nearby.filter(stop => this.#admit(stop));
   }
 
-  #mayBeInRange(index) {
-    const { originPoint, car } = this.#trip;
-    const km = chordKm(this.market.table.columns.points, index, originPoint);
-    return km <= longestLegM(car.start.km) / 1000 + ATTACHMENT_SLACK_KM;
+  #mayBeInRange(stop) {
+    return 1000 * stop.leastKmTo(this.#trip.originPoint) <= this.#rangeM;
   }
 
   #isInRange(stop) {
-    return stop.routed && stop.toStopM <= longestLegM(this.#trip.car.start.km);
+    return stop.reachable && stop.toStopM <= this.#rangeM;
   }
 
   #addsTooMuch(stop) {
@@ -88,11 +83,11 @@ export class Survey {
     return true;
   }
 
-  /** Every station of the corridor that could be a later stop, routed. */
-  laterStops() {
-    if (this.#unrouted.length > 0)
-      this.#course.measure(this.#unrouted.splice(0));
-    return this.usable.filter(stop => stop.routed && !this.#addsTooMuch(stop));
+  /** Routes `stops`, and gives those that could come after the first stop. */
+  laterStops(stops = this.usable) {
+    const unrouted = stops.filter(stop => stop.reachable === null);
+    if (unrouted.length > 0) this.#course.measure(unrouted);
+    return stops.filter(stop => stop.reachable && !this.#addsTooMuch(stop));
   }
 
   /** With nothing eligible: what stopped the stations in range, or else that none is in range. */
@@ -107,11 +102,8 @@ export class Survey {
       const shortfall = this.market.consider(index);
       if (typeof shortfall !== 'string' || shortfall === 'noStations') continue;
       shortfalls.push(shortfall);
-      if (this.#mayBeInRange(index))
-        nearby.push({
-          shortfall,
-          stop: new Candidate(this.market, index, null, 0),
-        });
+      const stop = new Candidate(this.market, index, null, 0);
+      if (this.#mayBeInRange(stop)) nearby.push({ shortfall, stop });
     }
     this.#course.measure(nearby.map(({ stop }) => stop));
     const inRange = nearby.filter(({ stop }) => this.#isInRange(stop));

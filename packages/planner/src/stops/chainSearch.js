@@ -13,6 +13,9 @@ const FALLBACK_PENALTY = 1e11;
  */
 export const leavesAtM = (course, stop) => course.directM - stop.onwardM;
 
+const scoreOf = ({ unitPriceWon }, amount) =>
+  unitPriceWon === null ? UNKNOWN_PRICE_PENALTY : amount * unitPriceWon;
+
 const byScore = (a, b) =>
   a.score - b.score ||
   a.stop.addedTenths - b.stop.addedTenths ||
@@ -90,7 +93,7 @@ function extend(search, previous, stop) {
   const { trip, course } = search;
   const { car } = trip;
   const { kind } = stop.market;
-  const { unitPriceWon, chargeKw } = stop.offer;
+  const { chargeKw } = stop.offer;
   const legKm = Math.max(0, stop.toStopM - previous.atM) / 1000;
   const legS = Math.max(
     0,
@@ -111,9 +114,7 @@ function extend(search, previous, stop) {
   const burned = stop.detourM / 1000 / car.stores[kind].economy;
   const score =
     previous.score +
-    (unitPriceWon === null
-      ? UNKNOWN_PRICE_PENALTY
-      : (amount + burned) * unitPriceWon) +
+    scoreOf(stop.offer, amount + burned) +
     (stop.market === trip.markets[kind][0] ? 0 : FALLBACK_PENALTY);
   return new Link(
     search,
@@ -123,6 +124,34 @@ function extend(search, previous, stop) {
     previous.clockS + legS + chargeS,
     score,
   );
+}
+
+/**
+ * Those of `stops` that straight lines allow to be the only stop after the `first` visit, each
+ * as `{ stop, leastScore }`, the most promising first. Nothing is routed for this.
+ */
+export function promisingAsLast(trip, first, stops) {
+  const { car } = trip;
+  const { economy, targetKm } = car.stores[car.refillKind];
+  const [here, end] = [first.stop.spot, trip.destinationSpot].map(spot =>
+    trip.pointAt(spot),
+  );
+  const firstLegKm = longestLegM(first.leaving.km) / 1000;
+  const lastLegKm =
+    longestLegM(targetKm + (car.isHybrid ? first.leaving.charge : 0)) / 1000;
+  const promising = [];
+  for (const stop of stops) {
+    const km = stop.leastKmTo(here);
+    if (km > firstLegKm || stop.leastKmTo(end) > lastLegKm) continue;
+    const amount =
+      (targetKm - first.leaving.afterDriving(Math.max(0, km))[car.refillKind]) /
+      economy;
+    promising.push({
+      stop,
+      leastScore: Math.floor(scoreOf(stop.offer, amount)),
+    });
+  }
+  return sortedByKey(promising, ({ leastScore }) => leastScore);
 }
 
 /**
@@ -143,7 +172,7 @@ export function searchChain(trip, course, first, pool, marginM) {
   );
   let frontier = [start];
   let ahead = pool.filter(
-    stop => stop.toStopM >= start.atM && stop !== first.stop,
+    stop => stop.toStopM >= start.atM && !stop.isAt(first.stop),
   );
 
   for (;;) {
@@ -161,7 +190,8 @@ export function searchChain(trip, course, first, pool, marginM) {
       links.filter(link => link.finishes),
       byScore,
     );
-    if (last) return { stops: last.stops.slice(1), finishes: true };
+    if (last)
+      return { stops: last.stops.slice(1), finishes: true, score: last.score };
 
     const next = frontierOf(links);
     if (!(next[0]?.reachM > reachM))

@@ -1,7 +1,6 @@
 import { firstOf } from '../lists.js';
 import { longestLegM } from '../trip/Car.js';
 import { byChoiceRule } from './Candidate.js';
-import { mostTelling } from './Survey.js';
 
 /** The longest leg that the car may drive after buying the spec's amount at `stop`. */
 export function legAfterM({ car }, stop) {
@@ -24,23 +23,11 @@ export function orderFor(optionKind) {
     byChoiceRule(a, b);
 }
 
-function reasonAcross(surveys) {
-  const reasons = surveys.map(survey => survey.reasonForNone());
-  // With Fast asked for, each speed's survey sees the other's chargers as filtered out.
-  const own =
-    surveys.length > 1 && reasons.some(reason => reason !== 'filters')
-      ? reasons.filter(reason => reason !== 'filters')
-      : reasons;
-  const reason = mostTelling(own);
-  return reason === 'noStations' && own.includes('range') ? 'range' : reason;
-}
-
-/** The option's stop of one kind: `{ survey, best, stop, picked, fellBack }`, or `{ reason }`. */
+/** The option's stop of one kind: `{ survey, best, stop, picked }`, or `{ reason }`. */
 function selectOfKind(trip, course, optionKind, kind) {
-  const surveys = [];
+  let survey;
   for (const market of trip.markets[kind]) {
-    const survey = trip.survey(course, market);
-    surveys.push(survey);
+    survey = trip.survey(course, market);
     if (survey.eligible.length === 0) continue;
 
     const best = firstOf(survey.eligible, orderFor(optionKind));
@@ -54,10 +41,9 @@ function selectOfKind(trip, course, optionKind, kind) {
       best,
       stop: picked || best,
       picked: Boolean(picked),
-      fellBack: surveys.length > 1,
     };
   }
-  return { reason: reasonAcross(surveys) };
+  return { reason: survey.reasonForNone() };
 }
 
 /** null when the price is unknown. */

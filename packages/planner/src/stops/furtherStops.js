@@ -1,12 +1,14 @@
 import { firstOf } from '../lists.js';
 import { longestLegM } from '../trip/Car.js';
 import { byChoiceRule } from './Candidate.js';
-import { leavesAtM, searchChain } from './chainSearch.js';
+import { leavesAtM, promisingAsLast, searchChain } from './chainSearch.js';
 import { finishesTrip, legAfterM } from './firstStop.js';
 
 /** After this many chains fail on the real roads, the search keeps a growing margin on each leg. */
 const TRIES_WITHOUT_MARGIN = 4;
 const FIRST_MARGIN_M = 250;
+
+const FIRST_BATCH = 256;
 
 /** A stop as the car makes it: `arrival` and `leaving` are Reserves, the rest count from the start. */
 function visit({ car }, stop, atM, arriveS, arrival, leaving) {
@@ -32,7 +34,7 @@ export function firstVisit(trip, stop) {
 }
 
 /** Routes each leg of a chain: `{ visits, legs }`, or the stop that `failed` the rules. */
-function drive(trip, course, first, { stops, finishes }) {
+function drive(trip, course, first, { stops, finishes, score }) {
   const visits = [first];
   const legs = [];
   for (const stop of stops) {
@@ -56,7 +58,7 @@ function drive(trip, course, first, { stops, finishes }) {
     last.stop.onwardM > longestLegM(last.leaving.km)
   )
     return { failed: last.stop };
-  return { visits, legs, finishes };
+  return { visits, legs, finishes, score };
 }
 
 /** The chain after `stop`, every leg of it routed and within the rules. */
@@ -78,6 +80,27 @@ function chainAfter(trip, course, stop, pool) {
     );
     if (!chain.failed) return chain;
     stops = stops.filter(each => each !== chain.failed);
+  }
+}
+
+/**
+ * The best chain of exactly one further stop, if there is one. That is the usual case, and it is
+ * settled without routing the whole corridor: stations are taken in growing batches until no other could cost less.
+ */
+function chainOfOneAfter(trip, course, stop, survey) {
+  const first = firstVisit(trip, stop);
+  const promising = promisingAsLast(trip, first, survey.usable);
+  for (let size = FIRST_BATCH; ; size *= 2) {
+    const pool = survey.laterStops(
+      promising.slice(0, size).map(each => each.stop),
+    );
+    const toBeat = promising[size]?.leastScore ?? Infinity;
+    const found = searchChain(trip, course, first, pool, 0);
+    if (found.stops.length === 1 && found.score < toBeat) {
+      const chain = chainAfter(trip, course, stop, pool);
+      if (chain.legs.length === 1 && chain.score < toBeat) return chain;
+    }
+    if (size >= promising.length) return null;
   }
 }
 
@@ -131,12 +154,18 @@ function gapAfter(course, { stop, leaving }, pool) {
 export function planOnward(trip, course, { stop, survey }) {
   if (finishesTrip(trip, stop)) return chainAfter(trip, course, stop, []);
 
+  const markets = trip.markets[trip.car.refillKind];
   let pool = [];
-  let chain;
-  for (const market of trip.markets[trip.car.refillKind]) {
+  let chain = chainOfOneAfter(
+    trip,
+    course,
+    stop,
+    trip.survey(course, markets[0]),
+  );
+  for (const market of markets) {
+    if (chain?.finishes) break;
     pool = pool.concat(trip.survey(course, market).laterStops());
     chain = chainAfter(trip, course, stop, pool);
-    if (chain.finishes) break;
   }
   const fewer = firstStopNeedingFewer(
     trip,

@@ -4,15 +4,15 @@ import { toHundredth } from '../rounding.js';
 
 const LISTED = 5;
 
-/** The `LISTED` nearest stations for which `offerAt(index)` gives something, as `{ index, offer }`. */
-function nearestOf(table, point, offerAt) {
+/** The nearest stations whose verdict from `market.consider` is `wanted`, as `{ index, verdict }`. */
+function nearestOf(market, point, wanted) {
   const found = [];
-  for (let index = 0; index < table.count; index++) {
-    const km = chordKm(table.columns.points, index, point);
+  for (let index = 0; index < market.table.count; index++) {
+    const km = chordKm(market.table.columns.points, index, point);
     if (found.length === LISTED && km >= found.at(-1).km) continue;
-    const stop = offerAt(index);
-    if (!stop) continue;
-    found.push({ index, km, stop });
+    const verdict = market.consider(index);
+    if (!wanted(verdict)) continue;
+    found.push({ index, km, verdict });
     found.sort((a, b) => a.km - b.km).splice(LISTED);
   }
   return found;
@@ -20,41 +20,34 @@ function nearestOf(table, point, offerAt) {
 
 function nearestOfKind(trip, kind) {
   const { origin } = trip.request;
-  const markets = trip.markets[kind];
-  const [market] = markets;
+  const market = trip.markets[kind].at(-1);
   const { table } = market;
-  const firstVerdict = wanted => index =>
-    markets
-      .map(each => each.consider(index))
-      .find(verdict => wanted(verdict, index));
-
   const point = globePoint(origin);
   const usable = nearestOf(
-    table,
+    market,
     point,
-    firstVerdict(
-      (verdict, index) =>
-        typeof verdict !== 'string' && market.isOpen(index, trip.departAt),
-    ),
+    verdict =>
+      typeof verdict !== 'string' &&
+      market.isOpen(verdict.index, trip.departAt),
   );
   // With no usable station anywhere, a driver still needs to know where the others are.
   const found =
     usable.length > 0
       ? usable
       : nearestOf(
-          table,
+          market,
           point,
-          firstVerdict(verdict => verdict === 'stale' || verdict === 'allBusy'),
+          verdict => verdict === 'stale' || verdict === 'allBusy',
         );
-  return found.map(({ index, stop }) => {
+  return found.map(({ index, verdict }) => {
     const place = table.placeOf(index);
     return {
       id: table.idOf(index),
       kind,
       ...place,
       straightKm: toHundredth(straightKm(origin, place)),
-      unitPriceWon: stop.offer?.unitPriceWon ?? null,
-      ...(kind === 'charge' && { available: stop.freeChargers ?? 0 }),
+      unitPriceWon: verdict.offer?.unitPriceWon ?? null,
+      ...(kind === 'charge' && { available: verdict.freeChargers ?? 0 }),
     };
   });
 }

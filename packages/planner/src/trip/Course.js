@@ -42,12 +42,12 @@ export class Course {
 
     for (let at = 0; at < spots.length; at++) {
       const metres = there.metres[at] + onward.metres[at];
-      if (metres === Infinity) continue;
+      const stop = candidates[at];
+      stop.reachable = metres < Infinity;
+      if (!stop.reachable) continue;
       const addedS = there.seconds[at] + onward.seconds[at] - direct.seconds;
       const offExpresswayM =
         there.offExpresswayMetres[at] + onward.offExpresswayMetres[at];
-      const stop = candidates[at];
-      stop.routed = true;
       stop.toStopM = Math.round(there.metres[at]) | 0;
       stop.toStopS = Math.round(there.seconds[at]) | 0;
       stop.onwardM = Math.round(onward.metres[at]) | 0;

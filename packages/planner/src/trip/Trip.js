@@ -29,7 +29,7 @@ export class Trip {
       this.markets.fuel = [new FuelMarket(fuel, request, now)];
     if (this.car.stores.charge) {
       const asked = request.filters?.speed;
-      this.markets.charge = (asked === 'fast' ? ['fast', 'slow'] : [asked]).map(
+      this.markets.charge = (asked === 'fast' ? ['fast', null] : [asked]).map(
         speed =>
           new ChargeMarket(charge, request, {
             ratesByOperator,
@@ -39,6 +39,11 @@ export class Trip {
           }),
       );
     }
+  }
+
+  /** Where a spot is on the globe. */
+  pointAt(spot) {
+    return globePoint(describeSpot(this.graph, spot));
   }
 
   timeAfter(seconds) {
@@ -55,7 +60,7 @@ export class Trip {
     );
     if (!fastest) return { reason: 'noRoad' };
 
-    this.originPoint = globePoint(describeSpot(this.graph, this.originSpot));
+    this.originPoint = this.pointAt(this.originSpot);
     const recommended = new Course(this, 'fastest', fastest);
     const highwayTooSlow =
       expressway.seconds > LONGEST_HIGHWAY_RATIO * fastest.seconds;
