@@ -5,6 +5,7 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
+import { lock } from 'proper-lockfile';
 
 const APP = fileURLToPath(new URL('..', import.meta.url));
 const BUILDS = path.join(APP, '.cache/preview');
@@ -17,6 +18,11 @@ const SOURCES = [
   '../../package-lock.json',
 ];
 const UNUSED_LIFETIME_MS = 24 * 60 * 60 * 1000;
+// Waits up to five minutes. The lock of a killed process lapses after 30 s.
+const LOCK_OPTIONS = {
+  stale: 30_000,
+  retries: { retries: 600, factor: 1, minTimeout: 500 },
+};
 
 const filesIn = entry =>
   fs.statSync(entry).isDirectory()
@@ -36,7 +42,7 @@ function fingerprint() {
 function removeUnusedBuilds() {
   for (const name of fs.readdirSync(BUILDS)) {
     const folder = path.join(BUILDS, name);
-    const usedAt = fs.statSync(folder, { throwIfNoEntry: false })?.mtimeMs;
+    const usedAt = fs.statSync(folder).mtimeMs;
     if (Date.now() - usedAt > UNUSED_LIFETIME_MS)
       fs.rmSync(folder, { recursive: true, force: true });
   }
@@ -57,22 +63,24 @@ function runVite(outDir) {
   );
 }
 
-/** The folder of a build of the present sources. It appears whole, so builds can run side by side. */
+/** The folder of a build of the present sources. Vite builds a project once at a time, so callers take turns. */
 export async function buildPreview({ onBuild } = {}) {
-  const folder = path.join(BUILDS, fingerprint());
-  if (!fs.existsSync(folder)) {
-    onBuild?.();
-    fs.mkdirSync(BUILDS, { recursive: true });
-    const draft = fs.mkdtempSync(`${folder}-`);
-    try {
+  fs.mkdirSync(BUILDS, { recursive: true });
+  const release = await lock(BUILDS, LOCK_OPTIONS);
+  try {
+    const folder = path.join(BUILDS, fingerprint());
+    if (!fs.existsSync(folder)) {
+      onBuild?.();
+      // A build that fails or is interrupted must not pass for a finished one.
+      const draft = path.join(BUILDS, 'draft');
+      fs.rmSync(draft, { recursive: true, force: true });
       await runVite(draft);
       fs.renameSync(draft, folder);
-    } catch (error) {
-      fs.rmSync(draft, { recursive: true, force: true });
-      if (!fs.existsSync(folder)) throw error;
     }
+    fs.utimesSync(folder, new Date(), new Date());
+    removeUnusedBuilds();
+    return folder;
+  } finally {
+    await release();
   }
-  fs.utimesSync(folder, new Date(), new Date());
-  removeUnusedBuilds();
-  return folder;
 }

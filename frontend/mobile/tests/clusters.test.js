@@ -28,7 +28,7 @@ test('at any pan and zoom the markers are bounded, and lead to every station in 
         { ...centre, lngSpan, latSpan: lngSpan },
         widthDp,
       );
-      const index = indexStations(stations);
+      const index = indexStations(stations, stations[0]);
       const groups = index.groupsIn(view);
       const reachable = new Set(stationsBehind(index, groups));
       const inView = stations.filter(
@@ -47,8 +47,8 @@ test('at any pan and zoom the markers are bounded, and lead to every station in 
 
 test('stations at one spot are offered as a list, and those a street apart as a zoom', () => {
   const spot = { lat: 37.5, lng: 127 };
-  const open = stations => {
-    const index = indexStations(stations);
+  const open = (stations, featured) => {
+    const index = indexStations(stations, featured);
     const [cluster] = index.groupsIn(
       describeViewport({ ...spot, latSpan: 0.1, lngSpan: 0.1 }, 390),
     );
@@ -58,7 +58,7 @@ test('stations at one spot are offered as a list, and those a street apart as a 
     { id: 'a', ...spot },
     { id: 'b', ...spot },
   ];
-  expect(open(twins)).toEqual({ stations: twins, partingZoom: null });
+  expect(open(twins, twins[0])).toEqual({ stations: twins, partingZoom: null });
   expect(
     open([twins[0], { id: 'c', lat: 37.502, lng: 127 }]).partingZoom,
   ).toBeGreaterThan(12);

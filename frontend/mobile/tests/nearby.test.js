@@ -1,6 +1,7 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { REGIONS } from '@/config/regions';
-import { listedStationIds, press } from './support/gestures';
+import { keepReply } from '@/services/replyCache';
+import { listedStationIds, openStation, press } from './support/gestures';
 import { EV, FUEL_CAR, phone, SEOUL, setUpApp } from './support/harness';
 import { chargeStationsByPrice, fuelStationsByPrice } from './support/nearby';
 
@@ -151,22 +152,22 @@ test('a position abroad asks for a region, which can be searched for by name', a
 });
 
 test('a cluster opens into markers that open Station Detail, and a panned map offers a search there', async () => {
-  const [cheapest] = await fuelStationsByPrice(app);
+  const dearest = (await fuelStationsByPrice(app)).at(-1);
   await app.launch();
   await expectListed(await fuelStationsByPrice(app));
   await panTo(SEOUL, 5);
-  const markerLabel = new RegExp(`^${cheapest.name} · `);
+  const markerLabel = new RegExp(`^${dearest.name} · `);
   expect(screen.queryByLabelText(markerLabel)).toBeNull();
   const [whole] = screen.getAllByLabelText(/stations here$/);
   await fireEventAsync.press(whole);
   expect(screen.getAllByLabelText(/stations here$|₩/).length).toBeGreaterThan(
-    1,
+    2,
   );
 
-  await panTo(cheapest, 0.002);
+  await panTo(dearest, 0.002);
   await press(markerLabel);
   expect(
-    await screen.findByRole('heading', { name: cheapest.name }),
+    await screen.findByRole('heading', { name: dearest.name }),
   ).toBeOnTheScreen();
   await press('Back');
 
@@ -179,4 +180,36 @@ test('a cluster opens into markers that open Station Detail, and a panned map of
   ).toHaveTextContent(/3\d\d km/);
   await press('Back to my position');
   await expectListed(await fuelStationsByPrice(app));
+});
+
+test('stations at one spot are listed from their cluster, and each can be opened', async () => {
+  const [first, second] = await fuelStationsByPrice(app);
+  await app.launch();
+  await screen.findByTestId(`station-${first.id}`);
+  // The sample world has no such pair, so one station is moved onto another in the saved reply.
+  app.setAirplaneMode(true);
+  await app.store.dispatch(async (_dispatch, _getState, { db }) => {
+    const {
+      rows: [{ key, json }],
+    } = await db.execute(
+      "SELECT * FROM cached_replies WHERE key LIKE 'nearby%'",
+    );
+    const reply = JSON.parse(json);
+    Object.assign(
+      reply.stations.find(({ id }) => id === second.id),
+      { lat: first.lat, lng: first.lng },
+    );
+    await keepReply(db, key, reply);
+  });
+  await app.relaunch();
+  await screen.findByTestId(`station-${first.id}`);
+
+  await panTo(first, 0.001);
+  await press('2 stations here');
+  expect(listedStationIds()).toEqual([first.id, second.id]);
+  await openStation(second.id);
+  expect(screen.getByRole('heading', { name: second.name })).toBeOnTheScreen();
+  await press('Back');
+  await press('Show all');
+  expect(listedStationIds().length).toBeGreaterThan(2);
 });

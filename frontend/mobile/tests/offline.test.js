@@ -90,6 +90,17 @@ test('with a network but no server, the cached list is dated and still filters, 
   await expectGone(/as of /);
 });
 
+test('offline and with no fix, Home shows the last search', async () => {
+  const [cheapest] = await fuelStationsByPrice(app);
+  await app.launch();
+  await screen.findByTestId(`station-${cheapest.id}`);
+  app.setAirplaneMode(true);
+  phone.moveTo(null);
+  await app.relaunch();
+  expect(await screen.findByTestId(`station-${cheapest.id}`)).toBeOnTheScreen();
+  expect(screen.getByText(/Last search$/)).toBeOnTheScreen();
+});
+
 test('a first start with no connection says so, and signs in once there is one', async () => {
   app.setAirplaneMode(true);
   await app.launch();

@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { MINUTE_MS } from '#rules';
 import { nearbyQuery } from '@/services/stations';
 import {
+  centreSearched,
   filtersChosen,
   kindChosen,
   selectNearbyChoices,
@@ -22,7 +23,7 @@ const isSet = value =>
 /** Home's kind, order and filters, with the ways to change them. */
 export function useNearbyChoices() {
   const dispatch = useDispatch();
-  const { kind, sort, fuelType, filters, defaults } =
+  const { kind, sort, fuelType, filters, defaults, lastCentre } =
     useSelector(selectNearbyChoices);
   const { source } = useOrigin();
   const changedOf = all =>
@@ -35,6 +36,7 @@ export function useNearbyChoices() {
     kind,
     fuelType,
     filters,
+    lastCentre,
     // "Near me" means nothing without a position.
     canSortByDistance: source === 'gps',
     sort: source === 'gps' ? sort : 'price',
@@ -49,10 +51,7 @@ export function useNearbyChoices() {
 }
 
 // To about 10 m, so that a drifting fix does not search again.
-const rounded = ({ lat, lng }) => ({
-  lat: Number(lat.toFixed(4)),
-  lng: Number(lng.toFixed(4)),
-});
+const rounded = degrees => Number(degrees.toFixed(4));
 
 /** The stations around `centre` under Home's choices, in order. */
 export function useNearbyStations(centre) {
@@ -60,12 +59,18 @@ export function useNearbyStations(centre) {
   const { origin, source } = useOrigin();
   const { card } = useSettings();
   const isFocused = useIsFocused();
+  const dispatch = useDispatch();
+  const [lat, lng] = [rounded(centre.lat), rounded(centre.lng)];
+  useEffect(() => {
+    dispatch(centreSearched({ lat, lng }));
+  }, [dispatch, lat, lng]);
+
   const query = useServerData(
     nearbyQuery,
     {
       kind,
       filters,
-      centre: rounded(centre),
+      centre: { lat, lng },
       card: kind === 'charge' ? card : null,
     },
     {

@@ -16,7 +16,8 @@ export const en = {
   },
   within: 'Within {{distance}}',
   sort: { price: 'Price', distance: 'Distance' },
-  cheapestFirst: 'Cheapest first',
+  backToRegion: 'Back to the region’s centre',
+  lastSearch: 'Last search',
   atSpot: '{{count}} at this spot',
   showAll: 'Show all',
   shortened:
@@ -43,7 +44,8 @@ export const ko = {
   count: { fuel: '주유소 {{count}}곳', charge: '충전소 {{count}}곳' },
   within: '반경 {{distance}}',
   sort: { price: '가격순', distance: '거리순' },
-  cheapestFirst: '가격 낮은 순',
+  backToRegion: '지역 중심으로',
+  lastSearch: '마지막 검색 위치',
   atSpot: '같은 위치에 {{count}}곳',
   showAll: '전체 보기',
   shortened:

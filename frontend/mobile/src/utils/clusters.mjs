@@ -6,15 +6,30 @@ export const MAX_MARKERS = 60;
 const CLOSEST_ZOOM = 17;
 const MARKER_SPACING_DP = 52;
 const TILE_DP = 256;
+// A map that is asked for a zoom level settles a little short of it.
+const ZOOM_SLACK = 0.25;
 
-/** Indexes stations once; each pan then only reads the index. */
-export function indexStations(stations) {
+const SAME_SPOT_DEGREES = 0.001;
+
+const isAtSpotOf = (a, b) =>
+  Math.abs(a.lat - b.lat) < SAME_SPOT_DEGREES &&
+  Math.abs(a.lng - b.lng) < SAME_SPOT_DEGREES;
+
+/**
+ * Indexes stations once; each pan then only reads the index. `featured` keeps a marker of its own,
+ * unless that would cover another station at every zoom.
+ */
+export function indexStations(stations, featured) {
+  const others = stations.filter(station => station !== featured);
+  const standsAlone =
+    featured && !others.some(station => isAtSpotOf(station, featured));
+  const alone = standsAlone ? [{ station: featured }] : [];
   const index = new Supercluster({
     radius: MARKER_SPACING_DP,
     extent: TILE_DP,
     maxZoom: CLOSEST_ZOOM,
   }).load(
-    stations.map(station => ({
+    (standsAlone ? others : stations).map(station => ({
       type: 'Feature',
       properties: { station },
       geometry: { type: 'Point', coordinates: [station.lng, station.lat] },
@@ -35,15 +50,19 @@ export function indexStations(stations) {
   return {
     /** At most MAX_MARKERS of `{ station }` and `{ clusterId, count, lat, lng }`, covering every station in view. */
     groupsIn({ west, south, east, north, zoom }) {
-      for (let level = Math.min(Math.round(zoom), CLOSEST_ZOOM); ; level--) {
+      for (
+        let level = Math.min(Math.floor(zoom + ZOOM_SLACK), CLOSEST_ZOOM);
+        ;
+        level--
+      ) {
         // A cluster's centre can lie off screen while some of its stations are on it.
         const margin = (2 * MARKER_SPACING_DP * 360) / (TILE_DP * 2 ** level);
         const found = index.getClusters(
           [west - margin, south - margin, east + margin, north + margin],
           level,
         );
-        if (found.length <= MAX_MARKERS || level <= 0)
-          return found.map(toGroup);
+        if (found.length + alone.length <= MAX_MARKERS || level <= 0)
+          return [...found.map(toGroup), ...alone];
       }
     },
 

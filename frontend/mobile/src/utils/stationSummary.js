@@ -1,6 +1,12 @@
-import { countChargers, currentStatus, dayChangeWon, FUEL_TYPES } from '#rules';
+import {
+  countChargers,
+  currentStatus,
+  DAY_MS,
+  dayChangeWon,
+  FUEL_TYPES,
+} from '#rules';
 import { i18n } from '@/i18n';
-import { formatNumber, formatWon } from './format';
+import { formatDay, formatNumber, formatWon } from './format';
 
 export const brandOf = station =>
   station.kind === 'charge'
@@ -44,6 +50,9 @@ export function summarize(station, { fuelType, need, now }) {
       price: won === null ? i18n.t('station.noPrice') : formatWon(won),
       hasPrice: won !== null,
       changeWon: dayChangeWon(station, fuelType),
+      age:
+        now - Date.parse(station.updatedAt) > DAY_MS &&
+        i18n.t('station.asOf', { time: formatDay(station.updatedAt) }),
       markerLabel: won === null ? '–' : formatNumber(won),
       isUsable: won !== null && !station.sanctionListed,
     };

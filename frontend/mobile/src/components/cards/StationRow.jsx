@@ -9,7 +9,7 @@ import { StationBadges } from './StationBadges';
 
 function Figures({
   kind,
-  summary: { price, hasPrice, changeWon, availability, isUsable },
+  summary: { price, hasPrice, changeWon, age, availability, isUsable },
 }) {
   const { colors } = useTheme();
   return (
@@ -24,6 +24,7 @@ function Figures({
       )}
       {!hasPrice && price ? <Caption>{price}</Caption> : null}
       <PriceChange won={changeWon} />
+      {hasPrice && age ? <Caption variant="bodySmall">{age}</Caption> : null}
       {availability ? (
         <Text
           variant="labelLarge"

@@ -69,13 +69,13 @@ function ListHeading({ count, place, expanded, onPress }) {
   );
 }
 
-function Nearby({ origin, regionName }) {
+function Nearby({ home, homeName }) {
   const { t } = useTranslation();
   const { filters } = useNearbyChoices();
   const [searched, setSearched] = useState(null);
   const [spot, setSpot] = useState([]);
   const [expanded, setExpanded] = useState(false);
-  const centre = searched ?? origin;
+  const centre = searched ?? home;
   const { query, stations } = useNearbyStations(centre);
   const now = useNow();
   const summaryOf = station =>
@@ -92,6 +92,7 @@ function Nearby({ origin, regionName }) {
         <NearbyMap
           stations={stations}
           summarize={summaryOf}
+          home={home}
           centre={centre}
           radiusKm={filters.radius}
           onSearch={setSearched}
@@ -111,7 +112,7 @@ function Nearby({ origin, regionName }) {
         ) : (
           <ListHeading
             count={query.data && stations.length}
-            place={searched ? t('home.mapArea') : regionName}
+            place={searched ? t('home.mapArea') : homeName}
             expanded={expanded}
             onPress={() => setExpanded(!expanded)}
           />
@@ -130,7 +131,16 @@ function Nearby({ origin, regionName }) {
 export function HomeScreen({ navigation }) {
   const { t } = useTranslation();
   const { origin, regionName, locating } = useOrigin();
-  if (origin) return <Nearby origin={origin} regionName={regionName} />;
+  const { lastCentre } = useNearbyChoices();
+  // With no fix yet, or none indoors and offline, the last search still has its saved stations.
+  if (origin ?? lastCentre)
+    return (
+      <Nearby
+        key={regionName}
+        home={origin ?? lastCentre}
+        homeName={origin ? null : t('home.lastSearch')}
+      />
+    );
   return (
     <ScreenFrame topInset padded={false}>
       <TopBar />

@@ -9,11 +9,13 @@ import { Segments } from '@/components/common/Segments';
 import { ServerData } from '@/components/common/ServerData';
 import { StateMessage } from '@/components/common/StateMessage';
 import { useNearbyChoices } from '@/hooks/useNearby';
+import { useOrigin } from '@/hooks/useOrigin';
 import { formatKm, formatNumber, joinFacts } from '@/utils/format';
 import { brandOf } from '@/utils/stationSummary';
 import { styles } from './styles';
 
 function Controls() {
+  const { regionName } = useOrigin();
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { sort, chooseSort, canSortByDistance, changedFilterCount } =
@@ -30,7 +32,15 @@ function Controls() {
           onChange={chooseSort}
         />
       ) : (
-        <Caption style={styles.fill}>{t('home.cheapestFirst')}</Caption>
+        <ActionButton
+          mode="outlined"
+          icon="map-marker-outline"
+          style={styles.shrinking}
+          accessibilityHint={t('region.title')}
+          onPress={() => navigation.navigate('Region')}
+        >
+          {regionName ?? t('region.title')}
+        </ActionButton>
       )}
       <ActionButton
         mode={changedFilterCount ? 'contained-tonal' : 'text'}

@@ -8,15 +8,18 @@ import { ActionButton } from '@/components/common/ActionButton';
 import { IconAction } from '@/components/common/IconAction';
 import { StationMap } from '@/device/StationMap';
 import { useOrigin } from '@/hooks/useOrigin';
+import { i18n } from '@/i18n';
 import { indexStations } from '@/utils/clusters.mjs';
 import { joinFacts } from '@/utils/format';
 import { styles } from './styles';
 
 // The map is panned this share of the radius before it offers a new search.
 const NEW_SEARCH_SHARE = 0.3;
+// Closer than the whole circle, so that the stations around the driver show their prices.
+const FIRST_VIEW_RADII = 1.3;
 
 function regionAround({ lat, lng }, radiusKm) {
-  const span = (2 * radiusKm) / KM_PER_DEGREE;
+  const span = (FIRST_VIEW_RADII * radiusKm) / KM_PER_DEGREE;
   return { lat, lng, latSpan: span, lngSpan: span };
 }
 
@@ -33,9 +36,14 @@ function stationMarker(station, summary, isFirst) {
     lat,
     lng,
     kind,
-    label: summary.markerLabel,
+    label: sanctionListed ? `${summary.markerLabel} !` : summary.markerLabel,
     tone: sanctionListed ? 'warning' : summary.isUsable ? usableTone : 'muted',
-    accessibilityLabel: joinFacts(name, summary.price, summary.availability),
+    accessibilityLabel: joinFacts(
+      name,
+      summary.price,
+      summary.availability,
+      sanctionListed && i18n.t('station.sanctioned'),
+    ),
   };
 }
 
@@ -43,6 +51,7 @@ function stationMarker(station, summary, isFirst) {
 export function NearbyMap({
   stations,
   summarize,
+  home,
   centre,
   radiusKm,
   onSearch,
@@ -60,12 +69,15 @@ export function NearbyMap({
     [lat, lng, radiusKm],
   );
 
-  const index = useMemo(() => indexStations(stations), [stations]);
+  const first = stations.find(station => summarize(station).isUsable);
+  const index = useMemo(
+    () => indexStations(stations, first),
+    [stations, first],
+  );
   const groups = useMemo(
     () => (viewport ? index.groupsIn(viewport) : []),
     [index, viewport],
   );
-  const first = stations.find(station => summarize(station).isUsable);
   const markers = groups.map(({ station, ...cluster }) =>
     station
       ? stationMarker(station, summarize(station), station === first)
@@ -80,7 +92,7 @@ export function NearbyMap({
     markers.push({
       id: 'here',
       kind: 'here',
-      tone: 'best',
+      tone: 'muted',
       lat: origin.lat,
       lng: origin.lng,
       accessibilityLabel: t('home.here'),
@@ -102,10 +114,9 @@ export function NearbyMap({
     if (settled.byUser) setRegion(undefined);
   }
   function returnToOrigin() {
-    if (source !== 'gps') navigation.navigate('Region');
-    else refresh();
+    refresh();
     onSearch(null);
-    setRegion(regionAround(origin, radiusKm));
+    setRegion(regionAround(home, radiusKm));
   }
 
   const isAway =
@@ -139,7 +150,7 @@ export function NearbyMap({
           icon={
             source === 'gps' ? 'crosshairs-gps' : 'map-marker-radius-outline'
           }
-          label={t(source === 'gps' ? 'home.backToMe' : 'region.title')}
+          label={t(source === 'gps' ? 'home.backToMe' : 'home.backToRegion')}
           onPress={returnToOrigin}
         />
       </View>

@@ -3,6 +3,7 @@ import { SPACE } from '@/config/theme';
 
 export const styles = StyleSheet.create({
   fill: { flex: 1 },
+  shrinking: { flexShrink: 1 },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -41,7 +41,7 @@ function PermissionStep({ name, icon, busy, onAllow, onSkip }) {
   return (
     <ScreenFrame topInset footer={footer}>
       <View style={styles.pitch}>
-        <Avatar.Icon icon={icon} size={72} />
+        <Avatar.Icon icon={icon} size={72} color={colors.onPrimary} />
         <Text variant="headlineMedium" role="heading">
           {t(`onboarding.${name}.title`)}
         </Text>

@@ -62,6 +62,7 @@ export function ReportScreen({
       <Text variant="titleLarge">{station.name}</Text>
       <FormChoices
         control={control}
+        paired
         name="type"
         label={t('report.type')}
         options={REPORT_TYPES.map(value => ({

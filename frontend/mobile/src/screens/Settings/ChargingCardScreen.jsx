@@ -8,6 +8,9 @@ import { SPACE } from '@/config/theme';
 import { useFees } from '@/hooks/useCatalog';
 import { useSettings } from '@/hooks/useSettings';
 
+// The ministry runs chargers too, under this code of the feed. Its card has a row of its own.
+const MINISTRY_OPERATOR = 'ME';
+
 export function ChargingCardScreen({ navigation }) {
   const { t } = useTranslation();
   const { card: chosen, change } = useSettings();
@@ -49,9 +52,9 @@ export function ChargingCardScreen({ navigation }) {
       <Caption style={styles.hint}>{t('settings.cardHints.member')}</Caption>
       <ServerData query={fees}>
         {({ operators }) =>
-          operators.map(({ id, name }) =>
-            row({ type: 'member', operator: id }, name),
-          )
+          operators
+            .filter(({ id }) => id !== MINISTRY_OPERATOR)
+            .map(({ id, name }) => row({ type: 'member', operator: id }, name))
         }
       </ServerData>
     </ScreenFrame>

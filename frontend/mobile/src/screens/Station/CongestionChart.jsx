@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useTheme } from 'react-native-paper';
 import { Circle, G, Rect, Text } from 'react-native-svg';
+import { AxisText } from '@/components/common/AxisText';
 import { FONTS } from '@/config/theme';
 import { ChartFrame } from './ChartFrame';
 
@@ -86,16 +87,14 @@ export function CongestionChart({ hourlyBusy, currentHour }) {
               );
             })}
             {LABELLED_HOURS.map(hour => (
-              <Text
+              <AxisText
                 key={hour}
                 x={hour * slot + BAR_GAP / 2}
                 y={HEIGHT - 4}
-                fill={colors.onSurfaceVariant}
-                fontFamily={FONTS.regular}
-                fontSize={12}
+                textAnchor="start"
               >
                 {t('station.hour', { hour })}
-              </Text>
+              </AxisText>
             ))}
           </>
         );

@@ -2,12 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { useTheme } from 'react-native-paper';
 import { Circle, G, Line, Polyline, Rect, Text } from 'react-native-svg';
 import { DAY_MS, koreanDate } from '#rules';
+import { AxisText } from '@/components/common/AxisText';
 import { FONTS } from '@/config/theme';
 import { formatDate, formatDay, formatNumber, formatWon } from '@/utils/format';
+import { roundTicks } from '@/utils/roundTicks';
 import { ChartFrame } from './ChartFrame';
 
 const HEIGHT = 200;
 const PLOT = { left: 44, right: 8, top: 44, bottom: 172 };
+// Gives a flat price an axis to sit in.
+const MARGIN_WON = 5;
 const PIN = { width: 128, height: 26 };
 
 /** A price over the last `days`, with the latest one pinned above it. */
@@ -20,15 +24,10 @@ export function TrendChart({ points, days }) {
   const [lowest, highest] = [Math.min(...prices), Math.max(...prices)];
   const latest = points.at(-1);
   const pinned = `${latest.date === today ? t('station.today') : formatDay(latest.date)} ${formatWon(latest.won)}`;
+  const ticks = roundTicks(lowest - MARGIN_WON, highest + MARGIN_WON, 4);
   const yOf = won =>
     PLOT.bottom -
-    (PLOT.bottom - PLOT.top) *
-      (highest === lowest ? 0.5 : (won - lowest) / (highest - lowest));
-  const axisText = {
-    fill: colors.onSurfaceVariant,
-    fontFamily: FONTS.regular,
-    fontSize: 12,
-  };
+    ((PLOT.bottom - PLOT.top) * (won - ticks[0])) / (ticks.at(-1) - ticks[0]);
 
   return (
     <ChartFrame
@@ -52,9 +51,7 @@ export function TrendChart({ points, days }) {
         );
         return (
           <>
-            {[
-              ...new Set([lowest, Math.round((lowest + highest) / 2), highest]),
-            ].map(won => (
+            {ticks.map(won => (
               <G key={won}>
                 <Line
                   x1={PLOT.left}
@@ -63,22 +60,17 @@ export function TrendChart({ points, days }) {
                   y2={yOf(won)}
                   stroke={colors.outlineVariant}
                 />
-                <Text
-                  {...axisText}
-                  x={PLOT.left - 6}
-                  y={yOf(won) + 4}
-                  textAnchor="end"
-                >
+                <AxisText x={PLOT.left - 6} y={yOf(won) + 4} textAnchor="end">
                   {formatNumber(won)}
-                </Text>
+                </AxisText>
               </G>
             ))}
-            <Text {...axisText} x={PLOT.left} y={HEIGHT - 6}>
+            <AxisText x={PLOT.left} y={HEIGHT - 6} textAnchor="start">
               {formatDate(firstDay)}
-            </Text>
-            <Text {...axisText} x={right} y={HEIGHT - 6} textAnchor="end">
+            </AxisText>
+            <AxisText x={right} y={HEIGHT - 6} textAnchor="end">
               {formatDate(today)}
-            </Text>
+            </AxisText>
             <Polyline
               points={points
                 .map(({ date, won }) => `${xOf(date)},${yOf(won)}`)

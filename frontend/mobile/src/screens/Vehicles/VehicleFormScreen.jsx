@@ -139,6 +139,7 @@ export function VehicleFormScreen({ navigation, route }) {
     <ScreenFrame footer={footer}>
       <FormChoices
         control={control}
+        paired
         name="powertrain"
         label={t('vehicles.powertrain')}
         options={termOptions('powertrain', POWERTRAINS)}
@@ -173,6 +174,7 @@ export function VehicleFormScreen({ navigation, route }) {
           <FormChoices
             multiple
             control={control}
+            paired
             name="connectors"
             label={t('vehicles.connectors')}
             options={termOptions('connector', CONNECTORS)}

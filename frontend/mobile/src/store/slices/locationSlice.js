@@ -3,7 +3,7 @@ import { createSlice } from '@reduxjs/toolkit';
 const isInKorea = ({ lat, lng }) =>
   lat > 33 && lat < 38.7 && lng > 124.5 && lng < 132;
 
-// Never saved: the app keeps no history of positions.
+// Never saved: an old fix must not pass for where the car is now.
 export const locationSlice = createSlice({
   name: 'location',
   initialState: { permission: null, position: null, locating: true },

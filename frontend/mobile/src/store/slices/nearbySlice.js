@@ -14,6 +14,7 @@ export const nearbySlice = createSlice({
   initialState: {
     kind: null,
     sort: 'price',
+    lastCentre: null,
     filters: { fuel: {}, charge: {} },
   },
   reducers: {
@@ -22,6 +23,9 @@ export const nearbySlice = createSlice({
     },
     sortChosen(state, { payload: sort }) {
       state.sort = sort;
+    },
+    centreSearched(state, { payload: centre }) {
+      state.lastCentre = centre;
     },
     filtersChosen(state, { payload: { kind, filters } }) {
       state.filters[kind] = filters;
@@ -38,7 +42,8 @@ export const nearbySlice = createSlice({
     ),
 });
 
-export const { kindChosen, sortChosen, filtersChosen } = nearbySlice.actions;
+export const { centreSearched, kindChosen, sortChosen, filtersChosen } =
+  nearbySlice.actions;
 
 export const selectNearbyChoices = createSelector(
   [state => state.nearby, selectActiveVehicle],
@@ -55,6 +60,7 @@ export const selectNearbyChoices = createSelector(
     return {
       kind,
       sort: nearby.sort,
+      lastCentre: nearby.lastCentre,
       fuelType: nearby.filters.fuel.fuelType ?? usualFuel,
       defaults,
       filters: { ...defaults, ...nearby.filters[kind] },
