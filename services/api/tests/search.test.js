@@ -134,6 +134,10 @@ describe('GET /places', () => {
     expect(await search('달걀마을')).toHaveLength(1);
   });
 
+  test('a place far from every listed town is given no region', async () => {
+    expect((await search('인천공항'))[0].region).toBe('');
+  });
+
   test('a place stays in the list at every keystroke of its name, and by its initials', async () => {
     const names = [
       '부산광역시',

@@ -11,6 +11,7 @@ import {
 } from './placeKinds.js';
 
 const ROMANIZED_FROM_IMPORTANCE = 58;
+const REGION_REACH_DEGREES = 0.27; // 30 km
 const RELISTED_WITHIN_KM = 2;
 const BUSTLE_CELLS_PER_DEGREE = 5;
 
@@ -24,20 +25,24 @@ function tidied(place) {
     : place;
 }
 
-/** Names a position's region after the nearest town whose region is known, or else the nearest city. */
-function regionFinder(places) {
-  const atLevel = name => places.filter(place => levelOf(place).name === name);
-  const towns = atLevel('town').filter(({ region }) => region);
-  const known = towns.length
-    ? towns
-    : atLevel('city').map(city => ({ ...city, region: city.name }));
-  if (known.length === 0) return () => '';
-  const eastScale = Math.cos((known[0].lat * Math.PI) / 180);
-  const index = new Flatbush(known.length);
-  for (const { lat, lng } of known) index.add(lng * eastScale, lat);
+function nearestFinder(places) {
+  if (places.length === 0) return () => undefined;
+  const eastScale = Math.cos((places[0].lat * Math.PI) / 180);
+  const index = new Flatbush(places.length);
+  for (const { lat, lng } of places) index.add(lng * eastScale, lat);
   index.finish();
   return ({ lat, lng }) =>
-    known[index.neighbors(lng * eastScale, lat, 1)[0]].region;
+    places[index.neighbors(lng * eastScale, lat, 1, REGION_REACH_DEGREES)[0]];
+}
+
+/** Names a position's region after a nearby town whose region is known, or else a nearby city. */
+function regionFinder(areas) {
+  const atLevel = name => areas.filter(area => levelOf(area).name === name);
+  const townNear = nearestFinder(
+    atLevel('town').filter(({ region }) => region),
+  );
+  const cityNear = nearestFinder(atLevel('city'));
+  return place => townNear(place)?.region ?? cityNear(place)?.name ?? '';
 }
 
 function regionOf(place, regionAt) {

@@ -6,6 +6,7 @@ const PROVINCE = { name: 'province', reachKm: 150 };
 const CITY = { name: 'city', reachKm: 35 };
 const BOROUGH = { name: 'borough', reachKm: 8 };
 const TOWN = { name: 'town', reachKm: 8 };
+const ROAD = { name: 'road', reachKm: 30 };
 const SPOT = { name: 'spot', reachKm: 1.5 };
 
 /** Importance, 0 to 100, is how likely a driver is to mean a place of that kind. */
@@ -27,7 +28,7 @@ const KINDS = [
   ],
   [40, SPOT, 'halt bus_station aquarium water_park townhall college restArea'],
   [36, SPOT, 'museum ferry_terminal marketplace golf_course'],
-  [32, SPOT, 'road'],
+  [32, ROAD, 'road'],
   [26, SPOT, 'park hospital'],
   [22, TOWN, 'village hamlet'],
   [20, SPOT, 'fuel charge'],
@@ -48,7 +49,7 @@ export const importanceOf = ({ kind }) =>
 
 export const levelOf = ({ kind }) => (BY_KIND.get(kind) ?? OTHER_KIND).level;
 
-export const isArea = place => levelOf(place) !== SPOT;
+export const isArea = place => ![SPOT, ROAD].includes(levelOf(place));
 
 export const isRailStation = ({ kind }) =>
   kind === 'station' || kind === 'halt';
