@@ -1,15 +1,11 @@
 export const en = {
   title: { fuel: 'Fuel prices', charge: 'Chargers', combined: 'Favorites' },
   asOf: 'As of {{time}}',
-  free: '{{available}}/{{total}} free',
-  noMatchingCharger: 'No charger fits your vehicle',
   empty: 'Save a station as a favorite to see it here.',
 };
 
 export const ko = {
   title: { fuel: '주유소 가격', charge: '충전소', combined: '즐겨찾기' },
   asOf: '{{time}} 기준',
-  free: '{{available}}/{{total}}대 가능',
-  noMatchingCharger: '내 차에 맞는 충전기 없음',
   empty: '즐겨찾기에 저장하면 여기에 표시돼요.',
 };

@@ -1,16 +1,14 @@
+import dayjs from 'dayjs';
 import {
-  countChargers,
-  currentStatus,
-  dayChangeWon,
-  FUEL_PRICE_LIFETIME_MS,
-  FUEL_TYPES,
   chargerMatches,
+  currentStatus,
+  FUEL_PRICE_LIFETIME_MS,
   STATUS_LIFETIME_MS,
 } from '#rules';
 import { i18n } from '@/i18n';
 import { formatPriceMove } from '@/utils/alertText';
-import { formatDay, formatWon, joinFacts } from '@/utils/format';
-import dayjs from 'dayjs';
+import { formatDay, joinFacts } from '@/utils/format';
+import { fuelToShow, summarize } from '@/utils/stationSummary';
 
 /** Raise it, here and in Snapshot.kt and Snapshot.swift, when a key changes its name or meaning. */
 const FORMAT_VERSION = 1;
@@ -36,26 +34,20 @@ export function favoritesByPanel(favorites) {
 }
 
 function fuelFacts(favorite, station) {
-  const fuelType =
-    favorite.fuelType ?? FUEL_TYPES.find(type => station.prices[type]);
-  const won = station.prices[fuelType];
-  const change = dayChangeWon(station, fuelType);
+  const fuelType = favorite.fuelType ?? fuelToShow(station);
+  const { price, changeWon } = summarize(station, { fuelType });
   return {
+    value: price,
     detail: joinFacts(
       fuelType && i18n.t(`terms.fuelType.${fuelType}`),
-      change && formatPriceMove(change),
+      changeWon && formatPriceMove(changeWon),
     ),
-    ...(won && {
-      value: formatWon(won),
-      expiresAt: Date.parse(station.updatedAt) + FUEL_PRICE_LIFETIME_MS,
-    }),
+    expiresAt: Date.parse(station.updatedAt) + FUEL_PRICE_LIFETIME_MS,
   };
 }
 
 /** The count stands until the oldest status in it is 30 minutes old. */
 function chargeFacts(station, need, now) {
-  const detail = station.operatorName ?? '';
-  const { available, total } = countChargers(station.chargers, need, now);
   const statusTimes = station.chargers
     .filter(
       charger =>
@@ -63,12 +55,10 @@ function chargeFacts(station, need, now) {
         currentStatus(charger, now) !== 'unknown',
     )
     .map(({ statusAt }) => Date.parse(statusAt));
-  if (total === 0) return { detail: i18n.t('widgets.noMatchingCharger') };
-  if (statusTimes.length === 0) return { detail };
   return {
-    detail,
-    value: i18n.t('widgets.free', { available, total }),
-    expiresAt: Math.min(...statusTimes) + STATUS_LIFETIME_MS,
+    value: summarize(station, { need, now }).availability,
+    detail: station.operatorName,
+    expiresAt: Math.min(now, ...statusTimes) + STATUS_LIFETIME_MS,
   };
 }
 

@@ -4,16 +4,14 @@ import { Text, TouchableRipple } from 'react-native-paper';
 import { Caption } from '@/components/common/Caption';
 import { formatRemaining } from '@/utils/alertText';
 import { formatWon, joinFacts } from '@/utils/format';
+import { provinceOf } from './regionList';
 import { styles } from './styles';
 
-export function RegionRow({
-  region: { regionName, province, status, remaining },
-  amount,
-  onPress,
-}) {
+export function RegionRow({ region, amount, onPress }) {
   const { t } = useTranslation();
+  const { regionName, status, remaining } = region;
   const facts = joinFacts(
-    province !== regionName && province,
+    provinceOf(region),
     t(`subsidy.status.${status ?? 'unknown'}`),
   );
   const total = amount && formatWon(amount.totalWon);

@@ -7,14 +7,14 @@ import { NotificationsOffNotice } from '@/components/common/NotificationsOffNoti
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { formatRemaining } from '@/utils/alertText';
 import { formatTime, joinFacts } from '@/utils/format';
+import { provinceOf } from './regionList';
 import { styles } from './styles';
 
 /** One region's intake. The status is its own fact: a closed region can still list units. */
 export function RegionSummary({ region, subsidy, onShowMine }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { regionCode, regionName, province, status, remaining, updatedAt } =
-    region;
+  const { regionCode, regionName, status, remaining, updatedAt } = region;
   const isMine = regionCode === subsidy.myRegionCode;
   const watched = subsidy.isWatched(regionCode);
   const statusColor =
@@ -24,10 +24,7 @@ export function RegionSummary({ region, subsidy, onShowMine }) {
   return (
     <View style={styles.block}>
       <Caption>
-        {joinFacts(
-          isMine && t('subsidy.myRegion'),
-          province !== regionName && province,
-        )}
+        {joinFacts(isMine && t('subsidy.myRegion'), provinceOf(region))}
       </Caption>
       <Text variant="headlineSmall" role="heading">
         {regionName}

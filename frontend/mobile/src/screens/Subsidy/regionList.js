@@ -19,3 +19,7 @@ export function listRegions(regions, { search, order, amounts }) {
     )
     .sort((first, second) => figureOf(second) - figureOf(first));
 }
+
+/** The province, unless the region's own name already says it. */
+export const provinceOf = ({ province, regionName }) =>
+  province && !regionName.startsWith(province) ? province : null;

@@ -1,22 +1,24 @@
 import { createAction } from '@reduxjs/toolkit';
 import { onNotificationTap } from '@/device/notifications';
 import { alertsReceived } from '@/store/slices/alertsSlice';
+import { inboxQuery, recallsQuery, subsidiesQuery } from '../announcements';
 import { keepInStep } from '../keepInStep';
 import { ALERTS_TOPIC, pushChannel } from '../pushChannel';
 import { refreshQueries } from '../queries';
+import { stationQuery, stationsByIdQuery } from '../stations';
 import { openAlert } from './opening';
 import { catchUp, recordAlert } from './receiving';
 
 export { openAlert, recordAlert };
 
-const STATION_QUERIES = ['station', 'stationsById'];
+const STATION_QUERIES = [stationQuery, stationsByIdQuery];
 const OUTDATED_BY = {
   priceChange: STATION_QUERIES,
   targetPrice: STATION_QUERIES,
   freeSlot: STATION_QUERIES,
-  subsidy: ['subsidies'],
-  recall: ['recalls'],
-  inbox: ['inbox'],
+  subsidy: [subsidiesQuery],
+  recall: [recallsQuery],
+  inbox: [inboxQuery],
 };
 
 const alertsMayWait = createAction('alerts/mayWait');
@@ -28,10 +30,11 @@ export const alerts = {
     listen({
       actionCreator: alertsReceived,
       effect({ payload }) {
-        const names = new Set(
-          payload.alerts.flatMap(({ type }) => OUTDATED_BY[type] ?? []),
+        const outdated = payload.alerts.flatMap(
+          ({ type }) => OUTDATED_BY[type] ?? [],
         );
-        if (names.size > 0) dispatch(refreshQueries(...names));
+        if (outdated.length > 0)
+          dispatch(refreshQueries(...outdated.map(({ name }) => name)));
       },
     });
 
