@@ -8,6 +8,9 @@ import { serveSockets } from './sockets.js';
 const KEEP_ALIVE_MS = 75_000;
 const CLOSE_GRACE_MS = 5000;
 
+/** After a restart every phone's socket reconnects at once. */
+const BACKLOG = 4096;
+
 const ANY_ADDRESS = { '0.0.0.0': '127.0.0.1', '::': '::1' };
 
 function urlOf({ address, port }) {
@@ -21,7 +24,10 @@ export async function listen(service, options) {
   const app = createApp(service, options);
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, app);
   const closeSockets = await serveSockets(server, service);
-  await once(server.listen(port, host), 'listening').catch(cause => {
+  await once(
+    server.listen({ port, host, backlog: BACKLOG }),
+    'listening',
+  ).catch(cause => {
     closeSockets();
     const message = `Cannot listen on ${host}:${port} (${cause.code}). Set another PORT or HOST.`;
     throw new Error(message, { cause });

@@ -1,7 +1,7 @@
 import { PassThrough } from 'node:stream';
 import { Router } from 'express';
 import jwt from 'jsonwebtoken';
-import { oneEachTurn } from '#api/http/limits.js';
+import { oneAtATime } from '#api/http/limits.js';
 import { httpClient } from './support/httpClient.js';
 import { setUpApi } from './support/describedApi.js';
 import { mountedRoutes } from './support/mountedRoutes.js';
@@ -151,7 +151,7 @@ describe('limits', () => {
   });
 
   test('calls past what can wait their turn are refused at once, and later ones are served', async () => {
-    const inTurn = oneEachTurn(2);
+    const inTurn = oneAtATime(2);
     const ask = () =>
       new Promise(resolve => inTurn({}, {}, () => resolve('served'))).catch(
         ({ status }) => status,

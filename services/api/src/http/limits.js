@@ -51,19 +51,32 @@ const BUSY = new ApiError(
   { retryAfterS: 1 },
 );
 
+/** The share of a call's time that is then left to others. */
+const REST_SHARE = 0.5;
+
 /**
- * For calls that compute on the event loop. One runs in each turn, so that alerts and other calls
- * get through between them, and past `maxWaiting` they are refused at once.
+ * For calls that compute on the event loop. They run one at a time, and past `maxWaiting` are refused
+ * at once. A rest follows each, because a turn of the loop accepts only one connection and moves the
+ * embedded database on by one statement, so back-to-back calls would starve both.
  */
-export function oneEachTurn(maxWaiting) {
+export function oneAtATime(maxWaiting) {
   const waiting = [];
+  let isBusy = false;
+
   function admit() {
-    const next = waiting.shift();
-    if (waiting.length > 0) setImmediate(admit);
-    next();
+    isBusy = waiting.length > 0;
+    if (!isBusy) return;
+    const start = performance.now();
+    waiting.shift()();
+    const restMs = (performance.now() - start) * REST_SHARE;
+    if (restMs < 1) setImmediate(admit);
+    else setTimeout(admit, restMs);
   }
+
   return (_request, _response, next) => {
     if (waiting.length >= maxWaiting) throw BUSY;
-    if (waiting.push(next) === 1) setImmediate(admit);
+    waiting.push(next);
+    if (!isBusy) setImmediate(admit);
+    isBusy = true;
   };
 }

@@ -18,12 +18,12 @@ export const usersAlertedAfter = (db, after) =>
     .execute();
 
 /**
- * A user's alerts in an id range, oldest first. `stands` is what the database knows of whether each
+ * A user's alerts after an id, oldest first. `stands` is what the database knows of whether each
  * still holds: no later one of its kind, still wanted, and its region, recall or item unchanged.
  */
-export async function readAlerts(db, userId, { after, upTo, limit }) {
+export async function readAlerts(db, userId, after, limit) {
   const page = owner => sql`(
-    SELECT * FROM alerts WHERE ${owner} AND id > ${after} AND id <= ${upTo} ORDER BY id LIMIT ${limit})`;
+    SELECT * FROM alerts WHERE ${owner} AND id > ${after} ORDER BY id LIMIT ${limit})`;
   const { rows } = await sql`
     SELECT a.id, a.type, a.target_id, a.data, a.created_at,
       NOT EXISTS (

@@ -15,7 +15,7 @@ import {
   REQUIRED,
   TREND_DAYS,
 } from '#rules';
-import { oneEachTurn } from '../http/limits.js';
+import { oneAtATime } from '../http/limits.js';
 import { validated } from '../http/validated.js';
 import { nearbyCharge, nearbyFuel } from '../services/nearby.js';
 import {
@@ -74,7 +74,7 @@ function readQuery(schema, query) {
 
 export function stationRoutes(service) {
   const { mirror } = service;
-  const inTurn = oneEachTurn(MAX_WAITING_QUERIES);
+  const inTurn = oneAtATime(MAX_WAITING_QUERIES);
   return Router()
     .get('/stations/fuel', inTurn, ({ query }, response) => {
       response.json(

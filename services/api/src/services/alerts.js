@@ -18,11 +18,9 @@ const HOLDS = {
 
 /** A page of the user's alerts after a cursor. With no cursor it gives the one to start from. */
 export async function alertsAfter({ db, changes, mirror }, userId, after) {
-  const upTo = await lastAlertId(db);
-  const rows =
-    after === undefined
-      ? []
-      : await readAlerts(db, userId, { after, upTo, limit: PAGE + 1 });
+  if (after === undefined)
+    return { cursor: String(await lastAlertId(db)), more: false, alerts: [] };
+  const rows = await readAlerts(db, userId, after, PAGE + 1);
   // Judged against a mirror that lacked its own change, a new alert would read as no longer true.
   if (rows.some(({ type }) => type in HOLDS)) await changes.caughtUp();
 
@@ -31,6 +29,9 @@ export async function alertsAfter({ db, changes, mirror }, userId, after) {
     id: String(alert.id),
     stillTrue: stands && (HOLDS[alert.type]?.(mirror, alert) ?? true),
   }));
-  const more = rows.length > PAGE;
-  return { cursor: more ? alerts.at(-1).id : String(upTo), more, alerts };
+  return {
+    cursor: alerts.at(-1)?.id ?? String(after),
+    more: rows.length > PAGE,
+    alerts,
+  };
 }
