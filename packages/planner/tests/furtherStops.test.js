@@ -271,35 +271,37 @@ test('along one road, the chain equals the best of all chains', async () => {
   expect([...lengths]).toEqual(expect.arrayContaining([undefined, 0, 1, 2, 3]));
 });
 
-test('among a thousand stations, a single further stop is the cheapest of them all', async () => {
-  // The road turns back on itself, so straight lines make hundreds look better than they are.
+test('among hundreds of stations, a single further stop is the cheapest of them all', async () => {
+  // The road turns back on itself, so straight lines make the second row look better than it is.
   const map = asciiMap(
     `
-    abcdefghijklmnopqrstuvwxyzABCDE
-    ZYXWVUTSRQPONMLKJIHGF0123456789`,
-    {
-      abcdefghijklmnopqrstuvwxyzABCDE9876543210FGHIJKLMNOPQRSTUVWXYZ: 'primary',
-    },
+    abcdefghijklm
+    MLKJIHGFEDCBA${'\n'.repeat(21)}    z`,
+    { abcdefghijklmABCDEFGHIJKLMz: 'primary' },
     { cellMetres: 12_000 },
   );
-  const [west, east] = [map.at('d'), map.at('E')];
-  const others = Array.from({ length: 1000 }, (_, at) =>
-    fuelStation(
-      `S${at}`,
-      { lat: west.lat, lng: west.lng + ((east.lng - west.lng) * at) / 1000 },
-      1400 + ((at * 7919) % 600),
-    ),
-  );
+  const row = (from, to) =>
+    Array.from({ length: 350 }, (_, at) => {
+      const lng =
+        map.at(from).lng + ((map.at(to).lng - map.at(from).lng) * at) / 350;
+      return fuelStation(
+        `${from}${at}`,
+        { lat: map.at(from).lat, lng },
+        1400 + ((at * 7919) % 600),
+      );
+    });
+  const others = [...row('k', 'm'), ...row('M', 'G')];
   const first = fuelStation('first', map.at('b'), 1000);
-  const furtherAmong = async stations =>
-    (await plannerOn(map, { fuel: [first, ...stations] }))('a', 'Z').recommended
-      .furtherStops;
+  const optionAmong = async stations =>
+    (await plannerOn(map, { fuel: [first, ...stations] }))('a', 'z')
+      .recommended;
 
   const singly = [];
-  for (const station of others.slice(700))
-    singly.push(
-      ...(await furtherAmong([station])).filter(stop => stop.atKm > 300),
-    );
-  const cheapest = singly.sort((a, b) => a.costWon - b.costWon)[0];
-  expect(await furtherAmong(others)).toEqual([cheapest]);
+  for (const station of others) singly.push(await optionAmong([station]));
+  const finishing = singly
+    .filter(option => option.canFinish)
+    .flatMap(option => option.furtherStops);
+  const [cheapest] = finishing.sort((a, b) => a.costWon - b.costWon);
+  expect(cheapest.stopStationId).toMatch(/^k/);
+  expect((await optionAmong(others)).furtherStops).toEqual([cheapest]);
 });

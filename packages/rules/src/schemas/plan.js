@@ -19,7 +19,9 @@ const levelsShape = {
   targetPct: requiredNumberField(LEVEL_RANGE).test(
     'aboveLevel',
     { code: 'aboveLevel' },
-    (targetPct, { parent }) => !(targetPct <= parent.levelPct),
+    // A level that is itself out of range has its own error.
+    (targetPct, { parent: { levelPct } }) =>
+      !(targetPct <= levelPct && levelPct <= LEVEL_RANGE.max),
   ),
 };
 

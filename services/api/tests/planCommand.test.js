@@ -1,0 +1,126 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { savePlaces } from '#api/ingest/index.js';
+import { openStore } from '#api/store.js';
+import { freshSettings } from './support/freshSettings.js';
+import { runCommand, startServerProcess } from './support/serverProcess.js';
+import {
+  CENTRE,
+  kmNorth,
+  worldOf,
+  writeNorthRoad,
+} from './support/smallWorld.js';
+
+const FUEL = '--fuel gasoline --tank 50 --economy 12';
+const BATTERY = '--battery 60 --efficiency 5';
+const TRIP = `--from ${CENTRE.lat},${CENTRE.lng} --to 북녘 --level 20 --target 80`;
+
+let fresh;
+const plan = (flags, env = fresh.env) =>
+  runCommand(env, 'plan', ...flags.split(' '));
+
+beforeAll(async () => {
+  fresh = await freshSettings();
+  const store = await openStore(fresh.settings);
+  const world = worldOf(store);
+  await world.addFuel([
+    {
+      id: 'F1',
+      name: '길가 주유소',
+      ...kmNorth(50),
+      prices: { gasoline: 1600 },
+    },
+  ]);
+  await world.addCharge([{ id: 'C1', ...kmNorth(20) }]);
+  await world.write(savePlaces, [
+    { name: '북녘시', kind: 'city', ...kmNorth(100) },
+  ]);
+  await store.close();
+});
+
+afterAll(() => fresh.discard());
+
+test('with stations but no roads, it says what to import and does not use the sample world', async () => {
+  expect(await plan(`${TRIP} ${FUEL}`)).toMatchObject({
+    code: 1,
+    stdout: '',
+    stderr: expect.stringContaining('evfuel import roads'),
+  });
+});
+
+test('with no server, it prints a table from the imported data', async () => {
+  await writeNorthRoad(fresh.settings);
+  const { code, stdout } = await plan(`${TRIP} ${FUEL}`);
+  expect(code).toBe(0);
+  expect(stdout).toMatch(
+    /to 북녘시.*\n\n +Recommended +Highway-first\nStop +길가 주유소 +길가 주유소\n/,
+  );
+  expect(stdout).toMatch(/^Cost +48,000 won +48,000 won$/m);
+  expect(stdout).not.toContain('Sample');
+});
+
+describe('with a server running', () => {
+  let server;
+  beforeAll(async () => {
+    server = await startServerProcess(fresh.env);
+  });
+  afterAll(() => server.stop());
+
+  test('--json gives the reply for an EV, at fast chargers by default', async () => {
+    const { options } = JSON.parse(
+      (await plan(`${TRIP} ${BATTERY} --card ministry --json`)).stdout,
+    );
+    expect(options[0]).toMatchObject({
+      stopStationId: 'C1',
+      amount: 36,
+      need: { speed: 'fast' },
+    });
+  });
+
+  test('the flags of both make a plug-in hybrid', async () => {
+    const { stdout } = await plan(
+      `${TRIP} ${FUEL} ${BATTERY} --battery-level 50`,
+    );
+    expect(stdout).toMatch(/^Buys +18 kWh/m);
+    expect(stdout).toMatch(/^ +charge +C1 충전소 .* better$/m);
+  });
+
+  test('with no eligible stop it lists the nearest', async () => {
+    const { stdout } = await plan(`${TRIP} ${FUEL} --level 0`);
+    expect(stdout).toMatch(
+      /Not enough range for any station on this route.*\n.*\n +길가 주유소 +F1 +50 km/,
+    );
+  });
+
+  test('an unknown place is named', async () => {
+    expect(await plan(`${TRIP} ${FUEL} --to 없는곳`)).toMatchObject({
+      code: 1,
+      stderr: expect.stringContaining('No place is called "없는곳"'),
+    });
+  });
+});
+
+test.each([
+  [`${FUEL} --tank 10`, '--tank: Must be a number from 20 to 150'],
+  [
+    '--tank 50 --economy 12',
+    '--fuel: Must be one of gasoline, premium, diesel, lpg',
+  ],
+  [`${BATTERY} --connectors usb`, '--connectors: Must be one of'],
+  [`${FUEL} --from 127,37`, '--from: Must be a number from -90 to 90'],
+])('%s is refused by the name of its flag', async (flags, message) => {
+  expect(await plan(`${TRIP} ${flags}`)).toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining(message),
+  });
+});
+
+test('with nothing imported, it plans on the sample world and says so', async () => {
+  const dataDir = path.join(fresh.env.DATA_DIR, 'unused');
+  const { stdout } = await plan(
+    `--from 서울 --to 부산 --level 20 --target 80 ${FUEL}`,
+    { DATA_DIR: dataDir, DATABASE_URL: '' },
+  );
+  expect(stdout).toMatch(/^Sample data: .*Recommended +Highway-first/s);
+  expect(existsSync(dataDir)).toBe(false);
+}, 300_000);

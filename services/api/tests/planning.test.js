@@ -1,0 +1,250 @@
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
+import { readFileSync, renameSync, writeFileSync } from 'node:fs';
+import {
+  confirmChargers,
+  saveFees,
+  saveFuelPositions,
+  savePlaces,
+} from '#api/ingest/index.js';
+import { WAITING_PER_WORKER } from '#api/planning/workerPool.js';
+import { buildGraph, writeGraph } from '#roads';
+import { HOUR_MS } from '#rules';
+import { eventually } from './support/serverProcess.js';
+import {
+  CENTRE,
+  charger,
+  kmNorth,
+  tripNorth,
+  worldOf,
+  writeNorthRoad,
+} from './support/smallWorld.js';
+import { startTestService } from './support/testService.js';
+
+const EV = {
+  vehicle: {
+    powertrain: 'EV',
+    batteryKWh: 60,
+    kmPerKWh: 5,
+    connectors: ['dcCombo'],
+  },
+};
+
+let api, driver, world;
+const planningThreads = [];
+const noteThread = ({ worker }) => planningThreads.push(worker);
+
+const plan = more => driver.post('/routes/plan', tripNorth(100, more));
+const stopOf = async more => (await plan(more)).body.options[0];
+
+function replaceGraphFile(bytes) {
+  const { graphFile } = api.service.settings;
+  writeFileSync(`${graphFile}.new`, bytes);
+  renameSync(`${graphFile}.new`, graphFile);
+}
+
+beforeAll(async () => {
+  api = await startTestService({
+    settings: { planWorkers: 1, logLevel: 'silent' },
+  });
+  subscribe('worker_threads', noteThread);
+  driver = await api.guest();
+  world = worldOf(api.service);
+  await world.addFuel([
+    { id: 'F1', ...kmNorth(10), prices: { gasoline: 1700 } },
+    { id: 'F2', ...kmNorth(50), prices: { gasoline: 1600 } },
+  ]);
+  await world.addCharge([
+    { id: 'C1', ...kmNorth(10), chargers: [charger('01'), charger('02')] },
+    { id: 'C2', ...kmNorth(20) },
+  ]);
+});
+
+afterAll(async () => {
+  unsubscribe('worker_threads', noteThread);
+  await api.close();
+});
+
+// These run in order: the service starts with no roads.
+describe('the road graph', () => {
+  const expectRefusals = async cause => {
+    const refusal = {
+      status: 503,
+      body: { error: { message: expect.stringMatching(cause) } },
+    };
+    expect(await api.anonymous.get('/health')).toMatchObject(refusal);
+    expect(await plan()).toMatchObject(refusal);
+  };
+
+  test('when missing, health and plans name the command to run', async () => {
+    await expectRefusals(/evfuel import roads/);
+  });
+
+  test('when corrupt, they say so', async () => {
+    const elsewhere = { graphFile: `${api.service.settings.graphFile}.good` };
+    await writeNorthRoad(elsewhere);
+    const bytes = readFileSync(elsewhere.graphFile);
+    bytes[bytes.length >> 1] ^= 0xff;
+    replaceGraphFile(bytes);
+    await eventually(() => expectRefusals(/is corrupt/));
+  });
+
+  test('is picked up while the service runs, with the stations that came before it', async () => {
+    await writeNorthRoad(api.service.settings);
+    await eventually(async () =>
+      expect((await api.anonymous.get('/health')).status).toBe(200),
+    );
+    expect((await plan()).body).toMatchObject({
+      id: expect.any(String),
+      sample: false,
+      options: ['recommended', 'highway'].map(kind => ({
+        kind,
+        stopStationId: 'F2',
+        costWon: 48_000,
+        directKm: 100,
+      })),
+    });
+  });
+
+  test('is replaced by a new one, to which the stations attach again', async () => {
+    const dogleg = [0, 10, 50, 100].map((km, at) => ({
+      id: at + 1,
+      lat: kmNorth(km).lat,
+      lon: CENTRE.lng + (km === 50 ? 0.1 : 0),
+    }));
+    const ways = [{ id: 1, refs: [1, 2, 3, 4], tags: { highway: 'primary' } }];
+    await writeGraph(
+      api.service.settings.graphFile,
+      buildGraph({ nodes: dogleg, ways }),
+    );
+    await eventually(async () =>
+      expect(await stopOf()).toMatchObject({
+        stopStationId: 'F1',
+        toStopKm: 10,
+        eligibleCount: 1,
+      }),
+    );
+    await writeNorthRoad(api.service.settings);
+    await eventually(async () =>
+      expect((await stopOf()).stopStationId).toBe('F2'),
+    );
+  });
+});
+
+describe('the very next plan sees', () => {
+  test('a price change', async () => {
+    await world.setPrices('F1', { gasoline: 1500 });
+    expect(await stopOf()).toMatchObject({
+      stopStationId: 'F1',
+      costWon: 45_000,
+    });
+  });
+
+  test('a station that moved', async () => {
+    await world.write(saveFuelPositions, [{ stationId: 'F1', ...kmNorth(30) }]);
+    expect(await stopOf()).toMatchObject({ stopStationId: 'F1', toStopKm: 30 });
+  });
+
+  test('a status change', async () => {
+    expect(await stopOf(EV)).toMatchObject({
+      stopStationId: 'C1',
+      freeChargers: 2,
+    });
+    await world.setStatuses('C1', { '01': 'charging', '02': 'maintenance' });
+    expect(await stopOf(EV)).toMatchObject({
+      stopStationId: 'C2',
+      eligibleCount: 1,
+    });
+    await world.setStatuses('C1', { '02': 'available' });
+    expect(await stopOf(EV)).toMatchObject({
+      stopStationId: 'C1',
+      freeChargers: 1,
+    });
+  });
+
+  test('a new station, once the sync confirms its old status, and then its fee', async () => {
+    const pickIt = { ...EV, pick: { recommended: 'C3' } };
+    await world.addCharge([{ id: 'C3', operator: 'XX', ...kmNorth(30) }], {
+      synced: true,
+      asOf: new Date(Date.now() - HOUR_MS),
+    });
+    expect((await stopOf(pickIt)).picked).toBe(false);
+    await world.write((trx, _rows, options) => confirmChargers(trx, options));
+    expect(await stopOf(pickIt)).toMatchObject({ picked: true, costWon: null });
+    await world.write(saveFees, [
+      {
+        operator: 'XX',
+        cardType: 'member',
+        validFrom: '2020-01-01',
+        wonPerKWh: 100,
+      },
+    ]);
+    expect(await stopOf(EV)).toMatchObject({
+      stopStationId: 'C3',
+      costWon: 3600,
+    });
+  });
+});
+
+test.each([
+  [{ levelPct: 101 }, 'levelPct', 'from 0 to 100'],
+  [{ targetPct: 20 }, 'targetPct', 'above the current level'],
+  [
+    { vehicle: { ...EV.vehicle, batteryKWh: 5 } },
+    'vehicle.batteryKWh',
+    'from 10 to 200',
+  ],
+  [{ origin: { lat: 127, lng: 37 } }, 'origin.lat', 'from -90 to 90'],
+])('%j is refused with its field and range', async (more, field, range) => {
+  expect(await plan(more)).toMatchObject({
+    status: 400,
+    body: { error: { field, message: expect.stringContaining(range) } },
+  });
+});
+
+test('a worker that dies is replaced, and the plans that it held are still answered', async () => {
+  const answers = Array.from({ length: 10 }, () =>
+    api.service.planning.plan(tripNorth(100)),
+  );
+  await planningThreads.at(-1).terminate();
+  for (const { options } of await Promise.all(answers))
+    expect(options).toHaveLength(2);
+
+  await planningThreads.at(-1).terminate();
+  expect((await plan()).body.options).toHaveLength(2);
+  expect(planningThreads).toHaveLength(3);
+});
+
+test('past capacity a plan is refused at once, and the service recovers', async () => {
+  const accepted = Array.from({ length: 1 + WAITING_PER_WORKER }, () =>
+    api.service.planning.plan(tripNorth(100)),
+  );
+  const refused = api.service.planning.plan(tripNorth(100));
+  await expect(Promise.race([refused, ...accepted])).rejects.toMatchObject({
+    status: 503,
+    code: 'plannerBusy',
+    retryAfterS: 1,
+  });
+  await Promise.all(accepted);
+  expect((await plan()).status).toBe(200);
+});
+
+describe('the map backdrop', () => {
+  const box = { west: 126.9, south: 37.5, east: 127.1, north: 37.7 };
+
+  test('has the roads and places in the box', async () => {
+    await world.write(savePlaces, [
+      { name: '가까운마을', kind: 'town', ...kmNorth(5) },
+      { name: '먼마을', kind: 'town', ...kmNorth(50) },
+    ]);
+    expect((await driver.get('/map/backdrop', box)).body).toMatchObject({
+      roads: { features: [{ properties: { class: 'primary' } }] },
+      places: [{ name: '가까운마을' }],
+    });
+  });
+
+  test('refuses a box that is inside out', async () => {
+    expect(
+      await driver.get('/map/backdrop', { ...box, east: 126 }),
+    ).toMatchObject({ status: 400, body: { error: { field: 'east' } } });
+  });
+});
