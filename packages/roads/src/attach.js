@@ -28,7 +28,7 @@ const HEADING_TOLERANCE_DEGREES = 60;
 // A point attaches to the road with the least distance plus handicaps. All are in metres.
 const SCRAP_HANDICAP = 1000;
 const PRIVATE_HANDICAP = 40;
-const AGAINST_HEADING_HANDICAP = 80;
+const HANDICAP_PER_DEGREE = 0.8;
 /** Traffic keeps right, so a rest area lies on the right of its own carriageway, and so do its roads. */
 const FAR_SIDE_HANDICAP = 200;
 const HANDICAPS = {
@@ -39,7 +39,7 @@ const HANDICAPS = {
     carriageway: 60,
     offGround: 150,
   },
-  moving: { street: 0, restArea: 0, ramp: 0, carriageway: 0, offGround: 15 },
+  moving: { street: 0, restArea: 0, ramp: 0, carriageway: 0, offGround: 5 },
   stop: {
     street: 0,
     restArea: 40,
@@ -180,25 +180,42 @@ function spotAt(
 
 /** The spot for the start or the end of a trip. A `heading` (degrees from north) picks the road and the direction. */
 export function attachEnd(graph, point) {
-  const moving = Number.isFinite(point.heading);
-  const facing = ({ edge, segment }) => {
-    if (!moving) return 0;
-    const angle = angleBetween(
+  if (!Number.isFinite(point.heading)) {
+    const place = bestPlace(
+      graph,
+      point,
+      END_REACH_METRES,
+      HANDICAPS.standing,
+      () => 0,
+    );
+    return place ? spotAt(graph, place, 0) : NO_SPOT;
+  }
+  const alignmentOf = ({ edge, segment }) => {
+    const degrees = angleBetween(
       bearing(graph.points, segment, segment + 1),
       point.heading,
     );
-    if (angle <= HEADING_TOLERANCE_DEGREES) return FORWARD;
-    const twoWay = graph.edges[edge * EDGE_SIZE + FLAGS] & TWO_WAY;
-    return twoWay && angle >= 180 - HEADING_TOLERANCE_DEGREES ? BACKWARD : 0;
+    const isBackward =
+      degrees > 90 && graph.edges[edge * EDGE_SIZE + FLAGS] & TWO_WAY;
+    return isBackward
+      ? { facing: BACKWARD, degrees: 180 - degrees }
+      : { facing: FORWARD, degrees };
   };
   const place = bestPlace(
     graph,
     point,
     END_REACH_METRES,
-    moving ? HANDICAPS.moving : HANDICAPS.standing,
-    candidate => (moving && !facing(candidate) ? AGAINST_HEADING_HANDICAP : 0),
+    HANDICAPS.moving,
+    candidate =>
+      Math.min(90, alignmentOf(candidate).degrees) * HANDICAP_PER_DEGREE,
   );
-  return place ? spotAt(graph, place, facing(place)) : NO_SPOT;
+  if (!place) return NO_SPOT;
+  const { facing, degrees } = alignmentOf(place);
+  return spotAt(
+    graph,
+    place,
+    degrees <= HEADING_TOLERANCE_DEGREES ? facing : 0,
+  );
 }
 
 /** Whether a place is on the other side of the road on which `road` lies, seen from the point that both were found for. */

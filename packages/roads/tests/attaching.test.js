@@ -65,6 +65,24 @@ describe.each([
   });
 });
 
+test('a car with a heading stays on the flyover that it is driving along, though a street crosses beneath', () => {
+  const drawing = `
+             d
+    a     X        b
+       c`;
+  const ways = {
+    ab: { highway: 'motorway', bridge: 'yes' },
+    cd: 'primary',
+    bd: 'motorway_link',
+  };
+  const driver = driverOn(asciiMap(drawing, ways));
+  expect([
+    driver.passes('X', 'd', 90),
+    driver.passes('X', 'd', 70),
+    driver.passes('X', 'd'),
+  ]).toEqual(['Xbd', 'Xd', 'Xd']);
+});
+
 test('a point passes over a one-way dead end, which a car could not leave', () => {
   const street = Array.from({ length: 250 }, (_, id) => ({
     id: id + 1,
@@ -74,13 +92,11 @@ test('a point passes over a one-way dead end, which a car could not leave', () =
   const graph = buildGraph({
     nodes: [...street, { id: 999, lat: 36.002, lon: 127.1 }],
     ways: [
-      ...street
-        .slice(1)
-        .map(({ id }) => ({
-          id,
-          refs: [id - 1, id],
-          tags: { highway: 'residential' },
-        })),
+      ...street.slice(1).map(({ id }) => ({
+        id,
+        refs: [id - 1, id],
+        tags: { highway: 'residential' },
+      })),
       { id: 999, refs: [101, 999], tags: oneWay('residential') },
     ],
   });

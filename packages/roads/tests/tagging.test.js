@@ -132,6 +132,33 @@ describe('speed', () => {
     expect(kmh({ ...tags, oneway: '-1' }, 'b', 'a')).toBeCloseTo(30, 0);
   });
 
+  test('a main road is slower where side streets are dense, and a trunk road is not', () => {
+    const kmhInTown = highway => {
+      const nodes = Array.from({ length: 400 }, (_, id) => ({
+        id,
+        lat: 36.001 + (id % 2) / 1000,
+        lon: 127.001 + (id >> 1) / 25_000,
+      }));
+      const main = nodes.filter(({ id }) => id % 2 === 0).map(({ id }) => id);
+      const sideStreets = main.map(id => ({
+        id,
+        refs: [id, id + 1],
+        tags: { highway: 'residential' },
+      }));
+      const graph = buildGraph({
+        nodes,
+        ways: [{ id: 999, refs: main, tags: { highway } }, ...sideStreets],
+      });
+      const { metres, seconds } = driverOn({
+        graph,
+        at: id => ({ lat: nodes[id].lat, lng: nodes[id].lon }),
+      }).route(0, 398);
+      return (3.6 * metres) / seconds;
+    };
+    expect(kmhInTown('primary')).toBeCloseTo(50 / 1.6, 0);
+    expect(kmhInTown('trunk')).toBeCloseTo(70, -1);
+  });
+
   test('an unpaved road is slow', () => {
     expect(kmh({ surface: 'gravel' })).toBeCloseTo(20, 0);
   });

@@ -11,6 +11,7 @@ import {
   TWO_WAY,
   U_TURN,
 } from '../layout.js';
+import { townSlowdowns } from './towns.js';
 
 // An ordinary junction is one vertex. Where the way that a car came in decides where it may go, the junction
 // has a further vertex for each such history. That keeps the graph near a third the size of one with a vertex per arc.
@@ -34,7 +35,9 @@ function listHistories(network, bans) {
       add(ban.slice(0, length));
   }
   const banned = [
-    ...new Set(bans.map(ban => network.startJunction[ban.at(-1)])),
+    ...new Set(
+      bans.flatMap(ban => ban.slice(1)).map(arc => network.startJunction[arc]),
+    ),
   ];
   const neighbours = banned.flatMap(junction =>
     network.arcsAt(junction).map(arc => network.endJunction(arc)),
@@ -52,11 +55,12 @@ function listHistories(network, bans) {
 
 function edgeRecords(network) {
   const edges = new Int32Array(network.edgeCount * EDGE_SIZE);
+  const slowdowns = townSlowdowns(network);
   network.roads.forEach(({ forwardKmh, backwardKmh }, edge) => {
     const record = edge * EDGE_SIZE;
     const metres = network.metres[edge];
     for (const direction of [0, 1]) {
-      const kmh = direction ? backwardKmh : forwardKmh;
+      const kmh = (direction ? backwardKmh : forwardKmh) / slowdowns[edge];
       edges[record + ENTRY + direction] =
         network.startJunction[2 * edge + direction];
       edges[record + EXIT + direction] = network.endJunction(

@@ -9,7 +9,7 @@ import {
   TWO_WAY,
 } from '../layout.js';
 
-/** highway=* -> road class, and the usual km/h with waits at junctions included. */
+/** highway=* -> road class, and the usual km/h in open country. */
 const HIGHWAYS = new Map([
   ['motorway', ['motorway', 95]],
   ['motorway_link', ['motorway', 50]],
