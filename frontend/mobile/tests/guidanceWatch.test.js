@@ -1,6 +1,6 @@
 import { screen, fireEventAsync, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { HOUR_MS, KM_PER_DEGREE, MINUTE_MS, straightKm } from '#rules';
+import { HOUR_MS, KM_PER_DEGREE, MINUTE_MS } from '#rules';
 import { pushChannel } from '@/services/pushChannel';
 import { vehicleDeleted } from '@/store/slices/vehiclesSlice';
 import { shownTitles, untilHistoryHas } from './support/alerting';
@@ -148,10 +148,13 @@ describe('the alert', () => {
     await press('Start');
     await screen.findByText('Battery about 30%');
     await fillStation(stationId);
-    for (const { toStopKm, arriveLevelPct, stop } of replacementsOf()) {
-      expect(arriveLevelPct).toBeCloseTo(30 - toStopKm / 3.85, 0);
-      expect(toStopKm).toBeLessThan(straightKm(SEOUL, stop));
-    }
+    const { options } = await app.callAsDriver('POST', '/routes/plan', {
+      ...watchOf(app).request,
+      origin: phone.position,
+      levelPct: 30,
+      avoidStationIds: [stationId],
+    });
+    expect(replacementsOf()).toEqual(options[0].cheapest);
 
     await press('Correct the battery level');
     await fill({ 'Battery now': '0' });

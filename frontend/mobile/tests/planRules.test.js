@@ -17,7 +17,15 @@ describe('the sentence on how the options differ', () => {
   const option = (
     kind,
     [costWon, totalMin, totalChargeMin = 0, stopKind = 'fuel'],
-  ) => ({ kind, costWon, directMin: 230, totalMin, totalChargeMin, stopKind });
+  ) => ({
+    kind,
+    costWon,
+    canFinish: true,
+    directMin: 230,
+    totalMin,
+    totalChargeMin,
+    stopKind,
+  });
   test.each([
     [
       [49_000, 251],

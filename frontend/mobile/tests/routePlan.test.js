@@ -191,6 +191,20 @@ describe('the result', () => {
     expect(resultOf(app).plan).toBe(plan);
   });
 
+  test('a trip that cannot be finished says so beside Start, and names the gap', async () => {
+    await app.launch({ vehicles: [{ ...EV, batteryKWh: 30 }] });
+    await planTrip(app, { level: 10, target: 12 });
+    expect(
+      await screen.findByText(
+        'This plan does not safely reach the destination.',
+      ),
+    ).toBeOnTheScreen();
+    expect(
+      screen.getByText(/no usable station between [\d.]+ km and [\d.]+ km/),
+    ).toBeVisible();
+    expect(screen.getByText('Out of reach')).toBeVisible();
+  });
+
   test('an empty tank gets the reason and the nearest stations', async () => {
     await app.launch();
     const { nearest } = await planTrip(app, { level: 0 });

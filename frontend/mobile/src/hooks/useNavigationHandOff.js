@@ -1,13 +1,15 @@
 import { useState } from 'react';
 import { findNavigationApps, openLink } from '@/device/navigationApps';
+import { useOrigin } from './useOrigin';
 import { useSettings } from './useSettings';
 
 /**
- * Sends a trip, `{ origin?, stops?, destination }`, to the driver's navigation app.
+ * Sends a trip, `{ stops?, destination }`, to the driver's navigation app.
  * Render `<NavigationAppChooser {...chooser} />`: it asks when no remembered app can take the trip.
  */
 export function useNavigationHandOff() {
   const { navigationApp, change } = useSettings();
+  const { origin, source } = useOrigin();
   const [question, setQuestion] = useState(null);
 
   async function open(app, asked) {
@@ -21,7 +23,12 @@ export function useNavigationHandOff() {
   }
 
   async function navigateTo(trip) {
-    const asked = { trip, apps: await findNavigationApps(trip) };
+    // A picked region is not where the car is; the other app then finds that out itself.
+    const start = source === 'gps' ? origin : null;
+    const asked = {
+      trip,
+      apps: await findNavigationApps({ ...trip, origin: start }),
+    };
     const remembered = asked.apps.find(
       ({ id, installed }) => installed && id === navigationApp,
     );

@@ -19,6 +19,7 @@ import * as inbox from './inbox';
 import * as recalls from './recalls';
 import * as subsidy from './subsidy';
 import * as widgets from './widgets';
+import * as noStop from './noStop';
 import * as plan from './plan';
 import * as result from './result';
 import * as watch from './watch';
@@ -37,6 +38,7 @@ const FEATURES = {
   common,
   handOff,
   more,
+  noStop,
   plan,
   result,
   terms,

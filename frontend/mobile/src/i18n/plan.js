@@ -51,7 +51,7 @@ export const en = {
     noPosition:
       'Your location is not available. Allow it in the phone’s settings, or search for a place.',
     tapMap: 'Tap the map to place the pin',
-    point: 'Pin at {{lat}}, {{lng}}',
+    point: 'Pin at {{position}}',
     use: { origin: 'Start from here', destination: 'Go here' },
   },
 };
@@ -107,7 +107,7 @@ export const ko = {
     noPosition:
       '현재 위치를 알 수 없어요. 설정에서 위치를 허용하거나 장소를 검색하세요.',
     tapMap: '지도를 눌러 위치를 정하세요',
-    point: '지도 위치 {{lat}}, {{lng}}',
+    point: '지도 위치 {{position}}',
     use: { origin: '여기서 출발', destination: '여기로 도착' },
   },
 };

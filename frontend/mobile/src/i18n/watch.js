@@ -37,6 +37,10 @@ export const en = {
     'Notifications are off, so you will see an alert only in this app.',
   noLocation:
     'Without location the watch pauses behind other apps and can’t tell when you arrive.',
+  switched:
+    'Stops after this one are not planned. Plan the rest of the trip once you have charged.',
+  alertOff: 'This alert is turned off, so you will see it only in this app.',
+  turnOn: 'Turn on',
   allow: 'Allow',
   allowInSettings: 'Allow location for this app in the phone’s settings.',
   plan: 'Plan a trip',
@@ -102,6 +106,10 @@ export const ko = {
   noNotifications: '알림이 꺼져 있어 이 앱을 열어야만 확인할 수 있어요.',
   noLocation:
     '위치 권한이 없으면 다른 앱을 쓰는 동안 확인이 멈추고, 도착도 알 수 없어요.',
+  switched:
+    '이후 경유지는 계획되어 있지 않아요. 충전한 뒤 남은 길을 다시 계획하세요.',
+  alertOff: '이 알림을 꺼 두어 앱을 열어야만 확인할 수 있어요.',
+  turnOn: '켜기',
   allow: '허용',
   allowInSettings: '휴대폰 설정에서 이 앱의 위치 권한을 허용하세요.',
   plan: '경로 계획하기',

@@ -53,7 +53,8 @@ export function layOutChart(stops, markedIds, box) {
     stops.filter(stop => stop.stopStationId === id),
   );
   const lowestWon = Math.min(...stops.map(stop => stop.unitPriceWon));
-  const highestWon = upperBound(stops, marked, 'unitPriceWon');
+  // The quickest stop can be far dearer than the rest, and then sits on the top edge.
+  const highestWon = upperBound(stops, marked.slice(0, 1), 'unitPriceWon');
   const marginWon = Math.max(5, 0.1 * (highestWon - lowestWon));
   const kmTicks = roundTicks(
     0,
@@ -66,7 +67,8 @@ export function layOutChart(stops, markedIds, box) {
   const place = stop => ({
     id: stop.stopStationId,
     x: x(stop.detourKm),
-    y: y(stop.unitPriceWon),
+    y: y(Math.min(stop.unitPriceWon, wonTicks.at(-1))),
+    isAbove: stop.unitPriceWon > wonTicks.at(-1),
   });
   const fits = stop =>
     stop.detourKm <= kmTicks.at(-1) && stop.unitPriceWon <= wonTicks.at(-1);

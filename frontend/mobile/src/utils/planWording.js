@@ -9,7 +9,7 @@ import {
 export const UNITS = { fuel: 'L', charge: 'kWh' };
 
 export const formatAmount = (kind, amount, digits = 1) =>
-  `${formatNumber(amount, digits)} ${UNITS[kind]}`;
+  `${formatNumber(amount, digits)}\u00a0${UNITS[kind]}`;
 
 export const formatPct = pct => `${formatNumber(pct)}%`;
 
@@ -52,6 +52,8 @@ export const tripMinutes = ({ directMin, totalMin, totalChargeMin }) =>
 export function compareOptions(t, { options, sameOptions }) {
   if (options.length < 2) return null;
   if (sameOptions) return t('result.compare.same');
+  // The time of a trip that cannot be finished means nothing.
+  if (options.some(({ canFinish }) => !canFinish)) return null;
   const [first, second] = options;
   // A tank of fuel and a charge do not buy the same distance, so their costs are not set side by side.
   const comparable =

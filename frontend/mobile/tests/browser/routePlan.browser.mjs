@@ -31,7 +31,7 @@ async function expectAnswerInView(page, { options }) {
     expect(text).toContain(`₩${costWon.toLocaleString('en')}`);
     expect(text).toMatch(/Detour\s+\+[\d.]+ km\s+Added time\s+\+\d+ min/);
   }
-  const sentence = await page.getByText(/ is ₩[\d,]+ cheaper/).boundingBox();
+  const sentence = await page.getByTestId('difference').boundingBox();
   const start = await page
     .getByRole('button', { name: /Start$/ })
     .boundingBox();
@@ -60,7 +60,8 @@ test('a fuel car compares two options, and picks another stop on the chart', asy
   await chart.scrollIntoViewIfNeeded();
   await shot('route-plan-chart');
   const { x, y, width, height } = await chart
-    .locator('text[font-size="12"]', { hasText: '2' })
+    .getByText('2', { exact: true })
+    .last()
     .boundingBox();
   const picked = await planAfter(page, () =>
     page.mouse.click(x + width / 2, y + height / 2),

@@ -1,10 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { LinkRow } from '@/components/common/LinkRow';
 import { formatKm, joinFacts } from '@/utils/format';
 import { describeUnitPrice } from '@/utils/planWording';
 
 /** A station of a plan's `nearest` list. It has not been routed, so its distance says "straight line". */
-export function NearestRow({ station, onPress }) {
+export function NearestRow({ station }) {
+  const navigation = useNavigation();
   const { t } = useTranslation();
   const { kind, name, straightKm, unitPriceWon, available } = station;
   return (
@@ -19,7 +21,9 @@ export function NearestRow({ station, onPress }) {
             ? t('result.freeChargers', { count: available })
             : t('result.noneKnownFree')),
       )}
-      onPress={onPress}
+      onPress={() =>
+        navigation.navigate('StationDetail', { stationId: station.id })
+      }
     />
   );
 }

@@ -11,10 +11,11 @@ import { formatTime } from '@/utils/format';
 import { WATCH_LIFETIME_MS } from '@/utils/watchRules';
 import { ChargeLeft } from './ChargeLeft';
 import { LiveCount } from './LiveCount';
-import { PermissionNotices } from './PermissionNotices';
+
 import { Replacements } from './Replacements';
 import { styles } from './styles';
 import { WatchMap } from './WatchMap';
+import { WatchNotices } from './WatchNotices';
 
 function RunningWatch({ watching, navigateTo }) {
   const { t } = useTranslation();
@@ -53,9 +54,12 @@ function RunningWatch({ watching, navigateTo }) {
           onRetry={watching.searchAgain}
         />
       ) : (
-        <WatchMap watch={watch} />
+        <>
+          <WatchNotices watch={watch} />
+          <WatchMap watch={watch} />
+        </>
       )}
-      <PermissionNotices />
+
       <Caption variant="bodySmall">
         {t('watch.explained', {
           time: formatTime(watch.startedAt + WATCH_LIFETIME_MS),

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -49,7 +48,7 @@ export function Replacements({
   onRetry,
 }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+
   const caveat = (!hasPosition && 'fromStart') || (failure && 'notRefreshed');
   return (
     <View style={styles.group}>
@@ -64,15 +63,7 @@ export function Replacements({
             <View style={styles.bleed}>
               <ChoiceList choices={choices} onSwitch={onSwitch} />
               {nearest.map(station => (
-                <NearestRow
-                  key={station.id}
-                  station={station}
-                  onPress={() =>
-                    navigation.navigate('StationDetail', {
-                      stationId: station.id,
-                    })
-                  }
-                />
+                <NearestRow key={station.id} station={station} />
               ))}
             </View>
           </>

@@ -1,10 +1,32 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper';
 import { styles } from './styles';
 
-/** One of two cards side by side, of which one is `chosen`. With no `onPress` it cannot be chosen. */
+const ROOMY_WIDTH = 360;
+
+/** Whether a small phone or large text leaves two cards little room. */
+export function useIsTight() {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < ROOMY_WIDTH;
+}
+
+export function CardPair({ label, children }) {
+  const isTight = useIsTight();
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.pair, isTight && styles.widePair]}
+    >
+      {children}
+    </View>
+  );
+}
+
+/** One of a CardPair, led by its `figure`. With no `onPress` it cannot be chosen. */
 export function ChoiceCard({
   title,
+  figure,
   color,
   chosen,
   onPress,
@@ -13,6 +35,7 @@ export function ChoiceCard({
   ...props
 }) {
   const { colors } = useTheme();
+  const isTight = useIsTight();
   const paint = chosen
     ? { borderColor: color, backgroundColor: colors.elevation.level1 }
     : [styles.unchosenCard, { borderColor: colors.outlineVariant }];
@@ -26,18 +49,31 @@ export function ChoiceCard({
       style={[styles.card, paint]}
       {...props}
     >
-      <View style={styles.cardBody}>
+      <View style={[styles.cardBody, isTight && styles.tightCardBody]}>
         <View style={styles.cardHead}>
           <Icon
             source={chosen ? 'check-circle' : 'circle-outline'}
             size={16}
             color={color}
           />
-          <Text variant="titleSmall" style={[styles.fill, { color }]}>
+          <Text
+            variant="titleSmall"
+            maxFontSizeMultiplier={1.3}
+            style={[styles.fill, isTight && styles.tightTitle, { color }]}
+          >
             {title}
           </Text>
           {mark}
         </View>
+        {figure ? (
+          <Text
+            variant="headlineSmall"
+            maxFontSizeMultiplier={1.3}
+            style={[styles.cost, isTight && styles.tightCost]}
+          >
+            {figure}
+          </Text>
+        ) : null}
         {children}
       </View>
     </TouchableRipple>

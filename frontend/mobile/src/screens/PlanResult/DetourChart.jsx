@@ -152,8 +152,13 @@ export function DetourChart({ option, choices, economy, chosenPaint, onPick }) {
                   />
                 </Fragment>
               ))}
-              {badges.map(({ id, x, y }) => (
+              {badges.map(({ id, x, y, isAbove }) => (
                 <Fragment key={id}>
+                  {isAbove && (
+                    <AxisText x={x} y={y - 14}>
+                      ▲
+                    </AxisText>
+                  )}
                   <Circle
                     cx={x}
                     cy={y}
@@ -180,6 +185,7 @@ export function DetourChart({ option, choices, economy, chosenPaint, onPick }) {
         {[
           t('result.others.shown', counts),
           option.costWon !== null && t('result.others.breakEven'),
+          badges.some(badge => badge.isAbove) && t('result.others.above'),
           t(onPick ? 'result.others.tap' : 'plan.offline'),
         ]
           .filter(Boolean)

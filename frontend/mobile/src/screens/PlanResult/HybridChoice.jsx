@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+
 import { Divider, Text, useTheme } from 'react-native-paper';
 import { STATION_KINDS } from '#rules';
 import { Caption } from '@/components/common/Caption';
 import { Badge } from '@/components/common/Badge';
 import { formatKm, formatMinutes, formatWon } from '@/utils/format';
 import { describeCost, formatAmount } from '@/utils/planWording';
-import { ChoiceCard } from './ChoiceCard';
+import { CardPair, ChoiceCard } from './ChoiceCard';
 import { Figure } from './Figure';
 import { Section } from './Section';
 import { styles } from './styles';
@@ -20,15 +20,24 @@ function Side({ kind, option, onPick }) {
     return (
       <ChoiceCard title={title} color={colors.onSurfaceVariant} chosen={false}>
         <Caption variant="bodySmall">
-          {t(`result.reasons.${missing.reason}`)}
+          {t(`noStop.reasons.${missing.reason}`)}
         </Caption>
       </ChoiceCard>
     );
-  const { wonPerKm } = choice;
+  const rate =
+    choice.wonPerKm === null ? (
+      t('result.priceUnknown')
+    ) : (
+      <>
+        {formatWon(choice.wonPerKm, 1)}
+        <Caption variant="bodySmall">/km</Caption>
+      </>
+    );
   return (
     <ChoiceCard
       testID={`hybrid-${kind}`}
       title={title}
+      figure={rate}
       color={colors.onSurface}
       chosen={option.stopKind === kind}
       onPress={onPick && (() => onPick(choice.stopStationId))}
@@ -38,15 +47,7 @@ function Side({ kind, option, onPick }) {
         )
       }
     >
-      <Text
-        variant="titleLarge"
-        maxFontSizeMultiplier={1.15}
-        style={styles.cost}
-      >
-        {wonPerKm === null ? t('result.priceUnknown') : formatWon(wonPerKm, 1)}
-        {wonPerKm !== null && <Caption variant="bodySmall">/km</Caption>}
-      </Text>
-      <Text variant="labelLarge" numberOfLines={2} style={styles.growing}>
+      <Text variant="labelLarge" numberOfLines={3} style={styles.growing}>
         {choice.stop.name}
       </Text>
       <Divider style={styles.cardRule} />
@@ -80,11 +81,11 @@ export function HybridChoice({ option, onPick }) {
   const title = t('result.hybrid.title');
   return (
     <Section title={title}>
-      <View role="radiogroup" aria-label={title} style={styles.pair}>
+      <CardPair label={title}>
         {STATION_KINDS.map(kind => (
           <Side key={kind} kind={kind} option={option} onPick={onPick} />
         ))}
-      </View>
+      </CardPair>
       <Caption variant="bodySmall">{t('result.hybrid.explained')}</Caption>
     </Section>
   );

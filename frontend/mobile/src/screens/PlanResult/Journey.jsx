@@ -13,6 +13,7 @@ import {
   formatPct,
   tripMinutes,
 } from '@/utils/planWording';
+import { levelsFor } from '@/utils/planRequest';
 import { LevelStrip } from './LevelStrip';
 import { OPTION_LOOK } from './optionLook';
 import { Section } from './Section';
@@ -56,8 +57,9 @@ function Step({ mark, name, level, facts = [], isLast, onPress }) {
   );
 }
 
-function toTargetText(t, { toTarget, amount, stopKind }) {
-  if (toTarget.amount - amount < 0.1) return null;
+function toTargetText(t, request, { toTarget, leaveLevelPct, stopKind }) {
+  if (Math.round(leaveLevelPct) >= levelsFor(request, stopKind).targetPct)
+    return null;
   const cost = toTarget.costWon === null ? null : formatWon(toTarget.costWon);
   return t('result.journey.toTarget', {
     purchase: joinFacts(formatAmount(stopKind, toTarget.amount), cost),
@@ -136,7 +138,7 @@ export function Journey({ request, option }) {
                 describeCost(t, stop.costWon),
               ),
               joinFacts(describeChargers(t, stop), describeChargeTime(t, stop)),
-              index === 0 && toTargetText(t, option),
+              index === 0 && toTargetText(t, request, option),
               index > 0 &&
                 stop.hoursUnknown &&
                 t('result.journey.hoursUnknown'),

@@ -154,6 +154,7 @@ export function LevelStrip({ option }) {
         {[
           hybrid && t(`result.journey.hybridKey.${stopKind}`),
           hasReserve && t('result.journey.reserve'),
+          option.destinationLevelPct === null && t('result.journey.dry'),
         ]
           .filter(Boolean)
           .join(' ')}

@@ -32,29 +32,21 @@ export function NoStop({ planning: { plan, request, retry, clearLimits } }) {
     editVehicle: () =>
       navigation.replace('VehicleForm', { vehicleId: request.vehicle.id }),
   };
-  const advice = t(`result.advice.${reason}`);
+  const advice = t(`noStop.advice.${reason}`);
   return (
     <ScreenFrame padded={false}>
       <StateMessage
         icon={hasNoRoad ? 'map-marker-off-outline' : 'gauge-empty'}
-        title={t(hasNoRoad ? `result.reasons.${reason}` : 'result.noStop')}
-        text={hasNoRoad ? advice : `${t(`result.reasons.${reason}`)} ${advice}`}
-        action={{ label: t(`result.steps.${step}`), onPress: actions[step] }}
+        title={t(hasNoRoad ? `noStop.reasons.${reason}` : 'noStop.title')}
+        text={hasNoRoad ? advice : `${t(`noStop.reasons.${reason}`)} ${advice}`}
+        action={{ label: t(`noStop.steps.${step}`), onPress: actions[step] }}
       />
       {!hasNoRoad && nearest.length > 0 && (
-        <Section title={t('result.nearest')}>
-          <Caption>{t('result.nearestText')}</Caption>
+        <Section title={t('noStop.nearest')}>
+          <Caption>{t('noStop.nearestText')}</Caption>
           <View style={styles.bleed}>
             {nearest.map(station => (
-              <NearestRow
-                key={station.id}
-                station={station}
-                onPress={() =>
-                  navigation.navigate('StationDetail', {
-                    stationId: station.id,
-                  })
-                }
-              />
+              <NearestRow key={station.id} station={station} />
             ))}
           </View>
         </Section>

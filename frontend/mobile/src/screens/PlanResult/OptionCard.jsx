@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Divider, Text, useTheme } from 'react-native-paper';
 import { Caption } from '@/components/common/Caption';
 import { formatKm, formatMinutes, joinFacts } from '@/utils/format';
@@ -8,12 +8,10 @@ import {
   describeUnitPrice,
   tripMinutes,
 } from '@/utils/planWording';
-import { ChoiceCard } from './ChoiceCard';
+import { ChoiceCard, useIsTight } from './ChoiceCard';
 import { Figure } from './Figure';
 import { OPTION_LOOK } from './optionLook';
 import { styles } from './styles';
-
-const LEAST_WIDTH_FOR_KEY = 360;
 
 /** The option's line as the map draws it. */
 function LineKey({ color, dashed }) {
@@ -33,7 +31,7 @@ function remarksOn(
   return [
     leavesHighway && t('result.leavesHighway'),
     staysOnHighway && t('result.staysOnHighway'),
-    !canFinish && t('result.cannotFinish'),
+
     canFinish &&
       furtherStops.length > 0 &&
       t('result.moreStops', { count: furtherStops.length }),
@@ -43,7 +41,7 @@ function remarksOn(
 export function OptionCard({ option, chosen, onPress }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
+  const isTight = useIsTight();
   const { kind, stop, stopKind, costWon } = option;
   const look = OPTION_LOOK[kind];
   const color = colors[look.color];
@@ -52,24 +50,18 @@ export function OptionCard({ option, chosen, onPress }) {
     stopKind === 'charge' &&
       t('result.freeChargers', { count: option.freeChargers }),
   );
-  const hasRoom = width / fontScale >= LEAST_WIDTH_FOR_KEY;
+
   return (
     <ChoiceCard
       testID={`option-${kind}`}
       title={t(`result.kinds.${kind}`)}
+      figure={describeCost(t, costWon)}
       color={color}
       chosen={chosen}
       onPress={onPress}
-      mark={hasRoom && <LineKey color={color} dashed={look.dashed} />}
+      mark={!isTight && <LineKey color={color} dashed={look.dashed} />}
     >
-      <Text
-        variant={costWon === null ? 'titleMedium' : 'headlineSmall'}
-        maxFontSizeMultiplier={1.15}
-        style={styles.cost}
-      >
-        {describeCost(t, costWon)}
-      </Text>
-      <Text variant="labelLarge" numberOfLines={2}>
+      <Text variant="labelLarge" numberOfLines={3}>
         {stop.name}
       </Text>
       <View style={styles.growing}>
@@ -78,6 +70,11 @@ export function OptionCard({ option, chosen, onPress }) {
             {fact}
           </Caption>
         ))}
+        {!option.canFinish && (
+          <Text variant="labelMedium" style={{ color: colors.error }}>
+            {t('result.cannotFinish')}
+          </Text>
+        )}
       </View>
       <Divider style={styles.cardRule} />
       <Figure
@@ -96,7 +93,7 @@ export function OptionCard({ option, chosen, onPress }) {
       )}
       <Figure
         label={t('result.figures.trip')}
-        value={formatMinutes(tripMinutes(option))}
+        value={option.canFinish ? formatMinutes(tripMinutes(option)) : '–'}
       />
     </ChoiceCard>
   );
@@ -115,7 +112,7 @@ export function OmittedCard({ kind, reason }) {
       <Text variant="titleSmall" style={styles.cost}>
         {t('result.omitted')}
       </Text>
-      <Caption variant="bodySmall">{t(`result.reasons.${reason}`)}</Caption>
+      <Caption variant="bodySmall">{t(`noStop.reasons.${reason}`)}</Caption>
     </ChoiceCard>
   );
 }

@@ -7,6 +7,7 @@ import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { useOffline } from '@/hooks/useOffline';
 import { noticesFor } from '@/utils/planNotices';
 import { compareOptions } from '@/utils/planWording';
+import { CardPair } from './ChoiceCard';
 import { CostWorking } from './CostWorking';
 import { HybridChoice } from './HybridChoice';
 import { Journey } from './Journey';
@@ -56,15 +57,16 @@ export function PlanView({ planning, option, onChoose }) {
         onChoose={onChoose}
       />
       <View style={styles.answer}>
-        <View
-          role="radiogroup"
-          aria-label={t('result.options')}
-          style={styles.pair}
-        >
+        <CardPair label={t('result.options')}>
           {OPTION_KINDS.map(cardFor)}
-        </View>
+        </CardPair>
         {difference && (
-          <Text variant="titleSmall" aria-live="polite" style={styles.centred}>
+          <Text
+            testID="difference"
+            variant="titleSmall"
+            aria-live="polite"
+            style={styles.centred}
+          >
             {difference}
           </Text>
         )}

@@ -93,8 +93,15 @@ export function RouteMap({ request, options, chosen, onChoose }) {
   );
   const focus = isClose && chosen;
   const fitTo = useMemo(
-    () => (focus ? closeUpOf(focus) : routes.flatMap(({ points }) => points)),
-    [focus, routes],
+    () =>
+      focus
+        ? closeUpOf(focus)
+        : [
+            request.origin,
+            request.destination,
+            ...routes.flatMap(({ points }) => points),
+          ],
+    [focus, routes, request],
   );
   const end = kind => ({
     ...request[kind],

@@ -8,7 +8,7 @@ import { FieldProblem } from '@/components/common/FieldProblem';
 import { NavigationAppChooser } from '@/components/common/NavigationAppChooser';
 import { useNavigationHandOff } from '@/hooks/useNavigationHandOff';
 import { useStartTrip } from '@/hooks/useStartTrip';
-import { formatMinutes, joinFacts } from '@/utils/format';
+
 import { describeCost } from '@/utils/planWording';
 import { styles } from './styles';
 
@@ -39,17 +39,16 @@ export function StartBar({
         }
         padding="none"
       />
+      <FieldProblem
+        error={!option.canFinish && { message: t('result.runsOut') }}
+        padding="none"
+      />
       <View style={styles.startBar}>
         <View style={styles.fill} aria-live="polite">
           <Caption variant="bodySmall" numberOfLines={1}>
             {option.stop.name}
           </Caption>
-          <Text variant="titleMedium">
-            {joinFacts(
-              describeCost(t, option.costWon),
-              `+${formatMinutes(option.addedMin)}`,
-            )}
-          </Text>
+          <Text variant="titleMedium">{describeCost(t, option.costWon)}</Text>
         </View>
         <ActionButton
           icon="navigation-variant"

@@ -25,6 +25,10 @@ export const styles = StyleSheet.create({
   cardHead: { ...row, gap: SPACE.xs, minHeight: 22 },
   cardRule: { marginVertical: 6 },
   cost: { marginTop: 2 },
+  widePair: { marginHorizontal: -SPACE.sm },
+  tightCardBody: { paddingHorizontal: 7 },
+  tightTitle: { fontSize: 12 },
+  tightCost: { fontSize: 19, lineHeight: 26 },
   figure: {
     ...row,
     flexWrap: 'wrap',

@@ -25,8 +25,7 @@ export function MapPointScreen({
   const name =
     point &&
     t('plan.picker.point', {
-      lat: point.lat.toFixed(3),
-      lng: point.lng.toFixed(3),
+      position: `${point.lat.toFixed(3)}, ${point.lng.toFixed(3)}`,
     });
 
   function confirm() {

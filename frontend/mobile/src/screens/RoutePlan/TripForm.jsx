@@ -78,7 +78,7 @@ export function TripForm({ vehicle }) {
   return (
     <ScreenFrame topInset footer={footer}>
       <View style={styles.heading}>
-        <Text variant="titleLarge" role="heading">
+        <Text variant="titleLarge" role="heading" style={styles.title}>
           {t('plan.title')}
         </Text>
         <VehicleSwitcher />

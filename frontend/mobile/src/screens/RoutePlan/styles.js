@@ -18,6 +18,8 @@ export const styles = StyleSheet.create({
     marginVertical: -SPACE.xs,
   },
 
+  title: { flexShrink: 0 },
+
   ends: { borderWidth: 1, borderRadius: 12, overflow: 'hidden' },
   endRow: { ...row, gap: 12, paddingHorizontal: SPACE.md, paddingVertical: 10 },
   endDivider: { marginLeft: 48 },

@@ -78,7 +78,12 @@ export const watchSlice = createSlice({
     }),
     watchSwitched: whileRunning(({ current }, { choice, at }) => ({
       ...initialState,
-      current: { ...current, ...aimedAt(choice, at), furtherStops: [] },
+      current: {
+        ...current,
+        ...aimedAt(choice, at),
+        furtherStops: [],
+        wasSwitched: true,
+      },
     })),
     watchEnded: whileRunning(ended),
 
