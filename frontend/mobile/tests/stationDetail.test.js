@@ -216,3 +216,14 @@ test('a favorite that cannot be written to the phone stays in its form', async (
   ).toBeOnTheScreen();
   expect(screen.getByLabelText('Nickname')).toHaveDisplayValue('Kept');
 });
+
+test('a link opens its station on a cold start, with Home behind it', async () => {
+  const [station] = await fuelStationsByPrice(app);
+  Linking.getInitialURL.mockResolvedValueOnce(`evfuel://station/${station.id}`);
+  await app.launch();
+  expect(
+    await screen.findByRole('heading', { name: station.name }),
+  ).toBeOnTheScreen();
+  await press('Back');
+  expect(await screen.findByText(/^\d+ stations/)).toBeOnTheScreen();
+});

@@ -9,6 +9,7 @@ export const en = {
   sanctioned: 'Sanction listed',
   sanctionedNote:
     'This station is on the public list of administrative sanctions, so it is never recommended on a route.',
+  from: 'from',
   noPrice: 'No price',
   notSold: 'Not sold',
   noChange: 'No change',
@@ -68,6 +69,7 @@ export const ko = {
   certified: '품질인증',
   sanctioned: '행정처분',
   sanctionedNote: '행정처분이 공표된 주유소예요. 경로 추천에서는 제외돼요.',
+  from: '최저',
   noPrice: '가격 정보 없음',
   notSold: '판매 안 함',
   noChange: '변동 없음',

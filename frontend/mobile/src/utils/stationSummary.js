@@ -60,6 +60,8 @@ export function summarize(station, { fuelType, need, now }) {
   return {
     price: won === null ? i18n.t('station.noPrice') : formatWon(won, 1),
     hasPrice: won !== null,
+    // A station is priced by its cheapest charger, which is seldom its fastest.
+    pricePrefix: station.speeds?.length > 1 && i18n.t('station.from'),
     availability: describeAvailability(availability),
     markerLabel: `${availability.available ?? '?'}/${availability.total}`,
     isUsable: availability.available > 0,

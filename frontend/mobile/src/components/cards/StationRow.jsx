@@ -9,13 +9,24 @@ import { StationBadges } from './StationBadges';
 
 function Figures({
   kind,
-  summary: { price, hasPrice, changeWon, age, availability, isUsable },
+  summary: {
+    price,
+    pricePrefix,
+    hasPrice,
+    changeWon,
+    age,
+    availability,
+    isUsable,
+  },
 }) {
   const { colors } = useTheme();
   return (
     <View style={styles.figures}>
       {hasPrice && (
         <Text variant="titleLarge" style={styles.price}>
+          {pricePrefix ? (
+            <Caption variant="bodySmall">{`${pricePrefix} `}</Caption>
+          ) : null}
           {price}
           <Caption variant="bodySmall">
             {kind === 'fuel' ? '/L' : '/kWh'}

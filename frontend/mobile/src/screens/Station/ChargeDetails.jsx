@@ -64,7 +64,7 @@ function Chargers({ chargers, now }) {
   const [showsAll, setShowsAll] = useState(false);
   const rank = charger => CHARGER_STATUSES.indexOf(currentStatus(charger, now));
   const freeFirst = [...chargers].sort(
-    (a, b) => a.restricted - b.restricted || rank(a) - rank(b),
+    (a, b) => a.restricted - b.restricted || rank(a) - rank(b) || b.kw - a.kw,
   );
   const shown = showsAll ? freeFirst : freeFirst.slice(0, CHARGERS_AT_FIRST);
   return (

@@ -3,36 +3,17 @@ import path from 'node:path';
 import { startPreview } from '../../../preview/index.mjs';
 import { startStandIn } from '../../../../../services/stand-in/src/launch.js';
 import { launchChromium } from '../../../../tests/support/chromium.js';
+import { SEOUL } from '../../support/samples.mjs';
 
-const SEOUL = { lat: 37.5663, lng: 126.9779 };
 const LOCALES = { en: 'en-US', ko: 'ko-KR' };
 
-export const FUEL_CAR = {
-  nickname: 'Family car',
-  powertrain: 'ICE',
-  modelName: 'Sonata',
-  year: 2021,
-  tankL: 50,
-  kmPerL: 12,
-};
-export const EV = {
-  nickname: 'Commuter',
-  powertrain: 'EV',
-  modelName: 'Ioniq 5',
-  year: 2024,
-  batteryKWh: 77,
-  kmPerKWh: 5,
-};
-export const PHEV = {
-  ...FUEL_CAR,
-  nickname: 'Plug-in',
-  powertrain: 'PHEV',
-  batteryKWh: 14,
-  kmPerKWh: 5,
-};
+export { EV, FUEL_CAR, PHEV } from '../../support/samples.mjs';
 
 /** Fills and saves the vehicle form, in either language. The fuel and connectors are the form's own. */
-export async function saveVehicle(page, { powertrain, ...fields }) {
+export async function saveVehicle(
+  page,
+  { id, powertrain, fuelType, connectors, ...fields },
+) {
   await page.getByTestId(`choice-${powertrain}`).click();
   for (const [name, value] of Object.entries(fields))
     await page.getByTestId(`field-${name}`).fill(String(value));
