@@ -96,6 +96,7 @@ create view current_sanctions as
 select * from sanctions
 where ends_on is null or ends_on >= (now() at time zone interval '9 hours')::date;
 
+-- Twin rest areas share an address, so they go by name. Elsewhere a name alone is wrong too often.
 create view fuel_station_places as
 select
   s.id,
@@ -106,7 +107,7 @@ select
 from fuel_stations s
 left join fuel_positions own on own.station_id = s.id
 left join fuel_keyed_positions by_address on by_address.key = s.address_key
-left join fuel_keyed_positions by_name on by_name.key = s.name_key;
+left join fuel_keyed_positions by_name on by_name.key = s.name_key and s.is_highway;
 
 -- Every station that sells something. lat and lng are null until it has been placed.
 create view fuel_station_details as
@@ -121,19 +122,20 @@ select
 from fuel_stations s
 join fuel_station_places place on place.id = s.id
 join (
+  with price as materialized (
+    select station_id, fuel_type, won, confirmed_at, (
+      select m.won[date_part('day', eve)::integer] from fuel_price_months m
+      where (m.station_id, m.fuel_type, m.month) = (p.station_id, p.fuel_type, date_trunc('month', eve)::date)
+    ) as prev_won
+    from fuel_prices p, lateral (select confirmed_at at time zone interval '9 hours' - interval '1 day' as eve) korea
+    where won > 0
+  )
   select
-    p.station_id,
-    json_object_agg(p.fuel_type, p.won) as prices,
-    coalesce(json_object_agg(p.fuel_type, m.won[eve.day]) filter (where m.won[eve.day] > 0), '{}') as prev_prices,
-    json_object_agg(p.fuel_type, (date_part('epoch', p.confirmed_at) * 1000)::bigint) as confirmed_at_ms,
-    max(p.confirmed_at) as updated_at
-  from fuel_prices p
-  cross join lateral (
-    select date_trunc('month', clock)::date as month, date_part('day', clock)::integer as day
-    from (select p.confirmed_at at time zone interval '9 hours' - interval '1 day' as clock) korea
-  ) eve
-  left join fuel_price_months m
-    on (m.station_id, m.fuel_type, m.month) = (p.station_id, p.fuel_type, eve.month)
-  where p.won > 0
-  group by p.station_id
+    station_id,
+    json_object_agg(fuel_type, won) as prices,
+    json_strip_nulls(json_object_agg(fuel_type, prev_won)) as prev_prices,
+    json_object_agg(fuel_type, (date_part('epoch', confirmed_at) * 1000)::bigint) as confirmed_at_ms,
+    max(confirmed_at) as updated_at
+  from price
+  group by station_id
 ) sold on sold.station_id = s.id;

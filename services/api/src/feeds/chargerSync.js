@@ -28,6 +28,7 @@ function wantsList({ state, dailyCallBudget }, callsLeft, now) {
   throw Object.assign(new ImportError(message), { reason: 'quota' });
 }
 
+/** Returns the time at which it last asked for statuses. */
 async function sync({ changes }, feed, signal) {
   const { state } = feed;
   const now = Date.now();
@@ -63,20 +64,18 @@ async function sync({ changes }, feed, signal) {
     await noteSuccess(trx, CHARGER_SYNC, report);
   });
   Object.assign(state, learned, reloads && { reloadAt: startedAt + DAY_MS });
+  return statusesAt ?? startedAt;
 }
 
-/** One run of the charger sync. Returns the wait until the next, counted from what it confirmed. */
+/** One run of the charger sync. Returns the wait until the next, counted from when it asked. */
 export async function runChargerSync(service, feed, signal) {
-  const { state, dailyCallBudget } = feed;
-  try {
-    await sync(service, feed, signal);
-  } catch (error) {
+  const askedAt = await sync(service, feed, signal).catch(error => {
     throw Object.assign(error, {
       waitMs: WAIT_AFTER[error.reason]?.(Date.now()),
     });
-  }
+  });
   return Math.max(
     0,
-    state.confirmedAt + intervalMs(state, dailyCallBudget) - Date.now(),
+    askedAt + intervalMs(feed.state, feed.dailyCallBudget) - Date.now(),
   );
 }

@@ -9,6 +9,7 @@ import { periodSince } from './syncPlan.js';
 
 /** A full list can take longer than a delta looks back, so deltas are fetched between its pages. */
 const CATCH_UP_EVERY_MS = 4 * MINUTE_MS;
+const FEW_ROWS = 3;
 
 /**
  * Takes every page. `complete` is false if rows may have been missed: when one leaves a list that
@@ -17,7 +18,7 @@ const CATCH_UP_EVERY_MS = 4 * MINUTE_MS;
 async function takePages(pages, format, context, betweenPages) {
   const counts = { pages: 0, rows: 0, total: 0, complete: true };
   for await (const { name, items, totalCount = 0 } of pages) {
-    takeItems({ name }, items, format, context);
+    takeItems({ name, isPage: true }, items, format, context);
     if (totalCount < counts.total) counts.complete = false;
     counts.pages += 1;
     counts.rows += items.length;
@@ -70,6 +71,17 @@ export async function job(input, emit) {
   }
 
   const data = rows.collected();
+  const [commonest] = context.report.skipped.toSorted(
+    (a, b) => b.count - a.count,
+  );
+  // A changed format must not pass for a quiet feed whose statuses are all confirmed.
+  if (
+    commonest?.count >
+    Math.max(FEW_ROWS, data.chargerCount + data.statuses.length)
+  )
+    throw new ImportError(
+      `Most of the service's rows cannot be read: ${commonest.reason}.`,
+    );
   return {
     ...data,
     operators: found.whole ? data.operators : [],

@@ -5,7 +5,7 @@
  * the context is `{ asOf?, workDir, report, progress(text) }`. It returns an object of plain values.
  *
  * The saver's `save(trx, data, options)` gets that object, with each array as a lazy iterable that
- * has a `length`. Options are `{ asOf, replace, whole, report, settings }`.
+ * has a `length`. Options are `{ asOf, replace, whole, report, settings, progress(text) }`.
  */
 export const KINDS = {
   roads: {

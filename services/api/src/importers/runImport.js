@@ -71,6 +71,7 @@ async function readAndSave(store, kind, files, options) {
       whole,
       report,
       settings,
+      progress: onProgress,
     });
     await noteSuccess(trx, kind, report);
   });

@@ -7,7 +7,7 @@ export const isoTime = time => new Date(time).toISOString();
  * Cuts any iterable into arrays, so that a lazy one is never held whole. Within an array the last
  * row with a key wins, as one statement may not write a row twice.
  */
-export function* batchesOf(rows, keyOf, size = BATCH_ROWS) {
+export function* batchesOf(rows, keyOf = row => row, size = BATCH_ROWS) {
   let batch = new Map();
   for (const row of rows) {
     batch.set(keyOf(row), row);

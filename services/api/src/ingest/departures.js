@@ -7,9 +7,10 @@ const EVERY_PART = '*';
 
 /** Whether so many of `total` rows are `missing` from a newer list that it cannot be believed. */
 export const hasShrunk = ({ total, missing }) =>
-  missing > total * MOST_MISSING_SHARE && (missing > 2 || missing * 2 > total);
+  missing > total * MOST_MISSING_SHARE && (missing > 2 || missing * 2 >= total);
 
-const partHasShrunk = part =>
+/** The same for a part of a list, where a few closures can be a large share. */
+export const partHasShrunk = part =>
   part.missing > USUAL_CLOSURES_IN_A_PART && hasShrunk(part);
 
 const sumOf = (parts, count) =>

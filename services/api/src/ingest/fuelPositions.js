@@ -58,13 +58,17 @@ async function savePositions(trx, table, rows, asOf) {
  */
 export async function saveFuelPositions(trx, rows, options) {
   const asOf = isoTime(options.asOf);
-  const byId = [];
+  const byId = new Map();
   const byAddress = [];
   for (const row of rows) {
-    if (row.stationId) byId.push({ ...row, key: row.stationId });
+    const key = row.stationId;
+    // One file may give a station's position, and another its amenities.
+    const known = Object.entries(row).filter(([, value]) => value != null);
+    if (key)
+      byId.set(key, { ...byId.get(key), ...Object.fromEntries(known), key });
     else byAddress.push(row);
   }
-  await savePositions(trx, 'fuel_positions', byId, asOf);
+  await savePositions(trx, 'fuel_positions', byId.values(), asOf);
   await savePositions(
     trx,
     'fuel_keyed_positions',

@@ -4,14 +4,12 @@ import { recordChange } from '../changes/recordChange.js';
 import { batchesOf, given, isoTime } from './batches.js';
 import { findDepartures } from './departures.js';
 
-const ROWS_PER_MERGE = 20_000;
+const PRICES_PER_MERGE = 50_000;
 
 const FUELS_OF_LIST = {
   fuel: ['gasoline', 'premium', 'diesel'],
   lpg: ['lpg'],
 };
-
-const priceKey = ({ stationId, fuelType }) => `${stationId} ${fuelType}`;
 
 function koreanClock(time) {
   const date = koreanDate(time);
@@ -23,57 +21,88 @@ function koreanClock(time) {
   };
 }
 
-/** Each day keeps the price that was seen latest in it. */
-async function mergeMonths(trx, months) {
-  const keyOf = month => `${priceKey(month)} ${month.month}`;
-  for (const batch of batchesOf(months, keyOf)) {
-    await sql`
-      insert into fuel_price_months as old
-      select * from ${given(batch, { stationId: 'text', fuelType: 'text', month: 'date', won: 'smallint[]', minutes: 'smallint[]' })}
-      on conflict (station_id, fuel_type, month) do update set (won, minute_of_day) = (
-        select
-          array_agg(case when new_minute >= coalesce(old_minute, 0) then new_won else old_won end),
-          array_agg(greatest(new_minute, old_minute))
-        from (
-          select unnest(old.won) as old_won, unnest(old.minute_of_day) as old_minute,
-            unnest(excluded.won) as new_won, unnest(excluded.minute_of_day) as new_minute
-        ) day
-      )
-    `.execute(trx);
-  }
+const MONTH_TYPES = {
+  stationId: 'text',
+  fuelType: 'text',
+  month: 'date',
+  won: 'smallint[]',
+  minutes: 'smallint[]',
+};
+
+// Each day keeps the price that was seen latest in it.
+const MERGE_EVERY_DAY = sql`(won, minute_of_day) = (
+  select
+    array_agg(case when new_minute >= coalesce(old_minute, 0) then new_won else old_won end),
+    array_agg(greatest(new_minute, old_minute))
+  from (
+    select unnest(old.won) as old_won, unnest(old.minute_of_day) as old_minute,
+      unnest(excluded.won) as new_won, unnest(excluded.minute_of_day) as new_minute
+  ) day
+)`;
+
+const mergeMonths = (trx, months) =>
+  sql`
+    insert into fuel_price_months as old select * from ${given(months, MONTH_TYPES)}
+    on conflict (station_id, fuel_type, month) do update set ${MERGE_EVERY_DAY}
+  `.execute(trx);
+
+/** The same merge for prices of one moment, as in the daily file, without unpacking any array. */
+function mergeMoment(trx, prices, { month, dayIndex, minute }) {
+  const day = sql.lit(dayIndex + 1);
+  const daysBefore = sql`${Array(dayIndex).fill(null)}::smallint[]`;
+  return sql`
+    insert into fuel_price_months as old
+    select station_id, fuel_type, ${month}::date, ${daysBefore} || won, ${daysBefore} || ${minute}::smallint
+    from ${given(prices, { stationId: 'text', fuelType: 'text', won: 'smallint' })}
+    on conflict (station_id, fuel_type, month) do update
+    set won[${day}] = excluded.won[${day}], minute_of_day[${day}] = excluded.minute_of_day[${day}]
+    where excluded.minute_of_day[${day}] >= coalesce(old.minute_of_day[${day}], 0)
+  `.execute(trx);
 }
 
-/** Writes the history, and returns the newest price of each station and fuel. */
-async function saveHistory(trx, rows, asOf) {
+function monthsOf(prices) {
+  const months = new Map();
+  for (const { key, stationId, fuelType, won, clock } of prices) {
+    const { month, dayIndex, minute } = clock;
+    if (!months.has(key + month))
+      months.set(key + month, {
+        stationId,
+        fuelType,
+        month,
+        won: [],
+        minutes: [],
+      });
+    const days = months.get(key + month);
+    if (days.minutes[dayIndex] > minute) continue;
+    days.won[dayIndex] = won;
+    days.minutes[dayIndex] = minute;
+  }
+  return months.values();
+}
+
+async function saveHistory(trx, prices) {
+  const sold = prices.filter(({ won }) => won > 0);
+  const clock = sold[0]?.clock;
+  if (sold.every(price => price.clock === clock))
+    for (const batch of batchesOf(sold, ({ key }) => key))
+      await mergeMoment(trx, batch, clock);
+  else
+    for (const batch of batchesOf(monthsOf(sold)))
+      await mergeMonths(trx, batch);
+}
+
+/** One price for each fuel of each row. Prices of the same moment share a `clock`. */
+function* pricesIn(rows, asOf) {
   const clocks = new Map();
-  const newest = new Map();
-  let months = new Map();
-  let merged = 0;
   for (const { stationId, prices, at = asOf } of rows) {
     const time = new Date(at).getTime();
     if (!clocks.has(time)) clocks.set(time, koreanClock(time));
-    const { month, dayIndex, minute, iso } = clocks.get(time);
-
+    const clock = clocks.get(time);
     for (const [fuelType, won] of Object.entries(prices)) {
-      const price = { stationId, fuelType, won, time, confirmedAt: iso };
-      const key = priceKey(price);
-      if (!(newest.get(key)?.time > time)) newest.set(key, price);
-
-      let days = months.get(key + month);
-      if (!days) {
-        days = { stationId, fuelType, month, won: [], minutes: [] };
-        months.set(key + month, days);
-      }
-      if (days.minutes[dayIndex] > minute) continue;
-      days.won[dayIndex] = won;
-      days.minutes[dayIndex] = minute;
+      const key = `${stationId} ${fuelType}`;
+      yield { key, stationId, fuelType, won, clock, confirmedAt: clock.iso };
     }
-    if (++merged % ROWS_PER_MERGE) continue;
-    await mergeMonths(trx, months.values());
-    months = new Map();
   }
-  await mergeMonths(trx, months.values());
-  return newest.values();
 }
 
 async function saveCurrent(trx, prices) {
@@ -130,7 +159,18 @@ export async function saveFuelPrices(trx, rows, options) {
   const moves = [];
   const result = { outdated: 0, gone: 0, kept: 0 };
 
-  for (const batch of batchesOf(await saveHistory(trx, rows, asOf), priceKey)) {
+  const newest = new Map();
+  for (const prices of batchesOf(
+    pricesIn(rows, asOf),
+    undefined,
+    PRICES_PER_MERGE,
+  )) {
+    await saveHistory(trx, prices);
+    for (const price of prices)
+      if (!(newest.get(price.key)?.confirmedAt > price.confirmedAt))
+        newest.set(price.key, price);
+  }
+  for (const batch of batchesOf(newest.values())) {
     for (const { outdated, ...move } of await saveCurrent(trx, batch)) {
       if (outdated) result.outdated += 1;
       else moves.push(move);

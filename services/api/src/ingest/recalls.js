@@ -86,7 +86,7 @@ export async function saveRecalls(trx, rows, { asOf, archive = false }) {
   const since = archive ? await newsSince(trx, asOf) : '';
   const result = { ids: [], added: 0, outdated: 0 };
   const news = [];
-  for (const batch of batchesOf(rows, recall => recall, 500)) {
+  for (const batch of batchesOf(rows, undefined, 500)) {
     const byId = new Map(batch.map(identify).map(row => [row.id, row]));
     const saved = await saveDescriptions(
       trx,

@@ -10,7 +10,7 @@ const upsertFeed = (db, kind, values, onUpdate = values) =>
 
 export function noteSuccess(db, kind, report) {
   const values = {
-    dataAsOf: report.asOf,
+    dataAsOf: report.leavesAge ? null : report.asOf,
     lastSuccessAt: new Date(),
     lastReport: asJson(report),
     lastError: null,

@@ -62,7 +62,7 @@ export async function parseReply(name, text) {
   };
 }
 
-/** Takes a reply's items as rows of `format`. A reply may have none. */
+/** Takes a reply's items as rows of `format`. */
 export function takeItems(file, items, format, context) {
   const fields = new Map();
   for (const item of items)
@@ -79,5 +79,5 @@ export function takeItems(file, items, format, context) {
   items.forEach((item, at) =>
     taker.take(new Row({ columns }, item ?? {}), at + 1),
   );
-  taker.finish({ mayBeEmpty: true });
+  taker.finish();
 }

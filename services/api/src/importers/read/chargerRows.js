@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from '#rules';
+import { HOUR_MS, KOREAN_OFFSET_MS, MINUTE_MS } from '#rules';
 import {
   BUS_TYPE,
   CONNECTORS_OF_TYPE,
@@ -35,12 +35,16 @@ const INFO_COLUMNS = {
 };
 
 /** yyyyMMddHHmmss in Korea, as epoch ms. NaN where Excel has rounded it to 2.03E+13. */
-const feedTime = (text = '') =>
-  /^\d{14}$/.test(text)
-    ? Date.parse(
-        text.replace(/(....)(..)(..)(..)(..)(..)/, '$1-$2-$3T$4:$5:$6+09:00'),
-      )
-    : NaN;
+function feedTime(cell = '') {
+  const digits = cell.length === 14 ? cell : cell.replace(/\.0$|\D/g, '');
+  if (!/^\d{14}$/.test(digits)) return NaN;
+  const part = at => Number(digits.slice(at, at + 2));
+  const year = Number(digits.slice(0, 4));
+  return (
+    Date.UTC(year, part(4) - 1, part(6), part(8), part(10), part(12)) -
+    KOREAN_OFFSET_MS
+  );
+}
 
 // While a car charges, lastTsdt may already be its start, and so later than lastTedt.
 function lastSession(row, now) {
@@ -60,7 +64,7 @@ function statusIn(row) {
   row.need('statId', 'chgerId');
   return {
     // Excel drops the zero of "01".
-    chargerId: row.code('chgerId').replace(/\.0+$/, '').padStart(2, '0'),
+    chargerId: row.code('chgerId').padStart(2, '0'),
     status: STATUS_OF_STAT[row.number('stat', CODE)] ?? 'unknown',
     ...lastSession(row, Date.now()),
   };

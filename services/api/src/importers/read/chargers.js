@@ -20,7 +20,6 @@ async function readReply(file, text, rows, context) {
     file.name,
     await wholeText(text.chunks()),
   );
-  if (!items.length) throw new ImportError(`${file.name} has no rows.`);
   const isInfo = Object.keys(items[0] ?? {}).some(field =>
     /^(statNm|chgerType)$/i.test(field),
   );

@@ -1,12 +1,25 @@
 import { saveChargers, saveChargerStatuses } from '../../ingest/index.js';
-import { noteOutcome, noteSkipped } from '../report.js';
+import { grouped, noteOutcome, noteSkipped } from '../report.js';
+
+const STATIONS_BETWEEN_REPORTS = 10_000;
+
+function* counted(stations, { progress }) {
+  let done = 0;
+  for (const station of stations) {
+    yield station;
+    if (++done % STATIONS_BETWEEN_REPORTS === 0)
+      progress?.(
+        `${grouped(done)} of ${grouped(stations.length)} stations written`,
+      );
+  }
+}
 
 /** Saves a list of chargers, then any statuses. `synced` and `statusesAsOf` are the charger sync's. */
 export async function save(trx, data, options) {
   const { stations, statuses, chargerCount } = data;
   const { asOf, statusesAsOf = asOf, replace, whole, synced, report } = options;
   if (stations.length) {
-    const outcome = await saveChargers(trx, stations, {
+    const outcome = await saveChargers(trx, counted(stations, options), {
       asOf,
       replace,
       whole,

@@ -2,8 +2,7 @@ import { saveFuelPositions } from '../../ingest/index.js';
 import { fuelCoverage } from '../../repositories/placement.js';
 import { grouped } from '../report.js';
 
-export async function noteCoverage(trx, report) {
-  const coverage = await fuelCoverage(trx);
+export function noteCoverage(report, coverage) {
   const shares = coverage.map(
     ({ fuelType, placed, stations }) =>
       `${fuelType} ${grouped(placed)} of ${grouped(stations)}`,
@@ -21,5 +20,5 @@ export async function noteCoverage(trx, report) {
 export async function save(trx, { positions }, { asOf, report }) {
   await saveFuelPositions(trx, positions, { asOf });
   report.counts.positions = positions.length;
-  await noteCoverage(trx, report);
+  noteCoverage(report, await fuelCoverage(trx));
 }

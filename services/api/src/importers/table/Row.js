@@ -3,13 +3,12 @@ import { bare } from './header.js';
 import { numbersMeantBy } from './numbers.js';
 
 const LONGEST_TEXT = 500;
-const BLANK = /^(null|#?n\/a|nan|-)?$/i;
+const BLANK = /^(null|-)?$/i;
 // Excel's ="007" keeps zeros, and an apostrophe keeps a cell from running as a formula.
 const EXCEL_GUARD = /^="(.*)"$|^'(?=[-=+@\d])(.*)$/s;
-// eslint-disable-next-line no-control-regex
-const NEEDS_TIDYING = /[\0-\x1f\u00a0\u1100-\u11ff\u200b-\u200f\ufeff]|^[=']/;
-// eslint-disable-next-line no-control-regex
-const INVISIBLE = /[\0-\x08\x0b\x0c\x0e-\x1f\u200b-\u200f\ufeff]/g;
+const NEEDS_TIDYING = /[\p{Cc}\p{Cf}\u00a0\u1100-\u11ff]|^[=']/u;
+// Control and format characters, less tabs, line ends and the joiner within an emoji.
+const INVISIBLE = /(?![\t\r\n\u200d])[\p{Cc}\p{Cf}]/gu;
 
 /** A lookup for Row.choice, from `{ value: [its other spellings] }`. */
 export const spellings = table =>
@@ -96,8 +95,11 @@ export class Row {
 
   /** An identifier. Publishers' ids are in capitals. */
   code(key) {
-    const text = this.text(key, 64)?.normalize('NFKC').toUpperCase();
-    if (text && !/^[\w.-]+$/.test(text))
+    const text = this.text(key, 64)
+      ?.normalize('NFKC')
+      .toUpperCase()
+      .replace(/(?<=^\d+)\.0+$/, '');
+    if (text && !/^[\w.-]*\w$/.test(text))
       this.skip(`${this.heading(key)} is not an id`, { value: text });
     return text;
   }
@@ -127,7 +129,18 @@ export class Row {
 
   /** YYYY-MM-DD. */
   date(key) {
-    return this.read(key, () => 'a date', this.table.datesMeantBy);
+    const { columns, datesMeantBy } = this.table;
+    return this.read(
+      key,
+      () => 'a date',
+      value => {
+        // An ambiguous date puts its row off, so the row's other dates are shown to the reader first.
+        if (datesMeantBy(value).length > 1)
+          for (const other of columns.keys())
+            datesMeantBy(this.cell(other) ?? '');
+        return datesMeantBy(value);
+      },
+    );
   }
 
   /** `[from, to]` of a cell such as "2026.01.05 ~ 2026.07.04". An open end is undefined. */

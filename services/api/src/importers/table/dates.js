@@ -39,7 +39,7 @@ function readingsOf(cell) {
   if (EXCEL_DAY.test(text))
     return isoDay(EXCEL_DAY_ZERO.add(Math.floor(text), 'day'));
   const compact = /^(\d{4})(\d\d)(\d\d)(\.0+)?$/.exec(
-    text.replace(/(?<=\d)[, ](?=\d{3})/g, ''),
+    text.replace(/(?<=\d)[,. ](?=\d{3}\b)/g, ''),
   );
   if (compact) return dayFrom(compact.slice(1));
 

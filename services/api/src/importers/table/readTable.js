@@ -61,14 +61,15 @@ export async function readTable(file, formats, context, opened) {
     const startLine = line + 1;
     line = linesBefore + lines;
     lastIsShort = false;
-    const filled = cells.filter(isFilled);
     const isHeader =
       cells[firstAt]?.length <= firstHeading.length + 1 &&
       bare(cells[firstAt]) === bare(firstHeading);
-    if (!filled.length || isHeader) return;
+    if (!cells.some(isFilled) || isHeader) return;
 
-    const isNote = filled.length === 1 && !/^[A-Z]*\d[\w.-]*$/i.test(filled[0]);
-    lastIsShort = cells.length < narrowest;
+    // A lone cell is a note, unless it looks like an id.
+    const isNote =
+      width > 1 && cells.length === 1 && !/^[A-Z]*\d[\w.-]*$/i.test(cells[0]);
+    lastIsShort = !isNote && cells.length < narrowest;
     if (isNote)
       noteSkipped(
         context.report,

@@ -48,7 +48,7 @@ export function createRowTaker(
     }
   }
 
-  function finish({ mayBeEmpty } = {}) {
+  function finish() {
     for (const [row, place] of doubtful)
       attempt(row, place, ({ reason: heading, value, meanings }) => {
         throw new ImportError(
@@ -56,13 +56,15 @@ export function createRowTaker(
             `Write it as, say, ${meanings[0]}, and the rest of that column likewise.`,
         );
       });
+    report.files.push({ name: file.name, format: format.name, rows: taken });
+    // A page of a live service may be empty, or end on a few bad rows.
+    if (file.isPage) return;
     if (faults > taken + expectedSkips)
       throw new ImportError(
         `${file.name}: ${grouped(faults)} of ${grouped(faults + taken + expectedSkips)} rows cannot be read. The first: ${firstFault}.`,
       );
-    if (taken + expectedSkips === 0 && !mayBeEmpty)
+    if (taken + expectedSkips === 0)
       throw new ImportError(`${file.name} has no rows.`);
-    report.files.push({ name: file.name, format: format.name, rows: taken });
   }
 
   return {

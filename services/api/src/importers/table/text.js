@@ -4,7 +4,7 @@ import chardet from 'chardet';
 import iconv from 'iconv-lite';
 import { ImportError } from '../ImportError.js';
 
-const SAMPLE_BYTES = 64 * 1024;
+const SAMPLE_BYTES = 32 * 1024;
 const CHUNK_BYTES = 1024 * 1024;
 
 // chardet ranks every encoding it knows; only these occur here. iconv-lite's EUC-KR is all of CP949.

@@ -1,0 +1,204 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { parse } from 'csv-parse/sync';
+import iconv from 'iconv-lite';
+import { runImport } from '#api/importers/runImport.js';
+import { DAY_MS, dayChangeWon, koreanDate, straightKm } from '#rules';
+import { startTestService } from '../support/testService.js';
+
+const inData = name => path.join(process.env.REAL_DATA_DIR, name);
+const namesIn = (folder, pattern = /./) =>
+  readdirSync(inData(folder))
+    .filter(name => pattern.test(name))
+    .map(name => `${folder}/${name}`);
+const plainRows = name =>
+  parse(iconv.decode(readFileSync(inData(name)), 'cp949'), {
+    columns: true,
+    skip_empty_lines: true,
+  });
+
+let api;
+let driver;
+beforeAll(async () => {
+  api = await startTestService();
+  driver = await api.guest();
+});
+afterAll(() => api.close());
+
+const importFiles = (kind, names, asOf) =>
+  runImport(
+    api.service,
+    kind,
+    names.map(name => ({ path: inData(name), name })),
+    { asOf },
+  );
+const rowCounts = report => report.files.map(({ rows }) => rows);
+
+describe('fuel', () => {
+  const DAYS = ['20240217', '20240218', '20240219', '20240220'];
+  const COLUMNS = {
+    gasoline: '휘발유',
+    premium: '고급휘발유',
+    diesel: '경유',
+    lpg: 'LPG',
+  };
+  // Moved up to end yesterday, so that they fall within the trend's four weeks.
+  const now = Date.now();
+  const dateOf = day =>
+    koreanDate(now - (DAYS.length - DAYS.indexOf(day)) * DAY_MS);
+  const allStations = () => {
+    const { stations, unplaced } = api.service.mirror.fuel;
+    return [...stations, ...unplaced];
+  };
+
+  /** Each station's prices on a day, read without the importer. */
+  function published(day) {
+    const prices = new Map();
+    for (const row of namesIn(`fuel/${day}`, /판매가격/).flatMap(plainRows))
+      for (const [fuel, column] of Object.entries(COLUMNS))
+        if (Number(row[column]))
+          prices.set(row.고유번호, {
+            ...prices.get(row.고유번호),
+            [fuel]: Number(row[column]),
+          });
+    return prices;
+  }
+
+  test('four days import out of order, with every row taken', async () => {
+    for (const day of [DAYS[1], DAYS[3], DAYS[0], DAYS[2]]) {
+      const names = namesIn(`fuel/${day}`);
+      const report = await importFiles('fuel', names, `${dateOf(day)} 12:00`);
+      expect(
+        report.skipped.filter(
+          ({ reason }) => reason !== 'newer data is stored',
+        ),
+      ).toEqual([]);
+      expect(rowCounts(report).slice(-2)).toEqual(
+        names.slice(-2).map(name => plainRows(name).length),
+      );
+    }
+    const certified = await api.service.db
+      .selectFrom('fuelStations')
+      .select('id')
+      .where('qualityCertified', '=', true)
+      .execute();
+    expect(certified).toHaveLength(528);
+  });
+
+  test("the stations are the last day's, each with the right change since the day before", () => {
+    const [before, last] = DAYS.slice(2).map(published);
+    const stations = allStations();
+    expect(new Map(stations.map(({ id, prices }) => [id, prices]))).toEqual(
+      last,
+    );
+
+    const signs = new Set();
+    for (const station of stations)
+      for (const [fuel, won] of Object.entries(station.prices)) {
+        const previous = before.get(station.id)?.[fuel];
+        expect(dayChangeWon(station, fuel)).toBe(
+          previous ? won - previous : null,
+        );
+        signs.add(Math.sign(won - previous));
+      }
+    expect(signs).toEqual(new Set([-1, 0, 1, NaN]));
+  });
+
+  test('addresses place stations within 300 m of their own position, 99 times in 100', async () => {
+    const report = await importFiles('fuel-positions', [
+      'fuel/전국주유소표준데이터.csv',
+    ]);
+    expect(rowCounts(report)).toEqual([5007]);
+    const errorsKm = plainRows('fuel/positions.csv').flatMap(
+      ({ id, lat, lng }) => {
+        const matched = api.service.mirror.fuel.get(id);
+        return matched?.lat
+          ? straightKm(matched, { lat: Number(lat), lng: Number(lng) })
+          : [];
+      },
+    );
+    const over = km => errorsKm.filter(error => error > km).length;
+    console.log(
+      `Address matches: ${api.service.mirror.fuel.stations.length}. Of ${errorsKm.length} that can be checked, ` +
+        `${over(0.1)} are over 100 m off, ${over(0.3)} over 300 m and ${over(1)} over 1 km.`,
+    );
+    expect(errorsKm.length).toBeGreaterThan(2500);
+    expect(over(0.3) / errorsKm.length).toBeLessThan(0.01);
+  });
+
+  test('with the positions by id, at least 8,300 fuel stations are placed', async () => {
+    expect(
+      rowCounts(await importFiles('fuel-positions', ['fuel/positions.csv'])),
+    ).toEqual([6873]);
+    const placed = api.service.mirror.fuel.stations.filter(
+      ({ prices }) => prices.gasoline || prices.diesel,
+    );
+    console.log(`Placed: ${placed.length} fuel stations.`);
+    expect(placed.length).toBeGreaterThanOrEqual(8300);
+  });
+
+  test('the trend has each of the four days', async () => {
+    const days = DAYS.map(day => [dateOf(day), published(day)]);
+    for (const { id, prices } of api.service.mirror.fuel.stations.filter(
+      (_, at) => at % 25 === 0,
+    )) {
+      const { body } = await driver.get(`/prices/${id}`, { range: '4w' });
+      for (const fuel of Object.keys(prices))
+        expect(body.series[fuel]).toEqual(
+          days
+            .map(([date, all]) => ({ date, won: all.get(id)?.[fuel] }))
+            .filter(({ won }) => won),
+        );
+    }
+  });
+});
+
+test('chargers', async () => {
+  const list = await importFiles(
+    'chargers',
+    namesIn('chargers', /^getChargerInfo.*csv$/),
+    'now',
+  );
+  expect(list).toMatchObject({
+    counts: { chargers: 9999, stations: 5286 },
+    skipped: [],
+  });
+  const shown = () => api.service.mirror.charge.stations;
+  expect(shown().filter(({ isHighway }) => isHighway)).toHaveLength(347);
+
+  for (const name of namesIn('chargers', /json$/))
+    expect(rowCounts(await importFiles('chargers', [name], 'now'))).toEqual([
+      50,
+    ]);
+  // One of them is marked deleted.
+  expect(shown().flatMap(({ chargers }) => chargers)).toHaveLength(9998);
+});
+
+test('subsidies', async () => {
+  expect(
+    await importFiles('subsidies', namesIn('subsidy'), 'now'),
+  ).toMatchObject({
+    counts: { amounts: 15_399, regions: 161, models: 116, statuses: 160 },
+    skipped: [],
+    notes: [],
+  });
+  const { body } = await driver.get('/subsidies', {
+    modelCode: '더뉴EV6 롱레인지 2WD 19인치',
+    regionCode: '1100',
+  });
+  expect(body.amounts).toMatchObject([
+    { nationalWon: 5_700_000, localWon: 1_710_000, totalWon: 7_410_000 },
+  ]);
+});
+
+test('recalls', async () => {
+  const report = await importFiles('recalls', namesIn('recalls'));
+  expect(report).toMatchObject({
+    files: [{ rows: 13_560 }],
+    counts: { recalls: 3323 },
+    skipped: [],
+  });
+  expect(report.notes).toEqual([
+    expect.stringMatching(/^28 production periods/),
+  ]);
+});
