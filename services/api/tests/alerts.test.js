@@ -8,7 +8,7 @@ import {
   saveRecalls,
   saveSubsidyStatuses,
 } from '#api/ingest/index.js';
-import { prune } from '#api/services/housekeeping.js';
+import { tidyUp } from '#api/services/housekeeping.js';
 import { publishInboxItem } from '#api/services/inbox.js';
 import { setUpApi } from './support/describedApi.js';
 import { charger } from './support/smallWorld.js';
@@ -352,7 +352,7 @@ describe('the cursor', () => {
   });
 
   test('pruning removes the old and keeps the feed and cursors working', async () => {
-    const { db, changes } = api.service;
+    const { db } = api.service;
     const { driver, move, typesAfter } = await watchedFuel({
       targetPrice: 1600,
     });
@@ -362,7 +362,7 @@ describe('the cursor', () => {
         .updateTable(table)
         .set({ createdAt: sql`now() - interval '31 days'` })
         .execute();
-    await changes.commit(prune);
+    await tidyUp(api.service);
     expect((await driver.get('/alerts', { after: 0 })).body.alerts).toEqual([]);
     expect(await db.selectFrom('changes').select('id').execute()).toHaveLength(
       1,

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { sql } from 'kysely';
 import {
   saveModelSubsidies,
@@ -328,4 +329,54 @@ describe('news', () => {
       { title: 'edited', receivedAt: '2026-01-01T00:00:00.000Z' },
     ]);
   });
+});
+
+test('no text in any field is a server error', async () => {
+  const awkward = fc.constantFrom(
+    '\0',
+    '\ud83d',
+    '\\ud83d',
+    '\\',
+    "'",
+    '"',
+    '{',
+    '%',
+    ',',
+    ' ',
+    '1e400',
+    '__proto__',
+    '레이',
+    'F1',
+  );
+  const text = fc.array(awkward, { maxLength: 3 }).map(parts => parts.join(''));
+  await fc.assert(
+    fc.asyncProperty(text, async given => {
+      const driver = await api.guest();
+      const replies = await Promise.all([
+        driver.put('/favorites', {
+          favorites: [fuel(given, { id: given, nickname: given })],
+          removed: [given],
+          editId: given,
+        }),
+        driver.put('/subscriptions', {
+          subsidyRegions: [given],
+          models: [{ modelCode: given, modelName: given }],
+        }),
+        driver.post('/reports', {
+          id: given,
+          stationId: 'F1',
+          type: 'other',
+          text: given,
+          appVersion: given,
+        }),
+        driver.get('/subsidies', { modelCode: given, regionCode: given }),
+        driver.get('/recalls', { modelName: given }),
+        driver.get('/alerts', { after: given }),
+        driver.get('/stations', { ids: given }),
+        driver.get('/prices/F1', { range: given }),
+      ]);
+      expect(replies.map(({ status }) => status)).not.toContain(500);
+    }),
+    { seed: 8, numRuns: 30, examples: [['\ud83d'], ['\\ud83d'], ['\0']] },
+  );
 });

@@ -4,7 +4,6 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
-import { openService } from '#api/service.js';
 import { openStore } from '#api/store.js';
 import { httpClient, signIn } from './support/httpClient.js';
 import { setUpProcesses } from './support/processes.js';
@@ -24,6 +23,12 @@ const describeOnServer = process.env.TEST_DATABASE_URL
   ? describe
   : describe.skip;
 const { fresh, serve, atTheEnd } = setUpProcesses();
+
+const IMPORT_TOKEN = 'a-token-for-these-tests-only';
+const CHEAPER_AT_F2 = `고유번호,지역,상호,주소,상표,셀프여부,고급휘발유,휘발유,경유,실내등유
+F1,서울 중구,F1 주유소,서울 중구 F1,SK에너지,셀프,0,1600,0,0
+F2,서울 중구,F2 주유소,서울 중구 F2,SK에너지,셀프,0,1500,0,0
+`;
 
 async function openWorld(settings) {
   const store = await openStore(settings);
@@ -54,7 +59,7 @@ describeOnServer('two API processes on one PostgreSQL', () => {
 
   beforeAll(async () => {
     const made = await fresh();
-    env = made.env;
+    env = { ...made.env, IMPORT_TOKEN };
     await writeNorthRoad(made.settings);
     // Together, so that they race to migrate and to make the secrets.
     [one, other] = await Promise.all([serve(env), serve(env)]);
@@ -80,13 +85,15 @@ describeOnServer('two API processes on one PostgreSQL', () => {
     expect(await stop()).toBe('F1');
     const client = await listening(driver);
 
-    const first = await openService({
-      ...(await fresh()).settings,
-      databaseUrl: env.DATABASE_URL,
+    const body = new FormData();
+    body.append('file', new Blob([CHEAPER_AT_F2]), 'prices.csv');
+    const headers = { Authorization: `Bearer ${IMPORT_TOKEN}` };
+    const upload = await fetch(`${one.url}/imports/fuel?asOf=now`, {
+      method: 'POST',
+      headers,
+      body,
     });
-    await worldOf(first)
-      .setPrices('F2', { gasoline: 1500 })
-      .finally(first.close);
+    expect(upload.status).toBe(200);
     expect((await client.nextMessage()).topic).toBe('alerts');
     expect(await stop()).toBe('F2');
   });

@@ -90,14 +90,15 @@ export async function openChangeFeed(db, log) {
     return queued;
   }
 
+  /** Like `caughtUp`, but a failure is only logged: the feed tries again by itself. */
+  function wake() {
+    if (!queued) caughtUp();
+    return running;
+  }
+
   return {
     caughtUp,
-
-    /** Like `caughtUp`, but a failure is only logged: the feed tries again by itself. */
-    wake() {
-      if (!queued) caughtUp();
-      return running;
-    },
+    wake,
 
     /** `apply(change, id)` may be async. It must not wait for `caughtUp` or `commit`. */
     subscribe(apply) {
@@ -114,13 +115,13 @@ export async function openChangeFeed(db, log) {
         await takeWritersTurn(trx);
         return write(trx);
       });
-      await this.wake();
+      await wake();
       return result;
     },
 
     /** Starts delivering, from where the feed stood when it was opened. */
     start() {
-      poll = setInterval(() => this.wake(), POLL_MS).unref();
+      poll = setInterval(wake, POLL_MS).unref();
       return caughtUp();
     },
 

@@ -8,7 +8,13 @@ export function* inBatches(rows, size = BATCH_ROWS) {
     yield rows.slice(start, start + size);
 }
 
-export const asJson = value => sql`${JSON.stringify(value)}::jsonb`;
+// JSON.stringify escapes half of a surrogate pair, as in a cut emoji, and PostgreSQL refuses that escape.
+const toJson = value =>
+  JSON.stringify(value).replace(/\\\\|\\ud[89a-f]../g, found =>
+    found.length === 2 ? found : '\ufffd',
+  );
+
+export const asJson = value => sql`${toJson(value)}::jsonb`;
 
 /**
  * Plain objects as a table called `alias`, for a FROM clause. `columns` maps each camelCase key to its
@@ -22,7 +28,7 @@ export function rowsAsTable(rows, columns, alias = 'incoming') {
   );
   return sql`(
     SELECT ${sql.join(renamed)}
-    FROM json_to_recordset(${JSON.stringify(rows)}::json) AS given(${sql.raw(typed)})
+    FROM json_to_recordset(${toJson(rows)}::json) AS given(${sql.raw(typed)})
   ) AS ${sql.id(alias)}`;
 }
 

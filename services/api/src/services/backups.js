@@ -13,13 +13,19 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { sql } from 'kysely';
 import pg from 'pg';
+import { SAMPLE_MARKER } from '../config/settings.js';
 import { lockDataDir } from '../database/dataDirLock.js';
 import { clusterIn } from '../database/embeddedPool.js';
 import { openStore } from '../store.js';
 
 const dumpIn = folder => path.join(folder, 'database.dump');
-const graphIn = (folder, { graphFile }) =>
-  path.join(folder, path.basename(graphFile));
+
+/** What DATA_DIR holds beside the database. With its marker, a sample world stays one. */
+async function copyFiles({ graphFile }, from, to) {
+  for (const name of [path.basename(graphFile), SAMPLE_MARKER])
+    if (existsSync(path.join(from, name)))
+      await cp(path.join(from, name), path.join(to, name));
+}
 
 async function flushFiles(folder) {
   for (const entry of await readdir(folder, {
@@ -83,8 +89,7 @@ export async function backUp({ db, settings }, folder) {
         dumpIn(draft),
       ]);
     else await copyCluster({ db, settings }, draft);
-    if (existsSync(settings.graphFile))
-      await cp(settings.graphFile, graphIn(draft, settings));
+    await copyFiles(settings, settings.dataDir, draft);
   });
 }
 
@@ -139,6 +144,5 @@ export async function restore(settings, folder) {
   await sql`SELECT setval(pg_get_serial_sequence('alerts', 'id'), ${Date.now() * 1000}::bigint)`
     .execute(store.db)
     .finally(store.close);
-  if (existsSync(graphIn(folder, settings)))
-    await cp(graphIn(folder, settings), settings.graphFile);
+  await copyFiles(settings, folder, settings.dataDir);
 }

@@ -3,7 +3,7 @@ import cron from 'node-cron';
 import { recordChange } from '../changes/recordChange.js';
 
 /** Removes what nothing will read again. The last change stays, because ids count on from it. */
-export async function prune(db) {
+async function prune(db) {
   for (const statement of [
     sql`DELETE FROM changes WHERE created_at < now() - interval '6 hours' AND id < (SELECT max(id) FROM changes)`,
     sql`DELETE FROM alerts WHERE created_at < now() - interval '30 days'`,
@@ -23,7 +23,13 @@ async function vacuum(db) {
     await sql`VACUUM (ANALYZE) ${sql.id(tablename)}`.execute(db);
 }
 
-export function startHousekeeping({ db, changes, settings, log }) {
+export async function tidyUp({ db, changes, settings }) {
+  await changes.commit(prune);
+  if (!settings.databaseUrl) await vacuum(db);
+}
+
+export function startHousekeeping(service) {
+  const { changes, log } = service;
   let running;
   const schedule = (pattern, chore) =>
     cron.schedule(
@@ -36,10 +42,7 @@ export function startHousekeeping({ db, changes, settings, log }) {
     );
 
   const tasks = [
-    schedule('17 * * * *', async () => {
-      await changes.commit(prune);
-      if (!settings.databaseUrl) await vacuum(db);
-    }),
+    schedule('17 * * * *', () => tidyUp(service)),
     // A sanction ends with its last day, and no import says so.
     schedule('1 0 * * *', () =>
       changes.commit(trx =>
