@@ -216,6 +216,31 @@ test('a leg that is longer on the road than by position is not trusted', async (
   expect(chainOf(recommended)).toEqual(['U']);
 });
 
+test('no gap is named where a side road makes the leg shorter than by position', async () => {
+  // By position X and Y are 34 km apart, out and back at both ends. The lane between them is 26 km.
+  const map = asciiMap(
+    `
+    a j                         k      z
+
+
+
+      X                         Y`,
+    { ajkz: 'primary', jX: 'residential', kY: 'residential', XY: 'secondary' },
+    { cellMetres: 1000 },
+  );
+  const plan = await plannerOn(map, {
+    fuel: [
+      fuelStation('X', map.at('X'), 1500),
+      fuelStation('Y', map.at('Y'), 1500),
+    ],
+  });
+  const { recommended } = plan('a', 'z', { levelPct: 2, targetPct: 6 });
+  expect(recommended).toMatchObject({
+    gap: null,
+    furtherStops: [{ stopStationId: 'Y', atKm: expect.closeTo(32, 1) }],
+  });
+});
+
 /** Tries every chain: `{ stops, won }` of the best, or undefined. */
 function bestChain(stations, fromKm, rangeKm, toKm) {
   if (toKm - fromKm <= 0.9 * rangeKm) return { stops: 0, won: 0 };

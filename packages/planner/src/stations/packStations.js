@@ -9,6 +9,7 @@ import {
   hashOfId,
   sharedArray,
   sharedCopy,
+  sharedJson,
 } from './columns.js';
 
 const CELL_DEGREES = 0.02;
@@ -31,9 +32,8 @@ const cellOf = ({ lat, lng }) =>
 
 /** Along a Z-order curve, as the roads are stored, so that a sweep over stations moves steadily through memory. */
 function placeInCell({ lat, lng }) {
-  const [row, column] = [lat + 90, lng + 180].map(degrees =>
-    Math.floor((degrees / CELL_DEGREES) * 64),
-  );
+  const row = Math.floor(((lat + 90) / CELL_DEGREES) * 64);
+  const column = Math.floor(((lng + 180) / CELL_DEGREES) * 64);
   let place = 0;
   for (let bit = 5; bit >= 0; bit--)
     place = 4 * place + 2 * ((row >> bit) & 1) + ((column >> bit) & 1);
@@ -111,7 +111,7 @@ async function packPlaces(unordered, traitsOf) {
     await packCells(columns.points, cellStarts),
     await packTexts(stations),
     {
-      traits: traits.toBytes(),
+      traits: sharedJson(traits.records),
     },
   );
   return { stations, columns, indexById };
@@ -202,7 +202,7 @@ export async function packChargeStations(chargeStations) {
     });
     writeStatuses(table, station);
   });
-  columns.models = models.toBytes();
+  columns.models = sharedJson(models.records);
   return table;
 }
 

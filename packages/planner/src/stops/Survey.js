@@ -37,7 +37,7 @@ export class Survey {
       this.usable.push(stop);
       if (this.#mayBeInRange(stop)) nearby.push(stop);
     }
-    course.measure(nearby);
+    course.measure(nearby, this.#rangeM);
     this.eligible = nearby.filter(stop => this.#admit(stop));
   }
 

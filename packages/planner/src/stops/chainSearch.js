@@ -1,10 +1,12 @@
-import { firstOf, sortedByKey } from '../lists.js';
+import { firstFew, firstOf, sortedByKey } from '../lists.js';
 import { longestLegM } from '../trip/Car.js';
 import { compareIds } from './Candidate.js';
 
 // Among chains of equally few stops: the fewest slow fallbacks, the fewest unknown prices, the cheapest.
 const UNKNOWN_PRICE_PENALTY = 1e8;
 const FALLBACK_PENALTY = 1e11;
+
+const BRIDGE_ENDS = 5;
 
 /**
  * A stop's position along the route is measured by road: the car arrives at `toStopM`, and leaves
@@ -89,17 +91,13 @@ function cheapestWayFrom(frontier, economy) {
   };
 }
 
-function extend(search, previous, stop) {
-  const { trip, course } = search;
+/** The link to `stop` over a leg of this length and time, or null if the stop would be closed or of no use. */
+function extend(search, previous, stop, legM, legS) {
+  const { trip } = search;
   const { car } = trip;
   const { kind } = stop.market;
   const { chargeKw } = stop.offer;
-  const legKm = Math.max(0, stop.toStopM - previous.atM) / 1000;
-  const legS = Math.max(
-    0,
-    stop.toStopS + previous.stop.onwardS - course.directS,
-  );
-  const arrival = previous.reserves.afterDriving(legKm);
+  const arrival = previous.reserves.afterDriving(legM / 1000);
   const leaving = car.filledToTarget(kind, arrival);
   const amount = car.amountBetween(kind, arrival, leaving);
   if (
@@ -123,6 +121,50 @@ function extend(search, previous, stop) {
     leaving,
     previous.clockS + legS + chargeS,
     score,
+  );
+}
+
+function extendByPosition(search, previous, stop) {
+  const legS = stop.toStopS + previous.stop.onwardS - search.course.directS;
+  return extend(
+    search,
+    previous,
+    stop,
+    Math.max(0, stop.toStopM - previous.atM),
+    Math.max(0, legS),
+  );
+}
+
+/**
+ * A leg that leaves the direct route may be shorter than its positions say. So before a gap is
+ * named, the first stations past it are routed to from every stop reached so far.
+ */
+function bridgesOver(search, reached, beyond) {
+  const { trip, course, marginM } = search;
+  const legLimitM = link => longestLegM(link.reserves.km) - marginM;
+  return firstFew(beyond, BRIDGE_ENDS, (a, b) => a.toStopM - b.toStopM).flatMap(
+    stop => {
+      const point = trip.pointAt(stop.spot);
+      const starts = reached.filter(
+        link => 1000 * link.stop.leastKmTo(point) <= legLimitM(link),
+      );
+      if (starts.length === 0) return [];
+      const { metres, seconds } = trip.query.to(
+        course.weighting,
+        stop.spot,
+        starts.map(link => link.stop.spot),
+      );
+      const bridges = starts.map(
+        (link, at) =>
+          Math.round(metres[at]) <= legLimitM(link) &&
+          extend(search, link, stop, metres[at], seconds[at]),
+      );
+      return firstFew(
+        bridges.filter(Boolean),
+        1,
+        (a, b) => a.stops.length - b.stops.length || a.score - b.score,
+      );
+    },
   );
 }
 
@@ -159,7 +201,13 @@ export function promisingAsLast(trip, first, stops) {
  * chain, by position along the route. Round n holds the stops that n legs reach and fewer do not.
  * Where none finishes, it gives the chain that gets farthest. Each leg keeps `marginM` in hand.
  */
-export function searchChain(trip, course, first, pool, marginM) {
+export function searchChain(
+  trip,
+  course,
+  first,
+  pool,
+  { marginM = 0, bridgeGaps = false } = {},
+) {
   const search = { trip, course, marginM };
   const { economy } = trip.car.stores[trip.car.refillKind];
   const start = new Link(
@@ -175,28 +223,36 @@ export function searchChain(trip, course, first, pool, marginM) {
     stop => stop.toStopM >= start.atM && !stop.isAt(first.stop),
   );
 
+  const rounds = [frontier];
+
   for (;;) {
     const { reachM } = frontier[0];
     const cheapestWayTo = cheapestWayFrom(frontier, economy);
-    const links = [];
-    const beyond = [];
+    let links = [];
+    let beyond = [];
     for (const stop of ahead) {
       const link =
-        stop.toStopM <= reachM && extend(search, cheapestWayTo(stop), stop);
+        stop.toStopM <= reachM &&
+        extendByPosition(search, cheapestWayTo(stop), stop);
       if (link) links.push(link);
       else if (stop.toStopM > reachM) beyond.push(stop);
     }
+    const getsFarther = link => link.finishes || link.reachM > reachM;
+    if (bridgeGaps && !links.some(getsFarther)) {
+      links = bridgesOver(search, [...rounds.flat(), ...links], beyond);
+      beyond = beyond.filter(stop => !links.some(link => link.stop === stop));
+    }
+    if (!links.some(getsFarther))
+      return { stops: frontier[0].stops.slice(1), finishes: false };
+
     const last = firstOf(
       links.filter(link => link.finishes),
       byScore,
     );
     if (last)
       return { stops: last.stops.slice(1), finishes: true, score: last.score };
-
-    const next = frontierOf(links);
-    if (!(next[0]?.reachM > reachM))
-      return { stops: frontier[0].stops.slice(1), finishes: false };
-    frontier = next;
+    rounds.push(links);
+    frontier = frontierOf(links);
     ahead = beyond;
   }
 }

@@ -76,7 +76,7 @@ function chainAfter(trip, course, stop, pool) {
       trip,
       course,
       first,
-      searchChain(trip, course, first, stops, marginM),
+      searchChain(trip, course, first, stops, { marginM, bridgeGaps: true }),
     );
     if (!chain.failed) return chain;
     stops = stops.filter(each => each !== chain.failed);
@@ -95,7 +95,7 @@ function chainOfOneAfter(trip, course, stop, survey) {
       promising.slice(0, size).map(each => each.stop),
     );
     const toBeat = promising[size]?.leastScore ?? Infinity;
-    const found = searchChain(trip, course, first, pool, 0);
+    const found = searchChain(trip, course, first, pool);
     if (found.stops.length === 1 && found.score < toBeat) {
       const chain = chainAfter(trip, course, stop, pool);
       if (chain.legs.length === 1 && chain.score < toBeat) return chain;

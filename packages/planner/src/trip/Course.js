@@ -1,4 +1,4 @@
-import { describeSpot } from '#roads';
+import { describeSpot, NO_SPOT } from '#roads';
 import { Corridor } from '../geometry/corridor.js';
 
 /** A rest area on the route's own carriageway adds less than this; the one opposite adds more. */
@@ -31,18 +31,22 @@ export class Course {
     return this.#trip.query.route(this.weighting, fromSpot, toSpot);
   }
 
-  /** Sets each candidate's road figures. */
-  measure(candidates) {
+  /** Sets the road figures of each candidate that is at most `withinM` from the start, and leaves the others unrouted. */
+  measure(candidates, withinM = Infinity) {
     const { graph, query, originSpot, destinationSpot } = this.#trip;
     const { direct } = this;
     const spots = new Float64Array(candidates.length);
     for (let at = 0; at < spots.length; at++) spots[at] = candidates[at].spot;
     const there = query.from(this.weighting, originSpot, spots);
+    const isTooFar = at => Math.round(there.metres[at]) > withinM;
+    for (let at = 0; at < spots.length; at++)
+      if (isTooFar(at)) spots[at] = NO_SPOT;
     const onward = query.to(this.weighting, destinationSpot, spots);
 
     for (let at = 0; at < spots.length; at++) {
-      const metres = there.metres[at] + onward.metres[at];
+      if (isTooFar(at)) continue;
       const stop = candidates[at];
+      const metres = there.metres[at] + onward.metres[at];
       stop.reachable = metres < Infinity;
       if (!stop.reachable) continue;
       const addedS = there.seconds[at] + onward.seconds[at] - direct.seconds;

@@ -79,8 +79,7 @@ export function createSharedWorld(mirror, pool) {
       swapIn({ [kind]: table });
     },
 
-    packFees: () =>
-      swapIn({}, { rates: versioned(sharedJson(JSON.stringify(mirror.fees))) }),
+    packFees: () => swapIn({}, { rates: versioned(sharedJson(mirror.fees)) }),
 
     writeStatuses(stations) {
       for (const station of stations) writeStatuses(tables.charge, station);
