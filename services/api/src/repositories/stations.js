@@ -115,16 +115,22 @@ export const readChargeUsage = (db, stationId) =>
     .where('stationId', '=', stationId)
     .executeTakeFirst();
 
-export const readPriceDays = (db, stationId, since) =>
-  db
-    .selectFrom('fuelPriceDays')
-    .select('fuelType')
-    .select(
-      sql`json_agg(json_build_object('date', date, 'won', won) ORDER BY date)`.as(
-        'points',
-      ),
-    )
+/** `{ fuelType: [{ date, won }] }` from a day on, oldest first. Only those months are read, however long the history. */
+export async function readPriceDays(db, stationId, since) {
+  const months = await db
+    .selectFrom('fuelPriceMonths')
+    .select(['fuelType', 'month', 'won'])
     .where('stationId', '=', stationId)
-    .where('date', '>=', since)
-    .groupBy('fuelType')
+    .where('month', '>=', `${since.slice(0, 8)}01`)
+    .orderBy('fuelType')
+    .orderBy('month')
     .execute();
+  const series = {};
+  for (const { fuelType, month, won: byDay } of months)
+    byDay.forEach((won, index) => {
+      const date = month.slice(0, 8) + String(index + 1).padStart(2, '0');
+      if (won > 0 && date >= since)
+        (series[fuelType] ??= []).push({ date, won });
+    });
+  return series;
+}

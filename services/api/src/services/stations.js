@@ -48,10 +48,7 @@ export async function stationDetail({ db, mirror }, id, now) {
 export async function priceTrend({ db, mirror }, stationId, range, now) {
   existing(mirror.fuel.get(stationId));
   const since = koreanDate(now - (TREND_DAYS[range] - 1) * DAY_MS);
-  const rows = await readPriceDays(db, stationId, since);
-  const series = Object.fromEntries(
-    rows.map(row => [row.fuelType, row.points]),
-  );
+  const series = await readPriceDays(db, stationId, since);
   return { stationId, range, series };
 }
 
