@@ -1,5 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { request } from '@/api/client';
+import { ENDPOINTS } from '@/api/endpoints';
 import { createAccount, signIn, signOut } from '@/services/session';
 import { vehicleDeleted, vehicleSaved } from '@/store/slices/vehiclesSlice';
 import {
@@ -174,6 +176,16 @@ test('a background fetch that fails loses nothing, and a tap then starts Android
   [tray.initial] = tray.shown;
   await app.open();
   expect(await screen.findByText('Free at noon')).toBeOnTheScreen();
+});
+
+test('in Android’s background a server error fails at once, since a wait there would never end', async () => {
+  Platform.OS = 'android';
+  await app.launch();
+  await app.control('fail', { path: '/recalls', status: 503 });
+  phone.setAppState('background');
+  await expect(
+    request(ENDPOINTS.recalls, { params: { modelName: 'Sonata' } }),
+  ).rejects.toMatchObject({ status: 503 });
 });
 
 test('signing out and back in loses no alert of the account, and repeats none', async () => {

@@ -1,5 +1,6 @@
 import axios from 'axios';
 import axiosRetry, { exponentialDelay } from 'axios-retry';
+import { AppState, Platform } from 'react-native';
 import { env } from '@/config/env';
 import { i18n } from '@/i18n';
 import { ENDPOINTS } from './endpoints';
@@ -14,10 +15,14 @@ const WITHOUT_TOKEN = [ENDPOINTS.health, ENDPOINTS.openSession];
 
 const http = axios.create({ timeout: TIMEOUT_MS });
 
+// Android stops timers in the background, where a wait to retry would hold up all later work.
+const timersRun = () =>
+  Platform.OS !== 'android' || AppState.currentState !== 'background';
+
 axiosRetry(http, {
   retries: RETRIES,
   shouldResetTimeout: true,
-  retryCondition: ({ response }) => response?.status >= 500,
+  retryCondition: ({ response }) => response?.status >= 500 && timersRun(),
   retryDelay: (count, error) =>
     exponentialDelay(count, error, BACKOFF_FACTOR_MS),
 });

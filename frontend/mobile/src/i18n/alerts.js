@@ -7,7 +7,7 @@ export const en = {
   emptyTitle: 'No alerts yet',
   emptyText:
     'Save a station as a favorite to hear when its price changes or a charger frees up.',
-  notAllowed: 'Notifications are off for this app.',
+  notAllowed: 'Notifications are off.',
   enable: 'Enable in settings',
   browserSettings:
     'Allow notifications in the browser’s settings for this site.',
@@ -72,7 +72,7 @@ export const ko = {
   emptyTitle: '아직 알림이 없어요',
   emptyText:
     '즐겨찾기에 저장하면 가격이 바뀌거나 충전기가 비었을 때 알려 드려요.',
-  notAllowed: '이 앱의 알림이 꺼져 있어요.',
+  notAllowed: '알림이 꺼져 있어요.',
   enable: '설정에서 켜기',
   browserSettings: '브라우저의 사이트 설정에서 알림을 허용하세요.',
   modeLabel: '알림 방식',

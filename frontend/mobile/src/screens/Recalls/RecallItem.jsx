@@ -90,6 +90,8 @@ export function RecallItem({
   onAdvance,
 }) {
   const { t } = useTranslation();
+  // The published list has no titles, so an imported recall's is only the start of its defect.
+  const hasOwnTitle = !defect.startsWith(title.replace(/…$/, ''));
   return (
     <View style={styles.section}>
       <Caption>
@@ -99,8 +101,8 @@ export function RecallItem({
           maker,
         )}
       </Caption>
-      <SectionTitle>{title}</SectionTitle>
-      {defect !== title && <Text variant="bodyMedium">{defect}</Text>}
+      {hasOwnTitle && <SectionTitle>{title}</SectionTitle>}
+      <Text variant={hasOwnTitle ? 'bodyMedium' : 'bodyLarge'}>{defect}</Text>
       <ProductionDates periods={periods} />
       <StatusChip title={title} status={status} onPress={onAdvance} />
     </View>

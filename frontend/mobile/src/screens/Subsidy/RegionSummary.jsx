@@ -17,10 +17,8 @@ export function RegionSummary({ region, subsidy, onShowMine }) {
   const { regionCode, regionName, status, remaining, updatedAt } = region;
   const isMine = regionCode === subsidy.myRegionCode;
   const watched = subsidy.isWatched(regionCode);
-  const statusColor =
-    { open: colors.primary, reallocated: colors.primary, closed: colors.error }[
-      status
-    ] ?? colors.onSurfaceVariant;
+  const isOpen = status === 'open' || status === 'reallocated';
+  const shutColor = status ? colors.error : colors.onSurfaceVariant;
   return (
     <View style={styles.block}>
       <Caption>
@@ -30,7 +28,10 @@ export function RegionSummary({ region, subsidy, onShowMine }) {
         {regionName}
       </Text>
       <View style={styles.line}>
-        <Text variant="titleLarge" style={{ color: statusColor }}>
+        <Text
+          variant="titleLarge"
+          style={{ color: isOpen ? colors.primary : shutColor }}
+        >
           {t(`subsidy.status.${status ?? 'unknown'}`)}
         </Text>
         <Text variant="titleMedium">{formatRemaining(remaining)}</Text>
@@ -40,7 +41,7 @@ export function RegionSummary({ region, subsidy, onShowMine }) {
           {t('subsidy.updated', { time: formatTime(updatedAt) })}
         </Caption>
       )}
-      {(status === 'closed' || watched) && (
+      {(!isOpen || watched) && (
         <SwitchRow
           label={t('subsidy.notify')}
           value={watched}

@@ -1,5 +1,6 @@
 import { openScreen } from '@/navigation/openScreen';
 import { alertRead, selectAlertHistory } from '@/store/slices/alertsSlice';
+import { selectRunningWatch } from '@/store/slices/watchSlice';
 
 const toStation = ({ targetId }) => ['StationDetail', { stationId: targetId }];
 
@@ -7,7 +8,11 @@ const TARGETS = {
   priceChange: toStation,
   targetPrice: toStation,
   freeSlot: toStation,
-  guidance: () => ['GuidanceWatch'],
+  // The watch's own standing notification names no station.
+  guidance: (alert, watch) =>
+    !alert.targetId || alert.targetId === watch?.stationId
+      ? ['GuidanceWatch']
+      : toStation(alert),
   subsidy: ({ targetId }) => ['Subsidy', { regionCode: targetId }],
   recall: ({ targetId, data }) => [
     'Recalls',
@@ -21,5 +26,5 @@ export const openAlert = tapped => (dispatch, getState) => {
   const alert =
     selectAlertHistory(getState()).find(({ id }) => id === tapped.id) ?? tapped;
   dispatch(alertRead(alert.id));
-  openScreen(...TARGETS[alert.type](alert));
+  openScreen(...TARGETS[alert.type](alert, selectRunningWatch(getState())));
 };

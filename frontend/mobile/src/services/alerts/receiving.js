@@ -3,23 +3,13 @@ import { ENDPOINTS } from '@/api/endpoints';
 import { showNotification } from '@/device/notifications';
 import { saveState } from '@/store/persistence';
 import { alertsReceived, eventKey } from '@/store/slices/alertsSlice';
-import { describeAlert } from '@/utils/alertText';
+import { ALERT_ICONS, describeAlert } from '@/utils/alertText';
 import { inTurn } from '../keepInStep';
 
 const FROM_THE_START = '0';
 
-const subjectOf = ({ type, targetId }) => `${type} ${targetId}`;
-
-/** Of several alerts on one subject only the last can interrupt, and only if it is still news. */
-function worthNotifying(alerts, { muted }) {
-  const latest = new Map(alerts.map(alert => [subjectOf(alert), alert]));
-  const isWanted = alert =>
-    latest.get(subjectOf(alert)) === alert &&
-    alert.stillTrue &&
-    !alert.data.underTarget &&
-    !muted.includes(alert.type);
-  return alerts.filter(isWanted);
-}
+const isWorthNotifying = ({ type, data, stillTrue }, { muted }) =>
+  stillTrue && !data.underTarget && !muted.includes(type);
 
 function notify(alert, mode) {
   const { id, type, targetId } = alert;
@@ -41,13 +31,11 @@ const receive = (alerts, position) => async (dispatch, getState) => {
     alertPrefs,
     alerts: { seen },
   } = getState();
-  const known = new Set(seen);
-  const fresh = alerts.filter(
-    alert => !known.has(eventKey(alert)) && known.add(eventKey(alert)),
-  );
+  const fresh = alerts.filter(alert => !seen.includes(eventKey(alert)));
 
+  const news = fresh.filter(alert => isWorthNotifying(alert, alertPrefs));
   // A batch makes one sound, not one for each alert.
-  for (const [index, alert] of worthNotifying(fresh, alertPrefs).entries())
+  for (const [index, alert] of news.entries())
     await notify(alert, index === 0 ? alertPrefs.mode : 'silent');
   dispatch(
     alertsReceived({
@@ -68,7 +56,8 @@ async function readAlertsAfter(start) {
   let page = { cursor: start };
   do {
     page = await request(ENDPOINTS.alerts, { params: { after: page.cursor } });
-    alerts.push(...page.alerts);
+    // A newer backend may send a type that this app cannot word.
+    alerts.push(...page.alerts.filter(({ type }) => type in ALERT_ICONS));
   } while (page.more);
   return { alerts, cursor: page.cursor };
 }
