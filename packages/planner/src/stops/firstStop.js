@@ -15,7 +15,7 @@ export const needsNoStop = ({ car }, course) =>
   course.directM <= longestLegM(car.start.km);
 
 /** The option's own order of stops. Highway-first puts its carriageway before a lower cost. */
-export function orderFor(optionKind) {
+function orderFor(optionKind) {
   if (optionKind !== 'highway') return byChoiceRule;
   return (a, b) =>
     (a.costWon === null) - (b.costWon === null) ||

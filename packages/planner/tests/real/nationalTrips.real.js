@@ -12,8 +12,10 @@ import { readStations } from '../../../../bench/support/readStations.js';
 import {
   ELECTRIC_CAR,
   FUEL_CAR,
+  KNOWN_TRIPS,
   PLUG_IN_CAR,
   randomTrips,
+  SEOUL_CITY_HALL,
 } from '../../../../bench/support/trips.js';
 import { freshSettings } from '../../../../services/api/tests/support/freshSettings.js';
 import { signIn } from '../../../../services/api/tests/support/httpClient.js';
@@ -38,7 +40,7 @@ beforeAll(async () => {
 afterAll(() => fresh.discard());
 
 describe('from Seoul City Hall', () => {
-  const origin = { lat: 37.5663, lng: 126.9779 };
+  const origin = SEOUL_CITY_HALL;
   let server;
   beforeAll(async () => {
     server = await startServerProcess(fresh.env);
@@ -65,15 +67,7 @@ describe('from Seoul City Hall', () => {
     );
   };
 
-  // The lengths are Valhalla 3.9.2's on the same file.
-  test.each([
-    ['부산', 35.1798, 129.075, 397],
-    ['대전', 36.3504, 127.3848, 165],
-    ['강릉', 37.7521, 128.8759, 226],
-    ['대구', 35.8714, 128.6014, 289],
-    ['광주', 35.1601, 126.8515, 297],
-    ['목포', 34.8118, 126.3922, 353],
-  ])(
+  test.each(KNOWN_TRIPS)(
     'to %s, HTTP and the command give two options with real stations',
     async (name, lat, lng, km) => {
       const driver = await signIn(server.url);

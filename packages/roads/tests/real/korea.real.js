@@ -5,8 +5,10 @@ import {
   readGraph,
   roadsInBox,
 } from '#roads';
-
-const SEOUL = { lat: 37.5663, lng: 126.9779 };
+import {
+  KNOWN_TRIPS,
+  SEOUL_CITY_HALL as SEOUL,
+} from '../../../../bench/support/trips.js';
 
 let graph, route;
 beforeAll(async () => {
@@ -16,23 +18,18 @@ beforeAll(async () => {
     query.route('fastest', attachEnd(graph, from), attachEnd(graph, to));
 });
 
-// The km are Valhalla's, on the same road file.
-test.each([
-  ['Busan', 35.1798, 129.075, 397],
-  ['Daejeon', 36.3504, 127.3848, 165],
-  ['Gangneung', 37.7521, 128.8759, 226],
-  ['Daegu', 35.8714, 128.6014, 289],
-  ['Gwangju', 35.1601, 126.8515, 297],
-  ['Mokpo', 34.8118, 126.3922, 353],
-])('Seoul to %s and back are within 5%% of the known km', (_, lat, lng, km) => {
-  for (const { metres, expresswayMetres } of [
-    route(SEOUL, { lat, lng }),
-    route({ lat, lng }, SEOUL),
-  ]) {
-    expect(Math.abs(metres / 1000 / km - 1)).toBeLessThan(0.05);
-    expect(expresswayMetres / metres).toBeGreaterThan(0.75);
-  }
-});
+test.each(KNOWN_TRIPS)(
+  'Seoul to %s and back are within 5%% of the known km',
+  (_, lat, lng, km) => {
+    for (const { metres, expresswayMetres } of [
+      route(SEOUL, { lat, lng }),
+      route({ lat, lng }, SEOUL),
+    ]) {
+      expect(Math.abs(metres / 1000 / km - 1)).toBeLessThan(0.05);
+      expect(expresswayMetres / metres).toBeGreaterThan(0.75);
+    }
+  },
+);
 
 test('Jeju has roads of its own and none from Seoul', () => {
   const [jeju, seogwipo] = [
