@@ -49,7 +49,7 @@ export function readGraph(file) {
       handle,
       Buffer.from(new SharedArrayBuffer(byteCount)),
     );
-    checkContent(file, bytes);
+    await checkContent(file, bytes);
     return openGraph(bytes.buffer);
   });
 }

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { crc32 } from 'node:zlib';
 import Flatbush from 'flatbush';
 import { RoadFileError } from './errors.js';
@@ -9,17 +10,20 @@ export const GRAPH_VERSION = 1;
 const MAGIC = Buffer.from('EVFROADS');
 const VERSION_AT = 8;
 const CHECKSUM_AT = 12; // CRC-32 of everything after it
+const CHECKED_FROM = CHECKSUM_AT + 4;
 const BLOCK_COUNT_AT = 16; // the file's length in blocks
 const CONTENTS_LENGTH_AT = 20;
 export const HEADER_BYTES = 24;
 /** Sections start on a cache line. */
 const BLOCK_BYTES = 64;
 
+/** A few milliseconds of checksum, so that a server goes on answering while it loads new roads. */
+const CHECKED_PER_TURN = 8 * 1024 * 1024;
+
 const ARRAY_TYPES = { Uint8Array, Int32Array, Float64Array };
 const REMEDY = 'Import the roads again.';
 
 const wholeBlocks = bytes => Math.ceil(bytes / BLOCK_BYTES) * BLOCK_BYTES;
-const checksumOf = bytes => crc32(bytes.subarray(CHECKSUM_AT + 4));
 
 /** Copies named typed arrays into one shared buffer, which is also the file's content. */
 export function packGraph(summary, arrays) {
@@ -46,7 +50,7 @@ export function packGraph(summary, arrays) {
     const { buffer, byteOffset, byteLength } = arrays[name];
     bytes.set(new Uint8Array(buffer, byteOffset, byteLength), start + offset);
   }
-  bytes.writeUInt32LE(checksumOf(bytes), CHECKSUM_AT);
+  bytes.writeUInt32LE(crc32(bytes.subarray(CHECKED_FROM)), CHECKSUM_AT);
   return openGraph(bytes.buffer);
 }
 
@@ -112,8 +116,13 @@ export function checkHeader(file, header, fileBytes) {
   }
 }
 
-export function checkContent(file, bytes) {
-  if (checksumOf(bytes) !== bytes.readUInt32LE(CHECKSUM_AT)) {
+export async function checkContent(file, bytes) {
+  let checksum = 0;
+  for (let at = CHECKED_FROM; at < bytes.length; at += CHECKED_PER_TURN) {
+    checksum = crc32(bytes.subarray(at, at + CHECKED_PER_TURN), checksum);
+    await nextTurn();
+  }
+  if (checksum !== bytes.readUInt32LE(CHECKSUM_AT)) {
     throw new RoadFileError(
       'corrupt',
       `${file} is corrupt: its checksum does not match. ${REMEDY}`,

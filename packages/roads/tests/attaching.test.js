@@ -73,7 +73,7 @@ test('a car with a heading stays on the flyover that it is driving along, though
   const ways = {
     ab: { highway: 'motorway', bridge: 'yes' },
     cd: 'primary',
-    bd: 'motorway_link',
+    bd: 'primary',
   };
   const driver = driverOn(asciiMap(drawing, ways));
   expect([

@@ -31,7 +31,7 @@ class Contractor {
     this.level = new Int32Array(vertexCount);
     /** Pairs of slots, in `into` and in `out`, that the vertex last weighed needs shortcuts for. */
     this.needed = [];
-    this.queue = new FlatQueue(labels.length + 1, Float64Array, Int32Array);
+    this.queue = new FlatQueue();
     this.search = 0;
     this.seenIn = new Int32Array(vertexCount);
     this.major = new Float64Array(vertexCount);
@@ -174,7 +174,7 @@ export function buildHierarchy(searchGraph, weighting, onShare = () => {}) {
     linkCosts(edges, links.labels, weighting),
     vertexCount,
   );
-  const queue = new FlatQueue(vertexCount, Float64Array, Int32Array);
+  const queue = new FlatQueue();
   for (let vertex = 0; vertex < vertexCount; vertex++)
     queue.push(vertex, contractor.weigh(vertex));
   // Priorities go stale as neighbours leave. Each is worked out again only when it comes to the front.

@@ -19,7 +19,7 @@ export class PlainSearch {
     /** The vertex that the best link comes from, or `~index` at a seed. */
     this.parent = new Int32Array(graph.vertexCount);
     this.parentLabel = new Int32Array(graph.vertexCount);
-    this.queue = new FlatQueue(items.length + 2, Float64Array, Int32Array);
+    this.queue = new FlatQueue();
   }
 
   reset(seeds) {
