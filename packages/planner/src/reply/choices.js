@@ -1,6 +1,6 @@
 import { stopCostWon } from '#rules';
 import { asKm, asMinutes, toHundredth, toTenth } from '../rounding.js';
-import { firstVisit } from '../stops/furtherStops.js';
+import { firstVisit } from '../chains/furtherStops.js';
 
 const wonFor = (amount, unitPriceWon) =>
   unitPriceWon === null ? null : Math.round(amount * unitPriceWon);

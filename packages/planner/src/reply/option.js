@@ -6,7 +6,7 @@ import {
   Standings,
 } from '../stops/comparisons.js';
 import { needsNoStop, wonPerKm } from '../stops/firstStop.js';
-import { planOnward } from '../stops/furtherStops.js';
+import { planOnward } from '../chains/furtherStops.js';
 import {
   describeBriefly,
   describeChoice,

@@ -66,20 +66,17 @@ export class Survey {
 
     const { car } = this.#trip;
     const { amount, economy } = car.stores[this.market.kind];
-    const { unitPriceWon, chargeKw } = stop.offer;
+    const { unitPriceWon } = stop.offer;
     if (unitPriceWon !== null)
       stop.costWon =
         stopCostWon(amount, unitPriceWon, stop.detourM / 1000, economy) | 0;
-    stop.delayTenths = stop.addedTenths;
-    if (chargeKw) {
-      const arrivalKm = Math.max(0, car.start.charge - stop.toStopM / 1000);
-      const seconds = car.chargeSeconds(
-        chargeKw,
-        arrivalKm,
-        arrivalKm + amount * economy,
-      );
-      stop.delayTenths += Math.round(seconds / 6) | 0;
-    }
+    const batteryKm = Math.max(0, car.start.charge - stop.toStopM / 1000);
+    const chargeS = car.chargeSeconds(
+      stop.offer,
+      batteryKm,
+      batteryKm + amount * economy,
+    );
+    stop.delayTenths = stop.addedTenths + (Math.round(chargeS / 6) | 0);
     return true;
   }
 

@@ -90,8 +90,9 @@ export class Car {
     return (leaving[kind] - arrival[kind]) / this.stores[kind].economy;
   }
 
-  /** An estimate, for charging at `kw` from one battery range to another. */
-  chargeSeconds(kw, fromKm, toKm) {
+  /** An estimate, for taking an offer from one battery range to another. Fuelling counts as no time. */
+  chargeSeconds({ chargeKw }, fromKm, toKm) {
+    if (!chargeKw) return 0;
     const store = this.stores.charge;
     const taperedKm = Math.max(
       0,
@@ -99,6 +100,6 @@ export class Car {
     );
     const fullPowerKm =
       toKm - fromKm - taperedKm + taperedKm / TAPERED_POWER_SHARE;
-    return (3600 * fullPowerKm) / store.economy / kw;
+    return (3600 * fullPowerKm) / store.economy / chargeKw;
   }
 }

@@ -1,21 +1,19 @@
 import { firstOf } from '../lists.js';
 import { longestLegM } from '../trip/Car.js';
-import { byChoiceRule } from './Candidate.js';
-import { leavesAtM, promisingAsLast, searchChain } from './chainSearch.js';
-import { finishesTrip, legAfterM } from './firstStop.js';
+import { byChoiceRule } from '../stops/Candidate.js';
+import { finishesTrip, legAfterM } from '../stops/firstStop.js';
+import { promisingAsLast, searchByPosition } from './byPosition.js';
+import { searchByRoad } from './byRoad.js';
+import { leavesAtM } from './Link.js';
 
-/** After this many chains fail on the real roads, the search keeps a growing margin on each leg. */
-const TRIES_WITHOUT_MARGIN = 4;
-const FIRST_MARGIN_M = 250;
+/** A chain found by position may fail once routed. Each new try keeps this share of a full leg in hand. */
+const MARGIN_BY_TRY = [0, 0, 0, 0, 0.02, 0.05];
 
 const FIRST_BATCH = 256;
 
 /** A stop as the car makes it: `arrival` and `leaving` are Reserves, the rest count from the start. */
 function visit({ car }, stop, atM, arriveS, arrival, leaving) {
-  const { chargeKw } = stop.offer;
-  const chargeS = chargeKw
-    ? car.chargeSeconds(chargeKw, arrival.charge, leaving.charge)
-    : 0;
+  const chargeS = car.chargeSeconds(stop.offer, arrival.charge, leaving.charge);
   return {
     stop,
     atM,
@@ -33,8 +31,8 @@ export function firstVisit(trip, stop) {
   return visit(trip, stop, stop.toStopM, stop.toStopS, arrival, leaving);
 }
 
-/** Routes each leg of a chain: `{ visits, legs }`, or the stop that `failed` the rules. */
-function drive(trip, course, first, { stops, finishes, score }) {
+/** Routes each leg up to a Link: `{ visits, legs }`, or the stop that `failed` the rules. */
+function drive(trip, course, first, { furtherStops: stops, finishes, score }) {
   const visits = [first];
   const legs = [];
   for (const stop of stops) {
@@ -52,35 +50,29 @@ function drive(trip, course, first, { stops, finishes, score }) {
     legs.push(leg);
   }
   const last = visits.at(-1);
-  if (
-    finishes &&
-    stops.length > 0 &&
-    last.stop.onwardM > longestLegM(last.leaving.km)
-  )
+  if (finishes && last.stop.onwardM > longestLegM(last.leaving.km))
     return { failed: last.stop };
   return { visits, legs, finishes, score };
 }
+
+const stopCount = chain => (chain.finishes ? chain.visits.length : Infinity);
 
 /** The chain after `stop`, every leg of it routed and within the rules. */
 function chainAfter(trip, course, stop, pool) {
   const first = firstVisit(trip, stop);
   if (finishesTrip(trip, stop))
     return { visits: [first], legs: [], finishes: true };
+  const { stores, refillKind } = trip.car;
   let stops = pool;
-  for (let tries = 0; ; tries++) {
-    const marginM =
-      tries < TRIES_WITHOUT_MARGIN
-        ? 0
-        : FIRST_MARGIN_M * 2 ** (tries - TRIES_WITHOUT_MARGIN);
-    const chain = drive(
-      trip,
-      course,
-      first,
-      searchChain(trip, course, first, stops, { marginM, bridgeGaps: true }),
-    );
+  for (const share of MARGIN_BY_TRY) {
+    const marginM = share * longestLegM(stores[refillKind].targetKm);
+    const last = searchByPosition(trip, course, first, stops, marginM);
+    if (!last) break;
+    const chain = drive(trip, course, first, last);
     if (!chain.failed) return chain;
     stops = stops.filter(each => each !== chain.failed);
   }
+  return drive(trip, course, first, searchByRoad(trip, course, first, pool));
 }
 
 /**
@@ -95,19 +87,17 @@ function chainOfOneAfter(trip, course, stop, survey) {
       promising.slice(0, size).map(each => each.stop),
     );
     const toBeat = promising[size]?.leastScore ?? Infinity;
-    const found = searchChain(trip, course, first, pool);
-    if (found.stops.length === 1 && found.score < toBeat) {
+    const found = searchByPosition(trip, course, first, pool);
+    if (found?.stopCount === 2 && found.score < toBeat) {
       const chain = chainAfter(trip, course, stop, pool);
-      if (chain.legs.length === 1 && chain.score < toBeat) return chain;
+      if (stopCount(chain) === 2 && chain.score < toBeat) return chain;
     }
     if (size >= promising.length) return null;
   }
 }
 
-const stopCount = chain => (chain.finishes ? chain.visits.length : Infinity);
-
-/** The cheapest eligible stop after which the trip needs the fewest stops, if that is under `limit` in all. */
-function firstStopNeedingFewer(trip, course, eligible, pool, limit) {
+/** The eligible stops after which, by position, the trip needs the fewest stops, if that is under `limit` in all. */
+function stopsNeedingFewest(trip, course, eligible, pool, limit) {
   const { stores, refillKind } = trip.car;
   const legM = longestLegM(stores[refillKind].targetKm);
   const reachM = stop => leavesAtM(course, stop) + legAfterM(trip, stop);
@@ -116,14 +106,7 @@ function firstStopNeedingFewer(trip, course, eligible, pool, limit) {
   let mustReachM = course.directM;
   for (let count = 1; count < limit; count++) {
     const able = eligible.filter(stop => reachM(stop) >= mustReachM);
-    const farthest = firstOf(able, (a, b) => reachM(b) - reachM(a));
-    for (const stop of new Set(
-      farthest && [firstOf(able, byChoiceRule), farthest],
-    )) {
-      const chain = chainAfter(trip, course, stop, pool);
-      if (stopCount(chain) < limit)
-        return { stop, furtherStopCount: chain.legs.length };
-    }
+    if (able.length > 0) return able;
 
     let earliestM = mustReachM;
     for (const stop of pool) {
@@ -132,6 +115,25 @@ function firstStopNeedingFewer(trip, course, eligible, pool, limit) {
     }
     if (earliestM === mustReachM) break;
     mustReachM = earliestM;
+  }
+  return [];
+}
+
+/** A first stop after which the trip takes under `limit` stops in all: the cheapest, or else the safest. */
+function firstStopNeedingFewer(trip, course, eligible, pool, limit) {
+  const able = stopsNeedingFewest(trip, course, eligible, pool, limit);
+  const slackM = stop => legAfterM(trip, stop) - stop.onwardM;
+  // Positions can miss a way through, so before a gap is named the safest stop of all is routed.
+  const safest = firstOf(
+    limit === Infinity ? eligible : able,
+    (a, b) => slackM(b) - slackM(a),
+  );
+  for (const stop of new Set(
+    [firstOf(able, byChoiceRule), safest].filter(Boolean),
+  )) {
+    const chain = chainAfter(trip, course, stop, pool);
+    if (stopCount(chain) < limit)
+      return { stop, furtherStopCount: chain.legs.length };
   }
   return null;
 }
