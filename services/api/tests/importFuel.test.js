@@ -116,8 +116,12 @@ describe("Opinet's files", () => {
       fuelRow(3, { 주소: '충남 공주시 가상고속도로 58-1' }),
       fuelRow(4, { 상호: '남부고속주유소' }),
       fuelRow(5, { 주소: '대전 대덕구 가상도시고속도로 10' }),
+      fuelRow(6, { 상호: '가상(부산)주유소/충전소' }),
+      fuelRow(7, { 상호: '한마음(진주)주유소' }),
     ]);
-    expect(await numbersShown(station => station.isHighway)).toEqual([1, 2, 3]);
+    expect(await numbersShown(station => station.isHighway)).toEqual([
+      1, 2, 3, 6,
+    ]);
   });
 
   test('two days in one command are refused, as they would share one date', () =>

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { promisify } from 'node:util';
 import { serialize } from 'node:v8';
+import { deflateRawSync } from 'node:zlib';
 
 const ROWS_PER_PACK = 500;
 
@@ -15,7 +16,8 @@ async function sendResult(result) {
     }
     for (let start = 0; start < rows.length; start += ROWS_PER_PACK) {
       const some = rows.slice(start, start + ROWS_PER_PACK);
-      await send({ list, pack: serialize(some), length: some.length });
+      const pack = deflateRawSync(serialize(some), { level: 1 });
+      await send({ list, pack, length: some.length });
     }
   }
   await send({ values });

@@ -3,17 +3,18 @@
 import { fork } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 import { deserialize } from 'node:v8';
+import { inflateRawSync } from 'node:zlib';
 import { ImportError } from './ImportError.js';
 
 const MAIN = fileURLToPath(new URL('readerMain.js', import.meta.url));
 const HEAP_MB = 4096;
 
-/** Rows stay packed until they are written, so that only a batch is ever unpacked here. */
+/** Rows stay compressed until they are written, so that only a batch is ever unpacked here. */
 const packedRows = () => ({
   length: 0,
   packs: [],
   *[Symbol.iterator]() {
-    for (const pack of this.packs) yield* deserialize(pack);
+    for (const pack of this.packs) yield* deserialize(inflateRawSync(pack));
   },
 });
 

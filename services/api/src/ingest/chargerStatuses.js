@@ -11,7 +11,8 @@ const STATUS_TYPES = {
   stationId: 'text',
   chargerId: 'text',
   status: 'text',
-  statusAt: 'timestamptz',
+  // Text, so that it comes back as the change needs it.
+  statusAt: 'text',
   endedAt: 'timestamptz',
   sessionMinutes: 'real',
 };
@@ -23,7 +24,7 @@ export async function recordStatusMoves(trx, rows) {
     chargerId,
     from,
     to,
-    statusAt: isoTime(statusAt),
+    statusAt,
   }));
   await recordChange(trx, { type: 'chargerStatuses', moves });
 }
@@ -31,19 +32,19 @@ export async function recordStatusMoves(trx, rows) {
 async function applyStatuses(trx, statuses, synced) {
   const { rows } = await sql`
     with compared as (
-      select given.*, old.status as was, old.session_ended_at as counted_until,
-        given.status_at < ${CONFIRMED_AT} as outdated
+      select given.*, old.ctid as place, old.status as was, old.session_ended_at as counted_until,
+        given.status_at::timestamptz < ${CONFIRMED_AT} as outdated
       from ${given(statuses, STATUS_TYPES)}
       join chargers old on (old.station_id, old.id) = (given.station_id, given.charger_id)
       where not old.removed
     ), saved as (
       update chargers set
         status = compared.status,
-        status_at = compared.status_at,
+        status_at = compared.status_at::timestamptz,
         synced = synced or ${synced}::boolean,
         session_ended_at = greatest(ended_at, counted_until)
       from compared
-      where (chargers.station_id, chargers.id) = (compared.station_id, charger_id) and not outdated
+      where chargers.ctid = place and not outdated
     ), fresh as (
       select * from compared where not outdated
     ), counted as (${countSessions('fresh')})
@@ -58,13 +59,14 @@ async function applyStatuses(trx, statuses, synced) {
  * confirmChargers vouches for `synced` rows from then on.
  */
 export async function saveChargerStatuses(trx, rows, options) {
-  const { asOf, synced = false } = options;
+  const { synced = false } = options;
+  const asOf = isoTime(options.asOf);
   const result = { saved: 0, outdated: 0, unknown: 0 };
   const keyOf = row => `${row.stationId} ${row.chargerId}`;
   for (const batch of batchesOf(rows, keyOf)) {
     const known = await applyStatuses(
       trx,
-      batch.map(row => ({ ...row, statusAt: isoTime(row.at ?? asOf) })),
+      batch.map(row => ({ ...row, statusAt: row.at ? isoTime(row.at) : asOf })),
       synced,
     );
     const saved = known.filter(({ outdated }) => !outdated);

@@ -40,7 +40,9 @@ const isRestArea = (brand, name, address) =>
   brand === '알뜰ex' ||
   /방향|\([상하]행\)/.test(name) ||
   /(?<!도시)고속(도로|국도)\s*\d/.test(address) ||
-  /휴게소.*\([상하]\)|\([상하]\).*(휴게소|주유소\/충전소)/.test(name);
+  /\(([상하]|[가-힣]{2,3})\) ?(휴게소|주유소\/?충전소|충전소\/?주유소)/.test(
+    name,
+  );
 
 function stationIn(row) {
   row.need('id', 'name', 'address');
