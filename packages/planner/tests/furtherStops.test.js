@@ -193,28 +193,33 @@ describe('for an EV', () => {
   });
 });
 
-test('a leg that is longer on the road than by position is not trusted', async () => {
-  // T is on the eastbound side. From X, which lies on a one-way that passes it, T can be reached only by the loop.
-  const ONE_WAY = { highway: 'primary', oneway: 'yes' };
-  const map = asciiMap(
-    `
+test.each([1, 10])(
+  '%d stops that are farther by road than by position are not trusted',
+  async count => {
+    // T is on the eastbound side. From X, which lies on a one-way that passes it, T can be reached only by the loop.
+    const ONE_WAY = { highway: 'primary', oneway: 'yes' };
+    const map = asciiMap(
+      `
        p                                                  q
     a  b                     T    c                       r                   z
           X                       U`,
-    { abTcrz: ONE_WAY, bXUc: ONE_WAY, rqpb: ONE_WAY },
-    { cellMetres: 1000 },
-  );
-  const plan = await plannerOn(map, {
-    fuel: [
-      fuelStation('X', map.at('X'), 1000),
-      fuelStation('T', map.at('T'), 1500),
-      fuelStation('U', map.at('U'), 1900),
-    ],
-  });
-  const { recommended } = plan('a', 'z', { levelPct: 2, targetPct: 10 });
-  expect(recommended.stopStationId).toBe('X');
-  expect(chainOf(recommended)).toEqual(['U']);
-});
+      { abTcrz: ONE_WAY, bXUc: ONE_WAY, rqpb: ONE_WAY },
+      { cellMetres: 1000 },
+    );
+    const plan = await plannerOn(map, {
+      fuel: [
+        fuelStation('X', map.at('X'), 1000),
+        ...Array.from({ length: count }, (_, at) =>
+          fuelStation(`T${at}`, map.at('T'), 1500),
+        ),
+        fuelStation('U', map.at('U'), 1900),
+      ],
+    });
+    const { recommended } = plan('a', 'z', { levelPct: 2, targetPct: 10 });
+    expect(recommended.stopStationId).toBe('X');
+    expect(chainOf(recommended)).toEqual(['U']);
+  },
+);
 
 test('no gap is named where a side road makes the leg shorter than by position', async () => {
   // By position X and Y are 34 km apart, out and back at both ends. The lane between them is 26 km.

@@ -1,7 +1,7 @@
 import { firstFew, firstOf } from '../lists.js';
 import { byStopsThenScore, Link } from './Link.js';
 
-const LINKS_PER_ROUND = 4;
+const LEADERS_OF_EACH_KIND = 2;
 /** Rounds that get no farther before the search gives up. */
 const MOST_IDLE_ROUNDS = 8;
 
@@ -29,16 +29,24 @@ function linksFrom(trip, course, link, stops) {
 
 /**
  * A chain after the `first` visit in which every leg is routed as it is tried, always going on from
- * the stops that reach farthest. It serves where positions mislead: short legs and side roads.
- * Gives the last Link, which is the farthest-reaching if no chain finishes.
+ * the stops that reach farthest and those nearest to the destination. It serves where positions
+ * mislead: short legs and side roads. Gives the last Link, which is the farthest-reaching if no chain finishes.
  */
 export function searchByRoad(trip, course, first, pool) {
+  const end = trip.pointAt(trip.destinationSpot);
+  const byNearness = (a, b) => a.stop.leastKmTo(end) - b.stop.leastKmTo(end);
   let farthest = new Link(trip, course, first);
   let waiting = [farthest];
   let unreached = pool.filter(stop => !stop.isAt(first.stop));
 
   for (let idle = 0; idle < MOST_IDLE_ROUNDS && waiting.length > 0; idle++) {
-    const leaders = firstFew(waiting, LINKS_PER_ROUND, byReach);
+    const leaders = [
+      ...new Set(
+        [byReach, byNearness].flatMap(order =>
+          firstFew(waiting, LEADERS_OF_EACH_KIND, order),
+        ),
+      ),
+    ];
     const bestTo = new Map();
     for (const link of leaders.flatMap(leader =>
       linksFrom(trip, course, leader, unreached),
