@@ -422,7 +422,8 @@ describe('sanctions', () => {
       sanction('모르는주유소', 2),
       sanction('없는주유소', 999),
     ]);
-    const { notes } = await api.import('sanctions', file);
+    const { notes, skipped } = await api.import('sanctions', file);
+    expect(skipped).toEqual([]);
     expect(notes.join()).toMatch(/모르는주유소.*matches 2 stations/);
     expect(notes.join()).toMatch(/없는주유소.*matches no station/);
     expect(await listed()).toEqual([2, 3]);

@@ -21,7 +21,7 @@ export function noteSkipped(report, reason, example, count = 1) {
 export const grouped = count => count.toLocaleString('en');
 
 /** Reports what an ingest function found to be outdated, gone, or missing but kept. */
-export function noteOutcome(report, noun, { outdated, gone, kept }) {
+export function noteOutcome(report, noun, { outdated = 0, gone, kept }) {
   noteSkipped(report, 'newer data is stored', undefined, outdated);
   if (gone) report.counts[`${noun} gone`] = gone;
   if (kept)

@@ -1,10 +1,14 @@
+import { koreanDate } from '#rules';
 import { saveSanctions } from '../../ingest/index.js';
 import { listSanctions } from '../../repositories/operatorLists.js';
 import { noteOutcome } from '../report.js';
 
 export async function save(trx, { sanctions }, options) {
   const { report } = options;
+  const today = koreanDate(Date.now());
+  const ended = [...sanctions].filter(({ endsOn }) => endsOn < today);
   report.counts.sanctions = sanctions.length;
+  if (ended.length) report.counts['already ended'] = ended.length;
   noteOutcome(
     report,
     'sanctions',
