@@ -14,10 +14,10 @@ import {
 import { townSlowdowns } from './towns.js';
 
 // An ordinary junction is one vertex. Where the way that a car came in decides where it may go, the junction
-// has a further vertex for each such history. That keeps the graph near a third the size of one with a vertex per arc.
+// has a further vertex for each such history. That keeps the graph far smaller than one with a vertex for each arc.
 
-/** Within this distance of a banned turn a U-turn costs time, or it would be the quick way round every ban. */
-const U_TURN_ZONE_METRES = 150;
+/** This far from a banned turn, and one junction further, a U-turn costs time. Else it would be the quick way round every ban. */
+const U_TURN_ZONE_METRES = 50;
 
 /** The histories that matter: every start of a ban, and the arrivals at which a U-turn costs time. */
 function listHistories(network, bans) {
@@ -39,15 +39,13 @@ function listHistories(network, bans) {
       bans.flatMap(ban => ban.slice(1)).map(arc => network.startJunction[arc]),
     ),
   ];
-  const neighbours = banned.flatMap(junction =>
-    network.arcsAt(junction).map(arc => network.endJunction(arc)),
-  );
-  const near = network
-    .metresFrom(banned, U_TURN_ZONE_METRES, () => true)
-    .keys();
-  for (const junction of new Set([...near, ...neighbours])) {
-    for (const arc of network.arcsIn(junction)) {
-      if (network.flagsOf(arc) & TWO_WAY) add([arc]);
+  const isTwoWay = arc => network.flagsOf(arc) & TWO_WAY;
+  const zone = network.metresFrom(banned, U_TURN_ZONE_METRES, isTwoWay);
+  for (const [junction, metres] of zone) {
+    for (const arc of network.arcsAt(junction).filter(isTwoWay)) {
+      const leadsAway =
+        (zone.get(network.endJunction(arc)) ?? Infinity) >= metres;
+      if (leadsAway) add([arc]);
     }
   }
   return histories;
@@ -101,29 +99,38 @@ export function buildSearchGraph(network, bans) {
   const turnLinks = [];
   let vertexCount = network.junctionCount + histories.size;
   for (const [junction, arrivals] of byJunction) {
-    for (const arc of network.arcsAt(junction)) {
-      edges[field(arc ^ 1, EXIT)] = network.isDrivable(arc ^ 1)
-        ? vertexAfter([arc ^ 1])
-        : NO_VERTEX;
-      // Every history that may take the arc leads to this dead-end vertex, from which points on the arc are reached.
-      const entry = network.isDrivable(arc) ? vertexCount++ : NO_VERTEX;
-      edges[field(arc, ENTRY)] = entry;
-      if (entry === NO_VERTEX) continue;
-      for (const { arcs, vertex } of [
-        { arcs: [], vertex: junction },
-        ...arrivals,
-      ]) {
+    const starts = [{ arcs: [], vertex: junction }, ...arrivals];
+    // Points on an arc are reached from one dead-end vertex, which gathers all the vertices that may take the arc.
+    const gatherers = new Map();
+    const gathererOf = tails => {
+      const key = tails.join();
+      if (!gatherers.has(key)) {
+        for (const tail of tails) turnLinks.push(tail, vertexCount, NO_ARC);
+        gatherers.set(key, vertexCount++);
+      }
+      return gatherers.get(key);
+    };
+    const linkUp = arc => {
+      const tails = [];
+      for (const { arcs, vertex } of starts) {
         const head = vertexAfter([...arcs, arc]);
         if (head === NO_VERTEX) continue;
         turnLinks.push(
           vertex,
           head,
           arcs.at(-1) === (arc ^ 1) ? arc | U_TURN : arc,
-          vertex,
-          entry,
-          NO_ARC,
         );
+        tails.push(vertex);
       }
+      return gathererOf(tails);
+    };
+    for (const arc of network.arcsAt(junction)) {
+      edges[field(arc, ENTRY)] = network.isDrivable(arc)
+        ? linkUp(arc)
+        : NO_VERTEX;
+      edges[field(arc ^ 1, EXIT)] = network.isDrivable(arc ^ 1)
+        ? vertexAfter([arc ^ 1])
+        : NO_VERTEX;
     }
   }
   return {

@@ -48,6 +48,9 @@ const ZONE_KMH = new Map([
 
 /** From the most specific to the most general; the first one present decides. */
 const ACCESS_KEYS = ['motorcar', 'motor_vehicle', 'vehicle', 'access'];
+const DIRECTED_ACCESS_KEYS = ['forward', 'backward'].map(direction =>
+  ACCESS_KEYS.map(key => `${key}:${direction}`),
+);
 const CAR_MODES = ACCESS_KEYS.slice(0, -1);
 
 export const OPEN = 0;
@@ -114,9 +117,9 @@ const isSet = value => value !== undefined && value !== 'no';
 const listed = value => value.split(';').map(item => item.trim());
 
 /** OPEN, PRIVATE or CLOSED to a car, or undefined where the tags do not say. */
-function carAccess(tags, suffix = '') {
-  for (const key of ACCESS_KEYS) {
-    const value = tags[key + suffix];
+function carAccess(tags, keys = ACCESS_KEYS) {
+  for (const key of keys) {
+    const value = tags[key];
     if (value === undefined) continue;
     const levels = listed(value)
       .map(item => ACCESS.get(item))
@@ -185,10 +188,9 @@ export function carRoad(tags) {
   const access =
     carAccess(tags) ?? (tags.service === 'emergency_access' ? CLOSED : OPEN);
   const [along, against] = allowedDirections(tags).map(
-    (allowed, backward) =>
+    (allowed, direction) =>
       allowed &&
-      (carAccess(tags, backward ? ':backward' : ':forward') ?? access) !==
-        CLOSED,
+      (carAccess(tags, DIRECTED_ACCESS_KEYS[direction]) ?? access) !== CLOSED,
   );
   if (!along && !against) return null;
 
