@@ -145,7 +145,8 @@ test('a position abroad asks for a region, which can be searched for by name', a
     await screen.findByPlaceholderText('Search for a town or place'),
     '강릉',
   );
-  await press(place.name);
+  // Namesakes follow the most important place.
+  await fireEventAsync.press((await screen.findAllByText(place.name))[0]);
   await expectListed(
     await fuelStationsByPrice(app, { lat: place.lat, lng: place.lng }),
   );

@@ -20,6 +20,8 @@ export const en = {
   loadFailed: 'Could not load this',
   saveFailed: 'Could not save on this phone. Free some storage and try again.',
   startFailed: 'The app could not open its saved data',
+  otherTab:
+    'The preview is open in another tab. Close that one, then try again.',
   discardTitle: 'Discard your changes?',
   discardText: 'What you typed has not been saved.',
   discard: 'Discard',
@@ -61,6 +63,7 @@ export const ko = {
   saveFailed:
     '휴대폰에 저장하지 못했어요. 저장 공간을 확보한 뒤 다시 시도하세요.',
   startFailed: '저장된 데이터를 열지 못했어요',
+  otherTab: '미리보기가 다른 탭에 열려 있어요. 그 탭을 닫고 다시 시도하세요.',
   discardTitle: '변경 내용을 버릴까요?',
   discardText: '입력한 내용이 저장되지 않았어요.',
   discard: '버리기',

@@ -1,5 +1,6 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { phoneLocale } from '@/device/appInfo';
 import * as common from './common';
 import * as account from './account';
 import * as favorites from './favorites';
@@ -52,6 +53,9 @@ const FEATURES = {
 
 export const LANGUAGES = ['en', 'ko'];
 
+export const phoneLanguage = () =>
+  phoneLocale().startsWith('ko') ? 'ko' : 'en';
+
 const stringsIn = language => ({
   translation: Object.fromEntries(
     Object.entries(FEATURES).map(([name, strings]) => [
@@ -64,7 +68,7 @@ const stringsIn = language => ({
 export const i18n = createInstance();
 
 i18n.use(initReactI18next).init({
-  lng: 'en',
+  lng: phoneLanguage(),
   fallbackLng: 'en',
   initAsync: false,
   resources: Object.fromEntries(

@@ -1,8 +1,5 @@
-import { phoneLocale } from '@/device/appInfo';
-import { i18n } from '@/i18n';
+import { i18n, phoneLanguage } from '@/i18n';
 import { settingsChanged } from '@/store/slices/settingsSlice';
-
-const phoneLanguage = () => (phoneLocale().startsWith('ko') ? 'ko' : 'en');
 
 export const language = {
   start({ getState, listen }) {

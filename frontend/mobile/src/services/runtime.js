@@ -6,13 +6,18 @@ import { FEATURES } from './features';
 let opening = null;
 
 async function start() {
-  const store = await openStore({ keyring: {}, turns: {} });
+  const turns = {};
+  const closer = new AbortController();
+  const store = await openStore({ keyring: {}, turns, closing: closer.signal });
   const stops = FEATURES.map(feature => feature.start?.(store));
   store.dispatch(appOpened());
   return {
     ...store,
     async close() {
+      // Work that waits for its turn is dropped, and work under way ends before the store does.
+      closer.abort();
       for (const stop of stops) await stop?.();
+      await Promise.allSettled(Object.values(turns));
       await store.close();
       opening = null;
     },

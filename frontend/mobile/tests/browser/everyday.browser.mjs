@@ -187,3 +187,15 @@ test('with no position, a small phone picks a region, pans the map and opens a m
     320,
   );
 });
+
+test('a second tab says that the first must be closed, and then opens on the same data', async () => {
+  const { page, context } = await journeys.openPhone({ vehicle: EV });
+  const second = await context.newPage();
+  await second.goto(page.url());
+  await second.getByText('The preview is open in another tab.').waitFor();
+  await page.close();
+  await second.getByRole('button', { name: 'Try again' }).click();
+  expect(await second.getByLabel(/^Vehicle: /).innerText()).toContain(
+    EV.nickname,
+  );
+});

@@ -14,12 +14,10 @@ import { vehicleSaved } from '@/store/slices/vehiclesSlice';
 import { openAirwaves } from './airwaves';
 import { phone } from './phone';
 import { FUEL_CAR, SEOUL } from './samples';
-import { forkStandIn } from './standIn';
+import { forkStandIn, START_LIMIT_MS } from './standIn';
 
 export { phone } from './phone';
 export * from './samples';
-
-const START_TIMEOUT_MS = 300_000;
 
 /**
  * Call once at the top of a test file. It runs one stand-in for the file, and gives each test a
@@ -104,7 +102,7 @@ export function setUpApp() {
   beforeAll(async () => {
     process.env.no_proxy = '127.0.0.1';
     standIn = await forkStandIn();
-  }, START_TIMEOUT_MS);
+  }, 2 * START_LIMIT_MS);
 
   let worldIsUsed = false;
   beforeEach(async () => {

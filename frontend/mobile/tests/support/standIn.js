@@ -8,6 +8,8 @@ const COMMAND = path.resolve(
   '../../../../services/stand-in/bin/stand-in.js',
 );
 
+export const START_LIMIT_MS = 300_000;
+
 /** The real stand-in, in a process of its own, since Jest's sandbox here runs React Native. */
 export async function forkStandIn() {
   const child = fork(COMMAND, ['serve', '--port', '0', '--fresh'], {
@@ -15,12 +17,16 @@ export async function forkStandIn() {
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
   });
   const exited = once(child, 'exit');
+  // One that hangs while starting would keep Jest from ever exiting.
+  const deadline = setTimeout(() => child.kill('SIGKILL'), START_LIMIT_MS);
   const [{ url }] = await Promise.race([
     once(child, 'message'),
-    exited.then(([code]) =>
-      Promise.reject(new Error(`The stand-in exited with code ${code}`)),
+    exited.then(([code, signal]) =>
+      Promise.reject(
+        new Error(`The stand-in did not start (${signal ?? code})`),
+      ),
     ),
-  ]);
+  ]).finally(() => clearTimeout(deadline));
 
   async function call(method, route, { token, ...options } = {}) {
     const { status, data } = await axios.request({
