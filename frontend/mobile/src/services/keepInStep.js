@@ -18,8 +18,8 @@ const mayHaveFallenBehind = isAnyOf(
 /** Makes a thunk of `work` that waits for the last one of the same name, so that two never overlap. */
 export const inTurn =
   (name, work) =>
-  (dispatch, _getState, { turns }) => {
-    const run = () => dispatch(work);
+  (dispatch, _getState, { turns, closing }) => {
+    const run = () => closing.aborted || dispatch(work);
     turns[name] = Promise.resolve(turns[name]).then(run, run);
     return turns[name];
   };

@@ -6,17 +6,17 @@ import { pushChannel } from './pushChannel';
 /** Keeps the push channel on the present session, for alerts and for every other topic. */
 export const pushConnection = {
   start(app) {
-    let stopped = false;
-    const connect = inTurn('connecting', async (_dispatch, getState) => {
-      const token = await sessionToken();
-      if (!stopped) pushChannel.connect({ url: serverUrl(), token, getState });
-    });
+    const connect = inTurn(
+      'connecting',
+      async (_dispatch, getState, { closing }) => {
+        const token = await sessionToken();
+        if (!closing.aborted)
+          pushChannel.connect({ url: serverUrl(), token, getState });
+      },
+    );
     keepInStep(app, connect);
     for (const actionCreator of [sessionExpired, signedOut])
       app.listen({ actionCreator, effect: pushChannel.disconnect });
-    return () => {
-      stopped = true;
-      pushChannel.disconnect();
-    };
+    return pushChannel.disconnect;
   },
 };

@@ -33,15 +33,5 @@ export const parseXml = text =>
 export const parseCode = (file, text = read(file)) =>
   parse(file.endsWith('.kt') ? 'kotlin' : 'swift', text).root();
 
-/** The lines where the parser gave up, or had to invent a token, which leaves an empty leaf. */
-export function syntaxErrors(node) {
-  const { start, end } = node.range();
-  const children = node.children();
-  const invented = children.length === 0 && start.index === end.index;
-  return node.kind() === 'ERROR' || invented
-    ? [start.line + 1]
-    : children.flatMap(syntaxErrors);
-}
-
 export const captures = (text, pattern) =>
   [...text.matchAll(pattern)].map(match => match[1]);

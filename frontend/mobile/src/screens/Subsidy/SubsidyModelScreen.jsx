@@ -1,14 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
-import { Divider } from 'react-native-paper';
+import { View } from 'react-native';
 import { LinkRow } from '@/components/common/LinkRow';
 import { SearchField } from '@/components/common/SearchField';
 import { ServerData } from '@/components/common/ServerData';
-import { StateMessage } from '@/components/common/StateMessage';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { useSubsidy } from '@/hooks/useSubsidy';
 import { matchesSearch } from './regionList';
+import { SearchResults } from './SearchResults';
 import { styles } from './styles';
 
 export function SubsidyModelScreen({ navigation }) {
@@ -31,19 +30,11 @@ export function SubsidyModelScreen({ navigation }) {
       </View>
       <ServerData query={lists}>
         {({ models }) => (
-          <FlatList
+          <SearchResults
             data={models.filter(({ maker, modelName }) =>
               matchesSearch(search, maker, modelName),
             )}
             keyExtractor={({ modelCode }) => modelCode}
-            keyboardShouldPersistTaps="handled"
-            ListEmptyComponent={
-              <StateMessage
-                title={t('subsidy.noMatch')}
-                text={t('subsidy.noMatchText')}
-              />
-            }
-            ItemSeparatorComponent={Divider}
             renderItem={({ item }) => (
               <LinkRow
                 title={item.modelName}

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Keyboard, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { ChoiceChips } from '@/components/common/ChoiceChips';
 import { Notice } from '@/components/common/Notice';
@@ -14,6 +14,7 @@ import { ModelAmount } from './ModelAmount';
 import { listRegions } from './regionList';
 import { RegionRow } from './RegionRow';
 import { RegionSummary } from './RegionSummary';
+import { SearchResults } from './SearchResults';
 import { styles } from './styles';
 
 function Regions({ regions, subsidy, navigation, shownCode }) {
@@ -72,19 +73,11 @@ function Regions({ regions, subsidy, navigation, shownCode }) {
     </View>
   );
   return (
-    <FlatList
+    <SearchResults
       ref={list}
       data={listRegions(regions, { search, order, amounts })}
       keyExtractor={({ regionCode }) => regionCode}
-      keyboardShouldPersistTaps="handled"
       ListHeaderComponent={header}
-      ListEmptyComponent={
-        <StateMessage
-          title={t('subsidy.noMatch')}
-          text={t('subsidy.noMatchText')}
-        />
-      }
-      ItemSeparatorComponent={Divider}
       renderItem={({ item }) => (
         <RegionRow
           region={item}
