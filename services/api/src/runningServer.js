@@ -7,7 +7,7 @@ import {
   writeFileSync,
 } from 'node:fs';
 import path from 'node:path';
-import { isStillRunning } from './database/dataDirLock.js';
+import { BOOT_ID, isStillRunning } from './database/dataDirLock.js';
 
 const fileIn = dataDir => path.join(dataDir, 'server.json');
 
@@ -18,7 +18,13 @@ const readAnnouncement = file =>
 export function announceServer(dataDir, url, token) {
   const file = fileIn(dataDir);
   const draft = `${file}.${process.pid}`;
-  const announcement = { url, token, pid: process.pid, at: Date.now() };
+  const announcement = {
+    url,
+    token,
+    pid: process.pid,
+    at: Date.now(),
+    boot: BOOT_ID,
+  };
   writeFileSync(draft, JSON.stringify(announcement), {
     mode: 0o600,
     flush: true,
@@ -32,7 +38,7 @@ export function announceServer(dataDir, url, token) {
 /** `{ url, token }` of the server that runs on DATA_DIR, or null. `requireCommand` takes the token. */
 export function findRunningServer({ dataDir }) {
   const found = readAnnouncement(fileIn(dataDir));
-  return found && isStillRunning(found.pid, found.at)
+  return found && isStillRunning(found.pid, found.at, found.boot)
     ? { url: found.url, token: found.token }
     : null;
 }

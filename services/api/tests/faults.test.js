@@ -1,4 +1,4 @@
-import { mkdirSync, readdirSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import { lockDataDir } from '#api/database/dataDirLock.js';
@@ -129,6 +129,20 @@ describe('a database that cannot be used', () => {
     ]);
   });
 
+  test('one that crashes while serving ends the process with a message, and does not hang', async () => {
+    const { env } = await fresh({ embedded: true });
+    const server = await serve(env);
+    rmSync(path.join(env.DATA_DIR, 'database/global/pg_control'));
+    // A backup starts with a checkpoint, which needs that file.
+    const backup = await runCommand(
+      env,
+      'backup',
+      path.join(env.DATA_DIR, 'backup'),
+    );
+    expect([backup.code, await server.stop()]).toEqual([1, 1]);
+    expect(server.output).toMatch(/embedded database crashed/);
+  });
+
   test('a claim from before the machine started is dropped, though its process id is in use', async () => {
     const { dataDir } = (await fresh({ embedded: true })).settings;
     const claims = path.join(dataDir, 'lock');
@@ -136,7 +150,7 @@ describe('a database that cannot be used', () => {
     writeFileSync(
       path.join(
         claims,
-        `${process.ppid}_1000_${os.hostname()}_${'0'.repeat(36)}`,
+        `${process.ppid}_1000_an-earlier-boot_${os.hostname()}_${'0'.repeat(36)}`,
       ),
       '',
     );

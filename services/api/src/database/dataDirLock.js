@@ -1,14 +1,26 @@
 import { randomUUID } from 'node:crypto';
-import { mkdirSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 
-const CLAIM = /^(?<pid>\d+)_(?<at>\d+)_(?<host>.*)_[\w-]{36}$/;
+const CLAIM = /^(?<pid>\d+)_(?<at>\d+)_(?<boot>[\w-]*?)_(?<host>.*)_[\w-]{36}$/;
+
+/** Names this run of the machine, on Linux. The time of boot would not do: it moves when the clock is set. */
+export const BOOT_ID =
+  process.platform === 'linux'
+    ? readFileSync('/proc/sys/kernel/random/boot_id', 'utf8').trim()
+    : '';
 
 /** Whether the process that had id `pid` at epoch ms `at` still runs. Ids are reused after a restart. */
-export function isStillRunning(pid, at) {
-  const uptimeS = pid === process.pid ? process.uptime() : os.uptime();
-  if (at < Date.now() - (uptimeS + 1) * 1000) return false;
+export function isStillRunning(pid, at, boot = BOOT_ID) {
+  if (boot !== BOOT_ID) return false;
+  if (pid === process.pid) return at >= Math.floor(performance.timeOrigin);
   try {
     return process.kill(pid, 0);
   } catch ({ code }) {
@@ -23,15 +35,24 @@ export function isStillRunning(pid, at) {
 export function lockDataDir(dataDir) {
   const claims = path.join(dataDir, 'lock');
   mkdirSync(claims, { recursive: true, mode: 0o700 });
-  const own = [process.pid, Date.now(), os.hostname(), randomUUID()].join('_');
+  const own = [
+    process.pid,
+    Date.now(),
+    BOOT_ID,
+    os.hostname(),
+    randomUUID(),
+  ].join('_');
   const withdraw = name => rmSync(path.join(claims, name), { force: true });
   writeFileSync(path.join(claims, own), '');
 
   for (const name of readdirSync(claims)) {
     const claim = CLAIM.exec(name)?.groups;
     if (!claim || name === own) continue;
-    const { pid, at, host } = claim;
-    if (host === os.hostname() && !isStillRunning(Number(pid), Number(at))) {
+    const { pid, at, boot, host } = claim;
+    if (
+      host === os.hostname() &&
+      !isStillRunning(Number(pid), Number(at), boot)
+    ) {
       withdraw(name);
       continue;
     }
