@@ -410,6 +410,11 @@ describe('sanctions', () => {
     expect(await listed()).toEqual([1]);
   });
 
+  test('a price list is not taken for a list of sanctions', () =>
+    expect(api.import('sanctions', csv(stations))).rejects.toThrow(
+      'is not a list of sanctions: it has a column 셀프여부',
+    ));
+
   test('a name tells apart the stations at one address', async () => {
     await importFuel(stations);
     await api.import('sanctions', csv([sanction('(주) 한빛3 주유소', 2)]));

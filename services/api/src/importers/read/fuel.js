@@ -117,7 +117,7 @@ export async function read(files, context) {
     columns: {
       ...STATION_COLUMNS,
       ...PRICE_COLUMNS,
-      date: ['기간', '일자', '날짜'],
+      date: ['기간', '일자', '날짜', '기준일자'],
     },
     required: ['id', 'name', 'address', 'date', FUEL_TYPES],
     take(row, file) {

@@ -20,7 +20,18 @@ export async function read(files, context) {
       ],
       endsOn: ['ends_on', '공표종료일', 'until', 'to'],
       period: ['공표기간'],
+      stationFact: [
+        '셀프여부',
+        '휘발유',
+        'LPG',
+        '전화번호',
+        '상표구분명',
+        'lat',
+        '위도',
+      ],
     },
+    // A list of all stations has names and addresses too, and would keep every one out of plans.
+    absent: ['stationFact'],
     required: [
       ['name', 'stationId'],
       ['address', 'stationId'],

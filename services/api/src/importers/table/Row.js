@@ -70,13 +70,9 @@ export class Row {
 
   /** Keeps `value` under `key` in a Map, or skips this row if an earlier one had that key. */
   keepOnce(kept, key, value) {
-    if (kept.has(key))
-      this.skip(
-        isDeepStrictEqual(kept.get(key), value)
-          ? 'repeats an earlier row'
-          : 'contradicts an earlier row, which is kept',
-        { expected: true },
-      );
+    if (isDeepStrictEqual(kept.get(key), value))
+      this.skip('repeats an earlier row', { expected: true });
+    if (kept.has(key)) this.skip('contradicts an earlier row, which is kept');
     kept.set(key, value);
   }
 

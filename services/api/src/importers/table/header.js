@@ -72,12 +72,13 @@ function* candidates(start, formats) {
   }
 }
 
-function noHeader(name, formats, closest) {
+function noHeader(name, formats, { closest, foreign }) {
   if (closest?.columns.size >= 2) {
     const { format, columns } = closest;
     const needs = describeNeeds(format, lacking(format, columns));
     return `${name} looks like ${format.name}, but has no column ${needs}.`;
   }
+  if (foreign) return foreign;
   const expected = formats.map(
     format =>
       `${format.name} (${describeNeeds(format, lacking(format, new Map()))})`,
@@ -88,9 +89,14 @@ function noHeader(name, formats, closest) {
 /** Finds the line that names the columns of one of `formats`, under any title rows, and its delimiter. */
 export function findHeader(name, start, formats) {
   let closest;
+  let foreign;
   for (const header of candidates(start, formats)) {
     const { format, columns } = header;
-    if (format.absent?.some(key => columns.has(key))) continue;
+    const stray = format.absent?.find(key => columns.has(key));
+    if (stray) {
+      foreign = `${name} is not ${format.name}: it has a column ${columns.get(stray).heading}.`;
+      continue;
+    }
     if (lacking(format, columns).length) {
       if (columns.size >= (closest?.columns.size ?? 0)) closest = header;
       continue;
@@ -102,5 +108,5 @@ export function findHeader(name, start, formats) {
       );
     return header;
   }
-  throw new ImportError(noHeader(name, formats, closest));
+  throw new ImportError(noHeader(name, formats, { closest, foreign }));
 }
