@@ -53,11 +53,11 @@ const best = async q => {
   return `${region} ${name}`.trim();
 };
 
-const addStation = (id, name, address) =>
+const addStation = (id, name, address, district = '전남 순천시') =>
   api.service.changes.commit(async trx => {
     await saveFuelStations(
       trx,
-      [{ id, name, address, brand: 'other', brandName: '자가' }],
+      [{ id, name, address, district, brand: 'other', brandName: '자가' }],
       { asOf },
     );
     await saveFuelPrices(trx, [{ stationId: id, prices: { diesel: 1500 } }], {
@@ -73,7 +73,6 @@ beforeAll(async () => {
     prepare: ({ graphFile }) => writeGraph(graphFile, buildGraph(ROADS)),
   });
   driver = await api.guest();
-  await api.service.changes.commit(trx => savePlaces(trx, PLACES));
   await addStation(
     'F1',
     '㈜한빛 셀프주유소',
@@ -83,7 +82,24 @@ beforeAll(async () => {
 });
 afterAll(() => api.close());
 
+test("until areas are imported, the stations' districts stand in for them", async () => {
+  await addStation('F3', '부산교주유소', '부산 중구 물결로 1', '부산 중구');
+  expect((await search('부산'))[0]).toMatchObject({
+    name: '부산',
+    kind: 'metropolis',
+  });
+  expect((await search('순천'))[0]).toEqual({
+    name: '순천시',
+    kind: 'city',
+    region: '전남',
+    lat: 34.955,
+    lng: 127.5,
+  });
+});
+
 describe('GET /places', () => {
+  beforeAll(() => api.service.changes.commit(trx => savePlaces(trx, PLACES)));
+
   test.each([
     ['부산', '부산광역시'],
     ['부산시', '부산광역시'],

@@ -3,6 +3,7 @@ import { provinceNamed } from '../ingest/provinces.js';
 import { placeListings, stationListings } from './listings.js';
 import { buildPlaceIndex, searchIndexes } from './placeIndex.js';
 import { isArea, levelOf } from './placeKinds.js';
+import { areasOfStations } from './stationAreas.js';
 import { typedPatterns } from './typedPattern.js';
 
 const MAX_RESULTS = 10;
@@ -27,6 +28,7 @@ export async function openPlaceSearch(service) {
   const closing = new AbortController();
   const builds = {};
   const indexed = { fuel: [], charge: [] };
+  let imported;
 
   // Indexes are built in the background, so that neither a start nor an import waits for one.
   function rebuild(part, listings) {
@@ -37,11 +39,19 @@ export async function openPlaceSearch(service) {
     });
   }
 
-  async function indexPlaces() {
+  function indexPlaces() {
     const { graph } = service.planning;
-    const imported = await db.selectFrom('places').selectAll().execute();
     const places = [...imported, ...(graph ? namedPlaces(graph) : [])];
+    // With no list of areas, 부산 would find a bridge called 부산교.
+    const lacksAreas = !places.some(isArea);
+    Object.assign(indexed, { graph, lacksAreas });
+    if (lacksAreas) places.push(...areasOfStations(mirror.fuel.stations));
     rebuild('places', placeListings(places));
+  }
+
+  async function loadPlaces() {
+    imported = await db.selectFrom('places').selectAll().execute();
+    indexPlaces();
   }
 
   // Most reloads only move prices.
@@ -51,24 +61,28 @@ export async function openPlaceSearch(service) {
     const unchanged =
       before.length === stations.length &&
       stations.every((station, at) => listedAlike(station, before[at]));
-    if (!unchanged) rebuild(part, stationListings(stations));
+    if (unchanged) return;
+    rebuild(part, stationListings(stations));
+    if (part === 'fuel' && indexed.lacksAreas) indexPlaces();
   }
 
-  await indexPlaces();
   indexStations('fuel');
   indexStations('charge');
-  changes.subscribe(async ({ type, what }) => {
-    if (type === 'reload' && (what === 'places' || what === 'roads'))
-      await indexPlaces();
-  });
+  await loadPlaces();
+  changes.subscribe(({ what }) => what === 'places' && loadPlaces());
   mirror.subscribe(({ what }) => {
     if (what === 'fuel') indexStations('fuel');
     if (what === 'chargers') indexStations('charge');
   });
 
+  function currentBuilds() {
+    if (service.planning.graph !== indexed.graph) indexPlaces();
+    return builds;
+  }
+
   return {
     async search(query) {
-      const indexes = await Promise.all(Object.values(builds));
+      const indexes = await Promise.all(Object.values(currentBuilds()));
       return searchIndexes(
         indexes,
         spellingsOf(query).flatMap(typedPatterns),
@@ -79,7 +93,7 @@ export async function openPlaceSearch(service) {
     /** The most important cities, districts and towns in a box, as labels for a map. */
     async inBox({ west, south, east, north }) {
       const areas = new Set();
-      for (const { place } of (await builds.places).entries) {
+      for (const { place } of (await currentBuilds().places).entries) {
         const { lat, lng } = place;
         const inside =
           lat >= south && lat <= north && lng >= west && lng <= east;
