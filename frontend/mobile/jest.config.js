@@ -22,7 +22,6 @@ module.exports = {
   roots: ['<rootDir>/src', '<rootDir>/tests'],
   testMatch: ['**/*.test.js'],
   testTimeout: 120_000,
-  resolver: 'react-native-reanimated/jest/resolver',
   setupFilesAfterEnv: ['<rootDir>/tests/support/setup.js'],
   // Node's builds of these two use real sockets and real SQLite.
   moduleNameMapper: {
@@ -32,7 +31,12 @@ module.exports = {
       'node/dist/index.js',
     ),
   },
+  // Babel is most of a first run's time, so packages get none of the app's plugins.
   transform: {
+    'node_modules/.+\\.(js|jsx|mjs|ts|tsx)$': [
+      'babel-jest',
+      { configFile: false, presets: ['module:@react-native/babel-preset'] },
+    ],
     '^.+\\.(js|jsx|mjs|ts|tsx)$': [
       'babel-jest',
       { configFile: path.join(__dirname, 'babel.config.js') },
@@ -41,5 +45,7 @@ module.exports = {
   },
   transformIgnorePatterns: [
     `node_modules/(?!(${SHIPPED_AS_SOURCE.join('|')})/)`,
+    // These two ship CommonJS.
+    'node_modules/react-native-(paper|svg)/.+\\.js$',
   ],
 };

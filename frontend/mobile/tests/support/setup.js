@@ -23,12 +23,10 @@ jest.mock('@sentry/react-native', () => ({ init: jest.fn() }));
 jest.mock('react-native-keychain', () => require('./fakes/keychain'));
 jest.mock('react-native-maps', () => require('./fakes/maps'));
 jest.mock('react-native-permissions', () => require('./fakes/permissions'));
+jest.mock('react-native-reanimated', () => require('./fakes/reanimated'));
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
-);
-jest.mock('react-native-worklets', () =>
-  require('react-native-worklets/lib/module/mock'),
 );
 jest.mock('@/device/database', () => require('./fakes/database'));
 jest.mock('@/device/appInfo', () => ({
