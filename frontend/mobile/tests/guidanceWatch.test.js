@@ -1,6 +1,7 @@
 import { screen, fireEventAsync, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { HOUR_MS, KM_PER_DEGREE, MINUTE_MS } from '#rules';
+import { findReplacements } from '@/services/guidance/replacements';
 import { pushChannel } from '@/services/pushChannel';
 import { vehicleDeleted } from '@/store/slices/vehiclesSlice';
 import { shownTitles, untilHistoryHas } from './support/alerting';
@@ -56,6 +57,15 @@ const replacementsOf = () => app.store.getState().watch.replacements.choices;
 async function fillStation(stationId) {
   await app.control('fill-station', { stationId });
   await screen.findAllByTestId('replacement');
+}
+
+async function startHybridOnCharge() {
+  await fireEventAsync.press(await screen.findByTestId('hybrid-charge'));
+  await waitFor(() =>
+    expect(screen.getByTestId('hybrid-charge')).toBeChecked(),
+  );
+  await press('Start');
+  await screen.findByText(SOME_FREE);
 }
 
 describe('the count', () => {
@@ -169,12 +179,7 @@ describe('the alert', () => {
     await launch({ vehicles: [PHEV] });
     const [{ stopKind, hybrid }] = (await planTrip(app)).options;
     expect(stopKind).toBe('fuel');
-    await fireEventAsync.press(await screen.findByTestId('hybrid-charge'));
-    await waitFor(() =>
-      expect(screen.getByTestId('hybrid-charge')).toBeChecked(),
-    );
-    await press('Start');
-    await screen.findByText(SOME_FREE);
+    await startHybridOnCharge();
     await fillStation(hybrid.charge.stopStationId);
     expect(replacementsOf().map(choice => choice.stopKind)).toEqual([
       'charge',
@@ -193,6 +198,17 @@ describe('the alert', () => {
     await fillStation(stopStationId);
     expect(screen.getByText(/measured from the start/)).toBeVisible();
     expect(phone.positionListeners.size).toBe(0);
+  });
+
+  test('offers stops from the start when the phone says that it is abroad', async () => {
+    await launch({ position: { lat: 37.77, lng: -122.42 } });
+    const { stopStationId } = await startWatch(app, {
+      from: '서울특별시',
+      level: 40,
+    });
+    await fillStation(stopStationId);
+    expect(replacementsOf()).toHaveLength(3);
+    expect(screen.getByText(/measured from the start/)).toBeVisible();
   });
 });
 
@@ -264,6 +280,38 @@ describe('the end', () => {
       .mockImplementation(() => realNow() + 3 * HOUR_MS);
     await app.open().finally(() => clock.mockRestore());
     await expectEnded('expired');
+  });
+
+  test('when a trip to a fuel stop starts', async () => {
+    await startInBackground({ vehicles: [FUEL_CAR, EV] });
+    await press('Back');
+    await press('Back');
+    await press(/^Vehicle: /);
+    await press(FUEL_CAR.nickname);
+    await planTrip(app);
+    expect(watchOf(app).state).toBe('watching');
+    await press('Start');
+    await expectEnded('replaced');
+  });
+
+  test('when a plug-in hybrid with no charger in reach switches to fuel', async () => {
+    const opened = installApps('nmap');
+    await launch({ vehicles: [PHEV] });
+    const [{ hybrid }] = (await planTrip(app, { level: 1 })).options;
+    await startHybridOnCharge();
+    await waitFor(() => expect(tray.service).not.toBeNull());
+    await fillStation(hybrid.charge.stopStationId);
+    while (replacementsOf()[0].stopKind === 'charge') {
+      for (const { stopStationId } of replacementsOf())
+        await app.control('fill-station', { stationId: stopStationId });
+      await app.store.dispatch(findReplacements());
+    }
+    const [{ stop }] = replacementsOf();
+    await press(stop.name);
+    await expectEnded('replaced');
+    await waitFor(() =>
+      expect(opened.at(-1)).toContain(encodeURIComponent(stop.name)),
+    );
   });
 
   test('when its vehicle is deleted, and not another', async () => {

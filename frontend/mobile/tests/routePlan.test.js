@@ -70,6 +70,21 @@ describe('the form', () => {
     expect(plansAsked()).toEqual([]);
   });
 
+  test('a first trip from abroad says why there is no position, and goes between main cities', async () => {
+    await app.launch({ position: { lat: 37.77, lng: -122.42 } });
+    await openRoutePlan();
+    await press(/^From:/);
+    await press('Current location');
+    await screen.findByText(/^No position in Korea was found/);
+    await press('Seoul');
+    await press(/^To:/);
+    await press('Busan');
+    await fill({ 'Level now': '20' });
+    const { destination, options } = await submitTrip(app);
+    expect(destination.name).toBe('Busan');
+    expect(options[0].directKm).toBeGreaterThan(325);
+  });
+
   test('takes any place as the start and a point on the map as the destination', async () => {
     await app.launch();
     await openRoutePlan();

@@ -10,15 +10,13 @@ import {
   selectNearbyChoices,
   sortChosen,
 } from '@/store/slices/nearbySlice';
+import { isSet } from '@/utils/isSet';
 import { orderStations } from '@/utils/nearbyOrder';
 import { useOrigin } from './useOrigin';
 import { useServerData } from './useServerData';
 import { useSettings } from './useSettings';
 
 const REFRESH_MS = { charge: MINUTE_MS, fuel: 10 * MINUTE_MS };
-
-const isSet = value =>
-  Array.isArray(value) ? value.length > 0 : Boolean(value);
 
 /** Home's kind, order and filters, with the ways to change them. */
 export function useNearbyChoices() {

@@ -4,9 +4,7 @@ import {
   usesFuel,
   vehicleFiguresSchema,
 } from '#rules';
-
-const isSet = value =>
-  Array.isArray(value) ? value.length > 0 : Boolean(value);
+import { isSet } from './isSet';
 
 /** The kinds of station at which a vehicle can stop. */
 export const stopKindsOf = vehicle =>

@@ -88,7 +88,7 @@ function Stroke({ stroke, layer }) {
   );
 }
 
-/** The map. It moves when the values of `region` change, or when `fitTo` is a new list. */
+/** The map. It moves when the values of `region` change, and fits `fitTo` when that is a new list or the map is resized. */
 export function StationMap({
   region,
   fitTo,
@@ -106,7 +106,7 @@ export function StationMap({
   const scheme = theme.dark ? 'dark' : 'light';
   const [readyScheme, setReadyScheme] = useState(null);
   const isReady = readyScheme === scheme;
-  const [widthDp, setWidthDp] = useState(0);
+  const [{ width: widthDp, height: heightDp }, setSize] = useState({});
   const { lat, lng, latSpan, lngSpan } = region ?? {};
 
   useEffect(() => {
@@ -122,7 +122,7 @@ export function StationMap({
       edgePadding: FIT_PADDING,
       animated: false,
     });
-  }, [isReady, widthDp, fitTo]);
+  }, [isReady, widthDp, heightDp, fitTo]);
 
   // Apple Maps does not say whether a gesture moved it, so touches are noted here.
   const reportRegion = settled => {
@@ -151,7 +151,7 @@ export function StationMap({
         pitchEnabled={false}
         toolbarEnabled={false}
         moveOnMarkerPress={false}
-        onLayout={event => setWidthDp(event.nativeEvent.layout.width)}
+        onLayout={event => setSize(event.nativeEvent.layout)}
         onMapReady={() => setReadyScheme(scheme)}
         onPanDrag={() => (wasTouched.current = true)}
         onRegionChangeComplete={reportRegion}

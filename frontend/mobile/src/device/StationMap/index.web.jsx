@@ -89,7 +89,8 @@ export function StationMap({
   const container = useRef(null);
   const handlers = useRef({});
   const [map, setMap] = useState(null);
-  const [isShown, setShown] = useState(false);
+  const [heightDp, setHeightDp] = useState(0);
+  const isShown = heightDp > 0;
   const { lat, lng, latSpan, lngSpan } = region ?? {};
 
   useEffect(() => {
@@ -124,7 +125,7 @@ export function StationMap({
     const sizes = new ResizeObserver(([{ contentRect }]) => {
       if (!contentRect.width || !contentRect.height) return;
       created.invalidateSize({ animate: false });
-      setShown(true);
+      setHeightDp(contentRect.height);
     });
     sizes.observe(container.current);
     setMap(created);
@@ -139,14 +140,14 @@ export function StationMap({
   }, [map, isShown, lat, lng, latSpan, lngSpan]);
 
   useEffect(() => {
-    if (!isShown || !fitTo?.length) return;
+    if (!heightDp || !fitTo?.length) return;
     map.fitBounds(L.latLngBounds(fitTo), {
       paddingTopLeft: [FIT_PADDING.left, FIT_PADDING.top],
       paddingBottomRight: [FIT_PADDING.right, FIT_PADDING.bottom],
       maxZoom: CLOSEST_FIT_ZOOM,
       animate: false,
     });
-  }, [map, isShown, fitTo]);
+  }, [map, heightDp, fitTo]);
 
   useEffect(() => {
     if (!isShown) return undefined;

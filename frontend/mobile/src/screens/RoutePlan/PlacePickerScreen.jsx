@@ -9,6 +9,7 @@ import { SearchField } from '@/components/common/SearchField';
 import { ServerData } from '@/components/common/ServerData';
 import { StateMessage } from '@/components/common/StateMessage';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
+import { regionNameIn, REGIONS } from '@/config/regions';
 import { usePlaceSearch } from '@/hooks/useCatalog';
 import { useOrigin } from '@/hooks/useOrigin';
 import { usePlanDraft } from '@/hooks/usePlanDraft';
@@ -43,6 +44,30 @@ function PlaceRow({ place, icon, from, onChoose, children }) {
   );
 }
 
+/** Something to tap before there is a recent place. */
+function MainCities(rowProps) {
+  const { t, i18n } = useTranslation();
+  const { from } = rowProps;
+  return (
+    <>
+      <List.Subheader>{t('plan.picker.cities')}</List.Subheader>
+      {REGIONS.filter(city => !from || placeKey(city) !== placeKey(from)).map(
+        city => (
+          <PlaceRow
+            key={city.name}
+            place={{
+              name: regionNameIn(i18n.language, city),
+              lat: city.lat,
+              lng: city.lng,
+            }}
+            {...rowProps}
+          />
+        ),
+      )}
+    </>
+  );
+}
+
 /** Chooses one `end` of the trip: by search, from the recent ones, on the map, or where the driver is. */
 export function PlacePickerScreen({
   navigation,
@@ -66,8 +91,15 @@ export function PlacePickerScreen({
   }
 
   async function startHere() {
-    const { position } = await refresh({ ask: true });
-    if (!position) toast(t('plan.picker.noPosition'));
+    const { position, permission } = await refresh({ ask: true });
+    if (!position)
+      toast(
+        t(
+          permission === 'granted'
+            ? 'plan.picker.noFix'
+            : 'plan.picker.noPosition',
+        ),
+      );
     else if (navigation.isFocused()) choose(null);
   }
 
@@ -121,8 +153,10 @@ export function PlacePickerScreen({
             onPress={pointOnMap}
           />
           <Divider />
-          {recents.length > 0 && (
+          {recents.length > 0 ? (
             <List.Subheader>{t('plan.picker.recent')}</List.Subheader>
+          ) : (
+            <MainCities {...rowProps} />
           )}
           {recents.map(place => (
             <PlaceRow

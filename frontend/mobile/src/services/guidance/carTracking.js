@@ -1,6 +1,7 @@
 import { currentPosition, watchPosition } from '@/device/location';
 import { startWatchService, stopWatchService } from '@/device/notifications';
 import { i18n } from '@/i18n';
+import { isInKorea } from '@/store/slices/locationSlice';
 import { carMoved, selectRunningWatch } from '@/store/slices/watchSlice';
 import { describeCounts } from '@/utils/watchWording';
 
@@ -11,16 +12,19 @@ import { describeCounts } from '@/utils/watchWording';
 export function trackCar({ dispatch, getState, subscribe }) {
   let isOn = true;
   let hasFix = false;
+  // No trip can be planned from abroad, so such a fix would leave the watch without alternatives.
+  const moveTo = position =>
+    isInKorea(position) && dispatch(carMoved(position));
   const stopPositions = watchPosition(
     position => {
       hasFix = true;
-      dispatch(carMoved(position));
+      moveTo(position);
     },
     { background: true },
   );
   // A standing car sends no updates.
   currentPosition().then(position => {
-    if (position && isOn && !hasFix) dispatch(carMoved(position));
+    if (position && isOn && !hasFix) moveTo(position);
   });
 
   // In turn, or a slow start could outlive the stop. If the system refuses, the watch goes on in front.

@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-const isInKorea = ({ lat, lng }) =>
+export const isInKorea = ({ lat, lng }) =>
   lat > 33 && lat < 38.7 && lng > 124.5 && lng < 132;
 
 // Never saved: an old fix must not pass for where the car is now.
