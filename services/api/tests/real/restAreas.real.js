@@ -45,12 +45,10 @@ async function readCarriageways(file) {
     nodes.map(({ id, lat, lon }) => [id, { lat, lng: lon }]),
   );
   const segments = ways.flatMap(({ refs }) =>
-    refs
-      .slice(1)
-      .map((ref, index) => ({
-        from: positions.get(refs[index]),
-        to: positions.get(ref),
-      })),
+    refs.slice(1).map((ref, index) => ({
+      from: positions.get(refs[index]),
+      to: positions.get(ref),
+    })),
   );
   const touching = { from: new Map(), to: new Map() };
   for (const segment of segments)
