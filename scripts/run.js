@@ -13,19 +13,11 @@ export function runNode(args, env = {}) {
   if (status !== 0) process.exit(status ?? 1);
 }
 
-const JEST = 'node_modules/jest/bin/jest.js';
+export const JEST = 'node_modules/jest/bin/jest.js';
 
-/** Jest on native ES modules, as the backend and the browser journeys need it. */
-export const runNodeJest = (args, env) =>
-  runNode(
-    [
-      '--experimental-vm-modules',
-      '--disable-warning=ExperimentalWarning',
-      JEST,
-      ...args,
-    ],
-    env,
-  );
-
-export const runAppJest = args =>
-  runNode([JEST, '-c', 'frontend/mobile/jest.config.js', ...args]);
+/** Node's arguments for Jest on native ES modules, as the backend needs it. */
+export const NODE_JEST = [
+  '--experimental-vm-modules',
+  '--disable-warning=ExperimentalWarning',
+  JEST,
+];

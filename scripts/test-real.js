@@ -3,7 +3,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { NATIONAL_ROADS, realDataFolder } from './dataFolder.js';
-import { runNode, runNodeJest } from './run.js';
+import { NODE_JEST, runNode } from './run.js';
 
 const [given, ...jestArgs] = process.argv.slice(2);
 const folder = realDataFolder(given, 'npm run test:real -- DIR [TEST...]');
@@ -23,8 +23,9 @@ runNode(
     DATABASE_URL: '',
   },
 );
-runNodeJest(
+runNode(
   [
+    ...NODE_JEST,
     '--testMatch=**/tests/real/*.real.js',
     '--testTimeout=1200000',
     '--maxWorkers=2',
