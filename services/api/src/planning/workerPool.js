@@ -31,6 +31,8 @@ export function createWorkerPool(size, log) {
       minThreads: size,
       maxThreads: size,
       recordTiming: false,
+      // On Linux, a flood of plans then gives way to alerts, sockets and the database.
+      niceIncrement: 10,
       resourceLimits: { maxYoungGenerationSizeMb: YOUNG_GENERATION_MB },
     });
     return piscina.on('error', ({ name }) =>

@@ -90,9 +90,12 @@ export function nearbyCharge({ charge, fees }, query, now) {
     availableAt: query.availableOnly && now,
     confirmedAt,
   });
+  // Only with no filter does a blank station pass. Then Seoul's 20,000 need not be read.
+  const isUnfiltered = passesChargeFilters({}, query);
   return listNearby(charge, query, now, {
     accept: number =>
-      priceOf(number) !== null && passesChargeFilters(stations[number], query),
+      priceOf(number) !== null &&
+      (isUnfiltered || passesChargeFilters(stations[number], query)),
     rankings: [cheapest(priceOf)],
     describe: number =>
       chargeSummary(stations[number], priceOf(number), need, now),
