@@ -1,6 +1,7 @@
 import { openSessions } from './services/sessions.js';
 import { openPlanning } from './planning/planning.js';
 import { openFeeds } from './feeds/scheduler.js';
+import { openReaders } from './importers/readerProcess.js';
 import { openStore } from './store.js';
 import { openPlaceSearch } from './search/placeSearch.js';
 import { openModelCatalog } from './services/modelCatalog.js';
@@ -20,6 +21,7 @@ const FEATURES = {
   models: openModelCatalog,
   recalls: openRecalls,
   housekeeping: startHousekeeping,
+  readers: openReaders,
   feeds: openFeeds,
 };
 

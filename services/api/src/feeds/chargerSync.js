@@ -29,7 +29,7 @@ function wantsList({ state, dailyCallBudget }, callsLeft, now) {
 }
 
 /** Returns the time at which it last asked for statuses. */
-async function sync({ changes }, feed, signal) {
+async function sync({ changes, readers }, feed, signal) {
   const { state } = feed;
   const now = Date.now();
   const callsLeft = Math.max(0, feed.dailyCallBudget - callsToday(state, now));
@@ -45,7 +45,7 @@ async function sync({ changes }, feed, signal) {
   const { found, report, ...data } = await runInReader(
     SYNC_JOB,
     { connection, confirmedAt: reloads ? undefined : state.confirmedAt },
-    { signal, onEvent: () => countCall(state, Date.now()) },
+    { signal, readers, onEvent: () => countCall(state, Date.now()) },
   );
 
   const { startedAt, statusesAt, whole, ...learned } = found;

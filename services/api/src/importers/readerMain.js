@@ -2,6 +2,9 @@ import { once } from 'node:events';
 import { promisify } from 'node:util';
 import { serialize } from 'node:v8';
 import { deflateRawSync } from 'node:zlib';
+// Most jobs need these, and a spare reader has time to load them.
+import '#rules';
+import './table/readTable.js';
 
 const ROWS_PER_PACK = 500;
 

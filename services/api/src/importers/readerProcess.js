@@ -8,6 +8,44 @@ import { ImportError } from './ImportError.js';
 
 const MAIN = fileURLToPath(new URL('readerMain.js', import.meta.url));
 const HEAP_MB = 4096;
+/** Twice Node's default, so that more of a row's garbage is dead before it would be copied. */
+const YOUNG_HEAP_MB = 32;
+
+const startReader = () =>
+  fork(MAIN, {
+    serialization: 'advanced',
+    execArgv: [
+      `--max-old-space-size=${HEAP_MB}`,
+      `--max-semi-space-size=${YOUNG_HEAP_MB}`,
+    ],
+    stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
+  });
+
+/**
+ * Starting a reader takes longer than reading a status delta, so once a server has used one it
+ * keeps the next one waiting. Each still does one job.
+ */
+export function openReaders() {
+  let spare;
+  let isClosed = false;
+
+  function startSpare() {
+    // One that fails to start is not connected, and `take` then starts another.
+    if (!isClosed) spare ??= startReader().on('error', () => {});
+  }
+
+  return {
+    take() {
+      const reader = spare?.connected ? spare : startReader();
+      spare = undefined;
+      return reader.once('close', startSpare);
+    },
+    close() {
+      isClosed = true;
+      spare?.kill();
+    },
+  };
+}
 
 /** Rows stay compressed until they are written, so that only a batch is ever unpacked here. */
 const packedRows = () => ({
@@ -21,14 +59,12 @@ const packedRows = () => ({
 /**
  * Calls `job(input, emit)` of the module at `url` there. `onEvent` gets what it emits. Resolves to
  * its result, an object whose arrays have become lazy iterables with a `length`.
+ * A service gives its `readers`.
  */
-export function runInReader(url, input, { onEvent, signal } = {}) {
-  const child = fork(MAIN, {
-    serialization: 'advanced',
-    execArgv: [`--max-old-space-size=${HEAP_MB}`],
-    stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
-    signal,
-  });
+export async function runInReader(url, input, options = {}) {
+  const { onEvent, signal, readers } = options;
+  signal?.throwIfAborted();
+  const child = readers?.take() ?? startReader();
   const lists = {};
   return new Promise((resolve, reject) => {
     child.on('message', ({ event, list, pack, length, values, failure }) => {
@@ -47,6 +83,12 @@ export function runInReader(url, input, { onEvent, signal } = {}) {
           ),
         );
     });
+    function abort() {
+      child.kill();
+      reject(signal.reason);
+    }
+    signal?.addEventListener('abort', abort);
+    child.on('close', () => signal?.removeEventListener('abort', abort));
     child.on('error', reject);
     child.on('close', (code, killedBy) =>
       reject(

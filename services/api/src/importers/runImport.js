@@ -56,7 +56,7 @@ async function readAndSave(store, kind, files, options) {
     runInReader(
       READ_JOB,
       { kind, files, asOf, workDir },
-      { onEvent: onProgress, signal },
+      { onEvent: onProgress, signal, readers: store.readers },
     ),
     KINDS[kind].saver(),
   ]);
