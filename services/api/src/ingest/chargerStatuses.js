@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { recordChange } from '../changes/recordChange.js';
+import { jsonRows, oneAhead, selectAsJson } from '../database/bulk.js';
 import { batchesOf, given, isoTime } from './batches.js';
 import { countSessions } from './chargerUsage.js';
 
@@ -17,6 +18,8 @@ const STATUS_TYPES = {
   sessionMinutes: 'real',
 };
 
+export const MOVE_KEYS = ['stationId', 'chargerId', 'from', 'to', 'outdated'];
+
 export async function recordStatusMoves(trx, rows) {
   if (!rows.length) return;
   const moves = rows.map(({ stationId, chargerId, from, to, statusAt }) => ({
@@ -29,12 +32,23 @@ export async function recordStatusMoves(trx, rows) {
   await recordChange(trx, { type: 'chargerStatuses', moves });
 }
 
-async function applyStatuses(trx, statuses, synced) {
-  const { rows } = await sql`
+function* tablesOf(rows, asOf) {
+  const keyOf = row => `${row.stationId} ${row.chargerId}`;
+  for (const batch of batchesOf(rows, keyOf)) {
+    const timed = batch.map(row => ({
+      ...row,
+      statusAt: row.at ? isoTime(row.at) : asOf,
+    }));
+    yield { statuses: given(timed, STATUS_TYPES), size: batch.length };
+  }
+}
+
+const applyStatuses = (trx, statuses, synced) =>
+  sql`
     with compared as (
       select given.*, old.ctid as place, old.status as was, old.session_ended_at as counted_until,
         given.status_at::timestamptz < ${CONFIRMED_AT} as outdated
-      from ${given(statuses, STATUS_TYPES)}
+      from ${statuses}
       join chargers old on (old.station_id, old.id) = (given.station_id, given.charger_id)
       where not old.removed
     ), saved as (
@@ -48,10 +62,10 @@ async function applyStatuses(trx, statuses, synced) {
     ), fresh as (
       select * from compared where not outdated
     ), counted as (${countSessions('fresh')})
-    select station_id, charger_id, was as "from", status as "to", status_at, outdated from compared
-  `.execute(trx);
-  return rows;
-}
+    ${selectAsJson([...MOVE_KEYS, 'statusAt'], sql`(select *, was as "from", status as "to" from compared) move`)}
+  `
+    .execute(trx)
+    .then(jsonRows);
 
 /**
  * Saves `{ stationId, chargerId, status }`, with any of `at` and the charger's last session
@@ -62,18 +76,13 @@ export async function saveChargerStatuses(trx, rows, options) {
   const { synced = false } = options;
   const asOf = isoTime(options.asOf);
   const result = { saved: 0, outdated: 0, unknown: 0 };
-  const keyOf = row => `${row.stationId} ${row.chargerId}`;
-  for (const batch of batchesOf(rows, keyOf)) {
-    const known = await applyStatuses(
-      trx,
-      batch.map(row => ({ ...row, statusAt: row.at ? isoTime(row.at) : asOf })),
-      synced,
-    );
+  for await (const { statuses, size } of oneAhead(tablesOf(rows, asOf))) {
+    const known = await applyStatuses(trx, statuses, synced);
     const saved = known.filter(({ outdated }) => !outdated);
     await recordStatusMoves(trx, saved);
     result.saved += saved.length;
     result.outdated += known.length - saved.length;
-    result.unknown += batch.length - known.length;
+    result.unknown += size - known.length;
   }
   return result;
 }

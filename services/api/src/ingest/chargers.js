@@ -1,8 +1,13 @@
 import { sql } from 'kysely';
 import { chargerSpeed } from '#rules';
 import { recordChange } from '../changes/recordChange.js';
+import { jsonRows, oneAhead, selectAsJson } from '../database/bulk.js';
 import { batchesOf, given, isoTime, takeNew } from './batches.js';
-import { CONFIRMED_AT, recordStatusMoves } from './chargerStatuses.js';
+import {
+  CONFIRMED_AT,
+  MOVE_KEYS,
+  recordStatusMoves,
+} from './chargerStatuses.js';
 import { countSessions } from './chargerUsage.js';
 import { findDepartures } from './departures.js';
 
@@ -51,13 +56,22 @@ const chargerRows = stations =>
     })),
   );
 
+/** Each batch as the two tables that its statements read. */
+function* tablesOf(rows) {
+  for (const batch of batchesOf(rows, ({ id }) => id, STATIONS_PER_BATCH))
+    yield {
+      stations: given(
+        batch.map(row => ({ ...row, hoursText: row.hoursText ?? '' })),
+        STATION_TYPES,
+      ),
+      chargers: given(chargerRows(batch), CHARGER_TYPES),
+    };
+}
+
 const saveStations = (trx, stations, asOf) =>
   sql`
     insert into charge_stations as old
-    select *, ${asOf}::timestamptz from ${given(
-      stations.map(row => ({ ...row, hoursText: row.hoursText ?? '' })),
-      STATION_TYPES,
-    )}
+    select *, ${asOf}::timestamptz from ${stations}
     on conflict (id) do update set
       ${takeNew(['name', 'address', 'operator', 'operator_name', 'station_type', 'is_highway'])},
       ${takeNew(['parking_fee', 'hours_text', 'lat', 'lng', 'described_at'])}
@@ -65,34 +79,41 @@ const saveStations = (trx, stations, asOf) =>
   `.execute(trx);
 
 /** Returns the chargers whose status moved, and those that a newer list had described. */
-async function saveChargerRows(trx, chargers, asOf, synced) {
+function saveChargerRows(trx, chargers, asOf, synced) {
   const at = sql`${asOf}::timestamptz`;
-  const { rows } = await sql`
-    with compared as (
-      select given.*, old.status as was, old.status_at as was_at, old.session_ended_at as counted_until,
-        coalesce(old.synced, false) as was_synced,
-        coalesce(old.described_at > ${at}, false) as outdated,
-        coalesce(${CONFIRMED_AT} > ${at}, false) as status_outdated
-      from ${given(chargers, CHARGER_TYPES)}
-      left join chargers old on (old.station_id, old.id) = (given.station_id, given.id)
-    ), fresh as (
-      select * from compared where not outdated
-    ), saved as (
-      insert into chargers
-      select station_id, id, speed, kw, connectors, restricted, removed, ${at},
-        case when status_outdated then was else status end,
-        case when status_outdated then was_at else ${at} end,
-        was_synced or ${synced}::boolean,
-        greatest(ended_at, counted_until)
-      from fresh
-      on conflict (station_id, id) do update set
-        ${takeNew(['speed', 'kw', 'connectors', 'restricted', 'removed', 'described_at'])},
-        ${takeNew(['status', 'status_at', 'synced', 'session_ended_at'])}
-    ), counted as (${countSessions('fresh')})
+  const noted = sql`(
     select station_id, id as charger_id, was as "from", status as "to", outdated
     from compared where outdated or (was <> status and not status_outdated and not removed)
-  `.execute(trx);
-  return rows;
+  ) move`;
+  // An upsert would look each charger up a second time, and lock its row before writing it.
+  return sql`
+    with compared as (
+      select given.*, old.ctid as place, old.status as was, old.session_ended_at as counted_until,
+        coalesce(old.described_at > ${at}, false) as outdated,
+        coalesce(${CONFIRMED_AT} > ${at}, false) as status_outdated
+      from ${chargers}
+      left join chargers old on (old.station_id, old.id) = (given.station_id, given.id)
+    ), fresh as not materialized (
+      select * from compared where not outdated
+    ), added as (
+      insert into chargers
+      select station_id, id, speed, kw, connectors, restricted, removed, ${at},
+        status, ${at}, ${synced}::boolean, ended_at
+      from fresh where place is null
+    ), updated as (
+      update chargers set
+        (speed, kw, connectors, restricted, removed, described_at) =
+          (fresh.speed, fresh.kw, fresh.connectors, fresh.restricted, fresh.removed, ${at}),
+        status = case when status_outdated then was else fresh.status end,
+        status_at = case when status_outdated then status_at else ${at} end,
+        synced = synced or ${synced}::boolean,
+        session_ended_at = greatest(ended_at, counted_until)
+      from fresh where chargers.ctid = place
+    ), counted as (${countSessions('fresh')})
+    ${selectAsJson(MOVE_KEYS, noted)}
+  `
+    .execute(trx)
+    .then(jsonRows);
 }
 
 async function removeDeparted(trx, { spared, ...listing }) {
@@ -134,14 +155,9 @@ export async function saveChargers(trx, rows, options) {
   const { synced = false, operators, whole, replace, spared = [] } = options;
   const asOf = isoTime(options.asOf);
   let outdated = 0;
-  for (const stations of batchesOf(rows, ({ id }) => id, STATIONS_PER_BATCH)) {
+  for await (const { stations, chargers } of oneAhead(tablesOf(rows))) {
+    const noted = await saveChargerRows(trx, chargers, asOf, synced);
     await saveStations(trx, stations, asOf);
-    const noted = await saveChargerRows(
-      trx,
-      chargerRows(stations),
-      asOf,
-      synced,
-    );
     const moves = noted.filter(row => !row.outdated);
     outdated += noted.length - moves.length;
     await recordStatusMoves(

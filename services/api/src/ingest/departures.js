@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { given } from './batches.js';
 
 // Lists lose about 0.1% of their rows a day. One that loses a fifth was cut or filtered.
 const MOST_MISSING_SHARE = 0.2;
@@ -16,11 +17,21 @@ export const partHasShrunk = part =>
 const sumOf = (parts, count) =>
   parts.reduce((sum, part) => sum + part[count], 0);
 
+const TALLY_TYPES = { part: 'text', seenAt: 'timestamptz', size: 'integer' };
+
+/** A table of how many members each part has from each time, so that half a million are read only once. */
+async function tallyOf(trx, members) {
+  const { rows } = await sql`
+    select part, seen_at::text, count(*) as size from (${members}) member group by part, member.seen_at
+  `.execute(trx);
+  return given(rows, TALLY_TYPES);
+}
+
 /** The parts that a file gave in full. One that lacks a part may also stop within its last. */
-async function partsGiven(trx, members, parts) {
+async function partsGiven(trx, tally, parts) {
   const { rows: large } = await sql`
-    select part from (${members}) member
-    group by part having count(*) > ${USUAL_CLOSURES_IN_A_PART}::integer
+    select part from ${tally}
+    group by part having sum(size) > ${USUAL_CLOSURES_IN_A_PART}::integer
   `.execute(trx);
   const present = new Set(parts);
   return large.every(({ part }) => present.has(part))
@@ -36,16 +47,13 @@ async function noteListed(trx, list, parts, asOf) {
   `.execute(trx);
 }
 
-async function countMissing(trx, list, members) {
+async function countMissing(trx, list, tally) {
   const { rows } = await sql`
-    with member as materialized (
-      select part, seen_at, count(*) as size from (${members}) member group by part, seen_at
-    )
     select part, listed_at, sum(size)::integer as total,
       coalesce(sum(size) filter (where seen_at < listed_at), 0)::integer as missing
-    from member, lateral (
+    from ${tally}, lateral (
       select max(listed_at) as listed_at from listed_parts
-      where list = ${list} and listed_parts.part in (member.part, ${EVERY_PART})
+      where list = ${list} and listed_parts.part in (given.part, ${EVERY_PART})
     ) listed
     where listed_at is not null
     group by part, listed_at
@@ -70,15 +78,16 @@ async function countMissing(trx, list, members) {
  */
 export async function findDepartures(trx, listing) {
   const { list, members, parts, asOf, whole, replace } = listing;
+  const tally = await tallyOf(trx, members);
   if (parts.length) {
     const covered =
-      whole || replace ? [EVERY_PART] : await partsGiven(trx, members, parts);
+      whole || replace ? [EVERY_PART] : await partsGiven(trx, tally, parts);
     await noteListed(trx, list, covered, asOf);
   }
 
   const departed = [];
   let kept = 0;
-  for (const [listedAt, counts] of await countMissing(trx, list, members)) {
+  for (const [listedAt, counts] of await countMissing(trx, list, tally)) {
     const isThisFile = listedAt === asOf && parts.length > 0;
     const shrunk = hasShrunk({
       total: sumOf(counts, 'total'),

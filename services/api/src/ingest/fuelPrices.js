@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { DAY_MS, KOREAN_OFFSET_MS, MINUTE_MS, koreanDate } from '#rules';
 import { recordChange } from '../changes/recordChange.js';
+import { jsonRows, selectAsJson } from '../database/bulk.js';
 import { batchesOf, given, isoTime } from './batches.js';
 import { findDepartures } from './departures.js';
 
@@ -105,8 +106,12 @@ function* pricesIn(rows, asOf) {
   }
 }
 
-async function saveCurrent(trx, prices) {
-  const { rows } = await sql`
+function saveCurrent(trx, prices) {
+  const noted = sql`(
+    select station_id, fuel_type, nullif(from_won, 0) as from_won, won as to_won, outdated
+    from compared where won > 0 and (outdated or won <> from_won)
+  ) move`;
+  return sql`
     with compared as (
       select given.*, old.won as from_won, coalesce(old.confirmed_at > given.confirmed_at, false) as outdated
       from ${given(prices, { stationId: 'text', fuelType: 'text', won: 'integer', confirmedAt: 'timestamptz' })}
@@ -117,10 +122,10 @@ async function saveCurrent(trx, prices) {
       on conflict (station_id, fuel_type) do update
       set won = excluded.won, confirmed_at = excluded.confirmed_at
     )
-    select station_id, fuel_type, nullif(from_won, 0) as from_won, won as to_won, outdated
-    from compared where won > 0 and (outdated or won <> from_won)
-  `.execute(trx);
-  return rows;
+    ${selectAsJson(['stationId', 'fuelType', 'fromWon', 'toWon', 'outdated'], noted)}
+  `
+    .execute(trx)
+    .then(jsonRows);
 }
 
 async function withdrawDeparted(trx, list, { spared, ...listing }) {

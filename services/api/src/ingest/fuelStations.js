@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { recordChange } from '../changes/recordChange.js';
+import { oneAhead } from '../database/bulk.js';
 import { batchesOf, given, isoTime, takeNew } from './batches.js';
 import { addressKey, nameKey } from './matchKeys.js';
 import { matchSanctions } from './sanctions.js';
@@ -29,6 +30,11 @@ const describe = (station, asOf) => ({
   describedBy: station.list ?? 'fuel',
   describedAt: isoTime(station.at ?? asOf),
 });
+
+function* describedBatches(rows, asOf) {
+  for (const batch of batchesOf(rows, ({ id }) => id, 2000))
+    yield batch.map(station => describe(station, asOf));
+}
 
 // The fuel list describes a site that is in both lists, unless it has stopped listing it.
 const saveDescriptions = (trx, stations) =>
@@ -62,8 +68,7 @@ const saveCertificates = (trx, stations) =>
  * `qualityCertified`, `list` ('fuel' or 'lpg') and `at`. A station shows once it has a price.
  */
 export async function saveFuelStations(trx, rows, { asOf }) {
-  for (const batch of batchesOf(rows, ({ id }) => id, 2000)) {
-    const stations = batch.map(station => describe(station, asOf));
+  for await (const stations of oneAhead(describedBatches(rows, asOf))) {
     await saveDescriptions(trx, stations);
     const checked = stations.filter(row => row.qualityCertified != null);
     if (checked.length) await saveCertificates(trx, checked);

@@ -52,10 +52,10 @@ function pool() {
   };
 }
 
-const CHARGER_LINE = /^([^|]*)\|(\w+)\|(-?\d+)\|(.*)$/s;
+const CHARGER_LINE = /^((?:[^|]*\|){5})(\w+)\|(-?\d+)\|(.*)$/s;
 
 function readModel(text) {
-  const [speed, kw, connectors, restricted, synced] = text.split(' ');
+  const [speed, kw, connectors, restricted, synced] = text.split('|');
   return {
     speed,
     kw: kw ? Number(kw) : null,
@@ -72,7 +72,7 @@ export async function loadChargeStations(db) {
 
   function readCharger(operator, line) {
     const [, made, status, at, id] = CHARGER_LINE.exec(line);
-    const model = models(`${made}|${operator}`, () => ({
+    const model = models(made + operator, () => ({
       operator,
       ...readModel(made),
       mirrored,
@@ -81,7 +81,7 @@ export async function loadChargeStations(db) {
   }
 
   const stations = [];
-  for await (const page of readChargeStations(db))
+  await readChargeStations(db, page => {
     for (const station of page) {
       const { operator } = station;
       station.kind = 'charge';
@@ -91,6 +91,7 @@ export async function loadChargeStations(db) {
       operatorNames.set(operator, station.operatorName);
       stations.push(station);
     }
+  });
 
   const index = indexStations(stations);
   const offers = new OfferTable();

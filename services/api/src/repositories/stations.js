@@ -1,4 +1,6 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
+import { jsonRows, selectAsJson } from '../database/bulk.js';
 
 /** Charge stations in one query: few enough to read without holding up the event loop or the database. */
 const PAGE = 2000;
@@ -38,21 +40,13 @@ const CHARGE_KEYS = [
   'chargers',
 ];
 
-/** Rows by way of one JSON text, which leaves the embedded database four times as fast as rows do. */
-async function readAsJson(db, keys, source) {
-  const columns = keys.map(
-    key => sql`${sql.id(key)} AS ${sql.raw(`"${key}"`)}`,
-  );
-  const { rows } = await sql`
-    SELECT coalesce(json_agg(listed), '[]')::text AS json
-    FROM (SELECT ${sql.join(columns)} FROM ${source} ORDER BY id) listed`.execute(
-    db,
-  );
-  return JSON.parse(rows[0].json);
-}
+const readInOrder = (db, keys, source) =>
+  selectAsJson(keys, sql`${source} ORDER BY id`)
+    .execute(db)
+    .then(jsonRows);
 
 export async function readFuelStations(db) {
-  const stations = await readAsJson(db, FUEL_KEYS, sql`fuel_station_details`);
+  const stations = await readInOrder(db, FUEL_KEYS, sql`fuel_station_details`);
   for (const station of stations) {
     station.kind = 'fuel';
     station.updatedAt = new Date(station.updatedAt).toISOString();
@@ -61,21 +55,29 @@ export async function readFuelStations(db) {
 }
 
 /**
- * Pages of the stations that have a charger. Each charger is a line of text, since building half a
- * million objects in SQL takes twice as long: `speed kw connectors restricted synced|status|epoch ms|id`.
+ * Each charger is a line of text, since building half a million objects in SQL takes twice as long:
+ * `speed|kw|connectors|restricted|synced|status|epoch ms|id`.
  */
-export async function* readChargeStations(db) {
-  for (let after = ''; ;) {
-    const page = sql`(
+const readChargePage = (db, after) =>
+  readInOrder(
+    db,
+    CHARGE_KEYS,
+    sql`(
       SELECT *, ARRAY(
-        SELECT concat(speed, ' ', kw, ' ', connectors, ' ', restricted, ' ', synced, '|', status, '|',
-          (date_part('epoch', status_at) * 1000)::bigint, '|', id)
+        SELECT concat_ws('|', speed, coalesce(kw::text, ''), connectors, restricted, synced, status,
+          (date_part('epoch', status_at) * 1000)::bigint, id)
         FROM chargers WHERE station_id = station.id AND NOT removed ORDER BY id) AS chargers
-      FROM charge_stations station WHERE id > ${after} ORDER BY id LIMIT ${PAGE}) page`;
-    const stations = await readAsJson(db, CHARGE_KEYS, page);
-    yield stations.filter(({ chargers }) => chargers.length > 0);
-    if (stations.length < PAGE) return;
-    after = stations.at(-1).id;
+      FROM charge_stations station WHERE id > ${after} ORDER BY id LIMIT ${PAGE}) page`,
+  );
+
+/** Hands `take` each page of the stations that have a charger, while the database makes the next. */
+export async function readChargeStations(db, take) {
+  for (let page = await readChargePage(db, ''); page;) {
+    const stations = page.filter(({ chargers }) => chargers.length > 0);
+    [page] = await Promise.all([
+      page.length === PAGE && readChargePage(db, page.at(-1).id),
+      nextTurn().then(() => take(stations)),
+    ]);
   }
 }
 
