@@ -1,11 +1,11 @@
 import { execFile } from 'node:child_process';
-import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { lock } from 'proper-lockfile';
+import { fingerprint } from '../../../services/stand-in/src/fingerprint.js';
 
 const APP = fileURLToPath(new URL('..', import.meta.url));
 const BUILDS = path.join(APP, '.cache/preview');
@@ -23,21 +23,6 @@ const LOCK_OPTIONS = {
   stale: 30_000,
   retries: { retries: 600, factor: 1, minTimeout: 500 },
 };
-
-const filesIn = entry =>
-  fs.statSync(entry).isDirectory()
-    ? fs
-        .readdirSync(entry)
-        .sort()
-        .flatMap(name => filesIn(path.join(entry, name)))
-    : [entry];
-
-function fingerprint() {
-  const hash = createHash('sha256');
-  for (const file of SOURCES.flatMap(source => filesIn(path.join(APP, source))))
-    hash.update(file).update(fs.readFileSync(file));
-  return hash.digest('hex').slice(0, 16);
-}
 
 function removeUnusedBuilds() {
   for (const name of fs.readdirSync(BUILDS)) {
@@ -68,7 +53,7 @@ export async function buildPreview({ onBuild } = {}) {
   fs.mkdirSync(BUILDS, { recursive: true });
   const release = await lock(BUILDS, LOCK_OPTIONS);
   try {
-    const folder = path.join(BUILDS, fingerprint());
+    const folder = path.join(BUILDS, fingerprint(APP, SOURCES));
     if (!fs.existsSync(folder)) {
       onBuild?.();
       // A build that fails or is interrupted must not pass for a finished one.
