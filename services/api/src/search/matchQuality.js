@@ -104,14 +104,16 @@ function addressQuality(slots, address) {
 const besideRegion = quality =>
   quality - (quality >= WHOLE_STEM ? REGION_PENALTY : REGION_AND_PART_PENALTY);
 
+// A region is read only from whole syllables: initials alone would fit most addresses.
+const mayHoldRegion = slots =>
+  slots.length >= 3 && slots[0].low === slots[0].high;
+
 /** 0 when the entry does not fit. The region may be typed before or after the name. */
 export function matchQuality(slots, entry) {
   const { length } = slots;
   const { address } = entry;
   let best = nameQuality(slots, 0, length, entry);
-  // A region is read only from whole syllables: initials alone would fit most addresses.
-  if (best >= NAME_START || length < 3 || slots[0].low < slots[0].high)
-    return best;
+  if (best >= NAME_START || !mayHoldRegion(slots)) return best;
 
   const leading = slotsInAddress(slots, 0, length, address);
   if (leading === length && entry.foundByAddress) {
@@ -148,6 +150,12 @@ export function qualityCeiling(slots) {
   const codes = slots.map(({ low }) => low);
   const opening = initialsOf(codes.slice(0, 2));
   const fromSlot = codes.map((_code, at) => initialsOf(codes.slice(at)));
+  const [whole] = fromSlot;
+  if (!mayHoldRegion(slots))
+    return (firstCode, initials) => {
+      if ((initials & whole) !== whole) return 0;
+      return fits(slots[0], firstCode) ? WHOLE_NAME : INSIDE_NAME;
+    };
   return (firstCode, initials) => {
     if (fits(slots[0], firstCode) && (initials & opening) === opening)
       return WHOLE_NAME;
@@ -158,8 +166,6 @@ export function qualityCeiling(slots) {
     ) {
       if (fits(slots[at], firstCode)) return WHOLE_NAME - REGION_PENALTY;
     }
-    return (initials & fromSlot[0]) === fromSlot[0]
-      ? INSIDE_NAME
-      : ADDRESS_ONLY;
+    return (initials & whole) === whole ? INSIDE_NAME : ADDRESS_ONLY;
   };
 }

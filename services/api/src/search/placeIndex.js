@@ -9,7 +9,8 @@ import { isSamePlace } from './placeKinds.js';
 import { initialBit, searchableText, squeezedText } from './typedPattern.js';
 
 const HALF_TYPED_PENALTY = 45;
-const RAREST_CHARACTERS = 6;
+const RAREST_CHARACTERS = 4;
+const STRIDE = 16; // ids skipped at once in the longer of two lists
 const ENTRIES_PER_TURN = 2000; // a few ms of work between turns of the event loop
 
 function entryFor({
@@ -73,19 +74,25 @@ export async function buildPlaceIndex(listings, signal) {
 const NONE = new Uint32Array(0);
 
 function commonIds(few, many) {
-  const common = [];
+  const common = new Uint32Array(few.length);
+  const lastOther = many.length - 1;
+  let count = 0;
   for (let at = 0, other = 0; at < few.length; at++) {
-    while (many[other] < few[at]) other += 1;
-    if (many[other] === few[at]) common.push(few[at]);
+    const id = few[at];
+    while (other + STRIDE < lastOther && many[other + STRIDE] < id)
+      other += STRIDE;
+    while (other < lastOther && many[other] < id) other += 1;
+    if (many[other] === id) common[count++] = id;
   }
-  return common;
+  return common.subarray(0, count);
 }
 
 function idsWithInitials(initials, wanted) {
-  const ids = [];
+  const ids = new Uint32Array(initials.length);
+  let count = 0;
   for (let id = 0; id < initials.length; id++)
-    if ((initials[id] & wanted) === wanted) ids.push(id);
-  return ids;
+    if ((initials[id] & wanted) === wanted) ids[count++] = id;
+  return ids.subarray(0, count);
 }
 
 /** The entries that hold the pattern's rarest characters, or else its initials; most important first. */
@@ -123,7 +130,9 @@ export function searchIndexes(indexes, patterns, limit) {
     for (const index of indexes) {
       const { entries, importances, firstCodes, initials } = index;
       if (importances[0] + WHOLE_NAME - penalty <= toBeat()) continue;
-      for (const id of candidates(index, slots)) {
+      const ids = candidates(index, slots);
+      for (let at = 0; at < ids.length; at++) {
+        const id = ids[at];
         const needed = Math.max(0, toBeat() + penalty - importances[id]);
         if (needed >= WHOLE_NAME) break;
         if (needed >= ceilingOf(firstCodes[id], initials[id])) continue;
