@@ -5,7 +5,10 @@ export const DAY_MS = 24 * HOUR_MS;
 /** Korea is nine hours ahead of UTC all year. */
 export const KOREAN_OFFSET_MS = 9 * HOUR_MS;
 
-const onKoreanClock = time =>
+export const isoTime = time => new Date(time).toISOString();
+
+/** A Date whose UTC fields read as the clock in Korea. */
+export const onKoreanClock = time =>
   new Date(new Date(time).getTime() + KOREAN_OFFSET_MS);
 
 /** YYYY-MM-DD in Korea at a Date, ISO text or epoch ms. */

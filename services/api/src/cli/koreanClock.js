@@ -1,6 +1,6 @@
-import { KOREAN_OFFSET_MS } from '#rules';
+import { onKoreanClock } from '#rules';
 
 export function koreanClock(time) {
-  const clock = new Date(new Date(time).getTime() + KOREAN_OFFSET_MS);
+  const clock = onKoreanClock(time);
   return `${clock.toISOString().slice(0, 16).replace('T', ' ')} KST`;
 }

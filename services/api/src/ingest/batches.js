@@ -1,8 +1,6 @@
 import { sql } from 'kysely';
 import { BATCH_ROWS, rowsAsTable } from '../database/bulk.js';
 
-export const isoTime = time => new Date(time).toISOString();
-
 /**
  * Cuts any iterable into arrays, so that a lazy one is never held whole. Within an array the last
  * row with a key wins, as one statement may not write a row twice.

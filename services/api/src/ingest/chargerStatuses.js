@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
+import { isoTime } from '#rules';
 import { recordChange } from '../changes/recordChange.js';
 import { jsonRows, oneAhead, selectAsJson } from '../database/bulk.js';
-import { batchesOf, given, isoTime } from './batches.js';
+import { batchesOf, given } from './batches.js';
 import { countSessions } from './chargerUsage.js';
 
 /** When the status of the charger row called `old` was last confirmed. */

@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
-import { MINUTE_MS, koreanHour } from '#rules';
-import { isoTime } from './batches.js';
+import { isoTime, koreanHour, MINUTE_MS } from '#rules';
 
 const SAMPLE_EVERY_MS = 30 * MINUTE_MS;
 // What an earlier observation still weighs after a new one. At two samples of an hour a day, the

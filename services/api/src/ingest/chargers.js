@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
-import { chargerSpeed } from '#rules';
+import { chargerSpeed, isoTime } from '#rules';
 import { recordChange } from '../changes/recordChange.js';
 import { jsonRows, oneAhead, selectAsJson } from '../database/bulk.js';
-import { batchesOf, given, isoTime, takeNew } from './batches.js';
+import { batchesOf, given, takeNew } from './batches.js';
 import {
   CONFIRMED_AT,
   MOVE_KEYS,

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
+import { isoTime } from '#rules';
 import { recordChange } from '../changes/recordChange.js';
-import { batchesOf, given, isoTime, takeNew } from './batches.js';
+import { batchesOf, given, takeNew } from './batches.js';
 
 const RATE_TYPES = {
   operator: 'text',

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
-import { straightKm } from '#rules';
+import { isoTime, straightKm } from '#rules';
 import { recordChange } from '../changes/recordChange.js';
-import { batchesOf, given, isoTime } from './batches.js';
+import { batchesOf, given } from './batches.js';
 import { addressKey, nameKey } from './matchKeys.js';
 
 const SAME_SITE_KM = 0.2;

@@ -1,8 +1,14 @@
 import { sql } from 'kysely';
-import { DAY_MS, KOREAN_OFFSET_MS, MINUTE_MS, koreanDate } from '#rules';
+import {
+  DAY_MS,
+  isoTime,
+  KOREAN_OFFSET_MS,
+  koreanDate,
+  MINUTE_MS,
+} from '#rules';
 import { recordChange } from '../changes/recordChange.js';
 import { jsonRows, selectAsJson } from '../database/bulk.js';
-import { batchesOf, given, isoTime } from './batches.js';
+import { batchesOf, given } from './batches.js';
 import { findDepartures } from './departures.js';
 
 const PRICES_PER_MERGE = 50_000;

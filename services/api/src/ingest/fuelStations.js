@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
+import { isoTime } from '#rules';
 import { recordChange } from '../changes/recordChange.js';
 import { oneAhead } from '../database/bulk.js';
-import { batchesOf, given, isoTime, takeNew } from './batches.js';
+import { batchesOf, given, takeNew } from './batches.js';
 import { addressKey, nameKey } from './matchKeys.js';
 import { matchSanctions } from './sanctions.js';
 

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
-import { DAY_MS, koreanDate } from '#rules';
+import { DAY_MS, isoTime, koreanDate } from '#rules';
 import { recordChange } from '../changes/recordChange.js';
-import { batchesOf, given, isoTime, takeNew } from './batches.js';
+import { batchesOf, given, takeNew } from './batches.js';
 import { stableId } from './stableId.js';
 
 const TITLE_LENGTH = 60;

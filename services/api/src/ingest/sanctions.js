@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
+import { isoTime } from '#rules';
 import { recordChange } from '../changes/recordChange.js';
-import { batchesOf, given, isoTime, takeNew } from './batches.js';
+import { batchesOf, given, takeNew } from './batches.js';
 import { hasShrunk } from './departures.js';
 import { addressKey, nameKey } from './matchKeys.js';
 import { stableId } from './stableId.js';

@@ -7,6 +7,7 @@ import {
   fuelFilterShape,
   groupField,
   idField,
+  isoTime,
   listField,
   MAX_FAVORITES,
   numberField,
@@ -24,11 +25,7 @@ import {
   priceTrend,
   stationDetail,
 } from '../services/stations.js';
-import {
-  chargersView,
-  isoTime,
-  stationView,
-} from '../services/stationViews.js';
+import { chargersView, stationView } from '../services/stationViews.js';
 
 const DEFAULT_RADIUS_KM = 5;
 

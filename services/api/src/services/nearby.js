@@ -5,12 +5,13 @@ import {
   countChargers,
   feeRateFor,
   FUEL_TYPES,
+  isoTime,
   koreanDate,
   passesChargeFilters,
   passesFuelFilters,
 } from '#rules';
 import { shortlist } from './shortlist.js';
-import { fuelStationView, isoTime } from './stationViews.js';
+import { fuelStationView } from './stationViews.js';
 
 const nearest = (_number, distanceKm) => distanceKm;
 

@@ -1,7 +1,5 @@
 // Mirrored stations as the API shows them.
-import { currentStatus } from '#rules';
-
-export const isoTime = time => new Date(time).toISOString();
+import { currentStatus, isoTime } from '#rules';
 
 export function fuelStationView({ district, confirmedAtMs, ...station }) {
   return station;
