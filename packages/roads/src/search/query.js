@@ -33,7 +33,7 @@ class Query {
   constructor(graph, createVertexSearch) {
     this.#graph = graph;
     for (const weighting of WEIGHTINGS) {
-      const [forward, backward] = [false, true].map(
+      const [forward, backward, between] = [false, true, false].map(
         isBackward =>
           new SpotSearch(
             graph,
@@ -42,7 +42,7 @@ class Query {
             isBackward,
           ),
       );
-      this.#searches.set(weighting, { forward, backward });
+      this.#searches.set(weighting, { forward, backward, between });
     }
   }
 
@@ -69,13 +69,27 @@ class Query {
     );
   }
 
+  /** The same from a stop on the way, which leaves the origin's search as it is. */
+  between(weighting, from, spots) {
+    return measureAll(this.#searchesFor(weighting).between, from, spots);
+  }
+
   /** The best route between two spots with its line, or null where no road leads. */
   route(weighting, from, to) {
     const { forward, backward } = this.#searchesFor(weighting);
     const search =
       forward.root !== from && backward.root === to ? backward : forward;
-    search.setRoot(search === forward ? from : to);
-    search.measure(search === forward ? to : from);
+    return this.#routeBy(search, from, to);
+  }
+
+  /** The same from a stop on the way. */
+  routeBetween(weighting, from, to) {
+    return this.#routeBy(this.#searchesFor(weighting).between, from, to);
+  }
+
+  #routeBy(search, from, to) {
+    search.setRoot(search.backward ? to : from);
+    search.measure(search.backward ? from : to);
     const { major, minor } = search;
     if (major === Infinity) return null;
     const metres = metresOf(major);
