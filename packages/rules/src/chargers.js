@@ -14,9 +14,10 @@ export const chargerSpeed = charger =>
     ? 'fast'
     : 'slow';
 
-/** Whether a driver who needs one of `connectors`, at `speed` if given, may use this charger. */
-export const chargerMatches = (charger, { connectors, speed }) =>
+/** Whether a driver who needs one of `connectors`, at `speed` and `minKw` if given, may use this charger. */
+export const chargerMatches = (charger, { connectors, speed, minKw }) =>
   !charger.restricted &&
+  (!minKw || charger.kw >= minKw) &&
   (!speed || charger.speed === speed) &&
   (!connectors ||
     charger.connectors.some(connector => connectors.includes(connector)));

@@ -21,6 +21,15 @@ export const rangeKm = ({ capacity, economy }, levelPct) =>
 export const levelUsedPct = ({ capacity, economy }, km) =>
   (100 * km) / (capacity * economy);
 
+/** The km of range left in a tank and a battery after a drive. The battery is used first. */
+export function afterDriving({ fuel, charge }, km) {
+  const electricKm = Math.min(km, charge);
+  return {
+    fuel: Math.max(0, fuel - (km - electricKm)),
+    charge: charge - electricKm,
+  };
+}
+
 /** The purchase plus the energy that the detour burns, to the won. */
 export const stopCostWon = (amount, unitPriceWon, detourKm, economy) =>
   Math.round((amount + detourKm / economy) * unitPriceWon);

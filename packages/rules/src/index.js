@@ -14,5 +14,6 @@ export * from './schemas/plan.js';
 export * from './schemas/problems.js';
 export * from './schemas/vehicle.js';
 export * from './stationFilters.js';
+export * from './trips.js';
 export * from './typedNumber.js';
 export * from './vocabulary.js';

@@ -7,6 +7,7 @@ import {
 } from '../vocabulary.js';
 import {
   choiceField,
+  flagField,
   groupField,
   idField,
   listField,
@@ -61,6 +62,7 @@ export const vehicleFiguresSchema = groupField({
   ),
   maxDcKw: onlyIf(plugsIn, numberField(VEHICLE_RANGES.maxDcKw)),
   maxAcKw: onlyIf(plugsIn, numberField(VEHICLE_RANGES.maxAcKw)),
+  isLightCar: flagField(),
 });
 
 /** A vehicle as its driver registers it. */
