@@ -34,6 +34,9 @@ const NO_VIEWS = ban(
   folders('screens', 'components', 'hooks'),
   'Imports run screen -> hook -> slice or service -> API client.',
 );
+// A feature's pure modules in the app: services/FEATURE/rules.js, wording.js, *Rules.js and *Wording.js.
+const PURE_NAME = '\\w*([rR]ules|[wW]ording)$';
+const NO_APP_STATE = `${folders('api', 'store')}|^react-redux$|(^|/)services/(?!\\w+/${PURE_NAME})`;
 
 export default [
   {
@@ -129,18 +132,23 @@ export default [
     ),
   ),
   importRule(['frontend/console/src/**', `${APP}/device/**`], ONLY_RULES),
+  importRule([`${APP}/{config,navigation}/**`], ONLY_RULES, DEVICE_PACKAGES),
   importRule(
-    [`${APP}/{config,navigation,utils}/**`],
+    [`${APP}/utils/**`],
     ONLY_RULES,
     DEVICE_PACKAGES,
+    ban(
+      `^#rules|${folders('api', 'store', 'services', 'screens', 'components', 'hooks')}`,
+      'Utilities know no feature. Its logic goes under services/.',
+    ),
   ),
   importRule(
     [`${APP}/{screens,components}/**`],
     ONLY_RULES,
     DEVICE_PACKAGES,
     ban(
-      `${folders('api', 'store', 'services')}|^react-redux$`,
-      'A screen reaches data through a hook.',
+      NO_APP_STATE,
+      "A screen reaches data through a hook, and imports only a feature's rules and wording.",
     ),
   ),
   importRule(
@@ -157,6 +165,16 @@ export default [
     ONLY_RULES,
     DEVICE_PACKAGES,
     NO_VIEWS,
+  ),
+  importRule(
+    [`${APP}/services/*/*{rules,Rules,wording,Wording}.js`],
+    ONLY_RULES,
+    DEVICE_PACKAGES,
+    NO_VIEWS,
+    ban(
+      `${NO_APP_STATE}|${folders('device')}|^\\.\\.?(?!.*/${PURE_NAME})`,
+      'Rules and wording are pure: no store, no backend, no device.',
+    ),
   ),
   importRule(
     [`${APP}/api/**`],

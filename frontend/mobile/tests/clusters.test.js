@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { indexStations, MAX_MARKERS } from '@/utils/clusters.mjs';
+import { indexStations, MAX_MARKERS } from '@/screens/Home/clusters.mjs';
 import { describeViewport } from '@/device/StationMap/viewport';
 
 const share = fc.integer({ min: 0, max: 10_000 }).map(step => step / 10_000);

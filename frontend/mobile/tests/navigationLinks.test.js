@@ -1,4 +1,4 @@
-import { navigationLink } from '@/utils/navigationLinks';
+import { navigationLink } from '@/device/navigationLinks';
 
 const destination = { name: '부산역', lat: 35.1151, lng: 129.0415 };
 const stop = { name: 'A&B 주유소#1', lat: 36.5, lng: 127.25 };

@@ -1,6 +1,6 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { REGIONS } from '@/config/regions';
-import { keepReply } from '@/services/replyCache';
+import { cacheReply } from '@/services/replyCache';
 import { listedStationIds, openStation, press } from './support/gestures';
 import { EV, FUEL_CAR, phone, SEOUL, setUpApp } from './support/harness';
 import { chargeStationsByPrice, fuelStationsByPrice } from './support/nearby';
@@ -200,7 +200,7 @@ test('stations at one spot are listed from their cluster, and each can be opened
       reply.stations.find(({ id }) => id === second.id),
       { lat: first.lat, lng: first.lng },
     );
-    await keepReply(db, key, reply);
+    await cacheReply(db, key, reply);
   });
   await app.relaunch();
   await screen.findByTestId(`station-${first.id}`);

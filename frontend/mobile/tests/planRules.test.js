@@ -1,14 +1,14 @@
 import fc from 'fast-check';
 import { i18n } from '@/i18n';
-import { layOutChart, stopNear } from '@/utils/detourChart';
-import { noticesFor } from '@/utils/planNotices';
-import { compareOptions } from '@/utils/planWording';
+import { layOutChart, stopNear } from '@/screens/PlanResult/detourLayout';
+import { noticesFor } from '@/services/planning/noticeWording';
+import { compareOptions } from '@/services/planning/wording';
 import {
   availabilityOf,
   drivenKm,
   levelsAfter,
   replacementRequest,
-} from '@/utils/watchRules';
+} from '@/services/guidance/rules';
 import { EV, PHEV, SEOUL } from './support/samples';
 
 const t = i18n.getFixedT('en');

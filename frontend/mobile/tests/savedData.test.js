@@ -1,5 +1,5 @@
 import { open } from '@op-engineering/op-sqlite';
-import { keepReply, recallReply } from '@/services/replyCache';
+import { cacheReply, readCachedReply } from '@/services/replyCache';
 import { migrate, MIGRATIONS } from '@/store/migrations';
 
 const versionOf = async db =>
@@ -42,14 +42,14 @@ test('data from a newer app is refused, not misread', async () => {
 
 test('the reply cache is bounded, and prefers the reply that was asked for', async () => {
   for (let count = 0; count < 200; count++)
-    await keepReply(db, `list/${count}/`, { count });
+    await cacheReply(db, `list/${count}/`, { count });
   const { rows } = await db.execute('SELECT key FROM cached_replies');
   expect(rows).toHaveLength(150);
-  expect(await recallReply(db, 'list/120/', 'list/')).toMatchObject({
+  expect(await readCachedReply(db, 'list/120/', 'list/')).toMatchObject({
     count: 120,
   });
-  expect(await recallReply(db, 'list/0/', 'list/')).toMatchObject({
+  expect(await readCachedReply(db, 'list/0/', 'list/')).toMatchObject({
     count: 199,
   });
-  expect(await recallReply(db, 'list/0/')).toBeUndefined();
+  expect(await readCachedReply(db, 'list/0/')).toBeUndefined();
 });

@@ -5,7 +5,7 @@ import {
   createScriptedChannel,
   SCRIPT_STEP_MS,
 } from '@/services/pushChannel/scriptedChannel';
-import { describeAlert } from '@/utils/alertText';
+import { describeAlert } from '@/services/alerts/wording';
 
 const STATE = {
   favorites: {

@@ -1,6 +1,6 @@
 import * as Sentry from '@sentry/react-native';
 import { env } from '@/config/env';
-import { withoutPositions } from '@/utils/withoutPositions';
+import { withoutPositions } from './withoutPositions';
 
 export function startCrashReports() {
   if (!env.sentryDsn) return;

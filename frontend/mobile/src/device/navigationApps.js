@@ -3,7 +3,7 @@ import {
   ANDROID_PACKAGES,
   NAVIGATION_APPS,
   navigationLink,
-} from '@/utils/navigationLinks';
+} from './navigationLinks';
 
 /** The navigation apps of this platform, each with its link for `trip` and, if missing, its store page. */
 export function findNavigationApps(trip) {

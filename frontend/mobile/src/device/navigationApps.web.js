@@ -1,4 +1,4 @@
-import { ANDROID_PACKAGES, navigationLink } from '@/utils/navigationLinks';
+import { ANDROID_PACKAGES, navigationLink } from './navigationLinks';
 
 /** A browser has none of the apps, so the preview shows what a phone without them shows. */
 export const findNavigationApps = async trip =>

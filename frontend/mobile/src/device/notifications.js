@@ -6,7 +6,7 @@ import notifee, {
 } from '@notifee/react-native';
 import { Linking, Platform } from 'react-native';
 import { i18n } from '@/i18n';
-import { createTapQueue } from '@/utils/tapQueue';
+import { createTapQueue } from './tapQueue';
 
 const WATCH_ID = 'guidance-watch';
 const ANDROID_BASICS = {

@@ -1,5 +1,5 @@
 import { i18n } from '@/i18n';
-import { createTapQueue } from '@/utils/tapQueue';
+import { createTapQueue } from './tapQueue';
 
 const taps = createTapQueue();
 

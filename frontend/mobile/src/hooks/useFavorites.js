@@ -9,7 +9,7 @@ import {
   favoriteSaved,
   selectFavorites,
 } from '@/store/slices/favoritesSlice';
-import { fuelToShow } from '@/utils/stationSummary';
+import { fuelToShow } from '@/services/stations/wording';
 import { newId } from '@/utils/newId';
 import { useNearbyChoices } from './useNearby';
 import { useServerData } from './useServerData';

@@ -11,7 +11,7 @@ import {
   sortChosen,
 } from '@/store/slices/nearbySlice';
 import { isSet } from '@/utils/isSet';
-import { orderStations } from '@/utils/nearbyOrder';
+import { orderStations } from '@/services/stations/rules';
 import { useOrigin } from './useOrigin';
 import { useServerData } from './useServerData';
 import { useSettings } from './useSettings';

@@ -1,6 +1,6 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { draftChanged, NO_LIMITS, planTrip } from '@/store/slices/planSlice';
-import { requestLimits } from '@/utils/planRequest';
+import { requestLimits } from '@/services/planning/rules';
 
 /** Returns the function that asks for a new plan. */
 export function usePlanTrip() {

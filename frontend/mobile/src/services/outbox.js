@@ -18,10 +18,10 @@ import {
 import { sessionStarted } from '@/store/slices/sessionSlice';
 import { toastShown } from '@/store/slices/toastSlice';
 import { newId } from '@/utils/newId';
-import { inTurn, keepInStep } from './keepInStep';
+import { serialized, syncWithRetry } from './sync';
 
 /** Sends the entries in order. Each stays until the backend has taken or refused it. */
-const sendEntries = inTurn('outbox', async (dispatch, getState) => {
+const sendEntries = serialized('outbox', async (dispatch, getState) => {
   for (let entry; (entry = selectOutbox(getState())[0]);) {
     try {
       await request(ENDPOINTS[entry.endpoint], { body: entry.body });
@@ -91,7 +91,7 @@ export const outbox = {
           dispatch(favoritesQueued({ editId: newId(), favorites }));
       },
     });
-    keepInStep(
+    syncWithRetry(
       app,
       synchronize,
       (_action, state, before) =>

@@ -1,7 +1,7 @@
 import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
 import { request } from '@/api/client';
 import { isTemporary, plainFailure } from '@/api/RequestFailure';
-import { keepReply, recallReply } from './replyCache';
+import { cacheReply, readCachedReply } from './replyCache';
 
 export const queries = createApi({
   reducerPath: 'queries',
@@ -14,7 +14,7 @@ export const queries = createApi({
 /**
  * A read that screens use through `useServerData`. `toCall(arg)` gives `request`'s arguments.
  * With `keepOffline`, a failed read answers with the last reply, marked by `savedAt`;
- * `cacheKey(arg)` and `recall(db, key, arg)` then say which kept reply will do.
+ * `cacheKey(arg)` and `readCache(db, key, arg)` then say which kept reply will do.
  */
 export function defineQuery(
   name,
@@ -22,20 +22,21 @@ export function defineQuery(
   {
     keepOffline = false,
     cacheKey = arg => `${name}(${JSON.stringify(arg)})`,
-    recall = (db, key) => recallReply(db, key),
+    readCache = (db, key) => readCachedReply(db, key),
   } = {},
 ) {
   async function queryFn(arg, { extra: { db } }) {
     try {
       const data = await request(...toCall(arg));
       // A full disk must not hide a good reply.
-      if (keepOffline) await keepReply(db, cacheKey(arg), data).catch(() => {});
+      if (keepOffline)
+        await cacheReply(db, cacheKey(arg), data).catch(() => {});
       return { data };
     } catch (failure) {
       const data =
         keepOffline &&
         isTemporary(failure) &&
-        (await recall(db, cacheKey(arg), arg));
+        (await readCache(db, cacheKey(arg), arg));
       return data ? { data } : { error: plainFailure(failure) };
     }
   }

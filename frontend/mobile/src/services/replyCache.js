@@ -1,7 +1,7 @@
 const MAX_REPLIES = 150;
 
 /** Keeps a reply for use offline, and drops the oldest past the limit. */
-export const keepReply = (db, key, reply) =>
+export const cacheReply = (db, key, reply) =>
   db.executeBatch([
     [
       'INSERT OR REPLACE INTO cached_replies VALUES (?, ?, ?)',
@@ -13,21 +13,21 @@ export const keepReply = (db, key, reply) =>
     ],
   ]);
 
-const withItsTime = ({ rows: [row] }) =>
+const withSavedAt = ({ rows: [row] }) =>
   row && { ...JSON.parse(row.json), savedAt: row.saved_at };
 
 /** The reply under `key`, or else the newest whose key starts with `family`. */
-export const recallReply = (db, key, family = key) =>
+export const readCachedReply = (db, key, family = key) =>
   db
     .execute(
       `SELECT json, saved_at FROM cached_replies WHERE instr(key, ?) = 1
        ORDER BY key = ? DESC, rowid DESC LIMIT 1`,
       [family, key],
     )
-    .then(withItsTime);
+    .then(withSavedAt);
 
 /** The newest copy of a station in any kept list. */
-export const recallListedStation = (db, stationId) =>
+export const readCachedStation = (db, stationId) =>
   db
     .execute(
       `SELECT station.value AS json, saved_at
@@ -35,4 +35,4 @@ export const recallListedStation = (db, stationId) =>
        WHERE station.value ->> 'id' = ? ORDER BY cached_replies.rowid DESC LIMIT 1`,
       [stationId],
     )
-    .then(withItsTime);
+    .then(withSavedAt);

@@ -6,9 +6,9 @@ import {
   STATUS_LIFETIME_MS,
 } from '#rules';
 import { i18n } from '@/i18n';
-import { formatPriceMove } from '@/utils/alertText';
+import { formatPriceMove } from '@/services/alerts/wording';
 import { formatDay, joinFacts } from '@/utils/format';
-import { fuelToShow, summarize } from '@/utils/stationSummary';
+import { fuelToShow, summarize } from '@/services/stations/wording';
 
 /** Raise it, here and in Snapshot.kt and Snapshot.swift, when a key changes its name or meaning. */
 const FORMAT_VERSION = 1;

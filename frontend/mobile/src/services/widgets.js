@@ -5,7 +5,7 @@ import { ENDPOINTS } from '@/api/endpoints';
 import { publishWidgetSnapshot } from '@/device/widgets';
 import { selectFavorites } from '@/store/slices/favoritesSlice';
 import { selectActiveVehicle } from '@/store/slices/vehiclesSlice';
-import { inTurn, keepInStep } from './keepInStep';
+import { serialized, syncWithRetry } from './sync';
 import { defineQuery } from './queries';
 import { buildWidgetSnapshot, favoritesByPanel } from './widgetSnapshot';
 
@@ -19,7 +19,7 @@ const widgetStationsQuery = defineQuery(
   },
 );
 
-const renew = inTurn('widgets', async (dispatch, getState) => {
+const renew = serialized('widgets', async (dispatch, getState) => {
   const state = getState();
   const favorites = selectFavorites(state);
   const { fuel, charge } = favoritesByPanel(favorites);
@@ -56,7 +56,7 @@ const shownFrom = state => [
 /** Writes the widgets' snapshot whenever it may have changed, and as the driver leaves for the home screen. */
 export const widgets = {
   start(app) {
-    keepInStep(
+    syncWithRetry(
       app,
       renew,
       (_action, state, before) =>

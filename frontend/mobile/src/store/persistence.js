@@ -1,7 +1,7 @@
 import { settingsStorage } from '@/device/settingsStorage';
 
 /** The two places where a slice can live. Each writes several slices as one transaction. */
-const homesOn = db => ({
+const storagesOn = db => ({
   settings: {
     read: names => settingsStorage.getMany(names),
     write: texts => settingsStorage.setMany(texts),
@@ -30,15 +30,17 @@ const serialize = (state, unsaved = []) =>
 
 /** Reads the saved slices. Gives their `state`, and `save(getState)`, which writes those that changed. */
 export async function openSavedState(db, entries) {
-  const homes = Object.entries(homesOn(db)).map(([name, home]) => ({
-    ...home,
+  const storages = Object.entries(storagesOn(db)).map(([name, storage]) => ({
+    ...storage,
     entries: entries.filter(({ savedIn }) => savedIn === name),
   }));
   const state = {};
   const onDisk = {};
-  for (const home of homes) {
-    const texts = await home.read(home.entries.map(({ slice }) => slice.name));
-    for (const { slice } of home.entries) {
+  for (const storage of storages) {
+    const texts = await storage.read(
+      storage.entries.map(({ slice }) => slice.name),
+    );
+    for (const { slice } of storage.entries) {
       const text = texts[slice.name];
       state[slice.name] = {
         ...slice.getInitialState(),
@@ -50,21 +52,21 @@ export async function openSavedState(db, entries) {
 
   const written = { ...state };
   async function writeChanges(current) {
-    for (const home of homes) {
+    for (const storage of storages) {
       const texts = {};
       for (const {
         slice: { name },
         unsaved,
-      } of home.entries) {
+      } of storage.entries) {
         if (current[name] === written[name]) continue;
         const text = serialize(current[name], unsaved);
         if (text !== onDisk[name]) texts[name] = text;
       }
-      if (Object.keys(texts).length > 0) await home.write(texts);
+      if (Object.keys(texts).length > 0) await storage.write(texts);
       Object.assign(onDisk, texts);
       for (const {
         slice: { name },
-      } of home.entries)
+      } of storage.entries)
         written[name] = current[name];
     }
   }

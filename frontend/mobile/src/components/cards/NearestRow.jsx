@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { LinkRow } from '@/components/common/LinkRow';
 import { formatKm, joinFacts } from '@/utils/format';
-import { describeUnitPrice } from '@/utils/planWording';
+import { describeUnitPrice } from '@/services/planning/wording';
 
 /** A station of a plan's `nearest` list. It has not been routed, so its distance says "straight line". */
 export function NearestRow({ station }) {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Text, useTheme } from 'react-native-paper';
-import { formatPriceMove } from '@/utils/alertText';
+import { formatPriceMove } from '@/services/alerts/wording';
 
 /** The change since the previous day. Draws nothing when that day's price is unknown. */
 export function PriceChange({ won }) {

@@ -11,7 +11,7 @@ import {
   describeCost,
   describeDetour,
   describeUnitPrice,
-} from '@/utils/planWording';
+} from '@/services/planning/wording';
 
 /** A stop that a plan offers. `lead` goes before it, `headline` under its name and `aside` under its cost. */
 export function StopRow({

@@ -12,7 +12,7 @@ import {
 } from 'react-native-paper';
 import { SPACE, TOUCH_TARGET } from '@/config/theme';
 import { useVehicles } from '@/hooks/useVehicles';
-import { vehicleIcon } from '@/utils/vehicleIcon';
+import { vehicleIcon } from './vehicleIcon';
 
 /** The active vehicle's name, which opens the list of the others. */
 export function VehicleSwitcher() {

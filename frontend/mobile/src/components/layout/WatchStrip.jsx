@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper';
 import { SPACE, TOUCH_TARGET } from '@/config/theme';
 import { useWatchSummary } from '@/hooks/useWatch';
-import { describeCounts } from '@/utils/watchWording';
+import { describeCounts } from '@/services/guidance/wording';
 
 /** The running watch on every other screen, one tap from its own. */
 export function WatchStrip() {

@@ -7,7 +7,7 @@ import { NotificationsOffNotice } from '@/components/common/NotificationsOffNoti
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { useAlertPrefs } from '@/hooks/useAlerts';
-import { ALERT_ICONS } from '@/utils/alertText';
+import { ALERT_ICONS } from '@/services/alerts/wording';
 
 const MODES = ['sound', 'vibrate', 'silent'];
 

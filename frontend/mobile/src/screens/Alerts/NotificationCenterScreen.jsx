@@ -12,7 +12,7 @@ import { Caption } from '@/components/common/Caption';
 import { StateMessage } from '@/components/common/StateMessage';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { useAlertHistory } from '@/hooks/useAlerts';
-import { ALERT_ICONS, describeAlert } from '@/utils/alertText';
+import { ALERT_ICONS, describeAlert } from '@/services/alerts/wording';
 import { formatTime, joinFacts } from '@/utils/format';
 import { styles } from './styles';
 

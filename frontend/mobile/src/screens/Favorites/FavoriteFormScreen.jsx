@@ -12,7 +12,7 @@ import { useFavorite } from '@/hooks/useFavorites';
 import { useNearbyChoices } from '@/hooks/useNearby';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { formatWon } from '@/utils/format';
-import { fuelsSoldAt, fuelToShow } from '@/utils/stationSummary';
+import { fuelsSoldAt, fuelToShow } from '@/services/stations/wording';
 import { termOptions } from '@/utils/termOptions';
 
 const schema = favoriteSchema.pick(['nickname', 'fuelType', 'targetPrice']);

@@ -10,7 +10,7 @@ import { useFavoriteStations } from '@/hooks/useFavorites';
 import { useNow } from '@/hooks/useNow';
 import { useVehicles } from '@/hooks/useVehicles';
 import { formatWon, joinFacts } from '@/utils/format';
-import { brandOf, summarize } from '@/utils/stationSummary';
+import { brandOf, summarize } from '@/services/stations/wording';
 
 function FavoriteRow({ favorite, now }) {
   const { t } = useTranslation();

@@ -8,7 +8,7 @@ import { Caption } from '@/components/common/Caption';
 import { FormField } from '@/components/common/FormField';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { formatNumber } from '@/utils/format';
-import { formatPct } from '@/utils/planWording';
+import { formatPct } from '@/services/planning/wording';
 import { styles } from './styles';
 
 const levelSchema = levelsSchema.pick(['levelPct']);

@@ -8,7 +8,7 @@ import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { useNavigationHandOff } from '@/hooks/useNavigationHandOff';
 import { useWatch } from '@/hooks/useWatch';
 import { formatTime } from '@/utils/format';
-import { WATCH_LIFETIME_MS } from '@/utils/watchRules';
+import { WATCH_LIFETIME_MS } from '@/services/guidance/rules';
 import { ChargeLeft } from './ChargeLeft';
 import { LiveCount } from './LiveCount';
 

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
 import { CHARGER_STATUSES, chargerSpeed } from '#rules';
 import { formatTime, joinFacts } from '@/utils/format';
-import { availabilityOf } from '@/utils/watchRules';
-import { describeCounts } from '@/utils/watchWording';
+import { availabilityOf } from '@/services/guidance/rules';
+import { describeCounts } from '@/services/guidance/wording';
 import { styles } from './styles';
 
 const LOOKS = {

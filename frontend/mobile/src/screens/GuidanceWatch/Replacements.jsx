@@ -9,7 +9,7 @@ import { Notice } from '@/components/common/Notice';
 import { SectionTitle } from '@/components/common/SectionTitle';
 import { ServerData } from '@/components/common/ServerData';
 import { formatKm } from '@/utils/format';
-import { formatPct } from '@/utils/planWording';
+import { formatPct } from '@/services/planning/wording';
 import { styles } from './styles';
 
 function ChoiceList({ choices, onSwitch }) {

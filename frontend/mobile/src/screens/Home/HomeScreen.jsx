@@ -20,7 +20,7 @@ import { useNearbyChoices, useNearbyStations } from '@/hooks/useNearby';
 import { useNow } from '@/hooks/useNow';
 import { useOrigin } from '@/hooks/useOrigin';
 import { formatKm, joinFacts } from '@/utils/format';
-import { summarize } from '@/utils/stationSummary';
+import { summarize } from '@/services/stations/wording';
 import { termOptions } from '@/utils/termOptions';
 import { InboxPopup } from '../Inbox/InboxPopup';
 import { NearbyList } from './NearbyList';

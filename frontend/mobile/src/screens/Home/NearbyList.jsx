@@ -11,7 +11,7 @@ import { StateMessage } from '@/components/common/StateMessage';
 import { useNearbyChoices } from '@/hooks/useNearby';
 import { useOrigin } from '@/hooks/useOrigin';
 import { formatKm, formatNumber, joinFacts } from '@/utils/format';
-import { brandOf } from '@/utils/stationSummary';
+import { brandOf } from '@/services/stations/wording';
 import { styles } from './styles';
 
 function Controls() {

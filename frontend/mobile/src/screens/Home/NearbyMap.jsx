@@ -9,7 +9,7 @@ import { IconAction } from '@/components/common/IconAction';
 import { StationMap } from '@/device/StationMap';
 import { useOrigin } from '@/hooks/useOrigin';
 import { i18n } from '@/i18n';
-import { indexStations } from '@/utils/clusters.mjs';
+import { indexStations } from './clusters.mjs';
 import { joinFacts } from '@/utils/format';
 import { styles } from './styles';
 

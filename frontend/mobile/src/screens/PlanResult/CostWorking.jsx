@@ -4,13 +4,13 @@ import { Divider, Icon, Text, useTheme } from 'react-native-paper';
 import { energyStore } from '#rules';
 import { Caption } from '@/components/common/Caption';
 import { formatKm, formatNumber, formatWon } from '@/utils/format';
-import { levelsFor } from '@/utils/planRequest';
+import { levelsFor } from '@/services/planning/rules';
 import {
   describeUnitPrice,
   formatAmount,
   formatPct,
   UNITS,
-} from '@/utils/planWording';
+} from '@/services/planning/wording';
 import { Section } from './Section';
 import { styles } from './styles';
 

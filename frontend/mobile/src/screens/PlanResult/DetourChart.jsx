@@ -5,9 +5,9 @@ import { useTheme } from 'react-native-paper';
 import Svg, { Circle, Line, Polyline } from 'react-native-svg';
 import { Caption } from '@/components/common/Caption';
 import { useWidth } from '@/hooks/useWidth';
-import { layOutChart, stopNear } from '@/utils/detourChart';
+import { layOutChart, stopNear } from './detourLayout';
 import { formatNumber } from '@/utils/format';
-import { UNITS } from '@/utils/planWording';
+import { UNITS } from '@/services/planning/wording';
 import { AxisText } from '@/components/common/AxisText';
 import { styles } from './styles';
 

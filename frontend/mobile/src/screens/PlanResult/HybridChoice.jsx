@@ -5,7 +5,7 @@ import { STATION_KINDS } from '#rules';
 import { Caption } from '@/components/common/Caption';
 import { Badge } from '@/components/common/Badge';
 import { formatKm, formatMinutes, formatWon } from '@/utils/format';
-import { describeCost, formatAmount } from '@/utils/planWording';
+import { describeCost, formatAmount } from '@/services/planning/wording';
 import { CardPair, ChoiceCard } from './ChoiceCard';
 import { Figure } from './Figure';
 import { Section } from './Section';

@@ -12,8 +12,8 @@ import {
   formatAmount,
   formatPct,
   tripMinutes,
-} from '@/utils/planWording';
-import { levelsFor } from '@/utils/planRequest';
+} from '@/services/planning/wording';
+import { levelsFor } from '@/services/planning/rules';
 import { LevelStrip } from './LevelStrip';
 import { OPTION_LOOK } from './optionLook';
 import { Section } from './Section';

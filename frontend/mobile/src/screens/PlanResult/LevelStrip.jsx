@@ -7,7 +7,7 @@ import { USABLE_RANGE_SHARE } from '#rules';
 import { Caption } from '@/components/common/Caption';
 import { useWidth } from '@/hooks/useWidth';
 import { formatKm } from '@/utils/format';
-import { formatPct } from '@/utils/planWording';
+import { formatPct } from '@/services/planning/wording';
 import { AxisText } from '@/components/common/AxisText';
 import { OPTION_LOOK } from './optionLook';
 

@@ -7,7 +7,7 @@ import {
   describeCost,
   describeUnitPrice,
   tripMinutes,
-} from '@/utils/planWording';
+} from '@/services/planning/wording';
 import { ChoiceCard, useIsTight } from './ChoiceCard';
 import { Figure } from './Figure';
 import { OPTION_LOOK } from './optionLook';

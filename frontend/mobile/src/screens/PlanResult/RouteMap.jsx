@@ -6,7 +6,7 @@ import { useTheme } from 'react-native-paper';
 import { KM_PER_DEGREE } from '#rules';
 import { IconAction } from '@/components/common/IconAction';
 import { StationMap } from '@/device/StationMap';
-import { describeCost } from '@/utils/planWording';
+import { describeCost } from '@/services/planning/wording';
 import { OPTION_LOOK } from './optionLook';
 import { styles } from './styles';
 

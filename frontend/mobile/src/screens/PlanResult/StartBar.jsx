@@ -9,7 +9,7 @@ import { NavigationAppChooser } from '@/components/common/NavigationAppChooser';
 import { useNavigationHandOff } from '@/hooks/useNavigationHandOff';
 import { useStartTrip } from '@/hooks/useStartTrip';
 
-import { describeCost } from '@/utils/planWording';
+import { describeCost } from '@/services/planning/wording';
 import { styles } from './styles';
 
 /** What Start would start, always in view. */

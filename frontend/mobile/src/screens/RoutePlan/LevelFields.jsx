@@ -7,7 +7,7 @@ import { Caption } from '@/components/common/Caption';
 import { FormField } from '@/components/common/FormField';
 import { SectionTitle } from '@/components/common/SectionTitle';
 import { formatNumber, joinFacts } from '@/utils/format';
-import { formatAmount } from '@/utils/planWording';
+import { formatAmount } from '@/services/planning/wording';
 import { styles } from './styles';
 
 function Gauge({ levelPct = 0, targetPct = 0 }) {

@@ -15,7 +15,7 @@ import { useOrigin } from '@/hooks/useOrigin';
 import { usePlanDraft } from '@/hooks/usePlanDraft';
 import { useToast } from '@/hooks/useToast';
 import { formatKm, joinFacts } from '@/utils/format';
-import { placeKey } from '@/utils/planRequest';
+import { placeKey } from '@/services/planning/rules';
 import { styles } from './styles';
 
 const KIND_ICONS = {

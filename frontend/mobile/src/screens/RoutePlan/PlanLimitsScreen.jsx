@@ -9,7 +9,7 @@ import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { usePlanDraft } from '@/hooks/usePlanDraft';
 import { useVehicles } from '@/hooks/useVehicles';
 import { formatMinutes } from '@/utils/format';
-import { stopKindsOf } from '@/utils/planRequest';
+import { stopKindsOf } from '@/services/planning/rules';
 import { styles } from './styles';
 
 const LIMITS_MIN = [null, 3, 5, 10, 20];

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper';
-import { placeKey } from '@/utils/planRequest';
+import { placeKey } from '@/services/planning/rules';
 import { styles } from './styles';
 
 /** Recent destinations, one tap each. */

@@ -7,8 +7,8 @@ import { LinkRow } from '@/components/common/LinkRow';
 import { SpeedControl } from '@/components/common/SpeedControl';
 import { useCardName } from '@/hooks/useCardName';
 import { usePlanDraft } from '@/hooks/usePlanDraft';
-import { describeLimits } from '@/utils/planWording';
-import { filtersFor, speedFor } from '@/utils/planRequest';
+import { describeLimits } from '@/services/planning/wording';
+import { filtersFor, speedFor } from '@/services/planning/rules';
 import { styles } from './styles';
 
 function CardRow() {

@@ -15,7 +15,7 @@ import { usePlanTrip } from '@/hooks/usePlan';
 import { usePlanDraft } from '@/hooks/usePlanDraft';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useSettings } from '@/hooks/useSettings';
-import { planRequest, stopKindsOf } from '@/utils/planRequest';
+import { planRequest, stopKindsOf } from '@/services/planning/rules';
 import { LevelFields } from './LevelFields';
 import { RecentChips } from './RecentChips';
 import { StopPreferences } from './StopPreferences';

@@ -15,8 +15,8 @@ import { useSettings } from '@/hooks/useSettings';
 import { useVehicles } from '@/hooks/useVehicles';
 import { LANGUAGES } from '@/i18n';
 import { joinFacts } from '@/utils/format';
-import { NAVIGATION_APPS } from '@/utils/navigationLinks';
-import { vehicleIcon } from '@/utils/vehicleIcon';
+import { NAVIGATION_APPS } from '@/device/navigationLinks';
+import { vehicleIcon } from '@/components/common/vehicleIcon';
 
 const THEME_CHOICES = ['system', 'light', 'dark'];
 const APPS_HERE = NAVIGATION_APPS.filter(

@@ -12,7 +12,7 @@ import {
   availabilityOf,
   describeAvailability,
   describePower,
-} from '@/utils/stationSummary';
+} from '@/services/stations/wording';
 import { CongestionChart } from './CongestionChart';
 import { FeeTable } from './FeeTable';
 import { Section } from './Section';

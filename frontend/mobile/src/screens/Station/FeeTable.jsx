@@ -5,7 +5,7 @@ import { CARD_TYPES, cardTypeAt, feeRateFor, koreanDate } from '#rules';
 import { Caption } from '@/components/common/Caption';
 import { useSettings } from '@/hooks/useSettings';
 import { formatDate, formatWon } from '@/utils/format';
-import { describePower } from '@/utils/stationSummary';
+import { describePower } from '@/services/stations/wording';
 import { styles } from './styles';
 
 /** One row for each kind of charger at the station, with today's rate for each card. */

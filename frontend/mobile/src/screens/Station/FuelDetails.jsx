@@ -12,7 +12,7 @@ import { StateMessage } from '@/components/common/StateMessage';
 import { useNearbyChoices } from '@/hooks/useNearby';
 import { usePriceTrend } from '@/hooks/useStation';
 import { formatTime, formatWon } from '@/utils/format';
-import { fuelsSoldAt, fuelToShow } from '@/utils/stationSummary';
+import { fuelsSoldAt, fuelToShow } from '@/services/stations/wording';
 import { termOptions } from '@/utils/termOptions';
 import { Section } from './Section';
 import { styles } from './styles';

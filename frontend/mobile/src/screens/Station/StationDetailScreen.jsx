@@ -15,7 +15,7 @@ import { useOrigin } from '@/hooks/useOrigin';
 import { useReports } from '@/hooks/useReports';
 import { useStation } from '@/hooks/useStation';
 import { formatKm, joinFacts } from '@/utils/format';
-import { brandOf } from '@/utils/stationSummary';
+import { brandOf } from '@/services/stations/wording';
 import { ChargeDetails } from './ChargeDetails';
 import { FavoriteSettings, FavoriteStar } from './FavoriteControls';
 import { FuelDetails } from './FuelDetails';

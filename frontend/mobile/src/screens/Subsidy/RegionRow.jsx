@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 import { Caption } from '@/components/common/Caption';
-import { formatRemaining } from '@/utils/alertText';
+import { formatRemaining } from '@/services/alerts/wording';
 import { formatWon, joinFacts } from '@/utils/format';
 import { provinceOf } from './regionList';
 import { styles } from './styles';

@@ -5,7 +5,7 @@ import { ActionButton } from '@/components/common/ActionButton';
 import { Caption } from '@/components/common/Caption';
 import { NotificationsOffNotice } from '@/components/common/NotificationsOffNotice';
 import { SwitchRow } from '@/components/common/SwitchRow';
-import { formatRemaining } from '@/utils/alertText';
+import { formatRemaining } from '@/services/alerts/wording';
 import { formatTime, joinFacts } from '@/utils/format';
 import { provinceOf } from './regionList';
 import { styles } from './styles';

@@ -2,7 +2,7 @@ import { createAction } from '@reduxjs/toolkit';
 import { onNotificationTap } from '@/device/notifications';
 import { alertsReceived } from '@/store/slices/alertsSlice';
 import { inboxQuery, recallsQuery, subsidiesQuery } from '../announcements';
-import { keepInStep } from '../keepInStep';
+import { syncWithRetry } from '../sync';
 import { ALERTS_TOPIC, pushChannel } from '../pushChannel';
 import { refreshQueries } from '../queries';
 import { stationQuery, stationsByIdQuery } from '../stations';
@@ -26,7 +26,7 @@ const alertsMayWait = createAction('alerts/mayWait');
 export const alerts = {
   start(app) {
     const { dispatch, listen } = app;
-    keepInStep(app, catchUp, alertsMayWait.match);
+    syncWithRetry(app, catchUp, alertsMayWait.match);
     listen({
       actionCreator: alertsReceived,
       effect({ payload }) {

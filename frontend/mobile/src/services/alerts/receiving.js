@@ -3,8 +3,8 @@ import { ENDPOINTS } from '@/api/endpoints';
 import { showNotification } from '@/device/notifications';
 import { saveState } from '@/store/persistence';
 import { alertsReceived, eventKey } from '@/store/slices/alertsSlice';
-import { ALERT_ICONS, describeAlert } from '@/utils/alertText';
-import { inTurn } from '../keepInStep';
+import { ALERT_ICONS, describeAlert } from './wording';
+import { serialized } from '../sync';
 
 const FROM_THE_START = '0';
 
@@ -49,7 +49,7 @@ const receive = (alerts, position) => async (dispatch, getState) => {
 
 /** Records and notifies an alert that the app itself raises: `{ id, type, targetId, data }`. */
 export const recordAlert = alert =>
-  inTurn('notifying', receive([{ ...alert, stillTrue: true }]));
+  serialized('notifying', receive([{ ...alert, stillTrue: true }]));
 
 async function readAlertsAfter(start) {
   const alerts = [];
@@ -72,7 +72,7 @@ const asBacklog = (alerts, user) =>
     .map(alert => (user.email ? { ...alert, stillTrue: false } : alert));
 
 /** Reads and handles every alert since this account's cursor. */
-export const catchUp = inTurn('catchingUp', async (dispatch, getState) => {
+export const catchUp = serialized('catchingUp', async (dispatch, getState) => {
   await sessionToken();
   const { user } = getState().session;
   const start = getState().alerts.cursors[user.id];
@@ -81,6 +81,6 @@ export const catchUp = inTurn('catchingUp', async (dispatch, getState) => {
   if (getState().session.user !== user) return;
   const news = start ? alerts : asBacklog(alerts, user);
   await dispatch(
-    inTurn('notifying', receive(news, { userId: user.id, cursor })),
+    serialized('notifying', receive(news, { userId: user.id, cursor })),
   );
 });

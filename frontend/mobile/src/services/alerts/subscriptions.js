@@ -2,7 +2,7 @@ import { request, sessionToken } from '@/api/client';
 import { ENDPOINTS } from '@/api/endpoints';
 import { subscriptionsSent } from '@/store/slices/alertsSlice';
 import { selectVehicles } from '@/store/slices/vehiclesSlice';
-import { inTurn, keepInStep } from '../keepInStep';
+import { serialized, syncWithRetry } from '../sync';
 
 const wantedBy = state => ({
   subsidyRegions: state.subsidy.watchedRegionCodes,
@@ -13,7 +13,7 @@ const wantedBy = state => ({
 });
 
 // The whole list is worked out afresh each time, so changes made offline need no queue.
-const send = inTurn('subscribing', async (dispatch, getState) => {
+const send = serialized('subscribing', async (dispatch, getState) => {
   await sessionToken();
   const state = getState();
   const body = wantedBy(state);
@@ -28,7 +28,7 @@ const send = inTurn('subscribing', async (dispatch, getState) => {
 /** Tells the backend which regions and car models this phone wants alerts for. */
 export const subscriptions = {
   start: app =>
-    keepInStep(
+    syncWithRetry(
       app,
       send,
       (_action, state, before) =>

@@ -3,7 +3,7 @@ import { startWatchService, stopWatchService } from '@/device/notifications';
 import { i18n } from '@/i18n';
 import { isInKorea } from '@/store/slices/locationSlice';
 import { carMoved, selectRunningWatch } from '@/store/slices/watchSlice';
-import { describeCounts } from '@/utils/watchWording';
+import { describeCounts } from './wording';
 
 /**
  * Follows the car, and with that keeps the app alive behind the navigation app: a foreground
@@ -29,7 +29,7 @@ export function trackCar({ dispatch, getState, subscribe }) {
 
   // In turn, or a slow start could outlive the stop. If the system refuses, the watch goes on in front.
   let lastCall = Promise.resolve();
-  const inTurn = call => (lastCall = lastCall.then(call).catch(() => {}));
+  const serialized = call => (lastCall = lastCall.then(call).catch(() => {}));
   let shown;
   function showStatus() {
     const watch = selectRunningWatch(getState());
@@ -38,7 +38,7 @@ export function trackCar({ dispatch, getState, subscribe }) {
     const body = describeCounts(i18n.t, getState().watch.reading);
     if (title === shown?.title && body === shown?.body) return;
     shown = { title, body };
-    inTurn(() => startWatchService({ title, body }));
+    serialized(() => startWatchService({ title, body }));
   }
   showStatus();
   const unsubscribe = subscribe(showStatus);
@@ -47,6 +47,6 @@ export function trackCar({ dispatch, getState, subscribe }) {
     isOn = false;
     unsubscribe();
     stopPositions();
-    inTurn(stopWatchService);
+    serialized(stopWatchService);
   };
 }

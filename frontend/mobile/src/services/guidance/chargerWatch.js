@@ -3,7 +3,7 @@ import { request } from '@/api/client';
 import { ENDPOINTS } from '@/api/endpoints';
 import { pushChannel, stationTopic } from '@/services/pushChannel';
 import { chargersRead, watchEnded } from '@/store/slices/watchSlice';
-import { POLL_MS, WATCH_LIFETIME_MS } from '@/utils/watchRules';
+import { POLL_MS, WATCH_LIFETIME_MS } from './rules';
 import { findReplacements } from './replacements';
 
 /** A station's chargers; none if it has been withdrawn, and null if the backend cannot say. */

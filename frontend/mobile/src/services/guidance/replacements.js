@@ -6,7 +6,7 @@ import {
   replacementsSettled,
   selectRunningWatch,
 } from '@/store/slices/watchSlice';
-import { replacementRequest } from '@/utils/watchRules';
+import { replacementRequest } from './rules';
 
 async function searchFor(watch) {
   const request = replacementRequest(watch);

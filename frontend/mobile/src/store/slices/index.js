@@ -17,7 +17,7 @@ import { watchSlice } from './watchSlice';
 
 /**
  * Every slice of the store. One with `savedIn` ('settings' or 'database') outlives a restart, less
- * its `unsaved` keys. Slices that must change together share a home.
+ * its `unsaved` keys. Slices that must change together share a storage.
  */
 export const SLICES = [
   { slice: connectivitySlice },

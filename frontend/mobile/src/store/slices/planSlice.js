@@ -2,7 +2,7 @@ import { createAsyncThunk, createSlice } from '@reduxjs/toolkit';
 import { request as call } from '@/api/client';
 import { ENDPOINTS } from '@/api/endpoints';
 import { plainFailure } from '@/api/RequestFailure';
-import { placeKey } from '@/utils/planRequest';
+import { placeKey } from '@/services/planning/rules';
 
 const RECENTS_KEPT = 8;
 const PLAN_TIMEOUT_MS = 20_000;

@@ -6,7 +6,7 @@ import {
   drivenKm,
   levelsAfter,
   startingLevels,
-} from '@/utils/watchRules';
+} from '@/services/guidance/rules';
 import { vehicleDeleted } from './vehiclesSlice';
 
 const NO_REPLACEMENTS = {

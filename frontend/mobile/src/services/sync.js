@@ -8,7 +8,7 @@ import { queries } from './queries';
 const FIRST_RETRY_MS = 5000;
 const LONGEST_RETRY_MS = 300_000;
 
-const mayHaveFallenBehind = isAnyOf(
+const isSyncTrigger = isAnyOf(
   appOpened,
   cameOnline,
   sessionStarted,
@@ -16,7 +16,7 @@ const mayHaveFallenBehind = isAnyOf(
 );
 
 /** Makes a thunk of `work` that waits for the last one of the same name, so that two never overlap. */
-export const inTurn =
+export const serialized =
   (name, work) =>
   (dispatch, _getState, { turns, closing }) => {
     const run = () => closing.aborted || dispatch(work);
@@ -28,10 +28,10 @@ export const inTurn =
  * Dispatches `work` when the app opens, comes to the front, comes online or gets a session, and whenever
  * `when(action, state, before)`. After a failure that may pass, it tries again with backoff.
  */
-export function keepInStep({ dispatch, listen }, work, when = () => false) {
+export function syncWithRetry({ dispatch, listen }, work, when = () => false) {
   listen({
     predicate: (action, state, before) =>
-      mayHaveFallenBehind(action) || when(action, state, before),
+      isSyncTrigger(action) || when(action, state, before),
     async effect(_action, { cancelActiveListeners, delay }) {
       cancelActiveListeners();
       for (let waitMs = FIRST_RETRY_MS; ; waitMs *= 2) {

@@ -1,7 +1,7 @@
 import { passesChargeFilters, passesFuelFilters, straightKm } from '#rules';
 import { ENDPOINTS } from '@/api/endpoints';
-import { defineQuery } from './queries';
-import { recallListedStation, recallReply } from './replyCache';
+import { defineQuery } from '../queries';
+import { readCachedStation, readCachedReply } from '../replyCache';
 
 /** Lists as a,b; a switch that is off and an empty list are left out. */
 const asParams = values =>
@@ -25,8 +25,8 @@ const passesFilters = (station, filters) =>
       (!filters.availableOnly || station.counts.available > 0);
 
 /** Offline, the kept list is measured from the new centre and filtered again. */
-async function recallNearby(db, key, search) {
-  const reply = await recallReply(db, key, nearbyFamily(search));
+async function readCachedNearby(db, key, search) {
+  const reply = await readCachedReply(db, key, nearbyFamily(search));
   if (!reply) return undefined;
   const stations = reply.stations
     .map(station => ({
@@ -61,7 +61,7 @@ export const nearbyQuery = defineQuery(
     // One list is kept for each cell of about 10 km.
     cacheKey: search =>
       `${nearbyFamily(search)}${search.centre.lat.toFixed(1)},${search.centre.lng.toFixed(1)}`,
-    recall: recallNearby,
+    readCache: readCachedNearby,
   },
 );
 
@@ -70,8 +70,8 @@ export const stationQuery = defineQuery(
   id => [ENDPOINTS.station, { path: { id } }],
   {
     keepOffline: true,
-    recall: async (db, key, id) =>
-      (await recallReply(db, key)) ?? recallListedStation(db, id),
+    readCache: async (db, key, id) =>
+      (await readCachedReply(db, key)) ?? readCachedStation(db, id),
   },
 );
 
@@ -80,7 +80,7 @@ export const stationsByIdQuery = defineQuery(
   ids => [ENDPOINTS.stationsById, { params: asParams({ ids }) }],
   {
     keepOffline: true,
-    recall: (db, key) => recallReply(db, key, 'stationsById('),
+    readCache: (db, key) => readCachedReply(db, key, 'stationsById('),
   },
 );
 

@@ -4,7 +4,7 @@ import {
   formatNumber,
   formatWon,
   joinFacts,
-} from './format';
+} from '@/utils/format';
 
 export const UNITS = { fuel: 'L', charge: 'kWh' };
 

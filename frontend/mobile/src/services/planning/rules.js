@@ -4,7 +4,7 @@ import {
   usesFuel,
   vehicleFiguresSchema,
 } from '#rules';
-import { isSet } from './isSet';
+import { isSet } from '@/utils/isSet';
 
 /** The kinds of station at which a vehicle can stop. */
 export const stopKindsOf = vehicle =>

@@ -1,4 +1,4 @@
-import { formatKm, formatMinutes, formatNumber } from './format';
+import { formatKm, formatMinutes, formatNumber } from '@/utils/format';
 
 const NOTE_ICONS = {
   needsOtherStop: 'alert-outline',

@@ -1,5 +1,5 @@
 import { i18n } from '@/i18n';
-import { formatNumber, formatWon } from './format';
+import { formatNumber, formatWon } from '@/utils/format';
 
 /** Each type of alert, in the order of the settings screen, with its icon. */
 export const ALERT_ICONS = {

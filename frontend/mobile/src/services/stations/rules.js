@@ -1,5 +1,5 @@
 import { straightKm } from '#rules';
-import { unitPriceOf } from './stationSummary';
+import { unitPriceOf } from './wording';
 
 const byDistance = (a, b) => a.distanceKm - b.distanceKm;
 

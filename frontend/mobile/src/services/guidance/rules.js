@@ -6,7 +6,7 @@ import {
   rangeKm,
   straightKm,
 } from '#rules';
-import { levelsFor } from './planRequest';
+import { levelsFor } from '../planning/rules';
 
 export const POLL_MS = MINUTE_MS;
 export const WATCH_LIFETIME_MS = 3 * HOUR_MS;

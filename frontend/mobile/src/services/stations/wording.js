@@ -6,7 +6,7 @@ import {
   FUEL_TYPES,
 } from '#rules';
 import { i18n } from '@/i18n';
-import { formatDay, formatNumber, formatWon } from './format';
+import { formatDay, formatNumber, formatWon } from '@/utils/format';
 
 export const brandOf = station =>
   station.kind === 'charge'

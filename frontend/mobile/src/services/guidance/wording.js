@@ -1,4 +1,4 @@
-import { availabilityOf } from './watchRules';
+import { availabilityOf } from './rules';
 
 /** The watched station's last reading in a few words. */
 export const describeCounts = (t, reading) =>

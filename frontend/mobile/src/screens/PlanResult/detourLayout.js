@@ -1,4 +1,4 @@
-import { roundTicks } from './roundTicks';
+import { roundTicks } from '@/utils/roundTicks';
 
 const BADGE_DP = 24;
 const REACH_DP = 28;
