@@ -10,4 +10,5 @@ export {
 } from './stations/packStations.js';
 export { StationTable } from './stations/StationTable.js';
 export { readSharedJson, sharedJson } from './stations/columns.js';
-export { buildWorld, groupRates } from './world.js';
+export { buildWorld } from './world.js';
+export { groupRates } from '#rules';

@@ -1,16 +1,10 @@
+import { groupRates } from '#rules';
 import {
   attachStations,
   packChargeStations,
   packFuelStations,
 } from './stations/packStations.js';
 import { StationTable } from './stations/StationTable.js';
-
-/** FeeRates by operator. */
-export function groupRates(rates) {
-  const byOperator = new Map(rates.map(rate => [rate.operator, []]));
-  for (const rate of rates) byOperator.get(rate.operator).push(rate);
-  return byOperator;
-}
 
 /** All that `planTrip` needs, packed and attached on the calling thread. */
 export async function buildWorld(
