@@ -1,4 +1,5 @@
 import { onKoreanClock } from './koreanTime.js';
+import { plugsIn } from './vocabulary.js';
 
 /** What a minute is worth under each preference. Balanced is about the minimum wage. */
 export const WON_PER_MINUTE = { cheapest: 20, balanced: 170, quickest: 2000 };
@@ -16,13 +17,22 @@ export const TRIP_RANGES = {
   minKw: { min: 1, max: 1000 },
 };
 
-// From January. The official cold range of Korea's EVs is 80% of the warm one at the median.
-const BATTERY_RANGE_PCT_BY_MONTH = [
-  80, 80, 90, 100, 100, 100, 100, 100, 100, 100, 90, 80,
-];
+/** The official cold range of Korea's EVs is 80% of the warm one at the median. */
+export const DEFAULT_COLD_RANGE_PCT = 80;
+
+// From January: how much of the loss to the cold a month brings.
+const COLD_BY_MONTH = [1, 1, 0.5, 0, 0, 0, 0, 0, 0, 0, 0.5, 1];
+
+const batteryRangePct = (time, coldRangePct = DEFAULT_COLD_RANGE_PCT) =>
+  Math.round(
+    100 -
+      (100 - coldRangePct) * COLD_BY_MONTH[onKoreanClock(time).getUTCMonth()],
+  );
 
 /** The share of its entered economy that a 'fuel' or 'charge' store gives on a trip that leaves at `time`. */
 export const defaultRangePct = (kind, time) =>
-  kind === 'charge'
-    ? BATTERY_RANGE_PCT_BY_MONTH[onKoreanClock(time).getUTCMonth()]
-    : 100;
+  kind === 'charge' ? batteryRangePct(time) : 100;
+
+/** A plan's `rangePct` for this vehicle: the battery's where it has one, by its own `coldRangePct` if known. */
+export const vehicleRangePct = (vehicle, time) =>
+  plugsIn(vehicle) ? batteryRangePct(time, vehicle.coldRangePct) : 100;

@@ -1,3 +1,4 @@
+import { onKoreanClock } from '../koreanTime.js';
 import {
   CONNECTORS,
   FUEL_TYPES,
@@ -17,7 +18,7 @@ import {
   textField,
   WHOLE_NUMBER,
 } from './fields.js';
-import { mixed } from 'yup';
+import { lazy, mixed } from 'yup';
 
 export const VEHICLE_RANGES = {
   tankL: { min: 20, max: 150 },
@@ -26,8 +27,17 @@ export const VEHICLE_RANGES = {
   kmPerKWh: { min: 2, max: 10 },
   maxDcKw: { min: 10, max: 500 },
   maxAcKw: { min: 1, max: 44 },
-  year: { min: 1970, max: 2100 },
+  coldRangePct: { min: 50, max: 100 },
 };
+
+/** Cars go on sale up to a year ahead of their model year. */
+export const modelYears = (now = Date.now()) => ({
+  min: 1970,
+  max: onKoreanClock(now).getUTCFullYear() + 1,
+});
+
+/** Where a figure came from, if its driver did not type it. */
+export const FIGURE_SOURCES = ['official', 'typical'];
 
 /** A field that counts only for some powertrains, and is dropped for the others. */
 const onlyIf = (applies, field) =>
@@ -70,5 +80,14 @@ export const vehicleSchema = vehicleFiguresSchema.shape({
   nickname: textField(30).required(REQUIRED),
   modelCode: textField(120),
   modelName: textField(120).required(REQUIRED),
-  year: requiredNumberField(VEHICLE_RANGES.year).integer(WHOLE_NUMBER),
+  year: lazy(() => requiredNumberField(modelYears()).integer(WHOLE_NUMBER)),
+  coldRangePct: onlyIf(plugsIn, numberField(VEHICLE_RANGES.coldRangePct)),
+  sources: groupField(
+    Object.fromEntries(
+      Object.keys(VEHICLE_RANGES).map(name => [
+        name,
+        choiceField(FIGURE_SOURCES),
+      ]),
+    ),
+  ),
 });

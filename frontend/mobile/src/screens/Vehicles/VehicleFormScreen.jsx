@@ -26,7 +26,7 @@ import { newId } from '@/utils/newId';
 import { termOptions } from '@/utils/termOptions';
 import { ModelField } from './ModelField';
 
-const FIGURES = Object.keys(VEHICLE_RANGES);
+const FIGURES = ['year', ...Object.keys(VEHICLE_RANGES)];
 const USUAL_CONNECTORS = { EV: ['dcCombo', 'acSlow'], PHEV: ['acSlow'] };
 
 const formValuesOf = (vehicle = {}) => ({
