@@ -2,9 +2,12 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { crc32 } from 'node:zlib';
 import Flatbush from 'flatbush';
 import { RoadFileError } from './errors.js';
+import { NO_STREETS } from './streets.js';
 
 /** Raise this whenever the layout or the meaning of a section changes. */
-export const GRAPH_VERSION = 1;
+export const GRAPH_VERSION = 2;
+/** Version 1 lacks the sections of streets.js and the toll and lane flags, so it reads as a map with no such tags. */
+const OLDEST_VERSION = 1;
 
 // The header is the magic text and four little-endian Uint32. A JSON table of contents follows, then the sections.
 const MAGIC = Buffer.from('EVFROADS');
@@ -62,6 +65,7 @@ export function openGraph(buffer) {
     bytes.toString('utf8', HEADER_BYTES, contentsEnd),
   );
   const graph = {
+    ...NO_STREETS,
     buffer,
     summary,
     junctionCount: summary.junctions,
@@ -94,11 +98,11 @@ export function checkHeader(file, header, fileBytes) {
     );
   }
   const version = header.readUInt32LE(VERSION_AT);
-  if (version !== GRAPH_VERSION) {
+  if (version < OLDEST_VERSION || version > GRAPH_VERSION) {
     const age = version < GRAPH_VERSION ? 'an older' : 'a newer';
     throw new RoadFileError(
       'version',
-      `${file} has ${age} format (version ${version}; this release reads version ${GRAPH_VERSION}). ${REMEDY}`,
+      `${file} has ${age} format (version ${version}; this release reads versions ${OLDEST_VERSION} to ${GRAPH_VERSION}). ${REMEDY}`,
     );
   }
   const expected = header.readUInt32LE(BLOCK_COUNT_AT) * BLOCK_BYTES;

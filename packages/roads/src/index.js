@@ -8,3 +8,10 @@ export { GRAPH_VERSION, openGraph } from './graphFormat.js';
 export { namedPlaces } from './names.js';
 export { createPlainQuery, createQuery } from './search/query.js';
 export { describeSpot, NO_SPOT } from './spots.js';
+export {
+  addressesOn,
+  linesOfRoad,
+  roadAt,
+  roadKey,
+  tollBooths,
+} from './streets.js';

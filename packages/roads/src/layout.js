@@ -41,6 +41,12 @@ export const GATEWAY = 1 << 9;
 export const SCRAP = 1 << 10;
 /** A motorway that is one-way by default, with no tag to say so. */
 export const IMPLIED_FLOW = 1 << 11;
+/** `toll=yes` and `toll=no`. An untagged road has neither. */
+export const TOLLED = 1 << 12;
+export const TOLL_FREE = 1 << 13;
+/** The four bits from here hold `lanes`, or 0 where it is untagged. */
+export const LANES_SHIFT = 14;
+export const MOST_LANES = 15;
 
 /** The main line of an expressway, as against its ramps and rest areas. */
 export const isCarriageway = flags =>

@@ -2,14 +2,18 @@ import { mkdir, mkdtemp, readdir, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import {
+  addressesOn,
   GRAPH_VERSION,
   importPbf,
+  linesOfRoad,
+  namedPlaces,
   openGraph,
   readGraph,
   writeGraph,
 } from '#roads';
 import { asciiMap } from './support/asciiMap.js';
 import { driverOn } from './support/driving.js';
+import { FORMAT_1_FILE, format1Map } from './support/format1.js';
 import { toPbf } from './support/pbfWriter.js';
 
 const map = asciiMap(
@@ -115,12 +119,7 @@ describe('a graph file', () => {
       `${bytes.length - 64} of ${bytes.length} bytes`,
     ],
     ['too long', Buffer.concat([bytes, bytes]), 'corrupt', 'longer'],
-    [
-      'older',
-      changed(bytes, 8, GRAPH_VERSION - 1),
-      'version',
-      'an older format',
-    ],
+    ['older', changed(bytes, 8, 0), 'version', 'an older format'],
     [
       'newer',
       changed(bytes, 8, GRAPH_VERSION + 1),
@@ -131,6 +130,17 @@ describe('a graph file', () => {
     await expect(readGraph(await fileOf(given))).rejects.toMatchObject(
       refusal(code, message),
     );
+  });
+
+  test('of format 1 opens and routes, with its places and no streets', async () => {
+    const graph = await readGraph(FORMAT_1_FILE);
+    expect(bytesOf(graph).readUInt32LE(8)).toBe(1);
+    expect(driverOn({ ...format1Map(), graph }).passes('A', 'Z')).toBe(
+      'AabcdZ',
+    );
+    expect(namedPlaces(graph)[0].name).toBe('달빛고속도로');
+    expect(linesOfRoad(graph, '달빛고속도로')).toEqual([]);
+    expect(addressesOn(graph, '달빛고속도로')).toEqual([]);
   });
 
   test('is refused whichever byte has changed', async () => {

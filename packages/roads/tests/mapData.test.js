@@ -1,4 +1,13 @@
-import { buildGraph, namedPlaces, roadsInBox } from '#roads';
+import {
+  addressesOn,
+  attachEnd,
+  buildGraph,
+  linesOfRoad,
+  namedPlaces,
+  roadAt,
+  roadsInBox,
+  tollBooths,
+} from '#roads';
 import { asciiMap } from './support/asciiMap.js';
 
 test('names hold places, outlines, and one point for each road of a name', () => {
@@ -34,6 +43,101 @@ test('names hold places, outlines, and one point for each road of a name', () =>
   ]);
   expect(places[2].lat).toBeCloseTo((at('p').lat + at('r').lat) / 2, 5);
   expect(places[2].lng).toBeCloseTo((at('p').lng + at('r').lng) / 2, 5);
+});
+
+describe('streets', () => {
+  const named = (name, more) => ({ highway: 'primary', name, ...more });
+  const address = (street, number) => ({
+    'addr:street': street,
+    'addr:housenumber': number,
+  });
+  const { graph, at } = asciiMap(
+    `
+    a  b  c      e  f
+    H  pq
+       sr d      g  h
+    i  j  k  l`,
+    {
+      cd: named('달빛로 7길 (Dalbit-ro 7-gil)'),
+      ba: named('달빛로7길', { ref: '23' }),
+      bc: named('달빛로7길'),
+      ef: named('달빛로7길', { oneway: 'yes' }),
+      gh: named('달빛로'),
+      ijkl: 'motorway',
+      pqrsp: { building: 'yes', ...address('달빛로 7길', '12-3') },
+    },
+    {
+      nodes: {
+        H: address('달빛로7길', '2'),
+        i: { highway: 'motorway_junction', name: '별빛IC' },
+        j: { highway: 'motorway_junction', name: '별빛IC' },
+        k: { barrier: 'toll_booth', name: '별빛요금소' },
+        l: { barrier: 'toll_booth' },
+      },
+    },
+  );
+  const near = ({ lat, lng }) => ({
+    lat: expect.closeTo(lat, 6),
+    lng: expect.closeTo(lng, 6),
+  });
+
+  test('of one name are lines in order, however the name is spaced', () => {
+    const lines = linesOfRoad(graph, '달빛로 7길');
+    expect(
+      lines
+        .map(({ metres, isOneWay }) => [
+          metres.length,
+          Math.round(metres.at(-1)),
+          isOneWay,
+        ])
+        .sort(),
+    ).toEqual([
+      [2, 300, true],
+      [4, 800, false],
+    ]);
+    const { lat, lng } = lines.find(({ isOneWay }) => !isOneWay);
+    const line = Array.from(lat, (_, index) => ({
+      lat: lat[index],
+      lng: lng[index],
+    }));
+    expect(line[0].lng < line[3].lng ? line : line.reverse()).toEqual(
+      [...'abcd'].map(name => near(at(name))),
+    );
+  });
+
+  test.each(['달빛', '달빛로8길', '힣', '', '23'])('%j names no road', name => {
+    expect(linesOfRoad(graph, name)).toEqual([]);
+    expect(addressesOn(graph, name)).toEqual([]);
+  });
+
+  test('have the addresses of points and buildings', () => {
+    const middle = axis => (at('p')[axis] + at('r')[axis]) / 2;
+    expect(addressesOn(graph, '달빛로7길')).toEqual([
+      { number: '2', ...near(at('H')) },
+      { number: '12-3', ...near({ lat: middle('lat'), lng: middle('lng') }) },
+    ]);
+  });
+
+  test('tell their name and ref at a spot', () => {
+    expect(
+      [...'ai'].map(name => roadAt(graph, attachEnd(graph, at(name)))),
+    ).toEqual([
+      { name: '달빛로7길', ref: '23' },
+      { name: '', ref: '' },
+    ]);
+  });
+
+  test('keep their toll booths, and name each interchange once', () => {
+    expect(tollBooths(graph)).toEqual([
+      { name: '별빛요금소', ...near(at('k')) },
+      { name: '', ...near(at('l')) },
+    ]);
+    expect(
+      namedPlaces(graph)
+        .filter(({ kind }) => kind !== 'road')
+        .map(({ name, kind }) => `${name} ${kind}`),
+    ).toEqual(['별빛IC interchange', '별빛요금소 toll_booth']);
+  });
 });
 
 describe('roads in a box', () => {

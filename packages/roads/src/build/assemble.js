@@ -12,6 +12,7 @@ import { Network } from './network.js';
 import { separateRestAreas } from './restAreas.js';
 import { markScraps } from './scraps.js';
 import { buildSearchGraph } from './searchGraph.js';
+import { buildStreets } from './streets.js';
 import { buildStrokes } from './strokes.js';
 import { hairpinBans, restrictionBans } from './turnBans.js';
 
@@ -34,6 +35,8 @@ function buildRoads(extract) {
     ...hairpinBans(network),
   ]);
   const names = listNames(network, extract);
+  const addresses = extract.addresses();
+  const streets = buildStreets(network, addresses, extract.booths);
   const { edges, turnLinks, junctionCount, vertexCount } = searchGraph;
   return {
     searchGraph,
@@ -49,6 +52,8 @@ function buildRoads(extract) {
       restrictions: extract.restrictions.length - skipped,
       skippedRestrictions: skipped,
       names: names.length,
+      addresses: addresses.length,
+      booths: extract.booths.length,
     },
     sections: {
       edges,
@@ -58,6 +63,7 @@ function buildRoads(extract) {
       edgeIndex: indexEdges(network),
       names: new TextEncoder().encode(JSON.stringify(names)),
       ...buildStrokes(network),
+      ...streets,
     },
   };
 }

@@ -43,45 +43,33 @@ function mostCentral(points) {
   );
 }
 
-function roadPlaces({ roads, points, pointStart }) {
+/** One place for each group of near points that share a name. */
+function merged(places) {
   const byName = new Map();
-  roads.forEach(({ name }, edge) => {
-    const middle = (pointStart[edge] + pointStart[edge + 1]) >> 1;
-    if (name)
-      addToList(byName, name, {
-        lat: points[2 * middle],
-        lng: points[2 * middle + 1],
-      });
-  });
-  return [...byName].flatMap(([name, stretches]) =>
-    splitNamesakes(stretches).map(road => ({
-      name,
-      kind: 'road',
-      ...mostCentral(road),
-    })),
-  );
+  for (const place of places)
+    addToList(byName, `${place.kind} ${place.name}`, place);
+  return [...byName.values()].flatMap(splitNamesakes).map(mostCentral);
 }
 
-function outlinePlaces(extract) {
-  return extract.outlines.flatMap(({ name, kind, first, end }) => {
-    const points = [...extract.wayNodes.subarray(first, end)]
-      .filter(node => extract.isPlaced(node))
-      .map(node => ({
-        lat: extract.nodePoints[2 * node],
-        lng: extract.nodePoints[2 * node + 1],
-      }));
-    return points.length > 0
-      ? [{ name, kind, lat: mean(points, 'lat'), lng: mean(points, 'lng') }]
-      : [];
+function roadStretches({ roads, points, pointStart }) {
+  return roads.flatMap(({ name }, edge) => {
+    const middle = (pointStart[edge] + pointStart[edge + 1]) >> 1;
+    const [lat, lng] = [points[2 * middle], points[2 * middle + 1]];
+    return name ? [{ name, kind: 'road', lat, lng }] : [];
   });
 }
+
+/** These are mapped once for each carriageway or lane. */
+const isRepeated = ({ kind }) =>
+  kind === 'interchange' || kind === 'toll_booth';
 
 /** Named places, and one point on each named road, as `[name, kind, lat, lng]` in degrees. */
 export function listNames(network, extract) {
   const degrees = units => Math.round(units / 10) / (UNITS_PER_DEGREE / 10);
+  const places = extract.places();
   return [
-    ...extract.places,
-    ...outlinePlaces(extract),
-    ...roadPlaces(network),
+    ...places.filter(place => !isRepeated(place)),
+    ...merged(places.filter(isRepeated)),
+    ...merged(roadStretches(network)),
   ].map(({ name, kind, lat, lng }) => [name, kind, degrees(lat), degrees(lng)]);
 }

@@ -2,10 +2,14 @@ import {
   ENDS_ONLY,
   EXPRESSWAY,
   IMPLIED_FLOW,
+  LANES_SHIFT,
   LINK,
+  MOST_LANES,
   MOTORWAY,
   OFF_GROUND,
   ROAD_CLASSES,
+  TOLL_FREE,
+  TOLLED,
   TWO_WAY,
 } from '../layout.js';
 
@@ -172,6 +176,13 @@ function allowedDirections(tags) {
   return [true, !implied];
 }
 
+function tollFlags(tags) {
+  const toll = tags['toll:motorcar'] ?? tags.toll;
+  const lanes = Math.min(Number.parseInt(tags.lanes, 10), MOST_LANES);
+  const tollFlag = toll && (toll === 'no' ? TOLL_FREE : TOLLED);
+  return tollFlag | (lanes > 0 ? lanes << LANES_SHIFT : 0);
+}
+
 /**
  * What a way is to a car: `{ flags, reversed, forwardKmh, backwardKmh }`, or null if it is no road for one.
  * `reversed` means one-way against its nodes; forward is then the direction of travel.
@@ -203,7 +214,7 @@ export function carRoad(tags) {
   if (isSet(tags.bridge) || isSet(tags.tunnel)) flags |= OFF_GROUND;
   if (access === PRIVATE) flags |= ENDS_ONLY;
   return {
-    flags,
+    flags: flags | tollFlags(tags),
     reversed: !along,
     forwardKmh: drivingKmh(
       tags,
@@ -225,6 +236,9 @@ export function nodePassage(tags) {
     ? CLOSED
     : OPEN;
 }
+
+export const isTollBooth = tags =>
+  tags.barrier === 'toll_booth' || tags.highway === 'toll_gantry';
 
 /** 'no' or 'only' for a turn restriction that binds cars at all hours; else undefined. */
 export function restrictionKind(tags) {

@@ -1,9 +1,16 @@
 import { toUnits } from '../geometry.js';
-import { carRoad, nodePassage, restrictionKind } from './carRules.js';
-import { namedPlace, nameOf } from './placeRules.js';
+import {
+  carRoad,
+  isTollBooth,
+  nodePassage,
+  restrictionKind,
+} from './carRules.js';
+import { namedPlace, nameOf, streetAddress } from './placeRules.js';
 
 /** A place drawn as an outline is put at the mean of about this many of its nodes. */
 const OUTLINE_SAMPLES = 8;
+/** Two opposite corners place a building, and an extract has millions of them. */
+const BUILDING_SAMPLES = 2;
 const NOT_FOUND = 0x7fffffff;
 
 /**
@@ -11,12 +18,14 @@ const NOT_FOUND = 0x7fffffff;
  * only those in use are kept, and they are a small share of an ordinary extract.
  */
 export class Extract {
-  /** `{ id, name, first, end }` and the fields of `carRoad`. Its nodes are `wayNodes[first]` to `wayNodes[end - 1]`. */
+  /** `{ id, name, ref, first, end }` and the fields of `carRoad`. Its nodes are `wayNodes[first]` to `wayNodes[end - 1]`. */
   roads = [];
-  /** `{ name, kind, first, end }` */
-  outlines = [];
-  /** `{ name, kind, lat, lng }`, in units */
-  places = [];
+  /** `{ name, kind }`. These and the addresses have `lat` and `lng` in units, or are outlines with `first` and `end`. */
+  #places = [];
+  /** `{ street, number }` */
+  #addresses = [];
+  /** `{ name, lat, lng }` of the toll booths that stand on a road */
+  booths = [];
   /** `{ kind, members }` */
   restrictions = [];
   #refs = [];
@@ -33,6 +42,7 @@ export class Extract {
       this.roads.push({
         id,
         name: nameOf(tags),
+        ref: tags.ref,
         first,
         end: this.#refs.length,
         flags,
@@ -42,12 +52,23 @@ export class Extract {
       return;
     }
     const place = namedPlace(tags);
-    if (!place) return;
-    const step = Math.ceil(refs.length / OUTLINE_SAMPLES);
+    if (place)
+      this.#places.push({ ...place, ...this.#outline(refs, OUTLINE_SAMPLES) });
+    const address = streetAddress(tags);
+    if (address)
+      this.#addresses.push({
+        ...address,
+        ...this.#outline(refs, BUILDING_SAMPLES),
+      });
+  }
+
+  #outline(refs, samples) {
+    const first = this.#refs.length;
     const count = refs[0] === refs.at(-1) ? refs.length - 1 : refs.length;
+    const step = Math.ceil(count / samples);
     for (let index = 0; index < count; index += step)
       this.#refs.push(refs[index]);
-    this.outlines.push({ ...place, first, end: this.#refs.length });
+    return { first, end: this.#refs.length };
   }
 
   addRelation({ members, tags }) {
@@ -72,14 +93,50 @@ export class Extract {
   }
 
   addNode({ id, lat, lon, tags }) {
-    const place = tags && namedPlace(tags);
-    if (place)
-      this.places.push({ ...place, lat: toUnits(lat), lng: toUnits(lon) });
     const node = this.nodeOf(id);
+    if (node >= 0) {
+      this.nodePoints[2 * node] = toUnits(lat);
+      this.nodePoints[2 * node + 1] = toUnits(lon);
+    }
+    if (!tags) return;
+    const point = { lat: toUnits(lat), lng: toUnits(lon) };
+    const [place, address] = [namedPlace(tags), streetAddress(tags)];
+    if (place) this.#places.push({ ...place, ...point });
+    if (address) this.#addresses.push({ ...address, ...point });
     if (node < 0) return;
-    this.nodePoints[2 * node] = toUnits(lat);
-    this.nodePoints[2 * node + 1] = toUnits(lon);
-    if (tags) this.passages[node] = nodePassage(tags);
+    this.passages[node] = nodePassage(tags);
+    if (isTollBooth(tags))
+      this.booths.push({ name: nameOf(tags) ?? '', ...point });
+  }
+
+  /** `{ name, kind, lat, lng }`, in units: the points, then the outlines. */
+  places() {
+    return this.#located(this.#places);
+  }
+
+  /** `{ street, number, lat, lng }`, in units. */
+  addresses() {
+    return this.#located(this.#addresses);
+  }
+
+  #located(items) {
+    const outlines = items.filter(item => 'first' in item);
+    return [
+      ...items.filter(item => 'lat' in item),
+      ...outlines.flatMap(({ first, end, ...item }) => {
+        const nodes = this.wayNodes
+          .subarray(first, end)
+          .filter(node => this.isPlaced(node));
+        const mean = axis =>
+          nodes.reduce(
+            (sum, node) => sum + this.nodePoints[2 * node + axis],
+            0,
+          ) / nodes.length;
+        return nodes.length > 0
+          ? [{ ...item, lat: mean(0), lng: mean(1) }]
+          : [];
+      }),
+    ];
   }
 
   /** An extract cut from a larger map has ways whose outer nodes are missing. */

@@ -16,6 +16,8 @@ const KINDS = [
   ['railway', ['station', 'halt'], 'station'],
   ['aeroway', ['aerodrome'], 'airport'],
   ['highway', ['services', 'rest_area'], 'restArea'],
+  ['highway', ['motorway_junction'], 'interchange'],
+  ['barrier', ['toll_booth'], 'toll_booth'],
   [
     'amenity',
     [
@@ -48,4 +50,10 @@ export function namedPlace(tags) {
   const match =
     name && KINDS.find(([key, values]) => values.includes(tags[key]));
   return match ? { name, kind: match[2] ?? tags.place } : undefined;
+}
+
+/** `{ street, number }` for a node or building with a street address; else undefined. */
+export function streetAddress(tags) {
+  const { 'addr:street': street, 'addr:housenumber': number } = tags;
+  return street && number ? { street, number } : undefined;
 }
