@@ -1,9 +1,9 @@
-const squeezed = text => text.replace(/\s/g, '').toLowerCase();
+import { compactText, provinceCalled } from '#rules';
 
 /** Whether every word of `search` is somewhere in `texts`, whatever its spacing and case. */
 export function matchesSearch(search, ...texts) {
-  const all = squeezed(texts.join(''));
-  return search.split(/\s+/).every(word => all.includes(squeezed(word)));
+  const all = compactText(texts.join(''));
+  return search.split(/\s+/).every(word => all.includes(compactText(word)));
 }
 
 /** The regions that match `search`, in the listed order or by a figure, with unknown ones last. */
@@ -15,7 +15,13 @@ export function listRegions(regions, { search, order, amounts }) {
   }[order];
   return regions
     .filter(({ province, regionName }) =>
-      matchesSearch(search, province, regionName),
+      search
+        .split(/\s+/)
+        .every(
+          word =>
+            provinceCalled(word) === province ||
+            matchesSearch(word, province, regionName),
+        ),
     )
     .sort((first, second) => figureOf(second) - figureOf(first));
 }
