@@ -1,5 +1,4 @@
-import i18next from 'i18next';
-import { http } from './http.js';
+import { failureOf, http } from './http.js';
 
 /** Uploads files to an importer, and resolves to its report. */
 export async function importFiles(kind, files, params) {
@@ -12,8 +11,7 @@ export async function importFiles(kind, files, params) {
     headers: { Accept: 'application/x-ndjson' },
     transformResponse: text => JSON.parse(text.trim().split('\n').at(-1)),
   });
-  if (!report)
-    throw new Error(error?.message ?? i18next.t('common.unreachable'));
+  if (!report) throw failureOf(error);
   return report;
 }
 

@@ -9,7 +9,7 @@ export function Dialog({ title, onDismiss, children }) {
     <dialog
       ref={dialog}
       aria-labelledby={titleId}
-      className="m-auto w-[min(40rem,calc(100vw-2rem))] space-y-4 rounded-2xl p-6 text-left shadow-xl backdrop:bg-forest-dark/50"
+      className="m-auto w-[min(40rem,calc(100vw-2rem))] space-y-4 rounded-2xl p-4 sm:p-6 text-left shadow-xl backdrop:bg-forest-dark/50"
       onCancel={event => {
         event.preventDefault();
         onDismiss?.();

@@ -1,37 +1,23 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'react-toastify';
+import { useLeaveGuard } from '../hooks/useLeaveGuard.js';
 import { reloadReplies } from '../hooks/useReply.js';
+import { useTableVersion } from '../hooks/useTableVersion.js';
 import { Button } from './Button.jsx';
 import { Dialog } from './Dialog.jsx';
 import { Form } from './Form.jsx';
 
-/** A button that opens a Form in a dialog. Once `onSubmit` succeeds it closes and the tables reload. */
-export function FormButton({
-  label,
-  look,
-  title = label,
-  submitLabel,
-  onSubmit,
-  ...form
-}) {
+function Buttons({ isDirty, isSubmitting, submitLabel, cancelRef, onClose }) {
   const { t } = useTranslation();
-  const [isOpen, setOpen] = useState(false);
-  const cancel = useRef(null);
-
-  async function submit(values) {
-    await onSubmit(values);
-    setOpen(false);
-    toast.success(t('common.saved'));
-    reloadReplies();
-  }
-
-  const buttons = ({ isDirty, isSubmitting }) => (
+  const question = t('common.discard');
+  useLeaveGuard(isDirty, question);
+  return (
     <div className="flex justify-end gap-2 pt-2">
       <Button
-        ref={cancel}
+        ref={cancelRef}
         disabled={isSubmitting}
-        onClick={() => setOpen(isDirty && !window.confirm(t('common.discard')))}
+        onClick={() => (!isDirty || window.confirm(question)) && onClose()}
       >
         {t('common.cancel')}
       </Button>
@@ -40,17 +26,55 @@ export function FormButton({
       </Button>
     </div>
   );
+}
 
+function FormDialog({ title, submitLabel, onSubmit, onClose, ...form }) {
+  const { t } = useTranslation();
+  const cancel = useRef(null);
+  const [version, setVersion] = useState(useTableVersion());
+  const [requestKey] = useState(() => crypto.randomUUID());
+
+  async function submit(values) {
+    await onSubmit(values, { version, requestKey }).catch(error => {
+      // The operator has now been warned, and may save over the other edit.
+      if (error.code === 'editedMeanwhile') setVersion(undefined);
+      throw error;
+    });
+    toast.success(t('common.saved'));
+    onClose();
+  }
+
+  const buttons = state => (
+    <Buttons
+      {...state}
+      submitLabel={submitLabel}
+      cancelRef={cancel}
+      onClose={onClose}
+    />
+  );
+  return (
+    <Dialog title={title} onDismiss={() => cancel.current.click()}>
+      <Form {...form} onSubmit={submit} buttons={buttons} />
+    </Dialog>
+  );
+}
+
+/**
+ * A button that opens a Form in a dialog, which closes once `onSubmit(values, edit)` succeeds. `edit`
+ * is for saveRow. The tables reload when it closes.
+ */
+export function FormButton({ label, look, title = label, ...dialog }) {
+  const [isOpen, setOpen] = useState(false);
+  function close() {
+    setOpen(false);
+    reloadReplies();
+  }
   return (
     <>
       <Button look={look} onClick={() => setOpen(true)}>
         {label}
       </Button>
-      {isOpen && (
-        <Dialog title={title} onDismiss={() => cancel.current.click()}>
-          <Form {...form} onSubmit={submit} buttons={buttons} />
-        </Dialog>
-      )}
+      {isOpen && <FormDialog {...dialog} title={title} onClose={close} />}
     </>
   );
 }

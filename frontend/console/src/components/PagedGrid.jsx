@@ -13,7 +13,7 @@ function Pager({ page, pageSize, total, onPage }) {
     formatNumber,
   );
   return (
-    <div className="flex items-center justify-end gap-2 text-sm text-ink-soft">
+    <div className="flex flex-wrap items-center justify-end gap-2 text-sm text-ink-soft">
       <span className="px-2">{t('common.range', { from, to, of })}</span>
       {total > pageSize && (
         <>
@@ -59,7 +59,7 @@ export function PagedGrid({ table, empty, allLabel, tools, ...grid }) {
             {allLabel}
           </label>
         )}
-        <div className="ml-auto flex gap-2">{tools}</div>
+        <div className="ml-auto flex flex-wrap justify-end gap-2">{tools}</div>
       </div>
       <Reply of={reply}>
         {({ rows, ...paging }) =>

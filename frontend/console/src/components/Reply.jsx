@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { TableVersion } from '../hooks/useTableVersion.js';
 import { Button } from './Button.jsx';
 import { Problem } from './Problem.jsx';
 
@@ -17,7 +18,9 @@ export function Reply({ of: { data, error, mutate }, children }) {
           <Button onClick={() => mutate()}>{t('common.retry')}</Button>
         </Problem>
       )}
-      {data && children(data)}
+      {data && (
+        <TableVersion value={data.version}>{children(data)}</TableVersion>
+      )}
       {!data && !error && (
         <Placeholder role="status">{t('common.loading')}</Placeholder>
       )}

@@ -107,11 +107,12 @@ export const en = {
     title: 'Sanctions',
     about:
       'Entries that fit no station or several. Every station that fits stays out of plans until you settle it.',
-    all: 'Show matched and settled ones too',
+    all: 'Show matched, settled and ended ones too',
     empty: 'No sanction needs settling.',
     settle: 'Settle',
     settled: 'Settled',
     matched: 'Matched',
+    ended: 'Ended',
     unmatched: 'Fits no station',
     several: 'Fits {{number}} stations',
     search: 'Find another station by name, address or id',

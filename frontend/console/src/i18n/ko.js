@@ -104,11 +104,12 @@ export const ko = {
     title: '행정처분',
     about:
       '맞는 주유소가 없거나 여럿인 항목입니다. 확정할 때까지 맞는 주유소를 모두 추천에서 뺍니다.',
-    all: '연결되거나 확정된 항목도 보기',
+    all: '연결·확정·종료된 항목도 보기',
     empty: '확인할 행정처분이 없습니다.',
     settle: '확정',
     settled: '확정됨',
     matched: '연결됨',
+    ended: '기간 종료',
     unmatched: '맞는 곳 없음',
     several: '{{number}}곳과 일치',
     search: '상호, 주소, 고유번호로 다른 주유소 찾기',

@@ -21,7 +21,7 @@ export function Frame({ name, session, children }) {
       <SideMenu operator={session.name} />
       <main className="min-w-0 flex-1 bg-linear-to-br from-leaf/15 via-mist to-white p-4 lg:p-8">
         <div className="mx-auto max-w-7xl space-y-6">
-          <header className="sheet flex flex-wrap items-center gap-3 rounded-3xl px-8 py-6">
+          <header className="sheet flex flex-wrap items-center gap-3 rounded-3xl p-4 md:px-8 md:py-6">
             <div className="min-w-60 flex-1">
               <h1 className="text-2xl font-semibold">{t(`${name}.title`)}</h1>
               <p className="mt-1 text-sm text-ink-soft">{t(`${name}.about`)}</p>

@@ -3,7 +3,7 @@ import { NavLink } from 'react-router-dom';
 import { PAGES } from '../pages/index.js';
 
 const linkStyle = ({ isActive }) =>
-  `flex min-h-11 items-center justify-between gap-3 rounded-xl px-4 text-sm font-medium whitespace-nowrap transition-colors ${isActive ? 'bg-forest' : 'hover:bg-white/10'}`;
+  `flex min-h-11 items-center justify-between gap-3 rounded-xl px-3 lg:px-4 text-sm font-medium whitespace-nowrap transition-colors ${isActive ? 'bg-forest' : 'hover:bg-white/10'}`;
 
 export function SideMenu({ operator }) {
   const { t } = useTranslation();
@@ -21,7 +21,7 @@ export function SideMenu({ operator }) {
           <p className="text-lg font-semibold">{t('common.console')}</p>
         </div>
       </div>
-      <nav className="flex flex-1 gap-2 overflow-x-auto lg:flex-col lg:overflow-visible">
+      <nav className="flex flex-1 max-lg:flex-wrap lg:flex-col lg:gap-1">
         {PAGES.map(({ name, path }) => (
           <NavLink key={name} to={path} className={linkStyle}>
             {t(`${name}.title`)}

@@ -19,7 +19,7 @@ function Share({ count, of }) {
   // Rounded down, so that 100% means all.
   const percent = Math.floor((100 * count) / of);
   return (
-    <div className="flex items-center gap-3">
+    <div className="flex flex-wrap items-center gap-x-3">
       <div
         aria-hidden
         className="h-2 w-24 shrink-0 overflow-hidden rounded-full bg-rule"

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { stationPositionSchema } from '#rules';
 import { downloadExport } from '../api/files.js';
-import { saveRow } from '../api/http.js';
 import { ActButton } from '../components/ActButton.jsx';
 import { Field, FieldRow } from '../components/Field.jsx';
-import { FormButton } from '../components/FormButton.jsx';
 import { PagedGrid } from '../components/PagedGrid.jsx';
+import { EditButton } from '../components/RowTools.jsx';
 import { Titled } from '../components/Titled.jsx';
 import { UploadButton } from '../components/UploadButton.jsx';
 import { useSession } from '../hooks/useSession.js';
@@ -23,19 +22,20 @@ export function Positions() {
       lat === null ? NONE : `${lat.toFixed(5)}, ${lng.toFixed(5)}`,
   };
   const actions = ({ id, name, address, lat, lng }) => (
-    <FormButton
+    <EditButton
+      table="fuel-stations"
+      id={id}
       label={t('positions.place')}
       title={name}
       schema={stationPositionSchema}
       values={{ lat, lng }}
-      onSubmit={position => saveRow('fuel-stations', id, position)}
     >
       <p className="rounded-xl bg-mist p-4 text-sm">{address}</p>
       <FieldRow>
         <Field name="lat" inputMode="decimal" />
         <Field name="lng" inputMode="decimal" />
       </FieldRow>
-    </FormButton>
+    </EditButton>
   );
   const tools = !sample && (
     <>

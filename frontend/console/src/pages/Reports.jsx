@@ -3,17 +3,30 @@ import { reportOutcomeSchema } from '#rules';
 import { saveRow } from '../api/http.js';
 import { ActButton } from '../components/ActButton.jsx';
 import { Field } from '../components/Field.jsx';
-import { FormButton } from '../components/FormButton.jsx';
 import { PagedGrid } from '../components/PagedGrid.jsx';
+import { EditButton } from '../components/RowTools.jsx';
 import { Tag } from '../components/Tag.jsx';
 import { Titled } from '../components/Titled.jsx';
+import { useTableVersion } from '../hooks/useTableVersion.js';
 import { formatTime, NONE } from '../utils/format.js';
 
-const DriversText = ({ text }) => (
-  <p className="max-h-40 max-w-md min-w-40 overflow-y-auto wrap-anywhere whitespace-pre-wrap">
+const WholeText = ({ text }) => (
+  <p className="max-w-md min-w-40 wrap-anywhere whitespace-pre-wrap">
     {text || NONE}
   </p>
 );
+
+function ReopenButton({ id, note }) {
+  const { t } = useTranslation();
+  const version = useTableVersion();
+  return (
+    <ActButton
+      act={() => saveRow('reports', id, { resolved: false, note }, { version })}
+    >
+      {t('reports.reopen')}
+    </ActButton>
+  );
+}
 
 export function Reports() {
   const { t } = useTranslation();
@@ -31,13 +44,15 @@ export function Reports() {
       />
     ),
     type: row => <Tag>{t(`reportType.${row.type}`)}</Tag>,
-    text: row => <DriversText text={row.text} />,
+    text: row => <WholeText text={row.text} />,
     status: row =>
       row.resolvedAt ? (
-        <Titled
-          title={<Tag tone="good">{t('reports.resolved')}</Tag>}
-          detail={[row.resolvedBy, row.note].filter(Boolean).join(': ')}
-        />
+        <div className="space-y-1">
+          <Tag tone="good">{t('reports.resolved')}</Tag>
+          <WholeText
+            text={[row.resolvedBy, row.note].filter(Boolean).join(': ')}
+          />
+        </div>
       ) : (
         <Tag tone="notice">{t('reports.open')}</Tag>
       ),
@@ -45,23 +60,22 @@ export function Reports() {
 
   const actions = ({ id, resolvedAt, note, text, stationName, stationId }) =>
     resolvedAt ? (
-      <ActButton act={() => saveRow('reports', id, { resolved: false, note })}>
-        {t('reports.reopen')}
-      </ActButton>
+      <ReopenButton id={id} note={note} />
     ) : (
-      <FormButton
+      <EditButton
+        table="reports"
+        id={id}
         label={t('reports.resolve')}
         title={stationName ?? stationId}
         submitLabel={t('reports.markResolved')}
         schema={reportOutcomeSchema}
         values={{ resolved: true, note }}
-        onSubmit={outcome => saveRow('reports', id, outcome)}
       >
         <div className="rounded-xl bg-mist p-4 text-sm">
-          <DriversText text={text} />
+          <WholeText text={text} />
         </div>
         <Field name="note" type="textarea" hint={t('reports.noteHint')} />
-      </FormButton>
+      </EditButton>
     );
 
   return (

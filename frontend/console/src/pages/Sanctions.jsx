@@ -1,16 +1,18 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { sanctionStationsSchema } from '#rules';
-import { saveRow } from '../api/http.js';
-import { FormButton } from '../components/FormButton.jsx';
+import { koreanDate, sanctionStationsSchema } from '#rules';
 import { PagedGrid } from '../components/PagedGrid.jsx';
 import { Reply } from '../components/Reply.jsx';
+import { EditButton } from '../components/RowTools.jsx';
 import { Tag } from '../components/Tag.jsx';
 import { Titled } from '../components/Titled.jsx';
 import { useReply } from '../hooks/useReply.js';
 
 const nameOf = ({ name, givenStationId }) => name || givenStationId;
+
+const hasEnded = ({ endsOn }) =>
+  Boolean(endsOn) && endsOn < koreanDate(Date.now());
 
 function StationChoice({ sanction }) {
   const { t } = useTranslation();
@@ -96,24 +98,29 @@ export function Sanctions() {
   const columns = {
     listedAs: row => <Titled title={nameOf(row)} detail={row.address} />,
     violation: row => <Titled title={row.violation} detail={period(row)} />,
-    keptOut: row => (
-      <Titled
-        title={state(row)}
-        detail={row.stations.map(({ name }) => name).join(', ')}
-      />
-    ),
+    keptOut: row =>
+      hasEnded(row) ? (
+        <Tag>{t('sanctions.ended')}</Tag>
+      ) : (
+        <Titled
+          title={state(row)}
+          detail={row.stations.map(({ name }) => name).join(', ')}
+        />
+      ),
   };
-  const actions = row => (
-    <FormButton
-      label={t('sanctions.settle')}
-      title={nameOf(row)}
-      schema={sanctionStationsSchema}
-      values={{ stationIds: row.stations.map(({ id }) => id) }}
-      onSubmit={values => saveRow('sanctions', row.id, values)}
-    >
-      <StationChoice sanction={row} />
-    </FormButton>
-  );
+  const actions = row =>
+    !hasEnded(row) && (
+      <EditButton
+        table="sanctions"
+        id={row.id}
+        label={t('sanctions.settle')}
+        title={nameOf(row)}
+        schema={sanctionStationsSchema}
+        values={{ stationIds: row.stations.map(({ id }) => id) }}
+      >
+        <StationChoice sanction={row} />
+      </EditButton>
+    );
   return (
     <PagedGrid
       table="sanctions"

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { SUBSIDY_STATUSES, subsidyStatusSchema } from '#rules';
-import { saveRow } from '../api/http.js';
 import { Field, FieldRow } from '../components/Field.jsx';
-import { FormButton } from '../components/FormButton.jsx';
 import { PagedGrid } from '../components/PagedGrid.jsx';
+import { EditButton } from '../components/RowTools.jsx';
 import { Tag } from '../components/Tag.jsx';
 import { Titled } from '../components/Titled.jsx';
 import { termOptions } from '../i18n/index.js';
@@ -29,12 +28,13 @@ export function Subsidies() {
     updatedAt: row => formatTime(row.updatedAt),
   };
   const actions = ({ regionCode, regionName, status, remaining }) => (
-    <FormButton
+    <EditButton
+      table="subsidies"
+      id={regionCode}
       label={t('common.edit')}
       title={regionName}
       schema={subsidyStatusSchema}
       values={{ status: status ?? 'open', remaining }}
-      onSubmit={values => saveRow('subsidies', regionCode, values)}
     >
       <FieldRow>
         <Field
@@ -48,7 +48,7 @@ export function Subsidies() {
           hint={t('subsidies.remainingHint')}
         />
       </FieldRow>
-    </FormButton>
+    </EditButton>
   );
   return (
     <PagedGrid
