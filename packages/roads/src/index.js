@@ -13,5 +13,6 @@ export {
   linesOfRoad,
   roadAt,
   roadKey,
+  roadNamesStartingWith,
   tollBooths,
 } from './streets.js';

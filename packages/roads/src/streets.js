@@ -31,17 +31,34 @@ const textOf = ({ texts, textStart }, id) =>
     textStart[id + 1] - textStart[id],
   ).toString();
 
+/** The first text that does not sort before `text`; one past the last if there is none. */
+function firstTextFrom(graph, text) {
+  let [low, high] = [0, graph.textStart.length - 1];
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (textOf(graph, middle) < text) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+const range = (first, end) =>
+  Array.from({ length: end - first }, (_, index) => first + index);
+
 /** The numbers from `starts[t]` up to the next text's, where t is the key of a name; none for an unknown name. */
 function listedUnder(graph, starts, name) {
   const key = roadKey(name);
-  let [low, high] = [0, graph.textStart.length - 1];
-  while (high - low > 1) {
-    const middle = (low + high) >>> 1;
-    if (textOf(graph, middle) <= key) low = middle;
-    else high = middle;
-  }
-  const length = textOf(graph, low) === key ? starts[low + 1] - starts[low] : 0;
-  return Array.from({ length }, (_, index) => starts[low] + index);
+  const id = firstTextFrom(graph, key);
+  const isKnown = id + 1 < starts.length && textOf(graph, id) === key;
+  return isKnown ? range(starts[id], starts[id + 1]) : [];
+}
+
+/** The keys of the roads whose names start so, in order. */
+export function roadNamesStartingWith(graph, prefix) {
+  const key = roadKey(prefix);
+  return range(firstTextFrom(graph, key), firstTextFrom(graph, `${key}\uffff`))
+    .filter(id => graph.firstLine[id] < graph.firstLine[id + 1])
+    .map(id => textOf(graph, id));
 }
 
 export const titleOf = (graph, edge) => graph.edgeTitle[edge] ?? 0;

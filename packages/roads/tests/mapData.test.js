@@ -5,6 +5,7 @@ import {
   linesOfRoad,
   namedPlaces,
   roadAt,
+  roadNamesStartingWith,
   roadsInBox,
   tollBooths,
 } from '#roads';
@@ -108,6 +109,14 @@ describe('streets', () => {
   test.each(['달빛', '달빛로8길', '힣', '', '23'])('%j names no road', name => {
     expect(linesOfRoad(graph, name)).toEqual([]);
     expect(addressesOn(graph, name)).toEqual([]);
+  });
+
+  test('are listed by the start of their names', () => {
+    expect(
+      ['달빛', '달빛로 7', '별빛'].map(start =>
+        roadNamesStartingWith(graph, start),
+      ),
+    ).toEqual([['달빛로', '달빛로7길'], ['달빛로7길'], []]);
   });
 
   test('have the addresses of points and buildings', () => {
