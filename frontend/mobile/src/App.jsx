@@ -39,7 +39,7 @@ function Themed({ choice = 'system', children }) {
   );
 }
 
-function OpenedApp() {
+function OpenedApp({ launchLink }) {
   const { theme } = useSettings();
   const { refresh } = useOrigin();
   // The position is read only while there are screens, never by a background task.
@@ -52,13 +52,14 @@ function OpenedApp() {
   }, [refresh]);
   return (
     <Themed choice={theme}>
-      <AppScreens />
+      <AppScreens launchLink={launchLink} />
       <Toast />
     </Themed>
   );
 }
 
-export function App() {
+/** iOS passes `launchLink`, the link that opened the app: see SceneDelegate.swift. */
+export function App({ launchLink }) {
   const { t } = useTranslation();
   const [{ store, error }, setOutcome] = useState({});
   const open = useCallback(() => {
@@ -73,7 +74,7 @@ export function App() {
     <SafeAreaProvider>
       {store ? (
         <Provider store={store}>
-          <OpenedApp />
+          <OpenedApp launchLink={launchLink} />
         </Provider>
       ) : (
         <Themed>

@@ -135,5 +135,10 @@ describe('in the app', () => {
     Linking.getInitialURL.mockResolvedValueOnce(link);
     await app.open();
     expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();
+
+    // The way that iOS passes it.
+    await app.close();
+    await app.open({ launchLink: link });
+    expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();
   });
 });

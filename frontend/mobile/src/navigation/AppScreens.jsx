@@ -24,7 +24,7 @@ const LINKING = {
   },
 };
 
-export function AppScreens() {
+export function AppScreens({ launchLink }) {
   const { t } = useTranslation();
   const theme = useTheme();
   const { onboarded } = useSettings();
@@ -35,7 +35,9 @@ export function AppScreens() {
   return (
     <NavigationContainer
       ref={navigationRef}
-      linking={LINKING}
+      linking={
+        launchLink ? { ...LINKING, getInitialURL: () => launchLink } : LINKING
+      }
       theme={navigationTheme(theme)}
       documentTitle={{ enabled: false }}
       onReady={openWaitingScreen}

@@ -54,9 +54,9 @@ export function setUpApp() {
     },
 
     /** Starts the app on whatever the phone has saved. */
-    async open() {
+    async open(rootProps) {
       app.store = await openApp();
-      await renderAsync(<App />);
+      await renderAsync(<App {...rootProps} />);
       await act(async () => {});
       // Replies arrive between a test's steps, as on a phone, and not inside act().
       globalThis.IS_REACT_ACT_ENVIRONMENT = false;
