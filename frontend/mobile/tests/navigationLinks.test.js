@@ -13,7 +13,7 @@ const paramsOf = ({ url }) =>
   Object.fromEntries(new URLSearchParams(url.split('?')[1]));
 
 test('Naver Map gets the stop as its first via point, with names kept as text', () => {
-  const link = navigationLink('naver', trip);
+  const link = navigationLink('naver', trip, { appId: 'kr.example.app' });
   expect(link.url).toMatch(/^nmap:\/\/route\/car\?[^#\s]+$/);
   expect(paramsOf(link)).toEqual({
     dlat: '35.1151',
@@ -22,7 +22,7 @@ test('Naver Map gets the stop as its first via point, with names kept as text', 
     v1lat: '36.5',
     v1lng: '127.25',
     v1name: 'A&B 주유소#1',
-    appname: 'com.evfuel',
+    appname: 'kr.example.app',
   });
 });
 
@@ -55,7 +55,7 @@ test('TMAP has no via points, so it is sent to the stop', () => {
 test.each(['18.4', '18.10', '26.0.1'])(
   'Apple Maps on iOS %s gets waypoints',
   version => {
-    expect(navigationLink('apple', trip, version).url).toBe(
+    expect(navigationLink('apple', trip, { osVersion: version }).url).toBe(
       'https://maps.apple.com/directions?destination=35.1151,129.0415&waypoint=36.5,127.25&mode=driving',
     );
   },
@@ -64,7 +64,7 @@ test.each(['18.4', '18.10', '26.0.1'])(
 test.each(['17.7', '18.3.2', '18'])(
   'Apple Maps on iOS %s is sent to the stop',
   version => {
-    expect(navigationLink('apple', trip, version).url).toBe(
+    expect(navigationLink('apple', trip, { osVersion: version }).url).toBe(
       'https://maps.apple.com/?daddr=36.5,127.25&dirflg=d',
     );
   },
@@ -73,7 +73,11 @@ test.each(['17.7', '18.3.2', '18'])(
 test.each(['naver', 'kakao', 'tmap', 'apple'])(
   '%s goes straight to a station with no stop',
   id => {
-    const link = navigationLink(id, { destination }, '18.4');
+    const link = navigationLink(
+      id,
+      { destination },
+      { osVersion: '18.4', appId: 'app' },
+    );
     expect(link.goal).toBe(destination);
     expect(link.url).toContain('129.0415');
     expect(link.url).not.toMatch(/v1|vp|waypoint|undefined/);

@@ -1,4 +1,7 @@
-import { getVersion } from 'react-native-device-info';
+import { getBundleId, getVersion } from 'react-native-device-info';
+
+/** The bundle id on iOS, the application id on Android. */
+export const appId = () => getBundleId();
 
 export const appVersion = () => getVersion();
 

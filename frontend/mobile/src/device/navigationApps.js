@@ -1,4 +1,5 @@
 import { Linking, Platform } from 'react-native';
+import { appId } from './appInfo';
 import {
   ANDROID_PACKAGES,
   NAVIGATION_APPS,
@@ -11,7 +12,10 @@ export function findNavigationApps(trip) {
   const ids = isAndroid ? Object.keys(ANDROID_PACKAGES) : NAVIGATION_APPS;
   return Promise.all(
     ids.map(async id => {
-      const link = navigationLink(id, trip, Platform.Version);
+      const link = navigationLink(id, trip, {
+        osVersion: Platform.Version,
+        appId: appId(),
+      });
       const installed = await Linking.canOpenURL(link.url).catch(() => false);
       const storeUrl = isAndroid
         ? `market://details?id=${ANDROID_PACKAGES[id]}`

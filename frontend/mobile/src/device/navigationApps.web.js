@@ -4,7 +4,7 @@ import { ANDROID_PACKAGES, navigationLink } from './navigationLinks';
 export const findNavigationApps = async trip =>
   Object.keys(ANDROID_PACKAGES).map(id => ({
     id,
-    ...navigationLink(id, trip),
+    ...navigationLink(id, trip, { appId: location.origin }),
     installed: false,
     storeUrl: null,
   }));

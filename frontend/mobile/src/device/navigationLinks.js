@@ -6,8 +6,6 @@ export const ANDROID_PACKAGES = {
   tmap: 'com.skt.tmap.ku',
 };
 
-// Naver refuses a link that does not name its caller.
-const APPLICATION_ID = 'com.evfuel';
 const VIA_POINTS = 5;
 
 const pair = ({ lat, lng }) => `${lat},${lng}`;
@@ -21,7 +19,8 @@ const named = ({ name, lat, lng }, [nameKey, latKey, lngKey]) => [
   [nameKey, encodeURIComponent(name)],
 ];
 
-const naverLink = ({ via, goal }) =>
+// Naver refuses a link that does not name its caller.
+const naverLink = ({ via, goal, appId }) =>
   `nmap://route/car?${query([
     ...named(goal, ['dname', 'dlat', 'dlng']),
     ...via.flatMap((stop, index) =>
@@ -30,7 +29,7 @@ const naverLink = ({ via, goal }) =>
         ['name', 'lat', 'lng'].map(key => `v${index + 1}${key}`),
       ),
     ),
-    ['appname', APPLICATION_ID],
+    ['appname', appId],
   ])}`;
 
 const kakaoLink = ({ origin, via, goal }) =>
@@ -76,10 +75,10 @@ function linkFormat(app, osVersion) {
  * The link that opens `app` on a trip, and the place where its guidance ends.
  * A link with too few via points ends at a stop instead of skipping it.
  */
-export function navigationLink(app, trip, osVersion) {
+export function navigationLink(app, trip, { osVersion, appId } = {}) {
   const { write, viaPoints } = linkFormat(app, osVersion);
   const { origin, stops = [], destination } = trip;
   const via = [...stops, destination].slice(0, viaPoints + 1);
   const goal = via.pop();
-  return { url: write({ origin, via, goal }), goal };
+  return { url: write({ origin, via, goal, appId }), goal };
 }

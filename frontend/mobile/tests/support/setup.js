@@ -30,6 +30,7 @@ jest.mock(
 );
 jest.mock('@/device/database', () => require('./fakes/database'));
 jest.mock('@/device/appInfo', () => ({
+  appId: () => 'kr.example.evfuel',
   appVersion: () => '1.2.3',
   phoneLocale: () => require('./phone').phone.locale,
 }));
