@@ -34,16 +34,17 @@ const allowBackground = enableBackgroundLocationUpdates =>
 
 allowBackground(false);
 
-const positions = positionsFrom(Geolocation);
+// Android refuses a high-accuracy watch when only approximate location is allowed.
+const positions = positionsFrom(Geolocation, () => Platform.OS === 'android');
 
 export const { currentPosition } = positions;
 
-/** With `background`, iOS keeps the app running behind another until the watch is stopped. */
-export function watchPosition(onPosition, { background = false } = {}) {
-  if (background) allowBackground(true);
-  const stop = positions.watchPosition(onPosition);
+/** Until the watch is stopped, iOS keeps the app running behind another. That needs the patch in patches/. */
+export function watchPosition(onPosition, onQuality) {
+  allowBackground(true);
+  const stop = positions.watchPosition(onPosition, onQuality);
   return () => {
     stop();
-    if (background) allowBackground(false);
+    allowBackground(false);
   };
 }

@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import plist from 'plist';
 import xcode from 'xcode';
@@ -109,8 +109,32 @@ test('Info.plist allows the watch, the background fetch and the links, but not p
     NSLocationWhenInUseUsageDescription:
       expect.stringContaining('guidance watch'),
   });
+});
+
+test('JavaScript starts with no scene, and the one scene shows it with the link that opened it', () => {
+  const { UIWindowSceneSessionRoleApplication: scenes } =
+    info.UIApplicationSceneManifest.UISceneConfigurations;
+  expect(scenes).toHaveLength(1);
+  const name = scenes[0].UISceneDelegateClassName.split('.').at(-1);
+  const scene = read(`ios/EvFuel/${name}.swift`);
+  expect(scene).toContain(`class ${name}: UIResponder, UIWindowSceneDelegate`);
+  expect(scene).toContain(`withModuleName: "${componentName}"`);
+  expect(scene).toContain('["launchLink": ');
   expect(read('ios/EvFuel/AppDelegate.swift')).toContain(
-    `withModuleName: "${componentName}"`,
+    'initializeReactHost(',
+  );
+});
+
+// `npm install` applies patches/. Without it, iOS suspends the watch behind the navigation app.
+test('the installed geolocation library can keep a watch running in the background', () => {
+  const source = readFileSync(
+    require.resolve('@react-native-community/geolocation/ios/RNCGeolocation.mm'),
+    'utf8',
+  );
+  expect(source).toContain('options[@"enableBackgroundLocationUpdates"]');
+  expect(source).toContain('pausesLocationUpdatesAutomatically = NO');
+  expect(source.indexOf('[CLLocationManager new]')).toBeLessThan(
+    source.indexOf('[self enableBackgroundLocationUpdates]'),
   );
 });
 

@@ -8,6 +8,8 @@ const factoryState = () => ({
   // What the driver has granted, and what they will answer when asked.
   locationGranted: false,
   grantsLocation: true,
+  preciseLocation: true,
+  locationOn: true,
   storageFull: false,
   keychain: new Map(),
   settings: new Map(),

@@ -1,4 +1,4 @@
-import { currentPosition, watchPosition } from '@/device/location';
+import { watchPosition } from '@/device/location';
 import { startWatchService, stopWatchService } from '@/device/notifications';
 import { i18n } from '@/i18n';
 import { isInKorea } from '@/store/slices/locationSlice';
@@ -10,22 +10,11 @@ import { describeCounts } from './wording';
  * service on Android, background location on iOS. Returns the function that ends both.
  */
 export function trackCar({ dispatch, getState, subscribe }) {
-  let isOn = true;
-  let hasFix = false;
-  // No trip can be planned from abroad, so such a fix would leave the watch without alternatives.
-  const moveTo = position =>
-    isInKorea(position) && dispatch(carMoved(position));
   const stopPositions = watchPosition(
-    position => {
-      hasFix = true;
-      moveTo(position);
-    },
-    { background: true },
+    // No trip can be planned from abroad, so such a fix would leave the watch without alternatives.
+    position => isInKorea(position) && dispatch(carMoved(position)),
+    () => {},
   );
-  // A standing car sends no updates.
-  currentPosition().then(position => {
-    if (position && isOn && !hasFix) moveTo(position);
-  });
 
   // In turn, or a slow start could outlive the stop. If the system refuses, the watch goes on in front.
   let lastCall = Promise.resolve();
@@ -44,7 +33,6 @@ export function trackCar({ dispatch, getState, subscribe }) {
   const unsubscribe = subscribe(showStatus);
 
   return () => {
-    isOn = false;
     unsubscribe();
     stopPositions();
     serialized(stopWatchService);
