@@ -106,8 +106,13 @@ export function chargerRate(grouped, { operator, speed, kw }, card, date) {
     card && { type: card.type, operator: issuer },
   );
   const terms = { operator, speed, kw, cardType, issuer, date };
-  return (
-    (issuer && feeRateFor(grouped.get(operator, issuer), terms)) ??
-    feeRateFor(grouped.get(operator), terms)
-  );
+  const shared = grouped.get(operator);
+  const own = issuer && feeRateFor(grouped.get(operator, issuer), terms);
+  if (!own) return feeRateFor(shared, terms);
+  // At the ministry's chargers, its undated workbook gives every card the tariff of that day.
+  const tariff =
+    operator === MINISTRY_OPERATOR &&
+    !own.validFrom &&
+    feeRateFor(shared, { ...terms, cardType: 'ministry' });
+  return tariff || own;
 }

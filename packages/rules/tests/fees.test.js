@@ -82,3 +82,24 @@ describe('a card', () => {
     expect(wonAt(all, { card: member('CC') })).toBe(480);
   });
 });
+
+test('the ministry’s tariff outranks the workbook for every card that the workbook admits', () => {
+  const rates = [
+    rate(393.1, { operator: 'ME', cardType: 'ministry' }),
+    rate(347.2, {
+      operator: 'ME',
+      cardType: 'roaming',
+      issuer: 'AA',
+      validFrom: null,
+    }),
+    rate(400, { operator: 'ME', cardType: 'roaming', issuer: 'BB' }),
+  ];
+  const wonWith = operator =>
+    chargerRate(
+      groupRates(rates),
+      { operator: 'ME', speed: 'fast', kw: 200 },
+      { type: 'member', operator },
+      '2026-08-01',
+    )?.wonPerKWh;
+  expect(['AA', 'BB', 'CC'].map(wonWith)).toEqual([393.1, 400, undefined]);
+});

@@ -4,6 +4,7 @@ import { phoneLocale } from '@/device/appInfo';
 import * as common from './common';
 import * as account from './account';
 import * as favorites from './favorites';
+import * as fees from './fees';
 import * as filters from './filters';
 import * as home from './home';
 import * as onboarding from './onboarding';
@@ -28,6 +29,7 @@ import * as watch from './watch';
 const FEATURES = {
   account,
   favorites,
+  fees,
   filters,
   home,
   onboarding,

@@ -80,6 +80,7 @@ export const vehicleSchema = vehicleFiguresSchema.shape({
   nickname: textField(30).required(REQUIRED),
   modelCode: textField(120),
   modelName: textField(120).required(REQUIRED),
+  maker: textField(120),
   year: lazy(() => requiredNumberField(modelYears()).integer(WHOLE_NUMBER)),
   coldRangePct: onlyIf(plugsIn, numberField(VEHICLE_RANGES.coldRangePct)),
   sources: groupField(

@@ -2,28 +2,35 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { List, Surface } from 'react-native-paper';
+import { ActionButton } from '@/components/common/ActionButton';
 import { FormField } from '@/components/common/FormField';
 import { SPACE } from '@/config/theme';
 import { useModelSearch } from '@/hooks/useCatalog';
+import { formatNumber, joinFacts } from '@/utils/format';
 
-const MAX_SUGGESTIONS = 5;
+const FIRST_SUGGESTIONS = 5;
 
-/** Free text, with the listed models that match offered beneath. Picking one also sets `modelCode`. */
-export function ModelField({ form: { control, setValue, watch } }) {
+const withUnit = (figure, unit) =>
+  figure && `${formatNumber(figure, 1)} ${unit}`;
+
+const describeModel = ({ maker, year, figures = {} }) =>
+  joinFacts(
+    maker,
+    year,
+    withUnit(figures.kmPerL, 'km/L'),
+    withUnit(figures.batteryKWh, 'kWh'),
+    withUnit(figures.kmPerKWh, 'km/kWh'),
+  );
+
+/** Free text, with the listed models that match offered beneath. */
+export function ModelField({ form: { control, setValue, watch }, onPick }) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
+  const [showsAll, setShowsAll] = useState(false);
   const { data } = useModelSearch(typed);
-  const suggestions =
-    (typed.trim() && data?.models.slice(0, MAX_SUGGESTIONS)) || [];
+  const found = (typed.trim() && data?.models) || [];
+  const shown = showsAll ? found : found.slice(0, FIRST_SUGGESTIONS);
 
-  function pick({ modelCode, modelName }) {
-    setValue('modelName', modelName, {
-      shouldDirty: true,
-      shouldValidate: true,
-    });
-    setValue('modelCode', modelCode, { shouldDirty: true });
-    setTyped('');
-  }
   return (
     <View>
       <FormField
@@ -36,23 +43,33 @@ export function ModelField({ form: { control, setValue, watch } }) {
         autoCorrect={false}
         onChangeText={text => {
           setValue('modelCode', '');
+          setValue('maker', '');
           setTyped(text);
+          setShowsAll(false);
         }}
         onSubmitEditing={() => setTyped('')}
       />
-      {suggestions.length > 0 && (
+      {shown.length > 0 && (
         <Surface mode="flat" elevation={2} style={styles.suggestions}>
-          {suggestions.map(model => (
+          {shown.map(model => (
             <List.Item
               key={model.modelCode}
               role="button"
               title={model.modelName}
               titleNumberOfLines={2}
-              description={model.maker}
+              description={describeModel(model)}
               style={styles.suggestion}
-              onPress={() => pick(model)}
+              onPress={() => {
+                setTyped('');
+                onPick(model);
+              }}
             />
           ))}
+          {shown.length < found.length && (
+            <ActionButton mode="text" onPress={() => setShowsAll(true)}>
+              {t('vehicles.moreModels')}
+            </ActionButton>
+          )}
         </Surface>
       )}
     </View>

@@ -1,65 +1,42 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import {
   CONNECTORS,
+  DEFAULT_COLD_RANGE_PCT,
   FUEL_TYPES,
   plugsIn,
   POWERTRAINS,
   usesFuel,
-  VEHICLE_RANGES,
   vehicleSchema,
 } from '#rules';
 import { ActionButton } from '@/components/common/ActionButton';
 import { Caption } from '@/components/common/Caption';
+import { ChoiceChips } from '@/components/common/ChoiceChips';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { DiscardGuard } from '@/components/common/DiscardGuard';
 import { FieldProblem } from '@/components/common/FieldProblem';
 import { FormChoices } from '@/components/common/FormChoices';
 import { FormField } from '@/components/common/FormField';
+import { Notice } from '@/components/common/Notice';
+import { SwitchRow } from '@/components/common/SwitchRow';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
-import { SPACE } from '@/config/theme';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useVehicles } from '@/hooks/useVehicles';
+import {
+  classesFor,
+  differsFromModel,
+  filledFromClass,
+  filledFromModel,
+  formValuesOf,
+  vehicleOf,
+} from '@/services/vehicles/rules';
 import { newId } from '@/utils/newId';
 import { termOptions } from '@/utils/termOptions';
+import { FigureFields } from './FigureFields';
 import { ModelField } from './ModelField';
 
-const FIGURES = ['year', ...Object.keys(VEHICLE_RANGES)];
 const USUAL_CONNECTORS = { EV: ['dcCombo', 'acSlow'], PHEV: ['acSlow'] };
-
-const formValuesOf = (vehicle = {}) => ({
-  id: vehicle.id ?? newId(),
-  powertrain: vehicle.powertrain ?? 'ICE',
-  nickname: vehicle.nickname ?? '',
-  modelName: vehicle.modelName ?? '',
-  modelCode: vehicle.modelCode ?? '',
-  fuelType: vehicle.fuelType ?? 'gasoline',
-  connectors: vehicle.connectors ?? [],
-  ...Object.fromEntries(
-    FIGURES.map(name => [name, String(vehicle[name] ?? '')]),
-  ),
-});
-
-function FigurePair({ control, names }) {
-  const { t } = useTranslation();
-  return (
-    <View style={styles.pair}>
-      {names.map(name => (
-        <FormField
-          key={name}
-          numeric
-          control={control}
-          name={name}
-          label={t(`vehicles.${name}`)}
-          hint={t('vehicles.range', VEHICLE_RANGES[name])}
-          style={styles.half}
-        />
-      ))}
-    </View>
-  );
-}
 
 function DeleteVehicle({ vehicle, onDelete }) {
   const { t } = useTranslation();
@@ -93,13 +70,18 @@ export function VehicleFormScreen({ navigation, route }) {
   const [existing] = useState(() =>
     vehicles.find(({ id }) => id === route.params?.vehicleId),
   );
-  const [defaults] = useState(() => formValuesOf(existing));
+  const [defaults] = useState(() => formValuesOf(existing ?? { id: newId() }));
   const form = useSchemaForm(vehicleSchema, defaults);
   const {
     control,
     formState: { isDirty, errors },
   } = form;
-  const powertrain = form.watch('powertrain');
+  const values = form.watch();
+  const [model, setModel] = useState(null);
+  const [className, setClassName] = useState(null);
+  const [chosenPowertrain, setChosenPowertrain] = useState(
+    existing?.powertrain,
+  );
   const finished = useRef(false);
   const connectorsChosen = useRef(defaults.connectors.length > 0);
 
@@ -107,26 +89,56 @@ export function VehicleFormScreen({ navigation, route }) {
     if (existing) navigation.setOptions({ title: t('vehicles.edit') });
   }, [existing, navigation, t]);
 
-  const submit = form.handleSubmit(async ({ modelCode, ...vehicle }) => {
+  const submit = form.handleSubmit(async cast => {
+    if (finished.current) return;
+    finished.current = true;
     try {
-      await save({ ...vehicle, modelCode: modelCode || undefined });
+      await save(vehicleOf(cast));
     } catch {
+      finished.current = false;
       form.setError('root', { message: t('common.saveFailed') });
       return;
     }
-    finished.current = true;
     navigation.popTo('Tabs', { screen: 'Home' });
   });
   function deleteVehicle() {
+    if (finished.current) return;
     finished.current = true;
     remove(existing.id);
     navigation.goBack();
   }
-  function suggestConnectors(chosen) {
-    if (!connectorsChosen.current)
-      form.setValue('connectors', USUAL_CONNECTORS[chosen] ?? []);
+
+  function fill(changes) {
+    for (const [name, value] of Object.entries(changes))
+      form.setValue(name, value, { shouldDirty: true });
+    if (changes.powertrain && !connectorsChosen.current)
+      form.setValue('connectors', USUAL_CONNECTORS[changes.powertrain] ?? []);
+    if (form.formState.isSubmitted) form.trigger();
+  }
+  function choosePowertrain(powertrain) {
+    setChosenPowertrain(powertrain);
+    fill({ powertrain });
+  }
+  function pickModel(picked, options) {
+    const changes = filledFromModel(values, picked, options);
+    setModel(picked);
+    if (changes.powertrain) setChosenPowertrain(changes.powertrain);
+    fill(changes);
+  }
+  const classLabel = name => t(`vehicles.classes.${name}`);
+  function chooseClass(name) {
+    const isNamed =
+      values.nickname && values.nickname !== classLabel(className);
+    setClassName(name);
+    fill({
+      ...filledFromClass(values, name, chosenPowertrain),
+      ...(!isNamed && { nickname: classLabel(name) }),
+    });
   }
 
+  const figures = (...names) => (
+    <FigureFields form={form} values={values} names={names} />
+  );
   const footer = (
     <>
       <FieldProblem error={errors.root} />
@@ -143,21 +155,39 @@ export function VehicleFormScreen({ navigation, route }) {
         name="powertrain"
         label={t('vehicles.powertrain')}
         options={termOptions('powertrain', POWERTRAINS)}
-        onChange={suggestConnectors}
+        onChange={choosePowertrain}
       />
       <FormField
         control={control}
         name="nickname"
         label={t('vehicles.nickname')}
       />
-      <ModelField form={form} />
+      <ModelField form={form} onPick={pickModel} />
       <FormField
         control={control}
         name="year"
         label={t('vehicles.year')}
         inputMode="numeric"
       />
-      {usesFuel({ powertrain }) && (
+      <ChoiceChips
+        label={t('vehicles.class')}
+        options={classesFor(chosenPowertrain).map(value => ({
+          value,
+          label: classLabel(value),
+        }))}
+        value={className}
+        onChange={chooseClass}
+      />
+      {model && differsFromModel(values, model) && (
+        <Notice
+          text={t('vehicles.officialDiffers')}
+          action={{
+            label: t('vehicles.useOfficial'),
+            onPress: () => pickModel(model, { overTyped: true }),
+          }}
+        />
+      )}
+      {usesFuel(values) && (
         <>
           <FormChoices
             control={control}
@@ -165,12 +195,12 @@ export function VehicleFormScreen({ navigation, route }) {
             label={t('vehicles.fuelType')}
             options={termOptions('fuelType', FUEL_TYPES)}
           />
-          <FigurePair control={control} names={['tankL', 'kmPerL']} />
+          {figures('tankL', 'kmPerL')}
         </>
       )}
-      {plugsIn({ powertrain }) && (
+      {plugsIn(values) && (
         <>
-          <FigurePair control={control} names={['batteryKWh', 'kmPerKWh']} />
+          {figures('batteryKWh', 'kmPerKWh')}
           <FormChoices
             multiple
             control={control}
@@ -181,9 +211,19 @@ export function VehicleFormScreen({ navigation, route }) {
             onChange={() => (connectorsChosen.current = true)}
           />
           <Caption>{t('vehicles.chargingLimits')}</Caption>
-          <FigurePair control={control} names={['maxDcKw', 'maxAcKw']} />
+          {figures('maxDcKw', 'maxAcKw')}
+          <Caption>
+            {t('vehicles.coldRange', { percent: DEFAULT_COLD_RANGE_PCT })}
+          </Caption>
+          {figures('coldRangePct')}
         </>
       )}
+      <SwitchRow
+        label={t('vehicles.isLightCar')}
+        description={t('vehicles.lightCarHint')}
+        value={values.isLightCar}
+        onChange={isLightCar => fill({ isLightCar })}
+      />
       {existing && (
         <DeleteVehicle vehicle={existing} onDelete={deleteVehicle} />
       )}
@@ -191,8 +231,3 @@ export function VehicleFormScreen({ navigation, route }) {
     </ScreenFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  half: { flexGrow: 1, flexBasis: 170 },
-});
