@@ -7,11 +7,12 @@ const SHIPPED_AS_SOURCE = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
   '@react-navigation',
-  '@op-engineering',
   '@reduxjs',
   'immer',
+  'is-network-error',
   'jsbarcode',
   'kdbush',
+  'p-retry',
   'react-redux',
   'standard-navigation',
   'supercluster',
@@ -23,13 +24,9 @@ module.exports = {
   testMatch: ['**/*.test.js'],
   testTimeout: 120_000,
   setupFilesAfterEnv: ['<rootDir>/tests/support/setup.js'],
-  // Node's builds of these two use real sockets and real SQLite.
+  // Node's build uses real sockets.
   moduleNameMapper: {
     '^axios$': inPackage('axios', 'dist/node/axios.cjs'),
-    '^@op-engineering/op-sqlite$': inPackage(
-      '@op-engineering/op-sqlite',
-      'node/dist/index.js',
-    ),
   },
   // Babel is most of a first run's time, so packages get none of the app's plugins.
   transform: {

@@ -1,6 +1,7 @@
 import { open } from '@op-engineering/op-sqlite';
 import { cacheReply, readCachedReply } from '@/services/replyCache';
 import { migrate, MIGRATIONS } from '@/store/migrations';
+import { phone } from './support/phone';
 
 const versionOf = async db =>
   (await db.execute('SELECT user_version FROM pragma_user_version')).rows[0]
@@ -8,11 +9,11 @@ const versionOf = async db =>
 
 let db;
 beforeEach(async () => {
-  db = open({ name: 'test', location: ':memory:' });
+  db = open({ name: 'test' });
   await migrate(db);
   await db.execute("INSERT INTO saved_slices VALUES ('vehicles', '{}')");
 });
-afterEach(() => db.close());
+afterEach(() => phone.wipe());
 
 test('a new version runs its own step once and keeps the data', async () => {
   const next = [

@@ -12,6 +12,7 @@ jest.mock('react-native-background-fetch', () =>
   require('./fakes/backgroundFetch'),
 );
 jest.mock('@notifee/react-native', () => require('./fakes/notifee'));
+jest.mock('@op-engineering/op-sqlite', () => require('./fakes/opSqlite'));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('./fakes/asyncStorage'),
 );
@@ -28,7 +29,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('@/device/database', () => require('./fakes/database'));
+
 jest.mock('@/device/appInfo', () => ({
   appId: () => 'kr.example.evfuel',
   appVersion: () => '1.2.3',
