@@ -3,10 +3,15 @@ import compression from 'compression';
 import cors from 'cors';
 import express from 'express';
 import helmet from 'helmet';
-import { errorHandler, unknownRoute } from './http/errorHandler.js';
-import { requireDriver } from './http/guards.js';
-import { jsonBody, limitEachAddress, limitEachDriver } from './http/limits.js';
-import { DRIVER_ROUTES, SELF_GUARDED_ROUTES } from './routes/index.js';
+import { DRIVER_ROUTES, SELF_GUARDED_ROUTES } from './features/index.js';
+import { errorHandler, unknownRoute } from './platform/http/errorHandler.js';
+import { requireDriver } from './platform/http/guards.js';
+import {
+  jsonBody,
+  limitEachAddress,
+  limitEachDriver,
+} from './platform/http/limits.js';
+import { backupRoutes, healthRoutes } from './platform/routes.js';
 
 /** The Express app. `extraRoutes`, a router, comes before every other and is not guarded. */
 export function createApp(service, { extraRoutes } = {}) {
@@ -22,7 +27,8 @@ export function createApp(service, { extraRoutes } = {}) {
   app.use(compression());
   if (extraRoutes) app.use(extraRoutes);
   app.use(limitEachAddress(settings));
-  for (const routes of SELF_GUARDED_ROUTES) app.use(routes(service));
+  for (const routes of [backupRoutes, healthRoutes, ...SELF_GUARDED_ROUTES])
+    app.use(routes(service));
 
   app.use(requireDriver(service), limitEachDriver(settings), jsonBody);
   for (const routes of DRIVER_ROUTES) app.use(routes(service));

@@ -1,8 +1,8 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { createApp } from './app.js';
-import { announceServer } from './runningServer.js';
-import { serveSockets } from './sockets.js';
+import { announceServer } from './platform/runningServer.js';
+import { serveSockets } from './platform/sockets.js';
 
 /** Longer than a proxy keeps an idle connection, so that it is never closed under a request. */
 const KEEP_ALIVE_MS = 75_000;

@@ -1,25 +1,12 @@
-import { openSessions } from './services/sessions.js';
-import { openPlanning } from './planning/planning.js';
-import { openFeeds } from './feeds/scheduler.js';
-import { openReaders } from './importers/readerProcess.js';
-import { openStore } from './store.js';
-import { openPlaceSearch } from './search/placeSearch.js';
-import { openModelCatalog } from './services/modelCatalog.js';
-import { openMirror } from './mirror/mirror.js';
-import { startHousekeeping } from './services/housekeeping.js';
-import { openRecalls } from './services/recalls.js';
+import { DECLARED, FEATURE_PARTS } from './features/index.js';
+import { openFeeds } from './importing/feeds/scheduler.js';
+import { openReaders } from './importing/readerProcess.js';
+import { startHousekeeping } from './platform/housekeeping.js';
+import { openStore } from './platform/store.js';
 
-/**
- * Each is `open(service)`, in this order, and becomes `service[name]`. A feature may have `close()`,
- * and `whyNotReady()`, whose text makes /health answer 503.
- */
-const FEATURES = {
-  sessions: openSessions,
-  mirror: openMirror,
-  planning: openPlanning,
-  places: openPlaceSearch,
-  models: openModelCatalog,
-  recalls: openRecalls,
+/** The features' parts come first, so that these find them open. */
+const PARTS = {
+  ...FEATURE_PARTS,
   housekeeping: startHousekeeping,
   readers: openReaders,
   feeds: openFeeds,
@@ -31,6 +18,7 @@ export async function openService(settings, { features } = {}) {
   const opened = [];
   const service = {
     ...store,
+    ...DECLARED,
     whyNotReady: () =>
       opened.map(feature => feature.whyNotReady?.()).find(Boolean),
     async close() {
@@ -41,7 +29,7 @@ export async function openService(settings, { features } = {}) {
   };
 
   try {
-    for (const [name, open] of Object.entries({ ...FEATURES, ...features })) {
+    for (const [name, open] of Object.entries({ ...PARTS, ...features })) {
       service[name] = await open(service);
       opened.push(service[name]);
     }

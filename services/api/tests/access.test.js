@@ -1,7 +1,7 @@
 import { PassThrough } from 'node:stream';
 import { Router } from 'express';
 import jwt from 'jsonwebtoken';
-import { oneAtATime } from '#api/http/limits.js';
+import { oneAtATime } from '#api/platform/http/limits.js';
 import { httpClient } from './support/httpClient.js';
 import { setUpApi } from './support/describedApi.js';
 import { mountedRoutes } from './support/mountedRoutes.js';

@@ -1,15 +1,14 @@
 import fc from 'fast-check';
 import { sql } from 'kysely';
 import { DAY_MS, koreanDate } from '#rules';
+import { saveFuelPrices } from '#api/features/fuel/index.js';
+import { publishInboxItem } from '#api/features/inbox/repository.js';
+import { deleteRecall, saveRecalls } from '#api/features/recalls/index.js';
 import {
-  deleteRecall,
-  saveFuelPrices,
   saveModelSubsidies,
-  saveRecalls,
   saveSubsidyStatuses,
-} from '#api/ingest/index.js';
-import { tidyUp } from '#api/services/housekeeping.js';
-import { publishInboxItem } from '#api/services/inbox.js';
+} from '#api/features/subsidies/index.js';
+import { tidyUp } from '#api/platform/housekeeping.js';
 import { setUpApi } from './support/describedApi.js';
 import { charger } from './support/smallWorld.js';
 import { connectSocket } from './support/socketClient.js';

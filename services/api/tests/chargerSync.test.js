@@ -1,10 +1,17 @@
 import { PassThrough } from 'node:stream';
 import fc from 'fast-check';
 import { sql } from 'kysely';
-import { listFeeds, runFeedNow, setFeed } from '#api/feeds/feedSettings.js';
-import { job } from '#api/feeds/syncJob.js';
-import { intervalMs, periodSince } from '#api/feeds/syncPlan.js';
-import { sampleCongestion } from '#api/ingest/index.js';
+import { sampleCongestion } from '#api/features/chargers/index.js';
+import { job } from '#api/features/chargers/sync/syncJob.js';
+import {
+  intervalMs,
+  periodSince,
+} from '#api/features/chargers/sync/syncPlan.js';
+import {
+  listFeeds,
+  runFeedNow,
+  setFeed,
+} from '#api/importing/feeds/feedSettings.js';
 import { CHARGER_SYNC, DAY_MS, HOUR_MS, MINUTE_MS, koreanHour } from '#rules';
 import {
   chargerReply,
@@ -46,7 +53,7 @@ const calls = () =>
     );
 const shown = () => api.service.mirror.charge.stations;
 const feed = async () =>
-  (await listFeeds(api.db)).find(({ kind }) => kind === CHARGER_SYNC);
+  (await listFeeds(api.service)).find(({ kind }) => kind === CHARGER_SYNC);
 const waitMs = async () => (await feed()).nextRunAt - Date.now();
 const configure = more =>
   setFeed(api.service, CHARGER_SYNC, {
@@ -168,7 +175,7 @@ test('refusals under HTTP 200 confirm nothing, back off, and never show the key'
   const logged = String(logStream.read());
   expect(logged).toContain('A feed failed');
   expect(
-    JSON.stringify([errors, logged, await listFeeds(api.db)]),
+    JSON.stringify([errors, logged, await listFeeds(api.service)]),
   ).not.toContain('cret');
 });
 

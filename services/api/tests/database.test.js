@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import { recordChange } from '#api/changes/recordChange.js';
-import { asJson, writeRows } from '#api/database/bulk.js';
+import { recordChange } from '#api/platform/changes/recordChange.js';
+import { asJson, writeRows } from '#api/platform/database/bulk.js';
 import { startTestService } from './support/testService.js';
 
 let api, db, changes;

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import { sql } from 'kysely';
+import { publishInboxItem } from '#api/features/inbox/repository.js';
+import { saveRecalls } from '#api/features/recalls/index.js';
 import {
   saveModelSubsidies,
-  saveRecalls,
   saveSubsidyStatuses,
-} from '#api/ingest/index.js';
-import { publishInboxItem } from '#api/services/inbox.js';
+} from '#api/features/subsidies/index.js';
 import { setUpApi } from './support/describedApi.js';
 
 const api = setUpApi();

@@ -1,8 +1,8 @@
 import { mkdirSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import { lockDataDir } from '#api/database/dataDirLock.js';
-import { openStore } from '#api/store.js';
+import { lockDataDir } from '#api/platform/database/dataDirLock.js';
+import { openStore } from '#api/platform/store.js';
 import { httpClient, signIn } from './support/httpClient.js';
 import { eventually, runCommand } from './support/serverProcess.js';
 import { setUpProcesses } from './support/processes.js';

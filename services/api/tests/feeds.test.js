@@ -4,8 +4,8 @@ import {
   runFeedNow,
   setFeed,
   stopFeed,
-} from '#api/feeds/feedSettings.js';
-import { openFeeds } from '#api/feeds/scheduler.js';
+} from '#api/importing/feeds/feedSettings.js';
+import { openFeeds } from '#api/importing/feeds/scheduler.js';
 import { csv, fuelRow, setUpImports } from './support/importing.js';
 import { setUpLoopback } from './support/loopback.js';
 import { setUpProcesses } from './support/processes.js';
@@ -17,7 +17,7 @@ const processes = setUpProcesses();
 
 const priced = won => csv([fuelRow(1, { 휘발유: won })]);
 const fuelFeed = async () =>
-  (await listFeeds(api.db)).find(({ kind }) => kind === 'fuel');
+  (await listFeeds(api.service)).find(({ kind }) => kind === 'fuel');
 const shown = async () => {
   const [{ prices, updatedAt }] = await api.fuelStations();
   return [prices.gasoline, updatedAt.toISOString().slice(0, 10)];

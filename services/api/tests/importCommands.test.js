@@ -1,6 +1,6 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { SAMPLE_MARKER } from '#api/config/settings.js';
+import { SAMPLE_MARKER } from '#api/platform/config/settings.js';
 import { signIn } from './support/httpClient.js';
 import {
   chargerRow,

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import iconv from 'iconv-lite';
-import { parseAsOf } from '#api/importers/asOf.js';
+import { parseAsOf } from '#api/importing/asOf.js';
 import { csv, fuelRow, many, setUpFiles } from './support/importing.js';
 
 const files = setUpFiles();

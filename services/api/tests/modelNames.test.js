@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { createModelMatcher } from '#api/services/modelNames.js';
+import { createModelMatcher } from '#api/features/models/modelNames.js';
 
 const IONIQ_5 = ['아이오닉5 (XA)', '아이오닉5XA)', '아이오닉 5 N(XA N)'];
 const IONIQ_6 = ['아이오닉6(XB)'];

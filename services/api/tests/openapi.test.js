@@ -1,5 +1,6 @@
-import { DRIVER_ROUTES } from '#api/routes/index.js';
-import { saveModelSubsidies, savePlaces } from '#api/ingest/index.js';
+import { DRIVER_ROUTES } from '#api/features/index.js';
+import { savePlaces } from '#api/features/places/index.js';
+import { saveModelSubsidies } from '#api/features/subsidies/index.js';
 import { description, holdToDescription } from './support/described.js';
 import { setUpApi } from './support/describedApi.js';
 import {

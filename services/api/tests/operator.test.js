@@ -1,9 +1,15 @@
 import { execFile } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
-import * as ingest from '#api/ingest/index.js';
+import {
+  saveFuelPositions,
+  saveFuelPrices,
+  saveFuelStations,
+  saveSanctions,
+} from '#api/features/fuel/index.js';
+import { setOperatorPassword } from '#api/features/operator/operators.js';
+import { saveModelSubsidies } from '#api/features/subsidies/index.js';
 import { listen } from '#api/listen.js';
-import { setOperatorPassword } from '#api/services/operators.js';
 import { freshSettings } from './support/freshSettings.js';
 import { httpClient } from './support/httpClient.js';
 import { startTestService } from './support/testService.js';
@@ -61,13 +67,13 @@ beforeAll(async () => {
       brand: 'other',
       brandName: '자가상표',
     }));
-    await ingest.saveFuelStations(trx, stations, options);
-    await ingest.saveFuelPrices(
+    await saveFuelStations(trx, stations, options);
+    await saveFuelPrices(
       trx,
       stations.map(({ id }) => ({ stationId: id, prices: { gasoline: 1600 } })),
       options,
     );
-    await ingest.saveFuelPositions(
+    await saveFuelPositions(
       trx,
       ['A1', 'A2'].map(stationId => ({ stationId, lat: 37.27, lng: 127.43 })),
       options,
@@ -81,7 +87,7 @@ beforeAll(async () => {
       nationalWon: 1,
       localWon: 1,
     };
-    await ingest.saveModelSubsidies(trx, [amount], options);
+    await saveModelSubsidies(trx, [amount], options);
   });
 });
 afterAll(() => api.close());
@@ -429,9 +435,7 @@ describe('stations', () => {
       { name: '가람주유소', address: '경기 이천시' },
       { name: '옛이름주유소', address: '강원 원주시 없는로 9' },
     ];
-    await write((trx, options) =>
-      ingest.saveSanctions(trx, sanctions, options),
-    );
+    await write((trx, options) => saveSanctions(trx, sanctions, options));
     expect(await listed()).toEqual(['A1', 'A2']);
     expect(
       (await operator.get('/operator/overview')).body.unsettledSanctions,

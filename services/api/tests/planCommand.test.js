@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { savePlaces } from '#api/ingest/index.js';
-import { openStore } from '#api/store.js';
+import { savePlaces } from '#api/features/places/index.js';
+import { openStore } from '#api/platform/store.js';
 import { freshSettings } from './support/freshSettings.js';
 import { runCommand, startServerProcess } from './support/serverProcess.js';
 import {

@@ -1,12 +1,10 @@
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { readFileSync, renameSync, writeFileSync } from 'node:fs';
-import {
-  confirmChargers,
-  saveFees,
-  saveFuelPositions,
-  savePlaces,
-} from '#api/ingest/index.js';
-import { WAITING_PER_WORKER } from '#api/planning/workerPool.js';
+import { confirmChargers } from '#api/features/chargers/index.js';
+import { saveFees } from '#api/features/fees/index.js';
+import { saveFuelPositions } from '#api/features/fuel/index.js';
+import { savePlaces } from '#api/features/places/index.js';
+import { WAITING_PER_WORKER } from '#api/features/planning/workerPool.js';
 import { buildGraph, writeGraph } from '#roads';
 import { HOUR_MS } from '#rules';
 import { eventually } from './support/serverProcess.js';

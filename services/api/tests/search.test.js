@@ -7,11 +7,11 @@ import {
   saveFuelPositions,
   saveFuelPrices,
   saveFuelStations,
-  saveModelSubsidies,
-  savePlaces,
-  saveRecalls,
-} from '#api/ingest/index.js';
-import { runImport } from '#api/importers/runImport.js';
+} from '#api/features/fuel/index.js';
+import { savePlaces } from '#api/features/places/index.js';
+import { saveRecalls } from '#api/features/recalls/index.js';
+import { saveModelSubsidies } from '#api/features/subsidies/index.js';
+import { runImport } from '#api/importing/runImport.js';
 import { startTestService } from './support/testService.js';
 
 const PLACES = [

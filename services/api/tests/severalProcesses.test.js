@@ -4,7 +4,7 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
-import { openStore } from '#api/store.js';
+import { openStore } from '#api/platform/store.js';
 import { httpClient, signIn } from './support/httpClient.js';
 import { setUpProcesses } from './support/processes.js';
 import { eventually, runCommand } from './support/serverProcess.js';

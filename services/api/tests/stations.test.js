@@ -1,12 +1,10 @@
 import fc from 'fast-check';
 import { DAY_MS, koreanDate, MINUTE_MS, straightKm } from '#rules';
-import {
-  confirmChargers,
-  saveFees,
-  saveFuelPrices,
-} from '#api/ingest/index.js';
-import { indexStations } from '#api/mirror/stationIndex.js';
-import { MAX_NEARBY, shortlist } from '#api/services/shortlist.js';
+import { confirmChargers } from '#api/features/chargers/index.js';
+import { saveFees } from '#api/features/fees/index.js';
+import { saveFuelPrices } from '#api/features/fuel/index.js';
+import { MAX_NEARBY, shortlist } from '#api/features/stations/shortlist.js';
+import { indexStations } from '#api/features/stations/stationIndex.js';
 import { setUpApi } from './support/describedApi.js';
 import { CENTRE, charger, kmNorth } from './support/smallWorld.js';
 

@@ -3,10 +3,22 @@ import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { workerData } from 'node:worker_threads';
 import { sql } from 'kysely';
-import { SAMPLE_MARKER } from '#api/config/settings.js';
-import { publishInboxItem } from '#api/services/inbox.js';
-import * as ingest from '#api/ingest/index.js';
-import { openStore } from '#api/store.js';
+import { saveChargers } from '#api/features/chargers/index.js';
+import { saveFees } from '#api/features/fees/index.js';
+import {
+  saveFuelPositions,
+  saveFuelStations,
+  saveSanctions,
+} from '#api/features/fuel/index.js';
+import { publishInboxItem } from '#api/features/inbox/index.js';
+import { savePlaces } from '#api/features/places/index.js';
+import { saveRecalls } from '#api/features/recalls/index.js';
+import {
+  saveModelSubsidies,
+  saveSubsidyStatuses,
+} from '#api/features/subsidies/index.js';
+import { SAMPLE_MARKER } from '#api/platform/config/settings.js';
+import { openStore } from '#api/platform/store.js';
 import { buildGraph, writeGraph } from '#roads';
 import { koreanDate } from '#rules';
 import { sampleSettings, stationsFile } from './sampleService.js';
@@ -27,8 +39,8 @@ async function storeFuel(trx, stations, asOf) {
     ...station,
     stationId: station.id,
   }));
-  await ingest.saveFuelStations(trx, stations, { asOf });
-  await ingest.saveFuelPositions(
+  await saveFuelStations(trx, stations, { asOf });
+  await saveFuelPositions(
     trx,
     keyed.map(({ stationId, lat, lng, hasCarWash, hasStore }) => ({
       stationId,
@@ -48,7 +60,7 @@ async function storeFuel(trx, stations, asOf) {
       address,
       violation: '[샘플 Sample] 정량 미달 판매',
     }));
-  await ingest.saveSanctions(trx, sanctions, { asOf });
+  await saveSanctions(trx, sanctions, { asOf });
 }
 
 async function storeChargers(trx, stations, asOf) {
@@ -59,8 +71,8 @@ async function storeChargers(trx, stations, asOf) {
       status: chargerStatus(station, charger.id, STILL_TIME),
     })),
   }));
-  await ingest.saveChargers(trx, withStatuses, { asOf, synced: true });
-  await ingest.saveFees(trx, FEE_RATES, { asOf });
+  await saveChargers(trx, withStatuses, { asOf, synced: true });
+  await saveFees(trx, FEE_RATES, { asOf });
   const usage = stations.map(({ id, hourlyBusy, avgDwellMin }) => ({
     stationId: id,
     busy: hourlyBusy,
@@ -73,9 +85,9 @@ async function storeChargers(trx, stations, asOf) {
 
 async function storeLists(trx, asOf) {
   const year = Number(koreanDate(asOf).slice(0, 4));
-  await ingest.saveModelSubsidies(trx, modelSubsidies(year), { asOf });
-  await ingest.saveSubsidyStatuses(trx, SUBSIDY_INTAKE, { asOf });
-  await ingest.saveRecalls(trx, sampleRecalls(asOf.getTime()), { asOf });
+  await saveModelSubsidies(trx, modelSubsidies(year), { asOf });
+  await saveSubsidyStatuses(trx, SUBSIDY_INTAKE, { asOf });
+  await saveRecalls(trx, sampleRecalls(asOf.getTime()), { asOf });
   for (const item of INBOX_ITEMS) await publishInboxItem(trx, item);
 }
 
@@ -101,7 +113,7 @@ async function buildWorld({ dataDir, key }) {
         pinnedWon: {},
         pinnedStatus: {},
       });
-      await ingest.savePlaces(trx, samplePlaces());
+      await savePlaces(trx, samplePlaces());
       await storeFuel(trx, stations.fuel, asOf);
       await storeChargers(trx, stations.charge, asOf);
       await storeLists(trx, asOf);

@@ -1,7 +1,7 @@
 import { Router } from 'express';
-import { ApiError } from '#api/http/ApiError.js';
-import { jsonBody } from '#api/http/limits.js';
-import { validated } from '#api/http/validated.js';
+import { ApiError } from '#api/platform/http/ApiError.js';
+import { jsonBody } from '#api/platform/http/limits.js';
+import { validated } from '#api/platform/http/validated.js';
 import {
   groupField,
   numberField,

@@ -1,8 +1,8 @@
-import { listen } from '#api/listen.js';
 import {
   generatePassword,
   setOperatorPassword,
-} from '#api/services/operators.js';
+} from '#api/features/operator/index.js';
+import { listen } from '#api/listen.js';
 import { controlRoutes } from './controls.js';
 import { openSampleService } from './sampleService.js';
 

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { readSettings } from '#api/config/settings.js';
+import { readSettings } from '#api/platform/config/settings.js';
 import { openService } from '#api/service.js';
 import { startSimulatedFeed } from './simulatedFeed.js';
 import { freshWorldFolder, lastingWorldFolder } from './worldFolders.js';

@@ -1,13 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { ApiError } from '#api/http/ApiError.js';
-import { publishInboxItem } from '#api/services/inbox.js';
-import {
-  saveChargerStatuses,
-  saveFuelPrices,
-  saveRecalls,
-  saveSanctions,
-  saveSubsidyStatuses,
-} from '#api/ingest/index.js';
+import { saveChargerStatuses } from '#api/features/chargers/index.js';
+import { saveFuelPrices, saveSanctions } from '#api/features/fuel/index.js';
+import { publishInboxItem } from '#api/features/inbox/index.js';
+import { saveRecalls } from '#api/features/recalls/index.js';
+import { saveSubsidyStatuses } from '#api/features/subsidies/index.js';
+import { ApiError } from '#api/platform/http/ApiError.js';
 import {
   choiceField,
   FUEL_TYPES,

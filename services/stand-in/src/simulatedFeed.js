@@ -1,8 +1,8 @@
 import {
   confirmChargers,
   saveChargerStatuses,
-  saveFuelPrices,
-} from '#api/ingest/index.js';
+} from '#api/features/chargers/index.js';
+import { saveFuelPrices } from '#api/features/fuel/index.js';
 import { DAY_MS, HOUR_MS, koreanDate, MINUTE_MS, TREND_DAYS } from '#rules';
 import { chargerStatus, dailyPrices } from './world/simulation.js';
 import { readWorldState, writeWorldState } from './worldState.js';

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { recordChange } from '#api/changes/recordChange.js';
+import { recordChange } from '#api/platform/changes/recordChange.js';
 
 // A reset keeps these, so that tokens stay good and every process goes on reading changes.
 const KEPT_TABLES = [

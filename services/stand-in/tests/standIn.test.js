@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { jest } from '@jest/globals';
-import { readSettings } from '#api/config/settings.js';
+import { readSettings } from '#api/platform/config/settings.js';
 import { DAY_MS, HOUR_MS, koreanDate } from '#rules';
 import { startStandIn } from '#stand-in/launch.js';
 import { httpClient, signIn } from '../../api/tests/support/httpClient.js';

@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
-import { setOperatorPassword } from '../../../../services/api/src/services/operators.js';
+import { setOperatorPassword } from '../../../../services/api/src/features/operator/operators.js';
 import { startTestService } from '../../../../services/api/tests/support/testService.js';
 import { launchChromium } from '../../../tests/support/chromium.js';
 import { en } from '../../src/i18n/en.js';

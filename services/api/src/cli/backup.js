@@ -1,8 +1,8 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { readSettings } from '../config/settings.js';
-import { clusterIn } from '../database/embeddedPool.js';
-import { backUp } from '../services/backups.js';
+import { backUp } from '../platform/backups.js';
+import { readSettings } from '../platform/config/settings.js';
+import { clusterIn } from '../platform/database/embeddedPool.js';
 import { onServerOrStore } from './onServerOrStore.js';
 
 async function backUpEmbedded(settings, folder) {

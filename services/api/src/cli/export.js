@@ -1,5 +1,5 @@
 import { writeFile } from 'node:fs/promises';
-import { exportCsv } from '../importers/exports.js';
+import { exportCsv } from '../features/operator/index.js';
 import { onServerOrStore } from './onServerOrStore.js';
 
 export async function run(what, file) {

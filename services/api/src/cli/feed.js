@@ -1,12 +1,13 @@
 import path from 'node:path';
 import { text } from 'node:stream/consumers';
+import { DECLARED } from '../features/index.js';
 import {
   isUrl,
   listFeeds,
   runFeedNow,
   setFeed,
   stopFeed,
-} from '../feeds/feedSettings.js';
+} from '../importing/feeds/feedSettings.js';
 import { koreanClock } from './koreanClock.js';
 import { onServerOrStore } from './onServerOrStore.js';
 
@@ -37,10 +38,11 @@ async function changeAndShow({ method, kind, suffix = '', change, input }) {
       });
       return (await response.json()).feeds;
     },
-    async onStore(store) {
+    async onStore(opened) {
+      const store = { ...opened, ...DECLARED };
       await change?.(store, kind, input);
       if (change) console.log('Feeds run while "evfuel serve" does.');
-      return listFeeds(store.db);
+      return listFeeds(store);
     },
   });
   const shown = feeds.filter(feed => !kind || feed.kind === kind);

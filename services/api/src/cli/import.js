@@ -2,9 +2,10 @@ import { openAsBlob } from 'node:fs';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { Readable } from 'node:stream';
-import { readSettings } from '../config/settings.js';
-import { grouped } from '../importers/report.js';
-import { checkFiles, checkImport, runImport } from '../importers/runImport.js';
+import { DECLARED } from '../features/index.js';
+import { grouped } from '../importing/report.js';
+import { checkFiles, checkImport, runImport } from '../importing/runImport.js';
+import { readSettings } from '../platform/config/settings.js';
 import { koreanClock } from './koreanClock.js';
 import { onServerOrStore } from './onServerOrStore.js';
 
@@ -58,7 +59,7 @@ export async function run(kind, paths, { asOf, replace, json }) {
     path: path.resolve(given),
     name: path.basename(given),
   }));
-  checkImport(readSettings(), kind, { asOf });
+  checkImport({ settings: readSettings(), ...DECLARED }, kind, { asOf });
   await checkFiles(files);
 
   const onProgress = step =>
@@ -66,7 +67,8 @@ export async function run(kind, paths, { asOf, replace, json }) {
   const options = { asOf, replace, onProgress };
   const report = await onServerOrStore({
     onServer: call => upload(call, kind, files, options),
-    onStore: store => runImport(store, kind, files, options),
+    onStore: store =>
+      runImport({ ...store, ...DECLARED }, kind, files, options),
   });
   onProgress('Done');
   console.log(

@@ -1,5 +1,5 @@
-import { readSettings } from '../config/settings.js';
-import { findRunningServer } from '../runningServer.js';
+import { readSettings } from '../platform/config/settings.js';
+import { findRunningServer } from '../platform/runningServer.js';
 
 async function callServer(
   { url, token },
@@ -25,7 +25,7 @@ export async function onServerOrStore({ onServer, onStore }) {
   const server = findRunningServer(settings);
   if (server) return onServer((...request) => callServer(server, ...request));
 
-  const { openStore } = await import('../store.js');
+  const { openStore } = await import('../platform/store.js');
   const store = await openStore(settings);
   try {
     return await onStore(store);

@@ -1,14 +1,14 @@
 import { text } from 'node:stream/consumers';
 import { operatorAccountSchema } from '#rules';
-import { readSettings } from '../config/settings.js';
-import { validated } from '../http/validated.js';
-import { findRunningServer } from '../runningServer.js';
 import {
   generatePassword,
   removeOperator,
   setOperatorPassword,
-} from '../services/operators.js';
-import { openStore } from '../store.js';
+} from '../features/operator/index.js';
+import { readSettings } from '../platform/config/settings.js';
+import { validated } from '../platform/http/validated.js';
+import { findRunningServer } from '../platform/runningServer.js';
+import { openStore } from '../platform/store.js';
 
 async function askServer({ url, token }, { name, password }, remove) {
   const response = await fetch(

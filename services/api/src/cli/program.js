@@ -1,6 +1,5 @@
 import { readFileSync } from 'node:fs';
 import { Command } from 'commander';
-import { KINDS } from '../importers/kinds.js';
 
 const { version, description } = JSON.parse(
   readFileSync(new URL('../../../../package.json', import.meta.url), 'utf8'),
@@ -11,6 +10,11 @@ const lazily =
   load =>
   async (...args) =>
     (await load()).run(...args);
+
+// The features take a while to load, and only the help of `import` names their kinds.
+const importKinds = process.argv.includes('import')
+  ? (await import('../features/index.js')).DECLARED.importKinds
+  : {};
 
 export const program = new Command('evfuel')
   .description(description)
@@ -46,7 +50,7 @@ program
 program
   .command('import')
   .description("import publishers' files, all or nothing")
-  .argument('<kind>', Object.keys(KINDS).join(', '))
+  .argument('<kind>', Object.keys(importKinds).join(', '))
   .argument('<file...>')
   .option(
     '--as-of <time>',

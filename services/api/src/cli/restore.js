@@ -1,6 +1,6 @@
 import path from 'node:path';
-import { readSettings } from '../config/settings.js';
-import { restore } from '../services/backups.js';
+import { restore } from '../platform/backups.js';
+import { readSettings } from '../platform/config/settings.js';
 
 export async function run(folder) {
   await restore(readSettings(), path.resolve(folder));

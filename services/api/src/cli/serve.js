@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { setFlagsFromString } from 'node:v8';
-import { readSettings } from '../config/settings.js';
 import { listen } from '../listen.js';
+import { readSettings } from '../platform/config/settings.js';
 import { openService } from '../service.js';
 
 export async function run() {

@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { parse } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
-import { runImport } from '#api/importers/runImport.js';
+import { runImport } from '#api/importing/runImport.js';
 import { DAY_MS, dayChangeWon, koreanDate, straightKm } from '#rules';
 import { startTestService } from '../support/testService.js';
 

@@ -1,7 +1,7 @@
 import { copyFileSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { straightKm } from '#rules';
-import { runImport } from '#api/importers/runImport.js';
+import { runImport } from '#api/importing/runImport.js';
 import { startTestService } from '../support/testService.js';
 
 const { REAL_DATA_DIR, REAL_GRAPH_FILE } = process.env;

@@ -10,9 +10,9 @@ import {
 import os from 'node:os';
 import path from 'node:path';
 import pg from 'pg';
-import { readSettings } from '#api/config/settings.js';
-import { readMigrations } from '#api/database/migrate.js';
-import { openStore } from '#api/store.js';
+import { readSettings } from '#api/platform/config/settings.js';
+import { readMigrations } from '#api/platform/database/migrate.js';
+import { openStore } from '#api/platform/store.js';
 
 const PGLITE_PACKAGE = new URL(
   '../../../../node_modules/@electric-sql/pglite/package.json',

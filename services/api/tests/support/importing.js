@@ -3,10 +3,10 @@ import os from 'node:os';
 import path from 'node:path';
 import { stringify } from 'csv-stringify/sync';
 import { sql } from 'kysely';
-import { recordChange } from '#api/changes/recordChange.js';
-import { KINDS } from '#api/importers/kinds.js';
-import { job } from '#api/importers/readJob.js';
-import { runImport } from '#api/importers/runImport.js';
+import { DECLARED } from '#api/features/index.js';
+import { job } from '#api/importing/readJob.js';
+import { runImport } from '#api/importing/runImport.js';
+import { recordChange } from '#api/platform/changes/recordChange.js';
 import { startTestService } from './testService.js';
 
 const IMPORTED_TABLES = `fuel_stations, fuel_prices, fuel_price_months, fuel_positions,
@@ -82,7 +82,15 @@ export function setUpFiles() {
     return { path: path.join(folder, name), name };
   };
   const read = (kind, content, { asOf = '2025-03-02T00:00:00.000Z' } = {}) =>
-    job({ kind, files: [content].flat().map(write), asOf }, () => {});
+    job(
+      {
+        kind,
+        reader: String(DECLARED.importKinds[kind].reader),
+        files: [content].flat().map(write),
+        asOf,
+      },
+      () => {},
+    );
   return { folder, write, read };
 }
 
@@ -124,7 +132,7 @@ export function setUpImports(options) {
     { asOf = new Date().toISOString(), ...given } = {},
   ) => {
     const { report, ...data } = await api.read(kind, content, { asOf });
-    const { save } = await KINDS[kind].saver();
+    const { save } = DECLARED.importKinds[kind];
     await api.service.changes.commit(trx =>
       save(trx, data, { ...given, asOf: report.asOf ?? asOf, report }),
     );

@@ -2,12 +2,14 @@
 import { buildGraph, writeGraph } from '#roads';
 import { KM_PER_DEGREE } from '#rules';
 import {
-  saveChargers,
   saveChargerStatuses,
+  saveChargers,
+} from '#api/features/chargers/index.js';
+import {
   saveFuelPositions,
   saveFuelPrices,
   saveFuelStations,
-} from '#api/ingest/index.js';
+} from '#api/features/fuel/index.js';
 
 export const CENTRE = { lat: 37.5663, lng: 126.9779 };
 

@@ -1,5 +1,5 @@
 import { existsSync, readdirSync } from 'node:fs';
-import { findRunningServer } from '../../runningServer.js';
+import { findRunningServer } from '../../platform/runningServer.js';
 
 async function serverBackend(url) {
   const headers = { 'Content-Type': 'application/json' };

@@ -1,5 +1,5 @@
 import { hasFastConnector, planRequestSchema } from '#rules';
-import { validated } from '../../http/validated.js';
+import { validated } from '../../platform/http/validated.js';
 
 const DEFAULT_CONNECTORS = ['dcCombo', 'acSlow'];
 const POSITION = /^\s*(-?\d+(?:\.\d+)?)\s*,\s*(-?\d+(?:\.\d+)?)\s*$/;

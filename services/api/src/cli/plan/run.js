@@ -1,4 +1,4 @@
-import { readSettings } from '../../config/settings.js';
+import { readSettings } from '../../platform/config/settings.js';
 import { openBackend } from './backends.js';
 import { planText } from './planText.js';
 import { readPosition, requestFrom } from './request.js';

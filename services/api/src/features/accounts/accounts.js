@@ -1,0 +1,90 @@
+import { ApiError } from '../../platform/http/ApiError.js';
+import { signInRequired } from '../../platform/http/guards.js';
+import { hashPassword, passwordMatches } from '../../platform/passwords.js';
+import {
+  claimUser,
+  deleteSubscriptions,
+  deleteUser,
+  findUser,
+  setCredentials,
+} from './repository.js';
+import { revoke } from './sessions.js';
+
+const UNIQUE_VIOLATION = '23505';
+
+/** Runs `write(trx, user)` as one transaction on a user's own data. */
+export const writeAsUser = (db, userId, write) =>
+  db.transaction().execute(async trx => {
+    const user = await claimUser(trx, userId);
+    if (!user) throw signInRequired();
+    return write(trx, user);
+  });
+
+export function startSession(
+  { sessions, settings },
+  { email = null, ...ids } = {},
+) {
+  const { token, userId } = sessions.issue(ids);
+  return { token, user: { id: userId, email }, sample: settings.sample };
+}
+
+export async function signIn(service, { email, password }) {
+  const user = await findUser(service.db, 'email', email);
+  if (!(await passwordMatches(password, user?.passwordHash)))
+    throw new ApiError(401, 'wrongCredentials', {
+      en: 'The email or password is wrong.',
+      ko: '이메일 또는 비밀번호가 올바르지 않습니다.',
+    });
+  return startSession(service, { userId: user.id, email });
+}
+
+/** The guest becomes the account, in the same session. Repeating it after a lost reply is harmless. */
+export async function createAccount(service, session, { email, password }) {
+  const passwordHash = await hashPassword(password);
+  const hadOne = await writeAsUser(
+    service.db,
+    session.userId,
+    async (trx, user) => {
+      if (!user.email)
+        await setCredentials(trx, user.id, { email, passwordHash });
+      return Boolean(user.email);
+    },
+  ).catch(error => {
+    if (error.code !== UNIQUE_VIOLATION) throw error;
+    const wording = {
+      en: 'An account with this email exists. Sign in to it.',
+      ko: '이미 가입된 이메일입니다. 로그인하세요.',
+    };
+    throw new ApiError(409, 'emailTaken', wording, { field: 'email' });
+  });
+
+  if (hadOne) {
+    const user = await findUser(service.db, 'id', session.userId);
+    const isRepeat =
+      user?.email === email &&
+      (await passwordMatches(password, user.passwordHash));
+    if (!isRepeat)
+      throw new ApiError(409, 'hasAccount', {
+        en: 'You are already signed in to an account.',
+        ko: '이미 계정에 로그인되어 있습니다.',
+      });
+  }
+  return startSession(service, { ...session, email });
+}
+
+async function erase(trx, userId) {
+  await revoke(trx, { userId });
+  await deleteUser(trx, userId);
+}
+
+export const deleteAccount = ({ changes }, { userId }) =>
+  changes.commit(trx => erase(trx, userId));
+
+/** A guest who signs out can never return, so their data goes too. */
+export const signOut = ({ changes }, session) =>
+  changes.commit(async trx => {
+    const user = await claimUser(trx, session.userId);
+    if (!user?.email) return erase(trx, session.userId);
+    await deleteSubscriptions(trx, session);
+    await revoke(trx, session);
+  });

@@ -1,0 +1,11 @@
+import { accountRoutes, signInRoutes } from './routes.js';
+import { openSessions } from './sessions.js';
+
+export { writeAsUser } from './accounts.js';
+export { deleteSubscriptions } from './repository.js';
+
+export const accountsFeature = {
+  parts: { sessions: openSessions },
+  selfGuardedRoutes: [signInRoutes],
+  routes: [accountRoutes],
+};

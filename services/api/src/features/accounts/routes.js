@@ -1,0 +1,62 @@
+import { Router } from 'express';
+import { accountSchema, MINUTE_MS } from '#rules';
+import { addressOf, jsonBody, limitCalls } from '../../platform/http/limits.js';
+import { validated } from '../../platform/http/validated.js';
+import {
+  createAccount,
+  deleteAccount,
+  signIn,
+  signOut,
+  startSession,
+} from './accounts.js';
+
+const asksForGuest = ({ body }) =>
+  body?.email === undefined && body?.password === undefined;
+
+/** Hashing a password takes a core a quarter of a second. */
+const limitPasswordWork = () => limitCalls({ limit: 120, skip: asksForGuest });
+
+const limitWrongPasswords = () =>
+  limitCalls({
+    limit: 10,
+    windowMs: 15 * MINUTE_MS,
+    keyGenerator: request =>
+      `${addressOf(request)} ${validated(accountSchema, request.body).email}`,
+    skip: asksForGuest,
+    skipSuccessfulRequests: true,
+  });
+
+export const signInRoutes = service =>
+  Router().post(
+    '/auth/session',
+    jsonBody,
+    limitWrongPasswords(),
+    limitPasswordWork(),
+    async (request, response) => {
+      response.json(
+        asksForGuest(request)
+          ? startSession(service)
+          : await signIn(service, validated(accountSchema, request.body)),
+      );
+    },
+  );
+
+export const accountRoutes = service =>
+  Router()
+    .post(
+      '/auth/account',
+      limitPasswordWork(),
+      async ({ session, body }, response) => {
+        response.json(
+          await createAccount(service, session, validated(accountSchema, body)),
+        );
+      },
+    )
+    .delete('/auth/account', async ({ session }, response) => {
+      await deleteAccount(service, session);
+      response.status(204).end();
+    })
+    .delete('/auth/session', async ({ session }, response) => {
+      await signOut(service, session);
+      response.status(204).end();
+    });

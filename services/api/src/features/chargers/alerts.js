@@ -1,0 +1,53 @@
+import { sql } from 'kysely';
+import { countChargers, STATUS_LIFETIME_MS } from '#rules';
+import { inBatches, rowsAsTable } from '../../platform/database/bulk.js';
+import { IS_STILL_FAVORITE } from '../favorites/index.js';
+
+const TALLY = { stationId: 'text', freed: 'text[]', taken: 'text[]' };
+
+/** The chargers that became and that ceased to be available, at each station where some became so. */
+function tallyByStation(moves) {
+  const tallies = new Map();
+  for (const { stationId, chargerId, from, to } of moves) {
+    if ((from === 'available') === (to === 'available')) continue;
+    if (!tallies.has(stationId))
+      tallies.set(stationId, { stationId, freed: [], taken: [] });
+    const { freed, taken } = tallies.get(stationId);
+    (to === 'available' ? freed : taken).push(chargerId);
+  }
+  return [...tallies.values()].filter(({ freed }) => freed.length > 0);
+}
+
+/** Alerts where a station had no public charger free and now has one. The moves are already saved. */
+export async function alertFreeSlots(trx, { moves }) {
+  const freshSince = new Date(Date.now() - STATUS_LIFETIME_MS);
+  for (const batch of inBatches(tallyByStation(moves)))
+    await sql`
+      INSERT INTO alerts (user_id, type, target_id, data)
+      SELECT f.user_id, 'freeSlot', tally.station_id,
+        jsonb_build_object('stationName', station.name, 'available', free.now)
+      FROM ${rowsAsTable(batch, TALLY, 'tally')}
+      JOIN favorites f ON f.station_id = tally.station_id AND f.notify_free_slot
+      JOIN charge_stations station ON station.id = tally.station_id
+      CROSS JOIN LATERAL (
+        SELECT count(*) FILTER (WHERE is_free) AS now,
+          count(*) FILTER (WHERE id = ANY (taken) OR (is_free AND id <> ALL (freed))) AS before
+        FROM (
+          SELECT c.id, c.status = 'available'
+            AND greatest(c.status_at, CASE WHEN c.synced THEN sync.confirmed_at END) >= ${freshSince} AS is_free
+          FROM chargers c, charger_sync sync
+          WHERE c.station_id = tally.station_id AND NOT c.restricted AND NOT c.removed
+        ) charger
+      ) free
+      WHERE free.before = 0 AND free.now > 0`.execute(trx);
+}
+
+export const chargerAlerts = {
+  freeSlot: {
+    raisedBy: 'chargerStatuses',
+    stands: IS_STILL_FAVORITE,
+    holds: (mirror, { targetId }) =>
+      countChargers(mirror.charge.get(targetId)?.chargers ?? [], {}, Date.now())
+        .available > 0,
+  },
+};

@@ -1,0 +1,180 @@
+import { sql } from 'kysely';
+import { chargerSpeed, isoTime } from '#rules';
+import { findDepartures } from '../../importing/delisting.js';
+import { recordChange } from '../../platform/changes/recordChange.js';
+import { batchesOf, given, takeNew } from '../../platform/database/batches.js';
+import {
+  jsonRows,
+  oneAhead,
+  selectAsJson,
+} from '../../platform/database/bulk.js';
+import { CONFIRMED_AT, MOVE_KEYS, recordStatusMoves } from './statuses.js';
+import { countSessions } from './usage.js';
+
+const STATIONS_PER_BATCH = 1000;
+
+const STATION_TYPES = {
+  id: 'text',
+  name: 'text',
+  address: 'text',
+  operator: 'text',
+  operatorName: 'text',
+  stationType: 'text',
+  isHighway: 'boolean',
+  parkingFee: 'text',
+  hoursText: 'text',
+  lat: 'float8',
+  lng: 'float8',
+};
+
+const CHARGER_TYPES = {
+  stationId: 'text',
+  id: 'text',
+  speed: 'text',
+  kw: 'real',
+  connectors: 'text',
+  restricted: 'boolean',
+  removed: 'boolean',
+  status: 'text',
+  endedAt: 'timestamptz',
+  sessionMinutes: 'real',
+};
+
+const chargerRows = stations =>
+  stations.flatMap(station =>
+    station.chargers.map(charger => ({
+      stationId: station.id,
+      id: charger.id,
+      speed: charger.speed ?? chargerSpeed(charger),
+      kw: charger.kw,
+      connectors: charger.connectors.join(),
+      restricted: charger.restricted ?? false,
+      removed: charger.removed ?? false,
+      status: charger.status,
+      endedAt: charger.endedAt,
+      sessionMinutes: charger.sessionMinutes,
+    })),
+  );
+
+/** Each batch as the two tables that its statements read. */
+function* tablesOf(rows) {
+  for (const batch of batchesOf(rows, ({ id }) => id, STATIONS_PER_BATCH))
+    yield {
+      stations: given(
+        batch.map(row => ({ ...row, hoursText: row.hoursText ?? '' })),
+        STATION_TYPES,
+      ),
+      chargers: given(chargerRows(batch), CHARGER_TYPES),
+    };
+}
+
+const saveStations = (trx, stations, asOf) =>
+  sql`
+    insert into charge_stations as old
+    select *, ${asOf}::timestamptz from ${stations}
+    on conflict (id) do update set
+      ${takeNew(['name', 'address', 'operator', 'operator_name', 'station_type', 'is_highway'])},
+      ${takeNew(['parking_fee', 'hours_text', 'lat', 'lng', 'described_at'])}
+    where excluded.described_at >= old.described_at
+  `.execute(trx);
+
+/** Returns the chargers whose status moved, and those that a newer list had described. */
+function saveChargerRows(trx, chargers, asOf, synced) {
+  const at = sql`${asOf}::timestamptz`;
+  const noted = sql`(
+    select station_id, id as charger_id, was as "from", status as "to", outdated
+    from compared where outdated or (was <> status and not status_outdated and not removed)
+  ) move`;
+  // An upsert would look each charger up a second time, and lock its row before writing it.
+  return sql`
+    with compared as (
+      select given.*, old.ctid as place, old.status as was, old.session_ended_at as counted_until,
+        coalesce(old.described_at > ${at}, false) as outdated,
+        coalesce(${CONFIRMED_AT} > ${at}, false) as status_outdated
+      from ${chargers}
+      left join chargers old on (old.station_id, old.id) = (given.station_id, given.id)
+    ), fresh as not materialized (
+      select * from compared where not outdated
+    ), added as (
+      insert into chargers
+      select station_id, id, speed, kw, connectors, restricted, removed, ${at},
+        status, ${at}, ${synced}::boolean, ended_at
+      from fresh where place is null
+    ), updated as (
+      update chargers set
+        (speed, kw, connectors, restricted, removed, described_at) =
+          (fresh.speed, fresh.kw, fresh.connectors, fresh.restricted, fresh.removed, ${at}),
+        status = case when status_outdated then was else fresh.status end,
+        status_at = case when status_outdated then status_at else ${at} end,
+        synced = synced or ${synced}::boolean,
+        session_ended_at = greatest(ended_at, counted_until)
+      from fresh where chargers.ctid = place
+    ), counted as (${countSessions('fresh')})
+    ${selectAsJson(MOVE_KEYS, noted)}
+  `
+    .execute(trx)
+    .then(jsonRows);
+}
+
+async function removeDeparted(trx, { spared, ...listing }) {
+  const live = sql`not removed and station_id <> all (${spared}::text[])`;
+  const { departed, gone, kept } = await findDepartures(trx, {
+    ...listing,
+    list: 'chargers',
+    members: sql`
+      select operator as part, chargers.described_at as seen_at
+      from chargers join charge_stations station on station.id = station_id where ${live}
+    `,
+  });
+  if (gone)
+    await sql`
+      update chargers set removed = true, described_at = given.listed_at
+      from charge_stations station
+      join ${given(departed, { part: 'text', listedAt: 'timestamptz' })} on given.part = station.operator
+      where station.id = station_id and ${live} and chargers.described_at < given.listed_at
+    `.execute(trx);
+  return { gone, kept };
+}
+
+// The sync may have missed changes to whatever its own list lacks, so it stops vouching for those.
+const unsyncUnlisted = (trx, asOf) =>
+  sql`
+    update chargers old set synced = false, status_at = ${CONFIRMED_AT}
+    where synced and not removed and described_at < ${asOf}
+  `.execute(trx);
+
+/**
+ * Saves ChargeStations, each with `chargers: [{ id, kw, connectors, status }]` that may also carry
+ * `speed`, `restricted`, `removed` and their last session (`endedAt`, `sessionMinutes`).
+ *
+ * `synced` rows are the sync's own full list, for confirmChargers to vouch for. `operators` are
+ * those that the rows cover as a full list: chargers missing from it then leave, as findDepartures
+ * decides, unless their station is `spared`.
+ */
+export async function saveChargers(trx, rows, options) {
+  const { synced = false, operators, whole, replace, spared = [] } = options;
+  const asOf = isoTime(options.asOf);
+  let outdated = 0;
+  for await (const { stations, chargers } of oneAhead(tablesOf(rows))) {
+    const noted = await saveChargerRows(trx, chargers, asOf, synced);
+    await saveStations(trx, stations, asOf);
+    const moves = noted.filter(row => !row.outdated);
+    outdated += noted.length - moves.length;
+    await recordStatusMoves(
+      trx,
+      moves.map(move => ({ ...move, statusAt: asOf })),
+    );
+  }
+  const departures = operators
+    ? await removeDeparted(trx, {
+        parts: operators,
+        asOf,
+        whole,
+        replace,
+        spared,
+      })
+    : { gone: 0, kept: 0 };
+  if (synced) await unsyncUnlisted(trx, asOf);
+  await recordChange(trx, { type: 'reload', what: 'chargers' });
+  return { outdated, ...departures };
+}

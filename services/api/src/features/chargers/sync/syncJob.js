@@ -1,0 +1,91 @@
+// Runs in the reader process: it fetches and parses, and leaves saving to the server.
+import { CHARGER_SYNC, MINUTE_MS } from '#rules';
+import { ImportError } from '../../../importing/ImportError.js';
+import { emptyReport } from '../../../importing/report.js';
+import { takeItems } from '../chargerReply.js';
+import { createChargerRows } from '../chargerRows.js';
+import { openChargerService } from './chargerService.js';
+import { periodSince } from './syncPlan.js';
+
+/** A full list can take longer than a delta looks back, so deltas are fetched between its pages. */
+const CATCH_UP_EVERY_MS = 4 * MINUTE_MS;
+const FEW_ROWS = 3;
+
+/**
+ * Takes every page. `complete` is false if rows may have been missed: when one leaves a list that
+ * is being paged, the later ones move up, and one slips between two pages.
+ */
+async function takePages(pages, format, context, betweenPages) {
+  const counts = { pages: 0, rows: 0, total: 0, complete: true };
+  for await (const { name, items, totalCount = 0 } of pages) {
+    takeItems({ name, isPage: true }, items, format, context);
+    if (totalCount < counts.total) counts.complete = false;
+    counts.pages += 1;
+    counts.rows += items.length;
+    counts.total = totalCount;
+    await betweenPages?.();
+  }
+  return {
+    ...counts,
+    complete: counts.complete && counts.rows >= counts.total,
+  };
+}
+
+/** Fetches the changes since `confirmedAt`, or the full list when that is not given. */
+export async function job(input, emit) {
+  const { connection, catchUpEveryMs = CATCH_UP_EVERY_MS } = input;
+  const service = openChargerService(connection, () => emit('call'));
+  const rows = createChargerRows();
+  const context = { report: emptyReport(CHARGER_SYNC), progress() {} };
+  const startedAt = Date.now();
+  const found = { startedAt, confirmedAt: input.confirmedAt ?? startedAt };
+
+  async function catchUp() {
+    const askedAt = Date.now();
+    const period = periodSince(found.confirmedAt, askedAt);
+    if (!period) return;
+    const delta = await takePages(
+      service.pages('getChargerStatus', { period }),
+      rows.status,
+      context,
+    );
+    found.deltaPages = delta.pages;
+    found.statusesAt = askedAt;
+    if (delta.complete) found.confirmedAt = askedAt;
+  }
+
+  if (input.confirmedAt) await catchUp();
+  else {
+    const list = await takePages(
+      service.pages('getChargerInfo'),
+      rows.info,
+      context,
+      () =>
+        Date.now() - (found.statusesAt ?? startedAt) >= catchUpEveryMs &&
+        catchUp(),
+    );
+    if (!list.rows) throw new ImportError('getChargerInfo lists no chargers.');
+    // Later pages may be newer than those deltas; one more leaves the newest word last.
+    if (found.statusesAt) await catchUp();
+    Object.assign(found, { listPages: list.pages, whole: list.complete });
+  }
+
+  const data = rows.collected();
+  const [commonest] = context.report.skipped.toSorted(
+    (a, b) => b.count - a.count,
+  );
+  // A changed format must not pass for a quiet feed whose statuses are all confirmed.
+  if (
+    commonest?.count >
+    Math.max(FEW_ROWS, data.chargerCount + data.statuses.length)
+  )
+    throw new ImportError(
+      `Most of the service's rows cannot be read: ${commonest.reason}.`,
+    );
+  return {
+    ...data,
+    operators: found.whole ? data.operators : [],
+    found: { ...found, pageRows: service.pageRows() },
+    report: context.report,
+  };
+}

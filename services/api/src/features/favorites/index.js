@@ -1,0 +1,11 @@
+import { sql } from 'kysely';
+import { favoriteRoutes } from './routes.js';
+
+export { IS_STILL_FAVORITE } from './repository.js';
+
+export const favoritesFeature = {
+  routes: [favoriteRoutes],
+  pruning: [
+    sql`DELETE FROM favorite_edits WHERE created_at < now() - interval '90 days'`,
+  ],
+};

@@ -1,0 +1,33 @@
+import { mustExist } from '../../platform/database/mustExist.js';
+import { PAGE_SIZE, paged, wordsOf } from '../../platform/database/paging.js';
+import { saveFuelPositions } from './positions.js';
+
+// From memory: the database takes half a second to place every station, and this is searched while typing.
+export function listFuelStations(_db, { page, q, all }, { fuel }) {
+  const words = wordsOf(q);
+  const found = [...fuel.unplaced, ...(all ? fuel.stations : [])]
+    .filter(({ id, name, address }) => {
+      const text = `${id} ${name} ${address}`.toLowerCase();
+      return words.every(word => text.includes(word));
+    })
+    .sort((a, b) => (a.id < b.id ? -1 : 1));
+  return paged(found.length, page, first =>
+    found
+      .slice(first, first + PAGE_SIZE)
+      .map(({ id, name, brandName, address, lat, lng }) => ({
+        id,
+        name,
+        brandName,
+        address,
+        lat,
+        lng,
+      })),
+  );
+}
+
+export async function placeStation(trx, stationId, position) {
+  await mustExist(trx, 'fuelStations', stationId);
+  await saveFuelPositions(trx, [{ stationId, ...position }], {
+    asOf: new Date(),
+  });
+}

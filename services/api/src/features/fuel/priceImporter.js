@@ -1,0 +1,44 @@
+import { partHasShrunk } from '../../importing/delisting.js';
+import { ImportError } from '../../importing/ImportError.js';
+import { grouped, noteOutcome } from '../../importing/report.js';
+import { fuelCoverage, noteCoverage } from './coverage.js';
+import { saveFuelPrices } from './prices.js';
+import { saveFuelStations } from './stations.js';
+
+/** A price of 0 means not sold, so a file with an emptied column would take that fuel off the map. */
+function refuseWipe(before, after, gone) {
+  for (const { fuelType, stations: total } of before) {
+    const left = after.find(fuel => fuel.fuelType === fuelType)?.stations ?? 0;
+    const missing = total - left - gone;
+    if (partHasShrunk({ total, missing }))
+      throw new ImportError(
+        `The ${fuelType} price is 0 or blank for ${grouped(missing)} of the ${grouped(total)} stations that sell it. If they have really stopped, import again with --replace.`,
+      );
+  }
+}
+
+export async function importFuel(trx, data, options) {
+  const { fuelStations, lpgStations, prices, listings, unread } = data;
+  const { asOf, replace, report } = options;
+  for (const stations of [fuelStations, lpgStations])
+    if (stations.length) await saveFuelStations(trx, stations, { asOf });
+  if (!prices.length) {
+    // The feed's age is that of its prices.
+    report.leavesAge = true;
+    return;
+  }
+
+  const before = await fuelCoverage(trx);
+  const spared = [...unread];
+  const outcome = await saveFuelPrices(trx, prices, {
+    asOf,
+    listings,
+    replace,
+    spared,
+  });
+  report.counts['prices changed'] = outcome.moved;
+  noteOutcome(report, 'stations', outcome);
+  const after = await fuelCoverage(trx);
+  if (!replace) refuseWipe(before, after, outcome.gone);
+  noteCoverage(report, after);
+}

@@ -1,0 +1,79 @@
+import { sql } from 'kysely';
+import { isoTime } from '#rules';
+import { recordChange } from '../../platform/changes/recordChange.js';
+import { batchesOf, given, takeNew } from '../../platform/database/batches.js';
+import { oneAhead } from '../../platform/database/bulk.js';
+import { addressKey, nameKey } from './matchKeys.js';
+import { matchSanctions } from './sanctions.js';
+
+const DESCRIPTION_TYPES = {
+  id: 'text',
+  name: 'text',
+  brand: 'text',
+  brandName: 'text',
+  address: 'text',
+  district: 'text',
+  addressKey: 'text',
+  nameKey: 'text',
+  isSelf: 'boolean',
+  isHighway: 'boolean',
+  describedBy: 'text',
+  describedAt: 'timestamptz',
+};
+
+const describe = (station, asOf) => ({
+  ...station,
+  district: station.district ?? '',
+  isHighway: station.isHighway ?? false,
+  // Twin rest areas often share an address, while they are an hour apart by road.
+  addressKey: station.isHighway ? null : addressKey(station.address),
+  nameKey: nameKey(station.name, station.address),
+  describedBy: station.list ?? 'fuel',
+  describedAt: isoTime(station.at ?? asOf),
+});
+
+function* describedBatches(rows, asOf) {
+  for (const batch of batchesOf(rows, ({ id }) => id, 2000))
+    yield batch.map(station => describe(station, asOf));
+}
+
+// The fuel list describes a site that is in both lists, unless it has stopped listing it.
+const saveDescriptions = (trx, stations) =>
+  sql`
+    insert into fuel_stations as old (
+      id, name, brand, brand_name, address, district, address_key, name_key, is_self, is_highway,
+      described_by, described_at
+    )
+    select * from ${given(stations, DESCRIPTION_TYPES)}
+    on conflict (id) do update set
+      ${takeNew(['name', 'brand', 'brand_name', 'address', 'district', 'address_key', 'name_key'])},
+      ${takeNew(['is_highway', 'described_by', 'described_at'])},
+      is_self = coalesce(excluded.is_self, old.is_self)
+    where excluded.described_at >= old.described_at + case
+      when excluded.described_by = old.described_by then interval '0'
+      when excluded.described_by = 'lpg' then interval '30 days'
+      else interval '-30 days'
+    end
+  `.execute(trx);
+
+const saveCertificates = (trx, stations) =>
+  sql`
+    update fuel_stations old
+    set quality_certified = given.quality_certified, quality_checked_at = given.described_at
+    from ${given(stations, { id: 'text', qualityCertified: 'boolean', describedAt: 'timestamptz' })}
+    where old.id = given.id and given.described_at >= coalesce(old.quality_checked_at, '-infinity')
+  `.execute(trx);
+
+/**
+ * Saves `{ id, name, brand, brandName, address }`, with any of `district`, `isSelf`, `isHighway`,
+ * `qualityCertified`, `list` ('fuel' or 'lpg') and `at`. A station shows once it has a price.
+ */
+export async function saveFuelStations(trx, rows, { asOf }) {
+  for await (const stations of oneAhead(describedBatches(rows, asOf))) {
+    await saveDescriptions(trx, stations);
+    const checked = stations.filter(row => row.qualityCertified != null);
+    if (checked.length) await saveCertificates(trx, checked);
+  }
+  await matchSanctions(trx);
+  await recordChange(trx, { type: 'reload', what: 'fuel' });
+}

@@ -1,0 +1,100 @@
+import { createHash, timingSafeEqual } from 'node:crypto';
+import { Router } from 'express';
+import { object } from 'yup';
+import { flagField, textField } from '#rules';
+import {
+  listFeeds,
+  runFeedNow,
+  setFeed,
+  stopFeed,
+} from '../../importing/feeds/feedSettings.js';
+import { checkImport, runImport } from '../../importing/runImport.js';
+import { receiveFiles } from '../../importing/upload.js';
+import { inWorkDir } from '../../importing/workDir.js';
+import { ApiError } from '../../platform/http/ApiError.js';
+import { bearerToken, isFromCommand } from '../../platform/http/guards.js';
+import { jsonBody } from '../../platform/http/limits.js';
+import { validated } from '../../platform/http/validated.js';
+import { requireOperator } from './accessRoutes.js';
+import { exportCsv } from './exports.js';
+
+const PROGRESS_TYPE = 'application/x-ndjson';
+/** Keeps clients and proxies from giving up on a long import. */
+const HEARTBEAT_MS = 20_000;
+
+const importOptions = object({ asOf: textField(40), replace: flagField() });
+
+const digest = text => createHash('sha256').update(text).digest();
+
+const holdsImportToken = (request, { importToken }) =>
+  importToken &&
+  timingSafeEqual(digest(bearerToken(request) ?? ''), digest(importToken));
+
+/** Answers with a JSON line for each step, then one with the `report` or the `error`. */
+async function streamProgress(response, run, log) {
+  response.type(PROGRESS_TYPE).set('Cache-Control', 'no-transform');
+  const send = line => response.write(`${JSON.stringify(line)}\n`);
+  const heartbeat = setInterval(send, HEARTBEAT_MS, {});
+  try {
+    send({ report: await run(progress => send({ progress })) });
+  } catch (error) {
+    if (!(error instanceof ApiError) && error.name !== 'AbortError')
+      log.error('An import failed', { stack: error.stack });
+    send({ error: { code: error.code, message: error.message } });
+  }
+  clearInterval(heartbeat);
+  response.end();
+}
+
+export function importRoutes(service) {
+  const { db, settings, log } = service;
+  const operator = requireOperator(service);
+  const operatorOr = allowed => (request, response, next) =>
+    allowed(request) ? next() : operator(request, response, next);
+  const mayManage = operatorOr(isFromCommand);
+  const mayUpload = operatorOr(
+    request => isFromCommand(request) || holdsImportToken(request, settings),
+  );
+
+  async function upload(request, response) {
+    const { kind } = request.params;
+    const options = validated(importOptions, { ...request.query });
+    checkImport(service, kind, options);
+    const hungUp = new AbortController();
+    response.once('close', () => hungUp.abort());
+
+    await inWorkDir(settings, async folder => {
+      const files = await receiveFiles(request, response, folder);
+      const run = onProgress =>
+        runImport(service, kind, files, {
+          ...options,
+          onProgress,
+          signal: hungUp.signal,
+        });
+      if (request.get('Accept') === PROGRESS_TYPE)
+        await streamProgress(response, run, log);
+      else response.json(await run());
+    }).catch(error => {
+      if (!hungUp.signal.aborted) throw error;
+    });
+  }
+
+  const changeFeed = change => async (request, response) => {
+    await change(service, request.params.kind, request.body);
+    service.feeds.wake();
+    response.json({ feeds: await listFeeds(service) });
+  };
+
+  return Router()
+    .post('/imports/:kind', mayUpload, upload)
+    .get('/operator/feeds', mayManage, async (_request, response) =>
+      response.json({ feeds: await listFeeds(service) }),
+    )
+    .put('/operator/feeds/:kind', mayManage, jsonBody, changeFeed(setFeed))
+    .delete('/operator/feeds/:kind', mayManage, changeFeed(stopFeed))
+    .post('/operator/feeds/:kind/run', mayManage, changeFeed(runFeedNow))
+    .get('/operator/exports/:what', mayManage, async (request, response) => {
+      const csv = await exportCsv(db, request.params.what);
+      response.attachment(`${request.params.what}.csv`).send(csv);
+    });
+}

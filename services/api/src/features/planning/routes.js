@@ -1,0 +1,34 @@
+import { Router } from 'express';
+import { groupField, planRequestSchema, requiredNumberField } from '#rules';
+import { validated } from '../../platform/http/validated.js';
+
+const LATITUDE = { min: -90, max: 90 };
+const LONGITUDE = { min: -180, max: 180 };
+
+const beyond = (range, side) =>
+  requiredNumberField(range).test(
+    'order',
+    { code: 'order' },
+    (value, { parent }) => !(value <= parent[side]),
+  );
+
+const boxQuery = groupField({
+  west: requiredNumberField(LONGITUDE),
+  south: requiredNumberField(LATITUDE),
+  east: beyond(LONGITUDE, 'west'),
+  north: beyond(LATITUDE, 'south'),
+});
+
+export const planningRoutes = service =>
+  Router()
+    .post('/routes/plan', async ({ body }, response) => {
+      response.json(
+        await service.planning.plan(validated(planRequestSchema, body)),
+      );
+    })
+    .get('/map/backdrop', async ({ query }, response) => {
+      const box = validated(boxQuery, { ...query });
+      const roads = await service.planning.roadsJson(box);
+      const places = JSON.stringify(await service.places.inBox(box));
+      response.type('json').send(`{"roads":${roads},"places":${places}}`);
+    });

@@ -1,0 +1,53 @@
+import { sql } from 'kysely';
+import { mustExist } from '../../platform/database/mustExist.js';
+import { holdsWords, pageOf } from '../../platform/database/paging.js';
+import { ApiError } from '../../platform/http/ApiError.js';
+import { deleteRecall, saveRecalls } from './repository.js';
+
+export function listRecalls(db, { page, q }) {
+  const ofPeriods = value =>
+    sql`(select ${value} from recall_periods where recall_id = recalls.id)`;
+  const periods = ofPeriods(sql`coalesce(json_agg(json_build_object(
+    'modelName', model_name, 'productionFrom', production_from, 'productionTo', production_to
+  ) order by model_name, production_from), '[]')`);
+  const query = db
+    .selectFrom('recalls')
+    .select([
+      'id',
+      'maker',
+      'title',
+      'defect',
+      'publishedAt',
+      periods.as('periods'),
+    ])
+    .where(
+      holdsWords(
+        q,
+        'maker',
+        'title',
+        ofPeriods(sql`string_agg(model_name, ' ')`),
+      ),
+    )
+    .orderBy('publishedAt', 'desc')
+    .orderBy('id');
+  return pageOf(query, page);
+}
+
+export async function saveRecall(trx, id, recall) {
+  if (id) await mustExist(trx, 'recalls', id);
+  const { ids, added } = await saveRecalls(trx, [{ ...recall, id }], {
+    asOf: new Date(),
+  });
+  // A recall's id comes from these three facts, so a second one would replace the first one's models.
+  if (!id && !added)
+    throw new ApiError(409, 'duplicate', {
+      en: 'A recall with this maker, date and defect exists. Add the models to that one.',
+      ko: '제작사, 게시일, 결함 내용이 같은 리콜이 이미 있습니다. 그 리콜에 차종을 추가하세요.',
+    });
+  return { id: ids[0] };
+}
+
+export async function removeRecall(trx, id) {
+  await mustExist(trx, 'recalls', id);
+  await deleteRecall(trx, id);
+}

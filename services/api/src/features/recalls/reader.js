@@ -1,0 +1,50 @@
+import { readTable } from '../../importing/table/readTable.js';
+
+const LONGEST_DEFECT = 10_000;
+
+/** 한국교통안전공단's list. It has a row for each model and no ids: maker, date and reason make a recall. */
+export async function read(files, context) {
+  const recalls = new Map();
+  let reversed = 0;
+
+  const format = {
+    name: 'a list of recalls',
+    columns: {
+      maker: ['제작자', '제작사'],
+      modelName: ['차명', 'model'],
+      productionFrom: ['생산기간(부터)'],
+      productionTo: ['생산기간(까지)'],
+      publishedAt: ['리콜개시일', 'published_on'],
+      defect: ['리콜사유'],
+      title: ['제목'],
+    },
+    required: ['maker', 'modelName', 'publishedAt', 'defect'],
+    take(row) {
+      row.need('maker', 'modelName', 'publishedAt');
+      const recall = {
+        maker: row.text('maker'),
+        publishedAt: row.date('publishedAt'),
+        defect: row.text('defect', LONGEST_DEFECT) ?? '',
+      };
+      const title = row.text('title');
+      const period = {
+        modelName: row.text('modelName'),
+        productionFrom: row.date('productionFrom'),
+        productionTo: row.date('productionTo'),
+      };
+      if (period.productionTo < period.productionFrom) reversed += 1;
+
+      const key = JSON.stringify(recall);
+      if (!recalls.has(key))
+        recalls.set(key, { ...recall, title, periods: [] });
+      recalls.get(key).periods.push(period);
+    },
+  };
+
+  for (const file of files) await readTable(file, [format], context);
+  if (reversed)
+    context.report.notes.push(
+      `${reversed} production periods end before they start. They are kept as published, since either date may be the wrong one.`,
+    );
+  return { recalls: [...recalls.values()] };
+}

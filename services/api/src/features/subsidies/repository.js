@@ -1,0 +1,179 @@
+import { sql } from 'kysely';
+import { isoTime } from '#rules';
+import { recordChange } from '../../platform/changes/recordChange.js';
+import { batchesOf, given, takeNew } from '../../platform/database/batches.js';
+import { provinceOfCode } from '../../platform/provinces.js';
+import { alertReopenedRegions } from './alerts.js';
+
+const AMOUNT_TYPES = {
+  modelCode: 'text',
+  regionCode: 'text',
+  year: 'integer',
+  nationalWon: 'integer',
+  localWon: 'integer',
+};
+
+const STATUS_TYPES = {
+  province: 'text',
+  regionName: 'text',
+  status: 'text',
+  remaining: 'integer',
+};
+
+const placeKey = ({ province, regionName }) => `${province} ${regionName}`;
+
+const regionsIn = trx =>
+  trx
+    .selectFrom('subsidyRegions')
+    .select(['code', 'name as regionName', 'province'])
+    .execute();
+
+/** A region keeps its first code when the publisher's changes, as drivers' alerts hang on it. */
+async function saveRegions(trx, amounts) {
+  const codes = new Map(
+    (await regionsIn(trx)).map(region => [placeKey(region), region.code]),
+  );
+  for (const amount of amounts) {
+    const place = placeKey(amount);
+    if (!codes.has(place)) codes.set(place, amount.regionCode);
+    amount.regionCode = codes.get(place);
+  }
+  for (const batch of batchesOf(amounts, row => row.regionCode, Infinity))
+    await sql`
+      insert into subsidy_regions
+      select * from ${given(batch, { regionCode: 'text', regionName: 'text', province: 'text' })}
+      on conflict (code) do update set ${takeNew(['name', 'province'])}
+    `.execute(trx);
+}
+
+async function saveModels(trx, amounts) {
+  for (const batch of batchesOf(amounts, row => row.modelCode))
+    await sql`
+      insert into subsidy_models
+      select * from ${given(batch, { modelCode: 'text', modelName: 'text', maker: 'text' })}
+      on conflict (code) do update set ${takeNew(['name', 'maker'])}
+    `.execute(trx);
+}
+
+// Once a region has a new year's amounts, a model that is not among them gets nothing there.
+async function dropPastYears(trx) {
+  await sql`
+    delete from subsidy_amounts amount
+    using (select region_code, max(year) as year from subsidy_amounts group by 1) latest
+    where amount.region_code = latest.region_code and amount.year < latest.year
+  `.execute(trx);
+  await sql`
+    delete from subsidy_models where code not in (select model_code from subsidy_amounts)
+  `.execute(trx);
+}
+
+/**
+ * Saves `{ regionCode, regionName, modelName, maker, year, nationalWon, localWon }`, with the
+ * regions and models that they name. `modelCode` is the model's name unless given.
+ */
+export async function saveModelSubsidies(trx, rows, { asOf }) {
+  const amounts = Array.from(rows, row => ({
+    ...row,
+    modelCode: row.modelCode ?? row.modelName,
+    province: row.province ?? provinceOfCode(row.regionCode) ?? '',
+  })).sort((a, b) => a.year - b.year);
+  await saveRegions(trx, amounts);
+  await saveModels(trx, amounts);
+
+  let outdated = 0;
+  const keyOf = row => `${row.regionCode} ${row.modelCode}`;
+  for (const batch of batchesOf(amounts, keyOf)) {
+    const saved = await sql`
+      insert into subsidy_amounts as old
+      select *, ${isoTime(asOf)}::timestamptz from ${given(batch, AMOUNT_TYPES)}
+      on conflict (model_code, region_code)
+      do update set ${takeNew(['year', 'national_won', 'local_won', 'given_at'])}
+      where (excluded.year, excluded.given_at) >= (old.year, old.given_at)
+      returning year
+    `.execute(trx);
+    outdated += batch.length - saved.rows.length;
+  }
+  await dropPastYears(trx);
+  await recordChange(trx, { type: 'reload', what: 'models' });
+  return { outdated };
+}
+
+/** The region that a row means. A name alone will do where only one region has it. */
+function placeOf(row, regions) {
+  if (row.regionCode)
+    return regions.find(({ code }) => code === row.regionCode);
+  if (row.province) return row;
+  const named = regions.filter(region => region.regionName === row.regionName);
+  return named.length === 1 ? named[0] : undefined;
+}
+
+/**
+ * Saves `{ status, remaining }` for a `regionCode`, or for a `regionName` and its `province`.
+ * Returns the rows that name no region as `unknown`, and the names still `waiting` for theirs.
+ */
+export async function saveSubsidyStatuses(trx, rows, { asOf }) {
+  const regions = await regionsIn(trx);
+  const unknown = [];
+  const statuses = new Map();
+  for (const row of rows) {
+    const place = placeOf(row, regions);
+    if (place) statuses.set(placeKey(place), { ...row, ...place });
+    else unknown.push(row);
+  }
+
+  const { rows: saved } = await sql`
+    with saved as (
+      insert into subsidy_statuses as old
+      select *, ${isoTime(asOf)}::timestamptz from ${given([...statuses.values()], STATUS_TYPES)}
+      on conflict (province, region_name) do update set ${takeNew(['status', 'remaining', 'updated_at'])}
+      where excluded.updated_at >= old.updated_at
+      returning *
+    )
+    select region_name, earlier.region_code, earlier.status as "from", saved.status as "to"
+    from saved left join subsidy_region_statuses earlier using (province, region_name)
+  `.execute(trx);
+  const moves = saved
+    .filter(row => row.regionCode && row.from !== row.to)
+    .map(({ regionName, ...move }) => move);
+  if (moves.length)
+    await recordChange(
+      trx,
+      { type: 'subsidyStatuses', moves },
+      alertReopenedRegions,
+    );
+  return {
+    unknown,
+    outdated: statuses.size - saved.length,
+    waiting: saved.filter(row => !row.regionCode).map(row => row.regionName),
+  };
+}
+
+export const readSubsidyRegions = db =>
+  db
+    .selectFrom('subsidyRegionStatuses')
+    .selectAll()
+    .orderBy('regionCode')
+    .execute();
+
+export const readSubsidyModels = db =>
+  db
+    .selectFrom('subsidyModels')
+    .select(['code as modelCode', 'name as modelName', 'maker'])
+    .orderBy(sql`maker COLLATE "C", name COLLATE "C"`)
+    .execute();
+
+export const readSubsidyAmounts = (db, { modelCode, regionCode }) =>
+  db
+    .selectFrom('subsidyAmounts')
+    .select([
+      'regionCode',
+      'nationalWon',
+      'localWon',
+      sql`national_won + local_won`.as('totalWon'),
+    ])
+    .where('modelCode', '=', modelCode)
+    .$if(Boolean(regionCode), query =>
+      query.where('regionCode', '=', regionCode),
+    )
+    .orderBy('regionCode')
+    .execute();

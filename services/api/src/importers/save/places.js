@@ -1,5 +1,0 @@
-import { savePlaces } from '../../ingest/index.js';
-
-export async function save(trx, { places }, { report }) {
-  report.counts.places = await savePlaces(trx, [...places]);
-}

@@ -1,0 +1,100 @@
+import { MINUTE_MS } from '#rules';
+import {
+  leaseDueFeeds,
+  noteFailure,
+  releaseFeed,
+  renewLease,
+} from '../feedRepository.js';
+import { runFileFeed } from './fileFeed.js';
+
+const LOOK_EVERY_MS = 5000;
+const LEASE_S = 90;
+const RENEW_EVERY_MS = 20_000;
+const FIRST_RETRY_MS = 30_000;
+const LONGEST_RETRY_MS = 30 * MINUTE_MS;
+
+function retryMs(feed, failures) {
+  const longest = Math.min(
+    LONGEST_RETRY_MS,
+    (feed.everyMinutes ?? Infinity) * MINUTE_MS,
+  );
+  return Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), longest);
+}
+
+/**
+ * Runs the feeds that are due, once `start()` is called. A lease in the database gives each run to
+ * one of the processes that share it; a process that dies loses its lease after 90 s.
+ */
+export function openFeeds(service) {
+  const { db, log } = service;
+  const running = new Map();
+  let timer;
+  let looking = Promise.resolve();
+
+  const warn = ({ message }) =>
+    log.warn('Feeds cannot reach the database', { reason: message });
+
+  /** A run changes `feed.state` as it goes, and returns how long to wait for the next. */
+  async function attempt(feed, signal) {
+    const run = service.syncs[feed.kind]?.run ?? runFileFeed;
+    try {
+      return { waitMs: await run(service, feed, signal), failures: 0 };
+    } catch (error) {
+      if (signal.aborted) return { waitMs: 0, failures: feed.failures };
+      log.warn('A feed failed', { kind: feed.kind, reason: error.message });
+      await noteFailure(db, feed.kind, error.message);
+      const failures = feed.failures + 1;
+      return {
+        waitMs: Math.max(error.waitMs ?? 0, retryMs(feed, failures)),
+        failures,
+      };
+    }
+  }
+
+  function begin(feed) {
+    const stop = new AbortController();
+    const renewal = setInterval(
+      () =>
+        renewLease(db, feed, LEASE_S).then(held => held || stop.abort(), warn),
+      RENEW_EVERY_MS,
+    );
+    const done = attempt(feed, stop.signal)
+      .then(outcome => releaseFeed(db, feed, outcome))
+      .catch(warn)
+      .finally(() => {
+        clearInterval(renewal);
+        running.delete(feed.kind);
+      });
+    running.set(feed.kind, { stop, done });
+  }
+
+  async function beginDue() {
+    for (const feed of await leaseDueFeeds(db, [...running.keys()], LEASE_S))
+      begin(feed);
+  }
+
+  const look = () => (looking = looking.then(beginDue).catch(warn));
+  const allDone = () =>
+    Promise.all(Array.from(running.values(), run => run.done));
+
+  return {
+    start() {
+      timer = setInterval(look, LOOK_EVERY_MS).unref();
+      look();
+    },
+
+    /** Looks now rather than at the next tick, if started. */
+    wake: () => timer && look(),
+
+    /** Runs what is due, and resolves once it has ended. */
+    runDue: () => look().then(allDone),
+
+    async close() {
+      clearInterval(timer);
+      timer = undefined;
+      await looking;
+      for (const { stop } of running.values()) stop.abort();
+      await allDone();
+    },
+  };
+}

@@ -1,0 +1,103 @@
+import { stat } from 'node:fs/promises';
+import { ApiError } from '../platform/http/ApiError.js';
+import { parseAsOf } from './asOf.js';
+import { noteFailure, noteSuccess } from './feedRepository.js';
+import { ImportError } from './ImportError.js';
+import { runInReader } from './readerProcess.js';
+import { inWorkDir } from './workDir.js';
+
+const READ_JOB = new URL('readJob.js', import.meta.url);
+
+export const MOST_FILES = 500;
+export const MOST_BYTES = 1024 ** 3;
+
+export function refuseInSampleWorld({ sample }) {
+  if (sample)
+    throw new ApiError(409, 'sampleWorld', {
+      en: 'This is the sample world, which never mixes with imported data. Use another DATA_DIR.',
+      ko: '샘플 데이터에는 실제 데이터를 가져올 수 없습니다. 다른 DATA_DIR을 사용하세요.',
+    });
+}
+
+/** Refuses what can be refused before any file is read. */
+export function checkImport({ settings, importKinds }, kind, { asOf } = {}) {
+  refuseInSampleWorld(settings);
+  if (asOf) parseAsOf(asOf);
+  if (!Object.hasOwn(importKinds, kind))
+    throw new ApiError(
+      404,
+      'unknownKind',
+      `There is no such kind of import. The kinds are ${Object.keys(importKinds).join(', ')}.`,
+    );
+}
+
+export async function checkFiles(files) {
+  if (!files.length || files.length > MOST_FILES)
+    throw new ImportError(`Give from 1 to ${MOST_FILES} files.`);
+  for (const { path, name } of files) {
+    const found = await stat(path).catch(() => null);
+    if (!found) throw new ImportError(`There is no file ${path}.`);
+    if (!found.isFile())
+      throw new ImportError(
+        `${path} is not a file. Name the files themselves.`,
+      );
+    if (found.size > MOST_BYTES) throw new ImportError(`${name} is over 1 GB.`);
+  }
+}
+
+async function readAndSave(store, kind, files, options) {
+  const { asOf, workDir, replace, whole, onProgress, signal } = options;
+  await checkFiles(files);
+  onProgress(
+    `Reading ${files.length === 1 ? files[0].name : `${files.length} files`}`,
+  );
+  const { reader, save } = store.importKinds[kind];
+  const { report, ...data } = await runInReader(
+    READ_JOB,
+    { kind, reader: String(reader), files, asOf, workDir },
+    { onEvent: onProgress, signal, readers: store.readers },
+  );
+  report.asOf ??= asOf ?? new Date().toISOString();
+
+  onProgress('Saving');
+  const { settings } = store;
+  await store.changes.commit(async trx => {
+    await save(trx, data, {
+      asOf: report.asOf,
+      replace,
+      whole,
+      report,
+      settings,
+      progress: onProgress,
+    });
+    await noteSuccess(trx, kind, report);
+  });
+  return report;
+}
+
+/**
+ * Imports files `{ path, name }` in one transaction, and returns the report. A failure changes
+ * nothing but the feed's last error. `store` is a service, or a store with `importKinds`.
+ *
+ * Options: `asOf` (text for parseAsOf), `replace`, `whole` (see findDepartures), `onProgress(text)`
+ * and `signal`.
+ */
+export async function runImport(store, kind, files, options = {}) {
+  checkImport(store, kind);
+  const asOf = options.asOf ? parseAsOf(options.asOf) : undefined;
+  const { onProgress = () => {} } = options;
+  try {
+    return await inWorkDir(store.settings, workDir =>
+      readAndSave(store, kind, files, {
+        ...options,
+        asOf,
+        workDir,
+        onProgress,
+      }),
+    );
+  } catch (error) {
+    if (!options.signal?.aborted)
+      await noteFailure(store.db, kind, error.message);
+    throw error;
+  }
+}
