@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { buildWorld, planTrip } from '#planner';
 import { buildGraph, createPlainQuery, createQuery } from '#roads';
 import { DAY_MS, MINUTE_MS } from '#rules';
-import { seededRandom } from '../../../bench/support/random.js';
+import { seededRandom } from '../../../tests/support/random.js';
 import { checkAgainst, checkLegs } from './support/agreement.js';
 import { bruteForce } from './support/bruteForce.js';
 import {

@@ -5,10 +5,10 @@ import { planRequestSchema } from '#rules';
 import {
   generateChargeStations,
   generateFees,
-} from '../../../../bench/support/chargers.js';
-import { importRealData } from '../../../../bench/support/nationalData.js';
-import { seededRandom } from '../../../../bench/support/random.js';
-import { readStations } from '../../../../bench/support/readStations.js';
+} from '../../../../tests/support/chargers.js';
+import { importRealData } from '../../../../tests/support/nationalData.js';
+import { seededRandom } from '../../../../tests/support/random.js';
+import { readStations } from '../../../../tests/support/readStations.js';
 import {
   ELECTRIC_CAR,
   FUEL_CAR,
@@ -16,7 +16,7 @@ import {
   PLUG_IN_CAR,
   randomTrips,
   SEOUL_CITY_HALL,
-} from '../../../../bench/support/trips.js';
+} from '../../../../tests/support/trips.js';
 import { freshSettings } from '../../../../services/api/tests/support/freshSettings.js';
 import { signIn } from '../../../../services/api/tests/support/httpClient.js';
 import {

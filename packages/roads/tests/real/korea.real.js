@@ -8,7 +8,7 @@ import {
 import {
   KNOWN_TRIPS,
   SEOUL_CITY_HALL as SEOUL,
-} from '../../../../bench/support/trips.js';
+} from '../../../../tests/support/trips.js';
 
 let graph, route;
 beforeAll(async () => {

@@ -8,8 +8,8 @@ import {
   readGraph,
 } from '#roads';
 import { straightKm } from '#rules';
-import { importRealData } from '../../../../bench/support/nationalData.js';
-import { readStations } from '../../../../bench/support/readStations.js';
+import { importRealData } from '../../../../tests/support/nationalData.js';
+import { readStations } from '../../../../tests/support/readStations.js';
 import { addToList } from '../../../../packages/roads/src/groups.js';
 import { readOsm } from '../../../../packages/roads/tests/support/readOsm.js';
 import { NATIONAL_ROADS } from '../../../../scripts/dataFolder.js';

@@ -20,16 +20,12 @@ import { koreanDate } from '#rules';
 import { fingerprint } from '#stand-in/fingerprint.js';
 import { NATIONAL_ROADS } from '../../scripts/dataFolder.js';
 import { ROOT } from '../../scripts/run.js';
-import {
-  runCommand,
-  startServerProcess,
-} from '../../services/api/tests/support/serverProcess.js';
+import { runCommand } from '../../services/api/tests/support/serverProcess.js';
 import {
   generateChargeStations,
   generateFees,
   NATIONAL_SIZE,
 } from './chargers.js';
-import { timed } from './figures.js';
 
 const CACHE = join(ROOT, '.cache', 'bench');
 const FUEL_DAY = 'fuel/20240220';
@@ -141,7 +137,7 @@ export async function copyNationalData(folder) {
   const graphFile = await nationalGraphFile(folder);
   const sources = [
     'database/migrations',
-    'bench/support/chargers.js',
+    'tests/support/chargers.js',
     join(folder, FUEL_DAY),
   ];
   const key = `${fingerprint(ROOT, sources)}-${koreanDate(Date.now())}`;
@@ -157,30 +153,4 @@ export async function copyNationalData(folder) {
   cpSync(graphFile, settings.graphFile);
   await commitTo(env.DATA_DIR, confirmChargers);
   return { env, settings, discard };
-}
-
-/** `evfuel serve` on a private copy: `{ url, pid, env, settings, readyMs, stop, close }`. `stop` keeps the copy. */
-export async function serveNationalData(folder, moreEnv) {
-  const { env, settings, discard } = await copyNationalData(folder);
-  const { ms, result: server } = await timed(() =>
-    startServerProcess({ ...env, ...moreEnv }),
-  );
-  async function close() {
-    const code = await server.stop().finally(discard);
-    if (code !== 0) console.error(`The server ended badly:\n${server.output}`);
-  }
-  const health = await fetch(`${server.url}/health`);
-  if (!health.ok) {
-    await close();
-    throw new Error(`The server cannot plan: ${await health.text()}`);
-  }
-  return {
-    url: server.url,
-    pid: server.pid,
-    env,
-    settings,
-    readyMs: ms,
-    stop: server.stop,
-    close,
-  };
 }
