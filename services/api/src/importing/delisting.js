@@ -76,7 +76,7 @@ async function countMissing(trx, list, tally) {
  * does, however much is missing. Returns the `{ part, listedAt }` whose older rows have gone, and
  * how many rows that this file lacks are kept because it looks incomplete.
  */
-export async function findDepartures(trx, listing) {
+export async function findDelisted(trx, listing) {
   const { list, members, parts, asOf, whole, replace } = listing;
   const tally = await tallyOf(trx, members);
   if (parts.length) {
@@ -85,7 +85,7 @@ export async function findDepartures(trx, listing) {
     await noteListed(trx, list, covered, asOf);
   }
 
-  const departed = [];
+  const delisted = [];
   let kept = 0;
   for (const [listedAt, counts] of await countMissing(trx, list, tally)) {
     const isThisFile = listedAt === asOf && parts.length > 0;
@@ -97,9 +97,9 @@ export async function findDepartures(trx, listing) {
       const believed =
         (isThisFile && replace) ||
         (!shrunk && ((isThisFile && whole) || !partHasShrunk(part)));
-      if (believed) departed.push(part);
+      if (believed) delisted.push(part);
       else if (isThisFile) kept += part.missing;
     }
   }
-  return { departed, gone: sumOf(departed, 'missing'), kept };
+  return { delisted, gone: sumOf(delisted, 'missing'), kept };
 }

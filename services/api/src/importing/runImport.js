@@ -79,7 +79,7 @@ async function readAndSave(store, kind, files, options) {
  * Imports files `{ path, name }` in one transaction, and returns the report. A failure changes
  * nothing but the feed's last error. `store` is a service, or a store with `importKinds`.
  *
- * Options: `asOf` (text for parseAsOf), `replace`, `whole` (see findDepartures), `onProgress(text)`
+ * Options: `asOf` (text for parseAsOf), `replace`, `whole` (see findDelisted), `onProgress(text)`
  * and `signal`.
  */
 export async function runImport(store, kind, files, options = {}) {

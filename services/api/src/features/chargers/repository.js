@@ -1,11 +1,15 @@
 import { sql } from 'kysely';
 import { chargerSpeed, isoTime } from '#rules';
-import { findDepartures } from '../../importing/delisting.js';
+import { findDelisted } from '../../importing/delisting.js';
 import { recordChange } from '../../platform/changes/recordChange.js';
-import { batchesOf, given, takeNew } from '../../platform/database/batches.js';
+import {
+  batchesOf,
+  given,
+  fromExcluded,
+} from '../../platform/database/batches.js';
 import {
   jsonRows,
-  oneAhead,
+  prefetched,
   selectAsJson,
 } from '../../platform/database/bulk.js';
 import { CONFIRMED_AT, MOVE_KEYS, recordStatusMoves } from './statuses.js';
@@ -73,8 +77,8 @@ const saveStations = (trx, stations, asOf) =>
     insert into charge_stations as old
     select *, ${asOf}::timestamptz from ${stations}
     on conflict (id) do update set
-      ${takeNew(['name', 'address', 'operator', 'operator_name', 'station_type', 'is_highway'])},
-      ${takeNew(['parking_fee', 'hours_text', 'lat', 'lng', 'described_at'])}
+      ${fromExcluded(['name', 'address', 'operator', 'operator_name', 'station_type', 'is_highway'])},
+      ${fromExcluded(['parking_fee', 'hours_text', 'lat', 'lng', 'described_at'])}
     where excluded.described_at >= old.described_at
   `.execute(trx);
 
@@ -116,9 +120,9 @@ function saveChargerRows(trx, chargers, asOf, synced) {
     .then(jsonRows);
 }
 
-async function removeDeparted(trx, { spared, ...listing }) {
+async function removeDelisted(trx, { spared, ...listing }) {
   const live = sql`not removed and station_id <> all (${spared}::text[])`;
-  const { departed, gone, kept } = await findDepartures(trx, {
+  const { delisted, gone, kept } = await findDelisted(trx, {
     ...listing,
     list: 'chargers',
     members: sql`
@@ -130,7 +134,7 @@ async function removeDeparted(trx, { spared, ...listing }) {
     await sql`
       update chargers set removed = true, described_at = given.listed_at
       from charge_stations station
-      join ${given(departed, { part: 'text', listedAt: 'timestamptz' })} on given.part = station.operator
+      join ${given(delisted, { part: 'text', listedAt: 'timestamptz' })} on given.part = station.operator
       where station.id = station_id and ${live} and chargers.described_at < given.listed_at
     `.execute(trx);
   return { gone, kept };
@@ -148,14 +152,14 @@ const unsyncUnlisted = (trx, asOf) =>
  * `speed`, `restricted`, `removed` and their last session (`endedAt`, `sessionMinutes`).
  *
  * `synced` rows are the sync's own full list, for confirmChargers to vouch for. `operators` are
- * those that the rows cover as a full list: chargers missing from it then leave, as findDepartures
+ * those that the rows cover as a full list: chargers missing from it then leave, as findDelisted
  * decides, unless their station is `spared`.
  */
 export async function saveChargers(trx, rows, options) {
   const { synced = false, operators, whole, replace, spared = [] } = options;
   const asOf = isoTime(options.asOf);
   let outdated = 0;
-  for await (const { stations, chargers } of oneAhead(tablesOf(rows))) {
+  for await (const { stations, chargers } of prefetched(tablesOf(rows))) {
     const noted = await saveChargerRows(trx, chargers, asOf, synced);
     await saveStations(trx, stations, asOf);
     const moves = noted.filter(row => !row.outdated);
@@ -165,8 +169,8 @@ export async function saveChargers(trx, rows, options) {
       moves.map(move => ({ ...move, statusAt: asOf })),
     );
   }
-  const departures = operators
-    ? await removeDeparted(trx, {
+  const delisting = operators
+    ? await removeDelisted(trx, {
         parts: operators,
         asOf,
         whole,
@@ -176,5 +180,5 @@ export async function saveChargers(trx, rows, options) {
     : { gone: 0, kept: 0 };
   if (synced) await unsyncUnlisted(trx, asOf);
   await recordChange(trx, { type: 'reload', what: 'chargers' });
-  return { outdated, ...departures };
+  return { outdated, ...delisting };
 }

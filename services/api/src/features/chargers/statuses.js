@@ -4,7 +4,7 @@ import { recordChange } from '../../platform/changes/recordChange.js';
 import { batchesOf, given } from '../../platform/database/batches.js';
 import {
   jsonRows,
-  oneAhead,
+  prefetched,
   selectAsJson,
 } from '../../platform/database/bulk.js';
 import { alertFreeSlots } from './alerts.js';
@@ -82,7 +82,7 @@ export async function saveChargerStatuses(trx, rows, options) {
   const { synced = false } = options;
   const asOf = isoTime(options.asOf);
   const result = { saved: 0, outdated: 0, unknown: 0 };
-  for await (const { statuses, size } of oneAhead(tablesOf(rows, asOf))) {
+  for await (const { statuses, size } of prefetched(tablesOf(rows, asOf))) {
     const known = await applyStatuses(trx, statuses, synced);
     const saved = known.filter(({ outdated }) => !outdated);
     await recordStatusMoves(trx, saved);

@@ -1,7 +1,11 @@
 import { sql } from 'kysely';
 import { isoTime } from '#rules';
 import { recordChange } from '../../platform/changes/recordChange.js';
-import { batchesOf, given, takeNew } from '../../platform/database/batches.js';
+import {
+  batchesOf,
+  given,
+  fromExcluded,
+} from '../../platform/database/batches.js';
 
 const RATE_TYPES = {
   operator: 'text',
@@ -38,7 +42,7 @@ export async function saveFees(trx, rows, { asOf }) {
       insert into fee_rates as old (operator, speed, min_kw, max_kw, card_type, won_per_kwh, valid_from, given_at)
       select *, ${isoTime(asOf)}::timestamptz from ${given(rates, RATE_TYPES)}
       on conflict (operator, card_type, valid_from, speed, min_kw, max_kw)
-      do update set ${takeNew(['won_per_kwh', 'given_at'])}
+      do update set ${fromExcluded(['won_per_kwh', 'given_at'])}
       where excluded.given_at >= old.given_at
       returning id
     `.execute(trx);

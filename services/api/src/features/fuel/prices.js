@@ -6,7 +6,7 @@ import {
   koreanDate,
   MINUTE_MS,
 } from '#rules';
-import { findDepartures } from '../../importing/delisting.js';
+import { findDelisted } from '../../importing/delisting.js';
 import { recordChange } from '../../platform/changes/recordChange.js';
 import { batchesOf, given } from '../../platform/database/batches.js';
 import { jsonRows, selectAsJson } from '../../platform/database/bulk.js';
@@ -135,10 +135,10 @@ function saveCurrent(trx, prices) {
     .then(jsonRows);
 }
 
-async function withdrawDeparted(trx, list, { spared, ...listing }) {
+async function withdrawDelisted(trx, list, { spared, ...listing }) {
   const sold = sql`won > 0 and fuel_type = any (${FUELS_OF_LIST[list]}::text[])
     and station_id <> all (${spared}::text[])`;
-  const { departed, gone, kept } = await findDepartures(trx, {
+  const { delisted, gone, kept } = await findDelisted(trx, {
     ...listing,
     list,
     members: sql`
@@ -151,7 +151,7 @@ async function withdrawDeparted(trx, list, { spared, ...listing }) {
     await sql`
       update fuel_prices set won = 0, confirmed_at = given.listed_at
       from fuel_stations station
-      join ${given(departed, { part: 'text', listedAt: 'timestamptz' })} on given.part = station.district
+      join ${given(delisted, { part: 'text', listedAt: 'timestamptz' })} on given.part = station.district
       where station.id = station_id and ${sold} and confirmed_at < given.listed_at
     `.execute(trx);
   return { gone, kept };
@@ -162,7 +162,7 @@ async function withdrawDeparted(trx, list, { spared, ...listing }) {
  * the history, and becomes the current price unless a newer one is stored.
  *
  * `listings` maps 'fuel' or 'lpg' to the districts that the rows cover as a full list (none for
- * history). Stations missing from that list then leave, as findDepartures decides, unless
+ * history). Stations missing from that list then leave, as findDelisted decides, unless
  * their ids are `spared`.
  */
 export async function saveFuelPrices(trx, rows, options) {
@@ -190,7 +190,7 @@ export async function saveFuelPrices(trx, rows, options) {
   }
   for (const [list, parts] of Object.entries(listings)) {
     const listing = { parts, asOf, replace, spared };
-    const { gone, kept } = await withdrawDeparted(trx, list, listing);
+    const { gone, kept } = await withdrawDelisted(trx, list, listing);
     result.gone += gone;
     result.kept += kept;
   }

@@ -3,7 +3,11 @@ import { isoTime } from '#rules';
 import { hasShrunk } from '../../importing/delisting.js';
 import { stableId } from '../../importing/stableId.js';
 import { recordChange } from '../../platform/changes/recordChange.js';
-import { batchesOf, given, takeNew } from '../../platform/database/batches.js';
+import {
+  batchesOf,
+  given,
+  fromExcluded,
+} from '../../platform/database/batches.js';
 import { addressKey, nameKey } from './matchKeys.js';
 
 const SANCTION_TYPES = {
@@ -110,7 +114,7 @@ export async function saveSanctions(trx, rows, options) {
     await sql`
       insert into sanctions as old (id, name, address, given_station_id, violation, starts_on, ends_on, listed_at)
       select *, ${asOf}::timestamptz from ${given(batch, SANCTION_TYPES)}
-      on conflict (id) do update set ${takeNew(['ends_on', 'listed_at'])}
+      on conflict (id) do update set ${fromExcluded(['ends_on', 'listed_at'])}
       where excluded.listed_at >= old.listed_at
     `.execute(trx);
   const lifted =

@@ -1,8 +1,12 @@
 import { sql } from 'kysely';
 import { isoTime } from '#rules';
 import { recordChange } from '../../platform/changes/recordChange.js';
-import { batchesOf, given, takeNew } from '../../platform/database/batches.js';
-import { oneAhead } from '../../platform/database/bulk.js';
+import {
+  batchesOf,
+  given,
+  fromExcluded,
+} from '../../platform/database/batches.js';
+import { prefetched } from '../../platform/database/bulk.js';
 import { addressKey, nameKey } from './matchKeys.js';
 import { matchSanctions } from './sanctions.js';
 
@@ -46,8 +50,8 @@ const saveDescriptions = (trx, stations) =>
     )
     select * from ${given(stations, DESCRIPTION_TYPES)}
     on conflict (id) do update set
-      ${takeNew(['name', 'brand', 'brand_name', 'address', 'district', 'address_key', 'name_key'])},
-      ${takeNew(['is_highway', 'described_by', 'described_at'])},
+      ${fromExcluded(['name', 'brand', 'brand_name', 'address', 'district', 'address_key', 'name_key'])},
+      ${fromExcluded(['is_highway', 'described_by', 'described_at'])},
       is_self = coalesce(excluded.is_self, old.is_self)
     where excluded.described_at >= old.described_at + case
       when excluded.described_by = old.described_by then interval '0'
@@ -69,7 +73,7 @@ const saveCertificates = (trx, stations) =>
  * `qualityCertified`, `list` ('fuel' or 'lpg') and `at`. A station shows once it has a price.
  */
 export async function saveFuelStations(trx, rows, { asOf }) {
-  for await (const stations of oneAhead(describedBatches(rows, asOf))) {
+  for await (const stations of prefetched(describedBatches(rows, asOf))) {
     await saveDescriptions(trx, stations);
     const checked = stations.filter(row => row.qualityCertified != null);
     if (checked.length) await saveCertificates(trx, checked);

@@ -3,7 +3,11 @@ import { DAY_MS, isoTime, koreanDate } from '#rules';
 import { noteOutcome } from '../../importing/report.js';
 import { stableId } from '../../importing/stableId.js';
 import { recordChange } from '../../platform/changes/recordChange.js';
-import { batchesOf, given, takeNew } from '../../platform/database/batches.js';
+import {
+  batchesOf,
+  given,
+  fromExcluded,
+} from '../../platform/database/batches.js';
 import { alertRecalls } from './alerts.js';
 
 const TITLE_LENGTH = 60;
@@ -44,7 +48,7 @@ async function saveDescriptions(trx, recalls, asOf) {
     with saved as (
       insert into recalls as old
       select *, ${asOf}::timestamptz from ${given(recalls, RECALL_TYPES)}
-      on conflict (id) do update set ${takeNew(['maker', 'title', 'defect', 'published_at', 'given_at'])}
+      on conflict (id) do update set ${fromExcluded(['maker', 'title', 'defect', 'published_at', 'given_at'])}
       where excluded.given_at >= old.given_at
       returning id, published_at
     )

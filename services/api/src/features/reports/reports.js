@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { writeAsUser } from '../accounts/index.js';
-import { existing } from '../stations/index.js';
+import { stationOr404 } from '../stations/index.js';
 
 /** Keeps a report once, however often its id is sent. Gives that id. */
 export async function fileReport({ db, mirror }, userId, report) {
   const { id = randomUUID(), stationId, type, text = '', appVersion } = report;
-  existing(mirror.station(stationId));
+  stationOr404(mirror.station(stationId));
   // A phone's clock can be wrong, but a report cannot have been written after it arrived.
   const writtenAt = Math.min(
     Date.now(),

@@ -1,30 +1,28 @@
 import { STATUS_LIFETIME_MS } from '#rules';
 
 /**
- * An offer is one charger model at one station. They lie in flat arrays, because a query in Seoul
+ * An offer is one charger spec at one station. They lie in flat arrays, because a query in Seoul
  * prices 20,000 stations, and following pointers to their 100,000 chargers takes several times as long.
  */
 export class OfferTable {
-  #models = [];
-  #modelNumbers = new Map();
+  #specs = [];
+  #specNumbers = new Map();
   #stationNumbers = new Map();
   /** By station number; one more entry ends the last station's offers. */
   #firstOffer = [0];
-  #modelOfOffer = [];
+  #specOfOffer = [];
   /** By offer: the latest own status time of its available chargers, or -Infinity with none. */
   #availableAt = [];
 
   /** Stations are numbered in the order in which they are added. */
   add(station) {
-    for (const model of new Set(
-      station.chargers.map(charger => charger.model),
-    )) {
-      if (!this.#modelNumbers.has(model))
-        this.#modelNumbers.set(model, this.#models.push(model) - 1);
-      this.#modelOfOffer.push(this.#modelNumbers.get(model));
+    for (const spec of new Set(station.chargers.map(charger => charger.spec))) {
+      if (!this.#specNumbers.has(spec))
+        this.#specNumbers.set(spec, this.#specs.push(spec) - 1);
+      this.#specOfOffer.push(this.#specNumbers.get(spec));
     }
     this.#stationNumbers.set(station, this.#stationNumbers.size);
-    this.#firstOffer.push(this.#modelOfOffer.length);
+    this.#firstOffer.push(this.#specOfOffer.length);
     this.update(station);
   }
 
@@ -36,26 +34,26 @@ export class OfferTable {
       offer < this.#firstOffer[number + 1];
       offer++
     ) {
-      const offered = this.#models[this.#modelOfOffer[offer]];
+      const offered = this.#specs[this.#specOfOffer[offer]];
       let latest = -Infinity;
-      for (const { model, status, ownStatusAt } of station.chargers)
-        if (model === offered && status === 'available')
+      for (const { spec, status, ownStatusAt } of station.chargers)
+        if (spec === offered && status === 'available')
           latest = Math.max(latest, ownStatusAt);
       this.#availableAt[offer] = latest;
     }
   }
 
   /**
-   * A function from a station's number to its lowest `priceOf(model)`, or null when every model's is
-   * null. With `availableAt` (epoch ms), only models with a charger available at that time count.
+   * A function from a station's number to its lowest `priceOf(spec)`, or null when every spec's is
+   * null. With `availableAt` (epoch ms), only specs with a charger available at that time count.
    */
   lowestPrices(priceOf, { availableAt, confirmedAt }) {
     const freshSince = availableAt - STATUS_LIFETIME_MS;
-    const neededAt = this.#models.map(({ synced }) => {
+    const neededAt = this.#specs.map(({ synced }) => {
       if (!availableAt) return -Infinity;
       return synced && confirmedAt >= freshSince ? 0 : freshSince;
     });
-    const prices = new Array(this.#models.length);
+    const prices = new Array(this.#specs.length);
     return number => {
       let lowest = null;
       for (
@@ -63,15 +61,12 @@ export class OfferTable {
         offer < this.#firstOffer[number + 1];
         offer++
       ) {
-        const model = this.#modelOfOffer[offer];
-        if (this.#availableAt[offer] < neededAt[model]) continue;
-        if (prices[model] === undefined)
-          prices[model] = priceOf(this.#models[model]);
-        if (
-          prices[model] !== null &&
-          (lowest === null || prices[model] < lowest)
-        )
-          lowest = prices[model];
+        const spec = this.#specOfOffer[offer];
+        if (this.#availableAt[offer] < neededAt[spec]) continue;
+        if (prices[spec] === undefined)
+          prices[spec] = priceOf(this.#specs[spec]);
+        if (prices[spec] !== null && (lowest === null || prices[spec] < lowest))
+          lowest = prices[spec];
       }
       return lowest;
     };

@@ -4,44 +4,44 @@ import { OfferTable } from './OfferTable.js';
 import { readChargersConfirmedAt, readChargeStations } from './repository.js';
 import { indexStations } from './stationIndex.js';
 
-/** Half a million of these are held, so what chargers have in common is one shared `model`. */
+/** Half a million of these are held, so what chargers have in common is one shared `spec`. */
 class Charger {
-  constructor(id, model, status, ownStatusAt) {
+  constructor(id, spec, status, ownStatusAt) {
     this.id = id;
-    this.model = model;
+    this.spec = spec;
     this.status = status;
     this.ownStatusAt = ownStatusAt;
   }
 
   get speed() {
-    return this.model.speed;
+    return this.spec.speed;
   }
 
   get kw() {
-    return this.model.kw;
+    return this.spec.kw;
   }
 
   get connectors() {
-    return this.model.connectors;
+    return this.spec.connectors;
   }
 
   get restricted() {
-    return this.model.restricted;
+    return this.spec.restricted;
   }
 
   get synced() {
-    return this.model.synced;
+    return this.spec.synced;
   }
 
   /** Epoch ms. An unbroken sync vouches for its chargers without touching each. */
   get statusAt() {
-    const { synced, mirrored } = this.model;
+    const { synced, mirrored } = this.spec;
     return Math.max(this.ownStatusAt, synced ? mirrored.confirmedAt : 0);
   }
 }
 
 /** Gives the first value made for each key, so that equal values are held once. */
-function pool() {
+function interner() {
   const values = new Map();
   return (key, make = () => key) => {
     if (!values.has(key)) values.set(key, make());
@@ -51,7 +51,7 @@ function pool() {
 
 const CHARGER_LINE = /^((?:[^|]*\|){5})(\w+)\|(-?\d+)\|(.*)$/s;
 
-function readModel(text) {
+function readSpec(text) {
   const [speed, kw, connectors, restricted, synced] = text.split('|');
   return {
     speed,
@@ -64,17 +64,17 @@ function readModel(text) {
 
 export async function loadChargeStations(db) {
   const mirrored = { confirmedAt: await readChargersConfirmedAt(db) };
-  const [text, models] = [pool(), pool()];
+  const [text, specs] = [interner(), interner()];
   const operatorNames = new Map();
 
   function readCharger(operator, line) {
     const [, made, status, at, id] = CHARGER_LINE.exec(line);
-    const model = models(made + operator, () => ({
+    const spec = specs(made + operator, () => ({
       operator,
-      ...readModel(made),
+      ...readSpec(made),
       mirrored,
     }));
-    return new Charger(text(id), model, text(status), Number(at));
+    return new Charger(text(id), spec, text(status), Number(at));
   }
 
   const stations = [];

@@ -3,7 +3,7 @@ import { stationRoutes } from './routes.js';
 import { stationTopic } from './topic.js';
 
 export { openMirror } from './mirror.js';
-export { existing } from './stations.js';
+export { stationOr404 } from './stations.js';
 
 export const stationsFeature = {
   parts: { mirror: openMirror },

@@ -48,13 +48,13 @@ export function nearbyFuel({ fuel }, query, now) {
   });
 }
 
-/** Won per kWh of a charger model: Infinity when unknown, and null when the driver cannot use it. */
-function modelPricer(fees, need, card, now) {
+/** Won per kWh of a charger spec: Infinity when unknown, and null when the driver cannot use it. */
+function specPricer(fees, need, card, now) {
   const ratesByOperator = groupRates(fees);
   const date = koreanDate(now);
-  return model => {
-    if (!chargerMatches(model, need)) return null;
-    const { operator, speed, kw } = model;
+  return spec => {
+    if (!chargerMatches(spec, need)) return null;
+    const { operator, speed, kw } = spec;
     const wanted = {
       operator,
       speed,
@@ -87,7 +87,7 @@ export function nearbyCharge({ charge, fees }, query, now) {
     type: query.cardType,
     operator: query.cardOperator,
   };
-  const priceOf = offers.lowestPrices(modelPricer(fees, need, card, now), {
+  const priceOf = offers.lowestPrices(specPricer(fees, need, card, now), {
     availableAt: query.availableOnly && now,
     confirmedAt,
   });

@@ -19,7 +19,7 @@ import {
 import { oneAtATime } from '../../platform/http/limits.js';
 import { validated } from '../../platform/http/validated.js';
 import { nearbyCharge, nearbyFuel } from './nearby.js';
-import { existing, priceTrend, stationDetail } from './stations.js';
+import { stationOr404, priceTrend, stationDetail } from './stations.js';
 import { chargersView, stationView } from './stationViews.js';
 
 const DEFAULT_RADIUS_KM = 5;
@@ -91,7 +91,7 @@ export function stationRoutes(service) {
     })
     .get('/stations/:id/chargers', ({ params }, response) => {
       response.json(
-        chargersView(existing(mirror.charge.get(params.id)), Date.now()),
+        chargersView(stationOr404(mirror.charge.get(params.id)), Date.now()),
       );
     })
     .get('/prices/:stationId', async ({ params, query }, response) => {

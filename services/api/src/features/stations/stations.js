@@ -5,7 +5,7 @@ import { readChargeUsage, readPriceDays } from './repository.js';
 import { stationView } from './stationViews.js';
 
 /** The result of a look-up in the mirror, or a 404. */
-export function existing(station) {
+export function stationOr404(station) {
   if (station) return station;
   throw new ApiError(404, 'stationNotFound', {
     en: 'This station is not listed.',
@@ -14,7 +14,7 @@ export function existing(station) {
 }
 
 export async function stationDetail({ db, mirror }, id, now) {
-  const station = existing(mirror.station(id));
+  const station = stationOr404(mirror.station(id));
   if (station.kind === 'fuel') return stationView(station, now);
   const usage = await readChargeUsage(db, id);
   return {
@@ -26,7 +26,7 @@ export async function stationDetail({ db, mirror }, id, now) {
 }
 
 export async function priceTrend({ db, mirror }, stationId, range, now) {
-  existing(mirror.fuel.get(stationId));
+  stationOr404(mirror.fuel.get(stationId));
   const since = koreanDate(now - (TREND_DAYS[range] - 1) * DAY_MS);
   const series = await readPriceDays(db, stationId, since);
   return { stationId, range, series };

@@ -1,4 +1,4 @@
-import { existing } from './stations.js';
+import { stationOr404 } from './stations.js';
 import { chargersView } from './stationViews.js';
 
 const STATION_TOPIC = 'station:';
@@ -27,7 +27,7 @@ export const stationTopic = {
   spelling: `${STATION_TOPIC}ID`,
   roomsOf(topic, _session, { mirror }) {
     if (!topic.startsWith(STATION_TOPIC)) return null;
-    existing(mirror.charge.get(topic.slice(STATION_TOPIC.length)));
+    stationOr404(mirror.charge.get(topic.slice(STATION_TOPIC.length)));
     return [topic];
   },
   push: pushChargers,

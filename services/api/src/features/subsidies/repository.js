@@ -1,7 +1,11 @@
 import { sql } from 'kysely';
 import { isoTime } from '#rules';
 import { recordChange } from '../../platform/changes/recordChange.js';
-import { batchesOf, given, takeNew } from '../../platform/database/batches.js';
+import {
+  batchesOf,
+  given,
+  fromExcluded,
+} from '../../platform/database/batches.js';
 import { provinceOfCode } from '../../platform/provinces.js';
 import { alertReopenedRegions } from './alerts.js';
 
@@ -42,7 +46,7 @@ async function saveRegions(trx, amounts) {
     await sql`
       insert into subsidy_regions
       select * from ${given(batch, { regionCode: 'text', regionName: 'text', province: 'text' })}
-      on conflict (code) do update set ${takeNew(['name', 'province'])}
+      on conflict (code) do update set ${fromExcluded(['name', 'province'])}
     `.execute(trx);
 }
 
@@ -51,7 +55,7 @@ async function saveModels(trx, amounts) {
     await sql`
       insert into subsidy_models
       select * from ${given(batch, { modelCode: 'text', modelName: 'text', maker: 'text' })}
-      on conflict (code) do update set ${takeNew(['name', 'maker'])}
+      on conflict (code) do update set ${fromExcluded(['name', 'maker'])}
     `.execute(trx);
 }
 
@@ -87,7 +91,7 @@ export async function saveModelSubsidies(trx, rows, { asOf }) {
       insert into subsidy_amounts as old
       select *, ${isoTime(asOf)}::timestamptz from ${given(batch, AMOUNT_TYPES)}
       on conflict (model_code, region_code)
-      do update set ${takeNew(['year', 'national_won', 'local_won', 'given_at'])}
+      do update set ${fromExcluded(['year', 'national_won', 'local_won', 'given_at'])}
       where (excluded.year, excluded.given_at) >= (old.year, old.given_at)
       returning year
     `.execute(trx);
@@ -125,7 +129,7 @@ export async function saveSubsidyStatuses(trx, rows, { asOf }) {
     with saved as (
       insert into subsidy_statuses as old
       select *, ${isoTime(asOf)}::timestamptz from ${given([...statuses.values()], STATUS_TYPES)}
-      on conflict (province, region_name) do update set ${takeNew(['status', 'remaining', 'updated_at'])}
+      on conflict (province, region_name) do update set ${fromExcluded(['status', 'remaining', 'updated_at'])}
       where excluded.updated_at >= old.updated_at
       returning *
     )

@@ -1,4 +1,4 @@
-import { takeWritersTurn } from './recordChange.js';
+import { takeWriteLock } from './recordChange.js';
 
 const PAGE = 20;
 
@@ -108,11 +108,11 @@ export async function openChangeFeed(db, log) {
 
     /**
      * Runs `write(trx)` as one transaction and resolves once its changes are applied here. Writers
-     * take their turn before they touch a row, so they cannot deadlock.
+     * take the write lock before they touch a row, so they cannot deadlock.
      */
     async commit(write) {
       const result = await db.transaction().execute(async trx => {
-        await takeWritersTurn(trx);
+        await takeWriteLock(trx);
         return write(trx);
       });
       await wake();

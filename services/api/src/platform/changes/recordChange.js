@@ -6,7 +6,7 @@ import { CHANGES_CHANNEL } from '../database/openDatabase.js';
  * Held until the transaction ends, so changes and alerts get their ids in commit order, and a reader
  * that has seen one id can never meet a lower one later.
  */
-export const takeWritersTurn = trx =>
+export const takeWriteLock = trx =>
   sql`SELECT pg_advisory_xact_lock(hashtext('changes'))`.execute(trx);
 
 // A full charger sync can move half a million statuses; each process reads them in small parts.
@@ -20,7 +20,7 @@ const inParts = change =>
  * makes it. Every API process applies it once that commits.
  */
 export async function recordChange(trx, change, raiseAlerts) {
-  await takeWritersTurn(trx);
+  await takeWriteLock(trx);
   await raiseAlerts?.(trx, change);
   for (const part of inParts(change))
     await sql`

@@ -28,5 +28,5 @@ export function given(rows, types) {
 }
 
 /** The SET list of an upsert that takes these columns from the new row. */
-export const takeNew = columns =>
+export const fromExcluded = columns =>
   sql.raw(columns.map(name => `${name} = excluded.${name}`).join(', '));

@@ -10,7 +10,7 @@ export function* inBatches(rows, size = BATCH_ROWS) {
 }
 
 /** Makes each item of a lazy iterable while the caller waits for the database to take the one before. */
-export async function* oneAhead(items) {
+export async function* prefetched(items) {
   const iterator = items[Symbol.iterator]();
   for (let item = iterator.next(); !item.done;) {
     const coming = nextTurn().then(() => iterator.next());
