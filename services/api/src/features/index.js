@@ -16,7 +16,6 @@ import { subsidiesFeature } from './subsidies/index.js';
 
 /** Parts are opened, and import kinds listed, in this order. */
 const FEATURES = [
-  accountsFeature,
   stationsFeature,
   planningFeature,
   placesFeature,
@@ -30,6 +29,7 @@ const FEATURES = [
   alertsFeature,
   favoritesFeature,
   reportsFeature,
+  accountsFeature,
   operatorFeature,
 ];
 
