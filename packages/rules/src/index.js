@@ -1,3 +1,4 @@
+export * from './alerts.js';
 export * from './addresses.js';
 export * from './chargers.js';
 export * from './distance.js';
