@@ -28,6 +28,12 @@ const LISTED = [
   '레이스',
   'Polestar2',
   '2 행정 모델',
+  'e-tron 55 quattro',
+  '재규어 E-PACE D180',
+  'KOLEOS Hybrid',
+  '2011-2017년식 Explorer',
+  '짚그랜드체로키',
+  '짚체로키',
 ];
 const match = createModelMatcher(LISTED);
 
@@ -51,6 +57,10 @@ test.each([
   ['BMW 5시리즈', ['BMW 520d Touring', '530i']],
   ['520D', ['BMW 520d Touring']],
   ['포터2', ['포터II (XH)']],
+  ['포터', ['포터II (XH)']],
+  ['그랑 콜레오스', ['KOLEOS Hybrid']],
+  ['포드 익스플로러', ['2011-2017년식 Explorer']],
+  ['Jeep Grand Cherokee', ['짚그랜드체로키']],
   ['콰트로포르테', ['콰트로 포르테']],
   ['레이', ['레이(XI)']],
   ['폴스타 2', ['Polestar2']],
