@@ -1,6 +1,14 @@
 import fc from 'fast-check';
-import { DAY_MS, koreanDate, MINUTE_MS, straightKm } from '#rules';
+import { sql } from 'kysely';
+import {
+  DAY_MS,
+  effectiveStatusAt,
+  koreanDate,
+  MINUTE_MS,
+  straightKm,
+} from '#rules';
 import { confirmChargers } from '#api/features/chargers/index.js';
+import { effectiveStatusAtSql } from '#api/features/chargers/statusTime.js';
 import { saveFees } from '#api/features/fees/index.js';
 import { saveFuelPrices } from '#api/features/fuel/index.js';
 import { MAX_NEARBY, shortlist } from '#api/features/stations/shortlist.js';
@@ -343,6 +351,25 @@ describe('in a crowded city', () => {
 });
 
 describe('properties', () => {
+  test("SQL and the rules agree on a charger's status time", async () => {
+    const [earlier, later] = [daysAgo(2), daysAgo(1)];
+    const cases = [true, false].flatMap(synced =>
+      [earlier, later].flatMap(ownAt =>
+        [null, earlier, later].map(syncAt => ({ synced, ownAt, syncAt })),
+      ),
+    );
+    for (const { synced, ownAt, syncAt } of cases) {
+      const { rows } = await sql`
+        with charger_sync as (select ${syncAt && new Date(syncAt)}::timestamptz as confirmed_at)
+        select ${effectiveStatusAtSql('charger')} as at
+        from (select ${new Date(ownAt)}::timestamptz as status_at, ${synced}::boolean as synced) charger
+      `.execute(api.service.db);
+      expect(rows[0].at.getTime()).toBe(
+        effectiveStatusAt(ownAt, synced, syncAt ?? 0),
+      );
+    }
+  });
+
   const degrees = (min, max) =>
     fc.integer({ min: min * 1e4, max: max * 1e4 }).map(value => value / 1e4);
   const point = fc.record({ lat: degrees(37, 38), lng: degrees(126, 127) });

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { countChargers, STATUS_LIFETIME_MS } from '#rules';
 import { inBatches, rowsAsTable } from '../../platform/database/bulk.js';
 import { IS_STILL_FAVORITE } from '../favorites/index.js';
+import { effectiveStatusAtSql } from './statusTime.js';
 
 const TALLY = { stationId: 'text', freed: 'text[]', taken: 'text[]' };
 
@@ -34,8 +35,8 @@ export async function alertFreeSlots(trx, { moves }) {
           count(*) FILTER (WHERE id = ANY (taken) OR (is_free AND id <> ALL (freed))) AS before
         FROM (
           SELECT c.id, c.status = 'available'
-            AND greatest(c.status_at, CASE WHEN c.synced THEN sync.confirmed_at END) >= ${freshSince} AS is_free
-          FROM chargers c, charger_sync sync
+            AND ${effectiveStatusAtSql('c')} >= ${freshSince} AS is_free
+          FROM chargers c
           WHERE c.station_id = tally.station_id AND NOT c.restricted AND NOT c.removed
         ) charger
       ) free

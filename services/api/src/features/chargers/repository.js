@@ -12,7 +12,8 @@ import {
   prefetched,
   selectAsJson,
 } from '../../platform/database/bulk.js';
-import { CONFIRMED_AT, MOVE_KEYS, recordStatusMoves } from './statuses.js';
+import { MOVE_KEYS, recordStatusMoves } from './statuses.js';
+import { effectiveStatusAtSql } from './statusTime.js';
 import { countSessions } from './usage.js';
 
 const STATIONS_PER_BATCH = 1000;
@@ -94,7 +95,7 @@ function saveChargerRows(trx, chargers, asOf, synced) {
     with compared as (
       select given.*, old.ctid as place, old.status as was, old.session_ended_at as counted_until,
         coalesce(old.described_at > ${at}, false) as outdated,
-        coalesce(${CONFIRMED_AT} > ${at}, false) as status_outdated
+        coalesce(${effectiveStatusAtSql('old')} > ${at}, false) as status_outdated
       from ${chargers}
       left join chargers old on (old.station_id, old.id) = (given.station_id, given.id)
     ), fresh as not materialized (
@@ -143,7 +144,7 @@ async function removeDelisted(trx, { spared, ...listing }) {
 // The sync may have missed changes to whatever its own list lacks, so it stops vouching for those.
 const unsyncUnlisted = (trx, asOf) =>
   sql`
-    update chargers old set synced = false, status_at = ${CONFIRMED_AT}
+    update chargers old set synced = false, status_at = ${effectiveStatusAtSql('old')}
     where synced and not removed and described_at < ${asOf}
   `.execute(trx);
 

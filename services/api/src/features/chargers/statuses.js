@@ -8,11 +8,8 @@ import {
   selectAsJson,
 } from '../../platform/database/bulk.js';
 import { alertFreeSlots } from './alerts.js';
+import { effectiveStatusAtSql } from './statusTime.js';
 import { countSessions } from './usage.js';
-
-/** When the status of the charger row called `old` was last confirmed. */
-export const CONFIRMED_AT = sql`case when old.synced
-  then greatest(old.status_at, (select confirmed_at from charger_sync)) else old.status_at end`;
 
 const STATUS_TYPES = {
   stationId: 'text',
@@ -53,7 +50,7 @@ const applyStatuses = (trx, statuses, synced) =>
   sql`
     with compared as (
       select given.*, old.ctid as place, old.status as was, old.session_ended_at as counted_until,
-        given.status_at::timestamptz < ${CONFIRMED_AT} as outdated
+        given.status_at::timestamptz < ${effectiveStatusAtSql('old')} as outdated
       from ${statuses}
       join chargers old on (old.station_id, old.id) = (given.station_id, given.charger_id)
       where not old.removed

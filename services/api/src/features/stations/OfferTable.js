@@ -1,4 +1,4 @@
-import { STATUS_LIFETIME_MS } from '#rules';
+import { effectiveStatusAt, STATUS_LIFETIME_MS } from '#rules';
 
 /**
  * An offer is one charger spec at one station. They lie in flat arrays, because a query in Seoul
@@ -49,10 +49,9 @@ export class OfferTable {
    */
   lowestPrices(priceOf, { availableAt, confirmedAt }) {
     const freshSince = availableAt - STATUS_LIFETIME_MS;
-    const neededAt = this.#specs.map(({ synced }) => {
-      if (!availableAt) return -Infinity;
-      return synced && confirmedAt >= freshSince ? 0 : freshSince;
-    });
+    const isAvailable = (ownStatusAt, { synced }) =>
+      ownStatusAt > -Infinity &&
+      effectiveStatusAt(ownStatusAt, synced, confirmedAt) >= freshSince;
     const prices = new Array(this.#specs.length);
     return number => {
       let lowest = null;
@@ -62,7 +61,11 @@ export class OfferTable {
         offer++
       ) {
         const spec = this.#specOfOffer[offer];
-        if (this.#availableAt[offer] < neededAt[spec]) continue;
+        if (
+          availableAt &&
+          !isAvailable(this.#availableAt[offer], this.#specs[spec])
+        )
+          continue;
         if (prices[spec] === undefined)
           prices[spec] = priceOf(this.#specs[spec]);
         if (prices[spec] !== null && (lowest === null || prices[spec] < lowest))

@@ -1,4 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { effectiveStatusAt } from '#rules';
 import { inBatches } from '../../platform/database/bulk.js';
 import { OfferTable } from './OfferTable.js';
 import { readChargersConfirmedAt, readChargeStations } from './repository.js';
@@ -33,10 +34,9 @@ class Charger {
     return this.spec.synced;
   }
 
-  /** Epoch ms. An unbroken sync vouches for its chargers without touching each. */
   get statusAt() {
     const { synced, mirrored } = this.spec;
-    return Math.max(this.ownStatusAt, synced ? mirrored.confirmedAt : 0);
+    return effectiveStatusAt(this.ownStatusAt, synced, mirrored.confirmedAt);
   }
 }
 

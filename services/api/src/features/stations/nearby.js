@@ -1,6 +1,7 @@
 import { groupRates } from '#planner';
 import {
   cardTypeAt,
+  chargeFilterShape,
   chargerMatches,
   countChargers,
   feeRateFor,
@@ -91,8 +92,10 @@ export function nearbyCharge({ charge, fees }, query, now) {
     availableAt: query.availableOnly && now,
     confirmedAt,
   });
-  // Only with no filter does a blank station pass. Then Seoul's 20,000 need not be read.
-  const isUnfiltered = passesChargeFilters({}, query);
+  // With no filter but the chargers' own, Seoul's 20,000 stations need not be read.
+  const isUnfiltered = Object.keys(chargeFilterShape).every(
+    name => name in need || query[name] === undefined,
+  );
   return listNearby(charge, query, now, {
     accept: number =>
       priceOf(number) !== null &&
