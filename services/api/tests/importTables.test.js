@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import iconv from 'iconv-lite';
 import { parseAsOf } from '#api/importing/asOf.js';
 import { csv, fuelRow, many, setUpFiles } from './support/importing.js';
+import { cellsOf, workbook } from './support/workbooks.js';
 
 const files = setUpFiles();
 
@@ -183,6 +184,56 @@ describe('numbers and dates', () => {
     expect(datesOf('2026-02-30')).rejects.toThrow('valid_from is not a date'));
 });
 
+describe('a workbook', () => {
+  const [header, ...rows] = cellsOf([
+    fuelRow(1, { 상호: '똠방주유소' }),
+    fuelRow(2, { 상호: '한빛, "둘"' }),
+  ]);
+
+  test('gives what its CSV does, under a title, with a wrapped heading, and over several sheets', async () => {
+    const wrapped = header.map(cell => cell.replace('셀프여부', '셀프\n여부'));
+    const { report, ...data } = await files.read(
+      'fuel',
+      await workbook({
+        표지: [['주유소 가격']],
+        서울: [['가격, 2025'], [], wrapped, rows[0]],
+        부산: [header, [], rows[1]],
+      }),
+    );
+    expect(data).toEqual(await readFuel(PLAIN));
+    expect(report.notes).toEqual([expect.stringContaining('표지')]);
+  });
+
+  test('keeps a date’s day, and names the row of a bad cell', async () => {
+    const { rates, report } = await files.read(
+      'fees',
+      await workbook({
+        요금: [
+          [],
+          ['operator', 'card_type', 'won_per_kwh', 'valid_from'],
+          ['XX', 'member', 324.4, new Date('2026-08-01')],
+          ['YY', 'member', 'free', '2026-08-01'],
+        ],
+      }),
+    );
+    expect(rates).toMatchObject([
+      { wonPerKWh: 324.4, validFrom: '2026-08-01' },
+    ]);
+    expect(report.skipped[0].examples[0]).toContain('row 4: "free"');
+  });
+
+  test('is refused wherever it is cut off, and when it holds another table', async () => {
+    const whole = await workbook({ 가격: [header, ...rows] });
+    for (const share of [0.1, 0.4, 0.7, 0.99])
+      await expect(
+        files.read('fuel', whole.subarray(0, whole.length * share)),
+      ).rejects.toThrow('is cut off');
+    await expect(files.read('recalls', whole)).rejects.toThrow(
+      'not a file of this kind',
+    );
+  });
+});
+
 describe('a wrong or cut-off file is refused with its cause', () => {
   const whole = csv(many(3, fuelRow));
   test.each([
@@ -199,7 +250,7 @@ describe('a wrong or cut-off file is refused with its cause', () => {
       'cut off',
     ],
     ['cut in a quotation', `${whole}A9,"서울\n`, 'cut off'],
-    ['a workbook', Buffer.from('PK\x03\x04rest'), 'Excel workbook'],
+    ['a workbook’s start', Buffer.from('PK\x03\x04rest'), 'cut off'],
     [
       'a web page',
       '<html><body>점검 중입니다</body></html>',

@@ -44,7 +44,7 @@ const tidy = text =>
 
 /** One row's cells, by the keys of its format's columns. A blank or absent cell reads as undefined. */
 export class Row {
-  /** `table` is `{ columns, datesMeantBy }`; `cells` are indexed by each column's `at`. */
+  /** `table` is `{ columns, headings, datesMeantBy }`; `cells` are indexed by each column's `at`. */
   constructor(table, cells) {
     this.table = table;
     this.cells = cells;
@@ -56,6 +56,14 @@ export class Row {
 
   heading(key) {
     return this.table.columns.get(key)?.heading ?? key;
+  }
+
+  /** `[heading, text]` for each column that the format does not name, as in a table of rows by columns. */
+  otherCells() {
+    const named = Array.from(this.table.columns.values(), ({ at }) => at);
+    return this.table.headings
+      .map((heading, at) => [tidy(heading), tidy(this.cells[at] ?? '')])
+      .filter(([heading], at) => heading && !named.includes(at));
   }
 
   skip(reason, details) {

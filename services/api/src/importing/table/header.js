@@ -2,7 +2,7 @@ import { parse } from 'csv-parse/sync';
 import { ImportError } from '../ImportError.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
-const MOST_TITLE_LINES = 50;
+export const MOST_TITLE_LINES = 50;
 const LINE = /[^\r\n]*(\r\n|\r|\n|$)/g;
 
 /** A heading or a label, less the case, spacing and punctuation that people vary. */

@@ -1,9 +1,10 @@
 import { pipeline } from 'node:stream/promises';
 import { CsvError, parse } from 'csv-parse';
+import { plainText } from '#rules';
 import { ImportError } from '../ImportError.js';
 import { noteSkipped } from '../report.js';
 import { createDateReader } from './dates.js';
-import { bare, findHeader } from './header.js';
+import { bare, findHeader, MOST_TITLE_LINES } from './header.js';
 import { Row } from './Row.js';
 import { createRowTaker } from './rowTaker.js';
 import { openText } from './text.js';
@@ -39,51 +40,48 @@ function explain(error, file, line) {
 
 const isFilled = cell => cell !== '';
 
-/**
- * Reads a delimited file `{ path, name }` as whichever of `formats` its header names, and returns
- * that format. A format is `{ name, columns: { key: [headings] }, required: [keys], take(row) }`,
- * and a column's key serves as a heading too. A header with any of its `absent` columns is not of
- * that format. `context` is `{ report, progress }`.
- */
-export async function readTable(file, formats, context, opened) {
-  const text = opened ?? (await openText(file));
-  const header = findHeader(file.name, text.start, formats);
-  const { format, columns, linesBefore } = header;
-  const table = { columns, datesMeantBy: createDateReader() };
-  const taker = createRowTaker(file, format, context);
-  const width = header.cells.findLastIndex(cell => cell.trim()) + 1;
+/** Hands the records from `header` on to its format. `take` says whether one is shorter than any before it. */
+function createRecordTaker(file, header, context, unit) {
+  const { format, columns } = header;
+  const headings = header.cells;
+  const table = { columns, headings, datesMeantBy: createDateReader() };
+  const taker = createRowTaker(file, format, context, unit);
+  const width = headings.findLastIndex(cell => cell.trim()) + 1;
   const [{ at: firstAt, heading: firstHeading }] = columns.values();
-
-  let line = linesBefore;
   let narrowest = width;
-  let lastIsShort = false;
-  function onRecord(cells, { lines }) {
-    const startLine = line + 1;
-    line = linesBefore + lines;
-    lastIsShort = false;
+
+  function take(cells, place) {
     const isHeader =
       cells[firstAt]?.length <= firstHeading.length + 1 &&
       bare(cells[firstAt]) === bare(firstHeading);
-    if (!cells.some(isFilled) || isHeader) return;
+    if (!cells.some(isFilled) || isHeader) return false;
 
     // A lone cell is a note, unless it looks like an id.
     const isNote =
       width > 1 && cells.length === 1 && !/^[A-Z]*\d[\w.-]*$/i.test(cells[0]);
-    lastIsShort = !isNote && cells.length < narrowest;
+    const isShort = !isNote && cells.length < narrowest;
     if (isNote)
       noteSkipped(
         context.report,
         'a note, not data',
-        `${file.name} line ${startLine}`,
+        `${file.name} ${unit} ${place}`,
       );
     else if (cells.findLastIndex(isFilled) >= width)
-      taker.skip(startLine, { reason: 'more cells than columns' });
+      taker.skip(place, { reason: 'more cells than columns' });
     else {
       narrowest = Math.min(narrowest, cells.length);
-      taker.take(new Row(table, cells), startLine);
+      taker.take(new Row(table, cells), place);
     }
+    return isShort;
   }
+  return { take, finish: taker.finish };
+}
 
+async function readDelimited(file, text, formats, context) {
+  const header = findHeader(file.name, text.start, formats);
+  const records = createRecordTaker(file, header, context, 'line');
+  let line = header.linesBefore;
+  let lastIsShort = false;
   const seen = {};
   const parser = parse({
     delimiter: header.delimiter,
@@ -92,7 +90,11 @@ export async function readTable(file, formats, context, opened) {
     relax_quotes: true,
     trim: true,
     max_record_size: LONGEST_ROW,
-    on_record: onRecord,
+    on_record(cells, { lines }) {
+      const startLine = line + 1;
+      line = header.linesBefore + lines;
+      lastIsShort = records.take(cells, startLine);
+    },
   });
   await pipeline(fromHeader(text, header.offset, seen), parser.resume()).catch(
     error => {
@@ -107,6 +109,57 @@ export async function readTable(file, formats, context, opened) {
     context.report.notes.push(
       `${file.name} holds bytes that are not ${text.encoding}. They show as ${UNDECODED}.`,
     );
-  taker.finish();
-  return format;
+  records.finish();
+  return header.format;
+}
+
+function headerOfSheet(file, { rows }, formats) {
+  const start = rows
+    .slice(0, MOST_TITLE_LINES + 1)
+    .map(cells => cells.map(plainText).join('\t'))
+    .join('\n');
+  try {
+    return { header: findHeader(file.name, start, formats) };
+  } catch (refusal) {
+    return { refusal };
+  }
+}
+
+/** Every sheet with a header is read. The others, such as a cover, are reported. */
+function readWorkbook(file, sheets, formats, context) {
+  const found = sheets.map(sheet => ({
+    ...sheet,
+    ...headerOfSheet(file, sheet, formats),
+  }));
+  const first = found.find(({ header }) => header);
+  if (!first) throw found[0].refusal;
+
+  for (const { name, rows, header, refusal } of found) {
+    if (refusal) {
+      context.report.notes.push(
+        `Sheet ${name} is left out. ${refusal.message}`,
+      );
+      continue;
+    }
+    const sheet =
+      found.length > 1 ? { ...file, name: `${file.name} (${name})` } : file;
+    const records = createRecordTaker(sheet, header, context, 'row');
+    for (let at = header.linesBefore + 1; at < rows.length; at++)
+      records.take(rows[at], at + 1);
+    records.finish();
+  }
+  return first.header.format;
+}
+
+/**
+ * Reads a delimited file or a workbook `{ path, name }` as whichever of `formats` its header names,
+ * and returns that format. A format is `{ name, columns: { key: [headings] }, required: [keys], take(row) }`,
+ * and a column's key serves as a heading too. A header with any of its `absent` columns is not of
+ * that format. `context` is `{ report, progress }`.
+ */
+export async function readTable(file, formats, context, opened) {
+  const text = opened ?? (await openText(file));
+  return text.sheets
+    ? readWorkbook(file, text.sheets, formats, context)
+    : readDelimited(file, text, formats, context);
 }

@@ -3,6 +3,7 @@ import { open } from 'node:fs/promises';
 import chardet from 'chardet';
 import iconv from 'iconv-lite';
 import { ImportError } from '../ImportError.js';
+import { readSheets } from './workbook.js';
 
 const SAMPLE_BYTES = 32 * 1024;
 const CHUNK_BYTES = 1024 * 1024;
@@ -10,10 +11,10 @@ const CHUNK_BYTES = 1024 * 1024;
 // chardet ranks every encoding it knows; only these occur here. iconv-lite's EUC-KR is all of CP949.
 const ENCODINGS = ['UTF-8', 'EUC-KR', 'UTF-16LE', 'UTF-16BE'];
 
-const SAVE_AS_CSV = 'In Excel, use Save As and choose CSV.';
+const ZIP = '504b0304';
 const NOT_TEXT = {
-  '504b0304': `is an Excel workbook or a ZIP archive. ${SAVE_AS_CSV}`,
-  d0cf11e0: `is an Excel workbook. ${SAVE_AS_CSV}`,
+  d0cf11e0:
+    'is an Excel workbook in the old format, or has a password. In Excel, save it as plain .xlsx or CSV.',
   '1f8b08': 'is compressed with gzip. Unpack it first.',
   25504446: 'is a PDF document, not a table.',
 };
@@ -28,10 +29,12 @@ async function firstBytes(path) {
   }
 }
 
-/** A file `{ path, name }` as text: its `start`, and `chunks()` of the whole. */
+/** A file `{ path, name }` as text: its `start`, and `chunks()` of the whole. A workbook has `sheets` instead. */
 export async function openText({ path, name }) {
   const sample = await firstBytes(path);
   const signature = sample.toString('hex', 0, 4);
+  if (signature === ZIP)
+    return { start: '', sheets: await readSheets({ path, name }) };
   for (const [mark, problem] of Object.entries(NOT_TEXT))
     if (signature.startsWith(mark)) throw new ImportError(`${name} ${problem}`);
 
