@@ -1,4 +1,7 @@
+import { readdirSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
 import js from '@eslint/js';
+import imports from 'eslint-plugin-import';
 import jest from 'eslint-plugin-jest';
 import react from 'eslint-plugin-react';
 import reactHooks from 'eslint-plugin-react-hooks';
@@ -37,6 +40,28 @@ const NO_VIEWS = ban(
 // A feature's pure modules in the app: services/FEATURE/rules.js, wording.js, *Rules.js and *Wording.js.
 const PURE_NAME = '\\w*([rR]ules|[wW]ording)$';
 const NO_APP_STATE = `${folders('api', 'store')}|^react-redux$|(^|/)services/(?!\\w+/${PURE_NAME})`;
+
+const FEATURES = readdirSync(
+  new URL(`${API}/features`, import.meta.url),
+).filter(name => !name.endsWith('.js'));
+
+/** Each of the backend's folders imports only those before it. */
+const LAYERS = ['platform', 'importing', 'features'];
+
+const API_ZONES = [
+  ...LAYERS.map((layer, at) => ({
+    target: layer,
+    from: '.',
+    except: LAYERS.slice(0, at + 1),
+    message: 'Imports run cli -> features -> importing -> platform.',
+  })),
+  ...FEATURES.map(name => ({
+    target: `features/${name}`,
+    from: 'features',
+    except: [name, ...FEATURES.map(other => `${other}/index.js`)],
+    message: 'Use another feature through its index.js.',
+  })),
+];
 
 export default [
   {
@@ -114,21 +139,30 @@ export default [
     ban('^#planner', 'Roads know nothing of fuel.'),
   ),
   importRule(['packages/planner/src/**'], NO_IO),
-  importRule([`${API}/**`], NO_STAND_IN),
   importRule(
-    [`${API}/services/**`],
+    [`${API}/**`],
     NO_STAND_IN,
-    ban(
-      folders('routes', 'controllers'),
-      'Imports run routes -> controllers -> services -> repositories.',
-    ),
+    ban('^#api', 'Use a relative path, which the rules below can follow.'),
   ),
+  {
+    files: [`${API}/**`],
+    plugins: { import: imports },
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': [
+        'error',
+        {
+          basePath: fileURLToPath(new URL(API, import.meta.url)),
+          zones: API_ZONES,
+        },
+      ],
+    },
+  },
   importRule(
-    [`${API}/repositories/**`],
-    NO_STAND_IN,
+    ['{packages,services}/*/tests/**', 'tests/**', 'frontend/*/tests/**'],
     ban(
-      folders('routes', 'controllers', 'services'),
-      'Imports run routes -> controllers -> services -> repositories.',
+      folders('bench'),
+      'Benchmarks use the support of the tests, not the reverse.',
     ),
   ),
   importRule(['frontend/console/src/**', `${APP}/device/**`], ONLY_RULES),

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { statSync, unwatchFile, watchFile } from 'node:fs';
+import { Mutex } from 'async-mutex';
 import { readGraph, RoadFileError } from '#roads';
 import { ApiError } from '../../platform/http/ApiError.js';
 import { createSharedWorld } from './sharedWorld.js';
@@ -23,12 +24,8 @@ export async function openPlanning({ settings, log, mirror, changes }) {
   let graphRead;
   let graphProblem;
 
-  let updating = Promise.resolve();
-  function inTurn(update) {
-    const done = updating.then(update);
-    updating = done.catch(() => {});
-    return done;
-  }
+  const updating = new Mutex();
+  const exclusively = update => updating.runExclusive(update);
 
   /** A file that cannot be read leaves the roads in use as they are. */
   async function loadGraph() {
@@ -56,14 +53,14 @@ export async function openPlanning({ settings, log, mirror, changes }) {
   }
 
   const onMirror = {
-    fuel: () => inTurn(() => world.packStations('fuel')),
-    chargers: () => inTurn(() => world.packStations('charge')),
+    fuel: () => exclusively(() => world.packStations('fuel')),
+    chargers: () => exclusively(() => world.packStations('charge')),
     fees: world.packFees,
     statuses: ({ stations }) => world.writeStatuses(stations),
     confirmed: ({ at }) => world.confirmStatuses(at),
   };
   const onGraphFile = () =>
-    inTurn(loadGraph).catch(({ message }) =>
+    exclusively(loadGraph).catch(({ message }) =>
       log.error('The road graph cannot be used', { reason: message }),
     );
 
@@ -79,7 +76,7 @@ export async function openPlanning({ settings, log, mirror, changes }) {
   mirror.subscribe(event => onMirror[event.what]?.(event));
   changes.subscribe(
     ({ type, what }) =>
-      type === 'reload' && what === 'roads' && inTurn(loadGraph),
+      type === 'reload' && what === 'roads' && exclusively(loadGraph),
   );
   // A graph may also be copied in from another machine, with no change recorded.
   watchFile(
@@ -113,7 +110,7 @@ export async function openPlanning({ settings, log, mirror, changes }) {
 
     async close() {
       unwatchFile(graphFile, onGraphFile);
-      await updating;
+      await updating.waitForUnlock();
       await pool.close();
     },
   };

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { MINUTE_MS } from '#rules';
 import {
   leaseDueFeeds,
@@ -13,6 +14,7 @@ const RENEW_EVERY_MS = 20_000;
 const FIRST_RETRY_MS = 30_000;
 const LONGEST_RETRY_MS = 30 * MINUTE_MS;
 
+/** A stored time, not a retry loop as in p-retry: the next try may come after a restart, or in another process. */
 function retryMs(feed, failures) {
   const longest = Math.min(
     LONGEST_RETRY_MS,
@@ -29,7 +31,7 @@ export function openFeeds(service) {
   const { db, log } = service;
   const running = new Map();
   let timer;
-  let looking = Promise.resolve();
+  const looking = new Mutex();
 
   const warn = ({ message }) =>
     log.warn('Feeds cannot reach the database', { reason: message });
@@ -73,7 +75,7 @@ export function openFeeds(service) {
       begin(feed);
   }
 
-  const look = () => (looking = looking.then(beginDue).catch(warn));
+  const look = () => looking.runExclusive(beginDue).catch(warn);
   const allDone = () =>
     Promise.all(Array.from(running.values(), run => run.done));
 
@@ -92,7 +94,7 @@ export function openFeeds(service) {
     async close() {
       clearInterval(timer);
       timer = undefined;
-      await looking;
+      await looking.waitForUnlock();
       for (const { stop } of running.values()) stop.abort();
       await allDone();
     },

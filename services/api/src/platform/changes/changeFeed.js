@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { takeWriteLock } from './recordChange.js';
 
 const PAGE = 20;
@@ -31,7 +32,7 @@ export async function openChangeFeed(db, log) {
   const subscribers = new Set();
   let readUpTo = await lastChangeId(db);
   const deliveries = [];
-  let running = Promise.resolve();
+  const reading = new Mutex();
   let queued = null;
   let poll = null;
 
@@ -82,19 +83,13 @@ export async function openChangeFeed(db, log) {
   }
 
   /** Resolves once every change committed before the call is applied in this process. */
-  function caughtUp() {
-    queued ??= running.then(drain);
-    running = queued.catch(({ message }) =>
-      log.warn('Changes will be read again', { reason: message }),
-    );
-    return queued;
-  }
+  const caughtUp = () => (queued ??= reading.runExclusive(drain));
 
   /** Like `caughtUp`, but a failure is only logged: the feed tries again by itself. */
-  function wake() {
-    if (!queued) caughtUp();
-    return running;
-  }
+  const wake = () =>
+    caughtUp().catch(({ message }) =>
+      log.warn('Changes will be read again', { reason: message }),
+    );
 
   return {
     caughtUp,
@@ -128,7 +123,7 @@ export async function openChangeFeed(db, log) {
     close() {
       clearInterval(poll);
       poll = null;
-      return running;
+      return reading.waitForUnlock();
     },
   };
 }

@@ -31,6 +31,9 @@ export function isStillRunning(pid, at, boot = BOOT_ID) {
 /**
  * Claims DATA_DIR for this process, or throws. Each contender writes its own claim before it reads
  * the others, so two can never both win. Returns how to give it up.
+ *
+ * proper-lockfile judges a lock by its age: it refuses a restart just after a kill, and hands the
+ * lock of a process that was paused for 11 s to a second one, which would corrupt the database.
  */
 export function lockDataDir(dataDir) {
   const claims = path.join(dataDir, 'lock');

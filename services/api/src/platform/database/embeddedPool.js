@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { Worker } from 'node:worker_threads';
+import { Mutex } from 'async-mutex';
 import { lockDataDir } from './dataDirLock.js';
 
 /** A long import holds the connection. Past this many, callers are refused rather than kept in memory. */
@@ -62,12 +63,8 @@ export async function openEmbeddedPool({ dataDir }, { channel, onNotify }) {
   );
 
   const query = (text, values) => worker.ask({ text, values });
-  let lastTurn = Promise.resolve();
+  const connection = new Mutex();
   let waiting = 0;
-  const takeTurn = () =>
-    new Promise(resolve => {
-      lastTurn = lastTurn.then(() => new Promise(resolve));
-    });
 
   async function connect() {
     if (waiting >= MAX_WAITING)
@@ -75,17 +72,16 @@ export async function openEmbeddedPool({ dataDir }, { channel, onNotify }) {
         code: TOO_MANY_CONNECTIONS,
       });
     waiting += 1;
-    const release = await takeTurn();
+    const release = await connection.acquire();
     waiting -= 1;
     return { query, release };
   }
 
-  async function end() {
-    const release = await takeTurn();
-    await worker.ask({ close: true });
-    await worker.stop();
-    unlock();
-    release();
-  }
+  const end = () =>
+    connection.runExclusive(async () => {
+      await worker.ask({ close: true });
+      await worker.stop();
+      unlock();
+    });
   return { connect, end };
 }

@@ -1,4 +1,4 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import pRetry from 'p-retry';
 import {
   requestFailure,
   statusFailure,
@@ -8,7 +8,7 @@ import { parseReply } from '../chargerReply.js';
 
 export const LARGEST_PAGE_ROWS = 9999;
 const SMALLEST_PAGE_ROWS = 1000;
-const TRIES_PER_PAGE = 4;
+const RETRIES_PER_PAGE = 3;
 
 // The portal shows each key twice: as it is, and URL-encoded.
 const plainKey = key =>
@@ -50,24 +50,23 @@ export function openChargerService(connection, onCall) {
   /** Yields `{ name, items, totalCount }` for each page, to the end that the latest page announces. */
   async function* pages(operation, query) {
     let received = 0;
-    let failures = 0;
-    for (let pageNo = 1; ;) {
-      let page;
-      try {
-        page = await call(operation, { ...query, pageNo, numOfRows: pageRows });
-      } catch (error) {
-        const mayPass =
-          error.reason === 'timeout' || error.reason === 'network';
-        if (!mayPass || ++failures >= TRIES_PER_PAGE) throw error;
-        if (error.reason === 'timeout' && pageRows > SMALLEST_PAGE_ROWS) {
-          pageRows = Math.max(SMALLEST_PAGE_ROWS, Math.ceil(pageRows / 2));
-          pageNo = Math.floor(received / pageRows) + 1;
-          received = (pageNo - 1) * pageRows;
-        }
-        await sleep(pauseMs * 2 ** (failures - 1));
-        continue;
-      }
-      failures = 0;
+    let pageNo = 1;
+    const retrying = {
+      retries: RETRIES_PER_PAGE,
+      minTimeout: pauseMs,
+      shouldRetry: ({ reason }) => reason === 'timeout' || reason === 'network',
+      onFailedAttempt({ reason }) {
+        if (reason !== 'timeout' || pageRows <= SMALLEST_PAGE_ROWS) return;
+        pageRows = Math.max(SMALLEST_PAGE_ROWS, Math.ceil(pageRows / 2));
+        pageNo = Math.floor(received / pageRows) + 1;
+        received = (pageNo - 1) * pageRows;
+      },
+    };
+    for (; ; pageNo++) {
+      const page = await pRetry(
+        () => call(operation, { ...query, pageNo, numOfRows: pageRows }),
+        retrying,
+      );
       received += page.items.length;
       const expected = page.totalCount ?? 0;
       if (!page.items.length && pageNo === 1 && expected > 0)
@@ -76,7 +75,6 @@ export function openChargerService(connection, onCall) {
         );
       yield page;
       if (!page.items.length || received >= expected) return;
-      pageNo += 1;
     }
   }
 
