@@ -1,6 +1,5 @@
 import path from 'node:path';
 import { text } from 'node:stream/consumers';
-import { DECLARED } from '../features/index.js';
 import {
   isUrl,
   listFeeds,
@@ -38,8 +37,7 @@ async function changeAndShow({ method, kind, suffix = '', change, input }) {
       });
       return (await response.json()).feeds;
     },
-    async onStore(opened) {
-      const store = { ...opened, ...DECLARED };
+    async onStore(store) {
       await change?.(store, kind, input);
       if (change) console.log('Feeds run while "evfuel serve" does.');
       return listFeeds(store);

@@ -2,10 +2,8 @@ import { openAsBlob } from 'node:fs';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { Readable } from 'node:stream';
-import { DECLARED } from '../features/index.js';
 import { grouped } from '../importing/report.js';
 import { checkFiles, checkImport, runImport } from '../importing/runImport.js';
-import { readSettings } from '../platform/config/settings.js';
 import { koreanClock } from './koreanClock.js';
 import { onServerOrStore } from './onServerOrStore.js';
 
@@ -18,10 +16,14 @@ async function upload(call, kind, files, { asOf, replace, onProgress }) {
     ...(replace && { replace }),
   });
   onProgress('Handing the work to the running server');
-  const response = await call('POST', `/imports/${kind}?${query}`, {
-    body,
-    headers: { Accept: 'application/x-ndjson' },
-  });
+  const response = await call(
+    'POST',
+    `/imports/${encodeURIComponent(kind)}?${query}`,
+    {
+      body,
+      headers: { Accept: 'application/x-ndjson' },
+    },
+  );
 
   const stopped =
     'The server stopped before it answered. "evfuel feed list" shows whether the import went in.';
@@ -59,7 +61,6 @@ export async function run(kind, paths, { asOf, replace, json }) {
     path: path.resolve(given),
     name: path.basename(given),
   }));
-  checkImport({ settings: readSettings(), ...DECLARED }, kind, { asOf });
   await checkFiles(files);
 
   const onProgress = step =>
@@ -67,8 +68,8 @@ export async function run(kind, paths, { asOf, replace, json }) {
   const options = { asOf, replace, onProgress };
   const report = await onServerOrStore({
     onServer: call => upload(call, kind, files, options),
-    onStore: store =>
-      runImport({ ...store, ...DECLARED }, kind, files, options),
+    check: declared => checkImport(declared, kind, { asOf }),
+    onStore: store => runImport(store, kind, files, options),
   });
   onProgress('Done');
   console.log(

@@ -18,17 +18,20 @@ async function callServer(
 
 /**
  * Does a command's work through the server that runs on DATA_DIR, as `onServer(call)` where `call`
- * is `(method, path, { headers, body })`; or, with none running, as `onStore(store)`.
+ * is `(method, path, { headers, body })`; or, with none running, as `onStore(store)`. `check` may
+ * refuse before a database is opened. Only that second way loads the features, which takes 0.4 s.
  */
-export async function onServerOrStore({ onServer, onStore }) {
+export async function onServerOrStore({ onServer, check, onStore }) {
   const settings = readSettings();
   const server = findRunningServer(settings);
   if (server) return onServer((...request) => callServer(server, ...request));
 
+  const { DECLARED } = await import('../features/index.js');
+  check?.({ settings, ...DECLARED });
   const { openStore } = await import('../platform/store.js');
   const store = await openStore(settings);
   try {
-    return await onStore(store);
+    return await onStore({ ...store, ...DECLARED });
   } finally {
     await store.close();
   }

@@ -12,7 +12,10 @@ const lazily =
     (await load()).run(...args);
 
 // The features take a while to load, and only the help of `import` names their kinds.
-const importKinds = process.argv.includes('import')
+const isImportHelp =
+  process.argv.includes('import') &&
+  ['help', '--help', '-h'].some(word => process.argv.includes(word));
+const importKinds = isImportHelp
   ? (await import('../features/index.js')).DECLARED.importKinds
   : {};
 

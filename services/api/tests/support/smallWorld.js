@@ -47,7 +47,7 @@ export const tripNorth = (km, more) => ({
   ...more,
 });
 
-/** Runs ingest functions on a store or service, as `write(saveX, rows)`. */
+/** Runs the features' writes on a store or service, as `write(saveX, rows)`. */
 const writer =
   ({ changes }) =>
   (save, rows, options) =>
