@@ -112,7 +112,9 @@ describe('subsidies', () => {
   );
 
   test('a status needs a date, becomes an event, and is not undone by an older file', async () => {
-    await expect(api.run('subsidies', STATUSES)).rejects.toThrow('--as-of');
+    await expect(api.run('subsidies', STATUSES)).rejects.toThrow(
+      'when it was published',
+    );
     await api.import('subsidies', [AMOUNTS, STATUSES]);
     const report = await api.import(
       'subsidies',

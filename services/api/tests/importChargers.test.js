@@ -153,7 +153,7 @@ describe('forms of a file', () => {
 
   test('a status is as old as --as-of says, whatever its statUpdDt', async () => {
     await expect(api.run('chargers', csv([chargerRow(1)]))).rejects.toThrow(
-      '--as-of',
+      'when it was published',
     );
     await api.import('chargers', csv([chargerRow(1)]), minutesAgo(29));
     await api.import('chargers', csv([chargerRow(2)]), minutesAgo(31));

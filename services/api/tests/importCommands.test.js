@@ -65,7 +65,7 @@ describe('with a server running', () => {
     ]);
     expect(await refusal('fuel?asOf=soon', PRICES)).toEqual([
       422,
-      expect.stringContaining('--as-of takes'),
+      expect.stringContaining('time of publication must be'),
     ]);
     expect(await refusal('fuel?asOf=now', '')).toEqual([
       422,

@@ -35,7 +35,9 @@ const history = async () =>
 
 describe("Opinet's files", () => {
   test('current prices carry no date, so they need one', () =>
-    expect(api.run('fuel', csv([fuelRow(1)]))).rejects.toThrow('--as-of'));
+    expect(api.run('fuel', csv([fuelRow(1)]))).rejects.toThrow(
+      'when it was published',
+    ));
 
   test('a price of 0 is a fuel not sold, and an amenity that nobody gave is unknown', async () => {
     await importFuel([fuelRow(1), fuelRow(2, { 휘발유: 0, 경유: 0 })]);

@@ -20,10 +20,16 @@ beforeAll(async () => {
 });
 afterAll(() => api.close());
 
-async function importRoads(bytes, times = 1) {
+async function importRoads(bytes, times = 1, ...flags) {
   const file = join(api.service.settings.dataDir, 'korea.osm.pbf');
   await writeFile(file, bytes);
-  return runCommand(api.env, 'import', 'roads', ...Array(times).fill(file));
+  return runCommand(
+    api.env,
+    'import',
+    'roads',
+    ...Array(times).fill(file),
+    ...flags,
+  );
 }
 
 async function directKm() {
@@ -69,4 +75,22 @@ test('a bad file is refused by name and cause, and leaves the earlier roads', as
   expect(before.equals(await readFile(graphFile))).toBe(true);
   expect(await directKm()).toBeCloseTo(10.1, 1);
   expect(await readdir(join(dataDir, 'importing'))).toEqual([]);
+});
+
+test('roads that strand the stations, or are far fewer, need --replace', async () => {
+  const roadsOf = (ways, cellMetres) =>
+    toPbf(asciiMap(DRAWING, ways, { cellMetres }).osm);
+  const elsewhere = roadsOf({ bc: 'primary' }, 9000);
+  for (const [bytes, loss] of [
+    [elsewhere, 'miss about 100% of the stations'],
+    [roadsOf({ aS: 'primary' }, 1000), 'are 4 km long, and those in use 10 km'],
+  ])
+    expect(await importRoads(bytes)).toMatchObject({
+      code: 1,
+      stderr: expect.stringMatching(`${loss}.* Use --replace`),
+    });
+  expect(await directKm()).toBeCloseTo(10.1, 1);
+
+  expect((await importRoads(elsewhere, 1, '--replace')).code).toBe(0);
+  expect(api.service.planning.graph.summary.km).toBeGreaterThan(20);
 });

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import iconv from 'iconv-lite';
 import { parseAsOf } from '#api/importing/asOf.js';
+import { reportIn } from '#api/importing/report.js';
 import { csv, fuelRow, many, setUpFiles } from './support/importing.js';
 import { cellsOf, workbook } from './support/workbooks.js';
 
@@ -284,6 +285,26 @@ describe('a wrong or cut-off file is refused with its cause', () => {
   });
 });
 
+test('a report and a refusal come in Korean too', async () => {
+  const { report } = await files.readAsIs(
+    'fuel',
+    csv([fuelRow(1), fuelRow(2, { 경유: '문의' })]),
+  );
+  expect(reportIn(report, 'ko')).toMatchObject({
+    files: [{ format: '오피넷 현재 판매가격' }],
+    labels: { 'fuel stations': '주유소' },
+    skipped: [
+      {
+        reason: '경유 값이 300~9999 사이의 정수가 아님',
+        examples: [expect.stringContaining('3행: "문의"')],
+      },
+    ],
+  });
+  await expect(files.read('fuel', '고유번호,상호\n')).rejects.toMatchObject({
+    wording: { ko: expect.stringContaining('또는 전화번호 열이 없습니다') },
+  });
+});
+
 describe('--as-of', () => {
   const now = Date.parse('2026-03-01T00:00:00Z');
   test.each([
@@ -297,7 +318,9 @@ describe('--as-of', () => {
 
   test('refuses what is not a time, or is still to come', () => {
     for (const given of ['yesterday', '2026-02-30', '02/03/2026'])
-      expect(() => parseAsOf(given, now)).toThrow('--as-of takes');
+      expect(() => parseAsOf(given, now)).toThrow(
+        'time of publication must be',
+      );
     expect(() => parseAsOf('2026-03-02', now)).toThrow('in the future');
   });
 });

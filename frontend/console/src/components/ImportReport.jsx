@@ -7,7 +7,7 @@ import { Titled } from './Titled.jsx';
 
 /** What an import took, and what it skipped and why. */
 export function ImportReport({
-  report: { kind, files, counts, skipped, notes },
+  report: { kind, files, counts, labels, skipped, notes },
   onClose,
 }) {
   const { t } = useTranslation();
@@ -25,7 +25,7 @@ export function ImportReport({
             key={noun}
             className="flex justify-between gap-4 border-b border-rule py-2"
           >
-            <dt>{noun}</dt>
+            <dt>{labels[noun]}</dt>
             <dd className="font-semibold">{formatNumber(count)}</dd>
           </div>
         ))}

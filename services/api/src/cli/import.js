@@ -37,7 +37,7 @@ async function upload(call, kind, files, { asOf, replace, onProgress }) {
   } catch (cause) {
     throw new Error(stopped, { cause });
   }
-  if (outcome.error) throw new Error(outcome.error.message);
+  if (outcome.error) throw Object.assign(new Error(), outcome.error);
   return outcome.report;
 }
 
@@ -56,7 +56,9 @@ const describeReport = ({ kind, asOf, files, counts, skipped, notes }) => [
   ...notes,
 ];
 
-export async function run(kind, paths, { asOf, replace, json }) {
+const FLAGS = { asOf: '--as-of', replace: '--replace' };
+
+async function importFiles(kind, paths, { asOf, replace, json }) {
   const files = paths.map(given => ({
     path: path.resolve(given),
     name: path.basename(given),
@@ -76,3 +78,9 @@ export async function run(kind, paths, { asOf, replace, json }) {
     json ? JSON.stringify(report) : describeReport(report).join('\n'),
   );
 }
+
+export const run = (...given) =>
+  importFiles(...given).catch(error => {
+    if (FLAGS[error.field]) error.message += ` Use ${FLAGS[error.field]}.`;
+    throw error;
+  });

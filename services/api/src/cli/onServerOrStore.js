@@ -12,7 +12,8 @@ async function callServer(
     body,
     headers: { Authorization: `Bearer ${token}`, ...headers },
   });
-  if (!response.ok) throw new Error((await response.json()).error.message);
+  if (!response.ok)
+    throw Object.assign(new Error(), (await response.json()).error);
   return response;
 }
 

@@ -92,9 +92,10 @@ export async function runInReader(url, input, options = {}) {
     child.on('error', reject);
     child.on('close', (code, killedBy) =>
       reject(
-        new ImportError(
-          `Reading stopped (${killedBy ?? `exit ${code}`}), most likely for lack of memory. Split the file, or add memory.`,
-        ),
+        new ImportError({
+          en: `Reading stopped (${killedBy ?? `exit ${code}`}), most likely for lack of memory. Split the file, or add memory.`,
+          ko: `읽기가 중단되었습니다(${killedBy ?? `exit ${code}`}). 메모리 부족일 가능성이 큽니다. 파일을 나누거나 메모리를 늘리세요.`,
+        }),
       ),
     );
     child.send({ url: String(url), input });

@@ -4,6 +4,7 @@ import { parseAsOf } from './asOf.js';
 import { noteFailure, noteSuccess } from './feedRepository.js';
 import { ImportError } from './ImportError.js';
 import { runInReader } from './readerProcess.js';
+import { reportIn } from './report.js';
 import { inWorkDir } from './workDir.js';
 
 const READ_JOB = new URL('readJob.js', import.meta.url);
@@ -23,25 +24,39 @@ export function refuseInSampleWorld({ sample }) {
 export function checkImport({ settings, importKinds }, kind, { asOf } = {}) {
   refuseInSampleWorld(settings);
   if (asOf) parseAsOf(asOf);
+  const kinds = Object.keys(importKinds).join(', ');
   if (!Object.hasOwn(importKinds, kind))
-    throw new ApiError(
-      404,
-      'unknownKind',
-      `There is no such kind of import. The kinds are ${Object.keys(importKinds).join(', ')}.`,
-    );
+    throw new ApiError(404, 'unknownKind', {
+      en: `There is no such kind of import. The kinds are ${kinds}.`,
+      ko: `없는 종류입니다. 가져올 수 있는 종류: ${kinds}.`,
+    });
 }
+
+export const overLimit = name =>
+  new ImportError({
+    en: `${name} is over 1 GB.`,
+    ko: `${name}: 1GB를 넘습니다.`,
+  });
 
 export async function checkFiles(files) {
   if (!files.length || files.length > MOST_FILES)
-    throw new ImportError(`Give from 1 to ${MOST_FILES} files.`);
+    throw new ImportError({
+      en: `Give from 1 to ${MOST_FILES} files.`,
+      ko: `파일은 1개부터 ${MOST_FILES}개까지 가능합니다.`,
+    });
   for (const { path, name } of files) {
     const found = await stat(path).catch(() => null);
-    if (!found) throw new ImportError(`There is no file ${path}.`);
+    if (!found)
+      throw new ImportError({
+        en: `There is no file ${path}.`,
+        ko: `${path} 파일이 없습니다.`,
+      });
     if (!found.isFile())
-      throw new ImportError(
-        `${path} is not a file. Name the files themselves.`,
-      );
-    if (found.size > MOST_BYTES) throw new ImportError(`${name} is over 1 GB.`);
+      throw new ImportError({
+        en: `${path} is not a file. Name the files themselves.`,
+        ko: `${path}: 파일이 아닙니다. 파일을 하나씩 지정하세요.`,
+      });
+    if (found.size > MOST_BYTES) throw overLimit(name);
   }
 }
 
@@ -72,15 +87,15 @@ async function readAndSave(store, kind, files, options) {
     });
     await noteSuccess(trx, kind, report);
   });
-  return report;
+  return reportIn(report, options.language ?? 'en');
 }
 
 /**
  * Imports files `{ path, name }` in one transaction, and returns the report. A failure changes
  * nothing but the feed's last error. `store` is a service, or a store with `importKinds`.
  *
- * Options: `asOf` (text for parseAsOf), `replace`, `whole` (see findDelisted), `onProgress(text)`
- * and `signal`.
+ * Options: `asOf` (text for parseAsOf), `replace`, `whole` (see findDelisted), `language`,
+ * `onProgress(text)` and `signal`.
  */
 export async function runImport(store, kind, files, options = {}) {
   checkImport(store, kind);

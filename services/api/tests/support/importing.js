@@ -5,6 +5,7 @@ import { stringify } from 'csv-stringify/sync';
 import { sql } from 'kysely';
 import { DECLARED } from '#api/features/index.js';
 import { job } from '#api/importing/readJob.js';
+import { reportIn } from '#api/importing/report.js';
 import { runImport } from '#api/importing/runImport.js';
 import { recordChange } from '#api/platform/changes/recordChange.js';
 import { startTestService } from './testService.js';
@@ -81,7 +82,11 @@ export function setUpFiles() {
     writeFileSync(path.join(folder, name), content);
     return { path: path.join(folder, name), name };
   };
-  const read = (kind, content, { asOf = '2025-03-02T00:00:00.000Z' } = {}) =>
+  const readAsIs = (
+    kind,
+    content,
+    { asOf = '2025-03-02T00:00:00.000Z' } = {},
+  ) =>
     job(
       {
         kind,
@@ -91,7 +96,11 @@ export function setUpFiles() {
       },
       () => {},
     );
-  return { folder, write, read };
+  async function read(...given) {
+    const { report, ...data } = await readAsIs(...given);
+    return { ...data, report: reportIn(report, 'en') };
+  }
+  return { folder, write, read, readAsIs };
 }
 
 /** One service for a test file, emptied of imported data before each test. */
@@ -131,12 +140,12 @@ export function setUpImports(options) {
     content,
     { asOf = new Date().toISOString(), ...given } = {},
   ) => {
-    const { report, ...data } = await api.read(kind, content, { asOf });
+    const { report, ...data } = await api.readAsIs(kind, content, { asOf });
     const { save } = DECLARED.importKinds[kind];
     await api.service.changes.commit(trx =>
       save(trx, data, { ...given, asOf: report.asOf ?? asOf, report }),
     );
-    return report;
+    return reportIn(report, given.language ?? 'en');
   };
 
   api.changesOf = type => api.changes.filter(change => change.type === type);

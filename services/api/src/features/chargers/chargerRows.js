@@ -1,4 +1,5 @@
 import { HOUR_MS, KOREAN_OFFSET_MS, MINUTE_MS } from '#rules';
+import { REPEAT } from '../../importing/report.js';
 import {
   BUS_TYPE,
   CONNECTORS_OF_TYPE,
@@ -76,7 +77,13 @@ function chargerIn(row) {
   const type = row.number('chgerType', CODE);
   const connectors = CONNECTORS_OF_TYPE[type];
   if (!connectors)
-    row.skip('chgerType is not a known code', { value: String(type) });
+    row.skip(
+      {
+        en: 'chgerType is not a known code',
+        ko: 'chgerType 값이 모르는 코드임',
+      },
+      { value: String(type) },
+    );
   const useTime = row.cell('useTime') ?? '';
   return {
     id: chargerId,
@@ -159,7 +166,7 @@ export function createChargerRows() {
         const station = stations.get(id) ?? stationIn(row, id);
         // Rows repeat across pages when the list grows while it is paged.
         if (station.chargers.some(other => other.id === charger.id))
-          row.skip('repeats an earlier row', {
+          row.skip(REPEAT, {
             value: `${id} ${charger.id}`,
             expected: true,
           });

@@ -1,8 +1,15 @@
-import { grouped, noteOutcome, noteSkipped } from '../../importing/report.js';
+import {
+  grouped,
+  noteCount,
+  noteOutcome,
+  noteSkipped,
+} from '../../importing/report.js';
 import { saveChargers } from './repository.js';
 import { saveChargerStatuses } from './statuses.js';
 
 const STATIONS_BETWEEN_REPORTS = 10_000;
+const CHARGERS = { en: 'chargers', ko: '충전기' };
+const STATUSES = { en: 'statuses', ko: '충전기 상태' };
 
 function* counted(stations, { progress }) {
   let done = 0;
@@ -28,20 +35,23 @@ export async function importChargers(trx, data, options) {
       operators: [...data.operators],
       spared: [...data.unread],
     });
-    report.counts.stations = stations.length;
-    report.counts.chargers = chargerCount;
-    noteOutcome(report, 'chargers', outcome);
+    noteCount(report, { en: 'stations', ko: '충전소' }, stations.length);
+    noteCount(report, CHARGERS, chargerCount);
+    noteOutcome(report, CHARGERS, outcome);
   }
   if (statuses.length) {
     const outcome = await saveChargerStatuses(trx, statuses, {
       asOf: statusesAsOf,
       synced,
     });
-    report.counts.statuses = outcome.saved;
-    noteOutcome(report, 'statuses', outcome);
+    noteCount(report, STATUSES, outcome.saved);
+    noteOutcome(report, STATUSES, outcome);
     noteSkipped(
       report,
-      'not in any getChargerInfo list imported so far',
+      {
+        en: 'not in any getChargerInfo list imported so far',
+        ko: '지금까지 가져온 getChargerInfo 목록에 없음',
+      },
       undefined,
       outcome.unknown,
     );

@@ -13,9 +13,10 @@ const LARGEST_REPLY_BYTES = 500 * 1024 ** 2;
 /** Returns the size of the whole list, where the reply is a page of it. */
 async function readReply(file, text, rows, context) {
   if ((await stat(file.path)).size > LARGEST_REPLY_BYTES)
-    throw new ImportError(
-      `${file.name} is over 500 MB. Give the pages as separate files.`,
-    );
+    throw new ImportError({
+      en: `${file.name} is over 500 MB. Give the pages as separate files.`,
+      ko: `${file.name}: 500MB를 넘습니다. 페이지마다 다른 파일로 주세요.`,
+    });
   const { items, totalCount } = await parseReply(
     file.name,
     await wholeText(text.chunks()),
@@ -51,8 +52,9 @@ export async function read(files, context) {
     data.chargerCount,
   );
   if (listed >= announced) return data;
-  context.report.notes.push(
-    `These pages hold ${grouped(listed)} of ${grouped(announced)} chargers, so none is taken to have gone.`,
-  );
+  context.report.notes.push({
+    en: `These pages hold ${grouped(listed)} of ${grouped(announced)} chargers, so none is taken to have gone.`,
+    ko: `충전기 ${grouped(announced)}기 중 ${grouped(listed)}기만 들어 있어, 없는 충전기를 사라진 것으로 보지 않습니다.`,
+  });
   return { ...data, operators: [] };
 }

@@ -1,7 +1,8 @@
 import { partHasShrunk } from '../../importing/delisting.js';
 import { ImportError } from '../../importing/ImportError.js';
-import { grouped, noteOutcome } from '../../importing/report.js';
+import { grouped, noteCount, noteOutcome } from '../../importing/report.js';
 import { fuelCoverage, noteCoverage } from './coverage.js';
+import { FUEL_NAMES } from './fuelNames.js';
 import { saveFuelPrices } from './prices.js';
 import { saveFuelStations } from './stations.js';
 
@@ -12,7 +13,11 @@ function refuseWipe(before, after, gone) {
     const missing = total - left - gone;
     if (partHasShrunk({ total, missing }))
       throw new ImportError(
-        `The ${fuelType} price is 0 or blank for ${grouped(missing)} of the ${grouped(total)} stations that sell it. If they have really stopped, import again with --replace.`,
+        {
+          en: `The ${fuelType} price is 0 or blank for ${grouped(missing)} of the ${grouped(total)} stations that sell it. If they have really stopped, import again with "replace".`,
+          ko: `${FUEL_NAMES[fuelType].ko} 판매소 ${grouped(total)}곳 중 ${grouped(missing)}곳의 가격이 0이거나 비어 있습니다. 정말 판매를 중단했다면 "전체 교체"로 다시 가져오세요.`,
+        },
+        { field: 'replace' },
       );
   }
 }
@@ -36,8 +41,8 @@ export async function importFuel(trx, data, options) {
     replace,
     spared,
   });
-  report.counts['prices changed'] = outcome.moved;
-  noteOutcome(report, 'stations', outcome);
+  noteCount(report, { en: 'prices changed', ko: '바뀐 가격' }, outcome.moved);
+  noteOutcome(report, { en: 'stations', ko: '주유소' }, outcome);
   const after = await fuelCoverage(trx);
   if (!replace) refuseWipe(before, after, outcome.gone);
   noteCoverage(report, after);

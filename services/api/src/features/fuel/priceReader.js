@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { FUEL_TYPES, koreanDate } from '#rules';
 import { ImportError, needAsOf } from '../../importing/ImportError.js';
+import { NOTE, noteCount } from '../../importing/report.js';
 import { bare } from '../../importing/table/header.js';
 import { readTable } from '../../importing/table/readTable.js';
 
@@ -101,9 +102,10 @@ export async function read(files, context) {
     const key = `${id} ${at} ${Object.keys(given)}`;
     const first = seen.get(key);
     if (first && first.file !== file && !isDeepStrictEqual(first.prices, given))
-      throw new ImportError(
-        `${first.file.name} and ${file.name} give ${id} different prices for the same time. Import each day on its own, with its own --as-of.`,
-      );
+      throw new ImportError({
+        en: `${first.file.name} and ${file.name} give ${id} different prices for the same time. Import each day on its own, with its own time of publication.`,
+        ko: `${first.file.name}, ${file.name}에서 ${id}의 같은 시각 가격이 서로 다릅니다. 날짜별로 따로, 각각의 공개 시각으로 가져오세요.`,
+      });
     row.keepOnce(seen, key, {
       file: first?.file ?? file,
       stationId: id,
@@ -113,7 +115,7 @@ export async function read(files, context) {
   }
 
   const history = {
-    name: 'Opinet price history',
+    name: { en: 'Opinet price history', ko: '오피넷 과거 판매가격' },
     columns: {
       ...STATION_COLUMNS,
       ...PRICE_COLUMNS,
@@ -122,11 +124,17 @@ export async function read(files, context) {
     required: ['id', 'name', 'address', 'date', FUEL_TYPES],
     take(row, file) {
       if (row.cell('id')?.startsWith('기준'))
-        row.skip('a note, not data', { expected: true });
+        row.skip(NOTE, { expected: true });
       row.need('date');
       const date = row.date('date');
       if (date > today)
-        row.skip(`${row.heading('date')} is in the future`, { value: date });
+        row.skip(
+          {
+            en: `${row.heading('date')} is in the future`,
+            ko: `${row.heading('date')} 값이 미래임`,
+          },
+          { value: date },
+        );
       // The day's start, so that it never displaces a price that was seen during that day.
       const station = {
         ...stationIn(row),
@@ -138,7 +146,7 @@ export async function read(files, context) {
   };
 
   const current = {
-    name: 'Opinet current prices',
+    name: { en: 'Opinet current prices', ko: '오피넷 현재 판매가격' },
     columns: { ...STATION_COLUMNS, ...PRICE_COLUMNS },
     required: ['id', 'name', 'address', FUEL_TYPES],
     take(row, file) {
@@ -156,7 +164,7 @@ export async function read(files, context) {
   };
 
   const business = {
-    name: 'Opinet business details',
+    name: { en: 'Opinet business details', ko: '오피넷 사업자 기본정보' },
     columns: {
       ...STATION_COLUMNS,
       certified: ['품질인증주유소'],
@@ -189,8 +197,12 @@ export async function read(files, context) {
     report.asOf = new Date(
       prices.reduce((latest, { at }) => Math.max(latest, at), 0),
     ).toISOString();
-  report.counts['fuel stations'] = stations.fuel.size;
-  report.counts['LPG stations'] = stations.lpg.size;
+  noteCount(report, { en: 'fuel stations', ko: '주유소' }, stations.fuel.size);
+  noteCount(
+    report,
+    { en: 'LPG stations', ko: 'LPG 충전소' },
+    stations.lpg.size,
+  );
   return {
     fuelStations: [...stations.fuel.values()],
     lpgStations: [...stations.lpg.values()],

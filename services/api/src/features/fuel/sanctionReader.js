@@ -4,7 +4,7 @@ import { readTable } from '../../importing/table/readTable.js';
 export async function read(files, context) {
   const sanctions = [];
   const format = {
-    name: 'a list of sanctions',
+    name: { en: 'a list of sanctions', ko: '행정처분 목록' },
     columns: {
       name: ['name', '업소명', '업체명', '상호', '상호명', '주유소명'],
       address: ['address', '주소', '소재지', '사업장소재지'],
@@ -42,7 +42,11 @@ export async function read(files, context) {
       const [from, to] = row.dateRange('period');
       const startsOn = row.date('startsOn') ?? from;
       const endsOn = row.date('endsOn') ?? to;
-      if (endsOn < startsOn) row.skip('ends before it starts');
+      if (endsOn < startsOn)
+        row.skip({
+          en: 'ends before it starts',
+          ko: '종료일이 시작일보다 앞섬',
+        });
       sanctions.push({
         stationId,
         name: row.text('name'),

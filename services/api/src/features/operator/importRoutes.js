@@ -12,6 +12,7 @@ import { checkImport, runImport } from '../../importing/runImport.js';
 import { receiveFiles } from '../../importing/upload.js';
 import { inWorkDir } from '../../importing/workDir.js';
 import { ApiError } from '../../platform/http/ApiError.js';
+import { languageOf } from '../../platform/http/errorHandler.js';
 import { bearerToken, isFromCommand } from '../../platform/http/guards.js';
 import { jsonBody } from '../../platform/http/limits.js';
 import { validated } from '../../platform/http/validated.js';
@@ -31,7 +32,7 @@ const holdsImportToken = (request, { importToken }) =>
   timingSafeEqual(digest(bearerToken(request) ?? ''), digest(importToken));
 
 /** Answers with a JSON line for each step, then one with the `report` or the `error`. */
-async function streamProgress(response, run, log) {
+async function streamProgress(response, run, { log, language }) {
   response.type(PROGRESS_TYPE).set('Cache-Control', 'no-transform');
   const send = line => response.write(`${JSON.stringify(line)}\n`);
   const heartbeat = setInterval(send, HEARTBEAT_MS, {});
@@ -40,7 +41,11 @@ async function streamProgress(response, run, log) {
   } catch (error) {
     if (!(error instanceof ApiError) && error.name !== 'AbortError')
       log.error('An import failed', { stack: error.stack });
-    send({ error: { code: error.code, message: error.message } });
+    send(
+      error.toReply?.(language) ?? {
+        error: { code: error.code, message: error.message },
+      },
+    );
   }
   clearInterval(heartbeat);
   response.end();
@@ -60,6 +65,7 @@ export function importRoutes(service) {
     const { kind } = request.params;
     const options = validated(importOptions, { ...request.query });
     checkImport(service, kind, options);
+    const language = languageOf(request);
     const hungUp = new AbortController();
     response.once('close', () => hungUp.abort());
 
@@ -68,28 +74,30 @@ export function importRoutes(service) {
       const run = onProgress =>
         runImport(service, kind, files, {
           ...options,
+          language,
           onProgress,
           signal: hungUp.signal,
         });
       if (request.get('Accept') === PROGRESS_TYPE)
-        await streamProgress(response, run, log);
+        await streamProgress(response, run, { log, language });
       else response.json(await run());
     }).catch(error => {
       if (!hungUp.signal.aborted) throw error;
     });
   }
 
+  const showFeeds = async (request, response) =>
+    response.json({ feeds: await listFeeds(service, languageOf(request)) });
+
   const changeFeed = change => async (request, response) => {
     await change(service, request.params.kind, request.body);
     service.feeds.wake();
-    response.json({ feeds: await listFeeds(service) });
+    await showFeeds(request, response);
   };
 
   return Router()
     .post('/imports/:kind', mayUpload, upload)
-    .get('/operator/feeds', mayManage, async (_request, response) =>
-      response.json({ feeds: await listFeeds(service) }),
-    )
+    .get('/operator/feeds', mayManage, showFeeds)
     .put('/operator/feeds/:kind', mayManage, jsonBody, changeFeed(setFeed))
     .delete('/operator/feeds/:kind', mayManage, changeFeed(stopFeed))
     .post('/operator/feeds/:kind/run', mayManage, changeFeed(runFeedNow))

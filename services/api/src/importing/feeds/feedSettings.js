@@ -3,6 +3,7 @@ import { feedSchema } from '#rules';
 import { ApiError } from '../../platform/http/ApiError.js';
 import { validated } from '../../platform/http/validated.js';
 import { makeDue, readFeeds, saveFeedSettings } from '../feedRepository.js';
+import { reportIn } from '../report.js';
 import { checkImport, refuseInSampleWorld } from '../runImport.js';
 
 export const isUrl = source => /^https?:\/\//i.test(source);
@@ -25,7 +26,7 @@ function checkSource(source) {
 }
 
 /** Every kind with its schedule, the age of its data and its last error. The service key is left out. */
-export async function listFeeds({ db, importKinds, syncs }) {
+export async function listFeeds({ db, importKinds, syncs }, language = 'en') {
   const rows = await readFeeds(db);
   return Object.keys({ ...importKinds, ...syncs }).map(kind => {
     const feed = rows.find(row => row.kind === kind) ?? {};
@@ -40,7 +41,7 @@ export async function listFeeds({ db, importKinds, syncs }) {
       nextRunAt: feed.nextRunAt ?? null,
       dataAsOf: feed.dataAsOf ?? null,
       lastSuccessAt: feed.lastSuccessAt ?? null,
-      lastReport: feed.lastReport ?? null,
+      lastReport: feed.lastReport ? reportIn(feed.lastReport, language) : null,
       lastError: feed.lastError ?? null,
       lastErrorAt: feed.lastErrorAt ?? null,
     };

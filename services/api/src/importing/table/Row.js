@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { REPEAT } from '../report.js';
 import { bare } from './header.js';
 import { numbersMeantBy } from './numbers.js';
 
@@ -73,14 +74,22 @@ export class Row {
   /** Skips the row unless each of these cells is filled. */
   need(...keys) {
     const blank = keys.find(key => this.cell(key) === undefined);
-    if (blank) this.skip(`${this.heading(blank)} is blank`);
+    if (blank)
+      this.skip({
+        en: `${this.heading(blank)} is blank`,
+        ko: `${this.heading(blank)} 값이 비어 있음`,
+      });
   }
 
   /** Keeps `value` under `key` in a Map, or skips this row if an earlier one had that key. */
   keepOnce(kept, key, value) {
     if (isDeepStrictEqual(kept.get(key), value))
-      this.skip('repeats an earlier row', { expected: true });
-    if (kept.has(key)) this.skip('contradicts an earlier row, which is kept');
+      this.skip(REPEAT, { expected: true });
+    if (kept.has(key))
+      this.skip({
+        en: 'contradicts an earlier row, which is kept',
+        ko: '앞의 행과 어긋나 앞의 행을 씀',
+      });
     kept.set(key, value);
   }
 
@@ -93,7 +102,10 @@ export class Row {
   text(key, longest = LONGEST_TEXT) {
     const text = this.cell(key);
     if (text?.length > longest)
-      this.skip(`${this.heading(key)} is over ${longest} characters`);
+      this.skip({
+        en: `${this.heading(key)} is over ${longest} characters`,
+        ko: `${this.heading(key)} 값이 ${longest}자를 넘음`,
+      });
     return text;
   }
 
@@ -104,18 +116,30 @@ export class Row {
       .toUpperCase()
       .replace(/(?<=^\d+)\.0+$/, '');
     if (text && !/^[\w.-]*\w$/.test(text))
-      this.skip(`${this.heading(key)} is not an id`, { value: text });
+      this.skip(
+        {
+          en: `${this.heading(key)} is not an id`,
+          ko: `${this.heading(key)} 값이 식별자가 아님`,
+        },
+        { value: text },
+      );
     return text;
   }
 
-  /** The one meaning that `meaningsOf` finds for a cell; `wanted` describes a good cell. */
+  /** The one meaning that `meaningsOf` finds for a cell; `wanted()` words a good cell. */
   read(key, wanted, meaningsOf) {
     const value = this.cell(key);
     if (value === undefined) return undefined;
     const meanings = meaningsOf(value);
     if (meanings.length === 1) return meanings[0];
     if (!meanings.length)
-      this.skip(`${this.heading(key)} is not ${wanted()}`, { value });
+      this.skip(
+        {
+          en: `${this.heading(key)} is not ${wanted().en}`,
+          ko: `${this.heading(key)} 값이 ${wanted().ko}가 아님`,
+        },
+        { value },
+      );
     return this.skip(this.heading(key), { value, meanings });
   }
 
@@ -126,7 +150,10 @@ export class Row {
       (!whole || Number.isInteger(number));
     return this.read(
       key,
-      () => `a ${whole ? 'whole ' : ''}number from ${min} to ${max}`,
+      () => ({
+        en: `a ${whole ? 'whole ' : ''}number from ${min} to ${max}`,
+        ko: `${min}~${max} 사이의 ${whole ? '정수' : '숫자'}`,
+      }),
       value => numbersMeantBy(value, fits),
     );
   }
@@ -136,7 +163,7 @@ export class Row {
     const { columns, datesMeantBy } = this.table;
     return this.read(
       key,
-      () => 'a date',
+      () => ({ en: 'a date', ko: '날짜' }),
       value => {
         // An ambiguous date puts its row off, so the row's other dates are shown to the reader first.
         if (datesMeantBy(value).length > 1)
@@ -158,7 +185,10 @@ export class Row {
   choice(key, table) {
     return this.read(
       key,
-      () => `one of ${[...new Set(table.values())].join(', ')}`,
+      () => {
+        const values = [...new Set(table.values())].join(', ');
+        return { en: `one of ${values}`, ko: `${values} 중 하나` };
+      },
       value => [table.get(value) ?? table.get(bare(value))].filter(Boolean),
     );
   }

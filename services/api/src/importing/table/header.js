@@ -1,5 +1,6 @@
 import { parse } from 'csv-parse/sync';
 import { ImportError } from '../ImportError.js';
+import { composed } from '../wording.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 export const MOST_TITLE_LINES = 50;
@@ -47,9 +48,11 @@ const lacking = (format, columns) =>
     .map(need => [need].flat())
     .filter(keys => !keys.some(key => columns.has(key)));
 
-const describeNeeds = (format, needs) =>
-  needs
-    .map(keys => keys.map(key => headingsOf(format, key)[0]).join(' or '))
+const OR = { en: ' or ', ko: ' 또는 ' };
+
+const describeNeeds = (format, columns, say) =>
+  lacking(format, columns)
+    .map(keys => keys.map(key => headingsOf(format, key)[0]).join(say(OR)))
     .join(', ');
 
 function cellsOf(line, delimiter) {
@@ -72,18 +75,26 @@ function* candidates(start, formats) {
   }
 }
 
-function noHeader(name, formats, { closest, foreign }) {
+function noHeader(name, formats, { closest, foreign }, say) {
   if (closest?.columns.size >= 2) {
     const { format, columns } = closest;
-    const needs = describeNeeds(format, lacking(format, columns));
-    return `${name} looks like ${format.name}, but has no column ${needs}.`;
+    const needs = describeNeeds(format, columns, say);
+    return {
+      en: `${name} looks like ${say(format.name)}, but has no column ${needs}.`,
+      ko: `${name}: ${say(format.name)} 파일로 보이지만 ${needs} 열이 없습니다.`,
+    };
   }
   if (foreign) return foreign;
-  const expected = formats.map(
-    format =>
-      `${format.name} (${describeNeeds(format, lacking(format, new Map()))})`,
-  );
-  return `${name} is not a file of this kind: no line names the columns of ${expected.join(', or ')}.`;
+  const expected = formats
+    .map(
+      format =>
+        `${say(format.name)} (${describeNeeds(format, new Map(), say)})`,
+    )
+    .join(`,${say(OR)}`);
+  return {
+    en: `${name} is not a file of this kind: no line names the columns of ${expected}.`,
+    ko: `${name}: 이 종류의 파일이 아닙니다. 다음 열 이름이 있는 줄이 없습니다: ${expected}.`,
+  };
 }
 
 /** Finds the line that names the columns of one of `formats`, under any title rows, and its delimiter. */
@@ -94,7 +105,12 @@ export function findHeader(name, start, formats) {
     const { format, columns } = header;
     const stray = format.absent?.find(key => columns.has(key));
     if (stray) {
-      foreign = `${name} is not ${format.name}: it has a column ${columns.get(stray).heading}.`;
+      foreign = composed(say =>
+        say({
+          en: `${name} is not ${say(format.name)}: it has a column ${columns.get(stray).heading}.`,
+          ko: `${name}: ${columns.get(stray).heading} 열이 있으므로 ${say(format.name)} 파일이 아닙니다.`,
+        }),
+      );
       continue;
     }
     if (lacking(format, columns).length) {
@@ -103,10 +119,13 @@ export function findHeader(name, start, formats) {
     }
     const repeated = [...columns.values()].find(column => column.twice);
     if (repeated)
-      throw new ImportError(
-        `${name} has two columns called ${repeated.heading}. Remove one.`,
-      );
+      throw new ImportError({
+        en: `${name} has two columns called ${repeated.heading}. Remove one.`,
+        ko: `${name}에 ${repeated.heading} 열이 둘 있습니다. 하나를 지우세요.`,
+      });
     return header;
   }
-  throw new ImportError(noHeader(name, formats, { closest, foreign }));
+  throw new ImportError(
+    composed(say => say(noHeader(name, formats, { closest, foreign }, say))),
+  );
 }

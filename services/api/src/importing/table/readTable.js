@@ -2,7 +2,8 @@ import { pipeline } from 'node:stream/promises';
 import { CsvError, parse } from 'csv-parse';
 import { plainText } from '#rules';
 import { ImportError } from '../ImportError.js';
-import { noteSkipped } from '../report.js';
+import { NOTE } from '../report.js';
+import { inLanguage } from '../wording.js';
 import { createDateReader } from './dates.js';
 import { bare, findHeader, MOST_TITLE_LINES } from './header.js';
 import { Row } from './Row.js';
@@ -12,8 +13,13 @@ import { openText } from './text.js';
 const UNDECODED = '\ufffd';
 const LONGEST_ROW = 1024 * 1024;
 
+const TOO_WIDE = { en: 'more cells than columns', ko: '칸이 열보다 많음' };
+
 const cutOff = (file, how) =>
-  new ImportError(`${file.name} is cut off: ${how}. Fetch or save it again.`);
+  new ImportError({
+    en: `${file.name} is cut off: ${how.en}. Fetch or save it again.`,
+    ko: `${file.name}: 파일이 중간에 잘렸습니다(${how.ko}). 다시 내려받거나 저장하세요.`,
+  });
 
 /** The text from its header on. `seen` learns how the text ends, and whether it all decoded. */
 async function* fromHeader(text, offset, seen) {
@@ -32,10 +38,14 @@ async function* fromHeader(text, offset, seen) {
 function explain(error, file, line) {
   if (!(error instanceof CsvError)) return error;
   return error.code === 'CSV_QUOTE_NOT_CLOSED'
-    ? cutOff(file, `a quotation mark after line ${line} is never closed`)
-    : new ImportError(
-        `${file.name} cannot be read after line ${line}: check its quotation marks (${error.code}).`,
-      );
+    ? cutOff(file, {
+        en: `a quotation mark after line ${line} is never closed`,
+        ko: `${line}행 뒤의 따옴표가 닫히지 않음`,
+      })
+    : new ImportError({
+        en: `${file.name} cannot be read after line ${line}: check its quotation marks (${error.code}).`,
+        ko: `${file.name}: ${line}행 뒤를 읽을 수 없습니다. 따옴표를 확인하세요(${error.code}).`,
+      });
 }
 
 const isFilled = cell => cell !== '';
@@ -60,14 +70,9 @@ function createRecordTaker(file, header, context, unit) {
     const isNote =
       width > 1 && cells.length === 1 && !/^[A-Z]*\d[\w.-]*$/i.test(cells[0]);
     const isShort = !isNote && cells.length < narrowest;
-    if (isNote)
-      noteSkipped(
-        context.report,
-        'a note, not data',
-        `${file.name} ${unit} ${place}`,
-      );
+    if (isNote) taker.skip(place, { reason: NOTE, isNote });
     else if (cells.findLastIndex(isFilled) >= width)
-      taker.skip(place, { reason: 'more cells than columns' });
+      taker.skip(place, { reason: TOO_WIDE });
     else {
       narrowest = Math.min(narrowest, cells.length);
       taker.take(new Row(table, cells), place);
@@ -104,11 +109,15 @@ async function readDelimited(file, text, formats, context) {
 
   const endsInRow = !/[\r\n]/.test(seen.lastCharacter);
   if (seen.lastCharacter === UNDECODED || (endsInRow && lastIsShort))
-    throw cutOff(file, `it ends in the middle of line ${line}`);
+    throw cutOff(file, {
+      en: `it ends in the middle of line ${line}`,
+      ko: `${line}행 중간에서 끝남`,
+    });
   if (seen.undecoded)
-    context.report.notes.push(
-      `${file.name} holds bytes that are not ${text.encoding}. They show as ${UNDECODED}.`,
-    );
+    context.report.notes.push({
+      en: `${file.name} holds bytes that are not ${text.encoding}. They show as ${UNDECODED}.`,
+      ko: `${file.name}에 ${text.encoding} 형식이 아닌 바이트가 있어 ${UNDECODED}로 표시합니다.`,
+    });
   records.finish();
   return header.format;
 }
@@ -136,9 +145,10 @@ function readWorkbook(file, sheets, formats, context) {
 
   for (const { name, rows, header, refusal } of found) {
     if (refusal) {
-      context.report.notes.push(
-        `Sheet ${name} is left out. ${refusal.message}`,
-      );
+      context.report.notes.push({
+        en: `Sheet ${name} is left out. ${refusal.message}`,
+        ko: `${name} 시트는 뺐습니다. ${inLanguage(refusal.wording, 'ko')}`,
+      });
       continue;
     }
     const sheet =

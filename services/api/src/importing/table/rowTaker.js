@@ -1,9 +1,16 @@
 import { ImportError } from '../ImportError.js';
 import { grouped, noteSkipped } from '../report.js';
+import { composed } from '../wording.js';
 import { RowProblem } from './Row.js';
 
 const ROWS_BETWEEN_REPORTS = 50_000;
 const LONGEST_QUOTE = 40;
+
+const PLACES = {
+  line: number => ({ en: `line ${number}`, ko: `${number}행` }),
+  row: number => ({ en: `row ${number}`, ko: `${number}행` }),
+  item: number => ({ en: `item ${number}`, ko: `${number}번째 항목` }),
+};
 
 const quoted = value =>
   JSON.stringify(
@@ -26,13 +33,19 @@ export function createRowTaker(
   let faults = 0;
   let firstFault;
 
-  function skip(place, { reason, value, expected }) {
-    const where = `${unit} ${place}${value ? `: ${quoted(value)}` : ''}`;
-    noteSkipped(report, reason, `${file.name} ${where}`);
+  function skip(place, { reason, value, expected, isNote }) {
+    const quote = value ? `: ${quoted(value)}` : '';
+    const where = composed(say => say(PLACES[unit](place)) + quote);
+    noteSkipped(
+      report,
+      reason,
+      composed(say => `${file.name} ${say(where)}`),
+    );
+    if (isNote) return;
     if (expected) expectedSkips += 1;
     else {
       faults += 1;
-      firstFault ??= `${reason} (${where})`;
+      firstFault ??= composed(say => `${say(reason)} (${say(where)})`);
     }
   }
 
@@ -51,20 +64,26 @@ export function createRowTaker(
   function finish() {
     for (const [row, place] of doubtful)
       attempt(row, place, ({ reason: heading, value, meanings }) => {
-        throw new ImportError(
-          `${file.name} ${unit} ${place}: ${heading} ${quoted(value)} could be ${meanings.join(' or ')}. ` +
-            `Write it as, say, ${meanings[0]}, and the rest of that column likewise.`,
-        );
+        const { en, ko } = PLACES[unit](place);
+        throw new ImportError({
+          en: `${file.name} ${en}: ${heading} ${quoted(value)} could be ${meanings.join(' or ')}. Write it as, say, ${meanings[0]}, and the rest of that column likewise.`,
+          ko: `${file.name} ${ko}: ${heading} ${quoted(value)} 값은 ${meanings.join(' 또는 ')} 어느 쪽으로도 읽힙니다. 그 열 전체를 ${meanings[0]} 같은 형식으로 쓰세요.`,
+        });
       });
     report.files.push({ name: file.name, format: format.name, rows: taken });
     // A page of a live service may be empty, or end on a few bad rows.
     if (file.isPage) return;
-    if (faults > taken + expectedSkips)
-      throw new ImportError(
-        `${file.name}: ${grouped(faults)} of ${grouped(faults + taken + expectedSkips)} rows cannot be read. The first: ${firstFault}.`,
-      );
-    if (taken + expectedSkips === 0)
-      throw new ImportError(`${file.name} has no rows.`);
+    const rows = faults + taken + expectedSkips;
+    if (faults * 2 > rows)
+      throw new ImportError({
+        en: `${file.name}: ${grouped(faults)} of ${grouped(rows)} rows cannot be read. The first: ${firstFault.en}.`,
+        ko: `${file.name}: ${grouped(rows)}행 중 ${grouped(faults)}행을 읽을 수 없습니다. 첫 번째: ${firstFault.ko}.`,
+      });
+    if (!rows)
+      throw new ImportError({
+        en: `${file.name} has no rows.`,
+        ko: `${file.name}에 데이터 행이 없습니다.`,
+      });
   }
 
   return {

@@ -64,7 +64,11 @@ export async function job(input, emit) {
         Date.now() - (found.statusesAt ?? startedAt) >= catchUpEveryMs &&
         catchUp(),
     );
-    if (!list.rows) throw new ImportError('getChargerInfo lists no chargers.');
+    if (!list.rows)
+      throw new ImportError({
+        en: 'getChargerInfo lists no chargers.',
+        ko: 'getChargerInfo 목록에 충전기가 없습니다.',
+      });
     // Later pages may be newer than those deltas; one more leaves the newest word last.
     if (found.statusesAt) await catchUp();
     Object.assign(found, { listPages: list.pages, whole: list.complete });
@@ -79,9 +83,10 @@ export async function job(input, emit) {
     commonest?.count >
     Math.max(FEW_ROWS, data.chargerCount + data.statuses.length)
   )
-    throw new ImportError(
-      `Most of the service's rows cannot be read: ${commonest.reason}.`,
-    );
+    throw new ImportError({
+      en: `Most of the service's rows cannot be read: ${commonest.reason.en}.`,
+      ko: `서비스가 보낸 행 대부분을 읽을 수 없습니다: ${commonest.reason.ko}.`,
+    });
   return {
     ...data,
     operators: found.whole ? data.operators : [],
