@@ -10,5 +10,11 @@ export {
 } from './stations/packStations.js';
 export { StationTable } from './stations/StationTable.js';
 export { readSharedJson, sharedJson } from './stations/columns.js';
+export {
+  BUILT_IN_TOLL_RATES,
+  BUILT_IN_TOLL_SECTIONS,
+} from './tolls/builtIn.js';
+export { TollNetwork } from './tolls/TollNetwork.js';
+export { TripTolls } from './tolls/TripTolls.js';
 export { buildWorld } from './world.js';
 export { groupRates } from '#rules';

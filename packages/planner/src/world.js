@@ -5,12 +5,13 @@ import {
   packFuelStations,
 } from './stations/packStations.js';
 import { StationTable } from './stations/StationTable.js';
+import { TollNetwork } from './tolls/TollNetwork.js';
 
 /** All that `planTrip` needs, packed and attached on the calling thread. */
 export async function buildWorld(
   graph,
   query,
-  { fuel = [], unplaced, charge = [], rates = [] },
+  { fuel = [], unplaced, charge = [], rates = [], tolls },
 ) {
   const open = ({ columns }) => {
     attachStations(graph, columns);
@@ -22,5 +23,6 @@ export async function buildWorld(
     fuel: open(await packFuelStations(fuel, unplaced)),
     charge: open(await packChargeStations(charge)),
     ratesByOperator: groupRates(rates),
+    tolls: new TollNetwork(graph, tolls),
   };
 }

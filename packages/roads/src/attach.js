@@ -75,7 +75,7 @@ function roadHandicap(handicaps, flags) {
 }
 
 /** The nearest place on an edge: its segment, the share of that segment, its distance, the way to it in units and the side that the point is on. */
-function project({ points, pointStart }, edge, lat, lng, narrowing) {
+export function project({ points, pointStart }, edge, lat, lng, narrowing) {
   const nearest = {
     edge,
     segment: 0,

@@ -18,3 +18,11 @@ export const oppositeVia = via => (via >= 0 || via === ~NO_ARC ? via : via ^ 1);
 
 export const intsOf = links =>
   new Int32Array(links.buffer, links.byteOffset, 2 * links.length);
+
+/** The link with `other` in two runs that follow each other, or -1. */
+export function findLink({ runs, ints }, run, other) {
+  for (let link = runs[run], end = runs[run + 2]; link < end; link++) {
+    if (ints[link * LINK_INTS + OTHER] === other) return link;
+  }
+  return -1;
+}

@@ -5,8 +5,16 @@ export { WEIGHTINGS } from './costs.js';
 export { RoadFileError } from './errors.js';
 export { readGraph, writeGraph } from './graphFile.js';
 export { GRAPH_VERSION, openGraph } from './graphFormat.js';
+export { addToList } from './groups.js';
 export { namedPlaces } from './names.js';
+export {
+  crossingsAt,
+  expresswayPieces,
+  nearestPiece,
+  piecesOfRoad,
+} from './pieces.js';
 export { createPlainQuery, createQuery } from './search/query.js';
+export { Tally } from './search/Tally.js';
 export { describeSpot, NO_SPOT } from './spots.js';
 export {
   addressesOn,

@@ -72,6 +72,14 @@ export const readTitle = (graph, title) => ({
 export const roadAt = (graph, spot) =>
   readTitle(graph, titleOf(graph, edgeOf(spot)));
 
+/** The arcs of each line of the roads of a name. */
+export function arcsOfRoad(graph, name) {
+  const { firstLine, lineStart, lineArcs } = graph;
+  return listedUnder(graph, firstLine, name).map(line =>
+    lineArcs.subarray(lineStart[line], lineStart[line + 1]),
+  );
+}
+
 function drawLine({ edges, points, pointStart }, arcs) {
   const shape = [];
   for (const arc of arcs) {
@@ -100,12 +108,8 @@ function drawLine({ edges, points, pointStart }, arcs) {
  * Every road of a name, without its ramps, as unbroken lines `{ lat, lng, metres, isOneWay }` whose points are in order.
  * A divided road has a line for each carriageway, and a branch or a gap starts another.
  */
-export function linesOfRoad(graph, name) {
-  const { firstLine, lineStart, lineArcs } = graph;
-  return listedUnder(graph, firstLine, name).map(line =>
-    drawLine(graph, lineArcs.subarray(lineStart[line], lineStart[line + 1])),
-  );
-}
+export const linesOfRoad = (graph, name) =>
+  arcsOfRoad(graph, name).map(arcs => drawLine(graph, arcs));
 
 const readPoint = (graph, records, index, textField) => ({
   [textField]: textOf(graph, records[3 * index]),

@@ -1,6 +1,7 @@
 import FlatQueue from 'flatqueue';
 import { isCheaper } from '../costs.js';
 import {
+  findLink,
   intsOf,
   LINK_DOUBLES,
   LINK_INTS,
@@ -15,6 +16,9 @@ import {
  * and remembered. Targets share most of their higher vertices, so each further one costs only a few steps.
  */
 export class HierarchySearch {
+  /** The sums from one set of seeds, by slot. */
+  #summed = {};
+
   constructor(graph, weighting, backward) {
     this.ids = graph[`${weighting}.ids`];
     this.runs = graph[`${weighting}.runs`];
@@ -146,22 +150,40 @@ export class HierarchySearch {
   }
 
   #viaUp(tail, head) {
-    const link = this.#find(3 * tail, head);
+    const link = findLink(this, 3 * tail, head);
     return link < 0 ? undefined : this.ints[link * LINK_INTS + VIA];
   }
 
   #viaDown(tail, head) {
-    const link = this.#find(3 * head + 1, tail);
+    const link = findLink(this, 3 * head + 1, tail);
     const via = this.ints[link * LINK_INTS + VIA];
     return link < this.runs[3 * head + 2] ? oppositeVia(via) : via;
   }
 
-  /** The link with `other` in two runs that follow each other, or -1. */
-  #find(run, other) {
-    const { runs, ints } = this;
-    for (let link = runs[run], end = runs[run + 2]; link < end; link++) {
-      if (ints[link * LINK_INTS + OTHER] === other) return link;
-    }
-    return -1;
+  sumTo(target, tally, seedSums) {
+    if (this.#summed.seedSums !== seedSums)
+      this.#summed = { seedSums, sums: [], links: tally.linksOf(this) };
+    const { sums } = this.#summed;
+    while (sums.length < this.slotCount) sums.push(null);
+    const slot = this.slotOf[this.ids[target]];
+    return sums[slot] ?? this.#sumUp(slot, tally);
+  }
+
+  #sumUp(slot, tally) {
+    const { seedSums, sums, links } = this.#summed;
+    const parent = this.parentAt[slot];
+    if (parent < 0) return seedSums[~parent];
+    const { major, minor, backward } = this;
+    const vertex = this.vertexAt[slot];
+    const from = Math.abs(this.slotOf[parent]);
+    const link = links.sumOf(
+      backward ? vertex : parent,
+      backward ? parent : vertex,
+      major[slot] - major[from],
+      minor[slot] - minor[from],
+    );
+    const rest = sums[from] ?? this.#sumUp(from, tally);
+    sums[slot] = tally.extend(rest, link, backward);
+    return sums[slot];
   }
 }

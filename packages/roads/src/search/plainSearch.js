@@ -10,6 +10,7 @@ export class PlainSearch {
       graph.vertexCount,
     );
     const far = backward ? links.tails : links.heads;
+    this.backward = backward;
     this.start = start;
     this.far = items.map(link => far[link]);
     this.labels = items.map(link => links.labels[link]);
@@ -65,5 +66,14 @@ export class PlainSearch {
     for (; this.parent[vertex] >= 0; vertex = this.parent[vertex])
       labels.push(this.parentLabel[vertex]);
     return ~this.parent[vertex];
+  }
+
+  sumTo(vertex, tally, seedSums) {
+    const labels = [];
+    const seed = this.trace(vertex, labels);
+    return labels.reduceRight(
+      (sum, label) => tally.extend(sum, tally.ofLabel(label), this.backward),
+      seedSums[seed],
+    );
   }
 }

@@ -5,6 +5,8 @@ import { PlainSearch } from './plainSearch.js';
 import { routePath } from './routePath.js';
 import { SpotSearch } from './spotSearch.js';
 
+const SEARCH_OF = { from: 'forward', to: 'backward', between: 'between' };
+
 function measureAll(search, root, spots) {
   search.setRoot(root);
   const [weight, seconds, metres, offExpresswayMetres] = [0, 1, 2, 3].map(
@@ -72,6 +74,16 @@ class Query {
   /** The same from a stop on the way, which leaves the origin's search as it is. */
   between(weighting, from, spots) {
     return measureAll(this.#searchesFor(weighting).between, from, spots);
+  }
+
+  /** A Tally's sum along the routes that `from`, `to` or `between` measures, for each spot; null where no road leads. */
+  sum(measure, weighting, root, spots, tally) {
+    const search = this.#searchesFor(weighting)[SEARCH_OF[measure]];
+    search.setRoot(root);
+    const sums = new Array(spots.length);
+    for (let index = 0; index < spots.length; index++)
+      sums[index] = search.sum(spots[index], tally);
+    return sums;
   }
 
   /** The best route between two spots with its line, or null where no road leads. */

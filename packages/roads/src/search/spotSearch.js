@@ -24,11 +24,18 @@ import {
 const stepsBefore = (along, direction) =>
   direction ? WHOLE_EDGE - along : along;
 
+/** The sum for the part of its own edge that is driven to reach a spot by an arc, or to leave it. */
+const sumOfEnd = (tally, spot, arc, leaving) =>
+  Boolean(arc & 1) === leaving
+    ? tally.ofPart(arc >> 1, 0, alongOf(spot))
+    : tally.ofPart(arc >> 1, alongOf(spot), WHOLE_EDGE);
+
 /**
  * Costs between one root spot and any others: from the root, or to it when `backward`.
  *
  * It adds the parts of edges to a search between vertices, which offers `reset(seeds)`; `settle(vertex)`, giving
- * an index into its `major` and `minor`; and `trace(vertex, labels)`, which lists the links back to a seed and returns its index.
+ * an index into its `major` and `minor`; `trace(vertex, labels)`, which lists the links back to a seed and returns its index;
+ * and `sumTo(vertex, tally, seedSums)`, which adds them up.
  */
 export class SpotSearch {
   root = NO_SPOT;
@@ -38,6 +45,9 @@ export class SpotSearch {
   /** The arc and vertex by which that spot was reached. NO_VERTEX if the drive stays on the root's edge. */
   #arc = 0;
   #vertex = NO_VERTEX;
+  /** The Tally last used with this root, and its sums from the root to each seed. */
+  #tally = null;
+  #seedSums;
 
   constructor(graph, vertexSearch, weighting, backward) {
     this.edges = graph.edges;
@@ -58,6 +68,7 @@ export class SpotSearch {
     if (root === this.root) return;
     this.root = root;
     this.seeds = [];
+    this.#tally = null;
     const leaving = !this.backward;
     for (let direction = 0; direction < 2 && root !== NO_SPOT; direction++) {
       const steps = stepsBefore(alongOf(root), direction ^ leaving);
@@ -140,6 +151,32 @@ export class SpotSearch {
     this.minor = minor;
     this.#arc = arc;
     this.#vertex = vertex;
+  }
+
+  /** What a Tally makes of the drive to or from a spot; null if there is no road. */
+  sum(spot, tally) {
+    this.measure(spot);
+    if (this.major === Infinity) return null;
+    const { root, backward } = this;
+    if (this.#vertex === NO_VERTEX) {
+      const [one, other] = [alongOf(root), alongOf(spot)];
+      return tally.ofPart(
+        edgeOf(spot),
+        Math.min(one, other),
+        Math.max(one, other),
+      );
+    }
+    if (this.#tally !== tally) {
+      this.#tally = tally;
+      this.#seedSums = this.seeds.map(({ arc }) =>
+        sumOfEnd(tally, root, arc, !backward),
+      );
+    }
+    return tally.extend(
+      this.search.sumTo(this.#vertex, tally, this.#seedSums),
+      sumOfEnd(tally, spot, this.#arc, backward),
+      backward,
+    );
   }
 
   /** The arcs driven for the last `measure`, in order. The first and the last are driven only in part. */

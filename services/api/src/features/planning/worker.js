@@ -6,6 +6,7 @@ import {
   planTrip,
   readSharedJson,
   StationTable,
+  TollNetwork,
 } from '#planner';
 import { createQuery, openGraph, roadsInBox } from '#roads';
 
@@ -20,6 +21,7 @@ function latest(open) {
 
 const graphOf = latest(openGraph);
 const queryOf = latest(createQuery);
+const tollsOf = latest(graph => new TollNetwork(graph));
 const fuelOf = latest(columns => new StationTable(columns));
 const chargeOf = latest(columns => new StationTable(columns));
 const ratesOf = latest(bytes => groupRates(readSharedJson(bytes)));
@@ -32,6 +34,7 @@ export function plan({ shared, request, now }) {
     fuel: fuelOf(shared.fuel),
     charge: chargeOf(shared.charge),
     ratesByOperator: ratesOf(shared.rates),
+    tolls: tollsOf({ version: shared.roads.version, value: graph }),
   };
   return planTrip(world, request, now);
 }
