@@ -1,13 +1,34 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  fireEventAsync,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+
+const findControl = name =>
+  waitFor(() => {
+    const control =
+      screen.queryAllByLabelText(name).at(-1) ??
+      screen.queryAllByText(name).at(-1);
+    // A failing getBy query would print the whole screen on every try.
+    if (!control) throw new Error(`Nothing on screen is named ${name}`);
+    return control;
+  });
 
 /** Presses the control with this accessible label, or else this text, once it is on screen. */
 export async function press(name) {
-  const target = await waitFor(
-    () =>
-      screen.queryAllByLabelText(name).at(-1) ??
-      screen.getAllByText(name).at(-1),
-  );
-  await fireEventAsync.press(target);
+  await fireEventAsync.press(await findControl(name));
+}
+
+/** Taps a control twice, 150 ms apart by the touches' clock. A screen that is leaving still takes the second. */
+export async function doubleTap(name) {
+  const control = await findControl(name);
+  const timeStamp = Date.now();
+  await act(async () => {
+    fireEvent.press(control, { timeStamp });
+    fireEvent.press(control, { timeStamp: timeStamp + 150 });
+  });
 }
 
 /** Types into each field, by its label. */

@@ -1,12 +1,14 @@
 import { StyleSheet } from 'react-native';
 import { IconButton } from 'react-native-paper';
 import { TOUCH_TARGET } from '@/config/theme';
+import { useSinglePress } from '@/hooks/useSinglePress';
 
 /** An icon button with a name and a thumb-sized target. */
-export const IconAction = ({ label, style, ...props }) => (
+export const IconAction = ({ label, style, onPress, ...props }) => (
   <IconButton
     accessibilityLabel={label}
     style={[styles.target, style]}
+    onPress={useSinglePress(onPress)}
     {...props}
   />
 );

@@ -1,9 +1,10 @@
 import { StyleSheet } from 'react-native';
 import { List } from 'react-native-paper';
 import { SPACE } from '@/config/theme';
+import { useSinglePress } from '@/hooks/useSinglePress';
 
 /** A list row that opens another screen. */
-export const LinkRow = ({ icon, title, ...props }) => (
+export const LinkRow = ({ icon, title, onPress, ...props }) => (
   <List.Item
     role="button"
     title={title}
@@ -12,6 +13,7 @@ export const LinkRow = ({ icon, title, ...props }) => (
     left={icon && (iconProps => <List.Icon {...iconProps} icon={icon} />)}
     right={iconProps => <List.Icon {...iconProps} icon="chevron-right" />}
     style={styles.row}
+    onPress={useSinglePress(onPress)}
     {...props}
   />
 );

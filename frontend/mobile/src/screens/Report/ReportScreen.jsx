@@ -35,11 +35,9 @@ export function ReportScreen({
     text: '',
   });
   const text = watch('text');
-  // Also set while a report is on its way, so that a second tap cannot send a copy.
   const finished = useRef(false);
 
   const send = handleSubmit(async report => {
-    if (finished.current) return;
     finished.current = true;
     try {
       toast(t(`report.${await submit(report)}`));
