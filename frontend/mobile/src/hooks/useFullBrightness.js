@@ -1,4 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
+import { Mutex } from 'async-mutex';
 import { useCallback } from 'react';
 import { AppState } from 'react-native';
 import { readBrightness, setBrightness } from '@/device/brightness';
@@ -7,7 +8,7 @@ const FULL = 1;
 
 // The screen is one for the whole app. Changes take turns, or a quick return would save full
 // brightness as the level to go back to.
-let lastChange = Promise.resolve();
+const changing = new Mutex();
 let usualLevel = null;
 
 async function apply(raised) {
@@ -22,7 +23,7 @@ async function apply(raised) {
 
 function setRaised(raised) {
   // A barcode at the usual brightness is still worth showing.
-  lastChange = lastChange.then(() => apply(raised)).catch(() => {});
+  changing.runExclusive(() => apply(raised)).catch(() => {});
 }
 
 /** Holds the screen at full brightness while this screen is in front and the app is active. */

@@ -50,3 +50,9 @@ export function defineQuery(
 
 /** Reloads the named queries wherever they are on screen. */
 export const refreshQueries = (...names) => queries.util.invalidateTags(names);
+
+/** Reloads every query that is on screen, and resolves once all have settled. */
+export const reloadQueries = () => dispatch => {
+  dispatch(queries.internalActions.onOnline());
+  return Promise.all(dispatch(queries.util.getRunningQueriesThunk()));
+};

@@ -6,9 +6,9 @@ import { FEATURES } from './features';
 let opening = null;
 
 async function start() {
-  const turns = {};
+  const locks = {};
   const closer = new AbortController();
-  const store = await openStore({ keyring: {}, turns, closing: closer.signal });
+  const store = await openStore({ keyring: {}, locks, closing: closer.signal });
   const stops = FEATURES.map(feature => feature.start?.(store));
   store.dispatch(appOpened());
   return {
@@ -17,7 +17,7 @@ async function start() {
       // Work that waits for its turn is dropped, and work under way ends before the store does.
       closer.abort();
       for (const stop of stops) await stop?.();
-      await Promise.allSettled(Object.values(turns));
+      await Promise.all(Object.values(locks).map(lock => lock.waitForUnlock()));
       await store.close();
       opening = null;
     },

@@ -1,16 +1,18 @@
 import { isAnyOf } from '@reduxjs/toolkit';
+import { Mutex } from 'async-mutex';
+// Version 7 calls AbortSignal.throwIfAborted, which React Native lacks.
+import pRetry from 'p-retry';
 import { isTemporary } from '@/api/RequestFailure';
-import { appOpened } from '@/store/lifecycle';
-import { cameOnline } from '@/store/slices/connectivitySlice';
+import { appOpened, outageEnded } from '@/store/lifecycle';
 import { sessionStarted } from '@/store/slices/sessionSlice';
 import { queries } from './queries';
 
-const FIRST_RETRY_MS = 5000;
+const FIRST_RETRY_MS = 2000;
 const LONGEST_RETRY_MS = 300_000;
 
 const isSyncTrigger = isAnyOf(
   appOpened,
-  cameOnline,
+  outageEnded,
   sessionStarted,
   queries.internalActions.onFocus,
 );
@@ -18,27 +20,29 @@ const isSyncTrigger = isAnyOf(
 /** Makes a thunk of `work` that waits for the last one of the same name, so that two never overlap. */
 export const serialized =
   (name, work) =>
-  (dispatch, _getState, { turns, closing }) => {
-    const run = () => closing.aborted || dispatch(work);
-    turns[name] = Promise.resolve(turns[name]).then(run, run);
-    return turns[name];
-  };
+  (dispatch, _getState, { locks, closing }) =>
+    (locks[name] ??= new Mutex()).runExclusive(
+      () => closing.aborted || dispatch(work),
+    );
 
 /**
- * Dispatches `work` when the app opens, comes to the front, comes online or gets a session, and whenever
- * `when(action, state, before)`. After a failure that may pass, it tries again with backoff.
+ * Dispatches `work` when the app opens, comes to the front, gets over an outage or gets a session, and
+ * whenever `when(action, state, before)`. After a failure that may pass, it tries again with backoff.
  */
 export function syncWithRetry({ dispatch, listen }, work, when = () => false) {
   listen({
     predicate: (action, state, before) =>
       isSyncTrigger(action) || when(action, state, before),
-    async effect(_action, { cancelActiveListeners, delay }) {
+    async effect(_action, { cancelActiveListeners, signal }) {
       cancelActiveListeners();
-      for (let waitMs = FIRST_RETRY_MS; ; waitMs *= 2) {
-        const again = await dispatch(work).then(() => false, isTemporary);
-        if (!again) return;
-        await delay(Math.min(waitMs, LONGEST_RETRY_MS));
-      }
+      // It rejects once it is refused for good, or replaced by a newer round.
+      await pRetry(() => dispatch(work), {
+        forever: true,
+        minTimeout: FIRST_RETRY_MS,
+        maxTimeout: LONGEST_RETRY_MS,
+        shouldRetry: isTemporary,
+        signal,
+      }).catch(() => {});
     },
   });
 }

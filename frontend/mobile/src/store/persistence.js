@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { settingsStorage } from '@/device/settingsStorage';
 
 /** The two places where a slice can live. Each writes several slices as one transaction. */
@@ -72,12 +73,8 @@ export async function openSavedState(db, entries) {
   }
 
   // Writes run in order, and each takes the state as it is by its turn.
-  let lastWrite = Promise.resolve();
-  function save(getState) {
-    const write = () => writeChanges(getState());
-    lastWrite = lastWrite.then(write, write);
-    return lastWrite;
-  }
+  const writing = new Mutex();
+  const save = getState => writing.runExclusive(() => writeChanges(getState()));
   return { state, save };
 }
 
