@@ -9,11 +9,7 @@ async function backUpEmbedded(settings, folder) {
   if (!existsSync(clusterIn(settings.dataDir)))
     throw new Error(`There is no database in ${settings.dataDir}.`);
   await onServerOrStore({
-    onServer: call =>
-      call('POST', '/backups', {
-        headers: { 'Content-Type': 'application/json' },
-        body: JSON.stringify({ folder }),
-      }),
+    onServer: call => call('POST', '/backups', { json: { folder } }),
     onStore: store => backUp(store, folder),
   });
 }

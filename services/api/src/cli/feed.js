@@ -32,8 +32,7 @@ async function changeAndShow({ method, kind, suffix = '', change, input }) {
     async onServer(call) {
       const feed = kind ? `/${encodeURIComponent(kind)}${suffix}` : '';
       const response = await call(method, `/operator/feeds${feed}`, {
-        headers: { 'Content-Type': 'application/json' },
-        body: JSON.stringify(input),
+        json: input,
       });
       return (await response.json()).feeds;
     },

@@ -5,57 +5,34 @@ import {
   removeOperator,
   setOperatorPassword,
 } from '../features/operator/index.js';
-import { readSettings } from '../platform/config/settings.js';
 import { validated } from '../platform/http/validated.js';
-import { findRunningServer } from '../platform/runningServer.js';
-import { openStore } from '../platform/store.js';
-
-async function askServer({ url, token }, { name, password }, remove) {
-  const response = await fetch(
-    `${url}/operator/accounts/${encodeURIComponent(name)}`,
-    {
-      method: remove ? 'DELETE' : 'PUT',
-      headers: {
-        Authorization: `Bearer ${token}`,
-        'Content-Type': 'application/json',
-      },
-      body: JSON.stringify({ password }),
-    },
-  );
-  if (!response.ok) throw new Error((await response.json()).error.message);
-  return remove && (await response.json()).removed;
-}
-
-async function writeDirectly(settings, { name, password }, remove) {
-  const { db, close } = await openStore(settings);
-  const written = remove
-    ? removeOperator(db, name)
-    : setOperatorPassword(db, name, password);
-  return written.finally(close);
-}
+import { onServerOrStore } from './onServerOrStore.js';
 
 export async function run(givenName, { passwordStdin, remove }) {
-  const account = validated(operatorAccountSchema, {
+  const { name, password } = validated(operatorAccountSchema, {
     name: givenName,
     password: passwordStdin
       ? (await text(process.stdin)).replace(/\r?\n$/, '')
       : generatePassword(),
   });
-  const settings = readSettings();
-  const server = findRunningServer(settings);
-  const removed = await (server
-    ? askServer(server, account, remove)
-    : writeDirectly(settings, account, remove));
+  const removed = await onServerOrStore({
+    async onServer(call) {
+      const path = `/operator/accounts/${encodeURIComponent(name)}`;
+      if (remove) return (await (await call('DELETE', path)).json()).removed;
+      await call('PUT', path, { json: { password } });
+    },
+    onStore: ({ db }) =>
+      remove
+        ? removeOperator(db, name)
+        : setOperatorPassword(db, name, password),
+  });
 
-  if (remove && !removed)
-    throw new Error(`There is no operator "${account.name}".`);
-  if (remove) console.log(`Removed the operator "${account.name}".`);
+  if (remove && !removed) throw new Error(`There is no operator "${name}".`);
+  if (remove) console.log(`Removed the operator "${name}".`);
   else if (passwordStdin)
-    console.log(
-      `"${account.name}" can sign in at /console with that password.`,
-    );
+    console.log(`"${name}" can sign in at /console with that password.`);
   else
     console.log(
-      `"${account.name}" can sign in at /console with the password ${account.password}`,
+      `"${name}" can sign in at /console with the password ${password}`,
     );
 }
