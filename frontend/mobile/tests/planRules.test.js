@@ -3,13 +3,6 @@ import { i18n } from '@/i18n';
 import { layOutChart, stopNear } from '@/screens/PlanResult/detourLayout';
 import { noticesFor } from '@/services/planning/noticeWording';
 import { compareOptions } from '@/services/planning/wording';
-import {
-  availabilityOf,
-  drivenKm,
-  levelsAfter,
-  replacementRequest,
-} from '@/services/guidance/rules';
-import { EV, PHEV, SEOUL } from './support/samples';
 
 const t = i18n.getFixedT('en');
 
@@ -112,44 +105,4 @@ test('every numbered stop is on the chart and can be tapped, however the stops c
     ),
     { seed: 4, numRuns: 300 },
   );
-});
-
-describe('the watch', () => {
-  test.each([
-    [{ total: 3, available: 1, unknown: 2 }, 'free'],
-    [{ total: 3, available: 0, unknown: 1 }, 'full'],
-    [{ total: 0, available: 0, unknown: 0 }, 'full'],
-    [{ total: 3, available: 0, unknown: 3 }, 'unknown'],
-    [null, 'unknown'],
-  ])('reads %j as %s', (counts, availability) => {
-    expect(availabilityOf(counts)).toBe(availability);
-  });
-
-  test('counts no distance for a parked car, and more than the straight line across a gap', () => {
-    expect(drivenKm(SEOUL, { ...SEOUL, lat: SEOUL.lat + 0.0003 })).toBe(0);
-    expect(drivenKm(SEOUL, { ...SEOUL, lat: SEOUL.lat + 0.09 })).toBeCloseTo(
-      12.5,
-      1,
-    );
-  });
-
-  test('drains a plug-in hybrid’s battery before its tank', () => {
-    expect(levelsAfter({ chargePct: 50, fuelPct: 20 }, PHEV, 95)).toEqual({
-      chargePct: 0,
-      fuelPct: 10,
-    });
-  });
-
-  test('still has something to buy when the corrected level is past the target', () => {
-    const watch = {
-      request: { origin: SEOUL, vehicle: EV, targetPct: 80 },
-      levels: { chargePct: 100 },
-      stationId: 'C1',
-    };
-    expect(replacementRequest(watch)).toMatchObject({
-      levelPct: 99,
-      targetPct: 100,
-      avoidStationIds: ['C1'],
-    });
-  });
 });

@@ -1,6 +1,8 @@
 import { useState } from 'react';
+import { useStore } from 'react-redux';
 import { findNavigationApps, openLink } from '@/device/navigationApps';
-import { useOrigin } from './useOrigin';
+import { saveState } from '@/store/persistence';
+import { selectRunningWatch } from '@/store/slices/watchSlice';
 import { useSettings } from './useSettings';
 
 /**
@@ -9,7 +11,7 @@ import { useSettings } from './useSettings';
  */
 export function useNavigationHandOff() {
   const { navigationApp, change } = useSettings();
-  const { origin, source } = useOrigin();
+  const { dispatch, getState } = useStore();
   const [question, setQuestion] = useState(null);
 
   async function open(app, asked) {
@@ -23,8 +25,11 @@ export function useNavigationHandOff() {
   }
 
   async function navigateTo(trip) {
-    // A picked region is not where the car is; the other app then finds that out itself.
-    const start = source === 'gps' ? origin : null;
+    // The system may close the app once another is in front. The store reports a failed write itself.
+    await dispatch(saveState()).catch(() => {});
+    // With no position, the other app finds the start itself.
+    const start =
+      selectRunningWatch(getState())?.position ?? getState().location.position;
     const asked = {
       trip,
       apps: await findNavigationApps({ ...trip, origin: start }),

@@ -1,10 +1,16 @@
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
-import { findReplacements } from '@/services/guidance/replacements';
 import {
+  findReplacements,
+  planOnward,
+  switchItinerary,
+  switchStop,
+} from '@/services/guidance/replanning';
+import {
+  arrivalConfirmed,
   chargeCorrected,
-  selectRunningWatch,
-  watchEnded,
-  watchSwitched,
+  selectTrip,
+  tripContinued,
+  tripEnded,
 } from '@/store/slices/watchSlice';
 
 /** The Guidance Watch: `current` (null before the first), its last `reading` and its `replacements`. */
@@ -12,26 +18,28 @@ export function useWatch() {
   const dispatch = useDispatch();
   return {
     ...useSelector(state => state.watch),
-    stop: () => dispatch(watchEnded('stopped')),
-    /** A plug-in hybrid may turn to a fuel station, where there is nothing to watch. */
-    switchTo: choice =>
-      dispatch(
-        choice.stopKind === 'charge'
-          ? watchSwitched({ choice, at: Date.now() })
-          : watchEnded('replaced'),
-      ),
+    stop: () => dispatch(tripEnded('stopped')),
+    confirmArrival: () => dispatch(arrivalConfirmed()),
     correctCharge: pct => dispatch(chargeCorrected(pct)),
     searchAgain: () => dispatch(findReplacements()),
+    switchStop: choice => dispatch(switchStop(choice)),
+    switchItinerary: itinerary => dispatch(switchItinerary(itinerary)),
+    planOnward: chargePct => dispatch(planOnward(chargePct)),
+    continueTrip: onward => dispatch(tripContinued(onward)),
   };
 }
 
-/** The little that other screens show of a running watch. It does not change as the car moves. */
+/** The little that other screens show of a trip, or null. It does not change as the car moves. */
 export const useWatchSummary = () =>
   useSelector(state => {
-    const watch = selectRunningWatch(state);
-    return {
-      name: watch?.stop.name,
-      isAlerted: watch?.state === 'alerted',
-      reading: state.watch.reading,
-    };
+    const watch = selectTrip(state);
+    return (
+      watch && {
+        name: watch.stop.name,
+        endedBy: watch.endedBy,
+        alertedAt: watch.alertedAt,
+        outOfReachAt: watch.outOfReachAt,
+        reading: state.watch.reading,
+      }
+    );
   }, shallowEqual);

@@ -4,24 +4,29 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper';
 import { SPACE, TOUCH_TARGET } from '@/config/theme';
 import { useWatchSummary } from '@/hooks/useWatch';
-import { describeCounts } from '@/services/guidance/wording';
+import { needsOtherStop } from '@/services/guidance/rules';
+import { describeStatus } from '@/services/guidance/wording';
 
-/** The running watch on every other screen, one tap from its own. */
+/** The trip under way on every other screen, one tap from its own. */
 export function WatchStrip() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
   const route = useRoute();
-  const { name, isAlerted, reading } = useWatchSummary();
-  if (!name || route.name === 'GuidanceWatch') return null;
+  const watch = useWatchSummary();
+  if (!watch || route.name === 'GuidanceWatch') return null;
+  const { name, endedBy, reading } = watch;
+  const isAlerted = !endedBy && needsOtherStop(watch);
   const [backgroundColor, color] = isAlerted
     ? [colors.error, colors.onError]
     : [colors.primary, colors.onPrimary];
-  const counts = describeCounts(t, reading);
+  const status = endedBy
+    ? t('watch.continue')
+    : describeStatus(t, watch, reading);
   return (
     <TouchableRipple
       role="button"
-      accessibilityLabel={t('watch.strip', { name, counts })}
+      accessibilityLabel={t('watch.strip', { name, status })}
       style={{ backgroundColor }}
       onPress={() =>
         navigation.navigate('GuidanceWatch', undefined, { pop: true })
@@ -41,7 +46,7 @@ export function WatchStrip() {
           {name}
         </Text>
         <Text variant="titleSmall" style={{ color }}>
-          {counts}
+          {status}
         </Text>
         <Icon source="chevron-right" size={20} color={color} />
       </View>

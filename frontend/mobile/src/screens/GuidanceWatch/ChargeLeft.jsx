@@ -2,34 +2,25 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { energyStore, levelsSchema, rangeKm } from '#rules';
 import { ActionButton } from '@/components/common/ActionButton';
 import { Caption } from '@/components/common/Caption';
-import { FormField } from '@/components/common/FormField';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { formatNumber } from '@/utils/format';
+import { rangesOf } from '@/services/guidance/levelRules';
+import { hasArrived } from '@/services/guidance/rules';
 import { formatPct } from '@/services/planning/wording';
+import { formatNumber, joinFacts } from '@/utils/format';
+import { LevelField, useLevelForm } from './LevelField';
 import { styles } from './styles';
 
-const levelSchema = levelsSchema.pick(['levelPct']);
-
-function Correction({ estimatePct, onSave }) {
+function Correction({ label, estimatePct, onSave }) {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useSchemaForm(levelSchema, {
-    levelPct: Math.round(estimatePct),
-  });
+  const { control, handleSubmit } = useLevelForm(estimatePct);
   const save = handleSubmit(({ levelPct }) => onSave(levelPct));
   return (
     <View style={styles.correction}>
-      <FormField
+      <LevelField
         control={control}
-        name="levelPct"
-        label={t('plan.fields.battery.levelPct')}
-        unit="%"
-        numeric
+        label={label}
         autoFocus
-        selectTextOnFocus
-        maxLength={5}
         onSubmitEditing={save}
         style={styles.fill}
       />
@@ -45,30 +36,39 @@ function Correction({ estimatePct, onSave }) {
 }
 
 /** The charge estimated from the distance driven, which the driver can put right. */
-export function ChargeLeft({
-  watch: {
-    levels: { chargePct },
-    request,
-  },
-  onCorrect,
-}) {
+export function ChargeLeft({ watch, onCorrect }) {
   const { t } = useTranslation();
   const [isCorrecting, setCorrecting] = useState(false);
+  const { levels, rangePct } = watch;
+  const estimatePct = Math.round(levels.chargePct);
+  const moment = hasArrived(watch) ? 'arrived' : 'now';
   if (isCorrecting) {
     const save = pct => {
-      onCorrect(pct);
+      // Saving the estimate as it stands says nothing new, and would round it.
+      if (pct !== estimatePct) onCorrect(pct);
       setCorrecting(false);
     };
-    return <Correction estimatePct={chargePct} onSave={save} />;
+    return (
+      <Correction
+        label={t(`watch.level.${moment}`)}
+        estimatePct={estimatePct}
+        onSave={save}
+      />
+    );
   }
-  const km = rangeKm(energyStore(request.vehicle, 'charge'), chargePct);
   return (
     <View style={styles.row}>
       <View style={styles.fill}>
         <Text variant="titleMedium">
-          {t('watch.charge', { level: formatPct(chargePct) })}
+          {t(`watch.charge.${moment}`, { level: formatPct(estimatePct) })}
         </Text>
-        <Caption>{t('watch.chargeRange', { km: formatNumber(km) })}</Caption>
+        <Caption>
+          {joinFacts(
+            t('watch.range', { km: formatNumber(rangesOf(watch).charge) }),
+            rangePct !== 100 &&
+              t('watch.economy', { share: formatPct(rangePct) }),
+          )}
+        </Caption>
       </View>
       <ActionButton
         mode="text"

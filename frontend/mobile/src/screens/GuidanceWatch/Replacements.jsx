@@ -1,21 +1,29 @@
-import { Fragment } from 'react';
+import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Divider, Text, useTheme } from 'react-native-paper';
+import { ActivityIndicator, Divider, Text, useTheme } from 'react-native-paper';
 import { NearestRow } from '@/components/cards/NearestRow';
 import { StopRow } from '@/components/cards/StopRow';
 import { Caption } from '@/components/common/Caption';
 import { Notice } from '@/components/common/Notice';
 import { SectionTitle } from '@/components/common/SectionTitle';
 import { ServerData } from '@/components/common/ServerData';
-import { formatKm } from '@/utils/format';
+import { useToast } from '@/hooks/useToast';
+import { hasArrived } from '@/services/guidance/rules';
 import { formatPct } from '@/services/planning/wording';
+import { formatKm } from '@/utils/format';
 import { styles } from './styles';
 
 function ChoiceList({ choices, onSwitch }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const [awaitedId, setAwaitedId] = useState(null);
   const paint = { backgroundColor: colors.primary, color: colors.onPrimary };
+  async function choose(choice) {
+    setAwaitedId(choice.stopStationId);
+    await onSwitch(choice);
+    setAwaitedId(null);
+  }
   return choices.map(choice => (
     <Fragment key={choice.stopStationId}>
       <Divider />
@@ -28,40 +36,70 @@ function ChoiceList({ choices, onSwitch }) {
           level: formatPct(choice.arriveLevelPct),
         })}
         aside={
-          <Text variant="labelLarge" style={[styles.switch, paint]}>
-            {t('watch.switch')}
-          </Text>
+          choice.stopStationId === awaitedId ? (
+            <ActivityIndicator
+              accessibilityLabel={t('common.loading')}
+              style={styles.switch}
+            />
+          ) : (
+            <Text variant="labelLarge" style={[styles.switch, paint]}>
+              {t('watch.switch')}
+            </Text>
+          )
         }
-        onPress={() => onSwitch(choice)}
+        disabled={awaitedId !== null}
+        onPress={() => choose(choice)}
       />
     </Fragment>
   ));
 }
 
 /** The three best other stops from where the car is. A tap anywhere on one switches to it. */
-export function Replacements({
-  choices,
-  nearest,
-  failure,
-  hasPosition,
-  onSwitch,
-  onRetry,
-}) {
+export function Replacements({ watching, guideThrough }) {
   const { t } = useTranslation();
+  const toast = useToast();
+  const { current: watch, replacements, searchAgain } = watching;
+  const { choices, nearest, direct, failure } = replacements;
 
-  const caveat = (!hasPosition && 'fromStart') || (failure && 'notRefreshed');
+  async function switchTo(choice) {
+    const itinerary = await watching.switchStop(choice);
+    if (itinerary) await guideThrough(itinerary);
+    else toast(t('watch.gone', { name: choice.stop.name }));
+  }
+
+  const isPlaced = watch.position || hasArrived(watch);
+  const caveat = (!isPlaced && 'fromStart') || (failure && 'notRefreshed');
   return (
     <View style={styles.group}>
       <SectionTitle>{t('watch.alternatives')}</SectionTitle>
-      <ServerData query={{ data: choices, error: failure, retry: onRetry }}>
+      <ServerData query={{ data: choices, error: failure, retry: searchAgain }}>
         {() => (
           <>
             {caveat ? <Caption>{t(`watch.${caveat}`)}</Caption> : null}
-            {choices.length === 0 && (
-              <Notice icon="alert-outline" text={t('watch.noneInRange')} />
+            {direct && (
+              <Notice
+                icon="flag-checkered"
+                text={t('watch.direct', {
+                  level: formatPct(direct.destinationLevelPct),
+                })}
+                action={{
+                  label: t('watch.skipStop'),
+                  onPress: () => guideThrough(watching.switchItinerary(direct)),
+                }}
+              />
+            )}
+            {!direct && choices.length === 0 && (
+              <Notice
+                icon="alert-outline"
+                text={t(
+                  watch.outOfReachAt
+                    ? 'watch.noneInReach'
+                    : 'watch.noneInRange',
+                )}
+              />
             )}
             <View style={styles.bleed}>
-              <ChoiceList choices={choices} onSwitch={onSwitch} />
+              <ChoiceList choices={choices} onSwitch={switchTo} />
               {nearest.map(station => (
                 <NearestRow key={station.id} station={station} />
               ))}

@@ -1,44 +1,47 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { straightKm } from '#rules';
 import { StationMap } from '@/device/StationMap';
+import { kmToStop } from '@/services/guidance/legRules';
 import { formatKm } from '@/utils/format';
 import { styles } from './styles';
 
-/** The car and its stop. Turn-by-turn guidance is the navigation app's job. */
-export function WatchMap({ watch: { stop, position, request } }) {
+/** The car, its stop and the planned road between them. Turn-by-turn guidance is the navigation app's job. */
+export function WatchMap({ watch }) {
   const { t } = useTranslation();
+  const { stop, position, leg, request } = watch;
   const from = position ?? request.origin;
-  const fitTo = useMemo(() => [from, stop], [from, stop]);
-  const label =
-    position &&
-    t('plan.straight', { distance: formatKm(straightKm(position, stop)) });
+  const km = kmToStop(watch);
+  const firstAhead = leg?.findIndex(({ kmLeft }) => kmLeft <= km);
+  const ahead = useMemo(() => leg?.slice(firstAhead) ?? [], [leg, firstAhead]);
+  const lines = useMemo(
+    () => (leg ? [{ id: 'leg', points: leg, tone: 'best' }] : []),
+    [leg],
+  );
+  const fitTo = useMemo(() => [from, ...ahead, stop], [from, ahead, stop]);
+  const distance = position && formatKm(km);
   const markers = [
     {
       ...stop,
       id: 'stop',
       kind: 'charge',
       tone: 'best',
-      label,
+      label: distance && !leg ? t('plan.straight', { distance }) : distance,
       accessibilityLabel: stop.name,
     },
-    ...(position
-      ? [
-          {
-            ...position,
-            id: 'car',
-            kind: 'here',
-            accessibilityLabel: t('plan.here'),
-          },
-        ]
-      : []),
+    position && {
+      ...position,
+      id: 'car',
+      kind: 'here',
+      accessibilityLabel: t('watch.car'),
+    },
   ];
   return (
     <StationMap
       style={styles.map}
       accessibilityLabel={t('watch.map')}
       fitTo={fitTo}
-      markers={markers}
+      lines={lines}
+      markers={markers.filter(Boolean)}
     />
   );
 }

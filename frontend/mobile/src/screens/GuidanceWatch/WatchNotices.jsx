@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
 import { Notice } from '@/components/common/Notice';
 import { useAlertPrefs } from '@/hooks/useAlerts';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import { useOrigin } from '@/hooks/useOrigin';
 import { useToast } from '@/hooks/useToast';
 
-/** Says what would keep the alert from reaching the driver, and what the watch does not cover. */
-export function WatchNotices({ watch }) {
+/** Says what would keep the alert from reaching the driver, or the watch from following the car. */
+export function WatchNotices({ fixQuality }) {
   const { t } = useTranslation();
   const toast = useToast();
   const { isOn, switchType } = useAlertPrefs();
@@ -33,6 +34,19 @@ export function WatchNotices({ watch }) {
           action={allow(allowLocation)}
         />
       )}
+      {permission === 'granted' &&
+        ['approximate', 'off'].includes(fixQuality) && (
+          <Notice
+            icon="crosshairs-question"
+            text={t(`watch.fixes.${fixQuality}`)}
+            action={
+              fixQuality === 'approximate' && {
+                label: t('watch.settings'),
+                onPress: () => Linking.openSettings(),
+              }
+            }
+          />
+        )}
       {!isOn('guidance') && (
         <Notice
           icon="bell-off-outline"
@@ -43,7 +57,6 @@ export function WatchNotices({ watch }) {
           }}
         />
       )}
-      {watch.wasSwitched && <Notice text={t('watch.switched')} />}
     </>
   );
 }

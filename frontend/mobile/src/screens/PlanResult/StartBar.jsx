@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -6,7 +5,6 @@ import { ActionButton } from '@/components/common/ActionButton';
 import { Caption } from '@/components/common/Caption';
 import { FieldProblem } from '@/components/common/FieldProblem';
 import { NavigationAppChooser } from '@/components/common/NavigationAppChooser';
-import { useNavigationHandOff } from '@/hooks/useNavigationHandOff';
 import { useStartTrip } from '@/hooks/useStartTrip';
 
 import { describeCost } from '@/services/planning/wording';
@@ -18,16 +16,7 @@ export function StartBar({
   option,
 }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const startTrip = useStartTrip();
-  const { navigateTo, chooser } = useNavigationHandOff();
-
-  async function start() {
-    await startTrip(plan, request, option);
-    if (option.stopKind === 'charge') navigation.navigate('GuidanceWatch');
-    const stops = [option, ...option.furtherStops].map(({ stop }) => stop);
-    await navigateTo({ stops, destination: request.destination });
-  }
+  const { start, chooser } = useStartTrip();
 
   return (
     <>
@@ -54,7 +43,7 @@ export function StartBar({
           icon="navigation-variant"
           loading={loading}
           disabled={loading}
-          onPress={start}
+          onPress={() => start(plan, request, option)}
           contentStyle={styles.startButton}
         >
           {t('result.start')}

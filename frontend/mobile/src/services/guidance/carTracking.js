@@ -2,39 +2,55 @@ import { watchPosition } from '@/device/location';
 import { startWatchService, stopWatchService } from '@/device/notifications';
 import { i18n } from '@/i18n';
 import { isInKorea } from '@/store/slices/locationSlice';
-import { carMoved, selectRunningWatch } from '@/store/slices/watchSlice';
-import { describeCounts } from './wording';
+import {
+  carMoved,
+  fixQualityChanged,
+  selectRunningWatch,
+} from '@/store/slices/watchSlice';
+import { describeStatus } from './wording';
 
 /**
  * Follows the car, and with that keeps the app alive behind the navigation app: a foreground
- * service on Android, background location on iOS. Returns the function that ends both.
+ * service on Android, background location on iOS.
  */
 export function trackCar({ dispatch, getState, subscribe }) {
-  const stopPositions = watchPosition(
-    // No trip can be planned from abroad, so such a fix would leave the watch without alternatives.
-    position => isInKorea(position) && dispatch(carMoved(position)),
-    () => {},
-  );
+  const fixQuality = () => getState().watch.fixQuality;
+  const startPositions = () =>
+    watchPosition(
+      // No trip can be planned from abroad, so such a fix would leave the watch without alternatives.
+      position => isInKorea(position) && dispatch(carMoved(position)),
+      quality =>
+        quality !== fixQuality() && dispatch(fixQualityChanged(quality)),
+    );
+  let stopPositions = startPositions();
 
   // In turn, or a slow start could outlive the stop. If the system refuses, the watch goes on in front.
   let lastCall = Promise.resolve();
-  const serialized = call => (lastCall = lastCall.then(call).catch(() => {}));
+  const inTurn = call => (lastCall = lastCall.then(call).catch(() => {}));
   let shown;
   function showStatus() {
     const watch = selectRunningWatch(getState());
     if (!watch) return;
     const title = watch.stop.name;
-    const body = describeCounts(i18n.t, getState().watch.reading);
+    const body = describeStatus(i18n.t, watch, getState().watch.reading);
     if (title === shown?.title && body === shown?.body) return;
     shown = { title, body };
-    serialized(() => startWatchService({ title, body }));
+    inTurn(() => startWatchService({ title, body }));
   }
   showStatus();
   const unsubscribe = subscribe(showStatus);
 
-  return () => {
-    unsubscribe();
-    stopPositions();
-    serialized(stopWatchService);
+  return {
+    /** Asks for precise positions again, in case the driver has changed the phone's settings. */
+    retry() {
+      if (fixQuality() === 'precise') return;
+      stopPositions();
+      stopPositions = startPositions();
+    },
+    stop() {
+      unsubscribe();
+      stopPositions();
+      inTurn(stopWatchService);
+    },
   };
 }

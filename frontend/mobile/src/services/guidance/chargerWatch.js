@@ -2,9 +2,9 @@ import { countChargers } from '#rules';
 import { request } from '@/api/client';
 import { ENDPOINTS } from '@/api/endpoints';
 import { pushChannel, stationTopic } from '@/services/pushChannel';
-import { chargersRead, watchEnded } from '@/store/slices/watchSlice';
+import { chargersRead, watchExpired } from '@/store/slices/watchSlice';
 import { POLL_MS, WATCH_LIFETIME_MS } from './rules';
-import { findReplacements } from './replacements';
+import { findReplacements } from './replanning';
 
 /** A station's chargers; none if it has been withdrawn, and null if the backend cannot say. */
 const fetchChargers = stationId =>
@@ -17,13 +17,12 @@ const fetchChargers = stationId =>
 export function watchChargers(dispatch, { stationId, need, startedAt }) {
   const topic = stationTopic(stationId);
   const msLeft = () => startedAt + WATCH_LIFETIME_MS - Date.now();
-  const expire = () => dispatch(watchEnded('expired'));
+  const expire = () => dispatch(watchExpired());
   let turn = 0;
 
   function record(chargers) {
-    const at = Date.now();
-    const counts = chargers && countChargers(chargers, need, at);
-    dispatch(chargersRead({ stationId, counts, at }));
+    const counts = chargers && countChargers(chargers, need, Date.now());
+    dispatch(chargersRead({ stationId, counts }));
   }
 
   async function poll() {

@@ -1,61 +1,36 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { appOpened } from '@/store/lifecycle';
-import { recordAlert } from '@/services/alerts';
 import { cameOnline } from '@/store/slices/connectivitySlice';
 import { located } from '@/store/slices/locationSlice';
 import {
   chargeCorrected,
-  chargersRead,
   selectRunningWatch,
+  selectTrip,
+  tripEnded,
 } from '@/store/slices/watchSlice';
+import { startAlerting } from './alerting';
 import { trackCar } from './carTracking';
 import { watchChargers } from './chargerWatch';
-import { findReplacements } from './replacements';
-
-// The alert says how many alternatives there are, but a slow search must not hold it back.
-const ALERT_PATIENCE_MS = 4000;
+import { findReplacements } from './replanning';
+import { PAUSE_LIFETIME_MS } from './rules';
 
 const targetKey = watch => watch && `${watch.stationId}-${watch.startedAt}`;
-
-/** Raises the alert of this filling. Its id is stable, so a restart repeats the search but not the alert. */
-async function alertOnce({ dispatch, getState, delay }) {
-  const { stationId, stop, alertedAt } = selectRunningWatch(getState());
-  await Promise.race([dispatch(findReplacements()), delay(ALERT_PATIENCE_MS)]);
-  if (selectRunningWatch(getState())?.alertedAt !== alertedAt) return;
-  await dispatch(
-    recordAlert({
-      id: `guidance-${stationId}-${alertedAt}`,
-      type: 'guidance',
-      targetId: stationId,
-      data: {
-        stationName: stop.name,
-        alternatives: getState().watch.replacements.choices?.length,
-      },
-    }),
-  );
-}
-
-// A filling is confirmed by the first full reading, also the first after a restart.
-const confirmsFilling = (action, state, before) =>
-  chargersRead.match(action) &&
-  state.watch.current?.state === 'alerted' &&
-  (before.watch.current.state === 'watching' || !before.watch.reading);
 
 /** Runs the Guidance Watch for as long as the store holds one, so it also resumes after a restart. */
 export const guidance = {
   start(app) {
     const { dispatch, getState, listen } = app;
     let target = null;
-    let stopTracking = null;
+    let tracking = null;
 
     function followStore() {
       const watch = selectRunningWatch(getState());
       // Only screens read the permission, so a headless start, where Android forbids the service, skips this.
       const canTrack = watch && getState().location.permission === 'granted';
-      if (canTrack) stopTracking ??= trackCar(app);
+      if (canTrack) tracking ??= trackCar(app);
       else {
-        stopTracking?.();
-        stopTracking = null;
+        tracking?.stop();
+        tracking = null;
       }
       if (targetKey(watch) === (target?.key ?? null)) return;
       target?.stop();
@@ -66,6 +41,19 @@ export const guidance = {
       target?.poll();
     }
 
+    // Each return to the app ends in `located`.
+    listen({
+      actionCreator: located,
+      effect: () => tracking?.retry(),
+    });
+    listen({
+      matcher: isAnyOf(appOpened, located),
+      effect() {
+        const endedAt = selectTrip(getState())?.endedAt;
+        if (Date.now() - endedAt > PAUSE_LIFETIME_MS)
+          dispatch(tripEnded('none'));
+      },
+    });
     listen({
       predicate: (action, state, before) =>
         appOpened.match(action) ||
@@ -74,21 +62,18 @@ export const guidance = {
       effect: followStore,
     });
     listen({
-      predicate: confirmsFilling,
-      effect: (_action, api) => alertOnce(api),
-    });
-    listen({
       matcher: isAnyOf(cameOnline, located),
       effect: () => target?.poll(),
     });
     listen({
-      matcher: isAnyOf(cameOnline, chargeCorrected),
+      matcher: isAnyOf(cameOnline, located, chargeCorrected),
       effect: () => dispatch(findReplacements()),
     });
+    startAlerting(app);
 
     return () => {
       target?.stop();
-      stopTracking?.();
+      tracking?.stop();
     };
   },
 };

@@ -1,22 +1,13 @@
-import {
-  energyStore,
-  HOUR_MS,
-  levelUsedPct,
-  MINUTE_MS,
-  rangeKm,
-  straightKm,
-} from '#rules';
+import { HOUR_MS, MINUTE_MS } from '#rules';
 import { levelsFor } from '../planning/rules';
+import { legOf } from './legRules';
 
 export const POLL_MS = MINUTE_MS;
 export const WATCH_LIFETIME_MS = 3 * HOUR_MS;
 export const ARRIVAL_KM = 0.2;
 
-// Fixes closer together than this are the wander of a parked car's receiver.
-const LEAST_MOVE_KM = 0.05;
-// Across a long gap between fixes (a tunnel, a restart) the road is longer than the straight line.
-const LONG_GAP_KM = 2;
-const ROAD_WINDING = 1.25;
+/** How long a trip waits to be continued after its watch has ended: a night on a slow charger. */
+export const PAUSE_LIFETIME_MS = 12 * HOUR_MS;
 
 /** 'free', 'full', or 'unknown' when no matching charger has a current status. */
 export function availabilityOf(counts) {
@@ -25,52 +16,114 @@ export function availabilityOf(counts) {
   return counts.available > 0 ? 'free' : 'full';
 }
 
-/** The estimated road distance between two fixes, or 0 if the car has not really moved. */
-export function drivenKm(from, to) {
-  const km = straightKm(from, to);
-  if (km < LEAST_MOVE_KM) return 0;
-  return km > LONG_GAP_KM ? km * ROAD_WINDING : km;
-}
+export const isRunning = watch => Boolean(watch) && watch.state !== 'ended';
 
-/** The levels after driving `km`. A plug-in hybrid uses its battery first. */
-export function levelsAfter({ chargePct, fuelPct }, vehicle, km) {
-  const battery = energyStore(vehicle, 'charge');
-  const left = {
-    chargePct: Math.max(0, chargePct - levelUsedPct(battery, km)),
-  };
-  if (fuelPct === undefined) return left;
-  const fuelKm = Math.max(0, km - rangeKm(battery, chargePct));
-  const fuelUsedPct = levelUsedPct(energyStore(vehicle, 'fuel'), fuelKm);
-  return { ...left, fuelPct: Math.max(0, fuelPct - fuelUsedPct) };
-}
+/** A trip outlasts a watch that ended on arrival or by the clock, until it is continued or stopped. */
+export const isOnTrip = watch => Boolean(watch?.request);
 
-export const startingLevels = request => ({
-  chargePct: levelsFor(request, 'charge').levelPct,
-  ...(request.vehicle.powertrain === 'PHEV' && { fuelPct: request.levelPct }),
+export const hasArrived = watch => watch.endedBy === 'arrived';
+
+export const needsOtherStop = watch =>
+  Boolean(watch?.alertedAt || watch?.outOfReachAt);
+
+/** What the watch keeps of a plan's stop. */
+export const visitOf = planned => ({
+  stationId: planned.stopStationId,
+  kind: planned.stopKind,
+  stop: planned.stop,
+  need: planned.need,
+  arriveLevelPct: planned.arriveLevelPct,
+  leaveLevelPct: planned.leaveLevelPct,
+  chargeMin: planned.chargeMin,
+  backup: planned.backup,
 });
 
-// A corrected level may have passed the target, and a plan needs something to buy.
-function levelPair(estimatePct, targetPct) {
-  const levelPct = Math.min(Math.round(estimatePct), 99);
-  return { levelPct, targetPct: targetPct > levelPct ? targetPct : 100 };
+/** The stops of an option and how it ends. `canFinish` is null where the rest is not planned. */
+export function itineraryOf(plan, option) {
+  const stops = option.stop ? [option, ...option.furtherStops] : [];
+  return {
+    planId: plan.id,
+    visits: stops.map(visitOf),
+    leg: option.stopKind === 'charge' ? legOf(option) : null,
+    canFinish: option.canFinish,
+    destinationLevelPct: option.destinationLevelPct,
+    plannedRangePct: plan.rangePct ?? 100,
+  };
 }
 
-/** The watched trip again, from where the car is and with what it has left. */
-export function replacementRequest({ request, position, levels, stationId }) {
-  const { origin, destination, vehicle, card, filters } = request;
-  const charge = levelPair(
-    levels.chargePct,
-    levelsFor(request, 'charge').targetPct,
-  );
+/** What is left of a watch's own itinerary. */
+export const itineraryLeft = watch => ({
+  planId: watch.planId,
+  visits: [
+    ...(hasArrived(watch)
+      ? []
+      : [
+          visitOf({
+            ...watch,
+            stopStationId: watch.stationId,
+            stopKind: 'charge',
+          }),
+        ]),
+    ...watch.furtherStops,
+  ],
+  leg: null,
+  canFinish: watch.canFinish,
+  destinationLevelPct: watch.destinationLevelPct,
+  plannedRangePct: watch.plannedRangePct,
+});
+
+/** The trip for a navigation app. Where the rest is not planned, it ends at the last stop that is. */
+export function handOffOf({ visits, canFinish }, destination) {
+  const stops = visits.map(({ stop }) => stop);
+  return canFinish === null
+    ? { stops: stops.slice(0, -1), destination: stops.at(-1) }
+    : { stops, destination };
+}
+
+/** Where the car is, as far as the watch knows. */
+export function whereabouts(watch) {
+  const { lat, lng } = watch.stop;
+  return hasArrived(watch)
+    ? { lat, lng }
+    : (watch.position ?? watch.request.origin);
+}
+
+/** The rest of the trip, leaving now from `origin` with `levels` and buying only what it needs. */
+export function onwardRequest({ request, rangePct }, origin, levels) {
+  const { destination, vehicle, card, filters } = request;
+  const { prefer, reservePct, arrivePct } = request;
+  const charge = { levelPct: Math.round(levels.chargePct) };
   return {
-    origin: position ?? origin,
+    origin,
     destination,
     vehicle,
     card,
     filters,
-    ...(levels.fuelPct === undefined
-      ? charge
-      : { ...levelPair(levels.fuelPct, request.targetPct), battery: charge }),
+    prefer,
+    reservePct,
+    arrivePct,
+    rangePct,
+    ...('fuelPct' in levels
+      ? { levelPct: Math.round(levels.fuelPct), battery: charge }
+      : charge),
+  };
+}
+
+/** The rest of the trip without the watched stop. A first stop keeps its target, unless the level has reached it. */
+export function replacementRequest(watch) {
+  const { request, levels, stationId, stopsMade } = watch;
+  const onward = {
+    ...onwardRequest(watch, whereabouts(watch), levels),
     avoidStationIds: [stationId],
   };
+  const { targetPct } = request;
+  const battery = onward.battery && {
+    ...onward.battery,
+    targetPct: levelsFor(request, 'charge').targetPct,
+  };
+  const keepsTarget =
+    stopsMade === 0 &&
+    targetPct > onward.levelPct &&
+    (!battery || battery.targetPct > battery.levelPct);
+  return keepsTarget ? { ...onward, targetPct, battery } : onward;
 }

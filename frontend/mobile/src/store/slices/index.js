@@ -38,6 +38,6 @@ export const SLICES = [
   {
     slice: watchSlice,
     savedIn: 'database',
-    unsaved: ['reading', 'replacements'],
+    unsaved: ['reading', 'fixQuality', 'replacements'],
   },
 ];
