@@ -65,6 +65,7 @@ describe('an address', () => {
         areas: ['새별군', '두레면', '나루리'],
       },
     ],
+    ['물결로3가 12', { lot: '물결로3가', number: '12', areas: ['물결로3가'] }],
     ['물결로 12길', null],
     ['', null],
   ])('%j is %j', (text, read) => {
