@@ -1,10 +1,9 @@
 import { parse } from 'csv-parse/sync';
 import fc from 'fast-check';
 import { settleSanction } from '#api/features/fuel/index.js';
-import { addressKey } from '#api/features/fuel/matchKeys.js';
 import { listSanctions } from '#api/features/fuel/sanctionTable.js';
 import { exportCsv } from '#api/features/operator/exports.js';
-import { dayChangeWon } from '#rules';
+import { addressKey, dayChangeWon } from '#rules';
 import { csv, fuelRow, many, setUpImports } from './support/importing.js';
 
 const api = setUpImports();

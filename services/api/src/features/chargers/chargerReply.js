@@ -1,5 +1,5 @@
+import { compactText } from '#rules';
 import { ImportError } from '../../importing/ImportError.js';
-import { bare } from '../../importing/table/header.js';
 import { Row } from '../../importing/table/Row.js';
 import { createRowTaker } from '../../importing/table/rowTaker.js';
 
@@ -67,11 +67,11 @@ export function takeItems(file, items, format, context) {
   const fields = new Map();
   for (const item of items)
     for (const field in item)
-      if (!fields.has(field)) fields.set(field, bare(field));
+      if (!fields.has(field)) fields.set(field, compactText(field));
   const columns = new Map(
     Object.keys(format.columns).map(key => {
       const [at = key] =
-        [...fields].find(([, name]) => name === bare(key)) ?? [];
+        [...fields].find(([, name]) => name === compactText(key)) ?? [];
       return [key, { at, heading: key }];
     }),
   );

@@ -1,9 +1,8 @@
 import { sql } from 'kysely';
-import { isoTime, straightKm } from '#rules';
+import { addressKey, isoTime, nameKey, straightKm } from '#rules';
 import { recordChange } from '../../platform/changes/recordChange.js';
 import { batchesOf, given } from '../../platform/database/batches.js';
 import { fuelCoverage, noteCoverage } from './coverage.js';
-import { addressKey, nameKey } from './matchKeys.js';
 
 const SAME_SITE_KM = 0.2;
 

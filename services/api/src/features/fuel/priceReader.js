@@ -1,8 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
-import { FUEL_TYPES, koreanDate } from '#rules';
+import { compactText, FUEL_TYPES, koreanDate } from '#rules';
 import { ImportError, needAsOf } from '../../importing/ImportError.js';
 import { NOTE, noteCount } from '../../importing/report.js';
-import { bare } from '../../importing/table/header.js';
 import { readTable } from '../../importing/table/readTable.js';
 
 const WON_PER_LITRE = { min: 300, max: 9999, whole: true, orZero: true };
@@ -49,7 +48,7 @@ function stationIn(row) {
   row.need('id', 'name', 'address');
   const [name, address] = [row.text('name'), row.text('address')];
   const brandName = row.text('brand') ?? '';
-  const brand = bare(brandName);
+  const brand = compactText(brandName);
   const district = row.text('district') ?? address.split(/\s+/, 2).join(' ');
   return {
     id: row.code('id'),

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { isoTime } from '#rules';
+import { addressKey, isoTime, nameKey } from '#rules';
 import { hasShrunk } from '../../importing/delisting.js';
 import { stableId } from '../../importing/stableId.js';
 import { recordChange } from '../../platform/changes/recordChange.js';
@@ -8,7 +8,6 @@ import {
   given,
   fromExcluded,
 } from '../../platform/database/batches.js';
-import { addressKey, nameKey } from './matchKeys.js';
 
 const SANCTION_TYPES = {
   id: 'text',

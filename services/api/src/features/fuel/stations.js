@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { isoTime } from '#rules';
+import { addressKey, isoTime, nameKey } from '#rules';
 import { recordChange } from '../../platform/changes/recordChange.js';
 import {
   batchesOf,
@@ -7,7 +7,6 @@ import {
   fromExcluded,
 } from '../../platform/database/batches.js';
 import { prefetched } from '../../platform/database/bulk.js';
-import { addressKey, nameKey } from './matchKeys.js';
 import { matchSanctions } from './sanctions.js';
 
 const DESCRIPTION_TYPES = {

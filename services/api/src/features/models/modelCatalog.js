@@ -1,4 +1,4 @@
-import { squeezedText } from '../places/index.js';
+import { compactText } from '#rules';
 import { readSubsidyModels } from '../subsidies/index.js';
 import { createModelMatcher } from './modelNames.js';
 
@@ -24,12 +24,12 @@ export async function openModelCatalog({ db, changes }) {
       ...(await readSubsidyModels(db)),
       ...(await readRecalledModels(db)),
     ]) {
-      const key = squeezedText(model.modelName);
+      const key = compactText(model.modelName);
       if (!byKey.has(key))
         byKey.set(key, {
           model,
           key,
-          withMaker: squeezedText(model.maker) + key,
+          withMaker: compactText(model.maker) + key,
         });
     }
     entries = [...byKey.values()];
@@ -44,7 +44,7 @@ export async function openModelCatalog({ db, changes }) {
   return {
     /** The model that was named comes first, then names that start with the text, then those that hold it. */
     search(query) {
-      const typed = squeezedText(query);
+      const typed = compactText(query);
       const named = new Set(sameModelAs(query));
       const found = new Set([
         ...entries.filter(

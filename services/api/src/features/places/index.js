@@ -3,7 +3,6 @@ import { importPlaces } from './repository.js';
 import { placeRoutes } from './routes.js';
 
 export { savePlaces } from './repository.js';
-export { squeezedText } from './typedPattern.js';
 
 export const placesFeature = {
   parts: { places: openPlaceSearch },

@@ -1,5 +1,5 @@
+import { provinceNamed } from '#rules';
 import { namedPlaces } from '#roads';
-import { provinceNamed } from '../../platform/provinces.js';
 import { placeListings, stationListings } from './listings.js';
 import { buildPlaceIndex, searchIndexes } from './placeIndex.js';
 import { isArea, levelOf } from './placeKinds.js';

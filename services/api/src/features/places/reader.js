@@ -1,10 +1,9 @@
-import { bare } from '../../importing/table/header.js';
+import { compactText, provinceNamed } from '#rules';
 import { readTable } from '../../importing/table/readTable.js';
-import { provinceNamed } from '../../platform/provinces.js';
 import { areaKind, PLACE_KINDS } from './placeKinds.js';
 
 const LONGEST_NAME = 200;
-const KINDS = new Map(PLACE_KINDS.map(kind => [bare(kind), kind]));
+const KINDS = new Map(PLACE_KINDS.map(kind => [compactText(kind), kind]));
 
 /** An administrative list has no kinds, and names an area in full: "서울특별시 종로구 청운동". */
 function administrativeArea(fullName) {
@@ -39,7 +38,7 @@ export async function read(files, context) {
       const area = !kind && row.has('code') && administrativeArea(name);
       const named = {
         name,
-        kind: kind ? (KINDS.get(bare(kind)) ?? kind) : 'landmark',
+        kind: kind ? (KINDS.get(compactText(kind)) ?? kind) : 'landmark',
         region: row.text('region', LONGEST_NAME),
       };
       places.push({ ...(area || named), ...row.position() });

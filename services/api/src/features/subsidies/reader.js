@@ -1,8 +1,7 @@
-import { koreanDate } from '#rules';
+import { koreanDate, provinceNamed } from '#rules';
 import { needAsOf } from '../../importing/ImportError.js';
 import { readTable } from '../../importing/table/readTable.js';
 import { spellings } from '../../importing/table/Row.js';
-import { provinceNamed } from '../../platform/provinces.js';
 
 const WON_PER_MANWON = 10_000;
 // Below 10,000, so that an amount in won is refused rather than read as ten thousand times itself.

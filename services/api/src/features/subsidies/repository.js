@@ -1,12 +1,11 @@
 import { sql } from 'kysely';
-import { isoTime } from '#rules';
+import { isoTime, provinceOfCode } from '#rules';
 import { recordChange } from '../../platform/changes/recordChange.js';
 import {
   batchesOf,
   given,
   fromExcluded,
 } from '../../platform/database/batches.js';
-import { provinceOfCode } from '../../platform/provinces.js';
 import { alertReopenedRegions } from './alerts.js';
 
 const AMOUNT_TYPES = {

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
+import { compactText } from '#rules';
 import { REPEAT } from '../report.js';
-import { bare } from './header.js';
 import { numbersMeantBy } from './numbers.js';
 
 const LONGEST_TEXT = 500;
@@ -15,7 +15,7 @@ const INVISIBLE = /(?![\t\r\n\u200d])[\p{Cc}\p{Cf}]/gu;
 export const spellings = table =>
   new Map(
     Object.entries(table).flatMap(([value, others]) =>
-      [value, ...others].map(label => [bare(label), value]),
+      [value, ...others].map(label => [compactText(label), value]),
     ),
   );
 
@@ -189,7 +189,8 @@ export class Row {
         const values = [...new Set(table.values())].join(', ');
         return { en: `one of ${values}`, ko: `${values} 중 하나` };
       },
-      value => [table.get(value) ?? table.get(bare(value))].filter(Boolean),
+      value =>
+        [table.get(value) ?? table.get(compactText(value))].filter(Boolean),
     );
   }
 

@@ -1,17 +1,11 @@
 import { parse } from 'csv-parse/sync';
+import { compactText } from '#rules';
 import { ImportError } from '../ImportError.js';
 import { composed } from '../wording.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 export const MOST_TITLE_LINES = 50;
 const LINE = /[^\r\n]*(\r\n|\r|\n|$)/g;
-
-/** A heading or a label, less the case, spacing and punctuation that people vary. */
-export const bare = text =>
-  text
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/[^\p{L}\p{N}]/gu, '');
 
 // "휘발유(원/L)" is 휘발유. A scale such as 만원 changes the meaning, so it is never dropped.
 const UNIT = /\s*[([]\s*(원|won|krw|kw|대)(\s*\/\s*\S+)?\s*[)\]]\s*$/i;
@@ -20,13 +14,13 @@ const headingsOf = (format, key) => [...format.columns[key], key];
 
 function columnsIn(cells, format) {
   const headings = cells.map(cell => [
-    bare(cell),
-    bare(cell.replace(UNIT, '')),
+    compactText(cell),
+    compactText(cell.replace(UNIT, '')),
   ]);
   const columns = new Map();
   for (const key of Object.keys(format.columns)) {
     const places = headingsOf(format, key)
-      .map(bare)
+      .map(compactText)
       .map(wanted =>
         cells.flatMap((_, at) => (headings[at].includes(wanted) ? [at] : [])),
       )

@@ -1,11 +1,11 @@
 import { pipeline } from 'node:stream/promises';
 import { CsvError, parse } from 'csv-parse';
-import { plainText } from '#rules';
+import { compactText, plainText } from '#rules';
 import { ImportError } from '../ImportError.js';
 import { NOTE } from '../report.js';
 import { inLanguage } from '../wording.js';
 import { createDateReader } from './dates.js';
-import { bare, findHeader, MOST_TITLE_LINES } from './header.js';
+import { findHeader, MOST_TITLE_LINES } from './header.js';
 import { Row } from './Row.js';
 import { createRowTaker } from './rowTaker.js';
 import { openText } from './text.js';
@@ -63,7 +63,7 @@ function createRecordTaker(file, header, context, unit) {
   function take(cells, place) {
     const isHeader =
       cells[firstAt]?.length <= firstHeading.length + 1 &&
-      bare(cells[firstAt]) === bare(firstHeading);
+      compactText(cells[firstAt]) === compactText(firstHeading);
     if (!cells.some(isFilled) || isHeader) return false;
 
     // A lone cell is a note, unless it looks like an id.

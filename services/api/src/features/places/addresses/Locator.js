@@ -28,7 +28,9 @@ const cityIn = areas => areas?.find(word => /[시군구]$/.test(word));
 
 /** `between` known numbers, to `oneSide` of them, or by the road's `start` alone. */
 const evidenceOf = anchors =>
-  ['start', 'oneSide', 'between'][new Set(anchors.map(({ isBelow }) => isBelow)).size];
+  ['start', 'oneSide', 'between'][
+    new Set(anchors.map(({ isBelow }) => isBelow)).size
+  ];
 
 const doubted = (found, evidence, share) => ({
   ...found,
@@ -78,8 +80,13 @@ export class Locator {
     const mapped = this.#mapped(road);
     const { centres = [] } = area.district ?? area.local ?? {};
     const margin =
-      area.district?.centres.length < 4 ? LONE_CENTRE_MARGIN_DEGREES : AREA_MARGIN_DEGREES;
-    const sites = [...known.filter(({ street }) => street === road), ...mapped.known];
+      area.district?.centres.length < 4
+        ? LONE_CENTRE_MARGIN_DEGREES
+        : AREA_MARGIN_DEGREES;
+    const sites = [
+      ...known.filter(({ street }) => street === road),
+      ...mapped.known,
+    ];
     const parts = [
       ...mapped.lines,
       ...sites.map(site => ({ ...site, box: boxAt(site) })),
@@ -93,10 +100,15 @@ export class Locator {
       });
       return Math.min(...goals.map(goal => straightKm(goal, within(goal))));
     };
-    let roads = splitNamesakes(parts).sort((one, other) => other.length - one.length);
+    let roads = splitNamesakes(parts).sort(
+      (one, other) => other.length - one.length,
+    );
     if (goals.length > 0 && roads.length > MOST_NAMESAKES)
       roads = roads
-        .map(all => ({ all, km: Math.round(Math.min(...all.map(kmFromGoals)) / 3) }))
+        .map(all => ({
+          all,
+          km: Math.round(Math.min(...all.map(kmFromGoals)) / 3),
+        }))
         .sort((one, other) => one.km - other.km)
         .map(({ all }) => all);
 
@@ -116,14 +128,18 @@ export class Locator {
     const { map, shape, anchors } = survey;
     const [inDistrict, inLocal] = ['district', 'local'].map(level => {
       if (!area[level]) return () => 1;
-      const sites = anchors.filter(anchor => anchor.address?.areas?.includes(area[level].name));
+      const sites = anchors.filter(anchor =>
+        anchor.address?.areas?.includes(area[level].name),
+      );
       const chanceAt = this.#areas.membership(area[level], map, sites);
       return point => OUTSIDE[level] + chanceAt(point);
     });
     const city = cityIn(address.areas);
     const isOwn = anchor => {
       const its = cityIn(anchor.address?.areas);
-      return city && its ? its === city : inDistrict(shape.points[anchor.at]) > 0.5;
+      return city && its
+        ? its === city
+        : inDistrict(shape.points[anchor.at]) > 0.5;
     };
     const found = estimateOnRoad(
       survey,
@@ -140,17 +156,21 @@ export class Locator {
           ? isOwn(anchor)
           : straightKm(anchor.address, position) < SAME_SITE_KM),
     )?.address;
-    const evidence = road.lines.length > 0 ? evidenceOf(found.anchors) : 'neighbours';
+    const evidence =
+      road.lines.length > 0 ? evidenceOf(found.anchors) : 'neighbours';
     // With no line to follow, the road may bend anywhere.
     if (evidence === 'neighbours' && !same) found.near *= 0.7;
     return { ...found, ...position, evidence, same };
   }
 
   #onRoad(address, known, area, near) {
-    const estimates = this.#namesakes(address.road, known, area, near).map(road =>
-      this.#estimate(road, address, area),
+    const estimates = this.#namesakes(address.road, known, area, near).map(
+      road => this.#estimate(road, address, area),
     );
-    const total = estimates.reduce((sum, { onRoad }) => sum + onRoad, UNKNOWN_NAMESAKE);
+    const total = estimates.reduce(
+      (sum, { onRoad }) => sum + onRoad,
+      UNKNOWN_NAMESAKE,
+    );
     return estimates
       .map(({ lat, lng, evidence, same, near: weight, onRoad, unseen }) => ({
         lat: (same ?? { lat }).lat,
@@ -188,7 +208,11 @@ export class Locator {
     const branch = asBranch(address.road);
     const { number, sub } = splitNumber(address.number);
     const metresUp = (number + sub) * METRES_PER_NUMBER;
-    const junction = { ...address, road: branch.trunk, number: String(branch.number) };
+    const junction = {
+      ...address,
+      road: branch.trunk,
+      number: String(branch.number),
+    };
     const [fork] = this.#onRoad(junction, known, area, near);
     const share = metresUp < 200 ? 0.95 : metresUp < 320 ? 0.7 : 0.1;
     return fork && doubted(fork, 'junction', share);
@@ -201,7 +225,10 @@ export class Locator {
     const siblings = roadNamesStartingWith(this.#graph, stem)
       .map(road => LANE.exec(road))
       .filter(lane => lane?.[1] === stem)
-      .sort((one, other) => Math.abs(one[2] - ordinal) - Math.abs(other[2] - ordinal));
+      .sort(
+        (one, other) =>
+          Math.abs(one[2] - ordinal) - Math.abs(other[2] - ordinal),
+      );
     for (const [road] of siblings.slice(0, MOST_SIBLINGS)) {
       const [found] = this.#onRoad({ ...address, road }, [], area);
       if (found?.areaFit > 0.1) return doubted(found, 'sibling', 0.25);
@@ -215,6 +242,8 @@ export function streetsFor({ road, number }) {
   const branch = asBranch(road);
   return [
     { street: road, number: splitNumber(number).number },
-    ...(branch?.isCounted ? [{ street: branch.trunk, number: branch.number }] : []),
+    ...(branch?.isCounted
+      ? [{ street: branch.trunk, number: branch.number }]
+      : []),
   ];
 }

@@ -12,7 +12,12 @@ export const LONGEST_GAP_METRES = 3000;
 /** A road is this much longer than the straight line across a gap. */
 const WINDING = 1.1;
 
-const boxAround = ({ x, y }, reach) => [x - reach, y - reach, x + reach, y + reach];
+const boxAround = ({ x, y }, reach) => [
+  x - reach,
+  y - reach,
+  x + reach,
+  y + reach,
+];
 
 /**
  * A road as points a step apart, linked so that distances can be measured along it, whatever its
@@ -34,7 +39,8 @@ export class RoadShape {
     }
     this.#index = pieces.length > lines.length ? this.#indexed() : mapped;
     if (pieces.length > 1) this.#join(pieces, this.#index);
-    if (this.points.length > this.#index.numItems) this.#index = this.#indexed();
+    if (this.points.length > this.#index.numItems)
+      this.#index = this.#indexed();
   }
 
   #indexed() {
@@ -84,15 +90,22 @@ export class RoadShape {
     const groups = [...pieces.keys()];
     const groupOf = point => {
       let group = pieceOf[point];
-      while (groups[group] !== group) group = groups[group] = groups[groups[group]];
+      while (groups[group] !== group)
+        group = groups[group] = groups[groups[group]];
       return group;
     };
     const merge = (one, other) => (groups[groupOf(one)] = groupOf(other));
 
     for (const [first, last] of pieces) {
       // Carriageways need only a rung now and then.
-      for (let at = first; at <= last; at = at === last ? at + 1 : Math.min(last, at + 3)) {
-        for (const other of index.search(...boxAround(points[at], TOUCHING_METRES))) {
+      for (
+        let at = first;
+        at <= last;
+        at = at === last ? at + 1 : Math.min(last, at + 3)
+      ) {
+        for (const other of index.search(
+          ...boxAround(points[at], TOUCHING_METRES),
+        )) {
           if (pieceOf[other] === pieceOf[at]) continue;
           this.#link(at, other, metresBetween(points[at], points[other]));
           merge(at, other);
@@ -104,7 +117,9 @@ export class RoadShape {
     const gaps = new Map();
     for (const end of pieces.flat()) {
       const group = groupOf(end);
-      for (const other of index.search(...boxAround(points[end], LONGEST_GAP_METRES))) {
+      for (const other of index.search(
+        ...boxAround(points[end], LONGEST_GAP_METRES),
+      )) {
         const otherGroup = groupOf(other);
         if (otherGroup === group) continue;
         const pair = group * pieces.length + otherGroup;
@@ -113,7 +128,9 @@ export class RoadShape {
           gaps.set(pair, { end, other, metres });
       }
     }
-    const shortestFirst = [...gaps.values()].sort((one, other) => one.metres - other.metres);
+    const shortestFirst = [...gaps.values()].sort(
+      (one, other) => one.metres - other.metres,
+    );
     for (const { end, other } of shortestFirst) {
       if (groupOf(end) === groupOf(other)) continue;
       const [first, last] = this.#trace([points[end], points[other]], false);
@@ -133,7 +150,9 @@ export class RoadShape {
   /** The nearest of those, if there is any. */
   nearest(centre, reach) {
     const metresTo = at => metresBetween(centre, this.points[at]);
-    return this.around(centre, reach).sort((one, other) => metresTo(one) - metresTo(other))[0];
+    return this.around(centre, reach).sort(
+      (one, other) => metresTo(one) - metresTo(other),
+    )[0];
   }
 
   /**
@@ -168,7 +187,10 @@ export class RoadShape {
   /** The two points that are farthest apart along the road, each as `{ at, metres }`. */
   get ends() {
     const farthestFrom = ({ metres }) => {
-      const at = metres.reduce((far, here, at) => (here < Infinity && here > metres[far] ? at : far), metres.indexOf(0));
+      const at = metres.reduce(
+        (far, here, at) => (here < Infinity && here > metres[far] ? at : far),
+        metres.indexOf(0),
+      );
       return { at, metres: this.measureFrom(at).metres };
     };
     if (!this.#ends) {

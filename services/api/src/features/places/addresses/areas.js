@@ -60,7 +60,9 @@ export class Areas {
 
   #centresOf(word, outer) {
     const named =
-      this.#listed.get(word) ?? this.#byStem.get(word.replace(SUFFIX, '')) ?? [];
+      this.#listed.get(word) ??
+      this.#byStem.get(word.replace(SUFFIX, '')) ??
+      [];
     const inside = outer && new Set(outer);
     const listed = named.filter(centre => !outer || inside.has(centre));
     if (listed.length > 0 && !LOCAL.test(word)) return listed;
@@ -102,9 +104,15 @@ export class Areas {
     );
     const cell = north * 2 ** 17 + east;
     if (!this.#metresToTown.has(cell)) {
-      const middle = { lat: north / CELLS_PER_DEGREE, lng: east / CELLS_PER_DEGREE };
+      const middle = {
+        lat: north / CELLS_PER_DEGREE,
+        lng: east / CELLS_PER_DEGREE,
+      };
       const town = this.#townNear(middle);
-      this.#metresToTown.set(cell, town ? 1000 * straightKm(middle, town) : FAR_METRES);
+      this.#metresToTown.set(
+        cell,
+        town ? 1000 * straightKm(middle, town) : FAR_METRES,
+      );
     }
     return this.#metresToTown.get(cell);
   }
@@ -118,8 +126,14 @@ export class Areas {
     const points = [...centres.map(map.toPoint), ...sites];
     const hasBorders =
       !/[동가]$/.test(name) &&
-      centres.some(centre => isListed(centre) && levelOf(centre).name === 'town');
-    const reach = /[읍면]$/.test(name) ? 6000 : LOCAL.test(name) ? 2000 : FAR_METRES;
+      centres.some(
+        centre => isListed(centre) && levelOf(centre).name === 'town',
+      );
+    const reach = /[읍면]$/.test(name)
+      ? 6000
+      : LOCAL.test(name)
+        ? 2000
+        : FAR_METRES;
     return point => {
       let metres = Infinity;
       for (const centre of points)

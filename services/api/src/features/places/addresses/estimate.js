@@ -27,12 +27,16 @@ const UNSEEN_METRES = 1000;
 /** How many times likelier a miss of that size is at the right point than at any other: Student's t. */
 function agreement(miss, spread, wrongShare) {
   const tail = 1 + (miss / spread) ** 2 / 3;
-  return wrongShare + ((1 - wrongShare) * ANYWHERE_METRES) / (spread * tail * tail);
+  return (
+    wrongShare + ((1 - wrongShare) * ANYWHERE_METRES) / (spread * tail * tail)
+  );
 }
 
 /** On each side of the number, the nearest anchor and one well beyond it. */
 function nearestAnchors(anchors) {
-  const sorted = anchors.toSorted((one, other) => one.gap + one.sub - other.gap - other.sub);
+  const sorted = anchors.toSorted(
+    (one, other) => one.gap + one.sub - other.gap - other.sub,
+  );
   return [true, false].flatMap(isBelow => {
     const side = sorted.filter(anchor => anchor.isBelow === isBelow);
     if (side.length === 0) return [];
@@ -69,7 +73,9 @@ function weighByAnchor(weights, { metres, way }, anchor) {
   const power = isSecond ? SECOND_CLUE_POWER : 1;
   const pull = SIDE_TRUST * rise * Math.sign(gap) * (isBelow ? 1 : -1);
   for (let at = 0; at < weights.length; at++) {
-    const factor = agreement(metres[at] - expected, spread, clue.wrongShare) * (1 + way[at] * pull);
+    const factor =
+      agreement(metres[at] - expected, spread, clue.wrongShare) *
+      (1 + way[at] * pull);
     weights[at] *= isSecond ? factor ** power : factor;
   }
   return (2 * clue.wrongShare) ** power;
@@ -82,8 +88,11 @@ function weighByStart(weights, { shape, startChances }, number, power) {
   const chances = startChances();
   for (let at = 0; at < weights.length; at++)
     weights[at] *=
-      (chances[0] * agreement(first.metres[at] - expected, spread, START.wrongShare) +
-        chances[1] * agreement(second.metres[at] - expected, spread, START.wrongShare)) ** power;
+      (chances[0] *
+        agreement(first.metres[at] - expected, spread, START.wrongShare) +
+        chances[1] *
+          agreement(second.metres[at] - expected, spread, START.wrongShare)) **
+      power;
   return START.wrongShare ** power;
 }
 
@@ -91,7 +100,8 @@ function weighByStart(weights, { shape, startChances }, number, power) {
 function fitsAlong(points, fitAt) {
   let [asked, fit] = [];
   return points.map(point => {
-    if (!asked || metresBetween(asked, point) > 300) fit = fitAt((asked = point));
+    if (!asked || metresBetween(asked, point) > 300)
+      fit = fitAt((asked = point));
     return fit;
   });
 }
@@ -102,7 +112,9 @@ const indexOfMost = values =>
 /** The likeliest point, unless another has clearly more weight around it. */
 function bestPoint(shape, weights, reach) {
   const weightAround = at =>
-    shape.around(shape.points[at], reach).reduce((sum, other) => sum + weights[other], 0);
+    shape
+      .around(shape.points[at], reach)
+      .reduce((sum, other) => sum + weights[other], 0);
   const peak = indexOfMost(weights);
   let [best, toBeat] = [peak, 1.1 * weightAround(peak)];
   for (let at = 0; at < weights.length; at += 3) {
@@ -143,7 +155,9 @@ export function estimateOnRoad(survey, { number, sub }, fitAt, isOwn) {
   const { points } = shape;
   const fits = fitsAlong(points, fitAt);
   const bestFit = fits[indexOfMost(fits)];
-  const inArea = points.filter((_, at) => at % 4 === 0 && fits[at] > bestFit / 5);
+  const inArea = points.filter(
+    (_, at) => at % 4 === 0 && fits[at] > bestFit / 5,
+  );
   const anchors = chooseAnchors(survey, number, inArea, isOwn);
 
   const weights = new Float64Array(points.length);
@@ -156,23 +170,38 @@ export function estimateOnRoad(survey, { number, sub }, fitAt, isOwn) {
     unseen *= weighByAnchor(weights, measures[at], anchor);
   });
   // Beside several anchors the start adds nothing, and finding it takes as long as they do.
-  if (anchors.length < 3) unseen *= weighByStart(weights, survey, number, anchors.length > 0 ? SECOND_CLUE_POWER : 1);
+  if (anchors.length < 3)
+    unseen *= weighByStart(
+      weights,
+      survey,
+      number,
+      anchors.length > 0 ? SECOND_CLUE_POWER : 1,
+    );
 
   const onRoad = weights.reduce((sum, weight) => sum + weight, 0);
   const scale = bestFit / (onRoad + unseen);
   // The further up a side path a building is, the less room is left for error along the road.
-  const reach = Math.max(STEP_METRES, RIGHT_WITHIN_METRES - 0.8 * sub * METRES_PER_NUMBER);
+  const reach = Math.max(
+    STEP_METRES,
+    RIGHT_WITHIN_METRES - 0.8 * sub * METRES_PER_NUMBER,
+  );
   const { at, near } = bestPoint(shape, weights, reach);
 
   const missFrom = end => Math.abs(end.metres[at] - number * METRES_PER_NUMBER);
-  const start = () => shape.ends.toSorted((one, other) => missFrom(one) - missFrom(other))[0];
+  const start = () =>
+    shape.ends.toSorted((one, other) => missFrom(one) - missFrom(other))[0];
   const guide = anchors.findIndex(({ gap }) => gap > 4);
   const isOdd = number % 2 === 1;
   return {
     point:
       guide < 0
         ? besideRoad(shape, at, start().metres, isOdd)
-        : besideRoad(shape, at, measures[guide].metres, isOdd === anchors[guide].isBelow),
+        : besideRoad(
+            shape,
+            at,
+            measures[guide].metres,
+            isOdd === anchors[guide].isBelow,
+          ),
     anchors,
     near: near * scale,
     onRoad: onRoad * scale,

@@ -26,7 +26,7 @@ export const areWithin = (degrees, one, other) =>
 /** Sorts the lines and known addresses of one name, each with a `box`, into the separate roads that bear it. */
 export function splitNamesakes(allParts) {
   const roads = [];
-  for (let left = [...allParts]; left.length > 0; ) {
+  for (let left = [...allParts]; left.length > 0;) {
     const parts = [left.shift()];
     for (const { box } of parts) {
       const apart = [];

@@ -15,7 +15,9 @@ const ALL_BUT_SURE = 30;
 
 export function asBranch(name) {
   const [, trunk, number, isCounted] = BRANCH.exec(name) ?? [];
-  return trunk && { trunk, number: Number(number), isCounted: isCounted !== '' };
+  return (
+    trunk && { trunk, number: Number(number), isCounted: isCounted !== '' }
+  );
 }
 
 export function splitNumber(text) {
@@ -51,7 +53,10 @@ function junctionsOf(branches, shape, map) {
 function startOdds(shape, ordinals, trunkPoints) {
   const [first, second] = shape.ends.map(({ at }) => shape.points[at]);
   const [toFirst, toSecond] = [first, second].map(end =>
-    trunkPoints.reduce((least, point) => Math.min(least, metresBetween(point, end)), Infinity),
+    trunkPoints.reduce(
+      (least, point) => Math.min(least, metresBetween(point, end)),
+      Infinity,
+    ),
   );
   if (Math.min(toFirst, toSecond) < 300 && Math.abs(toFirst - toSecond) > 80)
     return ALL_BUT_SURE ** Math.sign(toSecond - toFirst);
@@ -60,10 +65,13 @@ function startOdds(shape, ordinals, trunkPoints) {
   let votes = 0;
   for (const one of ordinals)
     for (const other of ordinals)
-      votes += Math.sign(one.number - other.number) * Math.sign(metres[one.at] - metres[other.at] || 0);
+      votes +=
+        Math.sign(one.number - other.number) *
+        Math.sign(metres[one.at] - metres[other.at] || 0);
   const [east, north] = [second.x - first.x, second.y - first.y];
   return (
-    WEST_OR_SOUTH ** ((east + north) / (Math.abs(east) + Math.abs(north) || 1)) *
+    WEST_OR_SOUTH **
+      ((east + north) / (Math.abs(east) + Math.abs(north) || 1)) *
     (Math.abs(votes) > 4 ? ALL_BUT_SURE : HINTED) ** Math.sign(votes)
   );
 }
