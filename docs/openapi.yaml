@@ -451,10 +451,21 @@ paths:
 
   /recalls:
     get:
-      summary: A model's recalls, newest first. Give modelCode or modelName
+      summary: A model's recalls, those that may apply first, then newest first. Give modelCode or modelName
       parameters:
         - { name: modelCode, in: query, schema: { type: string } }
         - { name: modelName, in: query, schema: { type: string } }
+        - { name: year, in: query, schema: { type: integer } }
+        - {
+            name: powertrain,
+            in: query,
+            schema: { enum: [ICE, HEV, PHEV, EV] },
+          }
+        - {
+            name: fuelType,
+            in: query,
+            schema: { $ref: '#/components/schemas/FuelType' },
+          }
       responses:
         '200':
           description: '`matched: false` means that no listed name is this model, not that it has no recalls'
@@ -470,9 +481,30 @@ paths:
                     type: array
                     items:
                       type: object
-                      required: [id, maker, title, defect, publishedAt, periods]
+                      required:
+                        [
+                          id,
+                          maker,
+                          title,
+                          defect,
+                          publishedAt,
+                          periods,
+                          mayApply,
+                          formerIds,
+                        ]
                       properties:
                         id: { type: string }
+                        formerIds:
+                          {
+                            type: array,
+                            items: { type: string },
+                            description: Ids of its other spellings,
+                          }
+                        mayApply:
+                          {
+                            type: boolean,
+                            description: False if it is only for other years or drives,
+                          }
                         maker: { type: string }
                         title: { type: string }
                         defect: { type: string }
@@ -602,7 +634,7 @@ paths:
 
   /subscriptions:
     put:
-      summary: Replace the subsidy regions and car models of this session. A user is alerted for those of all their sessions
+      summary: Replace the subsidy regions, cars and connectors of this session. A user is alerted for those of all their sessions
       requestBody:
         required: true
         content:
@@ -643,6 +675,28 @@ paths:
                       maxItems: 100,
                       items: { $ref: '#/components/schemas/Alert' },
                     }
+        default: { $ref: '#/components/responses/Error' }
+
+  /alerts/outdated:
+    get:
+      summary: Which of these alerts no longer hold
+      parameters:
+        - {
+            name: ids,
+            in: query,
+            required: true,
+            description: 'Up to 200, with commas',
+            schema: { type: string },
+          }
+      responses:
+        '200':
+          description: An id that is not the user's, or is no longer kept, is left out
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [ids]
+                properties: { ids: { type: array, items: { type: string } } }
         default: { $ref: '#/components/responses/Error' }
 
   /routes/plan:
@@ -967,7 +1021,14 @@ components:
             type: object
             required: [modelName]
             properties:
-              { modelCode: { type: string }, modelName: { type: string } }
+              modelCode: { type: string }
+              modelName: { type: string }
+              year: { type: integer }
+              powertrain: { enum: [ICE, HEV, PHEV, EV] }
+              fuelType: { $ref: '#/components/schemas/FuelType' }
+        connectors:
+          description: Those that this session's free-slot alerts count. With none, every charger counts
+          $ref: '#/components/schemas/Connectors'
 
     Alert:
       type: object
@@ -1007,7 +1068,11 @@ components:
             - title: freeSlot
               required: [stationName, available]
               properties:
-                { stationName: { type: string }, available: { type: integer } }
+                {
+                  stationName: { type: string },
+                  available: { type: integer },
+                  connectors: { $ref: '#/components/schemas/Connectors' },
+                }
             - title: subsidy
               required: [regionName, status, remaining]
               properties:
@@ -1022,6 +1087,7 @@ components:
                 {
                   modelName: { type: string },
                   modelCode: { type: [string, 'null'] },
+                  year: { type: [integer, 'null'] },
                   title: { type: string },
                 }
             - title: inbox

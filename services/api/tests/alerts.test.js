@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { sql } from 'kysely';
-import { DAY_MS, koreanDate } from '#rules';
+import { ALERT_TYPES, DAY_MS, koreanDate } from '#rules';
 import { saveFuelPrices } from '#api/features/fuel/index.js';
 import { publishInboxItem } from '#api/features/inbox/repository.js';
 import { deleteRecall, saveRecalls } from '#api/features/recalls/index.js';
@@ -20,11 +20,12 @@ async function driverWith({
   favorites = [],
   subsidyRegions = [],
   models = [],
+  connectors,
 }) {
   const driver = await api.guest();
   let { cursor } = (await driver.get('/alerts')).body;
   await driver.put('/favorites', { favorites });
-  await driver.put('/subscriptions', { subsidyRegions, models });
+  await driver.put('/subscriptions', { subsidyRegions, models, connectors });
   driver.news = async () => {
     const { body } = await driver.get('/alerts', { after: cursor });
     cursor = body.cursor;
@@ -63,7 +64,46 @@ async function watchedCharge(chargers, notifyFreeSlot = true) {
   };
 }
 
+test('every type that the backend raises is declared by a feature', () => {
+  const raised = Object.keys(ALERT_TYPES).filter(
+    type => !ALERT_TYPES[type].raisedByApp,
+  );
+  expect(Object.keys(api.service.alertTypes).sort()).toEqual(raised.sort());
+});
+
 describe('prices', () => {
+  test('a target that is met when it is set alerts at once, and a rise never reaches it', async () => {
+    const { driver, typesAfter } = await watchedFuel({ targetPrice: 1630 });
+    expect(await driver.news()).toMatchObject([
+      {
+        type: 'targetPrice',
+        stillTrue: true,
+        data: { toWon: 1620, targetWon: 1630 },
+      },
+    ]);
+    await driver.put('/favorites', { favorites: [] });
+    expect(await typesAfter(1628)).toEqual(['priceChange']);
+    // As an earlier version left it: met, but armed.
+    await api.service.db.deleteFrom('reachedTargets').execute();
+    expect(await typesAfter(1629)).toEqual(['priceChange']);
+    expect(await typesAfter(1610)).toEqual(['targetPrice']);
+  });
+
+  test('a driver can ask which of their own alerts no longer hold', async () => {
+    const [mine, theirs] = [await watchedFuel(), await watchedFuel()];
+    for (const { move } of [mine, theirs])
+      for (const won of [1610, 1600]) await move(won);
+    const alerts = [
+      ...(await mine.driver.news()),
+      ...(await theirs.driver.news()),
+    ];
+    const ask = ids => mine.driver.get('/alerts/outdated', { ids });
+    expect((await ask(alerts.map(({ id }) => id).join())).body).toEqual({
+      ids: [alerts[0].id],
+    });
+    expect((await ask('1,x')).status).toBe(400);
+  });
+
   test('a target alerts once, and again only after the price has been above it', async () => {
     const { stationId, driver, move, typesAfter } = await watchedFuel({
       targetPrice: 1600,
@@ -191,6 +231,41 @@ describe('free slots', () => {
     expect(await driver.news()).toMatchObject([{ data: { available: 1 } }]);
   });
 
+  test("only a charger that fits counts, for each of an account's phones", async () => {
+    const { driver, set } = await watchedCharge([
+      busy('DC'),
+      charger('AC', 'charging', { kw: 7, connectors: ['acSlow'] }),
+    ]);
+    const credentials = { email: 'plugs@example.com', password: 'two phones' };
+    await driver.post('/auth/account', credentials);
+    const second = await api.guest(credentials);
+    const { cursor } = (await second.get('/alerts')).body;
+    for (const [phone, connectors] of [
+      [driver, ['acSlow']],
+      [second, ['dcCombo', 'acSlow']],
+    ])
+      await phone.put('/subscriptions', {
+        subsidyRegions: [],
+        models: [],
+        connectors,
+      });
+
+    await set({ DC: 'available' });
+    expect(await driver.news()).toEqual([]);
+    await set({ AC: 'available' });
+    const [alert, ...more] = await driver.news();
+    expect([alert, ...more]).toMatchObject([
+      { stillTrue: true, data: { available: 1 } },
+    ]);
+    await set({ AC: 'charging' });
+    expect(
+      (await driver.get('/alerts/outdated', { ids: alert.id })).body.ids,
+    ).toEqual([alert.id]);
+    expect(
+      (await second.get('/alerts', { after: cursor })).body.alerts,
+    ).toMatchObject([{ stillTrue: true }]);
+  });
+
   test('with the switch off there is no alert', async () => {
     const { driver, set } = await watchedCharge([busy('A')], false);
     await set({ A: 'available' });
@@ -214,12 +289,13 @@ describe('news', () => {
       api.write(saveSubsidyStatuses, [
         { regionCode: '1100', status, remaining },
       ]);
+    await set('open', 5);
     const [seoul, busan] = [
       await driverWith({ subsidyRegions: ['1100'] }),
       await driverWith({ subsidyRegions: ['2600'] }),
     ];
-    await set('open', 5);
     await set('closed', 0);
+    await set('reallocated', 0);
     await set('reallocated', 300);
     await set('reallocated', 290);
     expect(await seoul.news()).toMatchObject([
@@ -230,51 +306,112 @@ describe('news', () => {
         data: { remaining: 300 },
       },
     ]);
-    for (const status of ['closed', 'open', 'closed']) await set(status, 0);
+    for (const status of ['closed', 'open', 'closed']) await set(status, 7);
     expect(await seoul.news()).toMatchObject([
       { stillTrue: false, data: { status: 'open' } },
     ]);
     expect(await busan.news()).toEqual([]);
   });
 
-  test('only a new recall alerts, once for each owner of that model', async () => {
-    const recall = (id, publishedAt = koreanDate(Date.now())) => ({
-      id,
-      publishedAt,
-      maker: '현대',
-      title: id,
-      defect: id,
-      periods: ['아이오닉5 (NE)', '아이오닉5NE)'].map(modelName => ({
-        modelName,
-      })),
-    });
-    await api.write(saveRecalls, [recall('before')]);
+  const recall = (id, maker, periods) => ({
+    id,
+    maker,
+    title: id,
+    defect: id,
+    publishedAt: koreanDate(Date.now()),
+    periods: periods.map(period =>
+      period.modelName ? period : { modelName: period },
+    ),
+  });
+  const heardBy = async driver =>
+    (await driver.news()).map(({ targetId, data, stillTrue }) => [
+      targetId,
+      data.modelName,
+      stillTrue,
+    ]);
+
+  test('a recall alerts once for each car, also when its model is added later', async () => {
+    const save = (id, ...names) =>
+      api.write(saveRecalls, [recall(id, '현대', names)]);
+    await save('before', '아이오닉5 (NE)');
     const owner = await driverWith({
       models: [
         { modelName: 'Ioniq 5' },
-        { modelName: '둘째 차', modelCode: '아이오닉5' },
+        { modelName: '둘째 차', modelCode: '투싼(NX4)' },
       ],
     });
     const other = await driverWith({ models: [{ modelName: '아이오닉6' }] });
-    await api.write(
-      saveRecalls,
-      [recall('history', '2019-05-01'), recall('before')],
-      { archive: true },
-    );
+    await save('before', '아이오닉5 (NE)', '아이오닉5NE)');
     expect(await owner.news()).toEqual([]);
 
-    await api.write(saveRecalls, [recall('fresh'), recall('mistaken')]);
+    await save('both', '아이오닉5 (NE)', '아이오닉5NE)', '투싼');
+    await save('grown', '아이오닉5');
+    await save('grown', '아이오닉5', '투싼');
+    await save('mistaken', '아이오닉5');
     await api.write(deleteRecall, 'mistaken');
-    expect(await owner.news()).toMatchObject([
-      {
-        type: 'recall',
-        targetId: 'fresh',
-        stillTrue: true,
-        data: { modelName: 'Ioniq 5', title: 'fresh' },
-      },
-      { targetId: 'mistaken', stillTrue: false },
+    expect(await heardBy(owner)).toEqual([
+      ['both', 'Ioniq 5', true],
+      ['both', '둘째 차', true],
+      ['grown', 'Ioniq 5', true],
+      ['grown', '둘째 차', true],
+      ['mistaken', 'Ioniq 5', false],
     ]);
     expect(await other.news()).toEqual([]);
+  });
+
+  test("another maker's recall is not a car's, whatever letters their names share", async () => {
+    await api.write(saveRecalls, [recall('own', '벤츠', ['C200'])]);
+    const owner = await driverWith({ models: [{ modelName: 'C 200 4MATIC' }] });
+    await api.write(saveRecalls, [
+      recall('alike', '스텔란티스', ['크라이슬러 C200']),
+      recall('bus', '가상버스', ['C 200']),
+      recall('respelled', '메르세데스벤츠코리아(주)', ['C 200 Coupe']),
+    ]);
+    expect(await heardBy(owner)).toEqual([['respelled', 'C 200 4MATIC', true]]);
+    const { body } = await owner.get('/recalls', { modelName: 'C 200 4MATIC' });
+    expect(body.recalls.map(({ id }) => id)).toEqual(['own', 'respelled']);
+  });
+
+  test("only the recalls for a car's year and powertrain lead and alert", async () => {
+    const car = {
+      modelName: '코나',
+      year: 2023,
+      powertrain: 'ICE',
+      fuelType: 'premium',
+    };
+    const owner = await driverWith({ models: [car] });
+    const built = (productionFrom, productionTo) => ({
+      modelName: '코나(OS)',
+      productionFrom,
+      productionTo,
+    });
+    const applying = {
+      ahead: built('2021-05-01', '2022-02-01'),
+      gasoline: '코나 가솔린',
+      reversed: built('2024-01-01', '2019-01-01'),
+      undated: built('1900-01-01', '1900-01-01'),
+    };
+    const folded = {
+      battery: '코나 전기차',
+      diesel: '코나 디젤',
+      earlier: built('2019-01-01', '2021-12-31'),
+      hybrid: '코나(OS) HEV',
+      later: built('2024-01-01'),
+    };
+    await api.write(
+      saveRecalls,
+      Object.entries({ ...folded, ...applying }).map(([id, period]) =>
+        recall(id, '현대자동차', [period]),
+      ),
+    );
+    expect((await heardBy(owner)).map(([id]) => id)).toEqual(
+      Object.keys(applying),
+    );
+    const { recalls } = (await owner.get('/recalls', car)).body;
+    expect(recalls.map(({ id, mayApply }) => [id, mayApply])).toEqual([
+      ...Object.keys(applying).map(id => [id, true]),
+      ...Object.keys(folded).map(id => [id, false]),
+    ]);
   });
 
   test("an account hears of each phone's cars until that phone signs out", async () => {

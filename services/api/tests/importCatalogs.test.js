@@ -122,8 +122,12 @@ describe('subsidies', () => {
     );
     await api.import('subsidies', STATUSES, EARLIER);
     expect(report.skipped).toMatchObject([{ count: 1, examples: ['고성군'] }]);
-    expect(api.changesOf('subsidyStatuses').at(-1).moves).toEqual([
-      { regionCode: '1100', from: 'closed', to: 'reallocated' },
+    expect(api.changesOf('subsidyStatuses').at(-1).moves).toMatchObject([
+      {
+        regionCode: '1100',
+        from: { status: 'closed' },
+        to: { status: 'reallocated' },
+      },
     ]);
     expect((await statuses())[1100][0]).toBe('reallocated');
   });

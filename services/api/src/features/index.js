@@ -64,8 +64,9 @@ export const DECLARED = {
   syncs: named('syncs'),
 
   /**
-   * `{ raisedBy, stands, holds? }`. `raisedBy` is the type of the change that is recorded with it. It is
-   * still true while the SQL condition `stands` on the row `a`, and `holds(mirror, alert)`, both are.
+   * `{ raisedBy, stands, holds?, isNeverReplaced? }` for each of ALERT_TYPES. `raisedBy` is the type, or types, of the
+   * change that is recorded with it. It is still true while the SQL condition `stands` on the row `a`, and
+   * `holds(mirror, alert)`, both are, and no later alert has its type and target.
    */
   alertTypes: named('alertTypes'),
 

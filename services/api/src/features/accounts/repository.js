@@ -28,7 +28,11 @@ export const deleteUser = (trx, id) =>
   trx.deleteFrom('users').where('id', '=', id).execute();
 
 export async function deleteSubscriptions(trx, { userId, sessionId }) {
-  for (const table of ['subsidySubscriptions', 'modelSubscriptions'])
+  for (const table of [
+    'subsidySubscriptions',
+    'modelSubscriptions',
+    'chargerSubscriptions',
+  ])
     await trx
       .deleteFrom(table)
       .where('userId', '=', userId)

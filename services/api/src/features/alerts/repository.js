@@ -18,22 +18,35 @@ export const usersAlertedAfter = (db, after) =>
     .execute();
 
 /**
- * A user's alerts after an id, oldest first. `stands` is what the database knows of whether each
- * still holds: no later one of its kind, still wanted, and its region, recall or item unchanged.
+ * A session's first `limit` alerts that meet `condition`. `stands` is what the database knows of whether
+ * each still holds: no later one of its kind, still wanted, and its region, recall or item unchanged.
  */
-export async function readAlerts({ db, alertTypes }, userId, after, limit) {
+async function readAlerts(
+  { db, alertTypes },
+  { userId, sessionId },
+  condition,
+  limit,
+) {
+  const isLatest = sql`NOT EXISTS (
+    SELECT FROM alerts later
+    WHERE later.user_id = a.user_id AND later.id > a.id AND (later.type, later.target_id) = (a.type, a.target_id)
+      AND ${sessionId} <> ALL (later.hidden_from))`;
   const cases = Object.entries(alertTypes).map(
-    ([type, { stands }]) => sql`WHEN ${sql.lit(type)} THEN ${stands}`,
+    ([type, { stands, isNeverReplaced }]) =>
+      sql`WHEN ${sql.lit(type)} THEN ${isNeverReplaced ? stands : sql`${stands} AND ${isLatest}`}`,
   );
   const page = owner => sql`(
-    SELECT * FROM alerts WHERE ${owner} AND id > ${after} ORDER BY id LIMIT ${limit})`;
+    SELECT * FROM alerts
+    WHERE ${owner} AND ${condition} AND ${sessionId} <> ALL (hidden_from) ORDER BY id LIMIT ${limit})`;
   const { rows } = await sql`
-    SELECT a.id, a.type, a.target_id, a.data, a.created_at,
-      NOT EXISTS (
-        SELECT FROM alerts later
-        WHERE later.user_id = a.user_id AND later.id > a.id AND (later.type, later.target_id) = (a.type, a.target_id)
-      ) AND CASE a.type ${sql.join(cases, sql` `)} ELSE false END AS stands
+    SELECT a.id, a.type, a.target_id, a.data, a.created_at, CASE a.type ${sql.join(cases, sql` `)} END AS stands
     FROM (${page(sql`user_id = ${userId}`)} UNION ALL ${page(sql`user_id IS NULL`)}) a
     ORDER BY a.id LIMIT ${limit}`.execute(db);
   return rows;
 }
+
+export const readAlertsAfter = (service, session, after, limit) =>
+  readAlerts(service, session, sql`id > ${after}`, limit);
+
+export const readAlertsById = (service, session, ids) =>
+  readAlerts(service, session, sql`id = ANY (${ids}::bigint[])`, ids.length);

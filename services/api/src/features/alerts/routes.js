@@ -1,30 +1,32 @@
 import { Router } from 'express';
 import {
+  carSchema,
+  choiceField,
+  CONNECTORS,
   groupField,
   idField,
   listField,
+  MAX_ALERT_HISTORY,
   numberField,
   REQUIRED,
-  vehicleSchema,
   WHOLE_NUMBER,
 } from '#rules';
 import { validated } from '../../platform/http/validated.js';
 import { writeAsUser } from '../accounts/index.js';
-import { alertsAfter } from './alerts.js';
+import { alertsAfter, outdatedAmong } from './alerts.js';
 import { replaceSubscriptions } from './subscriptions.js';
-
-const { modelCode, modelName } = vehicleSchema.fields;
 
 const subscriptionsSchema = groupField({
   subsidyRegions: listField(idField(), 200).required(REQUIRED),
-  models: listField(groupField({ modelCode, modelName }), 100).required(
-    REQUIRED,
-  ),
+  models: listField(carSchema, 100).required(REQUIRED),
+  connectors: listField(choiceField(CONNECTORS), CONNECTORS.length),
 });
-const cursorQuery = groupField({
-  after: numberField({ min: 0, max: Number.MAX_SAFE_INTEGER }).integer(
-    WHOLE_NUMBER,
-  ),
+const alertId = numberField({ min: 0, max: Number.MAX_SAFE_INTEGER }).integer(
+  WHOLE_NUMBER,
+);
+const cursorQuery = groupField({ after: alertId });
+const idsQuery = groupField({
+  ids: listField(alertId, MAX_ALERT_HISTORY).required(REQUIRED),
 });
 
 export const alertRoutes = service =>
@@ -38,5 +40,11 @@ export const alertRoutes = service =>
     })
     .get('/alerts', async ({ session, query }, response) => {
       const { after } = validated(cursorQuery, query);
-      response.json(await alertsAfter(service, session.userId, after));
+      response.json(await alertsAfter(service, session, after));
+    })
+    .get('/alerts/outdated', async ({ session, query }, response) => {
+      const { ids } = validated(idsQuery, {
+        ids: query.ids?.toString().split(','),
+      });
+      response.json({ ids: await outdatedAmong(service, session, ids) });
     });

@@ -5,7 +5,7 @@ const alertsRoom = userId => `alerts:${userId}`;
 /** Tells sockets of new alerts. The alerts themselves are read by cursor, so a lost hint loses nothing. */
 async function pushAlertHints(io, { db, changes, alertTypes }) {
   const alerting = new Set(
-    Object.values(alertTypes).map(type => type.raisedBy),
+    Object.values(alertTypes).flatMap(type => type.raisedBy),
   );
   let toldUpTo = await lastAlertId(db);
   return changes.subscribe(async change => {

@@ -26,7 +26,7 @@ export const favoriteRoutes = service =>
     })
     .put('/favorites', async ({ session, body }, response) => {
       const edit = validated(editSchema, body);
-      response.json({
-        favorites: await editFavorites(service, session.userId, edit),
-      });
+      const favorites = await editFavorites(service, session.userId, edit);
+      await service.priceTargets.alertIfMet(session.userId);
+      response.json({ favorites });
     });

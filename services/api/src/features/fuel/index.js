@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { sanctionStationsSchema, stationPositionSchema } from '#rules';
-import { priceAlerts } from './alerts.js';
+import { openPriceTargets, priceAlerts } from './alerts.js';
 import { importPositions } from './positions.js';
 import { listFuelStations, placeStation } from './positionTable.js';
 import { importFuel } from './priceImporter.js';
@@ -16,6 +16,7 @@ export { NEEDS_SETTLING } from './sanctionTable.js';
 export { saveFuelStations } from './stations.js';
 
 export const fuelFeature = {
+  parts: { priceTargets: openPriceTargets },
   importKinds: {
     fuel: {
       reader: new URL('priceReader.js', import.meta.url),

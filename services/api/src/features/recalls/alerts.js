@@ -1,39 +1,68 @@
 import { sql } from 'kysely';
-import { rowsAsTable } from '../../platform/database/bulk.js';
-import { createModelMatcher } from '../models/index.js';
+import { inBatches, rowsAsTable } from '../../platform/database/bulk.js';
+import { judgeFor } from './applicability.js';
+import { createRecallMatcher } from './matcher.js';
+import { readListedModels } from './queries.js';
 
-/** One alert for each new recall and owner, however many of the owner's cars it names. */
-export async function alertRecalls(trx, { ids }) {
-  const periods = await trx
-    .selectFrom('recallPeriods')
-    .select('modelName')
-    .where('recallId', '=', sql`ANY (${ids}::text[])`)
-    .execute();
-  const subscribed = await trx
+const CAR_AND_RECALL = {
+  name: 'text',
+  year: 'integer',
+  powertrain: 'text',
+  fuelType: 'text',
+  recallId: 'text',
+};
+
+const readSubscribedCars = trx =>
+  trx
     .selectFrom('modelSubscriptions')
     .select(sql`coalesce(model_code, model_name)`.as('name'))
+    .select(['year', 'powertrain', 'fuelType'])
     .distinct()
     .execute();
-  const match = createModelMatcher(periods.map(period => period.modelName));
-  const pairs = subscribed.flatMap(({ name }) =>
-    match(name).map(listedName => ({ name, listedName })),
-  );
 
-  await sql`
-    INSERT INTO alerts (user_id, type, target_id, data)
-    SELECT DISTINCT ON (recall.id, car.user_id) car.user_id, 'recall', recall.id,
-      jsonb_build_object('modelName', car.model_name, 'modelCode', car.model_code, 'title', recall.title)
-    FROM ${rowsAsTable(pairs, { name: 'text', listedName: 'text' }, 'pair')}
-    JOIN model_subscriptions car ON coalesce(car.model_code, car.model_name) = pair.name
-    JOIN recall_periods period ON period.model_name = pair.listed_name
-    JOIN recalls recall ON recall.id = period.recall_id
-    WHERE recall.id = ANY (${ids}::text[])
-    ORDER BY recall.id, car.user_id, car.position`.execute(trx);
+const modelsOf = ({ maker, periods }) =>
+  periods.map(({ modelName }) => ({ maker, modelName }));
+
+/**
+ * Takes `{ recall, earlier? }` for each saved recall. Alerts once for each car that it may apply to now,
+ * and could not before.
+ */
+export async function alertRecalls(trx, news) {
+  const cars = await readSubscribedCars(trx);
+  if (cars.length === 0) return;
+  // Only the whole list tells whose car a name is.
+  const match = createRecallMatcher([
+    ...(await readListedModels(trx)),
+    ...news.flatMap(({ earlier }) => (earlier ? modelsOf(earlier) : [])),
+  ]);
+  const hits = cars.flatMap(car => {
+    const { mayApply } = judgeFor(car, match(car.name));
+    return news
+      .filter(
+        ({ recall, earlier }) =>
+          mayApply(recall) && !(earlier && mayApply(earlier)),
+      )
+      .map(({ recall }) => ({ ...car, recallId: recall.id }));
+  });
+
+  for (const batch of inBatches(hits))
+    await sql`
+      INSERT INTO alerts (user_id, type, target_id, data)
+      SELECT DISTINCT ON (recall.id, car.user_id, car.model_name, car.year) car.user_id, 'recall', recall.id,
+        jsonb_build_object(
+          'modelName', car.model_name, 'modelCode', car.model_code, 'year', car.year, 'title', recall.title)
+      FROM ${rowsAsTable(batch, CAR_AND_RECALL, 'hit')}
+      JOIN model_subscriptions car ON coalesce(car.model_code, car.model_name) = hit.name
+        AND concat_ws(' ', car.year, car.powertrain, car.fuel_type) = concat_ws(' ', hit.year, hit.powertrain, hit.fuel_type)
+      JOIN recalls recall ON recall.id = hit.recall_id
+      ORDER BY recall.id, car.user_id, car.model_name, car.year`.execute(trx);
 }
 
 export const recallAlerts = {
   recall: {
     raisedBy: 'recalls',
     stands: sql`EXISTS (SELECT FROM recalls WHERE id = a.target_id)`,
+    // A later alert of this recall is about another of the driver's cars.
+    isNeverReplaced: true,
   },
 };

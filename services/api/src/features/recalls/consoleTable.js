@@ -2,36 +2,16 @@ import { sql } from 'kysely';
 import { mustExist } from '../../platform/database/mustExist.js';
 import { holdsWords, pageOf } from '../../platform/database/paging.js';
 import { ApiError } from '../../platform/http/ApiError.js';
+import { selectRecalls } from './queries.js';
 import { deleteRecall, saveRecalls } from './repository.js';
 
-export function listRecalls(db, { page, q }) {
-  const ofPeriods = value =>
-    sql`(select ${value} from recall_periods where recall_id = recalls.id)`;
-  const periods = ofPeriods(sql`coalesce(json_agg(json_build_object(
-    'modelName', model_name, 'productionFrom', production_from, 'productionTo', production_to
-  ) order by model_name, production_from), '[]')`);
-  const query = db
-    .selectFrom('recalls')
-    .select([
-      'id',
-      'maker',
-      'title',
-      'defect',
-      'publishedAt',
-      periods.as('periods'),
-    ])
-    .where(
-      holdsWords(
-        q,
-        'maker',
-        'title',
-        ofPeriods(sql`string_agg(model_name, ' ')`),
-      ),
-    )
-    .orderBy('publishedAt', 'desc')
-    .orderBy('id');
-  return pageOf(query, page);
-}
+const MODEL_NAMES = sql`(select string_agg(model_name, ' ') from recall_periods where recall_id = recalls.id)`;
+
+export const listRecalls = (db, { page, q }) =>
+  pageOf(
+    selectRecalls(db).where(holdsWords(q, 'maker', 'title', MODEL_NAMES)),
+    page,
+  );
 
 export async function saveRecall(trx, id, recall) {
   if (id) await mustExist(trx, 'recalls', id);

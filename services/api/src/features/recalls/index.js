@@ -1,8 +1,8 @@
 import { recallSchema } from '#rules';
 import { recallAlerts } from './alerts.js';
 import { listRecalls, removeRecall, saveRecall } from './consoleTable.js';
+import { importRecalls } from './importer.js';
 import { openRecalls } from './recalls.js';
-import { importRecalls } from './repository.js';
 import { recallRoutes } from './routes.js';
 
 export { deleteRecall, saveRecalls } from './repository.js';

@@ -1,3 +1,4 @@
+import { latestRecallDate } from '#rules';
 import { readTable } from '../../importing/table/readTable.js';
 
 const LONGEST_DEFECT = 10_000;
@@ -5,10 +6,11 @@ const LONGEST_DEFECT = 10_000;
 /** 한국교통안전공단's list. It has a row for each model and no ids: maker, date and reason make a recall. */
 export async function read(files, context) {
   const recalls = new Map();
+  const latest = latestRecallDate();
   let reversed = 0;
 
   const format = {
-    name: 'a list of recalls',
+    name: { en: 'a list of recalls', ko: '리콜 목록' },
     columns: {
       maker: ['제작자', '제작사'],
       modelName: ['차명', 'model'],
@@ -26,6 +28,16 @@ export async function read(files, context) {
         publishedAt: row.date('publishedAt'),
         defect: row.text('defect', LONGEST_DEFECT) ?? '',
       };
+      if (recall.publishedAt > latest)
+        row.skip(
+          {
+            en: `${row.heading('publishedAt')} is too far ahead`,
+            ko: `${row.heading('publishedAt')}이(가) 너무 먼 미래임`,
+          },
+          {
+            value: recall.publishedAt,
+          },
+        );
       const title = row.text('title');
       const period = {
         modelName: row.text('modelName'),
@@ -43,8 +55,9 @@ export async function read(files, context) {
 
   for (const file of files) await readTable(file, [format], context);
   if (reversed)
-    context.report.notes.push(
-      `${reversed} production periods end before they start. They are kept as published, since either date may be the wrong one.`,
-    );
+    context.report.notes.push({
+      en: `${reversed} production periods end before they start. They are kept as published, since either date may be the wrong one.`,
+      ko: `생산기간 ${reversed}건은 끝이 시작보다 앞섭니다. 어느 날짜가 틀렸는지 알 수 없어 그대로 둡니다.`,
+    });
   return { recalls: [...recalls.values()] };
 }

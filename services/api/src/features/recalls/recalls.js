@@ -1,20 +1,22 @@
 import { sql } from 'kysely';
-import { createModelMatcher } from '../models/index.js';
+import { judgeFor } from './applicability.js';
+import { createRecallMatcher } from './matcher.js';
+import { isAnyOf, readListedModels, selectRecalls } from './queries.js';
 
-const readRecalls = (db, modelNames) =>
-  db
-    .selectFrom('recalls')
-    .innerJoin('recallPeriods', 'recallId', 'id')
-    .select(['id', 'maker', 'title', 'defect', 'publishedAt'])
+const readRecallsNaming = (db, modelNames) =>
+  selectRecalls(db)
     .select(
-      sql`json_agg(
-        json_build_object('modelName', model_name, 'productionFrom', production_from, 'productionTo', production_to)
-        ORDER BY model_name, production_from)`.as('periods'),
+      sql`array(
+        SELECT listing.id FROM recall_listings listing
+        WHERE recall_id = recalls.id AND listing.id <> recalls.id ORDER BY 1)`.as(
+        'formerIds',
+      ),
     )
-    .where('modelName', '=', sql`ANY (${modelNames}::text[])`)
-    .groupBy('id')
-    .orderBy('publishedAt', 'desc')
-    .orderBy('id')
+    .where(
+      'id',
+      'in',
+      sql`(SELECT recall_id FROM recall_periods WHERE model_name = ${isAnyOf(modelNames)})`,
+    )
     .execute();
 
 /** Finds a car's recalls by its model name, however the lists or the driver spell it. */
@@ -22,26 +24,30 @@ export async function openRecalls({ db, changes }) {
   let match;
 
   async function load() {
-    const rows = await db
-      .selectFrom('recallPeriods')
-      .select('modelName')
-      .distinct()
-      .execute();
-    match = createModelMatcher(rows.map(row => row.modelName));
+    match = createRecallMatcher(await readListedModels(db));
   }
 
   await load();
   changes.subscribe(({ what }) => what === 'models' && load());
 
   return {
-    async forModel(name) {
-      const matchedNames = match(name).sort();
+    /** Takes `{ name, year?, powertrain?, fuelType? }`. The recalls that may apply to it come first. */
+    async forCar(car) {
+      const matches = match(car.name);
+      const { periodsOf, mayApply } = judgeFor(car, matches);
+      const matchedNames = [
+        ...new Set(matches.map(({ modelName }) => modelName)),
+      ].sort();
       const matched = matchedNames.length > 0;
-      return {
-        matched,
-        matchedNames,
-        recalls: matched ? await readRecalls(db, matchedNames) : [],
-      };
+      const recalls = (matched ? await readRecallsNaming(db, matchedNames) : [])
+        .map(recall => ({
+          ...recall,
+          periods: periodsOf(recall),
+          mayApply: mayApply(recall),
+        }))
+        .filter(({ periods }) => periods.length > 0)
+        .sort((one, other) => other.mayApply - one.mayApply);
+      return { matched, matchedNames, recalls };
     },
   };
 }

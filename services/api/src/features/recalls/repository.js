@@ -1,27 +1,30 @@
 import { sql } from 'kysely';
-import { DAY_MS, isoTime, koreanDate } from '#rules';
-import { noteOutcome } from '../../importing/report.js';
+import { compactText, isoTime } from '#rules';
 import { stableId } from '../../importing/stableId.js';
 import { recordChange } from '../../platform/changes/recordChange.js';
-import {
-  batchesOf,
-  given,
-  fromExcluded,
-} from '../../platform/database/batches.js';
+import { inBatches, writeRows } from '../../platform/database/bulk.js';
 import { alertRecalls } from './alerts.js';
+import { isAnyOf, readRecallsById } from './queries.js';
 
 const TITLE_LENGTH = 60;
-const STILL_NEWS_MS = 90 * DAY_MS;
+// Defects run to thousands of characters.
+const BATCH_RECALLS = 500;
 
-const RECALL_TYPES = {
+const DESCRIPTION = {
   id: 'text',
   maker: 'text',
   title: 'text',
   defect: 'text',
   publishedAt: 'date',
 };
-
-const PERIOD_TYPES = {
+const RECALL = { ...DESCRIPTION, givenAt: 'timestamptz' };
+const LISTING = {
+  ...DESCRIPTION,
+  recallId: 'text',
+  periods: 'jsonb',
+  importedAt: 'timestamptz',
+};
+const PERIOD = {
   recallId: 'text',
   modelName: 'text',
   productionFrom: 'date',
@@ -35,98 +38,84 @@ function titleOf({ defect, maker }) {
   return `${text.slice(0, TITLE_LENGTH).replace(/ \S*$/, '')}…`;
 }
 
-const identify = recall => ({
-  ...recall,
-  id:
-    recall.id ?? stableId('R', recall.maker, recall.publishedAt, recall.defect),
-  title: recall.title || titleOf(recall),
-});
+/** Phones keep statuses by this id, so how it is made must never change. */
+export const recallIdOf = ({ maker, publishedAt, defect }) =>
+  stableId('R', maker, publishedAt, defect);
 
-/** Returns the ids that it wrote, and whether each was known before. */
-async function saveDescriptions(trx, recalls, asOf) {
-  const { rows } = await sql`
-    with saved as (
-      insert into recalls as old
-      select *, ${asOf}::timestamptz from ${given(recalls, RECALL_TYPES)}
-      on conflict (id) do update set ${fromExcluded(['maker', 'title', 'defect', 'published_at', 'given_at'])}
-      where excluded.given_at >= old.given_at
-      returning id, published_at
-    )
-    select id, saved.published_at, earlier.id is null as is_new
-    from saved left join recalls earlier using (id)
-  `.execute(trx);
-  return rows;
-}
+/** The same text for every spelling of one model and its production dates. */
+export const periodKey = ({ modelName, productionFrom, productionTo }) =>
+  [compactText(modelName), productionFrom, productionTo].join();
 
-async function replacePeriods(trx, recalls) {
-  const ids = recalls.map(({ id }) => id);
-  const periods = recalls.flatMap(({ id, periods }) =>
-    periods.map(period => ({ ...period, recallId: id })),
-  );
-  await sql`delete from recall_periods where recall_id = any (${ids}::text[])`.execute(
-    trx,
-  );
-  await sql`
-    insert into recall_periods select distinct * from ${given(periods, PERIOD_TYPES)}
-  `.execute(trx);
-}
-
-/** The date from which a file's recalls are news: years of back history alert nobody. */
-async function newsSince(trx, asOf) {
-  const { rows } = await sql`
-    select least(max(published_at) + 1, ${koreanDate(new Date(asOf) - STILL_NEWS_MS)}::date) as since
-    from recalls
-  `.execute(trx);
-  return rows[0].since;
-}
+const distinctPeriods = ({ id, periods }) =>
+  new Map(
+    periods.map(({ modelName, productionFrom, productionTo }) => [
+      [modelName, productionFrom, productionTo].join(),
+      { recallId: id, modelName, productionFrom, productionTo },
+    ]),
+  ).values();
 
 const reloadModels = trx =>
   recordChange(trx, { type: 'reload', what: 'models' });
 
+export async function saveListings(trx, listings) {
+  for (const batch of inBatches(listings, BATCH_RECALLS))
+    await writeRows(trx, 'recallListings', LISTING, batch, { key: ['id'] });
+}
+
 /**
- * Saves `{ maker, defect, publishedAt, periods: [{ modelName, productionFrom, productionTo }] }`,
- * with an optional `id` and `title`. Owners hear of each new recall; from an `archive`, only of
- * the recent ones.
+ * Writes whole recalls, each with its `id`. Owners hear of those published since `newsSince`, if they
+ * could not apply to their car before. Gives the recalls that are new.
  */
-export async function saveRecalls(trx, rows, { asOf, archive = false }) {
-  const since = archive ? await newsSince(trx, asOf) : '';
-  const result = { ids: [], added: 0, outdated: 0 };
-  const news = [];
-  for (const batch of batchesOf(rows, undefined, 500)) {
-    const byId = new Map(batch.map(identify).map(row => [row.id, row]));
-    const saved = await saveDescriptions(
-      trx,
-      [...byId.values()],
-      isoTime(asOf),
-    );
-    await replacePeriods(
-      trx,
-      saved.map(({ id }) => byId.get(id)),
-    );
-    const added = saved.filter(({ isNew }) => isNew);
-    news.push(...added.filter(({ publishedAt }) => publishedAt >= since));
-    result.ids.push(...byId.keys());
-    result.added += added.length;
-    result.outdated += byId.size - saved.length;
-  }
+export async function writeRecalls(trx, rows, { asOf, newsSince = '' }) {
+  if (rows.length === 0) return [];
+  const recalls = rows.map(recall => ({
+    ...recall,
+    title: recall.title || titleOf(recall),
+    givenAt: isoTime(asOf),
+  }));
+  const ids = recalls.map(({ id }) => id);
+  const stored = await readRecallsById(trx, ids);
+  for (const batch of inBatches(recalls, BATCH_RECALLS))
+    await writeRows(trx, 'recalls', RECALL, batch, { key: ['id'] });
+  await sql`DELETE FROM recall_periods WHERE recall_id = ${isAnyOf(ids)}`.execute(
+    trx,
+  );
+  await writeRows(
+    trx,
+    'recallPeriods',
+    PERIOD,
+    recalls.flatMap(recall => [...distinctPeriods(recall)]),
+  );
   await reloadModels(trx);
-  if (news.length)
+
+  const news = recalls
+    .filter(({ publishedAt }) => publishedAt >= newsSince)
+    .map(recall => ({ recall, earlier: stored.get(recall.id) }));
+  if (news.length > 0)
     await recordChange(
       trx,
-      { type: 'recalls', ids: news.map(({ id }) => id) },
-      alertRecalls,
+      { type: 'recalls', ids: news.map(({ recall }) => recall.id) },
+      () => alertRecalls(trx, news),
     );
-  return result;
+  return recalls.filter(({ id }) => !stored.has(id));
+}
+
+/**
+ * Saves an operator's `{ maker, defect, publishedAt, periods: [{ modelName, productionFrom, productionTo }] }`,
+ * with an optional `id` and `title`.
+ */
+export async function saveRecalls(trx, rows, { asOf }) {
+  const recalls = rows.map(row => ({ ...row, id: row.id ?? recallIdOf(row) }));
+  const added = await writeRecalls(trx, recalls, { asOf });
+  // So that a file which lists it later is recognised, also after a delete.
+  await saveListings(
+    trx,
+    added.map(recall => ({ ...recall, recallId: recall.id, title: null })),
+  );
+  return { ids: recalls.map(({ id }) => id), added: added.length };
 }
 
 export async function deleteRecall(trx, id) {
   await trx.deleteFrom('recalls').where('id', '=', id).execute();
   await reloadModels(trx);
-}
-
-export async function importRecalls(trx, { recalls }, { asOf, report }) {
-  const outcome = await saveRecalls(trx, recalls, { asOf, archive: true });
-  report.counts.recalls = recalls.length;
-  report.counts['new recalls'] = outcome.added;
-  noteOutcome(report, 'recalls', outcome);
 }

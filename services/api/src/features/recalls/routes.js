@@ -1,10 +1,9 @@
 import { Router } from 'express';
-import { groupField, REQUIRED, vehicleSchema } from '#rules';
+import { carSchema, REQUIRED } from '#rules';
 import { validated } from '../../platform/http/validated.js';
 
-const recallQuery = groupField({
-  modelCode: vehicleSchema.fields.modelCode,
-  modelName: vehicleSchema.fields.modelCode.when(
+const recallQuery = carSchema.shape({
+  modelName: carSchema.fields.modelCode.when(
     'modelCode',
     ([modelCode], field) => (modelCode ? field : field.required(REQUIRED)),
   ),
@@ -12,6 +11,8 @@ const recallQuery = groupField({
 
 export const recallRoutes = ({ recalls }) =>
   Router().get('/recalls', async ({ query }, response) => {
-    const { modelCode, modelName } = validated(recallQuery, query);
-    response.json(await recalls.forModel(modelCode || modelName));
+    const { modelCode, modelName, ...car } = validated(recallQuery, query);
+    response.json(
+      await recalls.forCar({ ...car, name: modelCode || modelName }),
+    );
   });

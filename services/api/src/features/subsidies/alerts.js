@@ -1,7 +1,11 @@
 import { sql } from 'kysely';
+import { takesApplications } from '#rules';
 
+/** An additional allocation is news also in a region that was still open. */
 const reopens = ({ from, to }) =>
-  from !== to && (to === 'reallocated' || (from === 'closed' && to === 'open'));
+  takesApplications(to) &&
+  (!takesApplications(from) ||
+    (to.status === 'reallocated' && from.status === 'open'));
 
 export async function alertReopenedRegions(trx, { moves }) {
   const codes = moves.filter(reopens).map(move => move.regionCode);
@@ -16,6 +20,8 @@ export async function alertReopenedRegions(trx, { moves }) {
 export const subsidyAlerts = {
   subsidy: {
     raisedBy: 'subsidyStatuses',
-    stands: sql`EXISTS (SELECT FROM subsidy_region_statuses WHERE region_code = a.target_id AND status <> 'closed')`,
+    stands: sql`EXISTS (
+      SELECT FROM subsidy_region_statuses
+      WHERE region_code = a.target_id AND status <> 'closed' AND remaining IS DISTINCT FROM 0)`,
   },
 };

@@ -1,33 +1,50 @@
-import { noteOutcome, noteSkipped } from '../../importing/report.js';
+import { noteCount, noteOutcome, noteSkipped } from '../../importing/report.js';
 import { saveModelSubsidies, saveSubsidyStatuses } from './repository.js';
+
+const AMOUNTS = { en: 'amounts', ko: '금액' };
+const STATUSES = { en: 'statuses', ko: '접수 상태' };
 
 const distinct = (rows, key) => new Set(rows.map(row => row[key])).size;
 
 async function saveAmounts(trx, amounts, { asOf, report }) {
-  report.counts.amounts = amounts.length;
-  report.counts.regions = distinct(amounts, 'regionCode');
-  report.counts.models = distinct(amounts, 'modelName');
+  noteCount(report, AMOUNTS, amounts.length);
+  noteCount(
+    report,
+    { en: 'regions', ko: '지역' },
+    distinct(amounts, 'regionCode'),
+  );
+  noteCount(
+    report,
+    { en: 'models', ko: '차종' },
+    distinct(amounts, 'modelName'),
+  );
   noteOutcome(
     report,
-    'amounts',
+    AMOUNTS,
     await saveModelSubsidies(trx, amounts, { asOf }),
   );
 }
 
 async function saveStatuses(trx, statuses, { asOf, report }) {
   const outcome = await saveSubsidyStatuses(trx, statuses, { asOf });
-  report.counts.statuses = statuses.length - outcome.unknown.length;
-  noteOutcome(report, 'statuses', outcome);
+  noteCount(report, STATUSES, statuses.length - outcome.unknown.length);
+  noteOutcome(report, STATUSES, outcome);
   for (const { regionCode, regionName } of outcome.unknown)
     noteSkipped(
       report,
-      'names no one known region: import the amounts first, or add a 시도 column',
+      {
+        en: 'names no one known region: import the amounts first, or add a 시도 column',
+        ko: '지역을 하나로 정할 수 없음: 금액을 먼저 가져오거나 시도 열을 추가하세요',
+      },
       regionCode ?? regionName,
     );
-  if (outcome.waiting.length)
-    report.notes.push(
-      `${outcome.waiting.length} statuses (${outcome.waiting.slice(0, 3).join(', ')}…) will show once a file of amounts names their region.`,
-    );
+  const { waiting } = outcome;
+  const some = waiting.slice(0, 3).join(', ');
+  if (waiting.length)
+    report.notes.push({
+      en: `${waiting.length} statuses (${some}…) will show once a file of amounts names their region.`,
+      ko: `접수 상태 ${waiting.length}건(${some}…)은 그 지역의 금액 파일을 가져오면 표시됩니다.`,
+    });
 }
 
 export async function importSubsidies(trx, { amounts, statuses }, options) {

@@ -27,7 +27,10 @@ function amountIn(row) {
     key => Math.round(row.number(key, MANWON) * WON_PER_MANWON),
   );
   if (row.cell('total') && totalWon !== nationalWon + localWon)
-    row.skip(`${row.heading('total')} is not the sum of its parts`);
+    row.skip({
+      en: `${row.heading('total')} is not the sum of its parts`,
+      ko: `${row.heading('total')}이(가) 국비와 지방비의 합과 다름`,
+    });
   return {
     regionCode: String(row.number('regionCode', CODES)),
     regionName: row.text('regionName'),
@@ -42,7 +45,10 @@ function amountIn(row) {
 function statusIn(row) {
   const vehicle = row.text('vehicleClass');
   if (vehicle && !vehicle.includes('승용'))
-    row.skip('not about passenger cars', { value: vehicle, expected: true });
+    row.skip(
+      { en: 'not about passenger cars', ko: '승용차가 아님' },
+      { value: vehicle, expected: true },
+    );
   if (!row.cell('regionCode')) row.need('regionName');
   const status = row.choice('status', STATUSES) ?? 'unknown';
   // A region that took more applications than it has units shows a negative number.
@@ -51,7 +57,7 @@ function statusIn(row) {
     regionCode: row.number('regionCode', CODES)?.toString(),
     regionName: row.text('regionName'),
     province: provinceNamed(row.text('province') ?? ''),
-    status: status === 'unknown' ? null : status,
+    status,
     remaining: remaining === undefined ? null : Math.max(0, remaining),
   };
 }
@@ -63,7 +69,7 @@ export async function read(files, context) {
   const statuses = new Map();
 
   const amountFormat = {
-    name: 'subsidy amounts',
+    name: { en: 'subsidy amounts', ko: '보조금 금액' },
     columns: {
       ...REGION_COLUMNS,
       year: ['연도', '년도'],
@@ -83,7 +89,7 @@ export async function read(files, context) {
   };
 
   const statusFormat = {
-    name: 'subsidy statuses',
+    name: { en: 'subsidy statuses', ko: '보조금 접수 상태' },
     columns: {
       ...REGION_COLUMNS,
       province: ['시도'],

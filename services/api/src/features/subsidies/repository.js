@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { sql } from 'kysely';
 import { isoTime, provinceOfCode } from '#rules';
 import { recordChange } from '../../platform/changes/recordChange.js';
@@ -120,7 +121,8 @@ export async function saveSubsidyStatuses(trx, rows, { asOf }) {
   const statuses = new Map();
   for (const row of rows) {
     const place = placeOf(row, regions);
-    if (place) statuses.set(placeKey(place), { ...row, ...place });
+    const status = row.status === 'unknown' ? null : row.status;
+    if (place) statuses.set(placeKey(place), { ...row, ...place, status });
     else unknown.push(row);
   }
 
@@ -132,11 +134,13 @@ export async function saveSubsidyStatuses(trx, rows, { asOf }) {
       where excluded.updated_at >= old.updated_at
       returning *
     )
-    select region_name, earlier.region_code, earlier.status as "from", saved.status as "to"
+    select region_name, earlier.region_code,
+      json_build_object('status', earlier.status, 'remaining', earlier.remaining) as "from",
+      json_build_object('status', saved.status, 'remaining', saved.remaining) as "to"
     from saved left join subsidy_region_statuses earlier using (province, region_name)
   `.execute(trx);
   const moves = saved
-    .filter(row => row.regionCode && row.from !== row.to)
+    .filter(row => row.regionCode && !isDeepStrictEqual(row.from, row.to))
     .map(({ regionName, ...move }) => move);
   if (moves.length)
     await recordChange(
