@@ -35,6 +35,7 @@ export const en = {
   noneUsable: 'None you can use',
   chargerNumber: 'No. {{id}}',
   restricted: 'Restricted access',
+  doesNotFit: 'Does not fit your vehicle',
   asOf: 'as of {{time}}',
   allChargers: 'Show all {{count}} chargers',
   needsConnection:
@@ -89,6 +90,7 @@ export const ko = {
   noneUsable: '이용 가능한 충전기 없음',
   chargerNumber: '{{id}}번',
   restricted: '이용 제한',
+  doesNotFit: '내 차와 맞지 않음',
   asOf: '{{time}} 기준',
   allChargers: '충전기 {{count}}대 모두 보기',
   needsConnection: '충전기별 상태, 요금, 혼잡도는 연결되면 불러와요.',

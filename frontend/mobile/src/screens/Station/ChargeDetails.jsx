@@ -2,11 +2,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { CHARGER_STATUSES, currentStatus, koreanHour } from '#rules';
+import {
+  CHARGER_STATUSES,
+  chargerMatches,
+  currentStatus,
+  koreanHour,
+} from '#rules';
 import { ActionButton } from '@/components/common/ActionButton';
 import { Badge } from '@/components/common/Badge';
 import { Caption } from '@/components/common/Caption';
 import { useNow } from '@/hooks/useNow';
+import { useVehicles } from '@/hooks/useVehicles';
 import { formatMinutes, formatTime, joinFacts } from '@/utils/format';
 import {
   availabilityOf,
@@ -27,7 +33,7 @@ const STATUS_LOOKS = {
   unknown: { icon: 'help' },
 };
 
-function ChargerRow({ charger, now }) {
+function ChargerRow({ charger, need, now }) {
   const { t } = useTranslation();
   const status = currentStatus(charger, now);
   return (
@@ -40,7 +46,12 @@ function ChargerRow({ charger, now }) {
             charger.connectors
               .map(connector => t(`terms.connector.${connector}`))
               .join(', '),
-            charger.restricted && t('station.restricted'),
+            !chargerMatches(charger, need) &&
+              t(
+                charger.restricted
+                  ? 'station.restricted'
+                  : 'station.doesNotFit',
+              ),
           )}
         </Caption>
       </View>
@@ -59,18 +70,21 @@ function ChargerRow({ charger, now }) {
   );
 }
 
-function Chargers({ chargers, now }) {
+function Chargers({ chargers, need, now }) {
   const { t } = useTranslation();
   const [showsAll, setShowsAll] = useState(false);
   const rank = charger => CHARGER_STATUSES.indexOf(currentStatus(charger, now));
   const freeFirst = [...chargers].sort(
-    (a, b) => a.restricted - b.restricted || rank(a) - rank(b) || b.kw - a.kw,
+    (a, b) =>
+      chargerMatches(b, need) - chargerMatches(a, need) ||
+      rank(a) - rank(b) ||
+      b.kw - a.kw,
   );
   const shown = showsAll ? freeFirst : freeFirst.slice(0, CHARGERS_AT_FIRST);
   return (
     <View>
       {shown.map(charger => (
-        <ChargerRow key={charger.id} charger={charger} now={now} />
+        <ChargerRow key={charger.id} charger={charger} need={need} now={now} />
       ))}
       {shown.length < chargers.length && (
         <ActionButton mode="text" onPress={() => setShowsAll(true)}>
@@ -114,16 +128,17 @@ function Usage({ station: { hourlyBusy, avgDwellMin }, now }) {
 export function ChargeDetails({ station, children }) {
   const { t } = useTranslation();
   const now = useNow();
+  const need = { connectors: useVehicles().active?.connectors };
   return (
     <>
       <Section
         title={joinFacts(
           t('station.chargers'),
-          describeAvailability(availabilityOf(station, now)),
+          describeAvailability(availabilityOf(station, now, need)),
         )}
       >
         {station.chargers ? (
-          <Chargers chargers={station.chargers} now={now} />
+          <Chargers chargers={station.chargers} need={need} now={now} />
         ) : (
           <Caption>{t('station.needsConnection')}</Caption>
         )}
