@@ -10,6 +10,9 @@ export function FigureFields({ form: { control, setValue }, values, names }) {
   const { t } = useTranslation();
   function hintFor(name) {
     const source = sourceOf(values, name);
+    // The range list has no efficiency, so that is worked out from its range and battery.
+    if (name === 'kmPerKWh' && source === 'official')
+      return t('vehicles.sources.worked');
     return source
       ? t(`vehicles.sources.${source}`)
       : t('vehicles.range', VEHICLE_RANGES[name]);

@@ -178,15 +178,6 @@ export function VehicleFormScreen({ navigation, route }) {
         value={className}
         onChange={chooseClass}
       />
-      {model && differsFromModel(values, model) && (
-        <Notice
-          text={t('vehicles.officialDiffers')}
-          action={{
-            label: t('vehicles.useOfficial'),
-            onPress: () => pickModel(model, { overTyped: true }),
-          }}
-        />
-      )}
       {usesFuel(values) && (
         <>
           <FormChoices
@@ -198,9 +189,18 @@ export function VehicleFormScreen({ navigation, route }) {
           {figures('tankL', 'kmPerL')}
         </>
       )}
+      {plugsIn(values) && figures('batteryKWh', 'kmPerKWh')}
+      {model && differsFromModel(values, model) && (
+        <Notice
+          text={t('vehicles.officialDiffers')}
+          action={{
+            label: t('vehicles.useOfficial'),
+            onPress: () => pickModel(model, { overTyped: true }),
+          }}
+        />
+      )}
       {plugsIn(values) && (
         <>
-          {figures('batteryKWh', 'kmPerKWh')}
           <FormChoices
             multiple
             control={control}

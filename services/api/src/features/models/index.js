@@ -1,3 +1,4 @@
+import { importModels } from './importer.js';
 import { openModelCatalog } from './modelCatalog.js';
 import { modelRoutes } from './routes.js';
 
@@ -8,8 +9,15 @@ export {
   isHangul,
   readModelName,
 } from './modelNames.js';
+export { saveModelFigures } from './repository.js';
 
 export const modelsFeature = {
   parts: { models: openModelCatalog },
   routes: [modelRoutes],
+  importKinds: {
+    models: {
+      reader: new URL('reader.js', import.meta.url),
+      save: importModels,
+    },
+  },
 };

@@ -1,60 +1,58 @@
 import { compactText } from '#rules';
 import { readSubsidyModels } from '../subsidies/index.js';
-import { createModelMatcher } from './modelNames.js';
+import { createModelSearch } from './modelSearch.js';
+import { readModelFigures, readRecalledModels } from './repository.js';
 
-const MAX_RESULTS = 30;
+/** One entry for each year that has figures. The economy label outranks one worked out from a range. */
+function withFigures(model, rows) {
+  const labels = rows.filter(({ list }) => list === 'economy');
+  const ranges = rows.filter(({ list }) => list === 'range');
+  const rangeFor = ({ year, figures }) =>
+    figures.powertrain === ranges[0]?.figures.powertrain &&
+    (ranges.find(range => range.year === year) ?? ranges[0]);
+  const joined = labels.map(label => ({ label, range: rangeFor(label) }));
+  const alone = ranges.filter(
+    row => !joined.some(({ range }) => range === row),
+  );
+  const entries = [...joined, ...alone.map(range => ({ range }))].map(
+    ({ label, range }) => ({
+      ...model,
+      year: label?.year || range?.year || undefined,
+      figures: { ...range?.figures, ...label?.figures },
+    }),
+  );
+  return entries.length ? entries : model;
+}
 
-const readRecalledModels = db =>
-  db
-    .selectFrom('recallPeriods')
-    .innerJoin('recalls', 'id', 'recallId')
-    .select(['modelName as modelCode', 'modelName', 'maker'])
-    .distinct()
-    .orderBy('modelName')
-    .execute();
-
-/** The models of the subsidy and recall lists, for the app's model picker. */
-export async function openModelCatalog({ db, changes }) {
-  let entries;
-  let sameModelAs;
-
-  async function load() {
-    const byKey = new Map();
-    for (const model of [
-      ...(await readSubsidyModels(db)),
-      ...(await readRecalledModels(db)),
-    ]) {
-      const key = compactText(model.modelName);
-      if (!byKey.has(key))
-        byKey.set(key, {
-          model,
-          key,
-          withMaker: compactText(model.maker) + key,
-        });
-    }
-    entries = [...byKey.values()];
-    sameModelAs = createModelMatcher(
-      entries.map(({ model }) => model.modelName),
-    );
+/** Lists are joined by name. The subsidy list comes first, since its code finds the subsidy. */
+async function readModels(db) {
+  const figures = await readModelFigures(db);
+  const byName = new Map();
+  for (const model of [
+    ...(await readSubsidyModels(db)),
+    ...figures.map(({ name, maker }) => ({
+      modelCode: name,
+      modelName: name,
+      maker,
+    })),
+    ...(await readRecalledModels(db)),
+  ]) {
+    const key = compactText(model.modelName);
+    if (!byName.has(key)) byName.set(key, { model, rows: [] });
   }
+  for (const row of figures) byName.get(row.nameKey).rows.push(row);
+  return [...byName.values()].flatMap(({ model, rows }) =>
+    withFigures(model, rows),
+  );
+}
 
+/** The models of every list, for the app's model picker. */
+export async function openModelCatalog({ db, changes }) {
+  const catalog = {};
+  async function load() {
+    catalog.search = createModelSearch(await readModels(db));
+  }
   await load();
   changes.subscribe(({ what }) => what === 'models' && load());
-
-  return {
-    /** The model that was named comes first, then names that start with the text, then those that hold it. */
-    search(query) {
-      const typed = compactText(query);
-      const named = new Set(sameModelAs(query));
-      const found = new Set([
-        ...entries.filter(
-          ({ model, key }) => named.has(model.modelName) && key.includes(typed),
-        ),
-        ...entries.filter(({ model }) => named.has(model.modelName)),
-        ...entries.filter(({ key }) => key.startsWith(typed)),
-        ...entries.filter(({ withMaker }) => withMaker.includes(typed)),
-      ]);
-      return [...found].slice(0, MAX_RESULTS).map(({ model }) => model);
-    },
-  };
+  return catalog;
 }
