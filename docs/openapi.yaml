@@ -317,7 +317,7 @@ paths:
 
   /fees:
     get:
-      summary: Every charging rate, past and announced, and the operators
+      summary: Every charging rate that names no issuer, past and announced, the operators, and the issuers of cards
       responses:
         '200':
           description: The rates
@@ -325,20 +325,39 @@ paths:
             application/json:
               schema:
                 type: object
-                required: [rates, operators]
+                required: [rates, operators, cards]
                 properties:
                   rates:
                     {
                       type: array,
                       items: { $ref: '#/components/schemas/FeeRate' },
                     }
-                  operators:
+                  operators: { $ref: '#/components/schemas/Companies' }
+                  cards: { $ref: '#/components/schemas/Companies' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /fees/roaming:
+    get:
+      summary: What one issuer's card pays at other operators
+      parameters:
+        - name: issuer
+          in: query
+          required: true
+          description: An id of `cards`, which is also a member card's `operator`
+          schema: { type: string }
+      responses:
+        '200':
+          description: The issuer's id today, and its rates
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [issuer, rates]
+                properties:
+                  issuer: { type: string }
+                  rates:
                     type: array
-                    items:
-                      type: object
-                      required: [id, name]
-                      properties:
-                        { id: { type: string }, name: { type: string } }
+                    items: { $ref: '#/components/schemas/FeeRate' }
         default: { $ref: '#/components/responses/Error' }
 
   /places:
@@ -369,7 +388,7 @@ paths:
 
   /models:
     get:
-      summary: Search the car models of the subsidy and recall lists
+      summary: Search the car models of every list, with their official figures
       parameters: [$ref: '#/components/parameters/q']
       responses:
         '200':
@@ -980,18 +999,42 @@ components:
         minKw: { type: [number, 'null'] }
         maxKw: { type: [number, 'null'] }
         cardType: { enum: [ministry, member, roaming] }
+        issuer:
+          { type: string, description: A roaming rate is for this card alone }
+        issuerName: { type: string }
         wonPerKWh: { type: number }
-        validFrom: { type: string, format: date }
+        validFrom:
+          type: [string, 'null']
+          format: date
+          description: Null for the roaming workbook, which any dated rate outranks
+
+    Companies:
+      type: array
+      items:
+        type: object
+        required: [id, name]
+        properties: { id: { type: string }, name: { type: string } }
 
     Model:
       type: object
       required: [modelCode, modelName, maker]
       properties:
-        {
-          modelCode: { type: string },
-          modelName: { type: string },
-          maker: { type: string },
-        }
+        modelCode: { type: string }
+        modelName: { type: string }
+        maker: { type: string }
+        year: { type: integer, description: When it was certified }
+        figures:
+          description: Those fields of a vehicle that the official lists give
+          type: object
+          properties:
+            powertrain: { enum: [ICE, HEV, PHEV, EV] }
+            fuelType: { enum: [gasoline, diesel, lpg] }
+            kmPerL: { type: number }
+            batteryKWh: { type: number }
+            kmPerKWh: { type: number }
+            maxDcKw: { type: number }
+            coldRangePct: { type: integer }
+            isLightCar: { type: boolean }
 
     Favorite:
       type: object

@@ -9,6 +9,6 @@ export async function readStations(settings) {
     fuel: fuel.stations,
     unplaced: fuel.unplaced,
     charge: charge.stations,
-    rates: fees,
+    rates: fees.rates,
   };
 }

@@ -142,6 +142,20 @@ test('a charging station shows today’s fee for each card, the hour’s congest
   );
 });
 
+test('any issuer’s card can be chosen, pays its own roaming rate, and is said to perhaps not work where it has none', async () => {
+  const [priced, unpriced] = await Promise.all(['S1', 'S4'].map(stationOf));
+  await app.launch({ vehicles: [EV] });
+  await act(() => openScreen('ChargingCard'));
+  await fill({ 'Search cards': '까치' });
+  await press('까치페이');
+
+  await show(priced.id);
+  await screen.findAllByLabelText(/^Non-member roaming ₩(420|310)\*$/);
+  expect(screen.queryByText(/may not work/)).toBeNull();
+  await show(unpriced.id);
+  expect(await screen.findByText(/may not work/)).toBeOnTheScreen();
+});
+
 test('missing data is said to be missing: an operator with no fees, and a station that is not listed', async () => {
   const { id } = await stationOf('S4');
   await app.launch({ vehicles: [EV] });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { expectGone, fill, press } from './support/gestures';
 import { EV, FUEL_CAR, setUpApp } from './support/harness';
 
@@ -76,8 +76,77 @@ test('typed numbers mean what the driver meant, a listed model keeps its code, a
   ]);
 });
 
+const valueOf = label => screen.getByLabelText(label).props.value;
+
+test('a class fills the form in one tap, and what the driver then types is no longer typical', async () => {
+  await app.launch({ vehicles: [] });
+  await press('Add vehicle');
+  await press('800 V EV');
+  expect(screen.getAllByText('Typical for the class')).toHaveLength(3);
+  await press('Light car');
+  await fill({ 'Economy (km/L)': '11', Model: 'Tiny', Year: '2099' });
+  expect(screen.getAllByText('Typical for the class')).toHaveLength(1);
+  await press('Save');
+  await screen.findByText(/^Must be a number from 1970 to 20[2-8]/);
+
+  await fill({ Year: '2020' });
+  const saves = [];
+  const stop = app.store.subscribe(() => saves.push(savedVehicles()));
+  const save = screen.getByText('Save');
+  await act(async () => [fireEvent.press(save), fireEvent.press(save)]);
+  await screen.findByLabelText('Vehicle: Light car. Switch');
+  stop();
+  expect(new Set(saves.filter(all => all.length)).size).toBe(1);
+  const [saved] = savedVehicles();
+  expect(saved).toMatchObject({
+    powertrain: 'ICE',
+    tankL: 35,
+    kmPerL: 11,
+    isLightCar: true,
+  });
+  expect(saved.sources).toEqual({ tankL: 'typical' });
+});
+
+test('a listed model fills in its official figures, asks before replacing a typed one, and takes the rest from a class', async () => {
+  await app.launch({ vehicles: [] });
+  await press('Add vehicle');
+  await press('Electric');
+  await fill({
+    Nickname: 'Mine',
+    Year: '2024',
+    'Battery (kWh)': '70',
+    Model: '해태',
+  });
+  await press('해태 SUV 전기');
+  expect(['Battery (kWh)', 'Efficiency (km/kWh)'].map(valueOf)).toEqual([
+    '70',
+    '4.9',
+  ]);
+  await press('Use official');
+  await press('800 V EV');
+  expect(screen.getAllByText(/official figure/i)).toHaveLength(3);
+  await press('Save');
+  await screen.findByLabelText('Vehicle: Mine. Switch');
+
+  await app.relaunch();
+  expect(savedVehicles()).toMatchObject([
+    {
+      batteryKWh: 82.5,
+      kmPerKWh: 4.9,
+      coldRangePct: 74,
+      maxDcKw: 230,
+      connectors: ['dcCombo', 'acSlow'],
+      sources: { batteryKWh: 'official', maxDcKw: 'typical' },
+    },
+  ]);
+});
+
 test('an edit drops what no longer applies: a retyped model’s code, and the old powertrain’s figures', async () => {
-  await app.launch({ vehicles: [{ ...FUEL_CAR, modelCode: 'listed' }] });
+  await app.launch({
+    vehicles: [
+      { ...FUEL_CAR, modelCode: 'listed', sources: { kmPerL: 'official' } },
+    ],
+  });
   await edit(FUEL_CAR);
   await press('Electric');
   await fill({

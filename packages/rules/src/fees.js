@@ -9,12 +9,15 @@ export const FEE_RANGES = {
   wonPerKWh: { min: 10, max: 5000 },
 };
 
+/** An issuer goes by its code in the charger feed, which is in capitals, or else by its name. */
+export const issuerId = text =>
+  /^\w{1,2}$/.test(text) ? text.toUpperCase() : text;
+
 /** Which of an operator's rates a card pays. With no card it is the member rate. */
 export function cardTypeAt(operator, card) {
   if (!card) return 'member';
   if (card.type === 'ministry') return 'ministry';
-  if (card.operator === operator) return 'member';
-  return card.operator === MINISTRY_OPERATOR ? 'ministry' : 'roaming';
+  return card.operator === operator ? 'member' : 'roaming';
 }
 
 // A charger with no rated output is priced only by a rate that covers its whole speed.

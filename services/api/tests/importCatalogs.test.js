@@ -8,7 +8,7 @@ const EARLIER = { asOf: '2025-03-01T00:00:00.000Z' };
 
 describe('fees', () => {
   const wonAt = (kw, date, terms) =>
-    feeRateFor(api.service.mirror.fees, {
+    feeRateFor(api.service.mirror.fees.rates, {
       operator: 'ME',
       cardType: 'member',
       speed: 'fast',

@@ -1,6 +1,8 @@
 import { execFile } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
+import { saveChargers } from '#api/features/chargers/index.js';
+import { saveRoamingTable } from '#api/features/fees/index.js';
 import {
   saveFuelPositions,
   saveFuelPrices,
@@ -20,6 +22,7 @@ const TABLES = [
   'reports',
   'inbox',
   'fees',
+  'roaming-names',
   'subsidies',
   'recalls',
   'sanctions',
@@ -330,6 +333,70 @@ describe('publishing', () => {
     ]);
   });
 
+  test('a typed code is stored as the feed spells it, so that the rate applies', async () => {
+    await operator.post('/operator/fees', {
+      operator: 'yy',
+      cardType: 'roaming',
+      issuer: 'xx',
+      wonPerKWh: '347,2',
+      validFrom: '2026-01-01',
+    });
+    expect((await read('/fees/roaming', { issuer: 'XX' })).rates).toMatchObject(
+      [{ operator: 'YY', wonPerKWh: 347.2 }],
+    );
+  });
+
+  test('a name of the roaming table that matches nothing is given a code, which outlasts the next import', async () => {
+    const name = '옛이름(충전)';
+    const importTable = () =>
+      write((trx, options) =>
+        saveRoamingTable(
+          trx,
+          ['환경부', name],
+          [{ issuerName: name, operatorName: name, wonPerKWh: 301 }],
+          options,
+        ),
+      );
+    const station = {
+      id: 'C1',
+      name: '새이름 충전소',
+      address: '경기 이천시',
+      operator: 'WW',
+      operatorName: '새이름',
+      stationType: 'public',
+      isHighway: false,
+      parkingFee: 'free',
+      hoursText: '',
+      lat: 37,
+      lng: 127,
+      chargers: [
+        {
+          id: '01',
+          speed: 'fast',
+          kw: 50,
+          connectors: ['dcCombo'],
+          restricted: false,
+          status: 'available',
+        },
+      ],
+    };
+    await write((trx, options) => saveChargers(trx, [station], options));
+    await importTable();
+    expect(await rowsOf('roaming-names')).toMatchObject([{ id: name }]);
+
+    const assign = assigned =>
+      operator.put(`/operator/roaming-names/${encodeURIComponent(name)}`, {
+        assigned,
+      });
+    expect((await assign('QQ')).status).toBe(400);
+    await assign('ww');
+    await importTable();
+    expect(await rowsOf('roaming-names')).toEqual([]);
+    expect((await read('/stations/C1')).fees).toMatchObject([
+      { cardType: 'member', wonPerKWh: 301, validFrom: null },
+    ]);
+  });
+
   test('a fee can be added, moved and removed, and never overwrites another', async () => {
     const rate = {
       operator: 'ZZ',
@@ -387,6 +454,9 @@ describe('publishing', () => {
     ['inbox', { ...COUPON, barcode: '1'.repeat(25) }, 'barcode'],
     ['inbox', { ...COUPON, expiresAt: '2020-01-01T00:00:00Z' }, 'expiresAt'],
     ['fees', { ...FEE, wonPerKWh: 0 }, 'wonPerKWh'],
+    ['fees', { ...FEE, wonPerKWh: '3,47' }, 'wonPerKWh'],
+    ['fees', { ...FEE, operator: '환경부' }, 'operator'],
+    ['fees', { ...FEE, maxKw: 0 }, 'maxKw'],
     ['fees', { ...FEE, minKw: 50, maxKw: 50 }, 'maxKw'],
     ['fees', { ...FEE, validFrom: '2026-02-30' }, 'validFrom'],
     ['recalls', { ...RECALL, periods: [] }, 'periods'],

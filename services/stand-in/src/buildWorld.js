@@ -4,13 +4,14 @@ import path from 'node:path';
 import { workerData } from 'node:worker_threads';
 import { sql } from 'kysely';
 import { saveChargers } from '#api/features/chargers/index.js';
-import { saveFees } from '#api/features/fees/index.js';
+import { saveFees, saveRoamingTable } from '#api/features/fees/index.js';
 import {
   saveFuelPositions,
   saveFuelStations,
   saveSanctions,
 } from '#api/features/fuel/index.js';
 import { publishInboxItem } from '#api/features/inbox/index.js';
+import { saveModelFigures } from '#api/features/models/index.js';
 import { savePlaces } from '#api/features/places/index.js';
 import { saveRecalls } from '#api/features/recalls/index.js';
 import {
@@ -25,9 +26,10 @@ import { sampleSettings, stationsFile } from './sampleService.js';
 import { catchUpPrices, STILL_TIME } from './simulatedFeed.js';
 import { takeSnapshot } from './snapshot.js';
 import { INBOX_ITEMS, sampleRecalls } from './world/announcements.js';
+import { MODEL_FIGURES } from './world/carModels.js';
 import { placeChargeStations } from './world/chargeStations.js';
 import { placeFuelStations } from './world/fuelStations.js';
-import { FEE_RATES } from './world/operators.js';
+import { FEE_RATES, ROAMING_NAMES, ROAMING_RATES } from './world/operators.js';
 import { samplePlaces } from './world/places.js';
 import { drawRoadNetwork } from './world/roadNetwork.js';
 import { chargerStatus } from './world/simulation.js';
@@ -73,6 +75,7 @@ async function storeChargers(trx, stations, asOf) {
   }));
   await saveChargers(trx, withStatuses, { asOf, synced: true });
   await saveFees(trx, FEE_RATES, { asOf });
+  await saveRoamingTable(trx, ROAMING_NAMES, ROAMING_RATES, { asOf });
   const usage = stations.map(({ id, hourlyBusy, avgDwellMin }) => ({
     stationId: id,
     busy: hourlyBusy,
@@ -86,6 +89,7 @@ async function storeChargers(trx, stations, asOf) {
 async function storeLists(trx, asOf) {
   const year = Number(koreanDate(asOf).slice(0, 4));
   await saveModelSubsidies(trx, modelSubsidies(year), { asOf });
+  await saveModelFigures(trx, MODEL_FIGURES, { asOf });
   await saveSubsidyStatuses(trx, SUBSIDY_INTAKE, { asOf });
   await saveRecalls(trx, sampleRecalls(asOf.getTime()), { asOf });
   for (const item of INBOX_ITEMS) await publishInboxItem(trx, item);

@@ -9,7 +9,7 @@ import { FormButton } from './FormButton.jsx';
 import { ImportReport } from './ImportReport.jsx';
 
 const DATED_KINDS = ['fuel', 'chargers', 'subsidies'];
-const REPLACEABLE_KINDS = ['roads', 'fuel', 'chargers', 'sanctions'];
+const REPLACEABLE_KINDS = ['roads', 'fuel', 'chargers', 'sanctions', 'fees'];
 
 const schema = groupField({
   files: mixed().test('chosen', REQUIRED, files => files?.length > 0),

@@ -76,7 +76,7 @@ export const en = {
   fees: {
     title: 'Charging fees',
     about:
-      'Rates by operator, card and output. A trip pays the latest rate that has started.',
+      'Dated rates by operator, card and output. A trip pays the latest that has started, then the narrowest. They outrank the roaming table.',
     empty: 'There are no rates. Add one, or import a file.',
     add: 'New rate',
     any: 'Any',
@@ -84,6 +84,22 @@ export const en = {
     under: 'under {{kw}} kW',
     operatorHint: 'Its code in the charger feed, such as ME.',
     validFromHint: 'For a price change, add a rate with a later date.',
+    issuerHint:
+      'Its code, or its name in the roaming table. Leave it empty for any other card.',
+  },
+  roaming: {
+    title: 'Roaming table',
+    about:
+      "Names in the ministry's workbook that match no operator. Their cards have rates, but their chargers have none until you give a code.",
+    empty:
+      'No name needs a code. The workbook is imported under Data, as charging fees.',
+    all: 'Show matched names too',
+    matched: 'Matched by name',
+    assigned: 'Set in the console',
+    unmatched: 'No match',
+    assign: 'Give code',
+    assignHint:
+      'Its code in the charger feed, such as ME. Leave it empty to match by name.',
   },
   subsidies: {
     title: 'Subsidies',
@@ -172,6 +188,7 @@ export const en = {
     sanctions: 'Sanctions',
     chargers: 'Chargers',
     fees: 'Charging fees',
+    models: 'Car models',
     subsidies: 'Subsidies',
     recalls: 'Recalls',
     'charger-sync': 'Live charger sync',
@@ -202,6 +219,7 @@ export const en = {
     expiresAt: 'Last day',
     operator: 'Operator',
     cardType: 'Card',
+    issuer: 'Card issuer',
     speed: 'Speed',
     band: 'Output',
     minKw: 'From (kW)',

@@ -74,7 +74,7 @@ export const ko = {
   fees: {
     title: '충전 요금',
     about:
-      '사업자, 카드, 출력별 요금입니다. 운행일에 이미 시작된 가장 최근 요금을 적용합니다.',
+      '사업자, 카드, 출력별 요금입니다. 이미 시작된 요금 중 가장 최근 것, 그중 범위가 가장 좁은 것을 쓰며 로밍 요금표보다 우선합니다.',
     empty: '요금이 없습니다. 추가하거나 파일을 가져오세요.',
     add: '새 요금',
     any: '전체',
@@ -82,6 +82,22 @@ export const ko = {
     under: '{{kw}} kW 미만',
     operatorHint: '충전기 피드의 사업자 코드입니다(예: ME).',
     validFromHint: '요금이 바뀌면 시작일이 다른 요금을 추가하세요.',
+    issuerHint:
+      '발급사의 코드나 로밍 요금표의 이름. 비워 두면 그 밖의 모든 카드에 적용됩니다.',
+  },
+  roaming: {
+    title: '로밍 요금표',
+    about:
+      '환경부 요금표에서 사업자를 찾지 못한 이름입니다. 카드 요금은 적용되지만, 충전기 요금은 코드를 지정해야 적용됩니다.',
+    empty:
+      '코드가 필요한 이름이 없습니다. 요금표는 데이터의 충전 요금에서 가져옵니다.',
+    all: '연결된 이름도 보기',
+    matched: '이름으로 연결됨',
+    assigned: '콘솔에서 지정함',
+    unmatched: '찾지 못함',
+    assign: '코드 지정',
+    assignHint:
+      'ME처럼 충전기 데이터의 사업자 코드. 비워 두면 이름으로 찾습니다.',
   },
   subsidies: {
     title: '보조금',
@@ -166,6 +182,7 @@ export const ko = {
     sanctions: '행정처분',
     chargers: '충전기',
     fees: '충전 요금',
+    models: '차량 제원',
     subsidies: '보조금',
     recalls: '리콜',
     'charger-sync': '충전기 실시간 동기화',
@@ -196,6 +213,7 @@ export const ko = {
     expiresAt: '마지막 날',
     operator: '사업자',
     cardType: '카드',
+    issuer: '카드 발급사',
     speed: '속도',
     band: '출력',
     minKw: '이상 (kW)',

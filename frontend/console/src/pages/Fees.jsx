@@ -1,3 +1,4 @@
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CARD_TYPES, CHARGER_SPEEDS, feeRateSchema, koreanDate } from '#rules';
 import { Field, FieldRow } from '../components/Field.jsx';
@@ -8,12 +9,16 @@ import { formatNumber } from '../utils/format.js';
 
 function RateFields() {
   const { t } = useTranslation();
+  const cardType = useWatch({ name: 'cardType' });
   return (
     <>
       <FieldRow>
         <Field name="operator" hint={t('fees.operatorHint')} />
         <Field name="cardType" options={termOptions('cardType', CARD_TYPES)} />
       </FieldRow>
+      {cardType === 'roaming' && (
+        <Field name="issuer" hint={t('fees.issuerHint')} />
+      )}
       <FieldRow>
         <Field
           name="speed"
@@ -47,9 +52,11 @@ export function Fees() {
     ]
       .filter(Boolean)
       .join(', ') || t('fees.any');
+  const cardOf = ({ cardType, issuer }) =>
+    t(`cardType.${cardType}`) + (issuer ? ` (${issuer})` : '');
   const columns = {
     operator: row => <span className="font-medium">{row.operator}</span>,
-    cardType: row => t(`cardType.${row.cardType}`),
+    cardType: cardOf,
     speed: row => (row.speed ? t(`speed.${row.speed}`) : t('fees.any')),
     band,
     wonPerKWh: row => (
@@ -57,8 +64,7 @@ export function Fees() {
     ),
     validFrom: row => row.validFrom,
   };
-  const nameOf = row =>
-    `${row.operator} · ${t(`cardType.${row.cardType}`)} · ${row.validFrom}`;
+  const nameOf = row => `${row.operator} · ${cardOf(row)} · ${row.validFrom}`;
   return (
     <PagedGrid
       table="fees"

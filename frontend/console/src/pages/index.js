@@ -5,6 +5,7 @@ import { Overview } from './Overview.jsx';
 import { Positions } from './Positions.jsx';
 import { Recalls } from './Recalls.jsx';
 import { Reports } from './Reports.jsx';
+import { RoamingNames } from './RoamingNames.jsx';
 import { Sanctions } from './Sanctions.jsx';
 import { Subsidies } from './Subsidies.jsx';
 
@@ -14,6 +15,7 @@ export const PAGES = [
   { name: 'reports', path: '/reports', Page: Reports },
   { name: 'inbox', path: '/inbox', Page: Inbox },
   { name: 'fees', path: '/fees', Page: Fees },
+  { name: 'roaming', path: '/roaming', Page: RoamingNames },
   { name: 'subsidies', path: '/subsidies', Page: Subsidies },
   { name: 'recalls', path: '/recalls', Page: Recalls },
   { name: 'sanctions', path: '/sanctions', Page: Sanctions },

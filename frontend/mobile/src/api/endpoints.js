@@ -10,6 +10,7 @@ export const ENDPOINTS = {
   stationsById: ['GET', '/stations'],
   priceTrend: ['GET', '/prices/:stationId'],
   fees: ['GET', '/fees'],
+  roamingFees: ['GET', '/fees/roaming'],
   places: ['GET', '/places'],
   models: ['GET', '/models'],
   sendReport: ['POST', '/reports'],

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { cardsIn, isIssuedBy } from '@/services/fees/rules';
 import { useFees } from './useCatalog';
 import { useSettings } from './useSettings';
 
@@ -8,7 +9,7 @@ export function useCardName() {
   const { card } = useSettings();
   const { data } = useFees({ skip: !card?.operator });
   const operator =
-    data?.operators.find(({ id }) => id === card?.operator)?.name ??
+    (data && cardsIn(data).find(issuer => isIssuedBy(card, issuer))?.name) ??
     card?.operator;
   return t(`settings.cards.${card?.type ?? 'none'}`, { operator });
 }

@@ -1,4 +1,9 @@
-import { feesQuery, modelsQuery, placesQuery } from '@/services/catalog';
+import {
+  feesQuery,
+  modelsQuery,
+  placesQuery,
+  roamingFeesQuery,
+} from '@/services/catalog';
 import { useDebounced } from './useDebounced';
 import { useServerData } from './useServerData';
 
@@ -16,3 +21,7 @@ export const usePlaceSearch = text => useSearch(placesQuery, text);
 export const useModelSearch = text => useSearch(modelsQuery, text);
 
 export const useFees = options => useServerData(feesQuery, undefined, options);
+
+/** What an issuer's card pays at other operators. It asks nothing for any other card. */
+export const useRoamingFees = card =>
+  useServerData(roamingFeesQuery, card?.operator, { skip: !card?.operator });

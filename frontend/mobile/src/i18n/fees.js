@@ -6,7 +6,6 @@ export const en = {
   since: 'Tariff from {{date}}.',
   undated:
     '* From the ministry’s roaming table, which has no date. Check the price at the charger.',
-  noRate: 'No rate',
   mayNotWork: 'Your card has no listed rate here, so it may not work.',
   mayNotWorkOnSome:
     'Your card has no listed rate at some of these chargers, so it may not work there.',
@@ -26,7 +25,6 @@ export const ko = {
   since: '{{date}} 시행 요금.',
   undated:
     '* 기준일이 없는 환경부 로밍 요금표의 값이에요. 충전기에서 요금을 확인하세요.',
-  noRate: '미등록',
   mayNotWork: '내 카드의 요금 정보가 없어, 여기서는 쓰지 못할 수 있어요.',
   mayNotWorkOnSome:
     '일부 충전기는 내 카드의 요금 정보가 없어, 쓰지 못할 수 있어요.',

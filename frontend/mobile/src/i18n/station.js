@@ -42,12 +42,6 @@ export const en = {
     'Each charger, the fees and the busy hours will load once you are online.',
   hoursUnknown: 'Hours unknown',
   fees: 'Fees by card',
-  perKWh: 'Per kWh',
-  noFees: 'No fees are known for this operator.',
-  feesWithCard:
-    'Tariff from {{date}}. With your card, the bold rate applies: {{rate}}.',
-  feesWithoutCard:
-    'Tariff from {{date}}. With no card in Settings, we use the bold rate: {{rate}}.',
   congestion: 'Busy hours',
   now: 'Now',
   nowBusy: 'Now: usually {{percent}}% busy',
@@ -96,12 +90,6 @@ export const ko = {
   needsConnection: '충전기별 상태, 요금, 혼잡도는 연결되면 불러와요.',
   hoursUnknown: '운영시간 정보 없음',
   fees: '카드별 요금',
-  perKWh: 'kWh당',
-  noFees: '이 운영사의 요금 정보가 없어요.',
-  feesWithCard:
-    '{{date}} 시행 요금. 내 카드에는 굵게 표시한 {{rate}} 요금이 적용돼요.',
-  feesWithoutCard:
-    '{{date}} 시행 요금. 설정한 카드가 없어 굵게 표시한 {{rate}} 요금으로 계산해요.',
   congestion: '시간대별 혼잡도',
   now: '지금',
   nowBusy: '지금: 평소 {{percent}}% 사용',

@@ -14,3 +14,9 @@ export const modelsQuery = defineQuery('models', q => [
 export const feesQuery = defineQuery('fees', () => [ENDPOINTS.fees], {
   keepOffline: true,
 });
+
+export const roamingFeesQuery = defineQuery(
+  'roamingFees',
+  issuer => [ENDPOINTS.roamingFees, { params: { issuer } }],
+  { keepOffline: true },
+);

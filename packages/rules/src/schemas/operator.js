@@ -1,4 +1,5 @@
 import { string } from 'yup';
+import { FEE_RANGES, issuerId } from '../fees.js';
 import {
   CARD_TYPES,
   CHARGER_SPEEDS,
@@ -86,17 +87,32 @@ export const inboxItemSchema = groupField({
   ),
 });
 
-const kwField = () => numberField({ min: 0, max: 2000 });
+const operatorCodeField = () =>
+  optional(idField())
+    .transform(code => code?.normalize?.('NFKC').toUpperCase() ?? code)
+    .matches(/^[\w.-]*\w$/, { message: { code: 'invalid' } });
 
 export const feeRateSchema = groupField({
-  operator: textField(20).required(REQUIRED),
+  operator: operatorCodeField().required(REQUIRED),
   cardType: choiceField(CARD_TYPES).required(REQUIRED),
+  issuer: optional(idField()).when('cardType', {
+    is: 'roaming',
+    then: field => field.transform(text => text && issuerId(text)),
+    otherwise: field => field.transform(() => undefined),
+  }),
   speed: optional(choiceField(CHARGER_SPEEDS)),
-  minKw: kwField(),
-  maxKw: notBefore(kwField(), 'minKw', (min, max) => min < max),
-  wonPerKWh: requiredNumberField({ min: 1, max: 3000 }),
+  minKw: numberField(FEE_RANGES.kw),
+  maxKw: numberField(FEE_RANGES.kw).test(
+    'order',
+    { code: 'order' },
+    (maxKw, { parent }) => !(maxKw <= (parent.minKw ?? 0)),
+  ),
+  wonPerKWh: requiredNumberField(FEE_RANGES.wonPerKWh),
   validFrom: dateField().required(REQUIRED),
 });
+
+/** The code of a company in the roaming table. With none, its name is matched to the charger list. */
+export const roamingNameSchema = groupField({ assigned: operatorCodeField() });
 
 export const subsidyStatusSchema = groupField({
   status: choiceField(SUBSIDY_STATUSES).required(REQUIRED),

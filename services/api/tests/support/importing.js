@@ -12,7 +12,7 @@ import { startTestService } from './testService.js';
 
 const IMPORTED_TABLES = `fuel_stations, fuel_prices, fuel_price_months, fuel_positions,
   fuel_keyed_positions, sanctions, listed_parts, charge_stations, chargers, charge_usage,
-  subsidy_regions, subsidy_statuses, subsidy_models, recalls, feeds`;
+  subsidy_regions, subsidy_statuses, subsidy_models, model_figures, roaming_names, recalls, feeds`;
 
 export const csv = rows =>
   stringify(rows, {

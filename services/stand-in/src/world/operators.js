@@ -48,3 +48,18 @@ export const FEE_RATES = OPERATORS.flatMap(({ id, memberWon = {} }) =>
     ),
   ),
 );
+
+/** A card from an issuer with no chargers, as the roaming workbook gives it. */
+export const ROAMING_RATES = [
+  ['환경부', null, null, 347.2],
+  ['도깨비차지', null, 50, 310],
+  ['도깨비차지', 50, null, 420],
+].map(([operatorName, minKw, maxKw, wonPerKWh]) => ({
+  issuerName: '까치페이',
+  operatorName,
+  minKw,
+  maxKw,
+  wonPerKWh,
+}));
+
+export const ROAMING_NAMES = ['까치페이', '환경부', '도깨비차지'];

@@ -1,26 +1,53 @@
-import { CARD_TYPES, CHARGER_SPEEDS, feeRateFor } from '#rules';
+import {
+  CARD_TYPES,
+  CHARGER_SPEEDS,
+  feeRateFor,
+  MINISTRY_OPERATOR,
+} from '#rules';
 
-/** A new tariff may cut its bands elsewhere, so a rate is in force while it prices some charger. */
-export function ratesInForce(allRates, operator, date) {
-  const rates = allRates.filter(rate => rate.operator === operator);
-  const bandEdges = new Set(
-    rates.flatMap(rate => [rate.minKw ?? 0, rate.maxKw ?? 0]),
-  );
+/**
+ * The rates of a station's operator that name no issuer. A new tariff may cut its bands elsewhere,
+ * so a rate is in force while it prices some charger.
+ */
+export function ratesInForce({ grouped }, { operator, chargers }, date) {
+  const rates = grouped.get(operator);
+  const outputs = new Set([
+    ...chargers.map(({ kw }) => kw),
+    ...rates.flatMap(rate => [rate.minKw ?? 0, rate.maxKw ?? 0]),
+  ]);
   const inForce = new Set();
   for (const cardType of CARD_TYPES)
     for (const speed of CHARGER_SPEEDS)
-      for (const kw of bandEdges)
+      for (const kw of outputs)
         inForce.add(feeRateFor(rates, { operator, speed, kw, cardType, date }));
   return rates.filter(rate => inForce.has(rate));
 }
 
-export function feeTable({ fees, charge }) {
-  const ids = new Set([
-    ...charge.operatorNames.keys(),
-    ...fees.map(rate => rate.operator),
-  ]);
-  const operators = [...ids]
-    .map(id => ({ id, name: charge.operatorNames.get(id) ?? id }))
-    .sort((a, b) => a.name.localeCompare(b.name, 'ko'));
-  return { rates: fees, operators };
+/** Each id once, by the last of its names, in Korean order. */
+const byName = entries =>
+  Array.from(new Map(entries), ([id, name]) => ({ id, name })).sort((a, b) =>
+    a.name.localeCompare(b.name, 'ko'),
+  );
+
+/** Rates for one issuer's card are most of the table, and a phone needs only its driver's. */
+export function feeTable({ fees: { rates, issuers }, charge }) {
+  const operators = [
+    ...rates.map(({ operator }) => [operator, operator]),
+    ...charge.operatorNames,
+  ];
+  const cards = [
+    ...rates.flatMap(({ issuer }) => (issuer ? [[issuer, issuer]] : [])),
+    ...issuers.map(({ id, name }) => [id, name]),
+    ...operators,
+  ];
+  return {
+    rates: rates.filter(({ issuer }) => !issuer),
+    operators: byName(operators),
+    cards: byName(cards.filter(([id]) => id !== MINISTRY_OPERATOR)),
+  };
+}
+
+export function issuerRates({ rates, grouped }, codeOrName) {
+  const issuer = grouped.issuerOf(codeOrName);
+  return { issuer, rates: rates.filter(rate => rate.issuer === issuer) };
 }

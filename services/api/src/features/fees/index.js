@@ -1,10 +1,18 @@
-import { feeRateSchema } from '#rules';
-import { listFees, removeFee, saveFee } from './consoleTable.js';
+import { feeRateSchema, roamingNameSchema } from '#rules';
+import {
+  listFees,
+  listRoamingNames,
+  removeFee,
+  saveFee,
+  saveRoamingName,
+} from './consoleTable.js';
 import { importFees } from './importer.js';
 import { feeRoutes } from './routes.js';
 
+export { readFeeBook } from './feeBook.js';
 export { ratesInForce } from './feeTable.js';
-export { readFeeRates, saveFees } from './repository.js';
+export { saveFees } from './repository.js';
+export { saveRoamingTable } from './roamingRepository.js';
 
 export const feesFeature = {
   routes: [feeRoutes],
@@ -20,6 +28,11 @@ export const feesFeature = {
       schema: feeRateSchema,
       save: saveFee,
       remove: removeFee,
+    },
+    'roaming-names': {
+      list: listRoamingNames,
+      schema: roamingNameSchema,
+      save: saveRoamingName,
     },
   },
 };

@@ -13,6 +13,7 @@ const RATE_TYPES = {
   minKw: 'float8',
   maxKw: 'float8',
   cardType: 'text',
+  issuer: 'text',
   won: 'float8',
   validFrom: 'date',
 };
@@ -21,15 +22,17 @@ const feeKey = rate =>
   [
     rate.operator,
     rate.cardType,
+    rate.issuer,
     rate.validFrom,
     rate.speed,
     rate.minKw || null,
     rate.maxKw,
   ].join();
 
-const reloadFees = trx => recordChange(trx, { type: 'reload', what: 'fees' });
+export const reloadFees = trx =>
+  recordChange(trx, { type: 'reload', what: 'fees' });
 
-/** Saves FeeRates. One for the same operator, card, start date, speed and band is replaced. */
+/** Saves FeeRates. One for the same operator, card, issuer, start date, speed and band is replaced. */
 export async function saveFees(trx, rows, { asOf }) {
   let outdated = 0;
   for (const batch of batchesOf(rows, feeKey)) {
@@ -39,9 +42,9 @@ export async function saveFees(trx, rows, { asOf }) {
       won: rate.wonPerKWh,
     }));
     const saved = await sql`
-      insert into fee_rates as old (operator, speed, min_kw, max_kw, card_type, won_per_kwh, valid_from, given_at)
+      insert into fee_rates as old (operator, speed, min_kw, max_kw, card_type, issuer, won_per_kwh, valid_from, given_at)
       select *, ${isoTime(asOf)}::timestamptz from ${given(rates, RATE_TYPES)}
-      on conflict (operator, card_type, valid_from, speed, min_kw, max_kw)
+      on conflict (operator, card_type, issuer, valid_from, speed, min_kw, max_kw)
       do update set ${fromExcluded(['won_per_kwh', 'given_at'])}
       where excluded.given_at >= old.given_at
       returning id
@@ -66,6 +69,7 @@ export async function readFeeRates(db) {
       'minKw',
       'maxKw',
       'cardType',
+      'issuer',
       'wonPerKwh',
       'validFrom',
     ])

@@ -79,7 +79,8 @@ export function createSharedWorld(mirror, pool) {
       swapIn({ [kind]: table });
     },
 
-    packFees: () => swapIn({}, { rates: versioned(sharedJson(mirror.fees)) }),
+    packFees: () =>
+      swapIn({}, { rates: versioned(sharedJson(mirror.fees.rates)) }),
 
     writeStatuses(stations) {
       for (const station of stations) writeStatuses(tables.charge, station);

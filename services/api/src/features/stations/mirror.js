@@ -1,5 +1,6 @@
+import { isDeepStrictEqual } from 'node:util';
 import { lastChangeId } from '../../platform/changes/changeFeed.js';
-import { readFeeRates } from '../fees/index.js';
+import { readFeeBook } from '../fees/index.js';
 import { applyStatusMoves, loadChargeStations } from './chargeStations.js';
 import { readFuelStations } from './repository.js';
 import { indexStations } from './stationIndex.js';
@@ -10,7 +11,7 @@ const PARTS = {
     read: async db => indexStations(await readFuelStations(db)),
   },
   chargers: { key: 'charge', read: loadChargeStations },
-  fees: { key: 'fees', read: readFeeRates },
+  fees: { key: 'fees', read: readFeeBook },
 };
 
 /**
@@ -40,8 +41,20 @@ export async function openMirror({ db, changes }) {
     loadedUpTo[what] = upTo;
   }
 
+  async function announce(event) {
+    for (const listener of listeners) await listener(event);
+  }
+
+  // The roaming table's names are matched to the charger list's, so fees follow a change of those.
+  let operatorNamesOfFees;
   async function reload(what, id) {
     if (id > loadedUpTo[what]) await load(what);
+    const { operatorNames } = mirror.charge;
+    if (!isDeepStrictEqual(operatorNames, operatorNamesOfFees)) {
+      await load('fees');
+      operatorNamesOfFees = operatorNames;
+      await announce({ what: 'fees' });
+    }
     return { what };
   }
 
@@ -62,9 +75,10 @@ export async function openMirror({ db, changes }) {
   };
 
   for (const what of Object.keys(PARTS)) await load(what);
+  operatorNamesOfFees = mirror.charge.operatorNames;
   changes.subscribe(async (change, id) => {
     const event = await appliers[change.type]?.(change, id);
-    if (event) for (const listener of listeners) await listener(event);
+    if (event) await announce(event);
   });
   return mirror;
 }

@@ -1,10 +1,8 @@
-import { groupRates } from '#planner';
 import {
-  cardTypeAt,
   chargeFilterShape,
   chargerMatches,
+  chargerRate,
   countChargers,
-  feeRateFor,
   FUEL_TYPES,
   isoTime,
   koreanDate,
@@ -50,24 +48,12 @@ export function nearbyFuel({ fuel }, query, now) {
 }
 
 /** Won per kWh of a charger spec: Infinity when unknown, and null when the driver cannot use it. */
-function specPricer(fees, need, card, now) {
-  const ratesByOperator = groupRates(fees);
+function specPricer({ grouped }, need, card, now) {
   const date = koreanDate(now);
-  return spec => {
-    if (!chargerMatches(spec, need)) return null;
-    const { operator, speed, kw } = spec;
-    const wanted = {
-      operator,
-      speed,
-      kw,
-      cardType: cardTypeAt(operator, card),
-      date,
-    };
-    return (
-      feeRateFor(ratesByOperator.get(operator) ?? [], wanted)?.wonPerKWh ??
-      Infinity
-    );
-  };
+  return spec =>
+    chargerMatches(spec, need)
+      ? (chargerRate(grouped, spec, card, date)?.wonPerKWh ?? Infinity)
+      : null;
 }
 
 function chargeSummary({ chargers, ...summary }, won, need, now) {

@@ -21,7 +21,7 @@ export async function stationDetail({ db, mirror }, id, now) {
     ...stationView(station, now),
     hourlyBusy: usage?.hourlyBusy ?? null,
     avgDwellMin: usage?.avgDwellMin ?? null,
-    fees: ratesInForce(mirror.fees, station.operator, koreanDate(now)),
+    fees: ratesInForce(mirror.fees, station, koreanDate(now)),
   };
 }
 
