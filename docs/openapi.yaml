@@ -650,6 +650,24 @@ paths:
       responses:
         '200': { $ref: '#/components/responses/Favorites' }
         default: { $ref: '#/components/responses/Error' }
+    patch:
+      summary: Add `defaults` as a favorite, or fill the blanks of the present one from it, then set the fields in `changes`
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [defaults]
+              properties:
+                defaults: { $ref: '#/components/schemas/Favorite' }
+                changes:
+                  type: object
+                  description: Any of a favorite's nickname, fuelType, targetPrice and notifyFreeSlot. Null clears one
+                editId: { type: string, maxLength: 64 }
+      responses:
+        '200': { $ref: '#/components/responses/Favorites' }
+        default: { $ref: '#/components/responses/Error' }
 
   /subscriptions:
     put:

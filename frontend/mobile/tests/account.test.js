@@ -1,7 +1,18 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { THEMES } from '@/config/theme';
-import { expectGone, fill, openStation, press } from './support/gestures';
+import {
+  setGasoline,
+  untilBackendKnows,
+  untilHistoryHas,
+} from './support/alerting';
+import {
+  doubleTap,
+  expectGone,
+  fill,
+  openStation,
+  press,
+} from './support/gestures';
 import { EV, FUEL_CAR, phone, setUpApp } from './support/harness';
 import { fuelStationsByPrice } from './support/nearby';
 
@@ -75,6 +86,118 @@ test('an account keeps a guest’s favorites through signing out and in, until i
   expect(app.store.getState().vehicles.all).toMatchObject([
     { id: FUEL_CAR.id },
   ]);
+});
+
+const ACCOUNT = { email: CREDENTIALS.Email, password: CREDENTIALS.Password };
+const OTHER = { email: 'other@example.com', password: CREDENTIALS.Password };
+
+async function signInAs({ email, password }) {
+  await fill({ Email: email, Password: password });
+  await press('Sign in');
+  await expectGone('Password');
+}
+
+async function signInFromGuest(account) {
+  await press('Account, Guest');
+  await press('I have one');
+  await signInAs(account);
+}
+
+test('two phones on one account keep each other’s nickname, target and alert', async () => {
+  const [first, second, third] = await fuelStationsByPrice(app);
+  const otherPhone = await app.createAccount(ACCOUNT);
+  const saved = {
+    kind: 'fuel',
+    stationId: first.id,
+    nickname: 'By home',
+    fuelType: 'gasoline',
+    targetPrice: 1000,
+  };
+  await otherPhone('PUT', '/favorites', {
+    favorites: [saved, { kind: 'fuel', stationId: second.id }],
+  });
+  const expectSaved = async favorites => {
+    await untilBackendKnows(app);
+    expect((await otherPhone('GET', '/favorites')).favorites).toMatchObject(
+      favorites,
+    );
+  };
+
+  // As a guest: star the same station, star a new one, and leave a removal unsent.
+  await app.launch();
+  await addFavorite(first);
+  await addFavorite(third);
+  await app.control('fail', { path: '/favorites', status: 429, times: 100 });
+  await openStation(second.id);
+  await press('Add to favorites');
+  await press('Remove from favorites');
+  await press('Back');
+  await openSettings();
+  await signInFromGuest(ACCOUNT);
+  await app.control('fail', { path: '/favorites', status: 429, times: 0 });
+  await press('Back');
+  await press('Favorites');
+  await screen.findByText('By home');
+  await expectSaved([saved, { stationId: second.id }, { stationId: third.id }]);
+
+  await openStation(first.id);
+  await press(/^Target-price alert/);
+  await otherPhone('PUT', '/favorites', {
+    favorites: [{ ...saved, nickname: 'Renamed' }],
+  });
+  await fill({ 'Target price (₩ per litre)': '1100' });
+  await doubleTap('Save');
+  await expectGone('Save');
+  await expectSaved([{ nickname: 'Renamed', targetPrice: 1100 }, {}, {}]);
+
+  // The double tap went back one screen, and opening Favorites reads them again.
+  await screen.findByLabelText('Nickname, Renamed');
+  await otherPhone('PUT', '/favorites', {
+    favorites: [{ ...saved, nickname: 'Once more' }],
+  });
+  await press('Back');
+  expect(await screen.findByText('Once more')).toBeOnTheScreen();
+});
+
+test('an account’s favorites and unsent edits never reach another, and wait for its return', async () => {
+  const [first, second, third] = await fuelStationsByPrice(app);
+  await app.createAccount(ACCOUNT);
+  await app.createAccount(OTHER);
+  const refuseEdits = times =>
+    app.control('fail', { path: '/favorites', status: 429, times });
+  await app.launch();
+  await addFavorite(first);
+  await openSettings();
+  await signInFromGuest(ACCOUNT);
+  await press('Back');
+  await untilBackendKnows(app);
+  await setGasoline(app, first.id, 1001);
+  await untilHistoryHas(app, 1);
+
+  await refuseEdits(100);
+  await addFavorite(second);
+  await openSettings();
+  await press(`Account, ${ACCOUNT.email}`);
+  await press('Sign out');
+  await screen.findByText(/1 unread alert would be erased\.$/);
+  await press('Sign out');
+  await screen.findByText('Signed out.');
+  await refuseEdits(0);
+  await signInFromGuest(ACCOUNT);
+  await expectOnServer([first.id, second.id]);
+
+  await press('Back');
+  await refuseEdits(100);
+  await addFavorite(third);
+  await app.control('revoke-sessions');
+  await refuseEdits(0);
+  await screen.findByText(/your favorites stay in this account/);
+  await signInAs(OTHER);
+  await untilBackendKnows(app);
+  expect(favoriteIds()).toEqual([]);
+  expect(await app.callAsDriver('GET', '/favorites')).toEqual({
+    favorites: [],
+  });
 });
 
 test('a 401 leads to sign-in, and favorites and an unsent report go on to the next session', async () => {

@@ -57,7 +57,7 @@ test('edits made offline outlive a restart and arrive once, even when the replie
 test('a resent favorite edit does not undo what another phone did in between', async () => {
   const [{ id: stationId }] = await launchAtStation();
   await outboxEmptied();
-  app.airwaves.loseReplyTo('PUT /favorites');
+  app.airwaves.loseReplyTo('PATCH /favorites');
   await press('Add to favorites');
   await waitFor(async () => expect(await serverFavorites()).toHaveLength(1));
   app.setAirplaneMode(true);
@@ -68,8 +68,39 @@ test('a resent favorite edit does not undo what another phone did in between', a
 
   app.setAirplaneMode(false);
   expect(await screen.findByLabelText('Add to favorites')).toBeOnTheScreen();
-  expect(requestsTo('PUT /favorites').length).toBeGreaterThan(1);
+  expect(requestsTo('PATCH /favorites').length).toBeGreaterThan(1);
   expect(await serverFavorites()).toEqual([]);
+});
+
+test('a report whose replies keep getting lost is retried with backoff, and holds up no favorite', async () => {
+  await launchAtStation();
+  app.airwaves.loseReplyTo('POST /reports', { always: true });
+  await sendReport('Stuck');
+  await screen.findByText('Your report is waiting to be sent.');
+  // Each of these gets an answer, which must not set the report off again.
+  for (const name of [
+    'Add to favorites',
+    'Remove from favorites',
+    'Add to favorites',
+  ]) {
+    await press(name);
+    await waitFor(() =>
+      expect(app.store.getState().outbox.entries).toHaveLength(1),
+    );
+  }
+  expect(await serverFavorites()).toHaveLength(1);
+  const sent = requestsTo('POST /reports').length;
+  await waitFor(() =>
+    expect(requestsTo('POST /reports').length).toBeGreaterThan(sent),
+  );
+  // Two at once, then one after each doubling wait: the test's own time limit allows no more.
+  expect(requestsTo('POST /reports').length).toBeLessThanOrEqual(7);
+
+  app.airwaves.loseReplyTo(null);
+  phone.setAppState('background');
+  phone.setAppState('active');
+  await outboxEmptied();
+  expect(await app.reports()).toHaveLength(1);
 });
 
 test('with a network but no server, the cached list is dated and still filters, then renews by itself', async () => {

@@ -17,9 +17,10 @@ const account = name => ({
   password: '비밀 번호 1234',
 });
 
-beforeAll(() =>
-  api.addFuel([{ id: 'F1' }, { id: 'LPG', prices: { lpg: 990 } }]),
-);
+beforeAll(async () => {
+  await api.addFuel([{ id: 'F1' }, { id: 'LPG', prices: { lpg: 990 } }]);
+  await api.addCharge([{ id: 'C1' }]);
+});
 
 /** The tables that hold a row of this user's. */
 async function tablesHolding({ id }) {
@@ -126,7 +127,7 @@ describe('accounts', () => {
     });
     await driver.post('/reports', { stationId: 'F1', type: 'closed' });
     await api.setPrices('F1', { gasoline: credentials ? 1601 : 1602 });
-    expect(await tablesHolding(driver.user)).toHaveLength(7);
+    expect(await tablesHolding(driver.user)).toHaveLength(8);
 
     expect((await driver.delete(path)).status).toBe(204);
     expect(await tablesHolding(driver.user)).toEqual([]);
@@ -156,6 +157,69 @@ describe('favorites', () => {
     expect((await driver.put('/favorites', body)).body).toEqual(body);
   });
 
+  test('a change sets only its own fields, and defaults fill only blanks', async () => {
+    const driver = await api.guest();
+    const change = async (defaults, changes) =>
+      (
+        await driver.patch('/favorites', {
+          defaults: fuel('F1', defaults),
+          changes,
+        })
+      ).body.favorites;
+    await change({ fuelType: 'diesel' }, { nickname: '집' });
+    const target = { fuelType: 'gasoline', targetPrice: 1500 };
+    expect(await change({ fuelType: 'lpg' })).toMatchObject([
+      { fuelType: 'diesel' },
+    ]);
+    expect(await change({ nickname: '회사', ...target })).toMatchObject([
+      { nickname: '집', ...target },
+    ]);
+    expect(
+      await change({ fuelType: 'lpg', targetPrice: 900 }, { nickname: null }),
+    ).toMatchObject([{ nickname: null, ...target }]);
+    expect(
+      await change({}, { targetPrice: null, stationId: 'LPG' }),
+    ).toMatchObject([
+      { stationId: 'F1', fuelType: 'gasoline', targetPrice: null },
+    ]);
+    expect((await driver.patch('/favorites', { changes: {} })).status).toBe(
+      400,
+    );
+  });
+
+  test('a station that never existed is refused, and a delisted one can be kept, edited and carried over', async () => {
+    const driver = await api.guest();
+    const charge = stationId => ({ kind: 'charge', stationId });
+    await api.addCharge([{ id: 'C1' }, { id: 'closing' }]);
+    await driver.put('/favorites', { favorites: [charge('closing')] });
+    await api.addCharge([{ id: 'C1' }], { operators: ['ME'], replace: true });
+    expect((await driver.get('/stations/closing')).status).toBe(404);
+
+    for (const refused of [
+      await driver.put('/favorites', {
+        favorites: [fuel('F1'), fuel('never')],
+        removed: ['closing'],
+      }),
+      await driver.patch('/favorites', { defaults: fuel('never') }),
+      await driver.patch('/favorites', { defaults: charge('F1') }),
+    ])
+      expect([refused.status, refused.body.error.code]).toEqual([
+        404,
+        'stationNotFound',
+      ]);
+    expect(stationIds(await driver.get('/favorites'))).toEqual(['closing']);
+
+    for (const user of [driver, await api.guest()])
+      expect(
+        (
+          await user.patch('/favorites', {
+            defaults: charge('closing'),
+            changes: { nickname: '옛' },
+          })
+        ).body.favorites,
+      ).toMatchObject([{ stationId: 'closing', nickname: '옛' }]);
+  });
+
   test('a repeated edit does not undo a later one', async () => {
     const driver = await api.guest();
     const add = { favorites: [fuel('F1')], editId: 'add' };
@@ -175,6 +239,11 @@ describe('favorites', () => {
         fuel(prefix + index),
       ),
     });
+    await api.addFuel(
+      [...many('a').favorites, ...many('b').favorites].map(({ stationId }) => ({
+        id: stationId,
+      })),
+    );
     const replies = await Promise.all(
       ['a', 'b'].map(prefix => driver.put('/favorites', many(prefix))),
     );
@@ -210,6 +279,17 @@ describe('reports', () => {
     expect(rows.map(row => [row.text, row.createdAt.toISOString()])).toEqual([
       [report.text, '2026-03-01T09:00:00.000Z'],
     ]);
+  });
+
+  test('resends use none of the hourly limit, and are answered once it is reached', async () => {
+    const driver = await api.guest();
+    const send = async id =>
+      (await driver.post('/reports', { id, stationId: 'F1', type: 'other' }))
+        .status;
+    const statuses = [];
+    for (const id of [0, 0, ...Array(101).keys(), 0])
+      statuses.push(await send(`r${id}`));
+    expect(statuses).toEqual([...Array(102).fill(201), 429, 201]);
   });
 
   test.each([
@@ -357,6 +437,10 @@ test('no text in any field is a server error', async () => {
           favorites: [fuel(given, { id: given, nickname: given })],
           removed: [given],
           editId: given,
+        }),
+        driver.patch('/favorites', {
+          defaults: fuel('F1', { id: given }),
+          changes: { nickname: given },
         }),
         driver.put('/subscriptions', {
           subsidyRegions: [given],

@@ -25,7 +25,15 @@ const addFavorites = (driver, ...ids) =>
   });
 
 test('kill -9 during writes loses nothing acknowledged, leaves no half edit, and frees DATA_DIR', async () => {
-  const { env } = await fresh();
+  const { env, settings } = await fresh();
+  await withStore(settings, store =>
+    worldOf(store).addFuel(
+      Array.from({ length: 70 }, (_, edit) => [
+        { id: `${edit}a` },
+        { id: `${edit}b` },
+      ]).flat(),
+    ),
+  );
   const first = await serve(env);
   const writers = await Promise.all([1, 2, 3, 4].map(() => signIn(first.url)));
   let acknowledged = 0;
@@ -67,9 +75,7 @@ describe('evfuel serve', () => {
       code: 1,
       stderr: expect.stringContaining(`in use by process ${server.pid}`),
     });
-    expect((await addFavorites(await signIn(server.url), 'F1')).status).toBe(
-      200,
-    );
+    expect((await addFavorites(await signIn(server.url))).status).toBe(200);
   });
 
   test('it is not healthy until it has roads', async () => {
@@ -165,7 +171,7 @@ test('a backup of a running server restores its users, data and roads, and alert
   const original = await fresh();
   await writeNorthRoad(original.settings);
   await withStore(original.settings, store =>
-    worldOf(store).addFuel([{ id: 'F1' }]),
+    worldOf(store).addFuel([{ id: 'F1' }, { id: 'later' }]),
   );
   const running = await serve(original.env);
   const driver = await signIn(running.url);

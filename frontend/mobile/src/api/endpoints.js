@@ -16,6 +16,7 @@ export const ENDPOINTS = {
   sendReport: ['POST', '/reports'],
   favorites: ['GET', '/favorites'],
   editFavorites: ['PUT', '/favorites'],
+  changeFavorite: ['PATCH', '/favorites'],
   alerts: ['GET', '/alerts'],
   editSubscriptions: ['PUT', '/subscriptions'],
   subsidies: ['GET', '/subsidies'],

@@ -1,5 +1,4 @@
 import { useDispatch } from 'react-redux';
-import { synchronize } from '@/services/outbox';
 import {
   createAccount,
   deleteAccount,
@@ -14,7 +13,6 @@ export function useAccount() {
     signIn: credentials => dispatch(signIn(credentials)),
     createAccount: credentials => dispatch(createAccount(credentials)),
     deleteAccount: () => dispatch(deleteAccount()),
-    // Edits that are still queued belong to the account that is being left.
-    signOut: () => dispatch(synchronize).then(() => dispatch(signOut())),
+    signOut: () => dispatch(signOut()),
   };
 }

@@ -1,7 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { MAX_FAVORITES, MINUTE_MS } from '#rules';
+import { syncFavorites } from '@/services/outbox';
 import { stationsByIdQuery } from '@/services/stations';
 import { saveState } from '@/store/persistence';
 import {
@@ -25,7 +27,7 @@ export function useFavorite(station) {
   const { id: stationId, kind, name } = station;
   const favorite = favorites.find(each => each.stationId === stationId);
 
-  /** Resolves to whether it is saved on the phone. The driver has been told if it is not. */
+  /** Sets only the fields in `changes`. Resolves to whether it is on disk; the driver is told if not. */
   async function save(changes) {
     if (!favorite && favorites.length >= MAX_FAVORITES) {
       toast(t('favorites.full', { count: MAX_FAVORITES }));
@@ -35,12 +37,14 @@ export function useFavorite(station) {
       id: newId(),
       kind,
       stationId,
+      name,
       ...(kind === 'fuel' && { fuelType: fuelToShow(station, fuelType) }),
     };
     dispatch(
       favoriteSaved({
         editId: newId(),
-        favorite: { ...fresh, ...favorite, name, ...changes },
+        favorite: fresh,
+        changes,
       }),
     );
     return dispatch(saveState()).then(
@@ -60,6 +64,10 @@ export function useFavoriteStations() {
   const dispatch = useDispatch();
   const favorites = useSelector(selectFavorites);
   const isFocused = useIsFocused();
+  useEffect(() => {
+    // If it fails the phone's list stands, and the stations' query shows why.
+    if (isFocused) dispatch(syncFavorites).catch(() => {});
+  }, [dispatch, isFocused]);
   const ids = favorites.map(({ stationId }) => stationId);
   const query = useServerData(stationsByIdQuery, ids, {
     // Resubscribing on focus reloads it.

@@ -17,11 +17,15 @@ export const en = {
   signedInAs: 'Signed in as',
   expired:
     'Your session has ended. Sign in again, or go on as a guest. Your vehicles, favorites and unsent reports are still on this phone.',
+  expiredAccount:
+    'Your session has ended. Sign in again to keep everything. If you go on as a guest or in another account, your favorites stay in this account and leave the phone, as do your alerts.',
+  unreadErased_one: '{{count}} unread alert would be erased.',
+  unreadErased_other: '{{count}} unread alerts would be erased.',
   continueAsGuest: 'Continue as a guest',
   confirm: {
     signOut: {
       title: 'Sign out?',
-      text: 'Your favorites stay in your account and leave this phone. Your vehicles stay here.',
+      text: 'Your favorites stay in your account and leave this phone, and your alert history is erased. Your vehicles stay here.',
     },
     deleteAccount: {
       title: 'Delete your account?',
@@ -60,11 +64,14 @@ export const ko = {
   signedInAs: '로그인한 계정',
   expired:
     '로그인이 만료되었어요. 다시 로그인하거나 게스트로 계속하세요. 차량, 즐겨찾기, 보내지 못한 신고는 휴대폰에 그대로 있어요.',
+  expiredAccount:
+    '로그인이 만료되었어요. 다시 로그인하면 모두 그대로예요. 게스트나 다른 계정으로 계속하면 즐겨찾기는 이 계정에만 남고, 알림 내역은 휴대폰에서 지워져요.',
+  unreadErased_other: '읽지 않은 알림 {{count}}개가 지워져요.',
   continueAsGuest: '게스트로 계속하기',
   confirm: {
     signOut: {
       title: '로그아웃할까요?',
-      text: '즐겨찾기는 계정에 남고 이 휴대폰에서는 지워져요. 차량은 그대로 남아요.',
+      text: '즐겨찾기는 계정에 남고 이 휴대폰에서는 지워져요. 알림 내역도 지워져요. 차량은 그대로 남아요.',
     },
     deleteAccount: {
       title: '계정을 삭제할까요?',

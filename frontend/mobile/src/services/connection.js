@@ -72,9 +72,7 @@ export const connection = {
       },
     });
     listen({
-      predicate: (action, _state, before) =>
-        outageEnded.match(action) ||
-        (sessionStarted.match(action) && before.session.user !== null),
+      matcher: isAnyOf(outageEnded, sessionStarted),
       effect: () => dispatch(reloadQueries()),
     });
 

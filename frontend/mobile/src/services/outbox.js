@@ -5,40 +5,42 @@ import { appVersion } from '@/device/appInfo';
 import { i18n } from '@/i18n';
 import { saveState } from '@/store/persistence';
 import { selectOffline } from '@/store/slices/connectivitySlice';
-import {
-  favoritesReceived,
-  selectFavorites,
-} from '@/store/slices/favoritesSlice';
+import { favoritesReceived } from '@/store/slices/favoritesSlice';
 import {
   entrySettled,
-  favoritesQueued,
+  isFavoriteEdit,
+  isReport,
   reportQueued,
   selectOutbox,
 } from '@/store/slices/outboxSlice';
-import { sessionStarted } from '@/store/slices/sessionSlice';
 import { toastShown } from '@/store/slices/toastSlice';
 import { newId } from '@/utils/newId';
 import { serialized, syncWithRetry } from './sync';
 
-/** Sends the entries in order. Each stays until the backend has taken or refused it. */
-const sendEntries = serialized('outbox', async (dispatch, getState) => {
-  for (let entry; (entry = selectOutbox(getState())[0]);) {
-    try {
-      await request(ENDPOINTS[entry.endpoint], { body: entry.body });
-      dispatch(entrySettled({ id: entry.id }));
-    } catch (failure) {
-      if (isTemporary(failure)) throw failure;
-      dispatch(entrySettled({ id: entry.id, refusal: failure.message }));
-      dispatch(toastShown(failure.message));
+/** Sends the entries of one queue in order. Each stays until the backend has taken or refused it. */
+const sending = (queue, isInQueue) =>
+  serialized(queue, async (dispatch, getState) => {
+    for (let entry; (entry = selectOutbox(getState()).find(isInQueue));) {
+      try {
+        await request(ENDPOINTS[entry.endpoint], { body: entry.body });
+        dispatch(entrySettled({ id: entry.id }));
+      } catch (failure) {
+        if (isTemporary(failure)) throw failure;
+        dispatch(entrySettled({ id: entry.id, refusal: failure.message }));
+        dispatch(toastShown(failure.message));
+      }
     }
-  }
-});
+  });
 
-/** Empties the outbox, then takes the backend's favorites, which another phone may have changed. */
-export async function synchronize(dispatch, getState) {
-  await dispatch(sendEntries);
+// Two queues, so that a report that is stuck holds up no favorite.
+const sendReports = sending('reports', isReport);
+export const sendFavoriteEdits = sending('favoriteEdits', isFavoriteEdit);
+
+/** Sends the waiting edits, then takes the backend's favorites, which another phone may have changed. */
+export async function syncFavorites(dispatch, getState) {
+  await dispatch(sendFavoriteEdits);
   const before = getState();
-  if (selectOutbox(before).length > 0) return;
+  if (selectOutbox(before).some(isFavoriteEdit)) return;
   const { favorites } = await request(ENDPOINTS.favorites);
   const after = getState();
   // An edit or a sign-in since the request left makes the reply out of date.
@@ -61,7 +63,7 @@ export const submitReport = fields => async (dispatch, getState) => {
     }),
   );
   if (!selectOffline(getState()))
-    await Promise.allSettled([dispatch(sendEntries)]);
+    await Promise.allSettled([dispatch(sendReports)]);
 
   const { entries, lastRefusal } = getState().outbox;
   if (lastRefusal?.id === id) throw new Error(lastRefusal.message);
@@ -75,28 +77,16 @@ export const submitReport = fields => async (dispatch, getState) => {
   }
 };
 
+const hasGrown = isInQueue => (_action, state, before) =>
+  state.outbox !== before.outbox &&
+  selectOutbox(state).filter(isInQueue).length >
+    selectOutbox(before).filter(isInQueue).length;
+
 export const outbox = {
   start(app) {
-    // What was saved under another session joins the new one's favorites.
-    app.listen({
-      actionCreator: sessionStarted,
-      effect({ payload: { user } }, { dispatch, getOriginalState }) {
-        const before = getOriginalState();
-        const favorites = selectFavorites(before);
-        if (
-          before.session.user &&
-          before.session.user.id !== user.id &&
-          favorites.length > 0
-        )
-          dispatch(favoritesQueued({ editId: newId(), favorites }));
-      },
-    });
-    syncWithRetry(
-      app,
-      synchronize,
-      (_action, state, before) =>
-        selectOutbox(state).length > selectOutbox(before).length,
-    );
+    syncWithRetry(app, sendReports, hasGrown(isReport));
+    syncWithRetry(app, syncFavorites, hasGrown(isFavoriteEdit));
   },
-  background: ({ dispatch }) => dispatch(synchronize),
+  background: ({ dispatch }) =>
+    Promise.allSettled([dispatch(sendReports), dispatch(syncFavorites)]),
 };

@@ -3,20 +3,34 @@ import { ENDPOINTS } from '@/api/endpoints';
 import { RequestFailure } from '@/api/RequestFailure';
 import { eraseSecret, readSecret, writeSecret } from '@/device/secrets';
 import { saveState } from '@/store/persistence';
+import { selectFavorites } from '@/store/slices/favoritesSlice';
+import { favoritesCarriedOver } from '@/store/slices/outboxSlice';
 import {
   sessionExpired,
   sessionStarted,
   signedOut,
 } from '@/store/slices/sessionSlice';
+import { newId } from '@/utils/newId';
+import { sendFavoriteEdits } from './outbox';
 
 const TOKEN_SECRET = 'com.evfuel.session';
+
+/** A guest's favorites go on to the next user. An account's stay in that account. */
+const handOver = (state, { id, email }) =>
+  email
+    ? signedOut(id)
+    : favoritesCarriedOver(
+        selectFavorites(state).map(favorite => ({ editId: newId(), favorite })),
+      );
 
 // `keyring.token` is the token in use, and `keyring.opening` the one attempt to get it.
 const adopt =
   ({ token, user, sample }) =>
-  async (dispatch, _getState, { keyring }) => {
+  async (dispatch, getState, { keyring }) => {
     await writeSecret(TOKEN_SECRET, token);
     keyring.token = token;
+    const last = getState().session.user;
+    if (last && last.id !== user.id) dispatch(handOver(getState(), last));
     dispatch(sessionStarted({ user, sample }));
     await dispatch(saveState());
     return token;
@@ -65,16 +79,20 @@ export const createAccount = credentials => async dispatch =>
     adopt(await request(ENDPOINTS.createAccount, { body: credentials })),
   );
 
-const leaveBy =
-  endpoint =>
-  () =>
+const leave =
+  (endpoint, accountId) =>
   async (dispatch, _getState, { keyring }) => {
     await request(endpoint);
     await eraseSecret(TOKEN_SECRET);
     keyring.token = null;
-    dispatch(signedOut());
+    dispatch(signedOut(accountId));
     await dispatch(readToken());
   };
 
-export const signOut = leaveBy(ENDPOINTS.closeSession);
-export const deleteAccount = leaveBy(ENDPOINTS.deleteAccount);
+export const signOut = () => async (dispatch, getState) => {
+  // An edit that does not get through waits on the phone for this account's return.
+  await Promise.allSettled([dispatch(sendFavoriteEdits)]);
+  await dispatch(leave(ENDPOINTS.closeSession, getState().session.user.id));
+};
+
+export const deleteAccount = () => leave(ENDPOINTS.deleteAccount);

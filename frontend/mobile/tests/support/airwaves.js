@@ -7,6 +7,7 @@ export async function openAirwaves(backendUrl) {
   const sockets = new Set();
   let cut = false;
   let doomedRequest = null;
+  let doomsAll = false;
   let hold = null;
   const requests = [];
 
@@ -19,7 +20,7 @@ export async function openAirwaves(backendUrl) {
         /^[A-Z]+ \/\S*/.exec(bytes.toString('latin1', 0, 2000)) ?? [];
       if (line) requests.push(line);
       if (doomedRequest && line?.startsWith(doomedRequest))
-        [losesReply, doomedRequest] = [true, null];
+        [losesReply, doomedRequest] = [true, doomsAll ? doomedRequest : null];
       if (hold && line?.startsWith(hold.request)) {
         hold.socket = serverSide.pause();
         hold = null;
@@ -52,9 +53,9 @@ export async function openAirwaves(backendUrl) {
       cut = value;
       if (cut) dropConnections();
     },
-    /** The next request that starts so, such as "POST /reports", is served but its reply is lost. */
-    loseReplyTo(request) {
-      doomedRequest = request;
+    /** The next request that starts so, such as "POST /reports", is served but its reply is lost. With `always`, every one. */
+    loseReplyTo(request, { always = false } = {}) {
+      [doomedRequest, doomsAll] = [request, always];
     },
     /** The reply to the next request that starts so waits until the returned function is called. */
     holdReplyTo(request) {

@@ -40,9 +40,10 @@ export function saveFavorite(app, stationId, details) {
     kind,
     stationId,
     ...(kind === 'fuel' && { fuelType: 'gasoline' }),
-    ...details,
   };
-  app.store.dispatch(favoriteSaved({ editId: newId(), favorite }));
+  app.store.dispatch(
+    favoriteSaved({ editId: newId(), favorite, changes: details }),
+  );
 }
 
 export const setGasoline = (app, stationId, won) =>

@@ -94,6 +94,17 @@ export function setUpApp() {
       return standIn.call('GET', route, { token, params });
     },
 
+    /** Makes an account on another phone, and resolves to that phone's way to call the backend. */
+    async createAccount(credentials) {
+      const { token } = await standIn.call('POST', '/auth/session', {
+        data: {},
+      });
+      const call = (method, route, data) =>
+        standIn.call(method, route, { token, data });
+      await call('POST', '/auth/account', credentials);
+      return call;
+    },
+
     /** Calls the backend directly with the app's own session. */
     callAsDriver: async (method, route, data) =>
       standIn.call(method, route, { token: await sessionToken(), data }),

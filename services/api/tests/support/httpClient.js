@@ -29,6 +29,7 @@ export function httpClient(url, token, inspect) {
       call('GET', query ? `${path}?${new URLSearchParams(query)}` : path),
     post: (path, body = {}) => call('POST', path, { body }),
     put: (path, body) => call('PUT', path, { body }),
+    patch: (path, body) => call('PATCH', path, { body }),
     delete: path => call('DELETE', path),
   };
 }

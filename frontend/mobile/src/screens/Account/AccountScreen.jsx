@@ -8,15 +8,30 @@ import { Notice } from '@/components/common/Notice';
 import { Segments } from '@/components/common/Segments';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { useAccount } from '@/hooks/useAccount';
+import { useAlertHistory } from '@/hooks/useAlerts';
 import { useSession } from '@/hooks/useSession';
 import { useToast } from '@/hooks/useToast';
 import { CredentialsForm } from './CredentialsForm';
+
+/** `text`, and what leaving the account does to unread alerts. */
+function useWithUnreadWarning(text) {
+  const { t } = useTranslation();
+  const { unreadCount: count } = useAlertHistory();
+  return count > 0 ? `${text} ${t('account.unreadErased', { count })}` : text;
+}
+
+function ExpiredAccountNotice() {
+  const { t } = useTranslation();
+  const text = useWithUnreadWarning(t('account.expiredAccount'));
+  return <Notice icon="account-alert-outline" text={text} />;
+}
 
 /** A button that asks first. `name` is signOut, deleteAccount or deleteGuest. */
 function Departure({ name, destructive, onConfirm }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [asking, setAsking] = useState(false);
+  const text = useWithUnreadWarning(t(`account.confirm.${name}.text`));
   return (
     <>
       <ActionButton
@@ -30,7 +45,7 @@ function Departure({ name, destructive, onConfirm }) {
         visible={asking}
         destructive={destructive}
         title={t(`account.confirm.${name}.title`)}
-        text={t(`account.confirm.${name}.text`)}
+        text={text}
         confirmLabel={t(destructive ? 'common.delete' : 'account.signOut')}
         onConfirm={() => {
           setAsking(false);
@@ -64,7 +79,11 @@ export function AccountScreen({ navigation }) {
   if (expired)
     return (
       <ScreenFrame>
-        <Notice icon="account-alert-outline" text={t('account.expired')} />
+        {user.email ? (
+          <ExpiredAccountNotice />
+        ) : (
+          <Notice icon="account-alert-outline" text={t('account.expired')} />
+        )}
         <CredentialsForm
           purpose="signIn"
           email={user.email ?? ''}

@@ -31,7 +31,7 @@ export function FavoriteFormScreen({
     control,
     handleSubmit,
     watch,
-    formState: { isDirty },
+    formState: { isDirty, dirtyFields },
   } = useSchemaForm(schema, {
     nickname: favorite?.nickname ?? '',
     ...(isFuel && {
@@ -42,11 +42,14 @@ export function FavoriteFormScreen({
   const finished = useRef(false);
 
   const submit = handleSubmit(
-    async ({ nickname, fuelType = null, targetPrice = null }) => {
+    async ({ nickname, fuelType, targetPrice = null }) => {
       finished.current = await save({
-        nickname: nickname || null,
-        fuelType,
-        targetPrice,
+        ...(dirtyFields.nickname && { nickname: nickname || null }),
+        // A target is a price of one fuel, so neither changes alone.
+        ...((dirtyFields.fuelType || dirtyFields.targetPrice) && {
+          fuelType,
+          targetPrice,
+        }),
       });
       if (finished.current) navigation.goBack();
     },

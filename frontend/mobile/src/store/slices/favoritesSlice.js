@@ -6,11 +6,14 @@ export const favoritesSlice = createSlice({
   name: 'favorites',
   initialState: { all: [] },
   reducers: {
-    favoriteSaved({ all }, { payload: { favorite } }) {
-      const index = all.findIndex(
+    /** Adds `favorite` unless its station is one already, then sets the fields in `changes`. */
+    favoriteSaved({ all }, { payload: { favorite, changes } }) {
+      const kept = all.find(
         ({ stationId }) => stationId === favorite.stationId,
       );
-      all[index < 0 ? all.length : index] = favorite;
+      if (kept)
+        Object.assign(kept, { name: favorite.name ?? kept.name }, changes);
+      else all.push({ ...favorite, ...changes });
     },
     favoriteRemoved(state, { payload: { stationId } }) {
       state.all = state.all.filter(

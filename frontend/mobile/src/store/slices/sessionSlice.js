@@ -13,6 +13,7 @@ export const sessionSlice = createSlice({
     sessionExpired(state) {
       state.expired = true;
     },
+    /** The payload is the id of the account that was left, unless it is gone for good. */
     signedOut: ({ sample }) => ({ user: null, sample, expired: false }),
   },
 });

@@ -41,6 +41,17 @@ export const deleteFavorites = (trx, userId, stationIds) =>
     .where('stationId', '=', sql`ANY (${stationIds}::text[])`)
     .execute();
 
+/** The id of one of `stations` that was never stored. A delisted one counts as known, since it may come back. */
+export async function firstUnknownStation(trx, stations) {
+  if (stations.length === 0) return undefined;
+  const { rows } = await sql`
+    SELECT id FROM unnest(${stations.map(({ stationId }) => stationId)}::text[], ${stations.map(({ kind }) => kind)}::text[]) AS given (id, kind)
+    WHERE NOT EXISTS (SELECT FROM fuel_stations WHERE id = given.id AND given.kind = 'fuel')
+      AND NOT EXISTS (SELECT FROM charge_stations WHERE id = given.id AND given.kind = 'charge')
+    LIMIT 1`.execute(trx);
+  return rows[0]?.id;
+}
+
 /** Notes an edit's id, and says whether it is new. */
 export async function isNewEdit(trx, userId, editId) {
   const { numInsertedOrUpdatedRows } = await trx

@@ -8,7 +8,7 @@ import {
   REQUIRED,
 } from '#rules';
 import { validated } from '../../platform/http/validated.js';
-import { editFavorites } from './favorites.js';
+import { changeFavorite, replaceFavorites } from './favorites.js';
 import { readFavorites } from './repository.js';
 
 const editSchema = groupField({
@@ -17,16 +17,40 @@ const editSchema = groupField({
   editId: idField(),
 });
 
-export const favoriteRoutes = service =>
-  Router()
+const CHANGEABLE = ['nickname', 'fuelType', 'targetPrice', 'notifyFreeSlot'];
+const changeSchema = groupField({
+  defaults: favoriteSchema.required(REQUIRED),
+  changes: favoriteSchema.pick(CHANGEABLE),
+  editId: idField(),
+});
+
+/** The schema reads null as absent, but in `changes` it clears a field. */
+function readChange(body) {
+  const { changes, ...edit } = validated(changeSchema, body);
+  const named = CHANGEABLE.filter(name => body.changes?.[name] !== undefined);
+  return {
+    ...edit,
+    changes: Object.fromEntries(named.map(name => [name, changes[name]])),
+  };
+}
+
+export function favoriteRoutes(service) {
+  const editing =
+    (apply, readEdit) =>
+    async ({ session: { userId }, body }, response) => {
+      const favorites = await apply(service, userId, readEdit(body));
+      await service.priceTargets.alertIfMet(userId);
+      response.json({ favorites });
+    };
+  return Router()
     .get('/favorites', async ({ session }, response) => {
       response.json({
         favorites: await readFavorites(service.db, session.userId),
       });
     })
-    .put('/favorites', async ({ session, body }, response) => {
-      const edit = validated(editSchema, body);
-      const favorites = await editFavorites(service, session.userId, edit);
-      await service.priceTargets.alertIfMet(session.userId);
-      response.json({ favorites });
-    });
+    .put(
+      '/favorites',
+      editing(replaceFavorites, body => validated(editSchema, body)),
+    )
+    .patch('/favorites', editing(changeFavorite, readChange));
+}

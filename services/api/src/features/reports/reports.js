@@ -2,6 +2,17 @@ import { randomUUID } from 'node:crypto';
 import { writeAsUser } from '../accounts/index.js';
 import { stationOr404 } from '../stations/index.js';
 
+export const isFiled = async ({ db }, userId, { id }) =>
+  id !== undefined &&
+  Boolean(
+    await db
+      .selectFrom('reports')
+      .select('id')
+      .where('userId', '=', userId)
+      .where('clientId', '=', id)
+      .executeTakeFirst(),
+  );
+
 /** Keeps a report once, however often its id is sent. Gives that id. */
 export async function fileReport({ db, mirror }, userId, report) {
   const { id = randomUUID(), stationId, type, text = '', appVersion } = report;
