@@ -34,8 +34,8 @@ FROM recalls;
 CREATE TEMPORARY TABLE recall_twins ON COMMIT DROP AS
 SELECT DISTINCT ON (twin.id) twin.id, kept.id AS kept_id
 FROM recall_facts twin
-JOIN recall_facts kept ON (kept.published_at, kept.defect) = (twin.published_at, twin.defect)
-WHERE kept.maker <> twin.maker AND kept.models && twin.models AND (kept.given_at, kept.id) < (twin.given_at, twin.id)
+JOIN recall_facts kept ON kept.published_at = twin.published_at AND kept.defect = twin.defect AND kept.models && twin.models
+WHERE (kept.maker, kept.given_at) <> (twin.maker, twin.given_at) AND (kept.given_at, kept.id) < (twin.given_at, twin.id)
 ORDER BY twin.id, kept.given_at, kept.id;
 DELETE FROM recall_twins WHERE kept_id IN (SELECT id FROM recall_twins);
 

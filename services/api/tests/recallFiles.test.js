@@ -144,6 +144,14 @@ test("a file again, in any spelling, undoes no edit and no delete, and a later f
   ]);
 });
 
+test('two files given together list a recall once', async () => {
+  const spellings = ['한울', '(주)한울코리아'].map(제작자 =>
+    files.write(csv([row('여울', { 제작자 })])),
+  );
+  await runImport(api.service, 'recalls', spellings);
+  expect(await recallsOf('여울')).toHaveLength(1);
+});
+
 test('a row dated decades ahead is left out, and alerts nobody', async () => {
   const before = await alerts();
   const { skipped } = await upload([

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { inBatches, rowsAsTable } from '../../platform/database/bulk.js';
 import { judgeFor } from './applicability.js';
 import { createRecallMatcher } from './matcher.js';
-import { readListedModels } from './queries.js';
+import { isAnyOf, readListedModels } from './queries.js';
 
 const CAR_AND_RECALL = {
   name: 'text',
@@ -12,13 +12,13 @@ const CAR_AND_RECALL = {
   recallId: 'text',
 };
 
-const readSubscribedCars = trx =>
+const SUBSCRIBED_NAME = sql`coalesce(model_code, model_name)`;
+
+const selectSubscribedNames = trx =>
   trx
     .selectFrom('modelSubscriptions')
-    .select(sql`coalesce(model_code, model_name)`.as('name'))
-    .select(['year', 'powertrain', 'fuelType'])
-    .distinct()
-    .execute();
+    .select(SUBSCRIBED_NAME.as('name'))
+    .distinct();
 
 const modelsOf = ({ maker, periods }) =>
   periods.map(({ modelName }) => ({ maker, modelName }));
@@ -28,13 +28,27 @@ const modelsOf = ({ maker, periods }) =>
  * and could not before.
  */
 export async function alertRecalls(trx, news) {
-  const cars = await readSubscribedCars(trx);
-  if (cars.length === 0) return;
+  const subscribed = await selectSubscribedNames(trx).execute();
+  if (subscribed.length === 0) return;
   // Only the whole list tells whose car a name is.
   const match = createRecallMatcher([
     ...(await readListedModels(trx)),
     ...news.flatMap(({ earlier }) => (earlier ? modelsOf(earlier) : [])),
   ]);
+  const recalled = new Set(
+    news.flatMap(({ recall }) =>
+      recall.periods.map(({ modelName }) => modelName),
+    ),
+  );
+  const names = subscribed
+    .map(({ name }) => name)
+    .filter(name =>
+      match(name).some(({ modelName }) => recalled.has(modelName)),
+    );
+  const cars = await selectSubscribedNames(trx)
+    .select(['year', 'powertrain', 'fuelType'])
+    .where(SUBSCRIBED_NAME, '=', isAnyOf(names))
+    .execute();
   const hits = cars.flatMap(car => {
     const { mayApply } = judgeFor(car, match(car.name));
     return news

@@ -94,14 +94,20 @@ function identify(rows, stored, asOf) {
     const id = recallIdOf(row);
     const own = byId.get(id);
     if (own?.importedAt && new Date(own.importedAt) > new Date(asOf)) return [];
+    if (!byDate.has(row.publishedAt)) byDate.set(row.publishedAt, []);
+    const sameDay = byDate.get(row.publishedAt);
+    // Within one file, rows that differ are different recalls.
     const known =
-      own ?? byDate.get(row.publishedAt)?.find(each => isSameRecall(each, row));
-    return {
+      own ??
+      sameDay.find(each => each.file !== row.file && isSameRecall(each, row));
+    const listing = {
       ...row,
       id,
       recallId: known ? known.recallId : id,
       importedAt: isoTime(asOf),
     };
+    sameDay.push(listing);
+    return listing;
   });
 }
 
@@ -116,8 +122,7 @@ export async function importRecalls(trx, { recalls: rows }, { asOf, report }) {
   const recalls = await readRecallsById(trx, [...fresh.keys()]);
   const changed = [...fresh].flatMap(([id, listed]) => {
     const recall = recalls.get(id);
-    if (!recall) return listed;
-    const next = withChanges(recall, before.get(id) ?? [], listed);
+    const next = withChanges(recall ?? listed[0], before.get(id) ?? [], listed);
     return JSON.stringify(next) === JSON.stringify(recall) ? [] : next;
   });
   const newsSince = await readNewsSince(trx, asOf);

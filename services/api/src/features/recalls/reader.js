@@ -21,7 +21,7 @@ export async function read(files, context) {
       title: ['제목'],
     },
     required: ['maker', 'modelName', 'publishedAt', 'defect'],
-    take(row) {
+    take(row, file) {
       row.need('maker', 'modelName', 'publishedAt');
       const recall = {
         maker: row.text('maker'),
@@ -48,7 +48,12 @@ export async function read(files, context) {
 
       const key = JSON.stringify(recall);
       if (!recalls.has(key))
-        recalls.set(key, { ...recall, title, periods: [] });
+        recalls.set(key, {
+          ...recall,
+          title,
+          periods: [],
+          file: files.indexOf(file),
+        });
       recalls.get(key).periods.push(period);
     },
   };
