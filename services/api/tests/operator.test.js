@@ -315,6 +315,13 @@ describe('publishing', () => {
   });
 
   test('a reopened subsidy alerts those who asked', async () => {
+    await operator.put('/operator/subsidies/4150', {
+      status: 'unknown',
+      remaining: 5,
+    });
+    expect(await rowsOf('subsidies')).toMatchObject([
+      { status: null, remaining: 5 },
+    ]);
     await operator.put('/operator/subsidies/4150', { status: 'closed' });
     await driver.put('/subscriptions', {
       subsidyRegions: ['4150'],
@@ -460,6 +467,11 @@ describe('publishing', () => {
     ['fees', { ...FEE, minKw: 50, maxKw: 50 }, 'maxKw'],
     ['fees', { ...FEE, validFrom: '2026-02-30' }, 'validFrom'],
     ['recalls', { ...RECALL, periods: [] }, 'periods'],
+    [
+      'recalls',
+      { ...RECALL, publishedAt: '2072-01-01', periods: [{ modelName: 'm' }] },
+      'publishedAt',
+    ],
     [
       'recalls',
       {

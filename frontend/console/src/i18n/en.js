@@ -112,7 +112,7 @@ export const en = {
   recalls: {
     title: 'Recalls',
     about:
-      'Publishing a recall alerts the owners of its models; editing it does not.',
+      'Publishing a recall alerts the owners of its models. An edit alerts only the owners that it adds.',
     empty: 'There are no recalls. Add one, or import the published list.',
     add: 'New recall',
     publish: 'Publish',

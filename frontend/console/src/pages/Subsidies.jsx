@@ -34,12 +34,15 @@ export function Subsidies() {
       label={t('common.edit')}
       title={regionName}
       schema={subsidyStatusSchema}
-      values={{ status: status ?? 'open', remaining }}
+      values={{ status: status ?? 'unknown', remaining }}
     >
       <FieldRow>
         <Field
           name="status"
-          options={termOptions('subsidyStatus', SUBSIDY_STATUSES)}
+          options={termOptions('subsidyStatus', [
+            ...SUBSIDY_STATUSES,
+            'unknown',
+          ])}
           hint={t('subsidies.statusHint')}
         />
         <Field

@@ -19,6 +19,7 @@ import {
   timeField,
   WHOLE_NUMBER,
 } from './fields.js';
+import { latestRecallDate } from './recalls.js';
 
 /**
  * CODE128 spends 11 bars' width on a character or a pair of digits, and 55 on its ends and margins.
@@ -115,21 +116,28 @@ export const feeRateSchema = groupField({
 export const roamingNameSchema = groupField({ assigned: operatorCodeField() });
 
 export const subsidyStatusSchema = groupField({
-  status: choiceField(SUBSIDY_STATUSES).required(REQUIRED),
+  status: choiceField([...SUBSIDY_STATUSES, 'unknown']).required(REQUIRED),
   remaining: numberField({ min: 0, max: 1_000_000 }).integer(WHOLE_NUMBER),
 });
+
+const recallDateField = () =>
+  dateField().test(
+    'soon',
+    { code: 'tooFarAhead' },
+    date => !(date > latestRecallDate()),
+  );
 
 export const recallSchema = groupField({
   maker: textField(100).required(REQUIRED),
   title: textField(200).required(REQUIRED),
   defect: textField(4000).required(REQUIRED),
-  publishedAt: dateField().required(REQUIRED),
+  publishedAt: recallDateField().required(REQUIRED),
   periods: listField(
     groupField({
       modelName: textField(200).required(REQUIRED),
-      productionFrom: dateField(),
+      productionFrom: recallDateField(),
       productionTo: notBefore(
-        dateField(),
+        recallDateField(),
         'productionFrom',
         (from, to) => from <= to,
       ),

@@ -50,6 +50,10 @@ const WORDING = {
     en: () => 'Must be in the future',
     ko: () => '지금보다 뒤여야 합니다',
   },
+  tooFarAhead: {
+    en: () => 'Too far ahead. Check the year',
+    ko: () => '너무 먼 미래입니다. 연도를 확인하세요',
+  },
   barcode: {
     en: ({ characters, digits }) =>
       `Must be up to ${digits} digits, or up to ${characters} Latin letters, digits and signs`,
