@@ -1,8 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { ALERT_TYPES, chargerMatches } from '#rules';
 import { request } from '@/api/client';
 import { ENDPOINTS } from '@/api/endpoints';
+import { i18n, LANGUAGES } from '@/i18n';
+import { recordAlert } from '@/services/alerts';
+import { PRESENTATION } from '@/services/alerts/presentation';
 import { createAccount, signIn, signOut } from '@/services/session';
+import { alertsReceived } from '@/store/slices/alertsSlice';
 import { vehicleDeleted, vehicleSaved } from '@/store/slices/vehiclesSlice';
 import {
   fetchInBackground,
@@ -16,7 +21,7 @@ import {
 } from './support/alerting';
 import { tray } from './support/fakes/notifee';
 import { press } from './support/gestures';
-import { EV, FUEL_CAR, phone, setUpApp } from './support/harness';
+import { EV, FUEL_CAR, PHEV, phone, SEOUL, setUpApp } from './support/harness';
 
 const app = setUpApp();
 
@@ -67,6 +72,112 @@ test('a favorite charger that frees up alerts, and its history item opens the st
   await press(/^Charger free at .*Unread$/);
   expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();
   expect(historyOf(app)).toMatchObject([{ read: true }]);
+});
+
+test('the free-slot alert and Station Detail count only the chargers that fit the car', async () => {
+  const { stations } = await app.get('/stations/charge', {
+    ...SEOUL,
+    radius: 20,
+  });
+  const stationId = stations.find(({ speeds }) => speeds.length > 1).id;
+  const { chargers } = await app.get(`/stations/${stationId}/chargers`);
+  const slow = chargers.filter(charger => chargerMatches(charger, PHEV));
+  await app.control('fill-station', { stationId });
+  await app.launch({ vehicles: [PHEV] });
+  saveFavorite(app, stationId, { notifyFreeSlot: true, nickname: 'Office' });
+  await untilBackendKnows(app);
+
+  await app.control('free-station', { stationId });
+  await untilHistoryHas(app, 1);
+  expect(shownTitles()).toEqual(['Charger free at Office']);
+  expect(historyOf(app)[0].data.available).toBe(slow.length);
+  tray.tap(tray.shown[0]);
+  await screen.findByText(`Chargers · ${slow.length} of ${slow.length} free`);
+  expect(screen.getAllByText(/Does not fit/)).not.toEqual([]);
+});
+
+test('with target alerts off, a drop to the target and beyond is still a price change', async () => {
+  await launchWithFavorite({ targetPrice: 1600 });
+  await openFromMore('Alerts Settings');
+  await press('A target price is reached');
+  for (const won of [1590, 1580]) await movePrice(won);
+  expect(shownBodies()).toEqual([
+    'Gasoline ₩1,590 ▼₩60',
+    'Gasoline ₩1,580 ▼₩10',
+  ]);
+});
+
+test('the Notification Center marks what is no longer true, and remembers it offline', async () => {
+  const stationId = 'SC0001';
+  await app.control('fill-station', { stationId });
+  await launchWithFavorite({ nickname: 'Corner' });
+  saveFavorite(app, stationId, { notifyFreeSlot: true });
+  await untilBackendKnows(app);
+  await movePrice(1640);
+  await app.control('free-station', { stationId });
+  await untilHistoryHas(app, 2);
+  await app.control('fill-station', { stationId });
+
+  await openFromMore('Notification Center');
+  await screen.findByLabelText(/^No longer current, Charger free/);
+  app.setAirplaneMode(true);
+  await app.relaunch();
+  await openFromMore('Notification Center');
+  await screen.findByLabelText(/^No longer current, Charger free/);
+  expect(screen.getByLabelText(/^Price change at Corner/)).toBeOnTheScreen();
+});
+
+test('reading a coupon reads its alert, and no flood pushes out an unread recall', async () => {
+  await app.launch({ vehicles: [EV] });
+  await untilBackendKnows(app);
+  await app.control('recall', { modelName: '아이오닉5' });
+  await app.control('inbox', {
+    kind: 'coupon',
+    title: 'Free wash',
+    body: 'Text',
+    barcode: '1234',
+  });
+  await untilHistoryHas(app, 2);
+  await openFromMore('Inbox');
+  await press(/^Free wash/);
+  await waitFor(() =>
+    expect(historyOf(app).map(({ read }) => read)).toEqual([true, false]),
+  );
+
+  const alerts = Array.from({ length: 200 }, (_, index) => ({
+    id: `slot${index}`,
+    type: 'freeSlot',
+    targetId: 'SC0001',
+    data: { stationName: 'Busy', available: 1 },
+  }));
+  app.store.dispatch(
+    alertsReceived({ alerts, receivedAt: new Date().toISOString() }),
+  );
+  await app.relaunch();
+  await press('More');
+  await screen.findByLabelText('Notification Center, 201 unread');
+  expect(historyOf(app).at(-1).type).toBe('recall');
+});
+
+test('every type of alert can be shown, and one from a newer backend is kept', async () => {
+  const types = Object.keys(ALERT_TYPES);
+  expect(Object.keys(PRESENTATION)).toEqual(types);
+  for (const language of LANGUAGES)
+    for (const type of types)
+      expect(
+        Object.keys(
+          i18n.getResource(language, 'translation', `alerts.${type}`),
+        ).join(),
+      ).toMatch(/label.*title.*body/);
+
+  await app.launch();
+  await app.store.dispatch(
+    recordAlert({ id: 'new', type: 'later', targetId: 'x', data: {} }),
+  );
+  tray.tap(tray.shown[0]);
+  expect(
+    await screen.findByText('Update the app to read it.'),
+  ).toBeOnTheScreen();
 });
 
 test('each mode has its own channel and sound, and a type that is off only reaches the history', async () => {

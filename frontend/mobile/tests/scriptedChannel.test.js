@@ -5,7 +5,7 @@ import {
   createScriptedChannel,
   SCRIPT_STEP_MS,
 } from '@/services/pushChannel/scriptedChannel';
-import { describeAlert } from '@/services/alerts/wording';
+import { describeAlert } from '@/services/alerts/presentation';
 
 const STATE = {
   favorites: {
@@ -15,7 +15,7 @@ const STATE = {
     ],
   },
   subsidy: { watchedRegionCodes: ['1100'] },
-  vehicles: { all: [{ modelName: 'Ioniq 5' }] },
+  vehicles: { all: [{ nickname: 'Commuter', modelName: 'Ioniq 5' }] },
 };
 
 let channel;
@@ -34,11 +34,13 @@ afterEach(() => jest.useRealTimers());
 test('it plays a price drop, a free charger, a reallocation and a recall, each marked as scripted', () => {
   channel.subscribe(ALERTS_TOPIC);
   jest.runAllTimers();
-  expect(received.map(({ alert }) => describeAlert(alert).title)).toEqual([
+  expect(
+    received.map(({ alert }) => describeAlert(alert, STATE).title),
+  ).toEqual([
     '[Scripted] Price change at Hanbit',
     '[Scripted] Charger free at Plaza',
     '[Scripted] EV subsidy reopened in My region',
-    '[Scripted] Recall for Ioniq 5',
+    '[Scripted] Recall for Commuter (Ioniq 5)',
   ]);
 });
 

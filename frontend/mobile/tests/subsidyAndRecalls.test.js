@@ -1,14 +1,15 @@
-import { screen } from '@testing-library/react-native';
-import { vehicleDeleted } from '@/store/slices/vehiclesSlice';
+import { screen, waitFor } from '@testing-library/react-native';
+import { vehicleDeleted, vehicleSaved } from '@/store/slices/vehiclesSlice';
 import { formatWon } from '@/utils/format';
 import {
   openFromMore,
   SEOUL_REGION,
+  shownTitles,
   untilHistoryHas,
   untilBackendKnows,
 } from './support/alerting';
 import { tray } from './support/fakes/notifee';
-import { fill, press } from './support/gestures';
+import { expectGone, fill, press } from './support/gestures';
 import { EV, FUEL_CAR, setUpApp } from './support/harness';
 
 const app = setUpApp();
@@ -107,6 +108,92 @@ test('a recall’s alert opens the vehicle that it names, though another is acti
   tray.tap(tray.shown[0]);
   expect(await screen.findByText(/^From your alert/)).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: LISTED_EV.nickname })).toBeChecked();
+});
+
+test('a recall for other years or powertrains is folded away and does not alert', async () => {
+  const kona = { ...FUEL_CAR, modelName: '코나', year: LISTED_EV.year };
+  const oldKona = { ...kona, id: 'old', nickname: 'Old', year: 2012 };
+  await app.launch({ vehicles: [oldKona, kona] });
+  await untilBackendKnows(app);
+  const battery = await app.control('recall', {
+    modelName: '코나 전기차',
+    title: 'Battery',
+  });
+  const brakes = await app.control('recall', {
+    modelName: '코나(OS)',
+    title: 'Brakes',
+  });
+  await untilHistoryHas(app, 1);
+  expect(shownTitles()).toEqual(['Recall for Family car (코나)']);
+
+  await openFromMore('Recalls');
+  await screen.findByText(brakes.title);
+  expect(screen.queryByText(battery.title)).toBeNull();
+  await press('Other years and powertrains (1)');
+  await press(`${battery.title}: Mark as not affected`);
+  await screen.findByRole('button', { name: `${battery.title}: Not affected` });
+
+  await press('Old');
+  await screen.findByText('No listed recall is for this year and powertrain.');
+  expect(screen.getByText('Other years and powertrains (2)')).toBeOnTheScreen();
+});
+
+test('a repair does not pass to another model, and comes back if the model was only respelled', async () => {
+  const { recalls } = await app.get('/recalls', { modelCode: MODEL });
+  const { title } = recalls.at(-1);
+  await app.launch({ vehicles: [LISTED_EV] });
+  await openFromMore('Recalls');
+  await press(`${title}: Unchecked`);
+  await press(`${title}: Affected`);
+  app.store.dispatch(vehicleSaved({ ...LISTED_EV, nickname: 'Renamed' }));
+  await screen.findByRole('button', { name: `${title}: Repaired` });
+
+  app.store.dispatch(vehicleSaved({ ...EV, modelName: '해태 SUV 전기' }));
+  await screen.findByRole('button', { name: `${title}: Unchecked` });
+  await app.relaunch();
+  await openFromMore('Recalls');
+  await screen.findByText(new RegExp(`while this vehicle was “${MODEL}”`));
+  await press('Restore');
+  expect(
+    await screen.findByRole('button', { name: `${title}: Repaired` }),
+  ).toBeOnTheScreen();
+});
+
+test('a model picked from the list that has no recalls is told so', async () => {
+  const name = '도토리 EV';
+  await app.launch({ vehicles: [{ ...EV, modelName: name, modelCode: name }] });
+  await openFromMore('Recalls');
+  await screen.findByText('No recall is listed for this model');
+  expect(screen.queryByText(/Pick the model/)).toBeNull();
+});
+
+test('a region with an allocation but no units left can be followed, and alerts when it gets more', async () => {
+  const allocate = remaining =>
+    app.control('subsidy', {
+      regionCode: SEOUL_REGION.regionCode,
+      status: 'reallocated',
+      remaining,
+    });
+  await allocate(0);
+  await app.launch();
+  await openFromMore('Subsidy');
+  await press(/^서울특별시/);
+  await press('Notify on reopen');
+  await untilBackendKnows(app);
+
+  await app.control('fail', { path: '/subscriptions', status: 400 });
+  app.store.dispatch(vehicleSaved(EV));
+  await waitFor(() =>
+    expect(screen.getAllByText(/could not be set up/)).toHaveLength(2),
+  );
+  await press('Try again');
+  await expectGone('Try again');
+
+  await allocate(300);
+  await untilHistoryHas(app, 1);
+  expect(tray.shown).toMatchObject([
+    { body: 'Additional allocation · 300 left' },
+  ]);
 });
 
 test('recalls that fail to load never read as none', async () => {

@@ -18,6 +18,7 @@ export const ENDPOINTS = {
   editFavorites: ['PUT', '/favorites'],
   changeFavorite: ['PATCH', '/favorites'],
   alerts: ['GET', '/alerts'],
+  outdatedAlerts: ['GET', '/alerts/outdated'],
   editSubscriptions: ['PUT', '/subscriptions'],
   subsidies: ['GET', '/subsidies'],
   recalls: ['GET', '/recalls'],

@@ -1,35 +1,34 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { recallsQuery } from '@/services/announcements';
-import { recallMarked } from '@/store/slices/recallRecordsSlice';
+import { carOf, recallsQuery } from '@/services/announcements';
+import {
+  recallMarked,
+  recordsRestored,
+} from '@/store/slices/recallRecordsSlice';
 import { useServerData } from './useServerData';
 
-const NEXT_STATUS = {
-  unchecked: 'affected',
-  affected: 'notAffected',
-  notAffected: 'repaired',
-  repaired: 'unchecked',
-};
+// A recall that was once listed twice may have its status under either id.
+const statusIn = (statuses, { id, formerIds = [] }) =>
+  [id, ...formerIds].map(each => statuses?.[each]).find(Boolean);
 
-/** A vehicle's recalls, and the status that the driver has recorded for each. */
-export function useRecalls({ id: vehicleId, modelCode, modelName }) {
+/** A vehicle's recalls, each with the `status` that the driver has recorded. */
+export function useRecalls(vehicle) {
   const dispatch = useDispatch();
-  const records = useSelector(
-    state => state.recallRecords.byVehicle[vehicleId],
-  );
-  const statusOf = recallId => records?.[recallId] ?? 'unchecked';
+  const { byVehicle, setAside } = useSelector(state => state.recallRecords);
+  const query = useServerData(recallsQuery, carOf(vehicle));
+  const recalls = query.data?.recalls ?? [];
+  const earlier = setAside[vehicle.id];
   return {
-    query: useServerData(
-      recallsQuery,
-      modelCode ? { modelCode } : { modelName },
-    ),
-    statusOf,
-    advance: recallId =>
-      dispatch(
-        recallMarked({
-          vehicleId,
-          recallId,
-          status: NEXT_STATUS[statusOf(recallId)],
-        }),
-      ),
+    query,
+    recalls: recalls.map(recall => ({
+      ...recall,
+      status: statusIn(byVehicle[vehicle.id], recall) ?? 'unchecked',
+    })),
+    /** The vehicle's earlier model, if statuses were recorded under it for some of these recalls. */
+    earlierModel:
+      recalls.some(recall => statusIn(earlier?.statuses, recall)) &&
+      earlier.modelName,
+    restore: () => dispatch(recordsRestored(vehicle.id)),
+    mark: (recallId, status) =>
+      dispatch(recallMarked({ vehicleId: vehicle.id, recallId, status })),
   };
 }

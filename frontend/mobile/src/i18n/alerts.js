@@ -3,6 +3,8 @@ export const en = {
   settingsTitle: 'Alerts Settings',
   unreadCount: '{{count}} unread',
   unread: 'Unread',
+  outdated: 'No longer current',
+  notSubscribed: 'Alerts for your vehicles and regions could not be set up.',
   markAllRead: 'Mark all as read',
   emptyTitle: 'No alerts yet',
   emptyText:
@@ -53,7 +55,7 @@ export const en = {
   },
   recall: {
     label: 'A recall is issued for my vehicle',
-    title: 'Recall for {{modelName}}',
+    title: 'Recall for {{vehicle}}',
     body: '{{title}} · Recall repairs are free.',
   },
   inbox: {
@@ -61,6 +63,7 @@ export const en = {
     title: '{{title}}',
     body: 'New in your inbox: {{kind}}',
   },
+  unknownType: { title: 'New alert', body: 'Update the app to read it.' },
 };
 
 export const ko = {
@@ -68,6 +71,8 @@ export const ko = {
   settingsTitle: '알림 설정',
   unreadCount: '읽지 않은 알림 {{count}}개',
   unread: '읽지 않음',
+  outdated: '지난 정보',
+  notSubscribed: '차량과 지역 알림을 등록하지 못했어요.',
   markAllRead: '모두 읽음으로 표시',
   emptyTitle: '아직 알림이 없어요',
   emptyText:
@@ -115,7 +120,7 @@ export const ko = {
   },
   recall: {
     label: '내 차량 리콜',
-    title: '{{modelName}} 리콜 안내',
+    title: '{{vehicle}} 리콜 안내',
     body: '{{title}} · 리콜 수리는 무상이에요.',
   },
   inbox: {
@@ -123,4 +128,5 @@ export const ko = {
     title: '{{title}}',
     body: '소식함에 새 소식이 왔어요: {{kind}}',
   },
+  unknownType: { title: '새 알림', body: '앱을 업데이트하면 볼 수 있어요.' },
 };

@@ -14,6 +14,15 @@ export const en = {
     repaired: 'Repaired',
   },
   statusHint: 'Changes to the next status',
+  markNotAffected: 'Mark as not affected',
+  noneApplies: 'No listed recall is for this year and powertrain.',
+  others: 'Other years and powertrains ({{count}})',
+  setAside:
+    'You recorded statuses for some of these while this vehicle was “{{name}}”. Is it the same car?',
+  restore: 'Restore',
+  noneTitle: 'No recall is listed for this model',
+  noneText:
+    'You will get an alert if one is added. The newest recalls can reach the maker’s own list first.',
   unmatchedTitle: '“{{name}}” is not in the recall list',
   unmatchedText:
     'Its recalls could not be checked. Pick the model from the list, or ask the maker.',
@@ -38,6 +47,14 @@ export const ko = {
     repaired: '수리 완료',
   },
   statusHint: '다음 상태로 바꿔요',
+  markNotAffected: '대상 아님으로 표시',
+  noneApplies: '이 연식과 동력 방식에 해당하는 리콜은 목록에 없어요.',
+  others: '다른 연식·동력 방식 ({{count}}건)',
+  setAside: '차종이 “{{name}}”일 때 기록한 상태가 있어요. 같은 차인가요?',
+  restore: '기록 복원',
+  noneTitle: '이 차종의 리콜은 목록에 없어요',
+  noneText:
+    '리콜이 등록되면 알려 드려요. 최신 리콜은 제조사에서 먼저 안내할 수 있어요.',
   unmatchedTitle: '리콜 목록에서 “{{name}}” 차종을 찾지 못했어요',
   unmatchedText:
     '리콜 여부를 확인하지 못했어요. 목록에서 차종을 고르거나 제조사에 문의하세요.',

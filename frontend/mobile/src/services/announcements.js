@@ -10,10 +10,25 @@ export const subsidiesQuery = defineQuery(
   KEPT,
 );
 
-/** Takes `{ modelCode }` or `{ modelName }`. */
+/** What the backend needs of a vehicle to find its recalls. */
+export const carOf = ({
+  modelCode,
+  modelName,
+  year,
+  powertrain,
+  fuelType,
+}) => ({
+  modelCode: modelCode ?? undefined,
+  modelName,
+  year,
+  powertrain,
+  fuelType,
+});
+
+/** Takes `carOf(vehicle)`. */
 export const recallsQuery = defineQuery(
   'recalls',
-  model => [ENDPOINTS.recalls, { params: model }],
+  car => [ENDPOINTS.recalls, { params: car }],
   KEPT,
 );
 

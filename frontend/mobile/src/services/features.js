@@ -4,6 +4,7 @@ import { outbox } from './outbox';
 import { alerts } from './alerts';
 import { subscriptions } from './alerts/subscriptions';
 import { pushConnection } from './pushConnection';
+import { recallRecords } from './recallRecords';
 import { widgets } from './widgets';
 import { guidance } from './guidance';
 
@@ -18,6 +19,7 @@ export const FEATURES = [
   pushConnection,
   subscriptions,
   alerts,
+  recallRecords,
   widgets,
   guidance,
 ];

@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
+import { ALERT_TYPES } from '#rules';
 import { Caption } from '@/components/common/Caption';
 import { ChoiceChips } from '@/components/common/ChoiceChips';
 import { NotificationsOffNotice } from '@/components/common/NotificationsOffNotice';
+import { NotSubscribedNotice } from '@/components/common/NotSubscribedNotice';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { useAlertPrefs } from '@/hooks/useAlerts';
-import { ALERT_ICONS } from '@/services/alerts/wording';
 
 const MODES = ['sound', 'vibrate', 'silent'];
 
@@ -17,6 +18,7 @@ export function AlertSettingsScreen() {
   return (
     <ScreenFrame>
       <NotificationsOffNotice />
+      <NotSubscribedNotice />
       <ChoiceChips
         label={t('alerts.modeLabel')}
         options={MODES.map(value => ({
@@ -30,7 +32,7 @@ export function AlertSettingsScreen() {
         <Text variant="titleSmall" role="heading">
           {t('alerts.typesLabel')}
         </Text>
-        {Object.keys(ALERT_ICONS).map(type => (
+        {Object.keys(ALERT_TYPES).map(type => (
           <SwitchRow
             key={type}
             label={t(`alerts.${type}.label`)}

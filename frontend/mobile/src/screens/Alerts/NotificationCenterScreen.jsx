@@ -8,18 +8,19 @@ import {
   useTheme,
 } from 'react-native-paper';
 import { ActionButton } from '@/components/common/ActionButton';
+import { Badge } from '@/components/common/Badge';
 import { Caption } from '@/components/common/Caption';
 import { StateMessage } from '@/components/common/StateMessage';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
-import { useAlertHistory } from '@/hooks/useAlerts';
-import { ALERT_ICONS, describeAlert } from '@/services/alerts/wording';
+import { useAlertHistory, useUnreadCount } from '@/hooks/useAlerts';
 import { formatTime, joinFacts } from '@/utils/format';
 import { styles } from './styles';
 
-function AlertRow({ alert, onPress }) {
+function AlertRow({ alert, icon, title, body, outdated, onPress }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { title, body } = describeAlert(alert);
+  const mark = outdated && t('alerts.outdated');
+  const ink = { color: outdated ? colors.onSurfaceVariant : colors.onSurface };
   const when = joinFacts(
     formatTime(alert.receivedAt),
     !alert.read && t('alerts.unread'),
@@ -27,21 +28,26 @@ function AlertRow({ alert, onPress }) {
   return (
     <TouchableRipple
       role="button"
-      accessibilityLabel={`${title}, ${body}, ${when}`}
+      accessibilityLabel={[mark, title, body, when].filter(Boolean).join(', ')}
       onPress={onPress}
     >
       <View style={styles.row}>
         <Icon
-          source={ALERT_ICONS[alert.type]}
+          source={icon}
           size={24}
-          color={alert.read ? colors.outline : colors.primary}
+          color={alert.read || outdated ? colors.outline : colors.primary}
         />
         <View style={styles.words}>
-          <Text variant={alert.read ? 'bodyLarge' : 'titleMedium'}>
+          <Text variant={alert.read ? 'bodyLarge' : 'titleMedium'} style={ink}>
             {title}
           </Text>
-          <Text variant="bodyMedium">{body}</Text>
-          <Caption variant="bodySmall">{when}</Caption>
+          <Text variant="bodyMedium" style={ink}>
+            {body}
+          </Text>
+          <View style={styles.foot}>
+            {mark && <Badge icon="history" label={mark} />}
+            <Caption variant="bodySmall">{when}</Caption>
+          </View>
         </View>
       </View>
     </TouchableRipple>
@@ -50,7 +56,8 @@ function AlertRow({ alert, onPress }) {
 
 export function NotificationCenterScreen() {
   const { t } = useTranslation();
-  const { history, unreadCount, open, markAllRead } = useAlertHistory();
+  const { history, describe, open, markAllRead } = useAlertHistory();
+  const unreadCount = useUnreadCount();
   return (
     <ScreenFrame
       scroll={false}
@@ -74,7 +81,11 @@ export function NotificationCenterScreen() {
           data={history}
           ItemSeparatorComponent={Divider}
           renderItem={({ item }) => (
-            <AlertRow alert={item} onPress={() => open(item)} />
+            <AlertRow
+              alert={item}
+              {...describe(item)}
+              onPress={() => open(item)}
+            />
           )}
         />
       )}

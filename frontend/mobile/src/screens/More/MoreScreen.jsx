@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { LinkRow } from '@/components/common/LinkRow';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
-import { useAlertHistory } from '@/hooks/useAlerts';
+import { useUnreadCount } from '@/hooks/useAlerts';
 
 const ROWS = [
   {
@@ -22,7 +22,7 @@ const ROWS = [
 
 export function MoreScreen({ navigation }) {
   const { t } = useTranslation();
-  const { unreadCount } = useAlertHistory();
+  const unreadCount = useUnreadCount();
   const notes = {
     NotificationCenter:
       unreadCount > 0

@@ -48,6 +48,13 @@ function ProductionDates({ periods }) {
   );
 }
 
+const NEXT_STATUS = {
+  unchecked: 'affected',
+  affected: 'repaired',
+  notAffected: 'unchecked',
+  repaired: 'unchecked',
+};
+
 // A button in a chip's shape, since Paper's Chip is too small for a thumb.
 function StatusChip({ title, status, onPress }) {
   const { t } = useTranslation();
@@ -84,10 +91,9 @@ function StatusChip({ title, status, onPress }) {
 }
 
 export function RecallItem({
-  recall: { maker, title, defect, publishedAt, periods },
+  recall: { maker, title, defect, publishedAt, periods, status },
   alerted,
-  status,
-  onAdvance,
+  onMark,
 }) {
   const { t } = useTranslation();
   // The published list has no titles, so an imported recall's is only the start of its defect.
@@ -104,7 +110,22 @@ export function RecallItem({
       {hasOwnTitle && <SectionTitle>{title}</SectionTitle>}
       <Text variant={hasOwnTitle ? 'bodyMedium' : 'bodyLarge'}>{defect}</Text>
       <ProductionDates periods={periods} />
-      <StatusChip title={title} status={status} onPress={onAdvance} />
+      <View style={styles.statuses}>
+        <StatusChip
+          title={title}
+          status={status}
+          onPress={() => onMark(NEXT_STATUS[status])}
+        />
+        {(status === 'unchecked' || status === 'affected') && (
+          <ActionButton
+            mode="text"
+            accessibilityLabel={`${title}: ${t('recalls.markNotAffected')}`}
+            onPress={() => onMark('notAffected')}
+          >
+            {t('recalls.markNotAffected')}
+          </ActionButton>
+        )}
+      </View>
     </View>
   );
 }

@@ -7,8 +7,13 @@ export const styles = StyleSheet.create({
   tableRow: { flexDirection: 'row', gap: SPACE.sm, paddingVertical: SPACE.xs },
   nameCell: { flex: 4 },
   dateCell: { flex: 3, textAlign: 'right' },
+  statuses: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACE.sm,
+  },
   chip: {
-    alignSelf: 'flex-start',
     minHeight: TOUCH_TARGET,
     borderRadius: SPACE.sm,
   },

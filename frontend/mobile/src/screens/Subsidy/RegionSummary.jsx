@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
+import { takesApplications } from '#rules';
 import { ActionButton } from '@/components/common/ActionButton';
 import { Caption } from '@/components/common/Caption';
 import { NotificationsOffNotice } from '@/components/common/NotificationsOffNotice';
+import { NotSubscribedNotice } from '@/components/common/NotSubscribedNotice';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { formatRemaining } from '@/services/alerts/wording';
 import { formatTime, joinFacts } from '@/utils/format';
@@ -17,7 +19,7 @@ export function RegionSummary({ region, subsidy, onShowMine }) {
   const { regionCode, regionName, status, remaining, updatedAt } = region;
   const isMine = regionCode === subsidy.myRegionCode;
   const watched = subsidy.isWatched(regionCode);
-  const isOpen = status === 'open' || status === 'reallocated';
+  const isOpen = takesApplications(region);
   const shutColor = status ? colors.error : colors.onSurfaceVariant;
   return (
     <View style={styles.block}>
@@ -49,6 +51,7 @@ export function RegionSummary({ region, subsidy, onShowMine }) {
         />
       )}
       {watched && <NotificationsOffNotice />}
+      {watched && <NotSubscribedNotice />}
       {!isMine && (
         <View style={styles.actions}>
           <ActionButton

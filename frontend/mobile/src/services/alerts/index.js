@@ -1,25 +1,14 @@
 import { createAction } from '@reduxjs/toolkit';
 import { onNotificationTap } from '@/device/notifications';
 import { alertsReceived } from '@/store/slices/alertsSlice';
-import { inboxQuery, recallsQuery, subsidiesQuery } from '../announcements';
 import { syncWithRetry } from '../sync';
 import { ALERTS_TOPIC, pushChannel } from '../pushChannel';
 import { refreshQueries } from '../queries';
-import { stationQuery, stationsByIdQuery } from '../stations';
-import { openAlert } from './opening';
+import { openAlert } from './history';
+import { presentationOf } from './presentation';
 import { catchUp, recordAlert } from './receiving';
 
-export { openAlert, recordAlert };
-
-const STATION_QUERIES = [stationQuery, stationsByIdQuery];
-const OUTDATED_BY = {
-  priceChange: STATION_QUERIES,
-  targetPrice: STATION_QUERIES,
-  freeSlot: STATION_QUERIES,
-  subsidy: [subsidiesQuery],
-  recall: [recallsQuery],
-  inbox: [inboxQuery],
-};
+export { recordAlert };
 
 const alertsMayWait = createAction('alerts/mayWait');
 
@@ -30,11 +19,11 @@ export const alerts = {
     listen({
       actionCreator: alertsReceived,
       effect({ payload }) {
-        const outdated = payload.alerts.flatMap(
-          ({ type }) => OUTDATED_BY[type] ?? [],
+        const changed = payload.alerts.flatMap(
+          alert => presentationOf(alert).changes,
         );
-        if (outdated.length > 0)
-          dispatch(refreshQueries(...outdated.map(({ name }) => name)));
+        if (changed.length > 0)
+          dispatch(refreshQueries(...changed.map(({ name }) => name)));
       },
     });
 

@@ -3,21 +3,31 @@ import { ENDPOINTS } from '@/api/endpoints';
 import { showNotification } from '@/device/notifications';
 import { saveState } from '@/store/persistence';
 import { alertsReceived, eventKey } from '@/store/slices/alertsSlice';
-import { ALERT_ICONS, describeAlert } from './wording';
+import { describeAlert } from './presentation';
 import { serialized } from '../sync';
 
 const FROM_THE_START = '0';
 
-const isWorthNotifying = ({ type, data, stillTrue }, { muted }) =>
-  stillTrue && !data.underTarget && !muted.includes(type);
+/** The type under which an alert is notified, if any. With targets off, a drop is a price change. */
+function typeToNotify({ type, data, stillTrue, isBacklog }, { muted }) {
+  if (!stillTrue || isBacklog) return null;
+  const wantsTargets = !muted.includes('targetPrice');
+  if (data.underTarget && wantsTargets) return null;
+  const isPlainMove =
+    type === 'targetPrice' && !wantsTargets && data.fromWon !== data.toWon;
+  const shown = isPlainMove ? 'priceChange' : type;
+  return muted.includes(shown) ? null : shown;
+}
 
-function notify(alert, mode) {
+function notify(alert, mode, state) {
   const { id, type, targetId } = alert;
+  const { title, body } = describeAlert(alert, state);
   // One that the system refuses still reaches the history.
   return showNotification({
     id,
     mode,
-    ...describeAlert(alert),
+    title,
+    body,
     data: { id, type, targetId },
   }).catch(() => {});
 }
@@ -33,10 +43,12 @@ const receive = (alerts, position) => async (dispatch, getState) => {
   } = getState();
   const fresh = alerts.filter(alert => !seen.includes(eventKey(alert)));
 
-  const news = fresh.filter(alert => isWorthNotifying(alert, alertPrefs));
+  const news = fresh
+    .map(alert => ({ ...alert, type: typeToNotify(alert, alertPrefs) }))
+    .filter(({ type }) => type);
   // A batch makes one sound, not one for each alert.
   for (const [index, alert] of news.entries())
-    await notify(alert, index === 0 ? alertPrefs.mode : 'silent');
+    await notify(alert, index === 0 ? alertPrefs.mode : 'silent', getState());
   dispatch(
     alertsReceived({
       alerts: fresh,
@@ -56,8 +68,7 @@ async function readAlertsAfter(start) {
   let page = { cursor: start };
   do {
     page = await request(ENDPOINTS.alerts, { params: { after: page.cursor } });
-    // A newer backend may send a type that this app cannot word.
-    alerts.push(...page.alerts.filter(({ type }) => type in ALERT_ICONS));
+    alerts.push(...page.alerts);
   } while (page.more);
   return { alerts, cursor: page.cursor };
 }
@@ -69,7 +80,7 @@ async function readAlertsAfter(start) {
 const asBacklog = (alerts, user) =>
   alerts
     .filter(({ type }) => type !== 'inbox')
-    .map(alert => (user.email ? { ...alert, stillTrue: false } : alert));
+    .map(alert => ({ ...alert, isBacklog: Boolean(user.email) }));
 
 /** Reads and handles every alert since this account's cursor. */
 export const catchUp = serialized('catchingUp', async (dispatch, getState) => {

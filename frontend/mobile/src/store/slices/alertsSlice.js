@@ -1,12 +1,19 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { ALERT_TYPES, MAX_ALERT_HISTORY } from '#rules';
 import { sessionStarted, signedOut } from './sessionSlice';
 
-const MAX_HISTORY = 200;
 const MAX_SEEN = 500;
 
 /** One event has the same key under every account, though each account's alert has its own id. */
-export const eventKey = ({ id, type, targetId, createdAt }) =>
-  createdAt ? `${type} ${targetId} ${createdAt}` : id;
+export function eventKey({ id, type, targetId, createdAt, data }) {
+  if (!createdAt) return id;
+  // A recall alerts once for each car.
+  const car = data.year ? ` ${data.modelName} ${data.year}` : '';
+  return `${type} ${targetId} ${createdAt}${car}`;
+}
+
+const isKept = ({ type, read }, index) =>
+  index < MAX_ALERT_HISTORY || (!read && ALERT_TYPES[type]?.keptUntilRead);
 
 export const alertsSlice = createSlice({
   name: 'alerts',
@@ -19,35 +26,45 @@ export const alertsSlice = createSlice({
     cursors: {},
     // The subscriptions that the backend holds for this session, as JSON.
     subscribed: null,
+    // Why the backend refused the latest, if it did.
+    refusal: null,
   },
   reducers: {
     /** `alerts` come oldest first. The cursor moves in the same write, so neither is saved alone. */
     alertsReceived(state, { payload: { alerts, receivedAt, userId, cursor } }) {
       if (userId) state.cursors[userId] = cursor;
       if (alerts.length === 0) return;
-      const items = alerts.map(({ id, type, targetId, data, createdAt }) => ({
-        id,
-        type,
-        targetId,
-        data,
-        receivedAt: createdAt ?? receivedAt,
-        read: false,
-      }));
-      state.history = [...items.reverse(), ...state.history].slice(
-        0,
-        MAX_HISTORY,
+      const items = alerts.map(
+        ({ id, type, targetId, data, createdAt, stillTrue }) => ({
+          id,
+          type,
+          targetId,
+          data,
+          receivedAt: createdAt ?? receivedAt,
+          read: false,
+          outdated: !stillTrue,
+        }),
       );
+      state.history = [...items.reverse(), ...state.history].filter(isKept);
       state.seen = [...state.seen, ...alerts.map(eventKey)].slice(-MAX_SEEN);
     },
     alertRead({ history }, { payload: id }) {
       const item = history.find(each => each.id === id);
       if (item) item.read = true;
     },
+    alertsOutdated({ history }, { payload: ids }) {
+      for (const item of history)
+        if (ids.includes(item.id)) item.outdated = true;
+    },
     allAlertsRead({ history }) {
       for (const item of history) item.read = true;
     },
     subscriptionsSent(state, { payload }) {
       state.subscribed = payload;
+      if (payload) state.refusal = null;
+    },
+    subscriptionsRefused(state, { payload: message }) {
+      state.refusal = message;
     },
   },
   extraReducers: builder =>
@@ -65,6 +82,12 @@ export const alertsSlice = createSlice({
   },
 });
 
-export const { alertsReceived, alertRead, allAlertsRead, subscriptionsSent } =
-  alertsSlice.actions;
+export const {
+  alertsReceived,
+  alertRead,
+  alertsOutdated,
+  allAlertsRead,
+  subscriptionsRefused,
+  subscriptionsSent,
+} = alertsSlice.actions;
 export const { selectAlertHistory, selectUnreadCount } = alertsSlice.selectors;
