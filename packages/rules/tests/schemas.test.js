@@ -1,4 +1,10 @@
-import { describeProblem, planRequestSchema, vehicleSchema } from '#rules';
+import {
+  describeProblem,
+  parseTypedNumber,
+  textField,
+  planRequestSchema,
+  vehicleSchema,
+} from '#rules';
 
 const CAR = { powertrain: 'ICE', fuelType: 'gasoline', tankL: 50, kmPerL: 12 };
 const TRIP = {
@@ -83,4 +89,15 @@ test("a vehicle keeps its own powertrain's figures only, read from typed text", 
     year: 2021,
     kmPerL: 12.5,
   });
+});
+
+test('no pattern sees more of a text than its limit allows', () => {
+  const seen = [];
+  const field = textField(5).test(text => seen.push(text) > 0);
+  expect(field.validateSync('  short  ')).toBe('short');
+  expect(() =>
+    field.validateSync('x'.repeat(200_000), { abortEarly: false }),
+  ).toThrow();
+  expect(seen).toEqual(['short', 'xxxxxx']);
+  expect(parseTypedNumber('0'.repeat(200_000))).toBeNaN();
 });

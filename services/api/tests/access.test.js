@@ -1,6 +1,7 @@
 import { PassThrough } from 'node:stream';
 import { Router } from 'express';
 import jwt from 'jsonwebtoken';
+import { sql } from 'kysely';
 import { oneAtATime } from '#api/platform/http/limits.js';
 import { httpClient } from './support/httpClient.js';
 import { setUpApi } from './support/describedApi.js';
@@ -24,9 +25,13 @@ const OPEN_TO_ALL = [
 
 let logged = '';
 const logStream = new PassThrough().on('data', line => (logged += line));
-const faultyRoute = Router().get('/faulty', ({ query }) => {
-  throw new Error(`No road near ${query.lat},${query.lng}`);
-});
+const faultyRoute = Router()
+  .get('/faulty', ({ query }) => {
+    throw new Error(`No road near ${query.lat},${query.lng}`);
+  })
+  .get('/disk-full', () =>
+    sql`DO $$ BEGIN RAISE disk_full; END $$`.execute(api.service.db),
+  );
 
 const api = setUpApi({
   settings: { logLevel: 'debug', logStream, callsPerMinute: CALLS_PER_MINUTE },
@@ -151,9 +156,10 @@ describe('limits', () => {
   });
 
   test('calls past what can wait their turn are refused at once, and later ones are served', async () => {
-    const inTurn = oneAtATime(2);
+    const inTurn = oneAtATime(1);
     const ask = () =>
-      new Promise(resolve => inTurn({}, {}, () => resolve('served'))).catch(
+      inTurn({}, {}, () => {}).then(
+        () => 'served',
         ({ status }) => status,
       );
     expect(await Promise.all([ask(), ask(), ask()])).toEqual([
@@ -180,6 +186,16 @@ describe('limits', () => {
       `{"favorites":${'['.repeat(50_000)}${']'.repeat(50_000)}}`,
       400,
     ],
+    [
+      'deeply nested where a text belongs',
+      `{"favorites":[],"editId":${'['.repeat(50_000)}${']'.repeat(50_000)}}`,
+      400,
+    ],
+    [
+      'deeply nested where a flag belongs',
+      `{"favorites":[{"notifyFreeSlot":${'['.repeat(50_000)}${']'.repeat(50_000)}}]}`,
+      400,
+    ],
     ['a long list', JSON.stringify({ favorites: Array(50_000).fill({}) }), 400],
     [
       'full of inherited names',
@@ -191,6 +207,14 @@ describe('limits', () => {
       status,
     );
   });
+});
+
+test('a full disk is named to the caller and in the log', async () => {
+  expect(await httpClient(api.url).get('/disk-full')).toMatchObject({
+    status: 503,
+    body: { error: { message: expect.stringContaining('disk is full') } },
+  });
+  await eventually(() => expect(logged).toContain('disk_full'));
 });
 
 test('no position reaches the log or the database', async () => {

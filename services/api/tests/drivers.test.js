@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { sql } from 'kysely';
+import { pruneAccounts } from '#api/features/accounts/pruning.js';
 import { publishInboxItem } from '#api/features/inbox/repository.js';
 import { saveRecalls } from '#api/features/recalls/index.js';
 import {
@@ -132,6 +133,69 @@ describe('accounts', () => {
     expect((await driver.delete(path)).status).toBe(204);
     expect(await tablesHolding(driver.user)).toEqual([]);
     expect((await otherPhone.get('/favorites')).status).toBe(401);
+  });
+});
+
+describe('pruning', () => {
+  const subscribe = driver =>
+    driver.put('/subscriptions', { subsidyRegions: ['1100'], models: [] });
+
+  async function yearsPass() {
+    const { db, sessions } = api.service;
+    await sessions.saveSeen();
+    await sql`UPDATE users SET seen_at = seen_at - interval '2 years'`.execute(
+      db,
+    );
+    await sql`UPDATE revocations SET kept_until = kept_until - interval '2 years'`.execute(
+      db,
+    );
+  }
+
+  test('only an idle guest with no favorite or report is forgotten, and their token stays good', async () => {
+    const drivers = await Promise.all([1, 2, 3, 4, 5].map(() => api.guest()));
+    const [idle, listening, keeping, reporting, member] = drivers;
+    await Promise.all(drivers.map(subscribe));
+    await keeping.put('/favorites', { favorites: [fuel('LPG')] });
+    await reporting.post('/reports', { stationId: 'F1', type: 'closed' });
+    await member.post('/auth/account', account('idle'));
+    await yearsPass();
+    await listening.get('/alerts');
+    await pruneAccounts(api.service);
+
+    expect(await tablesHolding(idle.user)).toEqual([]);
+    for (const { user } of [listening, keeping, reporting, member])
+      expect(await tablesHolding(user)).toContain('subsidy_subscriptions');
+    expect((await subscribe(idle)).status).toBe(200);
+  });
+
+  test("a guest's revocation goes, and an account's sessions stay ended under one", async () => {
+    const isListed = async id =>
+      (
+        await sql`SELECT FROM revocations WHERE id = ${id}`.execute(
+          api.service.db,
+        )
+      ).rows.length > 0;
+    const [guest, lostPhone] = [await api.guest(), await api.guest()];
+    await lostPhone.post('/auth/account', account('careful'));
+    const phone = await api.guest(account('careful'));
+    const { sessionId } = api.service.sessions.check(lostPhone.token);
+    for (const driver of [guest, lostPhone])
+      await driver.delete('/auth/session');
+    await pruneAccounts(api.service);
+    expect(await isListed(guest.user.id)).toBe(true);
+
+    await yearsPass();
+    await pruneAccounts(api.service);
+    expect(await isListed(guest.user.id)).toBe(false);
+    expect((await lostPhone.get('/favorites')).status).toBe(401);
+
+    await phone.delete('/auth/account');
+    await api.guest().then(other => other.delete('/auth/session'));
+    await yearsPass();
+    await pruneAccounts(api.service);
+    expect(await isListed(sessionId)).toBe(false);
+    for (const driver of [phone, lostPhone])
+      expect((await driver.get('/favorites')).status).toBe(401);
   });
 });
 

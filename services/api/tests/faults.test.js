@@ -1,10 +1,12 @@
+import { execFile } from 'node:child_process';
 import { mkdirSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
+import { promisify } from 'node:util';
 import { lockDataDir } from '#api/platform/database/dataDirLock.js';
 import { openStore } from '#api/platform/store.js';
 import { httpClient, signIn } from './support/httpClient.js';
-import { eventually, runCommand } from './support/serverProcess.js';
+import { eventually, EVFUEL, runCommand } from './support/serverProcess.js';
 import { setUpProcesses } from './support/processes.js';
 import { worldOf, writeNorthRoad } from './support/smallWorld.js';
 
@@ -133,6 +135,22 @@ describe('a database that cannot be used', () => {
       1,
       expect.stringMatching(/cannot be opened.*Restore/s),
     ]);
+  });
+
+  test('one that has no room to write is not called damaged, and opens once it has', async () => {
+    const { env, settings } = await fresh({ embedded: true });
+    // A limit on file size stands in for a full disk, which only root can make.
+    const { code, stderr } = await promisify(execFile)(
+      'sh',
+      ['-c', 'ulimit -f 1 && exec "$0" "$1" serve', process.execPath, EVFUEL],
+      { env: { ...process.env, ...env } },
+    ).catch(failure => failure);
+    expect([code, stderr]).toEqual([
+      1,
+      expect.stringMatching(/cannot be written.*too large/),
+    ]);
+    expect(stderr).not.toMatch(/Restore/);
+    await withStore(settings, async () => {});
   });
 
   test('one that crashes while serving ends the process with a message, and does not hang', async () => {

@@ -1,5 +1,6 @@
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { confirmChargers } from '#api/features/chargers/index.js';
 import { saveFees } from '#api/features/fees/index.js';
 import { saveFuelPositions } from '#api/features/fuel/index.js';
@@ -224,6 +225,25 @@ test('past capacity a plan is refused at once, and the service recovers', async 
   });
   await Promise.all(accepted);
   expect((await plan()).status).toBe(200);
+});
+
+test('a guest who floods the planner gets only their own plans refused', async () => {
+  const flooder = { address: '127.0.0.1', userId: 'flooder' };
+  let isOver = false;
+  let refusals = 0;
+  async function flood() {
+    while (!isOver)
+      await api.service.planning.plan(tripNorth(100), flooder).catch(() => {
+        refusals += 1;
+        return nextTurn();
+      });
+  }
+  const floods = Array.from({ length: 2 * WAITING_PER_WORKER }, flood);
+  const replies = await Promise.all(Array.from({ length: 5 }, () => plan()));
+  isOver = true;
+  await Promise.all(floods);
+  expect(refusals).toBeGreaterThan(0);
+  expect(replies.map(({ status }) => status)).toEqual(Array(5).fill(200));
 });
 
 describe('the map backdrop', () => {

@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
+import { sql } from 'kysely';
 import { openStore } from '#api/platform/store.js';
 import { httpClient, signIn } from './support/httpClient.js';
 import { setUpProcesses } from './support/processes.js';
@@ -38,7 +39,7 @@ async function openWorld(settings) {
     { id: 'F1', ...kmNorth(10), prices: { gasoline: 1600 } },
     { id: 'F2', ...kmNorth(20), prices: { gasoline: 1650 } },
   ]);
-  return world;
+  return { ...world, store };
 }
 
 async function watching(url, stationId) {
@@ -97,6 +98,82 @@ describeOnServer('two API processes on one PostgreSQL', () => {
     expect((await client.nextMessage()).topic).toBe('alerts');
     expect(await stop()).toBe('F2');
   });
+
+  /** Resolves once `count` connections wait for a lock. */
+  const waitingForLocks = count =>
+    eventually(async () => {
+      const { rows } =
+        await sql`SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`.execute(
+          world.store.db,
+        );
+      expect(rows.length).toBeGreaterThanOrEqual(count);
+    });
+
+  test('sign-outs that wait for an import leave connections for other calls', async () => {
+    const driver = await watching(one.url, 'F1');
+    const leavers = await Promise.all(
+      Array.from({ length: 12 }, () => signIn(one.url)),
+    );
+    const { signOuts, favorites } = await world.store.changes.commit(
+      async () => {
+        const signOuts = leavers.map(leaver => leaver.delete('/auth/session'));
+        await waitingForLocks(1);
+        await Promise.all(leavers.map(leaver => leaver.get('/fees')));
+        return { signOuts, favorites: await driver.get('/favorites') };
+      },
+    );
+    expect(favorites.status).toBe(200);
+    for (const { status } of await Promise.all(signOuts))
+      expect(status).toBe(204);
+  });
+
+  const REPORT = ['post', '/reports', { stationId: 'F1', type: 'closed' }];
+  const FAVORITE = [
+    'put',
+    '/favorites',
+    { favorites: [{ kind: 'fuel', stationId: 'F2' }] },
+  ];
+  const REGION = [
+    'put',
+    '/subscriptions',
+    { subsidyRegions: ['1100'], models: [] },
+  ];
+
+  test.each([
+    ['/auth/account', 'reports', REPORT],
+    ['/auth/account', 'favorites', FAVORITE],
+    ['/auth/session', 'subsidySubscriptions', REGION],
+  ])(
+    'a write just behind DELETE %s leaves no %s',
+    async (ending, table, [method, path, body]) => {
+      const { db } = world.store;
+      const driver = await signIn(one.url);
+      const { id } = driver.user;
+      await driver.post('/auth/account', {
+        email: `${table}@example.com`,
+        password: 'long enough',
+      });
+      const replies = await db.transaction().execute(async trx => {
+        await sql`SELECT FROM users WHERE id = ${id} FOR UPDATE`.execute(trx);
+        const ended = driver.delete(ending);
+        await waitingForLocks(1);
+        const written = onOther(driver)[method](path, body);
+        await waitingForLocks(2);
+        return [ended, written];
+      });
+      expect(await Promise.all(replies)).toMatchObject([
+        { status: 204 },
+        { status: 401 },
+      ]);
+      expect(
+        await db
+          .selectFrom(table)
+          .selectAll()
+          .where('userId', '=', id)
+          .execute(),
+      ).toEqual([]);
+    },
+  );
 
   test('killing one loses no event', async () => {
     const driver = await watching(one.url, 'F1');

@@ -28,10 +28,14 @@ export const WHOLE_NUMBER = { code: 'wholeNumber' };
 
 const absentIfNull = value => value ?? undefined;
 
+// yup runs every test on a value, so a text is cut just past its limit before any pattern sees it.
 export const textField = max =>
   string()
-    .transform(absentIfNull)
-    .trim()
+    .transform(text =>
+      typeof text === 'string'
+        ? text.trim().slice(0, max + 1)
+        : absentIfNull(text),
+    )
     .typeError(INVALID)
     .max(max, { code: 'tooLong', max })
     // PostgreSQL cannot store a NUL.

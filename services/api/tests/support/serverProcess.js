@@ -3,7 +3,9 @@ import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 
-const EVFUEL = fileURLToPath(new URL('../../bin/evfuel.js', import.meta.url));
+export const EVFUEL = fileURLToPath(
+  new URL('../../bin/evfuel.js', import.meta.url),
+);
 
 /** Runs an evfuel command to its end. */
 export const runCommand = (env, ...args) =>

@@ -1,3 +1,4 @@
+import { DAY_MS } from '#rules';
 import { ApiError } from '../../platform/http/ApiError.js';
 import { signInRequired } from '../../platform/http/guards.js';
 import { hashPassword, passwordMatches } from '../../platform/passwords.js';
@@ -12,13 +13,18 @@ import { revoke } from './sessions.js';
 
 const UNIQUE_VIOLATION = '23505';
 
+/** Long past any call under way. After it, the token is that of a guest with nothing stored. */
+const GUEST_REVOKED_MS = 30 * DAY_MS;
+
+const asUser = (session, write) => async trx => {
+  const user = await claimUser(trx, session);
+  if (!user) throw signInRequired();
+  return write(trx, user);
+};
+
 /** Runs `write(trx, user)` as one transaction on a user's own data. */
-export const writeAsUser = (db, userId, write) =>
-  db.transaction().execute(async trx => {
-    const user = await claimUser(trx, userId);
-    if (!user) throw signInRequired();
-    return write(trx, user);
-  });
+export const writeAsUser = (db, session, write) =>
+  db.transaction().execute(asUser(session, write));
 
 export function startSession(
   { sessions, settings },
@@ -28,9 +34,9 @@ export function startSession(
   return { token, user: { id: userId, email }, sample: settings.sample };
 }
 
-export async function signIn(service, { email, password }) {
+export async function signIn(service, { email, password }, caller) {
   const user = await findUser(service.db, 'email', email);
-  if (!(await passwordMatches(password, user?.passwordHash)))
+  if (!(await passwordMatches(password, user?.passwordHash, caller)))
     throw new ApiError(401, 'wrongCredentials', {
       en: 'The email or password is wrong.',
       ko: '이메일 또는 비밀번호가 올바르지 않습니다.',
@@ -39,17 +45,18 @@ export async function signIn(service, { email, password }) {
 }
 
 /** The guest becomes the account, in the same session. Repeating it after a lost reply is harmless. */
-export async function createAccount(service, session, { email, password }) {
-  const passwordHash = await hashPassword(password);
-  const hadOne = await writeAsUser(
-    service.db,
-    session.userId,
-    async (trx, user) => {
-      if (!user.email)
-        await setCredentials(trx, user.id, { email, passwordHash });
-      return Boolean(user.email);
-    },
-  ).catch(error => {
+export async function createAccount(
+  service,
+  session,
+  { email, password },
+  caller,
+) {
+  const passwordHash = await hashPassword(password, caller);
+  const hadOne = await writeAsUser(service.db, session, async (trx, user) => {
+    if (!user.email)
+      await setCredentials(trx, user.id, { email, passwordHash });
+    return Boolean(user.email);
+  }).catch(error => {
     if (error.code !== UNIQUE_VIOLATION) throw error;
     const wording = {
       en: 'An account with this email exists. Sign in to it.',
@@ -62,7 +69,7 @@ export async function createAccount(service, session, { email, password }) {
     const user = await findUser(service.db, 'id', session.userId);
     const isRepeat =
       user?.email === email &&
-      (await passwordMatches(password, user.passwordHash));
+      (await passwordMatches(password, user.passwordHash, caller));
     if (!isRepeat)
       throw new ApiError(409, 'hasAccount', {
         en: 'You are already signed in to an account.',
@@ -72,19 +79,21 @@ export async function createAccount(service, session, { email, password }) {
   return startSession(service, { ...session, email });
 }
 
-async function erase(trx, userId) {
-  await revoke(trx, { userId });
-  await deleteUser(trx, userId);
+async function erase(trx, { id, email }) {
+  const keptUntil = email ? null : new Date(Date.now() + GUEST_REVOKED_MS);
+  await revoke(trx, id, { id, keptUntil });
+  await deleteUser(trx, id);
 }
 
-export const deleteAccount = ({ changes }, { userId }) =>
-  changes.commit(trx => erase(trx, userId));
+export const deleteAccount = ({ changes }, session) =>
+  changes.commit(asUser(session, erase));
 
 /** A guest who signs out can never return, so their data goes too. */
 export const signOut = ({ changes }, session) =>
-  changes.commit(async trx => {
-    const user = await claimUser(trx, session.userId);
-    if (!user?.email) return erase(trx, session.userId);
-    await deleteSubscriptions(trx, session);
-    await revoke(trx, session);
-  });
+  changes.commit(
+    asUser(session, async (trx, user) => {
+      if (!user.email) return erase(trx, user);
+      await deleteSubscriptions(trx, session);
+      await revoke(trx, user.id, { id: session.sessionId, accountId: user.id });
+    }),
+  );

@@ -1,3 +1,4 @@
+import { pruneAccounts } from './pruning.js';
 import { accountRoutes, signInRoutes } from './routes.js';
 import { openSessions } from './sessions.js';
 
@@ -8,4 +9,5 @@ export const accountsFeature = {
   parts: { sessions: openSessions },
   selfGuardedRoutes: [signInRoutes],
   routes: [accountRoutes],
+  chores: [{ at: '47 * * * *', run: pruneAccounts }],
 };

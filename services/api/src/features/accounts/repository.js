@@ -1,17 +1,30 @@
 import { sql } from 'kysely';
 
-/**
- * Makes a guest's row on their first write, and holds it to the end of the transaction so that a
- * user's writes take turns. Gives undefined for a user who has been deleted.
- */
-export async function claimUser(trx, id) {
+/** Held to the end of the transaction, so that a user's writes and their deletion take turns. */
+const lockUser = (trx, id) =>
+  sql`SELECT pg_advisory_xact_lock(hashtext('users'), hashtext(${id}))`.execute(
+    trx,
+  );
+
+/** Locks a user, and makes a guest's row on their first write. Gives undefined once the session has ended. */
+export async function claimUser(trx, { userId, sessionId }) {
+  // A statement of its own, since the next must see what was committed during the wait.
+  await lockUser(trx, userId);
   const { rows } = await sql`
     INSERT INTO users (id)
-    SELECT ${id}::uuid WHERE NOT EXISTS (SELECT FROM revocations WHERE id = ${id}::uuid)
-    ON CONFLICT (id) DO UPDATE SET created_at = users.created_at
+    SELECT ${userId}::uuid WHERE NOT EXISTS (SELECT FROM revocations WHERE id IN (${userId}, ${sessionId}))
+    ON CONFLICT (id) DO UPDATE SET seen_at = now()
     RETURNING id, email`.execute(trx);
   return rows[0];
 }
+
+/** A row that is locked is being written, which marks it too. */
+export const markSeen = (db, userIds) =>
+  sql`
+    UPDATE users SET seen_at = now()
+    WHERE id IN (SELECT id FROM users WHERE id = ANY (${userIds}::uuid[]) FOR NO KEY UPDATE SKIP LOCKED)`.execute(
+    db,
+  );
 
 export const findUser = (db, column, value) =>
   db

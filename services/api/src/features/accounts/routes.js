@@ -1,6 +1,11 @@
 import { Router } from 'express';
 import { accountSchema, MINUTE_MS } from '#rules';
-import { addressOf, jsonBody, limitCalls } from '../../platform/http/limits.js';
+import {
+  addressOf,
+  callerOf,
+  jsonBody,
+  limitCalls,
+} from '../../platform/http/limits.js';
 import { validated } from '../../platform/http/validated.js';
 import {
   createAccount,
@@ -36,22 +41,28 @@ export const signInRoutes = service =>
       response.json(
         asksForGuest(request)
           ? startSession(service)
-          : await signIn(service, validated(accountSchema, request.body)),
+          : await signIn(
+              service,
+              validated(accountSchema, request.body),
+              callerOf(request),
+            ),
       );
     },
   );
 
 export const accountRoutes = service =>
   Router()
-    .post(
-      '/auth/account',
-      limitPasswordWork(),
-      async ({ session, body }, response) => {
-        response.json(
-          await createAccount(service, session, validated(accountSchema, body)),
-        );
-      },
-    )
+    .post('/auth/account', limitPasswordWork(), async (request, response) => {
+      const credentials = validated(accountSchema, request.body);
+      response.json(
+        await createAccount(
+          service,
+          request.session,
+          credentials,
+          callerOf(request),
+        ),
+      );
+    })
     .delete('/auth/account', async ({ session }, response) => {
       await deleteAccount(service, session);
       response.status(204).end();

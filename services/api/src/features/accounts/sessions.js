@@ -1,19 +1,16 @@
 import { createSecretKey, randomUUID } from 'node:crypto';
 import jwt from 'jsonwebtoken';
 import { recordChange } from '../../platform/changes/recordChange.js';
+import { inBatches } from '../../platform/database/bulk.js';
+import { markSeen } from './repository.js';
 import { replaceSecret, sharedSecret } from './secrets.js';
 
 const SECRET = 'driverSessions';
 
-/** Ends one of a user's sessions, or with no `sessionId` all of them. */
-export async function revoke(trx, { userId, sessionId }) {
-  const id = sessionId ?? userId;
-  await trx
-    .insertInto('revocations')
-    .values({ id })
-    .onConflict(conflict => conflict.doNothing())
-    .execute();
-  await recordChange(trx, { type: 'revoked', id, userId });
+/** Ends the session, or all the sessions of the user, whose id is `revocation.id`. */
+export async function revoke(trx, userId, revocation) {
+  await trx.insertInto('revocations').values(revocation).execute();
+  await recordChange(trx, { type: 'revoked', id: revocation.id, userId });
 }
 
 /**
@@ -23,6 +20,7 @@ export async function revoke(trx, { userId, sessionId }) {
 export async function openSessions({ db, changes }) {
   let key;
   let revoked;
+  let seen = new Set();
 
   async function load() {
     key = createSecretKey(Buffer.from(await sharedSecret(db, SECRET)));
@@ -46,11 +44,19 @@ export async function openSessions({ db, changes }) {
     check(token) {
       try {
         const { sub, jti } = jwt.verify(token, key, { algorithms: ['HS256'] });
-        const isRevoked = revoked.has(sub) || revoked.has(jti);
-        return isRevoked ? null : { userId: sub, sessionId: jti };
+        if (revoked.has(sub) || revoked.has(jti)) return null;
+        seen.add(sub);
+        return { userId: sub, sessionId: jti };
       } catch {
         return null;
       }
+    },
+
+    /** Stores who has called this process since the last time. */
+    async saveSeen() {
+      const userIds = [...seen];
+      seen = new Set();
+      for (const batch of inBatches(userIds)) await markSeen(db, batch);
     },
 
     revokeAll: () =>

@@ -33,7 +33,7 @@ export const alertRoutes = service =>
   Router()
     .put('/subscriptions', async ({ session, body }, response) => {
       const wanted = validated(subscriptionsSchema, body);
-      await writeAsUser(service.db, session.userId, trx =>
+      await writeAsUser(service.db, session, trx =>
         replaceSubscriptions(trx, session, wanted),
       );
       response.json(wanted);

@@ -39,8 +39,8 @@ const refusal = (status, code, wording) =>
  * Applies an edit once, all or nothing, and gives the whole list. It removes `removed`, then adds or
  * replaces by station the favorites of `toSave(kept)`, where `kept` holds the present ones by station.
  */
-const editFavorites = ({ db, mirror }, userId, { editId, removed, toSave }) =>
-  writeAsUser(db, userId, async trx => {
+const editFavorites = ({ db, mirror }, session, { editId, removed, toSave }) =>
+  writeAsUser(db, session, async (trx, { id: userId }) => {
     const before = await readFavorites(trx, userId);
     if (editId && !(await isNewEdit(trx, userId, editId))) return before;
 
@@ -71,8 +71,8 @@ const editFavorites = ({ db, mirror }, userId, { editId, removed, toSave }) =>
     });
   });
 
-export const replaceFavorites = (service, userId, { favorites, ...edit }) =>
-  editFavorites(service, userId, { ...edit, toSave: () => favorites });
+export const replaceFavorites = (service, session, { favorites, ...edit }) =>
+  editFavorites(service, session, { ...edit, toSave: () => favorites });
 
 /** A target is a price of one fuel, so the two are taken together. */
 function withBlanksFilled(kept, defaults) {
@@ -93,10 +93,10 @@ function withBlanksFilled(kept, defaults) {
  */
 export const changeFavorite = (
   service,
-  userId,
+  session,
   { editId, defaults, changes },
 ) =>
-  editFavorites(service, userId, {
+  editFavorites(service, session, {
     editId,
     toSave(kept) {
       const present = kept.get(defaults.stationId);

@@ -37,9 +37,9 @@ function readChange(body) {
 export function favoriteRoutes(service) {
   const editing =
     (apply, readEdit) =>
-    async ({ session: { userId }, body }, response) => {
-      const favorites = await apply(service, userId, readEdit(body));
-      await service.priceTargets.alertIfMet(userId);
+    async ({ session, body }, response) => {
+      const favorites = await apply(service, session, readEdit(body));
+      await service.priceTargets.alertIfMet(session.userId);
       response.json({ favorites });
     };
   return Router()

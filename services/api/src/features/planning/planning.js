@@ -94,18 +94,26 @@ export async function openPlanning({ settings, log, mirror, changes }) {
     whyNotReady: () => (graph ? undefined : graphProblem),
 
     /** The reply of POST /routes/plan, for a request that has passed `planRequestSchema`. */
-    async plan(request) {
-      const plan = await pool.call('plan', {
-        shared: sharedWhenReady(),
-        request,
-        now: Date.now(),
-      });
+    async plan(request, caller) {
+      const plan = await pool.call(
+        'plan',
+        {
+          shared: sharedWhenReady(),
+          request,
+          now: Date.now(),
+        },
+        caller,
+      );
       return { id: randomUUID(), sample: settings.sample, ...plan };
     },
 
     /** The roads in `{ west, south, east, north }`, as GeoJSON text. */
-    async roadsJson(box) {
-      return pool.call('backdrop', { roads: sharedWhenReady().roads, box });
+    async roadsJson(box, caller) {
+      return pool.call(
+        'backdrop',
+        { roads: sharedWhenReady().roads, box },
+        caller,
+      );
     },
 
     async close() {

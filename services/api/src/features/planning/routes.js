@@ -1,5 +1,6 @@
 import { Router } from 'express';
 import { groupField, planRequestSchema, requiredNumberField } from '#rules';
+import { callerOf } from '../../platform/http/limits.js';
 import { validated } from '../../platform/http/validated.js';
 
 const LATITUDE = { min: -90, max: 90 };
@@ -21,14 +22,17 @@ const boxQuery = groupField({
 
 export const planningRoutes = service =>
   Router()
-    .post('/routes/plan', async ({ body }, response) => {
+    .post('/routes/plan', async (request, response) => {
       response.json(
-        await service.planning.plan(validated(planRequestSchema, body)),
+        await service.planning.plan(
+          validated(planRequestSchema, request.body),
+          callerOf(request),
+        ),
       );
     })
-    .get('/map/backdrop', async ({ query }, response) => {
-      const box = validated(boxQuery, { ...query });
-      const roads = await service.planning.roadsJson(box);
+    .get('/map/backdrop', async (request, response) => {
+      const box = validated(boxQuery, { ...request.query });
+      const roads = await service.planning.roadsJson(box, callerOf(request));
       const places = JSON.stringify(await service.places.inBox(box));
       response.type('json').send(`{"roads":${roads},"places":${places}}`);
     });

@@ -1,4 +1,5 @@
 import { Piscina } from 'piscina';
+import { createFairQueue } from '../../platform/fairQueue.js';
 import { ApiError } from '../../platform/http/ApiError.js';
 
 /** About half a second of work: a driver who would wait longer is better told to try again. */
@@ -23,7 +24,11 @@ const BUSY = new ApiError(
 /** The threads that run worker.js. They start with the first task, and one that dies is replaced. */
 export function createWorkerPool(size, log) {
   let piscina;
-  let calls = 0;
+  const inTurn = createFairQueue({
+    concurrency: size,
+    maxWaiting: size * WAITING_PER_WORKER,
+    refusal: BUSY,
+  });
 
   function start() {
     piscina = new Piscina({
@@ -52,23 +57,19 @@ export function createWorkerPool(size, log) {
     }
   }
 
+  async function runUnlessHung(name, task) {
+    const hung = new AbortController();
+    const timer = setTimeout(() => hung.abort(), CALL_TIMEOUT_MS);
+    return run(name, task, hung.signal).finally(() => clearTimeout(timer));
+  }
+
   return {
     size,
     run,
 
-    /** Runs a driver's task, or refuses it at once when too many are waiting. */
-    async call(name, task) {
-      if (calls >= size * (1 + WAITING_PER_WORKER)) throw BUSY;
-      calls += 1;
-      const hung = new AbortController();
-      const timer = setTimeout(() => hung.abort(), CALL_TIMEOUT_MS);
-      try {
-        return await run(name, task, hung.signal);
-      } finally {
-        clearTimeout(timer);
-        calls -= 1;
-      }
-    },
+    /** Runs a driver's task in its fair turn, or refuses it when too many are waiting. */
+    call: (name, task, caller) =>
+      inTurn(() => runUnlessHung(name, task), caller),
 
     close: () => piscina?.destroy(),
   };

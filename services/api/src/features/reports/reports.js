@@ -14,7 +14,7 @@ export const isFiled = async ({ db }, userId, { id }) =>
   );
 
 /** Keeps a report once, however often its id is sent. Gives that id. */
-export async function fileReport({ db, mirror }, userId, report) {
+export async function fileReport({ db, mirror }, session, report) {
   const { id = randomUUID(), stationId, type, text = '', appVersion } = report;
   stationOr404(mirror.station(stationId));
   // A phone's clock can be wrong, but a report cannot have been written after it arrived.
@@ -22,11 +22,11 @@ export async function fileReport({ db, mirror }, userId, report) {
     Date.now(),
     Date.parse(report.createdAt) || Infinity,
   );
-  await writeAsUser(db, userId, trx =>
+  await writeAsUser(db, session, trx =>
     trx
       .insertInto('reports')
       .values({
-        userId,
+        userId: session.userId,
         clientId: id,
         stationId,
         type,

@@ -17,11 +17,7 @@ export const reportRoutes = service =>
     },
     limitEachDriver(service.settings, { limit: 100, windowMs: HOUR_MS }),
     async ({ session }, response) => {
-      const id = await fileReport(
-        service,
-        session.userId,
-        response.locals.report,
-      );
+      const id = await fileReport(service, session, response.locals.report);
       response.status(201).json({ id });
     },
   );

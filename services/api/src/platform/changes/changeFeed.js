@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { createFairQueue } from '../fairQueue.js';
 import { takeWriteLock } from './recordChange.js';
 
 const PAGE = 20;
@@ -8,6 +9,9 @@ const POLL_MS = 2000;
 
 /** A subscriber that keeps failing while the database answers must not hold back all later changes. */
 const MAX_ATTEMPTS = 3;
+
+/** An import holds the write lock for long. Past this many, writers are refused rather than kept in memory. */
+const MAX_WAITING_WRITERS = 2500;
 
 const RELOAD_EVERYTHING = [
   'sessions',
@@ -33,6 +37,10 @@ export async function openChangeFeed(db, log) {
   let readUpTo = await lastChangeId(db);
   const deliveries = [];
   const reading = new Mutex();
+  const writing = createFairQueue({
+    concurrency: 1,
+    maxWaiting: MAX_WAITING_WRITERS,
+  });
   let queued = null;
   let poll = null;
 
@@ -103,13 +111,16 @@ export async function openChangeFeed(db, log) {
 
     /**
      * Runs `write(trx)` as one transaction and resolves once its changes are applied here. Writers
-     * take the write lock before they touch a row, so they cannot deadlock.
+     * take the write lock before they touch a row, so they cannot deadlock. They queue for it here, so
+     * that only one of them holds a connection.
      */
     async commit(write) {
-      const result = await db.transaction().execute(async trx => {
-        await takeWriteLock(trx);
-        return write(trx);
-      });
+      const result = await writing(() =>
+        db.transaction().execute(async trx => {
+          await takeWriteLock(trx);
+          return write(trx);
+        }),
+      );
       await wake();
       return result;
     },

@@ -2,6 +2,7 @@ import path from 'node:path';
 import { Worker } from 'node:worker_threads';
 import { Mutex } from 'async-mutex';
 import { lockDataDir } from './dataDirLock.js';
+import { whyNotWritable } from './whyNotWritable.js';
 
 /** A long import holds the connection. Past this many, callers are refused rather than kept in memory. */
 const MAX_WAITING = 2500;
@@ -24,7 +25,11 @@ async function startWorker(workerData, onNotify) {
 
   worker.on('message', ({ notified, crashed, result, failure }) => {
     // Left uncaught, this ends the process. The next start recovers from the write-ahead log.
-    if (crashed) throw new Error(`The embedded database crashed: ${crashed}.`);
+    if (crashed) {
+      const reason =
+        whyNotWritable(path.dirname(workerData.directory)) ?? crashed;
+      throw new Error(`The embedded database crashed: ${reason}`);
+    }
     if (notified) onNotify();
     else if (failure)
       pending.reject(Object.assign(new Error(failure.message), failure));
@@ -54,9 +59,11 @@ export async function openEmbeddedPool({ dataDir }, { channel, onNotify }) {
   const directory = clusterIn(dataDir);
   const worker = await startWorker({ directory, channel }, onNotify).catch(
     cause => {
+      const reason = whyNotWritable(dataDir);
       unlock();
       throw new Error(
-        `The database in ${directory} cannot be opened (${cause.message}). Restore it from a backup.`,
+        reason ??
+          `The database in ${directory} cannot be opened (${cause.message}). Restore it from a backup.`,
         { cause },
       );
     },

@@ -4,6 +4,19 @@ import { ApiError } from './ApiError.js';
 const DATABASE_DOWN_CODE = /^(ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|08|57P|53300)/;
 const DATABASE_DOWN_TEXT = /Connection terminated|not queryable|to connect$/;
 
+// PostgreSQL's disk_full, and the file system's own.
+const DISK_FULL_CODE = /^(53100|ENOSPC|EDQUOT)$/;
+
+const DISK_FULL = new ApiError(
+  503,
+  'databaseUnavailable',
+  {
+    en: "The server's disk is full, so nothing was saved.",
+    ko: '서버의 디스크가 가득 차 저장하지 못했습니다.',
+  },
+  { retryAfterS: 60 },
+);
+
 export const languageOf = request =>
   request.acceptsLanguages('en', 'ko') || 'en';
 
@@ -27,6 +40,7 @@ function asRefusal(error) {
       en: 'The request cannot be read. A body must be a JSON object in UTF-8.',
       ko: '요청을 읽을 수 없습니다. 본문은 UTF-8 JSON 객체여야 합니다.',
     });
+  if (DISK_FULL_CODE.test(error.code)) return DISK_FULL;
   if (
     DATABASE_DOWN_CODE.test(error.code) ||
     DATABASE_DOWN_TEXT.test(error.message)
@@ -53,7 +67,7 @@ const withoutPositions = text => text.replace(/\b\d{1,3}\.\d{2,}\b/g, '#');
 
 export const errorHandler = log => (error, request, response, _next) => {
   const refusal = asRefusal(error);
-  if (!refusal)
+  if (!refusal || refusal === DISK_FULL)
     log.error('A call failed', {
       call: `${request.method} ${request.route?.path}`,
       stack: withoutPositions(String(error.stack ?? error)),

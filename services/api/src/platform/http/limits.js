@@ -1,6 +1,11 @@
+import {
+  setImmediate as nextTurn,
+  setTimeout as sleep,
+} from 'node:timers/promises';
 import express from 'express';
 import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
 import { MINUTE_MS } from '#rules';
+import { createFairQueue } from '../fairQueue.js';
 import { ApiError } from './ApiError.js';
 
 /** Thousands of phones can share one carrier address, so an address gets this many users' allowance. */
@@ -9,6 +14,12 @@ const USERS_PER_ADDRESS = 50;
 export const jsonBody = express.json({ limit: '256kb' });
 
 export const addressOf = request => ipKeyGenerator(request.ip ?? '');
+
+/** Who a call is from, for a fair queue. */
+export const callerOf = request => ({
+  address: addressOf(request),
+  userId: request.session?.userId,
+});
 
 /** Answers 429 past `limit` calls in a window, counted by `keyGenerator(request)` in this process. */
 export const limitCalls = options =>
@@ -41,42 +52,22 @@ export const limitEachDriver = ({ callsPerMinute }, options) =>
     ...options,
   });
 
-const BUSY = new ApiError(
-  503,
-  'busy',
-  {
-    en: 'The server is busy. Try again shortly.',
-    ko: '서버가 혼잡합니다. 잠시 후 다시 시도하세요.',
-  },
-  { retryAfterS: 1 },
-);
-
 /** The share of a call's time that is then left to others. */
 const REST_SHARE = 0.5;
 
 /**
- * For calls that compute on the event loop. They run one at a time, and past `maxWaiting` are refused
- * at once. A rest follows each, because a turn of the loop accepts only one connection and moves the
- * embedded database on by one statement, so back-to-back calls would starve both.
+ * For calls that compute on the event loop. They run one at a time, from a fair queue. A rest follows
+ * each, because a turn of the loop accepts only one connection and moves the embedded database on by
+ * one statement, so back-to-back calls would starve both.
  */
 export function oneAtATime(maxWaiting) {
-  const waiting = [];
-  let isBusy = false;
-
-  function admit() {
-    isBusy = waiting.length > 0;
-    if (!isBusy) return;
-    const start = performance.now();
-    waiting.shift()();
-    const restMs = (performance.now() - start) * REST_SHARE;
-    if (restMs < 1) setImmediate(admit);
-    else setTimeout(admit, restMs);
-  }
-
-  return (_request, _response, next) => {
-    if (waiting.length >= maxWaiting) throw BUSY;
-    waiting.push(next);
-    if (!isBusy) setImmediate(admit);
-    isBusy = true;
-  };
+  const inTurn = createFairQueue({ concurrency: 1, maxWaiting });
+  return (request, _response, next) =>
+    inTurn(async () => {
+      await nextTurn();
+      const start = performance.now();
+      next();
+      const restMs = (performance.now() - start) * REST_SHARE;
+      if (restMs >= 1) await sleep(restMs);
+    }, callerOf(request));
 }

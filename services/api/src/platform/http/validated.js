@@ -2,6 +2,15 @@ import { ValidationError } from 'yup';
 import { describeProblem } from '#rules';
 import { ApiError } from './ApiError.js';
 
+/** Deeper than any schema goes. yup turns a wrong value into text by recursion. */
+const MAX_DEPTH = 8;
+
+const isDeeperThan = (depth, value) =>
+  typeof value === 'object' &&
+  value !== null &&
+  (depth === 0 ||
+    Object.values(value).some(item => isDeeperThan(depth - 1, item)));
+
 function invalidInput(field, problem) {
   const word = language =>
     `${field ?? 'body'}: ${describeProblem(problem, language)}`;
@@ -11,6 +20,7 @@ function invalidInput(field, problem) {
 
 /** `input` cast by a yup schema, less unknown keys; or a 400 that names the field and its range. */
 export function validated(schema, input) {
+  if (isDeeperThan(MAX_DEPTH, input)) throw invalidInput();
   try {
     return schema.validateSync(input ?? {}, { stripUnknown: true });
   } catch (error) {
