@@ -4,6 +4,7 @@ import {
   waitFor,
   within,
 } from '@testing-library/react-native';
+import { vehicleRangePct } from '#rules';
 import { formatWon } from '@/utils/format';
 import { fill, press } from './support/gestures';
 import { EV, PHEV, setUpApp } from './support/harness';
@@ -117,9 +118,10 @@ describe('the form', () => {
     expect((await submitTrip(app)).levelPct).toBe(20);
   });
 
-  test('sends Fast by default, and the card, filters and time limit that are set', async () => {
+  test('sends Fast by default, and the car’s own figures, card, filters and time limit', async () => {
+    const vehicle = { ...EV, maxDcKw: 180, isLightCar: true, coldRangePct: 94 };
     await app.launch({
-      vehicles: [EV],
+      vehicles: [vehicle],
       settings: { card: { type: 'ministry' } },
     });
     await fillTrip({ level: 40 });
@@ -131,6 +133,8 @@ describe('the form', () => {
     const [option] = (await submitTrip(app)).options;
     expect(resultOf(app).request).toMatchObject({
       card: { type: 'ministry' },
+      vehicle: { maxDcKw: 180, isLightCar: true },
+      rangePct: vehicleRangePct(vehicle, Date.now()),
       maxAddedMin: 5,
       filters: { speed: 'fast', highway: true },
     });

@@ -70,7 +70,7 @@ export function PlanView({ planning, option, onChoose }) {
             {difference}
           </Text>
         )}
-        {noticesFor(t, plan, option).map(notice => (
+        {noticesFor(t, plan, option, request.card).map(notice => (
           <Notice key={notice.text} {...notice} />
         ))}
       </View>

@@ -14,7 +14,7 @@ const concerns = (note, { kind }) =>
     : (note.kinds?.includes(kind) ?? true);
 
 /** What a driver should know before starting an option, the gravest first, as `{ icon, text }`. */
-export function noticesFor(t, plan, option) {
+export function noticesFor(t, plan, option, card) {
   const { gap, hybrid, stop } = option;
   const own = (code, icon, values) => ({
     icon,
@@ -47,7 +47,10 @@ export function noticesFor(t, plan, option) {
       hybrid.better === 'charge' &&
       option.stopKind === 'fuel' &&
       own('fuelRequired', 'gas-station'),
-    option.costWon === null && own('priceUnknown', 'help-circle-outline'),
+    option.costWon === null &&
+      (card
+        ? { icon: 'credit-card-off-outline', text: t('fees.mayNotWork') }
+        : own('priceUnknown', 'help-circle-outline')),
     option.hoursUnknown &&
       own(option.stopKind === 'fuel' ? 'night' : hours, 'clock-alert-outline', {
         hours: stop.hoursText,

@@ -3,6 +3,7 @@ import {
   plugsIn,
   usesFuel,
   vehicleFiguresSchema,
+  vehicleRangePct,
 } from '#rules';
 import { isSet } from '@/utils/isSet';
 
@@ -36,6 +37,7 @@ export const planRequest = ({ vehicle, origin, draft, levels, card }) => ({
   destination: draft.destination,
   ...levels,
   vehicle: vehicleFiguresSchema.cast(vehicle, { stripUnknown: true }),
+  rangePct: vehicleRangePct(vehicle, Date.now()),
   card: (plugsIn(vehicle) && card) || undefined,
   ...requestLimits(vehicle, draft),
 });
