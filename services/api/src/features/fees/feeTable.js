@@ -38,7 +38,7 @@ export function feeTable({ fees: { rates, issuers }, charge }) {
   const cards = [
     ...rates.flatMap(({ issuer }) => (issuer ? [[issuer, issuer]] : [])),
     ...issuers.map(({ id, name }) => [id, name]),
-    ...operators,
+    ...charge.operatorNames,
   ];
   return {
     rates: rates.filter(({ issuer }) => !issuer),
