@@ -42,11 +42,13 @@ export const en = {
     body_other: '{{count}} chargers are available.',
   },
   guidance: {
-    label: 'My charger fills up on the way',
+    label: 'My charger is full or out of reach',
     title: 'No free charger at {{stationName}}',
-    body_one: 'Tap to see 1 alternative.',
-    body_other: 'Tap to see {{count}} alternatives.',
-    body_none: 'Tap to look for another charger.',
+    title_outOfReach: '{{stationName}} is out of reach',
+    body: '{{advice}}',
+    alternatives_one: 'Tap to see 1 alternative.',
+    alternatives_other: 'Tap to see {{count}} alternatives.',
+    noAlternatives: 'Tap to look for another charger.',
   },
   subsidy: {
     label: 'A closed subsidy region reopens',
@@ -108,10 +110,12 @@ export const ko = {
     body: '충전기 {{count}}대를 쓸 수 있어요.',
   },
   guidance: {
-    label: '가는 중인 충전소 만석',
+    label: '가는 중인 충전소 만석·배터리 부족',
     title: '{{stationName}}에 빈 충전기가 없어요',
-    body: '눌러서 다른 충전소 {{count}}곳을 확인하세요.',
-    body_none: '눌러서 다른 충전소를 찾아보세요.',
+    title_outOfReach: '{{stationName}}까지 갈 배터리가 부족해요',
+    body: '{{advice}}',
+    alternatives: '눌러서 다른 충전소 {{count}}곳을 확인하세요.',
+    noAlternatives: '눌러서 다른 충전소를 찾아보세요.',
   },
   subsidy: {
     label: '마감된 지역 보조금 재개',

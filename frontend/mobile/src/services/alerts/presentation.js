@@ -1,5 +1,5 @@
 import { i18n } from '@/i18n';
-import { selectRunningWatch } from '@/store/slices/watchSlice';
+import { selectTrip } from '@/store/slices/watchSlice';
 import { inboxQuery, recallsQuery, subsidiesQuery } from '../announcements';
 import { stationQuery, stationsByIdQuery } from '../stations';
 import { formatRemaining, priceFacts } from './wording';
@@ -35,13 +35,15 @@ export const PRESENTATION = {
   },
   guidance: {
     icon: 'navigation-variant-outline',
-    facts: ({ alternatives }) => ({
-      count: alternatives,
-      context: alternatives ? undefined : 'none',
+    facts: ({ alternatives, isOutOfReach }) => ({
+      context: isOutOfReach ? 'outOfReach' : undefined,
+      advice: alternatives
+        ? i18n.t('alerts.guidance.alternatives', { count: alternatives })
+        : i18n.t('alerts.guidance.noAlternatives'),
     }),
     // The watch's own standing notification names no station.
     screen: (alert, state) =>
-      !alert.targetId || alert.targetId === selectRunningWatch(state)?.stationId
+      !alert.targetId || alert.targetId === selectTrip(state)?.stationId
         ? ['GuidanceWatch']
         : toStation(alert),
     changes: [],
