@@ -90,19 +90,16 @@ export function VehicleFormScreen({ navigation, route }) {
   }, [existing, navigation, t]);
 
   const submit = form.handleSubmit(async cast => {
-    if (finished.current) return;
-    finished.current = true;
     try {
       await save(vehicleOf(cast));
     } catch {
-      finished.current = false;
       form.setError('root', { message: t('common.saveFailed') });
       return;
     }
+    finished.current = true;
     navigation.popTo('Tabs', { screen: 'Home' });
   });
   function deleteVehicle() {
-    if (finished.current) return;
     finished.current = true;
     remove(existing.id);
     navigation.goBack();
