@@ -1,4 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { carOf } from '@/services/announcements';
+import { cacheReply } from '@/services/replyCache';
+import { recallMarked } from '@/store/slices/recallRecordsSlice';
 import { vehicleDeleted, vehicleSaved } from '@/store/slices/vehiclesSlice';
 import { formatWon } from '@/utils/format';
 import {
@@ -156,6 +159,28 @@ test('a repair does not pass to another model, and comes back if the model was o
   await press('Restore');
   expect(
     await screen.findByRole('button', { name: `${title}: Repaired` }),
+  ).toBeOnTheScreen();
+});
+
+test('a status recorded for a recall that was listed twice stays with the one that is left', async () => {
+  const [recall] = (await app.get('/recalls', { modelCode: MODEL })).recalls;
+  await app.launch({ vehicles: [LISTED_EV] });
+  app.setAirplaneMode(true);
+  app.store.dispatch(
+    recallMarked({
+      vehicleId: LISTED_EV.id,
+      recallId: 'twin',
+      status: 'repaired',
+    }),
+  );
+  await app.store.dispatch((_dispatch, _getState, { db }) =>
+    cacheReply(db, `recalls(${JSON.stringify(carOf(LISTED_EV))})`, {
+      recalls: [{ ...recall, formerIds: ['twin'] }],
+    }),
+  );
+  await openFromMore('Recalls');
+  expect(
+    await screen.findByRole('button', { name: `${recall.title}: Repaired` }),
   ).toBeOnTheScreen();
 });
 

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { setOperatorPassword } from '../../../../services/api/src/features/operator/operators.js';
+import { saveModelSubsidies } from '../../../../services/api/src/features/subsidies/index.js';
 import { startTestService } from '../../../../services/api/tests/support/testService.js';
 import { launchChromium } from '../../../tests/support/chromium.js';
 import { en } from '../../src/i18n/en.js';
@@ -271,6 +272,28 @@ test('a failed call shows its reason and no rows, and can be tried again', async
   await page.unroute('**/operator/subsidies*');
   await button('Try again').click();
   await see('There are no regions yet.');
+});
+
+test('a subsidy region that is Unknown stays so when its units are edited', async () => {
+  const amount = {
+    regionCode: '4150',
+    regionName: '이천시',
+    modelName: '가람 EV',
+    maker: '가람',
+    year: 2026,
+    nationalWon: 1,
+    localWon: 1,
+  };
+  await api.service.changes.commit(trx =>
+    saveModelSubsidies(trx, [amount], { asOf: new Date() }),
+  );
+  await page.reload();
+  await button('Edit', row('이천시')).click();
+  await page.getByRole('dialog').locator('[name=remaining]').fill('12');
+  await submit('Save');
+  expect((await read('/subsidies')).regions).toMatchObject([
+    { status: null, remaining: 12 },
+  ]);
 });
 
 test('on a phone, every link and button is within the screen', async () => {

@@ -1,14 +1,14 @@
 import { i18n } from '@/i18n';
 import { selectTrip } from '@/store/slices/watchSlice';
 import { inboxQuery, recallsQuery, subsidiesQuery } from '../announcements';
-import { stationQuery, stationsByIdQuery } from '../stations';
+import { nearbyQuery, stationQuery, stationsByIdQuery } from '../stations';
 import { formatRemaining, priceFacts } from './wording';
 
 const toStation = ({ targetId }) => ['StationDetail', { stationId: targetId }];
 
 const ABOUT_A_STATION = {
   screen: toStation,
-  changes: [stationQuery, stationsByIdQuery],
+  changes: [nearbyQuery, stationQuery, stationsByIdQuery],
 };
 
 const vehiclesNamedBy = ({ modelName, year } = {}, vehicles) =>
