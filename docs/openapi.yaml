@@ -107,6 +107,43 @@ paths:
                       properties: { distanceKm: { type: number } }
         default: { $ref: '#/components/responses/Error' }
 
+  /stations/fuel/unplaced:
+    get:
+      summary: The stations with no position in the districts near a point. It takes the filters of /stations/fuel
+      parameters:
+        - $ref: '#/components/parameters/lat'
+        - $ref: '#/components/parameters/lng'
+        - $ref: '#/components/parameters/radius'
+        - {
+            name: fuelType,
+            in: query,
+            required: true,
+            schema: { $ref: '#/components/schemas/FuelType' },
+          }
+      responses:
+        '200':
+          description: The nearest district first, and in each the lowest price
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [asOf, districts]
+                properties:
+                  asOf: { $ref: '#/components/schemas/Time' }
+                  districts:
+                    type: array
+                    items:
+                      type: object
+                      required: [district, stations]
+                      properties:
+                        district: { type: string }
+                        stations:
+                          {
+                            type: array,
+                            items: { $ref: '#/components/schemas/FuelStation' },
+                          }
+        default: { $ref: '#/components/responses/Error' }
+
   /stations/charge:
     get:
       summary: Charging stations near a point that have a matching public charger, nearest first
@@ -362,8 +399,11 @@ paths:
 
   /places:
     get:
-      summary: Destination search
-      parameters: [$ref: '#/components/parameters/q']
+      summary: Destination search by name or address. With a position, nearer namesakes come first
+      parameters:
+        - $ref: '#/components/parameters/q'
+        - { name: lat, in: query, schema: { type: number } }
+        - { name: lng, in: query, schema: { type: number } }
       responses:
         '200':
           description: The best first
@@ -380,10 +420,16 @@ paths:
                       allOf: [$ref: '#/components/schemas/NamedPoint']
                       required: [kind]
                       properties:
-                        {
-                          kind: { type: string },
-                          region: { type: [string, 'null'] },
-                        }
+                        kind: { type: string }
+                        region: { type: string }
+                        distanceKm:
+                          {
+                            type: number,
+                            description: In a straight line from lat and lng,
+                          }
+                        accuracy:
+                          description: For an address, or a station placed by one
+                          enum: [exact, estimated, road, area]
         default: { $ref: '#/components/responses/Error' }
 
   /models:
@@ -932,6 +978,7 @@ components:
           isHighway,
           qualityCertified,
           sanctionListed,
+          approximate,
           updatedAt,
         ]
       properties:
@@ -944,7 +991,7 @@ components:
         lat:
           {
             type: [number, 'null'],
-            description: 'Null for a station with no known position, which is found only by id',
+            description: 'Null for a station with no position',
           }
         lng: { type: [number, 'null'] }
         prices: { $ref: '#/components/schemas/Prices' }
@@ -955,6 +1002,7 @@ components:
         isHighway: { type: boolean }
         qualityCertified: { type: boolean }
         sanctionListed: { type: boolean }
+        approximate: { type: boolean, description: The position is an estimate }
         updatedAt: { $ref: '#/components/schemas/Time' }
 
     ChargeSite:

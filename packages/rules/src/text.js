@@ -4,7 +4,8 @@ export const plainText = text =>
 
 /** Text as it is compared word by word: plain, in lower case, and with no punctuation. */
 export const foldedText = text =>
-  plainText(text)
+  text
+    .normalize('NFKC')
     .toLowerCase()
     .replace(/[^\p{L}\p{N}]+/gu, ' ')
     .trim();

@@ -33,6 +33,7 @@ export async function listen(service, options) {
     throw new Error(message, { cause });
   });
 
+  service.places.prepare();
   const url = urlOf(server.address());
   const retract = announceServer(dataDir, url, app.locals.commandToken);
   return {

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { disassemble, assemble, getChoseong } from 'es-hangul';
 import fc from 'fast-check';
 import { buildGraph, writeGraph } from '#roads';
+import { straightKm } from '#rules';
 import {
   saveFuelPositions,
   saveFuelPrices,
@@ -29,18 +30,51 @@ const PLACES = [
   ['조곡동', 'neighbourhood', 34.95, 127.5, '전라남도 순천시'],
   ['순천', 'station', 34.946, 127.503],
   ['순천역앞 정류장', 'bus_station', 34.945, 127.5],
+  ['인천광역시', 'metropolis', 37.9, 126.1, ''],
   ['인천국제공항', 'airport', 37.46, 126.44],
+  ['나루 TG', 'toll_booth', 36.4, 127.2],
   ['달걀마을 (Egg Village)', 'attraction', 36.5, 127.5],
   ['달걀마을 (Egg Village)', 'attraction', 36.501, 127.5],
 ].map(([name, kind, lat, lng, region]) => ({ name, kind, lat, lng, region }));
+
+/** Metres east and north of the west end of 노을로 in 순천, whose numbers start at its east end. */
+const onSunsetRoad = (east, north = 0) => ({
+  lat: 34.94 + north / 111_195,
+  lon: 127.48 + east / 91_153,
+});
+const metresFrom = (place, east, north) => {
+  const { lat, lon } = onSunsetRoad(east, north);
+  return 1000 * straightKm(place, { lat, lng: lon });
+};
 
 const ROADS = {
   nodes: [
     { id: 1, lat: 34.95, lon: 127.5 },
     { id: 2, lat: 34.96, lon: 127.5 },
+    ...[0, 1000, 3000].map((east, at) => ({
+      id: 3 + at,
+      ...onSunsetRoad(east),
+    })),
+    { id: 9, ...onSunsetRoad(2500) },
+    { id: 10, ...onSunsetRoad(2500, -200) },
+    { id: 6, ...onSunsetRoad(1000, 400) },
+    { id: 7, lat: 35.86, lon: 128.6 },
+    { id: 8, lat: 35.87, lon: 128.6 },
   ],
   ways: [
     { id: 1, refs: [1, 2], tags: { highway: 'primary', name: '갈대밭로' } },
+    { id: 2, refs: [3, 4, 9, 5], tags: { highway: 'primary', name: '노을로' } },
+    {
+      id: 5,
+      refs: [9, 10],
+      tags: { highway: 'residential', name: '노을로51번길' },
+    },
+    {
+      id: 3,
+      refs: [4, 6],
+      tags: { highway: 'residential', name: '노을로200번길' },
+    },
+    { id: 4, refs: [7, 8], tags: { highway: 'primary', name: '노을로' } },
   ],
 };
 
@@ -128,8 +162,18 @@ describe('GET /places', () => {
     ['egg village', '달걀마을 (Egg Village)'],
     ['한빛셀프', '㈜한빛 셀프주유소'],
     ['순천 두루미', '두루미주유소'],
-    ['은하수로 135', '㈜한빛 셀프주유소'],
-    ['전라남도 순천시 은하수로1035', '두루미주유소'],
+    ['순쳔', '순천시'],
+    ['인천공황', '인천국제공항'],
+    ['인천국재공항', '인천국제공항'],
+    ['인천뷁제공항', '인천국제공항'],
+    ['tnscjsdur', '순천역'],
+    ['Tnscjsdur', '순천역'],
+    ['Incheon Airport', '인천국제공항'],
+    ['순천역 2번 출구', '순천역'],
+    ['전남 순천 두루미주유소 세차장', '두루미주유소'],
+    ['달걀마을리조트', '달걀마을 (Egg Village)'],
+    ['나루나들목', '나루요금소'],
+    ['나루 톨게이트', '나루요금소'],
   ])('%j finds %s', async (typed, name) => {
     expect((await search(typed))[0]?.name).toBe(name);
   });
@@ -148,6 +192,21 @@ describe('GET /places', () => {
     const regions = (await search('고성군')).map(({ region }) => region);
     expect(regions.sort()).toEqual(['강원특별자치도', '경상남도']);
     expect(await search('달걀마을')).toHaveLength(1);
+  });
+
+  test('with a position, the nearer of alike namesakes is first, and each has its distance', async () => {
+    const from = async (q, lat, lng) =>
+      (await driver.get('/places', { q, lat, lng })).body.places;
+    expect(await from('고성', 38, 128.47)).toMatchObject([
+      { region: '강원특별자치도', distanceKm: 42.3 },
+      { region: '경상남도', distanceKm: 337.2 },
+    ]);
+    expect((await from('고성', 35, 128))[0].region).toBe('경상남도');
+    expect((await from('부산', 34.72, 126.9))[0].name).toBe('부산광역시');
+    expect(await driver.get('/places', { q: '고성', lat: 35 })).toMatchObject({
+      status: 400,
+      body: { error: { field: 'lng' } },
+    });
   });
 
   test('a place far from every listed town is given no region', async () => {
@@ -195,6 +254,195 @@ describe('GET /places', () => {
         body: { error: { field: 'q' } },
       });
     }
+  });
+});
+
+const importText = (kind, text) => {
+  const path = join(api.service.settings.dataDir, `${kind}.csv`);
+  writeFileSync(path, text);
+  return runImport(api.service, kind, [{ name: `${kind}.csv`, path }], {
+    asOf: 'now',
+  });
+};
+
+describe('addresses', () => {
+  test.each([
+    ['전남 순천시 노을로 100', 2000, 0],
+    ['(57900) 대한민국 전라남도 순천시 노을로100-1, 3층 (조곡동)', 2000, 0],
+    ['순천 노울로 100', 2000, 0],
+    ['순천시노을로100', 2000, 0],
+    ['순천 노을로 200번길 30', 1000, 300],
+    ['순천 노을로250번길 3', 500, 0],
+  ])(
+    '%j is found from where a branch leaves the road',
+    async (typed, east, north) => {
+      const [place] = await search(typed);
+      expect(place).toMatchObject({
+        kind: 'address',
+        region: '전라남도 순천시',
+      });
+      expect(metresFrom(place, east, north)).toBeLessThan(120);
+    },
+  );
+
+  test('odd numbers are on the left, and even ones on the right', async () => {
+    const [[odd], [even]] = [
+      await search('순천 노을로 151'),
+      await search('순천 노을로 150'),
+    ];
+    expect(odd.lat).toBeLessThan(34.94);
+    expect(even.lat).toBeGreaterThan(34.94);
+  });
+
+  test('namesake roads are told apart by district, or else each is offered', async () => {
+    const regions = async typed =>
+      (await search(typed))
+        .filter(({ kind }) => kind === 'address')
+        .map(({ lat }) => Math.floor(lat));
+    expect(await regions('대구 중구 노을로 50')).toEqual([35]);
+    expect(await regions('노을로 50')).toEqual([34, 35]);
+  });
+
+  test.each([
+    ['전라남도 순천시 은하수로1035', '은하수로 1035', 'exact'],
+    ['순천 노을로 180', '노을로 180', 'estimated'],
+    ['순천 노을로 9000', '노을로 9000', 'road'],
+    ['전남 순천시 조곡동 산 12-3', '조곡동', 'area'],
+    ['전남 순천시 없는로 5 (조곡동)', '조곡동', 'area'],
+  ])('%j says how exact it is', async (typed, name, accuracy) => {
+    expect((await search(typed))[0]).toMatchObject({ name, accuracy });
+  });
+
+  test('a station is found by its address too', async () => {
+    expect((await search('은하수로 135')).map(({ name }) => name)).toEqual([
+      '은하수로 135',
+      '㈜한빛 셀프주유소',
+    ]);
+  });
+});
+
+describe('stations with no given position', () => {
+  const station = async id => (await driver.get(`/stations/${id}`)).body;
+  const unplaced = async query =>
+    (
+      await driver.get('/stations/fuel/unplaced', {
+        lat: 34.95,
+        lng: 127.5,
+        fuelType: 'lpg',
+        ...query,
+      })
+    ).body.districts;
+  let report;
+
+  beforeAll(async () => {
+    await importText(
+      'rest-areas',
+      `name,direction,lat,lng
+      솔바람(서울),상행,35.1,127.3
+      솔바람(목포),하행,35.1,127.297
+      남솔바람(서울),상행,35.0,127.3`,
+    );
+    report = await importText(
+      'fuel',
+      `고유번호,지역,상호,주소,상표,셀프여부,LPG
+      L1,전남 순천시,노을충전소,전남 순천시 노을로 181,E1,일반,990
+      L2,전남 순천시,먼충전소,전남 순천시 노을로 9000,E1,일반,980
+      L3,전남 순천시,외딴충전소,전남 순천시 없는로 5,E1,셀프,970
+      L4,부산 중구,바다충전소,부산 중구 없는로 5,E1,일반,900
+      L5,전남 순천시,새한빛충전소,전라남도 순천시 은하수로135,E1,일반,999
+      R1,전남 곡성군,㈜길손 솔바람(목포방향)충전소,전남 곡성군 가상고속도로 7,알뜰(ex),일반,950
+      R2,전남 곡성군,솔바람(상)주유소/충전소,전남 곡성군 가상고속도로 8,알뜰(ex),일반,950
+      R3,전남 곡성군,솔바람충전소,전남 순천시 노을로 182,알뜰(ex),일반,950`,
+    );
+  });
+
+  test('one on good evidence is placed, and marked', async () => {
+    const placed = await station('L1');
+    expect(placed.approximate).toBe(true);
+    expect(metresFrom(placed, 1190, 0)).toBeLessThan(80);
+    expect(await station('L2')).toMatchObject({
+      lat: null,
+      approximate: false,
+    });
+    expect((await search('노을충전소'))[0].accuracy).toBe('estimated');
+    expect(report.notes.join()).toContain('lpg 4 of 8 (3 estimated)');
+  });
+
+  test('a rest area is placed on its own side, or not at all', async () => {
+    expect(await station('R1')).toMatchObject({
+      lng: 127.297,
+      approximate: true,
+    });
+    expect(await station('R2')).toMatchObject({ lat: 35.1, lng: 127.3 });
+    expect((await station('R3')).lat).toBeNull();
+  });
+
+  test.each([
+    '솔바람휴게소 목포방향',
+    '솔바람(목포)휴게소',
+    '솔바람휴게소 하행',
+  ])('%j finds that side', async typed => {
+    expect((await search(typed))[0]).toMatchObject({
+      name: '솔바람휴게소 (목포방향)',
+      lng: 127.297,
+    });
+  });
+
+  test('a new id at a known address keeps its position', async () => {
+    expect(await station('L5')).toMatchObject({
+      lat: 34.955,
+      lng: 127.5,
+      approximate: false,
+    });
+  });
+
+  test('the rest are listed for the districts nearby, cheapest first', async () => {
+    expect(await unplaced()).toMatchObject([
+      {
+        district: '전남 순천시',
+        stations: [{ id: 'L3', prices: { lpg: 970 } }, { id: 'L2' }],
+      },
+    ]);
+    expect(await unplaced({ self: true })).toMatchObject([
+      { stations: [{ id: 'L3' }] },
+    ]);
+    expect(await unplaced({ fuelType: 'diesel' })).toEqual([]);
+    expect(await unplaced({ lat: 37.5, lng: 129 })).toEqual([]);
+  });
+
+  test('an imported address wins, for search and for stations', async () => {
+    const { counts, skipped } = await importText(
+      'addresses',
+      `도로명주소;지번주소;위도;경도
+      전라남도 순천시 노을로 181;전라남도 순천시 조곡동 7-1;34.9411;127.4931
+      전라남도 순천시 노을로 5;;37.5;127.0
+      노을로 7;;34.94;127.5
+      전남 순천시 노을로 9;;34.94;127.5
+      전남 순천시 노을로 9;;34.99;127.5`,
+    );
+    expect(counts).toEqual({ addresses: 2 });
+    expect(skipped.map(({ count }) => count)).toEqual([1, 1, 1]);
+    const position = { lat: 34.9411, lng: 127.4931 };
+    for (const typed of ['순천 노을로 181', '조곡동 7-1'])
+      expect((await search(typed))[0]).toMatchObject({
+        ...position,
+        accuracy: 'exact',
+      });
+    expect(await station('L1')).toMatchObject({
+      ...position,
+      approximate: false,
+    });
+  });
+
+  test('a given position replaces an estimate', async () => {
+    const position = { lat: 35.11, lng: 127.29 };
+    await api.service.changes.commit(trx =>
+      saveFuelPositions(trx, [{ stationId: 'R1', ...position }], { asOf }),
+    );
+    expect(await station('R1')).toMatchObject({
+      ...position,
+      approximate: false,
+    });
   });
 });
 

@@ -60,6 +60,9 @@ export const DECLARED = {
    */
   importKinds: named('importKinds'),
 
+  /** Each is `(store, { kind, report, onProgress, signal })`, and runs once an import of any kind is saved. */
+  afterImport: listed('afterImport'),
+
   /** Feeds that call a service: `{ run(service, feed, signal), settingsFrom(input, earlier), callsToday(state, now) }`. */
   syncs: named('syncs'),
 

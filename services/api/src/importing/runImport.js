@@ -87,6 +87,8 @@ async function readAndSave(store, kind, files, options) {
     });
     await noteSuccess(trx, kind, report);
   });
+  for (const follow of store.afterImport)
+    await follow(store, { kind, report, onProgress, signal });
   return reportIn(report, options.language ?? 'en');
 }
 

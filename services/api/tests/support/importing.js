@@ -11,7 +11,7 @@ import { recordChange } from '#api/platform/changes/recordChange.js';
 import { startTestService } from './testService.js';
 
 const IMPORTED_TABLES = `fuel_stations, fuel_prices, fuel_price_months, fuel_positions,
-  fuel_keyed_positions, sanctions, listed_parts, charge_stations, chargers, charge_usage,
+  fuel_keyed_positions, fuel_estimates, sanctions, listed_parts, charge_stations, chargers, charge_usage,
   subsidy_regions, subsidy_statuses, subsidy_models, model_figures, roaming_names, recalls, feeds`;
 
 export const csv = rows =>
@@ -145,6 +145,8 @@ export function setUpImports(options) {
     await api.service.changes.commit(trx =>
       save(trx, data, { ...given, asOf: report.asOf ?? asOf, report }),
     );
+    for (const follow of DECLARED.afterImport)
+      await follow(api.service, { kind, report, onProgress() {} });
     return reportIn(report, given.language ?? 'en');
   };
 

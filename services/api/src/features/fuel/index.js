@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { sanctionStationsSchema, stationPositionSchema } from '#rules';
 import { openPriceTargets, priceAlerts } from './alerts.js';
+import { placeStations } from './estimates.js';
 import { importPositions } from './positions.js';
 import { listFuelStations, placeStation } from './positionTable.js';
 import { importFuel } from './priceImporter.js';
@@ -32,6 +33,7 @@ export const fuelFeature = {
       feedIsWholeList: true,
     },
   },
+  afterImport: [placeStations],
   alertTypes: priceAlerts,
   consoleTables: {
     sanctions: {

@@ -5,22 +5,28 @@ import { saveFuelPositions } from './positions.js';
 // From memory: the database takes half a second to place every station, and this is searched while typing.
 export function listFuelStations(_db, { page, q, all }, { fuel }) {
   const words = wordsOf(q);
-  const found = [...fuel.unplaced, ...(all ? fuel.stations : [])]
+  const found = [
+    ...fuel.unplaced,
+    ...fuel.stations.filter(({ approximate }) => all || approximate),
+  ]
     .filter(({ id, name, address }) => {
       const text = `${id} ${name} ${address}`.toLowerCase();
       return words.every(word => text.includes(word));
     })
-    .sort((a, b) => (a.id < b.id ? -1 : 1));
+    .sort(
+      (a, b) => (a.lat !== null) - (b.lat !== null) || (a.id < b.id ? -1 : 1),
+    );
   return paged(found.length, page, first =>
     found
       .slice(first, first + PAGE_SIZE)
-      .map(({ id, name, brandName, address, lat, lng }) => ({
+      .map(({ id, name, brandName, address, lat, lng, approximate }) => ({
         id,
         name,
         brandName,
         address,
         lat,
         lng,
+        approximate,
       })),
   );
 }

@@ -2,7 +2,6 @@ import { sql } from 'kysely';
 import { addressKey, isoTime, nameKey, straightKm } from '#rules';
 import { recordChange } from '../../platform/changes/recordChange.js';
 import { batchesOf, given } from '../../platform/database/batches.js';
-import { fuelCoverage, noteCoverage } from './coverage.js';
 
 const SAME_SITE_KM = 0.2;
 
@@ -81,5 +80,4 @@ export async function saveFuelPositions(trx, rows, options) {
 export async function importPositions(trx, { positions }, { asOf, report }) {
   await saveFuelPositions(trx, positions, { asOf });
   report.counts.positions = positions.length;
-  noteCoverage(report, await fuelCoverage(trx));
 }

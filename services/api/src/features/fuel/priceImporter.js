@@ -1,7 +1,7 @@
 import { partHasShrunk } from '../../importing/delisting.js';
 import { ImportError } from '../../importing/ImportError.js';
 import { grouped, noteCount, noteOutcome } from '../../importing/report.js';
-import { fuelCoverage, noteCoverage } from './coverage.js';
+import { fuelCoverage } from './coverage.js';
 import { FUEL_NAMES } from './fuelNames.js';
 import { saveFuelPrices } from './prices.js';
 import { saveFuelStations } from './stations.js';
@@ -45,5 +45,4 @@ export async function importFuel(trx, data, options) {
   noteOutcome(report, { en: 'stations', ko: '주유소' }, outcome);
   const after = await fuelCoverage(trx);
   if (!replace) refuseWipe(before, after, outcome.gone);
-  noteCoverage(report, after);
 }

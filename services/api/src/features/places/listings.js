@@ -1,6 +1,6 @@
 import { romanize } from 'es-hangul';
-import Flatbush from 'flatbush';
-import { straightKm } from '#rules';
+import { straightKm, withoutCompanyMarks } from '#rules';
+import { nearestFinder } from './nearest.js';
 import {
   importanceOf,
   isArea,
@@ -11,32 +11,49 @@ import {
 } from './placeKinds.js';
 
 const ROMANIZED_FROM_IMPORTANCE = 58;
-const REGION_REACH_DEGREES = 0.27; // 30 km
 const RELISTED_WITHIN_KM = 2;
 const BUSTLE_CELLS_PER_DEGREE = 5;
 
-/** Mends what maps get wrong: rail stations often lack 역, and a 구 is sometimes tagged a county. */
-function tidied(place) {
-  if (isRailStation(place) && /^[가-힣\d·]+(?<!역)$/.test(place.name)) {
-    return { ...place, name: `${place.name}역` };
-  }
-  return place.kind === 'county' && place.name.endsWith('구')
-    ? { ...place, kind: 'borough' }
-    : place;
+/** What drivers call an interchange and a toll gate. In Korea a gate stands at its interchange, and shares its name. */
+const INTERCHANGE_WORDS = ['IC', '나들목', '인터체인지'];
+const GATE_WORDS = ['요금소', '톨게이트', 'TG', '영업소'];
+const JUNCTION_WORDS = ['JC', 'JCT', '분기점'];
+const EXIT_WORDS = [JUNCTION_WORDS, INTERCHANGE_WORDS, GATE_WORDS];
+const EXIT_NAME = new RegExp(`^(.*?) ?(${EXIT_WORDS.flat().join('|')})?$`, 'i');
+
+const isExit = ({ kind }) => kind === 'toll_booth' || kind === 'interchange';
+
+/** The words that may follow an exit's stem, its own first. */
+function exitWords(kind, word = '') {
+  if (kind === 'toll_booth') return [...GATE_WORDS, ...INTERCHANGE_WORDS];
+  return JUNCTION_WORDS.includes(word.toUpperCase())
+    ? JUNCTION_WORDS
+    : INTERCHANGE_WORDS;
 }
 
-function nearestFinder(places) {
-  if (places.length === 0) return () => undefined;
-  const eastScale = Math.cos((places[0].lat * Math.PI) / 180);
-  const index = new Flatbush(places.length);
-  for (const { lat, lng } of places) index.add(lng * eastScale, lat);
-  index.finish();
-  return ({ lat, lng }) =>
-    places[index.neighbors(lng * eastScale, lat, 1, REGION_REACH_DEGREES)[0]];
+/** Mends what maps get wrong: rail stations often lack 역, a 구 may be tagged a county, and a city's 동 a village. */
+export function tidied(place) {
+  const { name, kind } = place;
+  if (isRailStation(place) && /^[가-힣\d·]+(?<!역)$/.test(name))
+    return { ...place, name: `${name}역` };
+  if (kind === 'county' && name.endsWith('구'))
+    return { ...place, kind: 'borough' };
+  if (kind === 'village' && /^\D.*[동가]$/.test(name))
+    return { ...place, kind: 'neighbourhood' };
+  return place;
+}
+
+function* exitListings(listing) {
+  const [, stem, word] = EXIT_NAME.exec(listing.place.name) ?? [];
+  if (!stem) return;
+  const words = exitWords(listing.place.kind, word);
+  const place = { ...listing.place, name: stem + words[0] };
+  for (const ending of words)
+    yield { place, importance: listing.importance, spelling: stem + ending };
 }
 
 /** Names a position's region after a nearby town whose region is known, or else a nearby city. */
-function regionFinder(areas) {
+export function regionFinder(areas) {
   const atLevel = name => areas.filter(area => levelOf(area).name === name);
   const townNear = nearestFinder(
     atLevel('town').filter(({ region }) => region),
@@ -58,7 +75,7 @@ function regionOf(place, regionAt) {
  * An administrative list gives an area's official name and region, but its middle may be a
  * mountain. A map gives its town centre. Where both list an area, it gets the best of each.
  */
-function mergeAreas(areas) {
+export function mergeAreas(areas) {
   const official = new Map();
   const namesakesOf = area => {
     const key = `${levelOf(area).name} ${stemOf(area)}`;
@@ -112,10 +129,7 @@ function inLatinLetters(listing) {
 }
 
 /** What to index for named places and roads. Major places can be typed in Latin letters too. */
-export function* placeListings(given) {
-  const places = given.map(tidied);
-  const areas = mergeAreas(places.filter(isArea));
-  const regionAt = regionFinder(areas);
+export function* placeListings({ places, mergedAreas: areas, regionAt }) {
   const bustleAt = bustleMeter(places);
   for (const listed of areas.concat(places.filter(place => !isArea(place)))) {
     const { name, kind, lat, lng } = listed;
@@ -125,7 +139,10 @@ export function* placeListings(given) {
       importance: importanceOf(place) + bustleAt(place),
       stem: stemOf(place),
     };
-    yield listing;
+    if (isExit(place)) yield* exitListings(listing);
+    else yield listing;
+    for (const spelling of listed.spellings ?? [])
+      yield { ...listing, spelling };
     if (
       importanceOf(place) >= ROMANIZED_FROM_IMPORTANCE &&
       /^[가-힣]+$/.test(name)
@@ -136,8 +153,14 @@ export function* placeListings(given) {
 
 /** What to index for fuel or charging stations, which are found by address too. */
 export function* stationListings(stations) {
-  for (const { name, kind, lat, lng, address } of stations) {
+  for (const { name, kind, lat, lng, address, approximate } of stations) {
     const place = { name, kind, lat, lng, region: address ?? '' };
-    yield { place, importance: importanceOf(place), foundByAddress: true };
+    if (approximate) place.accuracy = 'estimated';
+    yield {
+      place,
+      importance: importanceOf(place),
+      spelling: withoutCompanyMarks(name),
+      foundByAddress: true,
+    };
   }
 }

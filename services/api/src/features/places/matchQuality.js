@@ -1,9 +1,10 @@
-import { initialBit } from './typedPattern.js';
+import { fits, initialsOf } from './typedPattern.js';
 
 // Points for how well typed slots fit an entry. They add to the entry's importance, 0 to 100.
 export const WHOLE_NAME = 100;
 const WHOLE_STEM = 96; // the name less 시, 군 or 역
 const SHORT_FORM = 76;
+const FIRST_WORD = 70;
 const NAME_START = 62;
 const OPEN_SHORT_FORM = 42;
 const INSIDE_NAME = 40;
@@ -13,8 +14,11 @@ const REGION_AND_PART_PENALTY = 26; // 서울대 is rarely 서울 and the start 
 const PENALTY_PER_UNTYPED_CHARACTER = 2;
 const MAX_LENGTH_PENALTY = 14;
 
+/** A quality above the first is that of a whole name, and above the second at least a name's start or short form. */
+export const UNDER_WHOLE = WHOLE_STEM - 2 * REGION_PENALTY - 1;
+export const UNDER_START = NAME_START - MAX_LENGTH_PENALTY - 1;
+
 const isDigit = code => code >= 48 && code <= 57;
-const fits = (slot, code) => code >= slot.low && code <= slot.high;
 
 function fitsAt(slots, from, to, text, start) {
   for (let slot = from; slot < to; slot++) {
@@ -52,8 +56,10 @@ function insideQuality(slots, from, to, { key }) {
 function nameQuality(slots, from, to, entry) {
   const typed = to - from;
   const startsAlike = fitsAt(slots, from, to, entry.key, 0);
-  if (startsAlike && typed === entry.nameLength) return WHOLE_NAME;
+  if (startsAlike && (typed === entry.nameLength || typed === entry.key.length))
+    return WHOLE_NAME;
   if (startsAlike && typed === entry.stemLength) return WHOLE_STEM;
+  if (startsAlike && typed === entry.firstWordLength) return FIRST_WORD;
   const quality = startsAlike
     ? NAME_START
     : shortFormQuality(slots, from, to, entry) ||
@@ -106,7 +112,8 @@ const besideRegion = quality =>
 
 // A region is read only from whole syllables: initials alone would fit most addresses.
 const mayHoldRegion = slots =>
-  slots.length >= 3 && slots[0].low === slots[0].high;
+  slots.length >= 3 &&
+  (slots[0].low === slots[0].high || slots[0].only !== null);
 
 /** 0 when the entry does not fit. The region may be typed before or after the name. */
 export function matchQuality(slots, entry) {
@@ -139,17 +146,13 @@ export function matchQuality(slots, entry) {
   return best;
 }
 
-export const initialsOf = codes =>
-  codes.reduce((bits, code) => bits | initialBit(code), 0);
-
 /**
  * Gives the most that `matchQuality` can be for a name with that first character and those initials.
  * It spares reading the tens of thousands of entries that merely share a city with the query.
  */
 export function qualityCeiling(slots) {
-  const codes = slots.map(({ low }) => low);
-  const opening = initialsOf(codes.slice(0, 2));
-  const fromSlot = codes.map((_code, at) => initialsOf(codes.slice(at)));
+  const opening = initialsOf(slots.slice(0, 2));
+  const fromSlot = slots.map((_slot, at) => initialsOf(slots.slice(at)));
   const [whole] = fromSlot;
   if (!mayHoldRegion(slots))
     return (firstCode, initials) => {

@@ -1,99 +1,165 @@
-import { provinceNamed } from '#rules';
-import { namedPlaces } from '#roads';
+import { parseAddress, straightKm } from '#rules';
+import { fileAddress } from './addresses/knownAddresses.js';
+import { readKnownAddresses } from './addresses/repository.js';
+import { searchAddress } from './addressSearch.js';
+import { loadGazetteer } from './gazetteer.js';
 import { placeListings, stationListings } from './listings.js';
-import { buildPlaceIndex, searchIndexes } from './placeIndex.js';
-import { isArea, levelOf } from './placeKinds.js';
-import { areasOfStations } from './stationAreas.js';
-import { typedPatterns } from './typedPattern.js';
+import { visitInTurns } from './lists.js';
+import { UNDER_START } from './matchQuality.js';
+import { hasWholeName, inKorean, loosened, rankAsTyped } from './nameSearch.js';
+import { buildPlaceIndex } from './placeIndex.js';
+import { isArea, isSamePlace, levelOf } from './placeKinds.js';
 
 const MAX_RESULTS = 10;
 const MAX_MAP_LABELS = 60;
-
-/** An address may spell its province in full where a station's own has the short form. */
-function spellingsOf(query) {
-  const [, province, rest] = query.match(/^(.{2,6}?[시도])\s*(\S.{3,})/) ?? [];
-  const short = province && provinceNamed(province);
-  return short ? [query, `${short} ${rest}`] : [query];
-}
+const SOURCES = ['places', 'tolls'];
 
 const listedAlike = (one, other) =>
   one.name === other.name &&
   one.address === other.address &&
   one.lat === other.lat &&
-  one.lng === other.lng;
+  one.lng === other.lng &&
+  one.approximate === other.approximate;
 
-/** Destination search over imported places, the road graph's names and the stations, all in memory. */
-export async function openPlaceSearch(service) {
+/** Builds on first use, and again after `forget()` or a failure. */
+function lazily(build) {
+  let built;
+  const get = () =>
+    (built ??= build().catch(error => {
+      built = undefined;
+      throw error;
+    }));
+  return Object.assign(get, { forget: () => (built = undefined) });
+}
+
+const withoutRepeats = places =>
+  places.filter(
+    (place, at) => places.findIndex(other => isSamePlace(other, place)) === at,
+  );
+
+/** Destination search over named places, stations and addresses. It builds nothing until it is asked, or told to `prepare`. */
+export function openPlaceSearch(service) {
   const { db, changes, mirror, log } = service;
   const closing = new AbortController();
-  const builds = {};
-  const indexed = { fuel: [], charge: [] };
-  let imported;
+  const { signal } = closing;
+  const used = { fuel: [], charge: [] };
+  let keepsReady = false;
 
-  // Indexes are built in the background, so that neither a start nor an import waits for one.
-  function rebuild(part, listings) {
-    builds[part] = buildPlaceIndex(listings, closing.signal);
-    builds[part].catch(({ stack }) => {
-      if (!closing.signal.aborted)
-        log.error('The place index could not be built', { stack });
+  const gazetteer = lazily(async () => {
+    used.graph = service.planning.graph;
+    const loaded = await loadGazetteer(db, used.graph, mirror.fuel.stations);
+    used.lacksAreas = loaded.lacksAreas;
+    return loaded;
+  });
+  const indexes = {
+    places: lazily(async () =>
+      buildPlaceIndex(placeListings(await gazetteer()), signal),
+    ),
+  };
+  const addresses = {};
+  for (const part of ['fuel', 'charge']) {
+    indexes[part] = lazily(() =>
+      buildPlaceIndex(stationListings(mirror[part].stations), signal),
+    );
+    addresses[part] = lazily(async () => {
+      const byStreet = new Map();
+      const file = station =>
+        station.approximate || fileAddress(byStreet, station);
+      await visitInTurns(mirror[part].stations, file, signal);
+      return byStreet;
     });
+    used[part] = mirror[part].stations;
   }
+  const all = builds => Promise.all(Object.values(builds).map(get => get()));
 
-  function indexPlaces() {
-    const { graph } = service.planning;
-    const places = [...imported, ...(graph ? namedPlaces(graph) : [])];
-    // With no list of areas, 부산 would find a bridge called 부산교.
-    const lacksAreas = !places.some(isArea);
-    Object.assign(indexed, { graph, lacksAreas });
-    if (lacksAreas) places.push(...areasOfStations(mirror.fuel.stations));
-    rebuild('places', placeListings(places));
+  function forget(...builds) {
+    for (const build of builds) build.forget();
+    if (!keepsReady) return;
+    all(indexes)
+      .then(() => all(addresses))
+      .catch(({ stack }) => {
+        if (!signal.aborted)
+          log.error('The place index could not be built', { stack });
+      });
   }
-
-  async function loadPlaces() {
-    imported = await db.selectFrom('places').selectAll().execute();
-    indexPlaces();
-  }
+  const forgetPlaces = () => forget(gazetteer, indexes.places);
 
   // Most reloads only move prices.
-  function indexStations(part) {
-    const [before, { stations }] = [indexed[part], mirror[part]];
-    indexed[part] = stations;
+  function onStations(part) {
+    const [before, { stations }] = [used[part], mirror[part]];
+    used[part] = stations;
     const unchanged =
       before.length === stations.length &&
       stations.every((station, at) => listedAlike(station, before[at]));
     if (unchanged) return;
-    rebuild(part, stationListings(stations));
-    if (part === 'fuel' && indexed.lacksAreas) indexPlaces();
+    if (part === 'fuel' && used.lacksAreas !== false) forgetPlaces();
+    forget(indexes[part], addresses[part]);
   }
 
-  indexStations('fuel');
-  indexStations('charge');
-  await loadPlaces();
-  changes.subscribe(({ what }) => what === 'places' && loadPlaces());
+  changes.subscribe(({ what }) => SOURCES.includes(what) && forgetPlaces());
   mirror.subscribe(({ what }) => {
-    if (what === 'fuel') indexStations('fuel');
-    if (what === 'chargers') indexStations('charge');
+    if (what === 'fuel') onStations('fuel');
+    if (what === 'chargers') onStations('charge');
   });
 
-  function currentBuilds() {
-    if (service.planning.graph !== indexed.graph) indexPlaces();
-    return builds;
+  function followGraph() {
+    if (service.planning.graph !== used.graph) forgetPlaces();
+  }
+
+  async function knownOn(streets) {
+    const [imported, filed] = await Promise.all([
+      readKnownAddresses(db, streets),
+      all(addresses),
+    ]);
+    return imported.concat(
+      ...streets.flatMap(({ street }) =>
+        filed.map(byStreet => byStreet.get(street) ?? []),
+      ),
+    );
+  }
+
+  async function find(text, near) {
+    followGraph();
+    const built = await all(indexes);
+    const typed = rankAsTyped(built, text, MAX_RESULTS, near);
+
+    if (hasWholeName(typed)) return typed.places;
+    const address = [text, ...inKorean(text, built)]
+      .map(parseAddress)
+      .find(Boolean);
+    if (!address) return loosened(typed, text);
+
+    const namesLike = name =>
+      loosened(rankAsTyped([built[0]], name, 3 * MAX_RESULTS, near), name);
+    const sources = { gazetteer: await gazetteer(), knownOn, namesLike };
+    const found = await searchAddress(address, sources, near);
+    if (found.length === 0) return loosened(typed, text);
+    // While 테헤란로7길 is being typed, it is no address.
+    const isName = typed.hasQualityOver(UNDER_START) && !/\s\d/.test(text);
+    return isName
+      ? [...typed.places.slice(0, 3), ...found]
+      : [...found, ...typed.places];
   }
 
   return {
-    async search(query) {
-      const indexes = await Promise.all(Object.values(currentBuilds()));
-      return searchIndexes(
-        indexes,
-        spellingsOf(query).flatMap(typedPatterns),
+    /** The best places for a text. With a position `near`, nearer namesakes come first and each has its `distanceKm`. */
+    async search(text, near) {
+      const places = withoutRepeats(await find(text, near)).slice(
+        0,
         MAX_RESULTS,
       );
+      if (!near) return places;
+      return places.map(place => ({
+        ...place,
+        distanceKm: Math.round(straightKm(near, place) * 10) / 10,
+      }));
     },
 
     /** The most important cities, districts and towns in a box, as labels for a map. */
     async inBox({ west, south, east, north }) {
+      followGraph();
       const areas = new Set();
-      for (const { place } of (await currentBuilds().places).entries) {
+      for (const { place } of (await indexes.places()).entries) {
         const { lat, lng } = place;
         const inside =
           lat >= south && lat <= north && lng >= west && lng <= east;
@@ -102,6 +168,14 @@ export async function openPlaceSearch(service) {
         if (areas.size === MAX_MAP_LABELS) break;
       }
       return [...areas];
+    },
+
+    areas: async () => (await gazetteer()).areas,
+
+    /** From now on, builds the indexes in the background and after each change, so that no driver waits for one. */
+    prepare() {
+      keepsReady = true;
+      forget();
     },
 
     close: () => closing.abort(),

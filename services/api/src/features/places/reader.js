@@ -21,7 +21,7 @@ function administrativeArea(fullName) {
 export async function read(files, context) {
   const places = [];
   const format = {
-    name: 'a list of places',
+    name: { en: 'a list of places', ko: '장소 목록' },
     columns: {
       name: ['name', '이름', '명칭'],
       lat: ['lat', '위도', 'latitude'],

@@ -1,5 +1,11 @@
+import { sql } from 'kysely';
+import { noteCount } from '../../importing/report.js';
 import { recordChange } from '../../platform/changes/recordChange.js';
-import { writeRows } from '../../platform/database/bulk.js';
+import {
+  jsonRows,
+  selectAsJson,
+  writeRows,
+} from '../../platform/database/bulk.js';
 
 const COLUMNS = {
   name: 'text',
@@ -21,5 +27,14 @@ export async function savePlaces(trx, places) {
 }
 
 export async function importPlaces(trx, { places }, { report }) {
-  report.counts.places = await savePlaces(trx, [...places]);
+  noteCount(
+    report,
+    { en: 'places', ko: '장소' },
+    await savePlaces(trx, [...places]),
+  );
 }
+
+export const readPlaces = db =>
+  selectAsJson(Object.keys(COLUMNS), sql`places`)
+    .execute(db)
+    .then(jsonRows);

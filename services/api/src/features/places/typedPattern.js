@@ -1,5 +1,8 @@
-import { disassemble, getChoseong } from 'es-hangul';
+import { disassemble } from 'es-hangul';
+import { compactText } from '#rules';
 
+/** The initial consonants, as normalised text has them, follow this in the order of their syllables. */
+const FIRST_INITIAL = 0x1100;
 const FIRST_SYLLABLE = 0xac00;
 const LAST_SYLLABLE = 0xd7a3;
 const SYLLABLES_PER_INITIAL = 588;
@@ -16,32 +19,45 @@ export const initialBit = code =>
     ? Math.floor((code - FIRST_SYLLABLE) / SYLLABLES_PER_INITIAL)
     : INITIAL_COUNT + (code % (31 - INITIAL_COUNT)));
 
-const INITIALS = new Map();
-for (
-  let code = FIRST_SYLLABLE;
-  code <= LAST_SYLLABLE;
-  code += SYLLABLES_PER_INITIAL
-) {
-  INITIALS.set(getChoseong(String.fromCharCode(code)), code);
+/** A slot is the range of characters that one typed character may stand for, or those of them in the set `only`. */
+const slotOf = (low, high = low, only = null) => ({ low, high, only });
+
+export const ANY_SYLLABLE = slotOf(FIRST_SYLLABLE, LAST_SYLLABLE);
+
+export const fits = ({ low, high, only }, code) =>
+  code >= low && code <= high && (only === null || only.has(code));
+
+/** The initials that a name needs, to fit these slots. */
+export const initialsOf = slots =>
+  slots.reduce(
+    (bits, { low, high }) =>
+      high - low < SYLLABLES_PER_INITIAL ? bits | initialBit(low) : bits,
+    0,
+  );
+
+function slotFor(character) {
+  const initial = character.normalize('NFKC').charCodeAt(0) - FIRST_INITIAL;
+  if (initial < 0 || initial >= INITIAL_COUNT)
+    return slotOf(character.charCodeAt(0));
+  const low = FIRST_SYLLABLE + initial * SYLLABLES_PER_INITIAL;
+  return slotOf(low, low + SYLLABLES_PER_INITIAL - 1);
 }
 
-/** Text as it is compared: lower case, with one space between words and no punctuation. */
-export const searchableText = text =>
-  text
-    .normalize('NFC')
-    .toLowerCase()
-    .replace(/[^\p{L}\p{N}]+/gu, ' ')
-    .trim();
-
-export const squeezedText = text => searchableText(text).replaceAll(' ', '');
-
-// A slot is the range of characters that one typed character may stand for.
-function slotFor(character) {
-  const initial = INITIALS.get(character);
-  const code = character.charCodeAt(0);
-  return initial
-    ? { low: initial, high: initial + SYLLABLES_PER_INITIAL - 1 }
-    : { low: code, high: code };
+/** The syllables with another initial, vowel or final than this slot's; null if it is no syllable. */
+export function mistypedSlot({ low: code, high }) {
+  if (code !== high || !isSyllable(code)) return null;
+  const only = new Set();
+  const vowels = SYLLABLES_PER_INITIAL / SYLLABLES_PER_VOWEL;
+  for (const [step, count] of [
+    [SYLLABLES_PER_INITIAL, INITIAL_COUNT],
+    [SYLLABLES_PER_VOWEL, vowels],
+    [1, SYLLABLES_PER_VOWEL],
+  ]) {
+    const letter = Math.floor((code - FIRST_SYLLABLE) / step) % count;
+    for (let other = 0; other < count; other++)
+      if (other !== letter) only.add(code + (other - letter) * step);
+  }
+  return slotOf(FIRST_SYLLABLE, LAST_SYLLABLE, only);
 }
 
 /** The syllables that more keystrokes can make of this one (고 to 곡, 과, 광) follow it in Unicode. */
@@ -54,7 +70,7 @@ function growingSlot(code) {
   ) {
     high += 1;
   }
-  return { low: code, high };
+  return slotOf(code, high);
 }
 
 /** A last consonant may belong to the next syllable: 붓 is on the way to 부산, and 닭 to 달걀. */
@@ -63,31 +79,23 @@ function carriedOverSlots(code) {
   const keystrokes = disassemble(String.fromCharCode(code));
   for (let shorter = open; shorter < code; shorter++) {
     if (disassemble(String.fromCharCode(shorter)) === keystrokes.slice(0, -1)) {
-      return [{ low: shorter, high: shorter }, slotFor(keystrokes.at(-1))];
+      return [slotOf(shorter), slotFor(keystrokes.at(-1))];
     }
   }
   return null;
 }
 
-/**
- * The ways to read what was typed so far, each `{ slots, halfTyped }`.
- * Spaces are dropped, and a keyboard's ㅄ is read as the two initials that were pressed.
- */
-export function typedPatterns(query) {
-  const characters = squeezedText(query)
-    .replace(/[ㄱ-ㅎ]/g, consonant => disassemble(consonant))
-    .split('');
-  if (characters.length === 0) return [];
-  const slots = characters.map(slotFor);
-  const last = characters.at(-1).charCodeAt(0);
-  const endings = isSyllable(last)
-    ? [[growingSlot(last)], carriedOverSlots(last)]
-    : [];
-  return [
-    { slots, halfTyped: false },
-    ...endings.filter(Boolean).map(ending => ({
-      slots: [...slots.slice(0, -1), ...ending],
-      halfTyped: true,
-    })),
-  ];
+/** Spaces are dropped, and a keyboard's ㅄ is read as the two initials that were pressed. */
+export const slotsOf = text =>
+  compactText(text.replace(/[ㄱ-ㅎ]/g, consonant => disassemble(consonant)))
+    .split('')
+    .map(slotFor);
+
+/** What the slots may become once their last syllable is finished. */
+export function finishedSlots(slots) {
+  const { low: last, high } = slots.at(-1);
+  if (last !== high || !isSyllable(last)) return [];
+  return [[growingSlot(last)], carriedOverSlots(last)]
+    .filter(Boolean)
+    .map(ending => [...slots.slice(0, -1), ...ending]);
 }

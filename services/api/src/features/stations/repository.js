@@ -24,6 +24,7 @@ const FUEL_KEYS = [
   'isHighway',
   'qualityCertified',
   'sanctionListed',
+  'approximate',
 ];
 const CHARGE_KEYS = [
   'id',

@@ -21,6 +21,7 @@ import { validated } from '../../platform/http/validated.js';
 import { nearbyCharge, nearbyFuel } from './nearby.js';
 import { stationOr404, priceTrend, stationDetail } from './stations.js';
 import { chargersView, stationView } from './stationViews.js';
+import { unplacedNear } from './unplaced.js';
 
 const DEFAULT_RADIUS_KM = 5;
 
@@ -35,6 +36,9 @@ const fuelQuery = groupField({
   ...areaShape,
   ...fuelFilterShape,
   fuelType: choiceField(FUEL_TYPES),
+});
+const unplacedQuery = fuelQuery.shape({
+  fuelType: choiceField(FUEL_TYPES).required(REQUIRED),
 });
 const chargeQuery = groupField({
   ...areaShape,
@@ -72,6 +76,10 @@ export function stationRoutes(service) {
       response.json(
         nearbyFuel(mirror, readQuery(fuelQuery, query), Date.now()),
       );
+    })
+    .get('/stations/fuel/unplaced', async ({ query }, response) => {
+      const wanted = readQuery(unplacedQuery, query);
+      response.json(await unplacedNear(service, wanted, Date.now()));
     })
     .get('/stations/charge', inTurn, ({ query }, response) => {
       response.json(

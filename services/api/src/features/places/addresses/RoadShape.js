@@ -2,7 +2,7 @@ import Flatbush from 'flatbush';
 import FlatQueue from 'flatqueue';
 import { metresBetween } from './flatMap.js';
 
-export const STEP_METRES = 40;
+export const STEP_METRES = 50;
 /** Lines this close are the two carriageways of one road, or meet. */
 const TOUCHING_METRES = 45;
 /** A building this close to a line stands on that road. */

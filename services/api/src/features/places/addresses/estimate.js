@@ -66,9 +66,9 @@ function chooseAnchors({ shape: { points }, anchors }, number, inArea, isOwn) {
 }
 
 /** Each of these multiplies `weights`, and returns the factor for the stretch that nothing shows. */
-function weighByAnchor(weights, { metres, way }, anchor) {
+function weighByAnchor(weights, { metres, way }, anchor, pace) {
   const { gap, sub, rise, isBelow, isSecond, clue } = anchor;
-  const expected = gap * METRES_PER_NUMBER;
+  const expected = gap * pace;
   const spread = clue.spread + DRIFT * expected + (sub * METRES_PER_NUMBER) / 2;
   const power = isSecond ? SECOND_CLUE_POWER : 1;
   const pull = SIDE_TRUST * rise * Math.sign(gap) * (isBelow ? 1 : -1);
@@ -81,8 +81,7 @@ function weighByAnchor(weights, { metres, way }, anchor) {
   return (2 * clue.wrongShare) ** power;
 }
 
-function weighByStart(weights, { shape, startChances }, number, power) {
-  const expected = number * METRES_PER_NUMBER;
+function weighByStart(weights, { shape, startChances }, expected, power) {
   const spread = START.spread + DRIFT * expected;
   const [first, second] = shape.ends;
   const chances = startChances();
@@ -94,6 +93,25 @@ function weighByStart(weights, { shape, startChances }, number, power) {
           agreement(second.metres[at] - expected, spread, START.wrongShare)) **
       power;
   return START.wrongShare ** power;
+}
+
+/**
+ * Metres for each number. A few old roads, such as 테헤란로, are numbered by the block. That shows
+ * when two anchors and an end of the road agree on another pace.
+ */
+function paceOf(shape, anchors, measures) {
+  if (anchors.length !== 2) return METRES_PER_NUMBER;
+  const [low, high] = anchors.toSorted(
+    (one, other) => one.number - other.number,
+  );
+  if (high.number - low.number < 50) return METRES_PER_NUMBER;
+  const pace = measures[0].metres[anchors[1].at] / (high.number - low.number);
+  const isAbout = (value, wanted) => Math.abs(value / wanted - 1) < 0.15;
+  const isBorneOut = ({ metres }) =>
+    [low, high].every(({ at, number }) => isAbout(metres[at], number * pace));
+  return !isAbout(pace, METRES_PER_NUMBER) && shape.ends.some(isBorneOut)
+    ? pace
+    : METRES_PER_NUMBER;
 }
 
 /** Areas are vague, so one answer serves a few hundred metres of road. */
@@ -166,15 +184,16 @@ export function estimateOnRoad(survey, { number, sub }, fitAt, isOwn) {
   });
   let unseen = UNSEEN_METRES / STEP_METRES;
   const measures = anchors.map(({ at }) => shape.measureFrom(at));
+  const pace = paceOf(shape, anchors, measures);
   anchors.forEach((anchor, at) => {
-    unseen *= weighByAnchor(weights, measures[at], anchor);
+    unseen *= weighByAnchor(weights, measures[at], anchor, pace);
   });
   // Beside several anchors the start adds nothing, and finding it takes as long as they do.
   if (anchors.length < 3)
     unseen *= weighByStart(
       weights,
       survey,
-      number,
+      number * pace,
       anchors.length > 0 ? SECOND_CLUE_POWER : 1,
     );
 

@@ -11,5 +11,8 @@ export function fileAddress(byStreet, site) {
   if (!parsed || isFarFromAddress(address, site)) return;
   const { number, areas } = parsed;
   const street = streetOf(parsed);
-  addToList(byStreet, street, { street, number, areas, lat, lng, site });
+  addToList(byStreet, street, { street, number, areas, lat, lng });
 }
+
+/** 152 of `152-3` and of `산152`. */
+export const mainNumberOf = ({ number }) => Number(/\d+/.exec(number)[0]);
