@@ -10,11 +10,24 @@ const inSeoul = fc.record({
 
 /** Every station that tapping these markers can lead to, by zooming in or through a list. */
 const stationsBehind = (index, groups) =>
-  groups.flatMap(({ station, clusterId }) =>
-    station ? [station] : index.open(clusterId).stations,
+  groups.flatMap(group =>
+    group.station ? [group.station] : index.open(group).stations,
   );
 
-test('at any pan and zoom the markers are bounded, and lead to every station in view', () => {
+/** A marker's box on the screen, in dp: a price pin as MarkerFace draws it, or a cluster's bubble. */
+function boxOf({ station, lat, lng }, view, widthDp) {
+  const dpPerDegree = widthDp / view.lngSpan;
+  const x = lng * dpPerDegree;
+  const y = (-lat * dpPerDegree) / Math.cos((view.lat * Math.PI) / 180);
+  return station
+    ? { left: x - 36, right: x + 36, top: y - 32, bottom: y }
+    : { left: x - 21, right: x + 21, top: y - 21, bottom: y + 21 };
+}
+
+const covers = (a, b) =>
+  a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
+
+test('at any pan and zoom the markers are bounded, cover no other, and lead to every station in view', () => {
   const scene = fc.record({
     points: fc.array(inSeoul, { minLength: 1, maxLength: 1500, size: 'max' }),
     centre: inSeoul,
@@ -39,6 +52,10 @@ test('at any pan and zoom the markers are bounded, and lead to every station in 
           lng <= view.east,
       );
       expect(groups.length).toBeLessThanOrEqual(MAX_MARKERS);
+      const boxes = groups.map(group => boxOf(group, view, widthDp));
+      expect(
+        boxes.filter(a => boxes.some(b => a !== b && covers(a, b))),
+      ).toEqual([]);
       expect(inView.filter(station => !reachable.has(station))).toEqual([]);
     }),
     { seed: 5, numRuns: 60 },
@@ -52,7 +69,7 @@ test('stations at one spot are offered as a list, and those a street apart as a 
     const [cluster] = index.groupsIn(
       describeViewport({ ...spot, latSpan: 0.1, lngSpan: 0.1 }, 390),
     );
-    return index.open(cluster.clusterId);
+    return index.open(cluster);
   };
   const twins = [
     { id: 'a', ...spot },

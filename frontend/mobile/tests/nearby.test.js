@@ -1,8 +1,16 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { REGIONS } from '@/config/regions';
-import { cacheReply } from '@/services/replyCache';
-import { listedStationIds, openStation, press } from './support/gestures';
-import { EV, FUEL_CAR, phone, SEOUL, setUpApp } from './support/harness';
+import { formatWon } from '@/utils/format';
+import { setGasoline } from './support/alerting';
+import {
+  doubleTap,
+  expectGone,
+  fill,
+  listedStationIds,
+  openStation,
+  press,
+} from './support/gestures';
+import { EV, FUEL_CAR, phone, PHEV, SEOUL, setUpApp } from './support/harness';
 import { chargeStationsByPrice, fuelStationsByPrice } from './support/nearby';
 
 const app = setUpApp();
@@ -187,21 +195,14 @@ test('stations at one spot are listed from their cluster, and each can be opened
   const [first, second] = await fuelStationsByPrice(app);
   await app.launch();
   await screen.findByTestId(`station-${first.id}`);
-  // The sample world has no such pair, so one station is moved onto another in the saved reply.
+  // The sample world has no such pair, so one station is moved onto another in the phone's table.
   app.setAirplaneMode(true);
-  await app.store.dispatch(async (_dispatch, _getState, { db }) => {
-    const {
-      rows: [{ key, json }],
-    } = await db.execute(
-      "SELECT * FROM cached_replies WHERE key LIKE 'nearby%'",
-    );
-    const reply = JSON.parse(json);
-    Object.assign(
-      reply.stations.find(({ id }) => id === second.id),
-      { lat: first.lat, lng: first.lng },
-    );
-    await cacheReply(db, key, reply);
-  });
+  await app.store.dispatch((_dispatch, _getState, { db }) =>
+    db.execute(
+      "UPDATE sightings SET json = json_set(json, '$.lat', ?, '$.lng', ?) WHERE id = ?",
+      [first.lat, first.lng, second.id],
+    ),
+  );
   await app.relaunch();
   await screen.findByTestId(`station-${first.id}`);
 
@@ -213,4 +214,129 @@ test('stations at one spot are listed from their cluster, and each can be opened
   await press('Back');
   await press('Show all');
   expect(listedStationIds().length).toBeGreaterThan(2);
+});
+
+test('a station has one latest state on Home and in Detail, online and offline', async () => {
+  const stations = await fuelStationsByPrice(app);
+  const [first, second, third, fourth] = stations;
+  const rowOf = ({ id }) => screen.getByTestId(`station-${id}`);
+  await app.launch();
+  await expectListed(stations);
+
+  await setGasoline(app, third.id, 1001);
+  await openStation(third.id);
+  await screen.findAllByText('₩1,001');
+  await press('Back');
+  expect(listedStationIds()[0]).toBe(third.id);
+  expect(rowOf(third)).toHaveTextContent(/₩1,001/);
+
+  await openStation(fourth.id);
+  for (const fuelType of Object.keys(fourth.prices))
+    await app.control('fuel-price', { stationId: fourth.id, fuelType, won: 0 });
+  await app.control('fail', { path: `/stations/${fourth.id}`, status: 429 });
+  phone.setAppState('background');
+  phone.setAppState('active');
+  await screen.findByText(/^Could not refresh/);
+  // The first is the banner's; the price trend may have its own.
+  await fireEventAsync.press(screen.getAllByText('Try again')[0]);
+  await screen.findByText('This station is no longer listed');
+  expect(screen.queryByText('Navigate')).toBeNull();
+  await press('Find a station');
+  expect(listedStationIds()).not.toContain(fourth.id);
+
+  await setGasoline(app, third.id, 1003);
+  await press('Refresh');
+  await waitFor(() => expect(rowOf(third)).toHaveTextContent(/₩1,003/));
+  await setGasoline(app, second.id, 1002);
+  await openStation(second.id);
+  await screen.findAllByText('₩1,002');
+
+  app.setAirplaneMode(true);
+  await app.relaunch();
+  await expectListed([second, third, first, ...stations.slice(4)]);
+  await openStation(third.id);
+  expect(screen.getByTestId('price-gasoline')).toHaveTextContent(/₩1,003/);
+});
+
+test('offline, a filter neither hides what was saved nor fails, and a detail is no older than its row', async () => {
+  const [fuel, charge, slow] = [
+    await fuelStationsByPrice(app),
+    await chargeStationsByPrice(app),
+    await chargeStationsByPrice(app, { speed: 'slow' }),
+  ];
+  const [{ id: stationId, counts }] = charge;
+  await app.control('free-station', { stationId });
+  await app.launch({ vehicles: [EV] });
+  await openStation(stationId);
+  await screen.findByText(`Chargers · ${counts.total} of ${counts.total} free`);
+  await press('Back');
+  await app.control('fill-station', { stationId });
+  await press('Refresh');
+  await waitFor(() =>
+    expect(screen.getByTestId(`station-${stationId}`)).toHaveTextContent(
+      /0 of \d+ free/,
+    ),
+  );
+  await press('Fuel');
+  await expectListed(fuel);
+  await press('Filters');
+  await press('SK Energy');
+  await press('Show stations');
+  await expectListed(fuel.filter(({ brand }) => brand === 'sk'));
+
+  app.setAirplaneMode(true);
+  await app.relaunch();
+  await press('Filters 1');
+  await press('Reset');
+  await press('Show stations');
+  await screen.findByText(new RegExp(`^${fuel.length} stations`));
+  expect(screen.getByText(/There may be more/)).toBeOnTheScreen();
+
+  await press('Chargers');
+  await openStation(stationId);
+  await screen.findByText(`Chargers · 0 of ${counts.total} free`);
+  expect(screen.queryByText('Available')).toBeNull();
+  await press('Back');
+
+  await press('Filters');
+  await press('Slow');
+  await press('Show stations');
+  expect(slow.length).toBeLessThan(charge.length);
+  await screen.findByText(new RegExp(`^${slow.length} charging stations`));
+  // A price that covers fast chargers too is not passed off as that of the slow ones.
+  for (const id of listedStationIds()) {
+    const { wonPerKWh } = slow.find(station => station.id === id);
+    expect(screen.getByTestId(`station-${id}`)).toHaveTextContent(
+      new RegExp(
+        wonPerKWh ? `${formatWon(wonPerKWh, 1)}|No price` : 'No price',
+      ),
+    );
+  }
+});
+
+test('Home’s choices outlast an edit of another car, and start afresh for the next one', async () => {
+  await app.launch({ vehicles: [PHEV, EV] });
+  await press('Filters');
+  await press('Fast');
+  await doubleTap('Show stations');
+  await press('Fuel');
+  await press('Filters');
+  await press('Diesel');
+  await press('Show stations');
+
+  await press('More');
+  await press('Settings');
+  await press(new RegExp(`^${PHEV.nickname}, `));
+  await fill({ Nickname: 'Second' });
+  await press('Save');
+  await expectGone('Save');
+  await press('Home');
+  await screen.findByText(/Diesel · Within/);
+
+  await press(`Vehicle: ${EV.nickname}. Switch`);
+  await press('Second');
+  await press('Chargers');
+  await expectListed(
+    await chargeStationsByPrice(app, { connectors: 'acSlow' }),
+  );
 });

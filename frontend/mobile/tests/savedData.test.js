@@ -1,5 +1,9 @@
 import { open } from '@op-engineering/op-sqlite';
 import { cacheReply, readCachedReply } from '@/services/replyCache';
+import {
+  readSightingsNear,
+  saveSightings,
+} from '@/services/stations/sightings';
 import { migrate, MIGRATIONS } from '@/store/migrations';
 import { phone } from './support/phone';
 
@@ -41,16 +45,27 @@ test('data from a newer app is refused, not misread', async () => {
   await expect(migrate(db)).rejects.toThrow(/version 99.*Update the app/);
 });
 
-test('the reply cache is bounded, and prefers the reply that was asked for', async () => {
+test('the reply cache is bounded, and drops the oldest', async () => {
   for (let count = 0; count < 200; count++)
     await cacheReply(db, `list/${count}/`, { count });
   const { rows } = await db.execute('SELECT key FROM cached_replies');
   expect(rows).toHaveLength(150);
-  expect(await readCachedReply(db, 'list/120/', 'list/')).toMatchObject({
-    count: 120,
-  });
-  expect(await readCachedReply(db, 'list/0/', 'list/')).toMatchObject({
-    count: 199,
-  });
+  expect(await readCachedReply(db, 'list/120/')).toMatchObject({ count: 120 });
   expect(await readCachedReply(db, 'list/0/')).toBeUndefined();
+});
+
+test('saved stations are bounded, and a whole list replaces only what lay inside its circle', async () => {
+  const centre = { lat: 37.5, lng: 127 };
+  const at = (id, lat) => ({ id, kind: 'fuel', lat, lng: 127 });
+  const idsNear = async () =>
+    (await readSightingsNear(db, 'fuel', centre, 20)).map(
+      ([{ station }]) => station.id,
+    );
+  await saveSightings(db, [at('closed', 37.51), at('beyond', 37.6)], 'fuel');
+  await saveSightings(db, [at('open', 37.5)], 'fuel', { centre, radiusKm: 5 });
+  expect(await idsNear()).toEqual(['beyond', 'open']);
+
+  const elsewhere = Array.from({ length: 9999 }, (_, id) => at(`F${id}`, 35));
+  await saveSightings(db, elsewhere, 'fuel');
+  expect(await idsNear()).toEqual(['open']);
 });

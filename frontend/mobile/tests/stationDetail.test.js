@@ -165,7 +165,7 @@ test('missing data is said to be missing: an operator with no fees, and a statio
   ).toBeOnTheScreen();
   await show('no-such-station');
   expect(
-    await screen.findByText('This station is not listed.'),
+    await screen.findByText('This station is no longer listed'),
   ).toBeOnTheScreen();
 });
 

@@ -1,3 +1,5 @@
+import { useDispatch } from 'react-redux';
+import { reloadQueries } from '@/services/queries';
 import { useOffline } from './useOffline';
 
 /**
@@ -11,8 +13,11 @@ export function useServerData(query, arg, { keepPrevious, ...options } = {}) {
     ...options,
   });
   const { currentData, isFetching, isUninitialized } = result;
+  // What the backend says is gone must not stay on screen as if it were merely old.
   const data =
-    currentData ?? (keepPrevious && isFetching ? result.data : undefined);
+    result.error?.status === 404
+      ? undefined
+      : (currentData ?? (keepPrevious && isFetching ? result.data : undefined));
   const error = isFetching ? undefined : result.error;
   return {
     data,
@@ -25,4 +30,10 @@ export function useServerData(query, arg, { keepPrevious, ...options } = {}) {
         (offline || error ? result.fulfilledTimeStamp : undefined)),
     retry: () => isUninitialized || result.refetch(),
   };
+}
+
+/** Returns the function that reloads everything on screen. */
+export function useReload() {
+  const dispatch = useDispatch();
+  return () => dispatch(reloadQueries());
 }

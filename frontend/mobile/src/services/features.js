@@ -5,6 +5,7 @@ import { alerts } from './alerts';
 import { subscriptions } from './alerts/subscriptions';
 import { pushConnection } from './pushConnection';
 import { recallRecords } from './recallRecords';
+import { followVehicle } from './stations/followVehicle';
 import { widgets } from './widgets';
 import { guidance } from './guidance';
 
@@ -16,6 +17,7 @@ export const FEATURES = [
   language,
   connection,
   outbox,
+  followVehicle,
   pushConnection,
   subscriptions,
   alerts,

@@ -11,32 +11,39 @@ export const queries = createApi({
   endpoints: () => ({}),
 });
 
+/** Keeps a query's whole reply for each argument. */
+function wholeReplies(name) {
+  const keyOf = arg => `${name}(${JSON.stringify(arg)})`;
+  return {
+    write: ({ db }, arg, reply) => cacheReply(db, keyOf(arg), reply),
+    read: ({ db }, arg) => readCachedReply(db, keyOf(arg)),
+  };
+}
+
 /**
  * A read that screens use through `useServerData`. `toCall(arg)` gives `request`'s arguments.
- * With `keepOffline`, a failed read answers with the last reply, marked by `savedAt`;
- * `cacheKey(arg)` and `readCache(db, key, arg)` then say which kept reply will do.
+ * With `keepOffline`, a failed read answers with the last reply, marked by `savedAt`. A `cache` does
+ * that its own way, by `write(app, arg, reply)`, `read(app, arg)` and, after a 404, `remove(app, arg)`.
  */
 export function defineQuery(
   name,
   toCall,
   {
     keepOffline = false,
-    cacheKey = arg => `${name}(${JSON.stringify(arg)})`,
-    readCache = (db, key) => readCachedReply(db, key),
+    cache = keepOffline ? wholeReplies(name) : undefined,
   } = {},
 ) {
-  async function queryFn(arg, { extra: { db } }) {
+  async function queryFn(arg, { dispatch, getState, extra: { db } }) {
+    const app = { db, dispatch, getState };
     try {
       const data = await request(...toCall(arg));
       // A full disk must not hide a good reply.
-      if (keepOffline)
-        await cacheReply(db, cacheKey(arg), data).catch(() => {});
+      await cache?.write(app, arg, data).catch(() => {});
       return { data };
     } catch (failure) {
-      const data =
-        keepOffline &&
-        isTemporary(failure) &&
-        (await readCache(db, cacheKey(arg), arg));
+      if (failure.status === 404)
+        await cache?.remove?.(app, arg).catch(() => {});
+      const data = isTemporary(failure) && (await cache?.read(app, arg));
       return data ? { data } : { error: plainFailure(failure) };
     }
   }

@@ -13,26 +13,12 @@ export const cacheReply = (db, key, reply) =>
     ],
   ]);
 
-const withSavedAt = ({ rows: [row] }) =>
-  row && { ...JSON.parse(row.json), savedAt: row.saved_at };
-
-/** The reply under `key`, or else the newest whose key starts with `family`. */
-export const readCachedReply = (db, key, family = key) =>
-  db
-    .execute(
-      `SELECT json, saved_at FROM cached_replies WHERE instr(key, ?) = 1
-       ORDER BY key = ? DESC, rowid DESC LIMIT 1`,
-      [family, key],
-    )
-    .then(withSavedAt);
-
-/** The newest copy of a station in any kept list. */
-export const readCachedStation = (db, stationId) =>
-  db
-    .execute(
-      `SELECT station.value AS json, saved_at
-       FROM cached_replies, json_each(cached_replies.json, '$.stations') AS station
-       WHERE station.value ->> 'id' = ? ORDER BY cached_replies.rowid DESC LIMIT 1`,
-      [stationId],
-    )
-    .then(withSavedAt);
+export async function readCachedReply(db, key) {
+  const {
+    rows: [row],
+  } = await db.execute(
+    'SELECT json, saved_at FROM cached_replies WHERE key = ?',
+    [key],
+  );
+  return row && { ...JSON.parse(row.json), savedAt: row.saved_at };
+}

@@ -48,13 +48,14 @@ function fuelFacts(favorite, station) {
 
 /** The count stands until the oldest status in it is 30 minutes old. */
 function chargeFacts(station, need, now) {
-  const statusTimes = station.chargers
-    .filter(
-      charger =>
-        chargerMatches(charger, need) &&
-        currentStatus(charger, now) !== 'unknown',
-    )
-    .map(({ statusAt }) => Date.parse(statusAt));
+  const counted = station.counts
+    ? [station]
+    : station.chargers.filter(
+        charger =>
+          chargerMatches(charger, need) &&
+          currentStatus(charger, now) !== 'unknown',
+      );
+  const statusTimes = counted.map(({ statusAt }) => Date.parse(statusAt) || 0);
   return {
     value: summarize(station, { need, now }).availability,
     detail: station.operatorName,

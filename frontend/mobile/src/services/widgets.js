@@ -1,32 +1,21 @@
 import { AppState } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { plugsIn } from '#rules';
-import { ENDPOINTS } from '@/api/endpoints';
 import { publishWidgetSnapshot } from '@/device/widgets';
 import { selectFavorites } from '@/store/slices/favoritesSlice';
 import { selectActiveVehicle } from '@/store/slices/vehiclesSlice';
 import { serialized, syncWithRetry } from './sync';
-import { defineQuery } from './queries';
+import { stationsByIdQuery } from './stations';
 import { buildWidgetSnapshot, favoritesByPanel } from './widgetSnapshot';
-
-// Offline, the last reply serves for whichever favorites it still covers.
-const widgetStationsQuery = defineQuery(
-  'widgetStations',
-  ids => [ENDPOINTS.stationsById, { params: { ids } }],
-  {
-    keepOffline: true,
-    cacheKey: () => 'widgetStations',
-  },
-);
 
 const renew = serialized('widgets', async (dispatch, getState) => {
   const state = getState();
   const favorites = selectFavorites(state);
   const { fuel, charge } = favoritesByPanel(favorites);
-  const ids = [...fuel, ...charge].map(({ stationId }) => stationId).join(',');
-  const { data: reply } = ids
+  const ids = [...fuel, ...charge].map(({ stationId }) => stationId);
+  const { data: reply } = ids.length
     ? await dispatch(
-        widgetStationsQuery.initiate(ids, {
+        stationsByIdQuery.initiate(ids, {
           subscribe: false,
           forceRefetch: true,
         }),

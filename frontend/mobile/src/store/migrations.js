@@ -8,6 +8,34 @@ export const MIGRATIONS = [
        saved_at INTEGER NOT NULL
      )`,
   ],
+  // Stations leave the replies that they came in. A list's key held its view, then its map cell.
+  [
+    `CREATE TABLE sightings (
+       id TEXT NOT NULL,
+       view TEXT NOT NULL,
+       lat REAL,
+       lng REAL,
+       seen_at INTEGER NOT NULL,
+       json TEXT NOT NULL,
+       UNIQUE (id, view)
+     )`,
+    'CREATE INDEX sightings_by_lat ON sightings (lat)',
+    `INSERT OR REPLACE INTO sightings
+     SELECT station.value ->> 'id',
+       CASE
+         WHEN station.value ->> 'kind' = 'fuel' THEN 'fuel'
+         WHEN reply.key LIKE 'nearby[%' THEN substr(rtrim(reply.key, '0123456789.,-'), 7)
+         WHEN reply.key LIKE 'station(%' THEN 'detail'
+         ELSE 'chargers'
+       END,
+       station.value ->> 'lat', station.value ->> 'lng', saved_at, station.value
+     FROM cached_replies AS reply,
+       json_each(iif(reply.key LIKE 'station(%', '[' || reply.json || ']', reply.json -> 'stations')) AS station
+     WHERE reply.key LIKE 'nearby[%' OR reply.key LIKE 'station%' OR reply.key = 'widgetStations'
+     ORDER BY reply.rowid`,
+    `DELETE FROM cached_replies
+     WHERE key LIKE 'nearby[%' OR key LIKE 'station%' OR key = 'widgetStations'`,
+  ],
 ];
 
 /** Brings a database to the last version. Each step is all or nothing. */

@@ -86,21 +86,25 @@ export function setUpApp() {
     reports: async () =>
       (await standIn.call('GET', '/stand-in/reports')).reports,
 
-    /** Reads the backend directly, as another guest. */
-    async get(route, params) {
-      const { token } = await standIn.call('POST', '/auth/session', {
-        data: {},
-      });
-      return standIn.call('GET', route, { token, params });
-    },
-
-    /** Makes an account on another phone, and resolves to that phone's way to call the backend. */
-    async createAccount(credentials) {
-      const { token } = await standIn.call('POST', '/auth/session', {
+    /** A session on another phone: its `token` and `user`, and `call(method, route, data)`. */
+    async newGuest() {
+      const { token, user } = await standIn.call('POST', '/auth/session', {
         data: {},
       });
       const call = (method, route, data) =>
         standIn.call(method, route, { token, data });
+      return { token, user, call };
+    },
+
+    /** Reads the backend directly, as another guest. */
+    async get(route, params) {
+      const { token } = await app.newGuest();
+      return standIn.call('GET', route, { token, params });
+    },
+
+    /** Makes an account on another phone, and resolves to that phone's `call`. */
+    async createAccount(credentials) {
+      const { call } = await app.newGuest();
       await call('POST', '/auth/account', credentials);
       return call;
     },

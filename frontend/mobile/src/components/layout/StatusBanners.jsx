@@ -5,6 +5,7 @@ import { useTheme } from 'react-native-paper';
 import { Caption } from '@/components/common/Caption';
 import { Notice } from '@/components/common/Notice';
 import { useOffline } from '@/hooks/useOffline';
+import { useReload } from '@/hooks/useServerData';
 import { useSession } from '@/hooks/useSession';
 import { formatTime } from '@/utils/format';
 
@@ -15,6 +16,7 @@ export function StatusBanners({ savedAt }) {
   const navigation = useNavigation();
   const route = useRoute();
   const offline = useOffline();
+  const reload = useReload();
   const { sample, expired } = useSession();
   const age = savedAt
     ? t(offline ? 'common.offlineAsOf' : 'common.staleAsOf', {
@@ -31,7 +33,14 @@ export function StatusBanners({ savedAt }) {
           {t('common.sample')}
         </Caption>
       )}
-      {age ? <Notice flush icon="cloud-off-outline" text={age} /> : null}
+      {age ? (
+        <Notice
+          flush
+          icon="cloud-off-outline"
+          text={age}
+          action={!offline && { label: t('common.retry'), onPress: reload }}
+        />
+      ) : null}
       {expired && route.name !== 'Account' && (
         <Notice
           flush

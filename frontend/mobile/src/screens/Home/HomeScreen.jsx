@@ -19,6 +19,7 @@ import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { useNearbyChoices, useNearbyStations } from '@/hooks/useNearby';
 import { useNow } from '@/hooks/useNow';
 import { useOrigin } from '@/hooks/useOrigin';
+import { useSettings } from '@/hooks/useSettings';
 import { formatKm, joinFacts } from '@/utils/format';
 import { summarize } from '@/services/stations/wording';
 import { termOptions } from '@/utils/termOptions';
@@ -77,9 +78,10 @@ function Nearby({ home, homeName }) {
   const [expanded, setExpanded] = useState(false);
   const centre = searched ?? home;
   const { query, stations } = useNearbyStations(centre);
+  const { card } = useSettings();
   const now = useNow();
   const summaryOf = station =>
-    summarize(station, { fuelType: filters.fuelType, now });
+    summarize(station, { fuelType: filters.fuelType, card, now });
   const atSpot = stations.filter(({ id }) => spot.includes(id));
 
   return (
@@ -96,6 +98,7 @@ function Nearby({ home, homeName }) {
           centre={centre}
           radiusKm={filters.radius}
           onSearch={setSearched}
+          onRefresh={query.retry}
           onSpot={members => setSpot(members.map(({ id }) => id))}
         />
       </Animated.View>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, View } from 'react-native';
 import { Divider } from 'react-native-paper';
@@ -74,6 +75,13 @@ export function NearbyList({ query, stations, summarize }) {
   const { t } = useTranslation();
   const { kind, sort, canSortByDistance } = useNearbyChoices();
   const { data } = query;
+  // Only a pull shows the spinner: the list also reloads by itself.
+  const [isPulled, setIsPulled] = useState(false);
+  async function refresh() {
+    setIsPulled(true);
+    await query.retry();
+    setIsPulled(false);
+  }
 
   const factsOf = station =>
     joinFacts(
@@ -88,6 +96,11 @@ export function NearbyList({ query, stations, summarize }) {
         shown: formatNumber(data.stations.length),
         total: formatNumber(data.total),
       })}
+    </Caption>
+  );
+  const savedOnly = data?.savedAt && stations.length > 0 && (
+    <Caption variant="bodySmall" style={styles.listHead}>
+      {t('home.savedOnly')}
     </Caption>
   );
   return (
@@ -111,6 +124,9 @@ export function NearbyList({ query, stations, summarize }) {
           )}
           ItemSeparatorComponent={Divider}
           ListEmptyComponent={<NoStations isCached={Boolean(data.savedAt)} />}
+          refreshing={isPulled}
+          onRefresh={refresh}
+          ListHeaderComponent={savedOnly || null}
           ListFooterComponent={shortened || null}
         />
       ) : (

@@ -55,6 +55,7 @@ export function NearbyMap({
   centre,
   radiusKm,
   onSearch,
+  onRefresh,
   onSpot,
 }) {
   const { t } = useTranslation();
@@ -78,14 +79,16 @@ export function NearbyMap({
     () => (viewport ? index.groupsIn(viewport) : []),
     [index, viewport],
   );
-  const markers = groups.map(({ station, ...cluster }) =>
+  const markers = groups.map(({ station, key, count, lat, lng }) =>
     station
       ? stationMarker(station, summarize(station), station === first)
       : {
-          ...cluster,
-          id: `cluster-${cluster.clusterId}`,
+          id: key,
+          count,
+          lat,
+          lng,
           kind: 'cluster',
-          accessibilityLabel: t('home.cluster', { count: cluster.count }),
+          accessibilityLabel: t('home.cluster', { count }),
         },
   );
   if (source === 'gps')
@@ -104,7 +107,9 @@ export function NearbyMap({
       navigation.navigate('StationDetail', { stationId: marker.id });
       return;
     }
-    const { stations: members, partingZoom } = index.open(marker.clusterId);
+    const { stations: members, partingZoom } = index.open(
+      groups.find(({ key }) => key === marker.id),
+    );
     if (partingZoom) setRegion(zoomedInto(marker, viewport, partingZoom));
     else onSpot(members);
   }
@@ -144,6 +149,13 @@ export function NearbyMap({
         </View>
       )}
       <View style={[styles.overMap, styles.mapBottom]}>
+        <IconAction
+          mode="outlined"
+          containerColor={colors.surface}
+          icon="refresh"
+          label={t('home.refresh')}
+          onPress={onRefresh}
+        />
         <IconAction
           mode="outlined"
           containerColor={colors.surface}

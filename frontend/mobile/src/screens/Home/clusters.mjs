@@ -1,39 +1,37 @@
 import Supercluster from 'supercluster';
+import { separate, TILE_DP, zoomThatParts } from './markerLayout.mjs';
 
 export const MAX_MARKERS = 60;
 
-// Stations that are still together here, within about 50 m, are listed instead of zoomed into.
+// Stations that are still together here, within about 75 m, are listed instead of zoomed into.
 const CLOSEST_ZOOM = 17;
 const MARKER_SPACING_DP = 52;
-const TILE_DP = 256;
 // A map that is asked for a zoom level settles a little short of it.
 const ZOOM_SLACK = 0.25;
 
-const SAME_SPOT_DEGREES = 0.001;
-
-const isAtSpotOf = (a, b) =>
-  Math.abs(a.lat - b.lat) < SAME_SPOT_DEGREES &&
-  Math.abs(a.lng - b.lng) < SAME_SPOT_DEGREES;
-
-/**
- * Indexes stations once; each pan then only reads the index. `featured` keeps a marker of its own,
- * unless that would cover another station at every zoom.
- */
+/** Indexes stations once; each pan then only reads the index. `featured` keeps a marker of its own where there is room. */
 export function indexStations(stations, featured) {
-  const others = stations.filter(station => station !== featured);
-  const standsAlone =
-    featured && !others.some(station => isAtSpotOf(station, featured));
-  const alone = standsAlone ? [{ station: featured }] : [];
+  const markerOf = station => ({
+    key: station.id,
+    station,
+    parts: [{ station }],
+    count: 1,
+    lat: station.lat,
+    lng: station.lng,
+  });
+  const alone = featured ? [{ ...markerOf(featured), isFeatured: true }] : [];
   const index = new Supercluster({
     radius: MARKER_SPACING_DP,
     extent: TILE_DP,
     maxZoom: CLOSEST_ZOOM,
   }).load(
-    (standsAlone ? others : stations).map(station => ({
-      type: 'Feature',
-      properties: { station },
-      geometry: { type: 'Point', coordinates: [station.lng, station.lat] },
-    })),
+    stations
+      .filter(station => station !== featured)
+      .map(station => ({
+        type: 'Feature',
+        properties: { station },
+        geometry: { type: 'Point', coordinates: [station.lng, station.lat] },
+      })),
   );
 
   const toGroup = ({
@@ -44,11 +42,17 @@ export function indexStations(stations, featured) {
     },
   }) =>
     properties.cluster
-      ? { clusterId: id, count: properties.point_count, lat, lng }
-      : { station: properties.station };
+      ? {
+          key: `cluster-${id}`,
+          parts: [{ clusterId: id }],
+          count: properties.point_count,
+          lat,
+          lng,
+        }
+      : markerOf(properties.station);
 
   return {
-    /** At most MAX_MARKERS of `{ station }` and `{ clusterId, count, lat, lng }`, covering every station in view. */
+    /** At most MAX_MARKERS of `{ key, count, lat, lng }`, none on another, for every station in view. One of a single station has `station`. */
     groupsIn({ west, south, east, north, zoom }) {
       for (
         let level = Math.min(Math.floor(zoom + ZOOM_SLACK), CLOSEST_ZOOM);
@@ -62,18 +66,30 @@ export function indexStations(stations, featured) {
           level,
         );
         if (found.length + alone.length <= MAX_MARKERS || level <= 0)
-          return [...found.map(toGroup), ...alone];
+          return separate([...found.map(toGroup), ...alone], zoom);
       }
     },
 
     /** A cluster's stations, and the zoom that parts them: null when none does. */
-    open(clusterId) {
-      const zoom = index.getClusterExpansionZoom(clusterId);
+    open({ parts }) {
+      const members = parts.flatMap(({ station, clusterId }) =>
+        station
+          ? [station]
+          : index
+              .getLeaves(clusterId, Infinity)
+              .map(leaf => leaf.properties.station),
+      );
+      const zoom = Math.max(
+        zoomThatParts(members),
+        parts.length === 1
+          ? index.getClusterExpansionZoom(parts[0].clusterId)
+          : 0,
+      );
       return {
-        stations: index
-          .getLeaves(clusterId, Infinity)
-          .map(leaf => leaf.properties.station),
-        partingZoom: zoom <= CLOSEST_ZOOM ? zoom : null,
+        stations: members,
+        // One level more spreads them over the map, so that fewer taps are needed.
+        partingZoom:
+          zoom <= CLOSEST_ZOOM ? Math.min(zoom + 1, CLOSEST_ZOOM) : null,
       };
     },
   };

@@ -29,7 +29,7 @@ export const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   mapTop: { top: SPACE.sm, justifyContent: 'center' },
-  mapBottom: { bottom: SPACE.lg, justifyContent: 'flex-end' },
+  mapBottom: { bottom: SPACE.lg, justifyContent: 'flex-end', gap: SPACE.sm },
   listArea: { flexGrow: 1.25, flexBasis: 0 },
   heading: {
     flexDirection: 'row',
@@ -42,5 +42,6 @@ export const styles = StyleSheet.create({
   pair: { flexDirection: 'row', gap: SPACE.sm },
   spot: { marginBottom: SPACE.sm },
   growing: { flexGrow: 1 },
+  listHead: { paddingHorizontal: SPACE.md, paddingTop: SPACE.sm },
   listFoot: { padding: SPACE.md, textAlign: 'center' },
 });

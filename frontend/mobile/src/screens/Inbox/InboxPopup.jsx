@@ -6,6 +6,7 @@ import { Text, useTheme } from 'react-native-paper';
 import { ActionButton } from '@/components/common/ActionButton';
 import { Caption } from '@/components/common/Caption';
 import { useInbox } from '@/hooks/useInbox';
+import { useSinglePress } from '@/hooks/useSinglePress';
 import { itemFacts } from './itemFacts';
 import { styles } from './styles';
 
@@ -16,9 +17,10 @@ export function InboxPopup() {
   const navigation = useNavigation();
   const focused = useIsFocused();
   const { popup, closePopup } = useInbox();
+  const close = () => closePopup(popup.id);
+  const closeOnce = useSinglePress(close);
   if (!popup || !focused) return null;
 
-  const close = () => closePopup(popup.id);
   function viewCoupon() {
     close();
     navigation.navigate('InboxItem', { itemId: popup.id });
@@ -28,7 +30,7 @@ export function InboxPopup() {
       isVisible
       animationIn="fadeIn"
       backdropOpacity={0.5}
-      onBackdropPress={close}
+      onBackdropPress={closeOnce}
       onBackButtonPress={close}
     >
       <View

@@ -9,6 +9,7 @@ import { Caption } from '@/components/common/Caption';
 import { NavigationAppChooser } from '@/components/common/NavigationAppChooser';
 import { Notice } from '@/components/common/Notice';
 import { ServerData } from '@/components/common/ServerData';
+import { StateMessage } from '@/components/common/StateMessage';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { useNavigationHandOff } from '@/hooks/useNavigationHandOff';
 import { useOrigin } from '@/hooks/useOrigin';
@@ -98,6 +99,20 @@ export function StationDetailScreen({
     if (kind) navigation.setOptions({ title: t(`station.titles.${kind}`) });
   }, [kind, navigation, t]);
 
+  if (query.error?.code === 'stationNotFound')
+    return (
+      <ScreenFrame>
+        <StateMessage
+          icon="map-marker-off-outline"
+          title={t('station.delisted')}
+          text={t('station.delistedHint')}
+          action={{
+            label: t('favorites.find'),
+            onPress: () => navigation.popTo('Tabs', { screen: 'Home' }),
+          }}
+        />
+      </ScreenFrame>
+    );
   const Details = kind === 'fuel' ? FuelDetails : ChargeDetails;
   return (
     <ScreenFrame

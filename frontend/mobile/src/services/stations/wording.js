@@ -18,13 +18,13 @@ export const unitPriceOf = (station, fuelType) =>
   (station.kind === 'fuel' ? station.prices[fuelType] : station.wonPerKWh) ??
   null;
 
-/** `{ total, available }` of a station with its chargers or with counts. `available` is null when unknown. */
+/** `{ total, available }` of a station with counts or with its chargers. Each is null when unknown. */
 export function availabilityOf(station, now, need = {}) {
-  const counts = station.chargers
-    ? countChargers(station.chargers, need, now)
-    : station.counts;
+  if (!station.counts && !station.chargers)
+    return { total: null, available: null };
+  const counts = station.counts ?? countChargers(station.chargers, need, now);
   const hasAged =
-    !station.chargers &&
+    station.counts &&
     currentStatus({ status: 'available', statusAt: station.statusAt }, now) ===
       'unknown';
   const isUnknown =
@@ -43,7 +43,7 @@ export function describeAvailability({ total, available }) {
 }
 
 /** What a list row and a map marker say of a station. */
-export function summarize(station, { fuelType, need, now }) {
+export function summarize(station, { fuelType, need, card, now }) {
   const won = unitPriceOf(station, fuelType);
   if (station.kind === 'fuel')
     return {
@@ -57,13 +57,21 @@ export function summarize(station, { fuelType, need, now }) {
       isUsable: won !== null && !station.sanctionListed,
     };
   const availability = availabilityOf(station, now, need);
+  // Null is the backend's answer that there is no rate. Offline, it may not have been asked.
+  const noPrice =
+    card && station.wonPerKWh === null
+      ? 'fees.mayNotWorkShort'
+      : 'station.noPrice';
   return {
-    price: won === null ? i18n.t('station.noPrice') : formatWon(won, 1),
+    price: won === null ? i18n.t(noPrice) : formatWon(won, 1),
     hasPrice: won !== null,
     // A station is priced by its cheapest charger, which is seldom its fastest.
     pricePrefix: station.speeds?.length > 1 && i18n.t('station.from'),
     availability: describeAvailability(availability),
-    markerLabel: `${availability.available ?? '?'}/${availability.total}`,
+    markerLabel:
+      availability.total === null
+        ? '?'
+        : `${availability.available ?? '?'}/${availability.total}`,
     isUsable: availability.available > 0,
   };
 }

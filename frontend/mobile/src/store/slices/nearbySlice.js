@@ -1,10 +1,5 @@
-import { createSelector, createSlice, isAnyOf } from '@reduxjs/toolkit';
-import {
-  selectActiveVehicle,
-  vehicleActivated,
-  vehicleDeleted,
-  vehicleSaved,
-} from './vehiclesSlice';
+import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { selectActiveVehicle } from './vehiclesSlice';
 
 const DEFAULT_RADIUS_KM = 5;
 
@@ -30,20 +25,23 @@ export const nearbySlice = createSlice({
     filtersChosen(state, { payload: { kind, filters } }) {
       state.filters[kind] = filters;
     },
+    /** Drops the choices that were made for the last car. */
+    activeVehicleChanged(state) {
+      state.kind = null;
+      delete state.filters.fuel.fuelType;
+      delete state.filters.charge.connectors;
+      delete state.filters.charge.speed;
+    },
   },
-  extraReducers: builder =>
-    builder.addMatcher(
-      isAnyOf(vehicleActivated, vehicleDeleted, vehicleSaved),
-      state => {
-        state.kind = null;
-        delete state.filters.fuel.fuelType;
-        delete state.filters.charge.connectors;
-      },
-    ),
 });
 
-export const { centreSearched, kindChosen, sortChosen, filtersChosen } =
-  nearbySlice.actions;
+export const {
+  activeVehicleChanged,
+  centreSearched,
+  kindChosen,
+  sortChosen,
+  filtersChosen,
+} = nearbySlice.actions;
 
 export const selectNearbyChoices = createSelector(
   [state => state.nearby, selectActiveVehicle],
