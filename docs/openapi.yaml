@@ -1222,6 +1222,7 @@ components:
             closed,
             filters,
             noStations,
+            full,
             maxAddedMin,
             noRoad,
             originOffRoad,
@@ -1237,7 +1238,7 @@ components:
 
     PlanRequest:
       type: object
-      required: [origin, destination, levelPct, targetPct, vehicle]
+      required: [origin, destination, levelPct, vehicle]
       properties:
         origin:
           type: object
@@ -1251,11 +1252,14 @@ components:
         destination: { $ref: '#/components/schemas/Destination' }
         levelPct: { $ref: '#/components/schemas/Percent' }
         targetPct:
-          { $ref: '#/components/schemas/Percent', description: Above levelPct }
+          {
+            $ref: '#/components/schemas/Percent',
+            description: 'Above levelPct. Left out, the plan buys only what the trip needs',
+          }
         battery:
-          description: A plug-in hybrid's own pair for its battery
+          description: A plug-in hybrid's own pair for its battery. One of its two stores may be full
           type: object
-          required: [levelPct, targetPct]
+          required: [levelPct]
           properties:
             levelPct: { $ref: '#/components/schemas/Percent' }
             targetPct: { $ref: '#/components/schemas/Percent' }
@@ -1274,10 +1278,27 @@ components:
             connectors: { $ref: '#/components/schemas/Connectors' }
             maxDcKw: { type: number, minimum: 10, maximum: 500 }
             maxAcKw: { type: number, minimum: 1, maximum: 44 }
+            isLightCar:
+              { type: boolean, description: A 경차 pays half the toll }
+        prefer: { $ref: '#/components/schemas/Preference' }
+        reservePct: { type: number, minimum: 0, maximum: 50, default: 10 }
+        arrivePct:
+          {
+            $ref: '#/components/schemas/Percent',
+            description: 'The level to arrive with, if above the reserve',
+          }
+        rangePct:
+          {
+            type: number,
+            minimum: 50,
+            maximum: 120,
+            description: 'The share of the entered economy that this trip gets. By default 100, and for a battery 80 from December to February and 90 in November and March',
+          }
+        homeWonPerKWh: { type: number, minimum: 0, maximum: 1000 }
         departAt:
           {
             $ref: '#/components/schemas/Time',
-            description: Sets the tariff and the opening hours,
+            description: 'Sets the tariff, tolls, opening hours and season',
           }
         card:
           type: object
@@ -1302,6 +1323,7 @@ components:
               }
             highway: { type: boolean }
             parkingFee: { enum: [free, paid] }
+            minKw: { type: number, minimum: 1, maximum: 1000 }
         maxAddedMin: { type: number, minimum: 0, maximum: 600 }
         pick:
           description: Makes an eligible station that option's stop
@@ -1309,6 +1331,11 @@ components:
           properties:
             { recommended: { type: string }, highway: { type: string } }
         avoidStationIds: { type: array, maxItems: 20, items: { type: string } }
+
+    Preference:
+      description: A minute is worth 20, 170 or 2,000 won
+      enum: [cheapest, balanced, quickest]
+      default: balanced
 
     Plan:
       type: object
@@ -1319,6 +1346,11 @@ components:
           destination,
           levelPct,
           targetPct,
+          departAt,
+          prefer,
+          reservePct,
+          rangePct,
+          suggested,
           sample,
           sameOptions,
           notes,
@@ -1330,7 +1362,18 @@ components:
         vehicleId: { type: [string, 'null'] }
         destination: { $ref: '#/components/schemas/Destination' }
         levelPct: { $ref: '#/components/schemas/Percent' }
-        targetPct: { $ref: '#/components/schemas/Percent' }
+        targetPct: { type: [number, 'null'] }
+        departAt: { $ref: '#/components/schemas/Time' }
+        prefer: { $ref: '#/components/schemas/Preference' }
+        reservePct: { $ref: '#/components/schemas/Percent' }
+        rangePct:
+          { type: number, description: "The battery's, for a car that has one" }
+        homeWonPerKm: { type: number }
+        suggested:
+          {
+            enum: [recommended, highway, null],
+            description: 'The option with the lower total, time and tolls included',
+          }
         sample: { type: boolean }
         sameOptions: { type: boolean }
         notes:
@@ -1362,8 +1405,20 @@ components:
           items:
             type: object
             allOf: [$ref: '#/components/schemas/Stop']
-            required: [id, kind, straightKm, unitPriceWon]
+            required:
+              [id, kind, straightKm, roadKm, inReach, state, unitPriceWon]
             properties:
+              roadKm:
+                {
+                  type: [number, 'null'],
+                  description: Null when the start is off the roads,
+                }
+              inReach:
+                {
+                  type: [boolean, 'null'],
+                  description: Within 90% of the range by road,
+                }
+              state: { enum: [usable, allBusy, stale, closed] }
               id: { type: string }
               kind: { $ref: '#/components/schemas/StationKind' }
               straightKm: { $ref: '#/components/schemas/Figure' }
@@ -1375,6 +1430,11 @@ components:
       type: object
       allOf: [$ref: '#/components/schemas/NamedPoint']
       properties:
+        approximate:
+          {
+            type: boolean,
+            description: The position is estimated from the address,
+          }
         address: { type: string }
         brand: { $ref: '#/components/schemas/Brand' }
         operatorName: { type: string }
@@ -1386,6 +1446,7 @@ components:
       type: object
       required: [connectors]
       properties:
+        minKw: { type: number }
         connectors: { $ref: '#/components/schemas/Connectors' }
         speed: { enum: [fast, slow, null] }
 
@@ -1399,6 +1460,12 @@ components:
           unitPriceWon,
           costWon,
           amount,
+          buyAmount,
+          buyWon,
+          extraTollWon,
+          staysOnHighway,
+          arriveAt,
+          waitMin,
           detourKm,
           addedMin,
           arriveLevelPct,
@@ -1416,7 +1483,32 @@ components:
             description: The purchase and the energy that the detour uses,
           }
         amount:
-          { $ref: '#/components/schemas/Figure', description: Litres or kWh }
+          {
+            $ref: '#/components/schemas/Figure',
+            description: 'Litres or kWh. At a first stop with a target it is the target less the level, and otherwise buyAmount',
+          }
+        buyAmount:
+          {
+            $ref: '#/components/schemas/Figure',
+            description: 'What is bought. The levels follow it',
+          }
+        buyWon:
+          {
+            $ref: '#/components/schemas/Won',
+            description: 'What is paid at the station',
+          }
+        extraTollWon:
+          {
+            $ref: '#/components/schemas/Figure',
+            description: 'What leaving a tolled road for this stop and entering it again adds',
+          }
+        staysOnHighway: { type: boolean }
+        arriveAt: { $ref: '#/components/schemas/Time' }
+        waitMin:
+          {
+            $ref: '#/components/schemas/Figure',
+            description: 'The expected wait for a charger',
+          }
         detourKm: { $ref: '#/components/schemas/Figure' }
         addedMin:
           {
@@ -1430,25 +1522,77 @@ components:
           { $ref: '#/components/schemas/Figure', description: An estimate }
         chargerKw: { type: [number, 'null'] }
         chargerSpeed: { $ref: '#/components/schemas/Speed' }
-        freeChargers: { type: integer }
+        freeChargers:
+          { type: integer, description: Now. A further stop may have none }
+        workingChargers: { type: integer }
         need: { $ref: '#/components/schemas/Need' }
 
-    Choice:
-      description: An eligible first stop
+    Backup:
+      description: Another site that the car can reach on the level that it arrives with. Null for fuel, or if there is none
+      type: [object, 'null']
+      required: [stopStationId, stop, km, workingChargers]
+      properties:
+        stopStationId: { type: string }
+        stop: { $ref: '#/components/schemas/Stop' }
+        km: { $ref: '#/components/schemas/Figure' }
+        workingChargers: { type: integer }
+
+    Totals:
       type: object
-      allOf: [$ref: '#/components/schemas/Visit']
       required:
-        [purchaseWon, detourWon, toStopKm, toStopMin, staysOnHighway, tags]
+        [
+          stopCount,
+          canFinish,
+          keepsReserve,
+          tripWon,
+          tollWon,
+          tripMin,
+          comparedWon,
+        ]
+      properties:
+        stopCount: { type: integer }
+        canFinish: { type: boolean }
+        keepsReserve: { type: boolean }
+        tripWon:
+          {
+            $ref: '#/components/schemas/Won',
+            description: 'All purchases and tolls. Null if a price is unknown or the trip cannot be finished',
+          }
+        tollWon:
+          { $ref: '#/components/schemas/Figure', description: 'An estimate' }
+        tripMin:
+          {
+            $ref: '#/components/schemas/Figure',
+            description: 'Driving, charging, waiting and 5 minutes a stop',
+          }
+        comparedWon:
+          {
+            type: [number, 'null'],
+            description: tripWon as if the trip ended on the levels of the first option,
+          }
+
+    Choice:
+      description: A first stop, and the totals of the trip from it
+      type: object
+      allOf:
+        [
+          $ref: '#/components/schemas/Visit',
+          $ref: '#/components/schemas/Totals',
+        ]
+      required: [purchaseWon, detourWon, toStopKm, toStopMin, tags]
       properties:
         purchaseWon: { $ref: '#/components/schemas/Won' }
         detourWon: { $ref: '#/components/schemas/Won' }
         toStopKm: { $ref: '#/components/schemas/Figure' }
         toStopMin: { $ref: '#/components/schemas/Figure' }
-        staysOnHighway: { type: boolean }
         tags:
           {
             type: array,
-            items: { enum: [cheapest, quickest, restArea, fewerStops, better] },
+            items:
+              {
+                enum:
+                  [cheapest, quickest, bestValue, restArea, fewerStops, better],
+              },
           }
         furtherStopCount: { type: integer }
 
@@ -1472,9 +1616,28 @@ components:
           required: [wonPerKm]
           properties: { wonPerKm: { $ref: '#/components/schemas/Won' } }
 
+    NoStop:
+      description: With no target, a trip that needs no stop. Its amounts, costs and detour are 0
+      type: object
+      allOf: [$ref: '#/components/schemas/Totals']
+      required: [stopStationId, stopKind, stop]
+      properties:
+        stopStationId: { type: 'null' }
+        stopKind: { type: 'null' }
+        stop: { type: 'null' }
+        unitPriceWon: { type: 'null' }
+        tags: { type: array, maxItems: 0 }
+      patternProperties:
+        '^(amount|buyAmount|(cost|purchase|detour|buy|extraToll)Won|detourKm|addedMin|waitMin)$':
+          { const: 0 }
+
     Option:
       type: object
-      allOf: [$ref: '#/components/schemas/Choice']
+      oneOf:
+        [
+          $ref: '#/components/schemas/Choice',
+          $ref: '#/components/schemas/NoStop',
+        ]
       required:
         [
           kind,
@@ -1487,7 +1650,9 @@ components:
           destinationLevelPct,
           path,
           noStopNeeded,
-          canFinish,
+          destinationAt,
+          backup,
+          saving,
           leavesHighway,
           picked,
           toTarget,
@@ -1525,12 +1690,13 @@ components:
             description: 'An encoded polyline through the stops, precision 5',
           }
         noStopNeeded: { type: boolean }
-        canFinish: { type: boolean }
+        destinationAt: { $ref: '#/components/schemas/Time' }
+        backup: { $ref: '#/components/schemas/Backup' }
         leavesHighway: { type: boolean }
         picked: { type: boolean }
         toTarget:
-          description: What reaching the target level at the stop would take
-          type: object
+          description: What reaching the target level at the stop would take, without the detour
+          type: [object, 'null']
           required: [amount, costWon]
           properties:
             amount: { $ref: '#/components/schemas/Figure' }
@@ -1540,6 +1706,15 @@ components:
             $ref: '#/components/schemas/Won',
             description: Against the median eligible stop,
           }
+        saving:
+          description: Against the cheapest stop with next to no detour, net of extra tolls. It can be negative
+          type: [object, 'null']
+          required: [won, stopStationId, name, unitPriceWon]
+          properties:
+            won: { type: number }
+            stopStationId: { type: string }
+            name: { type: string }
+            unitPriceWon: { type: number }
         medianCostWon: { $ref: '#/components/schemas/Won' }
         eligibleCount: { type: integer }
         alternatives:
@@ -1563,14 +1738,37 @@ components:
             - type: 'null'
             - allOf: [$ref: '#/components/schemas/BriefStop']
               required: [reason]
-              properties: { reason: { type: string } }
+              properties:
+                {
+                  reason:
+                    {
+                      enum:
+                        [
+                          detour,
+                          range,
+                          closed,
+                          maxAddedMin,
+                          moreStops,
+                          wholeTrip,
+                          leavesHighway,
+                          picked,
+                        ],
+                    },
+                }
         furtherStops:
           type: array
           items:
             type: object
             allOf: [$ref: '#/components/schemas/Visit']
-            required: [atKm]
-            properties: { atKm: { $ref: '#/components/schemas/Figure' } }
+            required: [atKm, tollWon, backup]
+            properties:
+              atKm: { $ref: '#/components/schemas/Figure' }
+              tollWon:
+                {
+                  $ref: '#/components/schemas/Figure',
+                  description: 'Run up from the start to this stop',
+                }
+              backup: { $ref: '#/components/schemas/Backup' }
         gap:
           description: A stretch that no chain of stops can cross
           type: [object, 'null']

@@ -6,6 +6,7 @@ export {
   keepSpots,
   packChargeStations,
   packFuelStations,
+  writeCongestion,
   writeStatuses,
 } from './stations/packStations.js';
 export { StationTable } from './stations/StationTable.js';

@@ -34,3 +34,23 @@ export const spreadOver = (items, count) =>
         { length: count },
         (_, at) => items[Math.floor((at * items.length) / count)],
       );
+
+/** The first item with the least `figureOf`. */
+export function leastBy(items, figureOf) {
+  let [least, leastFigure] = [items[0], Infinity];
+  for (const item of items) {
+    const figure = figureOf(item);
+    if (figure < leastFigure) [least, leastFigure] = [item, figure];
+  }
+  return least;
+}
+
+export const sumOf = (items, figure) =>
+  items.reduce((sum, item) => sum + item[figure], 0);
+
+/** null for no numbers. */
+export function median(numbers) {
+  if (numbers.length === 0) return null;
+  const sorted = new Float64Array(numbers).sort();
+  return (sorted[(sorted.length - 1) >> 1] + sorted[sorted.length >> 1]) / 2;
+}

@@ -86,7 +86,7 @@ describe('alternatives', () => {
     });
     expect(plan.recommended.alternatives[0]).toMatchObject({
       stopStationId: 'L8',
-      tags: ['cheapest'],
+      tags: ['cheapest', 'bestValue'],
     });
     expect(plan).toMatchObject({
       highway: { stopStationId: 'L8', picked: false },
@@ -278,14 +278,18 @@ describe('charging speed', () => {
       need: { speed: null },
     });
     expect(recommended.alternatives).toMatchObject([
-      { stopStationId: 'fast', chargeMin: 21.6, tags: ['quickest'] },
+      {
+        stopStationId: 'fast',
+        chargeMin: 25.5,
+        tags: ['quickest', 'bestValue'],
+      },
     ]);
   });
 
   test('Fast keeps to fast chargers, and falls back to slow ones with a note', async () => {
     expect(await planWith({ charge: [fast, slow], rates }, FAST)).toMatchObject(
       {
-        notes: [],
+        notes: [{ code: 'noBackup' }],
         recommended: {
           stopStationId: 'fast',
           eligibleCount: 1,
@@ -296,18 +300,19 @@ describe('charging speed', () => {
     expect(
       await planWith({ charge: [{ ...fast, ...km(140) }, slow], rates }, FAST),
     ).toMatchObject({
-      notes: [{ code: 'slowFallback' }],
+      notes: [{ code: 'slowFallback' }, { code: 'noBackup' }],
       recommended: { stopStationId: 'slow', chargerSpeed: 'slow' },
     });
   });
 
+  // From 20%. At the peak, 20% to 50% of 60 kWh takes 10.8 minutes at 100 kW, and 50% to 80% takes 14.7.
   test.each([
     [
       "the car's 100 kW on a 350 kW charger",
       charger({ kw: 350 }),
       {},
       80,
-      21.6,
+      25.5,
     ],
     ["the charger's 50 kW", charger({ kw: 50 }), {}, 80, 43.2],
     [
@@ -315,7 +320,7 @@ describe('charging speed', () => {
       charger({ kw: 350 }),
       { maxDcKw: 200 },
       80,
-      10.8,
+      12.8,
     ],
     [
       "the car's 7 kW on a 22 kW AC charger",
@@ -324,7 +329,7 @@ describe('charging speed', () => {
       80,
       308.6,
     ],
-    ['half power above 80%', charger(), {}, 100, 36],
+    ['the curve down to a fifth of the peak', charger(), {}, 100, 47],
   ])('the time follows %s', async (_name, only, car, targetPct, chargeMin) => {
     const plan = await planWith(
       { charge: [{ ...fast, chargers: [only] }] },
@@ -386,7 +391,7 @@ describe('a plug-in hybrid', () => {
           stopStationId: 'F',
           stopKind: 'fuel',
           arriveLevelPct: 20,
-          amount: 24,
+          amount: 6,
         },
       ],
     });

@@ -253,7 +253,10 @@ describe('with no eligible stop', () => {
     ];
     expect(await planWith({ charge }, EV)).toMatchObject({
       reason: 'allBusy',
-      nearest: [{ id: 'far', available: 1, unitPriceWon: 300 }],
+      nearest: [
+        { id: 'near', available: 0, state: 'allBusy', inReach: true },
+        { id: 'far', available: 1, unitPriceWon: 300, inReach: false },
+      ],
     });
   });
 

@@ -66,7 +66,7 @@ test('a cheaper station wins only when the purchase is large enough to pay for i
     ['A', 85_000],
   ]);
   expect(large.alternatives).toMatchObject([
-    { stopStationId: 'A', tags: ['quickest'] },
+    { stopStationId: 'A', tags: ['quickest', 'bestValue'] },
   ]);
 });
 
@@ -131,7 +131,7 @@ describe('twin rest areas', () => {
       lowerPriceLost: { reason: 'leavesHighway' },
     });
     expect(highway.alternatives).toMatchObject([
-      { stopStationId: 'W', tags: ['cheapest', 'restArea'] },
+      { stopStationId: 'W', tags: ['cheapest', 'bestValue', 'restArea'] },
     ]);
   });
 

@@ -89,6 +89,21 @@ test.each([
     { options: [{ gap: {} }, {}] },
   ],
   [
+    'a full car with no target',
+    tripNorth(50, { levelPct: 100, targetPct: undefined }),
+    { targetPct: null, options: [{ stopStationId: null }, {}] },
+  ],
+  [
+    'an EV with no target',
+    tripNorth(180, {
+      vehicle: EV,
+      targetPct: undefined,
+      prefer: 'quickest',
+      filters: { minKw: 30 },
+    }),
+    { options: [{ toTarget: null, canFinish: true }, {}] },
+  ],
+  [
     'an unknown price',
     tripNorth(50, { vehicle: EV, pick: { highway: 'C10' } }),
     { options: [{}, { costWon: null }] },

@@ -13,7 +13,8 @@ import {
 
 const FUEL = '--fuel gasoline --tank 50 --economy 12';
 const BATTERY = '--battery 60 --efficiency 5';
-const TRIP = `--from ${CENTRE.lat},${CENTRE.lng} --to 북녘 --level 20 --target 80`;
+const ENDS = `--from ${CENTRE.lat},${CENTRE.lng} --to 북녘 --depart 2027-05-20T10:00+09:00`;
+const TRIP = `${ENDS} --level 20 --target 80`;
 
 let fresh;
 const plan = (flags, env = fresh.env) =>
@@ -85,10 +86,27 @@ describe('with a server running', () => {
     expect(stdout).toMatch(/^ +charge +C1 충전소 .* better$/m);
   });
 
+  test('with no target it prints the whole trip, under the flags that shape it', async () => {
+    const { stdout } = await plan(
+      `${ENDS} ${BATTERY} --level 40 --prefer quickest --reserve 15 --arrive 30 --range 80 --min-kw 50 --home-price 200 --light-car`,
+    );
+    // 240 km of range: 40% less 100 km leaves -1.7%, so arriving with 30% takes 31.7% of 60 kWh.
+    expect(stdout).toMatch(/^ +10:\d\d +20 km +C1 충전소 +32% to 63% +19 kWh/m);
+    expect(stdout).toMatch(/ 100 km +Destination +30%$/m);
+    expect(stdout).toContain('Range is taken as 80% of the usual.');
+    expect(stdout).toContain('Charging at home costs 40 won/km.');
+  });
+
+  test('a full car that needs no stop is told so', async () => {
+    const { stdout } = await plan(`${ENDS} ${FUEL} --level 100`);
+    expect(stdout).toMatch(/^Stop +none is needed/m);
+    expect(stdout).toMatch(/Destination +83%$/m);
+  });
+
   test('with no eligible stop it lists the nearest', async () => {
     const { stdout } = await plan(`${TRIP} ${FUEL} --level 0`);
     expect(stdout).toMatch(
-      /Not enough range for any station on this route.*\n.*\n +길가 주유소 +F1 +50 km/,
+      /Not enough range for any station on this route.*\n.*\n +길가 주유소 +F1 +50 km by road .* out of reach/,
     );
   });
 
@@ -107,6 +125,7 @@ test.each([
     '--fuel: Must be one of gasoline, premium, diesel, lpg',
   ],
   [`${BATTERY} --connectors usb`, '--connectors: Must be one of'],
+  [`${FUEL} --reserve 60`, '--reserve: Must be a number from 0 to 50'],
   [`${FUEL} --from 127,37`, '--from: Must be a number from -90 to 90'],
 ])('%s is refused by the name of its flag', async (flags, message) => {
   expect(await plan(`${TRIP} ${flags}`)).toMatchObject({

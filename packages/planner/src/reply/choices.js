@@ -1,94 +1,110 @@
-import { stopCostWon } from '#rules';
+import { isoTime } from '#rules';
 import { asKm, asMinutes, toHundredth, toTenth } from '../rounding.js';
-import { firstVisit } from '../chains/furtherStops.js';
-
-const wonFor = (amount, unitPriceWon) =>
-  unitPriceWon === null ? null : Math.round(amount * unitPriceWon);
+import { stopCost } from '../trip/Itinerary.js';
 
 /** What a first stop and a further stop both tell. */
-function describeVisit(trip, { stop, arriveS, chargeS, arrival, leaving }) {
-  const { car } = trip;
-  const { market, index, offer } = stop;
+function describeVisit(trip, visit) {
+  const { stop, offer } = visit.waypoint;
+  const { market, index } = stop;
+  const arriveAt = trip.timeAfter(visit.arriveS);
   return {
     stopStationId: stop.id,
     stopKind: market.kind,
     stop: market.stopOf(index),
     unitPriceWon: offer.unitPriceWon,
-    amount: toHundredth(car.amountBetween(market.kind, arrival, leaving)),
+    amount: toHundredth(visit.amount),
+    costWon: visit.costWon,
+    buyAmount: toHundredth(visit.buyAmount),
+    buyWon: visit.buyWon,
     detourKm: asKm(stop.detourM),
     addedMin: stop.addedTenths / 10,
-    arriveLevelPct: toTenth(car.levelPct(market.kind, arrival)),
-    leaveLevelPct: toTenth(car.levelPct(market.kind, leaving)),
-    hoursUnknown: market.hoursUnknown(index, trip.timeAfter(arriveS)),
-    ...(market.kind === 'charge' && {
-      chargeMin: asMinutes(chargeS),
-      chargerKw: offer.kw,
-      chargerSpeed: offer.speed,
-      freeChargers: stop.freeChargers,
-      need: market.need,
+    extraTollWon: stop.extraTollWon,
+    staysOnHighway: stop.staysOnHighway,
+    arriveAt: isoTime(arriveAt),
+    arriveLevelPct: toTenth(trip.car.levelPct(market.kind, visit.arrival)),
+    leaveLevelPct: toTenth(trip.car.levelPct(market.kind, visit.leaving)),
+    hoursUnknown: market.hoursUnknown(index, arriveAt),
+    waitMin: asMinutes(visit.waitS),
+    ...(offer.charger && {
+      chargeMin: asMinutes(visit.chargeS),
+      chargerKw: offer.charger.kw,
+      chargerSpeed: offer.charger.speed,
+      freeChargers: offer.freeChargers,
+      workingChargers: offer.workingChargers,
+      need: market.needAt(offer),
     }),
   };
 }
 
-/** An eligible first stop as the API's Choice. */
-export function describeChoice(trip, stop, tags) {
-  const { costWon } = stop;
-  const purchaseWon = wonFor(
-    trip.car.stores[stop.market.kind].amount,
-    stop.offer.unitPriceWon,
-  );
+/** What a whole trip comes to. */
+export const describeTotals = (itinerary, yardstick) => ({
+  stopCount: itinerary.visits.length,
+  canFinish: itinerary.finishes,
+  keepsReserve: itinerary.keepsReserve,
+  tripWon: itinerary.tripWon,
+  tollWon: itinerary.tollWon,
+  tripMin: asMinutes(itinerary.seconds),
+  comparedWon: yardstick.comparedWon(itinerary),
+});
+
+/** A first stop and its trip as the API's Choice. */
+export function describeChoice(context, itinerary, yardstick, tags) {
+  const [visit] = itinerary.visits;
+  const { stop } = visit.waypoint;
   return {
-    ...describeVisit(trip, firstVisit(trip, stop)),
-    costWon,
-    purchaseWon,
-    detourWon: costWon === null ? null : costWon - purchaseWon,
+    ...describeVisit(context.trip, visit),
+    purchaseWon: visit.purchaseWon,
+    detourWon: visit.detourWon,
     toStopKm: asKm(stop.toStopM),
     toStopMin: asMinutes(stop.toStopS),
-    staysOnHighway: stop.staysOnHighway,
+    ...describeTotals(itinerary, yardstick),
     tags,
   };
 }
 
-export function describeFurtherStop(trip, visit) {
-  const { market, offer, detourM } = visit.stop;
-  const amount = trip.car.amountBetween(
-    market.kind,
-    visit.arrival,
-    visit.leaving,
-  );
-  const { economy } = trip.car.stores[market.kind];
+/** The site that can stand in for a stop, if the car can get there on what it arrives with. */
+export function describeBackup({ waypoint, arrivePct }) {
+  if (!waypoint.backup || waypoint.backupPct > arrivePct) return null;
+  const { index, metres, workingChargers } = waypoint.backup;
+  const { table } = waypoint.stop.market;
   return {
+    stopStationId: table.idOf(index),
+    stop: table.placeOf(index),
+    km: asKm(metres),
+    workingChargers,
+  };
+}
+
+export const describeFurtherStops = ({ trip, course }, { visits, spots }) =>
+  visits.slice(1).map((visit, at) => ({
     ...describeVisit(trip, visit),
     atKm: asKm(visit.atM),
-    costWon:
-      offer.unitPriceWon === null
-        ? null
-        : stopCostWon(amount, offer.unitPriceWon, detourM / 1000, economy),
-  };
-}
+    tollWon: course.tollWon(spots.slice(0, at + 2)),
+    backup: describeBackup(visit),
+  }));
 
 /** What reaching the target at the first stop would take, and what that purchase would cost. */
-export function describeToTarget({ car }, { stop, arrival }) {
-  const { kind } = stop.market;
-  const amount = car.amountBetween(
-    kind,
-    arrival,
-    car.filledToTarget(kind, arrival),
-  );
+export function describeToTarget(first) {
+  const { targetPct, unitsPerPct } = first.store;
+  const amount = (targetPct - first.arrivePct) * unitsPerPct;
   return {
     amount: toHundredth(amount),
-    costWon: wonFor(amount, stop.offer.unitPriceWon),
+    costWon: stopCost(first, amount).purchaseWon,
   };
 }
 
-/** A stop in brief, for the chart and for explanations. A stop that is not eligible has no cost. */
-export const describeBriefly = stop => ({
+export const nameAndPrice = ({ stop, offer }) => ({
   stopStationId: stop.id,
   name: stop.market.table.placeOf(stop.index).name,
-  unitPriceWon: stop.offer.unitPriceWon,
-  ...(!stop.barredBy && {
-    costWon: stop.costWon,
-    detourKm: asKm(stop.detourM),
-    addedMin: stop.addedTenths / 10,
-  }),
+  unitPriceWon: offer.unitPriceWon,
 });
+
+/** A stop in brief, for the chart and for explanations. A stop that is not eligible has no cost. */
+export function describeBriefly(first) {
+  const brief = nameAndPrice(first);
+  if (first.stop.barredBy) return brief;
+  brief.costWon = first.costWon;
+  brief.detourKm = asKm(first.stop.detourM);
+  brief.addedMin = first.stop.addedTenths / 10;
+  return brief;
+}

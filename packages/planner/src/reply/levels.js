@@ -1,41 +1,40 @@
+import { afterDriving } from '#rules';
 import { asKm, toTenth } from '../rounding.js';
+import { totalKm } from '../trip/Car.js';
 
 /**
  * The level of the `kind` store along the trip, as the corners of a line: each stop has two, on
  * arriving and on leaving. If the car runs dry, the line ends there and the destination has no level.
  */
-export function describeLevels({ car }, kind, visits) {
+export function describeLevels({ car }, kind, { visits, metres }) {
   const levels = [];
-  const pctOf = (store, reserves) => toTenth(car.levelPct(store, reserves));
-  const mark = (atM, reserves) =>
+  const pctOf = (store, range) => toTenth(car.levelPct(store, range));
+  const mark = (atM, range) =>
     levels.push({
       km: asKm(atM),
-      pct: pctOf(kind, reserves),
+      pct: pctOf(kind, range),
       ...(car.isHybrid && {
-        fuelPct: pctOf('fuel', reserves),
-        batteryPct: pctOf('charge', reserves),
+        fuelPct: pctOf('fuel', range),
+        batteryPct: pctOf('charge', range),
       }),
     });
-  const markLeg = (fromM, reserves, km) => {
-    mark(fromM, reserves);
-    if (car.isHybrid && reserves.charge > 0 && reserves.charge < km)
-      mark(
-        fromM + 1000 * reserves.charge,
-        reserves.afterDriving(reserves.charge),
-      );
-    mark(fromM + 1000 * km, reserves.afterDriving(km));
+  const markLeg = ({ atM, leaving }, km) => {
+    mark(atM, leaving);
+    if (car.isHybrid && leaving.charge > 0 && leaving.charge < km)
+      mark(atM + 1000 * leaving.charge, afterDriving(leaving, leaving.charge));
+    mark(atM + 1000 * km, afterDriving(leaving, km));
   };
 
   let from = { atM: 0, leaving: car.start };
   for (const visit of visits) {
-    markLeg(from.atM, from.leaving, (visit.atM - from.atM) / 1000);
+    markLeg(from, (visit.atM - from.atM) / 1000);
     from = visit;
   }
-  const lastLegKm = from.stop.onwardM / 1000;
-  markLeg(from.atM, from.leaving, Math.min(lastLegKm, from.leaving.km));
+  const lastLegKm = (metres - from.atM) / 1000;
+  const rangeKm = totalKm(from.leaving) + 1e-6;
+  markLeg(from, Math.min(lastLegKm, rangeKm));
   return {
     levels,
-    destinationLevelPct:
-      lastLegKm <= from.leaving.km ? levels.at(-1).pct : null,
+    destinationLevelPct: lastLegKm <= rangeKm ? levels.at(-1).pct : null,
   };
 }

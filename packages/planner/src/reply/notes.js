@@ -26,8 +26,10 @@ function coverageNote({ markets, request }) {
   );
 }
 
+const stopsOf = option => [option, ...option.furtherStops];
+
 const usesSlowCharger = option =>
-  [option, option.hybrid?.charge, ...option.furtherStops].some(
+  [...stopsOf(option), option.hybrid?.charge].some(
     stop => stop?.chargerSpeed === 'slow',
   );
 
@@ -50,6 +52,27 @@ const OPTION_NOTES = [
     message:
       'The trip cannot be finished from this stop, but it can from one of the alternatives',
     applies: option => !option.canFinish && !option.gap,
+  },
+  {
+    code: 'belowReserve',
+    message:
+      'No trip keeps the reserve, so a leg may use up to 90% of the range',
+    applies: option => !option.keepsReserve,
+  },
+  {
+    code: 'belowArriveLevel',
+    message: 'No trip arrives with the level that you asked for',
+    applies: ({ canFinish, levels }, { arrivePct }) => {
+      const { pct, fuelPct = pct } = levels.at(-1);
+      return canFinish && fuelPct < arrivePct - 0.05;
+    },
+  },
+  {
+    code: 'noBackup',
+    message: 'A charging stop has no other site within reach',
+    applies: option =>
+      !option.hybrid &&
+      stopsOf(option).some(stop => stop.stopKind === 'charge' && !stop.backup),
   },
 ];
 

@@ -1,60 +1,84 @@
+import { isoTime } from '#rules';
 import { encodePaths } from '../geometry/polyline.js';
+import { sumOf } from '../lists.js';
 import { asKm, asMinutes, toTenth } from '../rounding.js';
+import { comesAfter, metresByPosition } from '../search/legs.js';
+import { needsNoStop, wonPerKm } from '../stops/selectOption.js';
+import { longestLegM, totalKm } from '../trip/Car.js';
 import {
-  bestRestArea,
-  lowerPriceLost,
-  Standings,
-} from '../stops/comparisons.js';
-import { needsNoStop, wonPerKm } from '../stops/firstStop.js';
-import { planOnward } from '../chains/furtherStops.js';
-import {
-  describeBriefly,
+  describeBackup,
   describeChoice,
-  describeFurtherStop,
+  describeFurtherStops,
+  describeTotals,
   describeToTarget,
 } from './choices.js';
+import { describeField, tagsWhere } from './field.js';
 import { describeLevels } from './levels.js';
 
-const REPLACEMENTS = 3;
+/** What stands in an Option for the stop that it does not make. */
+const NO_STOP = {
+  stopStationId: null,
+  stopKind: null,
+  stop: null,
+  unitPriceWon: null,
+  amount: 0,
+  costWon: 0,
+  purchaseWon: 0,
+  detourWon: 0,
+  buyAmount: 0,
+  buyWon: 0,
+  detourKm: 0,
+  addedMin: 0,
+  extraTollWon: 0,
+  waitMin: 0,
+  backup: null,
+  tags: [],
+  eligibleCount: 0,
+  medianCostWon: null,
+  savingWon: null,
+  saving: null,
+  alternatives: [],
+  cheapest: [],
+  chart: [],
+  lowerPriceLost: null,
+  picked: false,
+  noStopNeeded: true,
+  leavesHighway: false,
+  toTarget: null,
+  furtherStops: [],
+  gap: null,
+};
 
-const sumOf = (items, figure) =>
-  items.reduce((sum, item) => sum + item[figure], 0);
-
-const tagsWhere = flags => Object.keys(flags).filter(tag => flags[tag]);
-
-function describeDrive(trip, course, { visits, legs }) {
-  const allLegs = [
-    course.leg(trip.originSpot, visits[0].stop.spot),
-    ...legs,
-    course.leg(visits.at(-1).stop.spot, trip.destinationSpot),
-  ];
+function describeDrive({ trip, course }, itinerary) {
+  const legs = course.legsThrough(itinerary.spots);
   return {
     directKm: asKm(course.direct.metres),
     directMin: asMinutes(course.direct.seconds),
-    totalKm: asKm(visits.at(-1).atM + visits.at(-1).stop.onwardM),
-    totalMin: asMinutes(sumOf(allLegs, 'seconds')),
-    totalChargeMin: asMinutes(sumOf(visits, 'chargeS')),
-    expresswayKm: asKm(sumOf(allLegs, 'expresswayMetres')),
-    path: encodePaths(allLegs.map(leg => leg.path)),
+    totalKm: asKm(itinerary.metres),
+    totalMin: asMinutes(itinerary.driveS),
+    totalChargeMin: asMinutes(itinerary.chargeS),
+    destinationAt: isoTime(trip.timeAfter(itinerary.seconds)),
+    expresswayKm: asKm(sumOf(legs, 'expresswayMetres')),
+    path: encodePaths(legs.map(leg => leg.path)),
   };
 }
 
-function describeHybrid(trip, hybrid) {
+function describeHybrid(context, hybrid, yardstick) {
   const { better, fuelRequired } = hybrid;
   const side = kind => {
-    const { stop } = hybrid[kind];
-    if (!stop) return null;
-    const rate = wonPerKm(trip, stop);
+    const { chosen, itinerary } = hybrid[kind];
+    if (!chosen) return null;
+    const rate = wonPerKm(hybrid[kind]);
     const tags = tagsWhere({
       better: kind === better,
-      restArea: stop.isRestArea,
+      restArea: chosen.stop.isRestArea,
     });
     return {
-      ...describeChoice(trip, stop, tags),
+      ...describeChoice(context, itinerary, yardstick, tags),
       wonPerKm: rate === null ? null : toTenth(rate),
     };
   };
-  const missing = trip.car.kinds.find(kind => hybrid[kind].reason);
+  const missing = context.trip.car.kinds.find(kind => hybrid[kind].reason);
   return {
     fuel: side('fuel'),
     charge: side('charge'),
@@ -66,71 +90,52 @@ function describeHybrid(trip, hybrid) {
   };
 }
 
-/** The chosen stop as a Choice, with the other eligible stops set beside it. */
-function describeField(trip, selection, fewer) {
-  const { survey, stop, best } = selection;
-  const standings = new Standings(survey.eligible);
-  const choiceOf = each => ({
-    ...describeChoice(
-      trip,
-      each,
-      tagsWhere({
-        cheapest: each === standings.cheapest && each.costWon !== null,
-        quickest: each === standings.quickest,
-        restArea: each.isRestArea,
-        fewerStops: each === fewer?.stop,
-      }),
-    ),
-    ...(each === fewer?.stop && { furtherStopCount: fewer.furtherStopCount }),
-  });
+/** From the last stop that the car can reach to the next one that it could use, in the trip's own km. */
+function describeGap({ course }, { itinerary, search }) {
+  const { waypoint, atM, leaving } = itinerary.visits.at(-1);
+  const last = waypoint.stop;
+  const reachM = longestLegM(totalKm(leaving));
+  const gapM = search.later.stops
+    .filter(stop => comesAfter(last, stop))
+    .map(stop => metresByPosition(course, last, stop))
+    .filter(metres => metres > reachM)
+    .reduce((least, metres) => Math.min(least, metres), last.onwardM);
+  return { fromKm: asKm(atM), toKm: asKm(atM + gapM) };
+}
 
-  const chosen = choiceOf(stop);
-  const mayBeShut =
-    chosen.stopKind === 'fuel' && chosen.hoursUnknown && !stop.isRestArea;
-  const alternatives = standings.alternativesTo(stop, [
-    best,
-    fewer?.stop,
-    mayBeShut && bestRestArea(survey.eligible),
-  ]);
-  const lost = lowerPriceLost(survey, selection);
-  const { medianCostWon } = standings;
+function describeStops(context, choice, yardstick) {
+  const { trip, course, optionKind } = context;
+  const { chosen, itinerary } = choice;
+  const { hasTarget } = trip.car;
   return {
-    ...chosen,
-    eligibleCount: survey.eligible.length,
-    medianCostWon,
-    savingWon: stop.costWon === null ? null : medianCostWon - stop.costWon,
-    alternatives: alternatives.map(choiceOf),
-    cheapest: standings.best(REPLACEMENTS).map(choiceOf),
-    chart: standings.chartStops([stop, ...alternatives]).map(describeBriefly),
-    lowerPriceLost: lost && {
-      ...describeBriefly(lost.stop),
-      reason: lost.reason,
-    },
+    ...describeField(context, choice, yardstick),
+    backup: describeBackup(itinerary.visits[0]),
+    picked: choice.picked,
+    noStopNeeded: hasTarget && needsNoStop(trip, course),
+    leavesHighway:
+      optionKind === 'highway' &&
+      course.direct.expresswayMetres > 0 &&
+      !chosen.stop.staysOnHighway,
+    toTarget: hasTarget ? describeToTarget(chosen) : null,
+    furtherStops: describeFurtherStops(context, itinerary),
+    gap: choice.anyFinishes ? null : describeGap(context, choice),
   };
 }
 
-/** The API's Option for a course and its first stop. */
-export function describeOption(trip, course, kind, { selection, hybrid }) {
-  const { stop } = selection;
-  const onward = planOnward(trip, course, selection);
-  const { visits, gap } = onward;
+/** The API's Option for what `selectOption` gave. */
+export function describeOption(
+  { context, itinerary, choice, hybrid },
+  yardstick,
+) {
+  const { trip, optionKind } = context;
+  const store = choice?.chosen.store ?? trip.car.mainStore;
   return {
-    kind,
-    ...describeField(trip, selection, onward.fewer),
-    ...describeDrive(trip, course, onward),
-    ...describeLevels(trip, stop.market.kind, visits),
-    picked: selection.picked,
-    noStopNeeded: needsNoStop(trip, course),
-    leavesHighway:
-      kind === 'highway' &&
-      course.direct.expresswayMetres > 0 &&
-      !stop.staysOnHighway,
-    toTarget: describeToTarget(trip, visits[0]),
-    canFinish: onward.finishes,
-    furtherStops: visits
-      .slice(1)
-      .map(visit => describeFurtherStop(trip, visit)),
-    gap: gap ? { fromKm: asKm(gap.fromM), toKm: asKm(gap.toM) } : null,
-    ...(hybrid && { hybrid: describeHybrid(trip, hybrid) }),
+    kind: optionKind,
+    ...(choice
+      ? describeStops(context, choice, yardstick)
+      : { ...NO_STOP, ...describeTotals(itinerary, yardstick) }),
+    ...describeDrive(context, itinerary),
+    ...describeLevels(trip, store.kind, itinerary),
+    ...(hybrid && { hybrid: describeHybrid(context, hybrid, yardstick) }),
   };
 }

@@ -1,5 +1,12 @@
+import { effectiveStatusAt } from '#rules';
 import { asBuffer, hashOfId, readSharedJson } from './columns.js';
 import { readOpeningHours } from './openingHours.js';
+
+/** Cells lie in rows from south to north, and a row's centres differ by less than half of this. */
+const CELL_ROW_SLACK_KM = 5;
+
+/** In `columns.busyPct`, an hour that was never observed. */
+export const NOT_OBSERVED = 255;
 
 /** One thread's view of packed stations. Open it once for each packing. */
 export class StationTable {
@@ -27,7 +34,7 @@ export class StationTable {
   }
 
   idOf(index) {
-    return this.#text(2 * index);
+    return this.#text(3 * index);
   }
 
   /** -1 for an id that is not here. */
@@ -42,10 +49,49 @@ export class StationTable {
   placeOf(index) {
     const { lat, lng } = this.columns;
     return {
-      name: this.#text(2 * index + 1),
+      name: this.#text(3 * index + 1),
       lat: lat[index],
       lng: lng[index],
     };
+  }
+
+  /** Kept only where the position is an estimate. */
+  addressOf(index) {
+    return this.#text(3 * index + 2);
+  }
+
+  pointOf(index) {
+    return this.columns.points.subarray(3 * index, 3 * index + 3);
+  }
+
+  /** `[first, end]` of the cells that may hold a station between two heights above the equator's plane. */
+  cellsBetween(lowKm, highKm) {
+    const { cellCentres } = this.columns;
+    const firstAbove = km => {
+      let [first, end] = [0, cellCentres.length / 3];
+      while (first < end) {
+        const middle = (first + end) >> 1;
+        if (cellCentres[3 * middle + 2] < km) first = middle + 1;
+        else end = middle;
+      }
+      return first;
+    };
+    return [
+      firstAbove(lowKm - CELL_ROW_SLACK_KM),
+      firstAbove(highKm + CELL_ROW_SLACK_KM),
+    ];
+  }
+
+  /** When the status of charger `at` was last known to hold. */
+  statusTime(at) {
+    const { statusAt, synced, syncConfirmedAt } = this.columns;
+    return effectiveStatusAt(statusAt[at], synced[at], syncConfirmedAt[0]);
+  }
+
+  /** The share of a station's chargers in use at an hour in Korea; null if it was never observed. */
+  busyPct(index, hour) {
+    const pct = this.columns.busyPct[24 * index + hour];
+    return pct === NOT_OBSERVED ? null : pct;
   }
 
   /** What the filters look at: brand and amenities, or operator, type, parking and hours. */

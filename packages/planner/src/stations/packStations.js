@@ -11,6 +11,7 @@ import {
   sharedCopy,
   sharedJson,
 } from './columns.js';
+import { NOT_OBSERVED } from './StationTable.js';
 
 const CELL_DEGREES = 0.02;
 const STATIONS_PER_TURN = 1000;
@@ -59,18 +60,26 @@ async function packCells(points, starts) {
   return { cellStart, cellCentres, cellRadiusKm };
 }
 
-/** Station `i` has its id at text 2i and its name at text 2i + 1. */
+const textsOf = ({ id, name, approximate, address }) => [
+  id,
+  name,
+  (approximate && address) || '',
+];
+
+/** Station `i` has its three texts from text 3i on. */
 async function packTexts(stations) {
-  const textStart = sharedArray(Uint32Array, 2 * stations.length + 1);
-  await inSlices(stations, ({ id, name }, index) => {
-    textStart[2 * index + 1] = textStart[2 * index] + Buffer.byteLength(id);
-    textStart[2 * index + 2] =
-      textStart[2 * index + 1] + Buffer.byteLength(name);
+  const textStart = sharedArray(Uint32Array, 3 * stations.length + 1);
+  let at = 0;
+  await inSlices(stations, station => {
+    for (const text of textsOf(station)) {
+      textStart[at + 1] = textStart[at] + Buffer.byteLength(text);
+      at += 1;
+    }
   });
   const texts = sharedArray(Uint8Array, textStart.at(-1));
   const writer = asBuffer(texts);
-  await inSlices(stations, ({ id, name }, index) =>
-    writer.write(id + name, textStart[2 * index]),
+  await inSlices(stations, (station, index) =>
+    writer.write(textsOf(station).join(''), textStart[3 * index]),
   );
   return { texts, textStart };
 }
@@ -123,6 +132,7 @@ const fuelTraits = station => ({
   hasCarWash: station.hasCarWash,
   hasStore: station.hasStore,
   sanctionListed: station.sanctionListed,
+  approximate: station.approximate,
 });
 
 /**
@@ -185,6 +195,7 @@ export async function packChargeStations(chargeStations) {
     statusAt: column(Float64Array),
     synced: column(Uint8Array),
     syncConfirmedAt: sharedArray(Float64Array, 1),
+    busyPct: sharedArray(Uint8Array, 24 * stations.length).fill(NOT_OBSERVED),
   });
 
   const models = new Catalogue();
@@ -201,6 +212,7 @@ export async function packChargeStations(chargeStations) {
       columns.modelNumber[chargerStart[index] + at] = models.numberOf(model);
     });
     writeStatuses(table, station);
+    if (station.hourlyBusy) writeCongestion(table, station);
   });
   columns.models = sharedJson(models.records);
   return table;
@@ -217,6 +229,15 @@ export function writeStatuses({ columns, indexById }, { id, chargers }) {
     columns.statusAt[start + at] = charger.statusAt;
     columns.synced[start + at] = Number(Boolean(charger.synced));
   });
+}
+
+/** The same for the share of its chargers in use at each hour, which is null where never observed. */
+export function writeCongestion({ columns, indexById }, { id, hourlyBusy }) {
+  if (indexById.has(id))
+    columns.busyPct.set(
+      hourlyBusy.map(pct => pct ?? NOT_OBSERVED),
+      24 * indexById.get(id),
+    );
 }
 
 /** An unbroken sync vouches, at `time`, for the status of every charger that it covers. */

@@ -3,17 +3,22 @@ import { chordKm } from '../geometry/globe.js';
 /** A station may stand 1 km from its road, and the roads' own lengths are rounded. */
 const ATTACHMENT_SLACK_KM = 1.5;
 
+/** Stations this near each other are one site, which a trip visits once. */
+export const SITE_KM = 0.3;
+
+const isFree = offer => offer.isFree;
+
 /**
  * A station that the driver could use, with its figures on one option's roads. A plan makes tens
  * of thousands of these, so each figure is a small integer, which V8 stores in place.
  */
 export class Candidate {
-  constructor(market, index, offer, freeChargers) {
+  constructor(market, index, offers) {
     this.market = market;
     this.index = index;
-    /** `{ unitPriceWon }`, which is null when unknown; for a charger also `kw`, `chargeKw`, `speed`. */
-    this.offer = offer;
-    this.freeChargers = freeChargers;
+    this.offers = offers;
+    /** What the spec prices as a first stop: the cheapest Offer that is free now, if any is. */
+    this.offer = offers.find(isFree) ?? null;
 
     /** null until it is routed; then whether a road leads to it and on, so that the figures below are set. */
     this.reachable = null;
@@ -22,12 +27,13 @@ export class Candidate {
     this.onwardM = 0;
     this.onwardS = 0;
     this.detourM = 0;
-    /** Tenths of a minute: driving alone, and with the time spent charging. */
+    /** Tenths of a minute of driving. */
     this.addedTenths = 0;
-    this.delayTenths = 0;
     this.staysOnHighway = false;
-    this.costWon = null;
-    /** Why it cannot be the first stop: 'range', 'closed' or 'maxAddedMin'; null if it can. */
+    /** The trip's toll with this as its only stop, and what leaving a tolled road for it adds. */
+    this.tollWon = 0;
+    this.extraTollWon = 0;
+    /** Why it cannot be the first stop: 'range', 'allBusy', 'closed' or 'maxAddedMin'; null if it can. */
     this.barredBy = 'range';
   }
 
@@ -39,41 +45,21 @@ export class Candidate {
     return this.market.table.columns.spot[this.index];
   }
 
-  /** No drive between the stop and a globe point on a road is shorter than this. */
-  leastKmTo(point) {
-    return (
-      chordKm(this.market.table.columns.points, this.index, point) -
-      ATTACHMENT_SLACK_KM
-    );
+  get point() {
+    return this.market.table.pointOf(this.index);
   }
 
-  isAt(other) {
-    return (
-      this.index === other.index && this.market.table === other.market.table
-    );
+  /** To a point on the globe, in a straight line. */
+  kmTo(point) {
+    return chordKm(this.market.table.columns.points, this.index, point);
+  }
+
+  /** No drive between the stop and a globe point on a road is shorter than this. */
+  leastKmTo(point) {
+    return this.kmTo(point) - ATTACHMENT_SLACK_KM;
   }
 
   get isRestArea() {
     return this.market.table.columns.isHighway[this.index] === 1;
   }
 }
-
-const UNKNOWN_COST = 2 ** 30 - 1;
-
-export const compareCosts = (a, b) =>
-  (a.costWon ?? UNKNOWN_COST) - (b.costWon ?? UNKNOWN_COST);
-
-export function compareIds(a, b) {
-  const [first, second] = [a.id, b.id];
-  return first < second ? -1 : Number(first > second);
-}
-
-/** The choice rule. A stop with an unknown price comes after every priced one. */
-export const byChoiceRule = (a, b) =>
-  compareCosts(a, b) ||
-  a.addedTenths - b.addedTenths ||
-  b.freeChargers - a.freeChargers ||
-  compareIds(a, b);
-
-export const byDelay = (a, b) =>
-  a.delayTenths - b.delayTenths || byChoiceRule(a, b);

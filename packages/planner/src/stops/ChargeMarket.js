@@ -1,164 +1,185 @@
 import {
-  cardTypeAt,
   CHARGER_STATUSES,
   chargerMatches,
-  feeRateFor,
-  hasFastConnector,
+  chargerRate,
   koreanDate,
+  koreanHour,
   passesChargeFilters,
   STATUS_LIFETIME_MS,
 } from '#rules';
 import { isOpenAt } from '../stations/openingHours.js';
-import { Candidate } from './Candidate.js';
+import {
+  chargeCurves,
+  DEFAULT_BUSY_PCT,
+  expectedWaitS,
+} from '../trip/charging.js';
+import { Offer } from './Offer.js';
 
-const AVAILABLE = CHARGER_STATUSES.indexOf('available');
-const UNKNOWN = CHARGER_STATUSES.indexOf('unknown');
-
-/** What a car takes unless its driver says otherwise, and what an unrated charger is taken to give. */
-const DEFAULT_CAR_KW = { dc: 100, ac: 7 };
-const UNRATED_CHARGER_KW = { dc: 50, ac: 7 };
+const [AVAILABLE, CHARGING, UNKNOWN] = ['available', 'charging', 'unknown'].map(
+  status => CHARGER_STATUSES.indexOf(status),
+);
 
 // How near a station came to being of use: the higher says more.
 const SHORTFALLS = ['noStations', 'connector', 'filters', 'stale', 'allBusy'];
 const [RESTRICTED, CONNECTOR, FILTERS, STALE, BUSY] = SHORTFALLS.keys();
 
-const priceOrder = offer => offer.unitPriceWon ?? Infinity;
+const NO_PRICE = 1e9;
 
-const isBetterOffer = (offer, than) =>
-  offer.unitPriceWon === than.unitPriceWon
-    ? (offer.chargeKw - than.chargeKw || offer.kw - than.kw) > 0
-    : priceOrder(offer) < priceOrder(than);
+/** The spec's order: the cheapest first, the faster on a tie. */
+const bySpec = (a, b) =>
+  a.isFallback - b.isFallback ||
+  (a.unitPriceWon ?? NO_PRICE) - (b.unitPriceWon ?? NO_PRICE) ||
+  b.charger.curve.kw - a.charger.curve.kw ||
+  b.charger.kw - a.charger.kw;
 
-/** The charging stations as one request sees them, at one `speed` or at any. */
+/** Turns each offer's own counts into the station's. */
+function countTogether(offers) {
+  const own = offers.map(offer => [offer.freeChargers, offer.workingChargers]);
+  for (const offer of offers) {
+    offer.freeChargers = offer.workingChargers = 0;
+    offers.forEach(({ charger }, at) => {
+      if (charger.isFallback === offer.isFallback)
+        offer.freeChargers += own[at][0];
+      if (charger.speed === offer.charger.speed)
+        offer.workingChargers += own[at][1];
+    });
+  }
+  return offers.sort(bySpec);
+}
+
+/** The charging stations as one request sees them. `withFallback` lets slow chargers in where fast ones were asked for. */
 export class ChargeMarket {
   kind = 'charge';
   #request;
+  #need;
+  #withFallback;
   #ratesByOperator;
   #date;
   #freshSince;
   #passes;
-  #offers;
-  /** By station, so that both options read its chargers once. 0: not read; below 0: a shortfall; else 1 + its best model. */
-  #verdicts;
-  #freeChargers;
+  #curveAt;
+  #makes;
+  /** By station, so that both options read its chargers once. */
+  #offers = new Map();
 
-  constructor(table, request, { ratesByOperator, speed, now, departAt }) {
-    const { vehicle, filters, avoidStationIds = [] } = request;
+  constructor(
+    table,
+    request,
+    { ratesByOperator, withFallback, now, departAt },
+  ) {
+    const { vehicle, filters = {}, avoidStationIds = [] } = request;
     this.table = table;
-    this.need = {
+    this.#need = {
       connectors: vehicle.connectors.filter(
         connector =>
-          !filters?.connectors?.length ||
-          filters.connectors.includes(connector),
+          !filters.connectors?.length || filters.connectors.includes(connector),
       ),
-      speed: speed ?? null,
+      speed: filters.speed ?? null,
+      ...(filters.minKw && { minKw: filters.minKw }),
     };
+    this.#withFallback = withFallback;
     this.#request = request;
     this.#ratesByOperator = ratesByOperator;
     this.#date = koreanDate(departAt);
     this.#freshSince = now - STATUS_LIFETIME_MS;
     this.#passes = table.filter(traits => passesChargeFilters(traits, filters));
-    this.#offers = new Array(table.models.length).fill(undefined);
-    this.#verdicts = new Int32Array(table.count);
-    this.#freeChargers = new Uint16Array(table.count);
+    this.#curveAt = chargeCurves(vehicle);
+    this.#makes = new Array(table.models.length).fill(undefined);
     for (const id of avoidStationIds)
-      this.#verdicts[table.indexOf(id)] = ~RESTRICTED;
+      this.#offers.set(table.indexOf(id), 'noStations');
   }
 
-  /** What a make of charger offers this car, or its shortfall. */
-  #offerOf(model) {
+  /** Which of a station's chargers a driver who was sent to an offer can use. */
+  needAt({ isFallback }) {
+    return isFallback ? { ...this.#need, speed: null } : this.#need;
+  }
+
+  /** What a make of charger is to this car, or its shortfall. */
+  #makeOf(model) {
     const { vehicle, card } = this.#request;
     if (model.restricted) return RESTRICTED;
     if (!chargerMatches(model, { connectors: vehicle.connectors }))
       return CONNECTOR;
-    if (!chargerMatches(model, this.need)) return FILTERS;
+    if (!chargerMatches(model, this.needAt({ isFallback: this.#withFallback })))
+      return FILTERS;
 
-    const { operator, speed, kw } = model;
-    const rate = feeRateFor(this.#ratesByOperator.get(operator) ?? [], {
-      operator,
+    const { speed, kw = null } = model;
+    const connectors = model.connectors.filter(plug =>
+      this.#need.connectors.includes(plug),
+    );
+    return {
+      unitPriceWon:
+        chargerRate(this.#ratesByOperator, model, card, this.#date)
+          ?.wonPerKWh ?? null,
       speed,
       kw,
-      cardType: cardTypeAt(operator, card),
-      date: this.#date,
-    });
-    const connectors = model.connectors.filter(plug =>
-      this.need.connectors.includes(plug),
-    );
-    const current = hasFastConnector({ connectors }) ? 'dc' : 'ac';
-    const carKw =
-      (current === 'dc' ? vehicle.maxDcKw : vehicle.maxAcKw) ??
-      DEFAULT_CAR_KW[current];
-    return {
-      unitPriceWon: rate?.wonPerKWh ?? null,
-      speed,
-      kw: kw ?? null,
-      chargeKw: Math.min(kw || UNRATED_CHARGER_KW[current], carKw),
+      curve: this.#curveAt({ kw, connectors }),
+      isFallback: !chargerMatches(model, this.#need),
     };
   }
 
-  #verdictOn(index) {
-    if (this.table.hoursOf(index)?.never) return ~RESTRICTED;
-    if (!this.#passes(index)) return ~FILTERS;
+  #readOffers(index) {
+    if (this.table.hoursOf(index)?.never) return 'noStations';
+    if (!this.#passes(index)) return 'filters';
 
-    const {
-      chargerStart,
-      modelNumber,
-      status,
-      statusAt,
-      synced,
-      syncConfirmedAt,
-    } = this.table.columns;
-    const syncIsFresh = syncConfirmedAt[0] >= this.#freshSince;
+    const { table } = this;
+    const { chargerStart, modelNumber, status } = table.columns;
     let shortfall = RESTRICTED;
-    let best = null;
-    let bestModel = 0;
-    let free = 0;
+    let offers = null;
     for (let at = chargerStart[index]; at < chargerStart[index + 1]; at++) {
-      const offer = (this.#offers[modelNumber[at]] ??= this.#offerOf(
-        this.table.models[modelNumber[at]],
+      const make = (this.#makes[modelNumber[at]] ??= this.#makeOf(
+        table.models[modelNumber[at]],
       ));
-      if (typeof offer === 'number') {
-        shortfall = Math.max(shortfall, offer);
+      if (typeof make === 'number') {
+        shortfall = Math.max(shortfall, make);
         continue;
       }
-      const fresh =
-        (syncIsFresh && synced[at] === 1) || statusAt[at] >= this.#freshSince;
-      if (fresh && status[at] === AVAILABLE) {
-        free += 1;
-        if (best === null || (offer !== best && isBetterOffer(offer, best))) {
-          best = offer;
-          bestModel = modelNumber[at];
-        }
-      } else {
-        shortfall = Math.max(
-          shortfall,
-          fresh && status[at] !== UNKNOWN ? BUSY : STALE,
-        );
+      const now =
+        table.statusTime(at) >= this.#freshSince ? status[at] : UNKNOWN;
+      if (now !== AVAILABLE && now !== CHARGING) {
+        shortfall = Math.max(shortfall, now === UNKNOWN ? STALE : BUSY);
+        continue;
+      }
+      offers ??= [];
+      let place = 0;
+      while (place < offers.length && offers[place].charger !== make) place++;
+      const offer = (offers[place] ??= new Offer(make.unitPriceWon, make));
+      offer.workingChargers += 1;
+      if (now === AVAILABLE) {
+        offer.freeChargers += 1;
+        offer.isFree = true;
       }
     }
-    this.#freeChargers[index] = free;
-    return best === null ? ~shortfall : 1 + bestModel;
+    if (offers === null) return SHORTFALLS[shortfall];
+    return offers.length > 1 ? countTogether(offers) : offers;
   }
 
-  /** A Candidate at the price of its cheapest free charger, or the reason why it is of no use. */
-  consider(index) {
-    const verdict = (this.#verdicts[index] ||= this.#verdictOn(index));
-    return verdict < 0
-      ? SHORTFALLS[~verdict]
-      : new Candidate(
-          this,
-          index,
-          this.#offers[verdict - 1],
-          this.#freeChargers[index],
-        );
+  /** An Offer for each make of a station's matching chargers that is in order, or the reason why there is none. */
+  offersAt(index) {
+    let offers = this.#offers.get(index);
+    if (offers === undefined)
+      this.#offers.set(index, (offers = this.#readOffers(index)));
+    return offers;
   }
 
   isOpen(index, time) {
     return isOpenAt(this.table.hoursOf(index), time);
   }
 
+  isAlwaysOpen(index) {
+    return this.table.hoursOf(index)?.always ?? true;
+  }
+
   hoursUnknown(index) {
     return this.table.hoursOf(index) === null;
+  }
+
+  waitS(index, { workingChargers, charger }, time) {
+    return expectedWaitS(
+      workingChargers,
+      this.table.busyPct(index, koreanHour(time)) ?? DEFAULT_BUSY_PCT,
+      charger.speed,
+    );
   }
 
   stopOf(index) {

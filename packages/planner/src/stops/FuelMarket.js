@@ -4,7 +4,7 @@ import {
   koreanHour,
   passesFuelFilters,
 } from '#rules';
-import { Candidate } from './Candidate.js';
+import { Offer } from './Offer.js';
 
 const NIGHT = { fromHour: 22, toHour: 6 };
 
@@ -29,8 +29,8 @@ export class FuelMarket {
     return this.table.columns.coverage[this.#fuel];
   }
 
-  /** A Candidate, or the reason why the station is of no use; 'noStations' is never shown. */
-  consider(index) {
+  /** A station's one Offer in a list, or the reason why it is of no use; 'noStations' is never shown. */
+  offersAt(index) {
     const { priceWon, confirmedAt } = this.table.columns;
     const at = index * FUEL_TYPES.length + this.#fuel;
     if (
@@ -41,11 +41,15 @@ export class FuelMarket {
       return 'noStations';
     if (!this.#passes(index)) return 'filters';
     if (!isPriceFresh(confirmedAt[at], this.#now)) return 'stale';
-    return new Candidate(this, index, { unitPriceWon: priceWon[at] }, 0);
+    return [new Offer(priceWon[at], null)];
   }
 
   /** Fuel files carry no hours, so no station is known to be closed. */
   isOpen() {
+    return true;
+  }
+
+  isAlwaysOpen() {
     return true;
   }
 
@@ -54,12 +58,18 @@ export class FuelMarket {
     return hour >= NIGHT.fromHour || hour < NIGHT.toHour;
   }
 
+  waitS() {
+    return 0;
+  }
+
   stopOf(index) {
     const { table } = this;
+    const { brand, approximate } = table.traitsOf(index);
     return {
       ...table.placeOf(index),
-      brand: table.traitsOf(index).brand,
+      brand,
       isHighway: table.columns.isHighway[index] === 1,
+      ...(approximate && { approximate, address: table.addressOf(index) }),
     };
   }
 }

@@ -1,5 +1,4 @@
-import { stopCostWon } from '#rules';
-import { longestLegM } from '../trip/Car.js';
+import { longestLegM, totalKm } from '../trip/Car.js';
 import { Candidate } from './Candidate.js';
 
 /** Reasons for having no stop, from the least telling to the most. */
@@ -16,29 +15,32 @@ const REASONS = [
 const mostTelling = reasons =>
   REASONS.findLast(reason => reasons.includes(reason)) ?? 'noStations';
 
-/** One market's stations along one course: which can be the first stop, and at what cost. */
+/** One market's stations along one course, and which of them the spec allows as the first stop. */
 export class Survey {
   #trip;
   #course;
   #rangeM;
+  #later;
 
   constructor(trip, course, market) {
     this.#trip = trip;
     this.#course = course;
-    this.#rangeM = longestLegM(trip.car.start.km);
+    this.#rangeM = longestLegM(totalKm(trip.car.start));
     this.market = market;
     this.usable = [];
 
     // Those that even a straight line puts out of range are routed only if a further stop needs them.
     const nearby = [];
     for (const index of course.stationsAlong(market.table)) {
-      const stop = market.consider(index);
-      if (typeof stop === 'string') continue;
+      const offers = market.offersAt(index);
+      if (typeof offers === 'string') continue;
+      const stop = new Candidate(market, index, offers);
       this.usable.push(stop);
       if (this.#mayBeInRange(stop)) nearby.push(stop);
     }
     course.measure(nearby, this.#rangeM);
-    this.eligible = nearby.filter(stop => this.#admit(stop));
+    for (const stop of nearby) stop.barredBy = this.#barrierTo(stop);
+    this.eligible = nearby.filter(stop => stop.barredBy === null);
   }
 
   #mayBeInRange(stop) {
@@ -55,57 +57,41 @@ export class Survey {
 
   #barrierTo(stop) {
     if (!this.#isInRange(stop)) return 'range';
+    if (stop.offer === null) return 'allBusy';
     if (!this.market.isOpen(stop.index, this.#trip.timeAfter(stop.toStopS)))
       return 'closed';
     return this.#addsTooMuch(stop) ? 'maxAddedMin' : null;
   }
 
-  #admit(stop) {
-    stop.barredBy = this.#barrierTo(stop);
-    if (stop.barredBy) return false;
-
-    const { car } = this.#trip;
-    const { amount, economy } = car.stores[this.market.kind];
-    const { unitPriceWon } = stop.offer;
-    if (unitPriceWon !== null)
-      stop.costWon =
-        stopCostWon(amount, unitPriceWon, stop.detourM / 1000, economy) | 0;
-    const batteryKm = Math.max(0, car.start.charge - stop.toStopM / 1000);
-    const chargeS = car.chargeSeconds(
-      stop.offer,
-      batteryKm,
-      batteryKm + amount * economy,
-    );
-    stop.delayTenths = stop.addedTenths + (Math.round(chargeS / 6) | 0);
-    return true;
-  }
-
-  /** Routes `stops`, and gives those that could come after the first stop. */
-  laterStops(stops = this.usable) {
-    const unrouted = stops.filter(stop => stop.reachable === null);
-    if (unrouted.length > 0) this.#course.measure(unrouted);
-    return stops.filter(stop => stop.reachable && !this.#addsTooMuch(stop));
-  }
-
-  /** With nothing eligible: what stopped the stations in range, or else that none is in range. */
-  reasonForNone() {
-    const barriers = this.usable.map(stop => stop.barredBy);
-    if (barriers.some(barrier => barrier !== 'range'))
-      return mostTelling(barriers);
-
-    const shortfalls = [];
-    const nearby = [];
-    for (const index of this.#course.stationsAlong(this.market.table)) {
-      const shortfall = this.market.consider(index);
-      if (typeof shortfall !== 'string' || shortfall === 'noStations') continue;
-      shortfalls.push(shortfall);
-      const stop = new Candidate(this.market, index, null, 0);
-      if (this.#mayBeInRange(stop)) nearby.push({ shortfall, stop });
+  /** The stops that could come after the first. Asking for them routes the whole corridor. */
+  get later() {
+    if (!this.#later) {
+      this.#course.measure(this.usable.filter(stop => stop.reachable === null));
+      this.#later = this.usable.filter(
+        stop => stop.reachable && !this.#addsTooMuch(stop),
+      );
     }
-    this.#course.measure(nearby.map(({ stop }) => stop));
-    const inRange = nearby.filter(({ stop }) => this.#isInRange(stop));
-    if (inRange.length > 0)
-      return mostTelling(inRange.map(({ shortfall }) => shortfall));
-    return this.usable.length > 0 ? 'range' : mostTelling(shortfalls);
+    return this.#later;
+  }
+
+  /** With no first stop: what stopped the stations in range, or else that none is in range. */
+  reasonForNone() {
+    const inRange = this.usable
+      .map(stop => stop.barredBy ?? 'range')
+      .filter(barrier => barrier !== 'range');
+    const anywhere = [];
+    const nearby = new Map();
+    for (const index of this.#course.stationsAlong(this.market.table)) {
+      const shortfall = this.market.offersAt(index);
+      if (typeof shortfall !== 'string' || shortfall === 'noStations') continue;
+      anywhere.push(shortfall);
+      const stop = new Candidate(this.market, index, []);
+      if (this.#mayBeInRange(stop)) nearby.set(stop, shortfall);
+    }
+    this.#course.measure([...nearby.keys()], this.#rangeM);
+    for (const [stop, shortfall] of nearby)
+      if (this.#isInRange(stop)) inRange.push(shortfall);
+    if (inRange.length > 0) return mostTelling(inRange);
+    return this.usable.length > 0 ? 'range' : mostTelling(anywhere);
   }
 }

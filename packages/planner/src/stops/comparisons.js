@@ -1,111 +1,135 @@
-import { firstFew, firstOf, spreadOver } from '../lists.js';
-import { byChoiceRule, byDelay, compareCosts } from './Candidate.js';
+import { firstFew, firstOf, leastBy, median, spreadOver } from '../lists.js';
+import { byChoiceRule, byDelay, compareCosts } from './order.js';
 
 const MOST_ALTERNATIVES = 5;
 const CHART_CHEAPEST = 20;
 const CHART_OTHERS = 30;
 
+/** A stop that adds no more than this is on the way, as is a rest area on the route's own carriageway. */
+const ON_THE_WAY = { metres: 1500, tenths: 20 };
+
 /** The stops that no other beats on both cost and delay, the quickest first. */
-function unbeatenStops(eligible, cheapest) {
+function unbeatenStops(field, cheapest) {
   const bestByDelay = new Map();
-  for (const stop of eligible) {
-    if (stop.delayTenths > cheapest.delayTenths) continue;
-    const rival = bestByDelay.get(stop.delayTenths);
-    if (!rival || byChoiceRule(stop, rival) < 0)
-      bestByDelay.set(stop.delayTenths, stop);
+  for (const first of field) {
+    if (first.delayTenths > cheapest.delayTenths) continue;
+    const rival = bestByDelay.get(first.delayTenths);
+    if (!rival || byChoiceRule(first, rival) < 0)
+      bestByDelay.set(first.delayTenths, first);
   }
   const unbeaten = [];
-  for (const stop of [...bestByDelay.values()].sort(byDelay)) {
-    if (unbeaten.length === 0 || compareCosts(stop, unbeaten.at(-1)) < 0)
-      unbeaten.push(stop);
+  for (const first of [...bestByDelay.values()].sort(byDelay)) {
+    if (unbeaten.length === 0 || compareCosts(first, unbeaten.at(-1)) < 0)
+      unbeaten.push(first);
   }
   return unbeaten;
 }
 
 /** The cheapest rest area, on the route's own carriageway if there is one. */
-export const bestRestArea = eligible =>
+export const bestRestArea = field =>
   firstOf(
-    eligible.filter(stop => stop.isRestArea),
-    (a, b) => b.staysOnHighway - a.staysOnHighway || byChoiceRule(a, b),
+    field.filter(({ stop }) => stop.isRestArea),
+    (a, b) =>
+      b.stop.staysOnHighway - a.stop.staysOnHighway || byChoiceRule(a, b),
   );
 
-function medianCostWon(priced) {
-  if (priced.length === 0) return null;
-  const costs = new Int32Array(priced.length);
-  for (let at = 0; at < costs.length; at++) costs[at] = priced[at].costWon;
-  costs.sort();
-  return Math.round(
-    (costs[(costs.length - 1) >> 1] + costs[costs.length >> 1]) / 2,
-  );
-}
+const costWithToll = ({ costWon, stop }) => costWon + stop.extraTollWon;
 
-/** How the eligible stops stand against each other, whichever of them is chosen. */
+/** How a field of first stops stand against each other, whichever of them is chosen. */
 export class Standings {
   #priced;
   #leaders;
   #unbeaten;
 
-  constructor(eligible) {
-    this.#priced = eligible.filter(stop => stop.costWon !== null);
-    this.#leaders = firstFew(eligible, CHART_CHEAPEST, byChoiceRule);
+  constructor(field) {
+    this.#priced = field.filter(first => first.costWon !== null);
+    this.#leaders = firstFew(field, CHART_CHEAPEST, byChoiceRule);
     this.cheapest = this.#leaders[0];
-    this.#unbeaten = unbeatenStops(eligible, this.cheapest);
+    this.#unbeaten = unbeatenStops(field, this.cheapest);
     this.quickest = this.#unbeaten[0];
-    this.medianCostWon = medianCostWon(this.#priced);
+    const middleWon = median(this.#priced.map(first => first.costWon));
+    this.medianCostWon = middleWon && Math.round(middleWon);
   }
 
   best(count) {
     return this.#leaders.slice(0, count);
   }
 
-  /** The cheapest, the quickest and `alsoKeep`, then as many other unbeaten stops as there is room for. */
-  alternativesTo(chosen, alsoKeep) {
-    const kept = new Set(
-      [this.quickest, this.cheapest, ...alsoKeep].filter(
-        stop => stop && stop !== chosen,
-      ),
-    );
-    const others = this.#unbeaten.filter(
-      stop => stop !== chosen && !kept.has(stop),
-    );
-    return [...kept, ...spreadOver(others, MOST_ALTERNATIVES - kept.size)].sort(
-      byChoiceRule,
-    );
+  /** `mustKeep`, the cheapest and the quickest, then as many other unbeaten stations as there is room for. */
+  alternativesTo(chosen, mustKeep) {
+    const byStop = new Map([[chosen.stop, chosen]]);
+    const keep = firsts => {
+      for (const first of firsts)
+        if (first && !byStop.has(first.stop)) byStop.set(first.stop, first);
+    };
+    keep([...mustKeep, this.quickest, this.cheapest]);
+    const others = this.#unbeaten.filter(({ stop }) => !byStop.has(stop));
+    keep(spreadOver(others, 1 + MOST_ALTERNATIVES - byStop.size));
+    return [...byStop.values()].slice(1).sort(byChoiceRule);
   }
 
   /** A bounded picture of the field: `marked`, the cheapest, and a spread of the rest. */
   chartStops(marked) {
-    const stops = new Set([
+    const byStop = new Map();
+    for (const first of [
       ...marked,
       ...this.#leaders,
       ...spreadOver(this.#priced, CHART_OTHERS),
-    ]);
-    return [...stops].filter(stop => stop.costWon !== null);
+    ]) {
+      if (first.costWon !== null && !byStop.has(first.stop))
+        byStop.set(first.stop, first);
+    }
+    return [...byStop.values()];
+  }
+
+  /** What a stop saves, tolls included, on the cheapest that is on the way: `{ usual, won }`, or null. */
+  savingOf(chosen) {
+    const usual = leastBy(
+      this.#priced.filter(
+        ({ stop }) =>
+          stop.staysOnHighway ||
+          (stop.detourM < ON_THE_WAY.metres &&
+            stop.addedTenths <= ON_THE_WAY.tenths),
+      ),
+      costWithToll,
+    );
+    return usual && usual.stop !== chosen.stop && chosen.costWon !== null
+      ? { usual, won: costWithToll(usual) - costWithToll(chosen) }
+      : null;
   }
 }
 
-const byUnitPrice = (a, b) =>
-  a.offer.unitPriceWon - b.offer.unitPriceWon || byChoiceRule(a, b);
+function whyLost(first, { chosen, best, field }, hasTarget) {
+  if (first.costWon >= chosen.costWon) return 'detour';
+  if (hasTarget && !field.includes(first)) return 'moreStops';
+  if (chosen !== best) return 'picked';
+  return hasTarget ? 'leavesHighway' : 'wholeTrip';
+}
 
 /**
- * The station with the lowest unit price below the chosen stop's, and why it lost. An eligible
- * one tells the driver more than one that is out of reach, so it comes first.
+ * The station with the lowest unit price below the chosen stop's that the trip does not use, and why
+ * it lost: `{ stop, offer, costWon?, reason }`. An eligible one tells the driver more than one out of reach, so it comes first.
  */
-export function lowerPriceLost({ usable, eligible }, { stop: chosen, best }) {
-  const limit = chosen.offer.unitPriceWon ?? 0;
-  const lowestOf = stops =>
-    firstOf(
-      stops.filter(
-        ({ offer }) =>
-          offer.unitPriceWon !== null && offer.unitPriceWon < limit,
-      ),
-      (a, b) =>
-        a.offer.unitPriceWon - b.offer.unitPriceWon ||
-        (a.barredBy ? a.index - b.index : byUnitPrice(a, b)),
-    );
-  const stop = lowestOf(eligible) ?? lowestOf(usable);
-  if (!stop) return null;
-  if (stop.barredBy) return { stop, reason: stop.barredBy };
-  if (stop.costWon >= chosen.costWon) return { stop, reason: 'detour' };
-  return { stop, reason: chosen === best ? 'leavesHighway' : 'picked' };
+export function lowerPriceLost(choice, hasTarget) {
+  const limit = choice.chosen.offer.unitPriceWon ?? 0;
+  const visited = choice.itinerary.visits.map(({ waypoint }) => waypoint.stop);
+  const isLower = (stop, offer) =>
+    (offer?.unitPriceWon ?? limit) < limit && !visited.includes(stop);
+  const byPrice = (a, b) => a.offer.unitPriceWon - b.offer.unitPriceWon;
+
+  const first = firstOf(
+    choice.firsts.filter(({ stop, offer }) => isLower(stop, offer)),
+    (a, b) => byPrice(a, b) || byChoiceRule(a, b),
+  );
+  if (first) {
+    const { stop, offer, costWon } = first;
+    return { stop, offer, costWon, reason: whyLost(first, choice, hasTarget) };
+  }
+  const stop = firstOf(
+    choice.survey.usable.filter(
+      each => each.barredBy && isLower(each, each.offer),
+    ),
+    (a, b) => byPrice(a, b) || a.index - b.index,
+  );
+  return stop ? { stop, offer: stop.offer, reason: stop.barredBy } : null;
 }

@@ -1,59 +1,77 @@
+import { NO_SPOT } from '#roads';
 import { straightKm } from '#rules';
-import { chordKm, globePoint } from '../geometry/globe.js';
-import { toHundredth } from '../rounding.js';
+import { globePoint } from '../geometry/globe.js';
+import { nearestIndices } from '../geometry/nearby.js';
+import { asKm, toHundredth } from '../rounding.js';
+import { longestLegM, totalKm } from '../trip/Car.js';
 
 const LISTED = 5;
 
-/** The nearest stations whose verdict from `market.consider` is `wanted`, as `{ index, verdict }`. */
-function nearestOf(market, point, wanted) {
-  const found = [];
-  for (let index = 0; index < market.table.count; index++) {
-    const km = chordKm(market.table.columns.points, index, point);
-    if (found.length === LISTED && km >= found.at(-1).km) continue;
-    const verdict = market.consider(index);
-    if (!wanted(verdict)) continue;
-    found.push({ index, km, verdict });
-    found.sort((a, b) => a.km - b.km).splice(LISTED);
-  }
-  return found;
+/** So many of the nearest in a straight line are routed: that many of the usable, and that many of any. */
+const ROUTED = 15;
+
+/** 'usable', or what keeps a driver from using a station now; undefined if it is of no use to this car. */
+function stateOf(market, index, time) {
+  const offers = market.offersAt(index);
+  if (typeof offers === 'string')
+    return ['stale', 'allBusy'].find(state => state === offers);
+  if (!market.isOpen(index, time)) return 'closed';
+  return offers.some(offer => offer.isFree) ? 'usable' : 'allBusy';
 }
+
+/** Those in reach come first, and the usable before the others; then the nearer. */
+const byUse = (a, b) =>
+  Boolean(b.inReach) - Boolean(a.inReach) ||
+  (b.state === 'usable') - (a.state === 'usable') ||
+  a.roadKm - b.roadKm ||
+  a.straightKm - b.straightKm;
 
 function nearestOfKind(trip, kind) {
-  const { origin } = trip.request;
+  const { request, originSpot, departAt } = trip;
   const market = trip.markets[kind].at(-1);
   const { table } = market;
-  const point = globePoint(origin);
-  const usable = nearestOf(
-    market,
-    point,
-    verdict =>
-      typeof verdict !== 'string' &&
-      market.isOpen(verdict.index, trip.departAt),
+  const point = globePoint(request.origin);
+  const stateAt = index => stateOf(market, index, departAt);
+  const indices = [
+    ...new Set(
+      [stateAt, index => stateAt(index) === 'usable'].flatMap(wanted =>
+        nearestIndices(table, point, ROUTED, Infinity, wanted),
+      ),
+    ),
+  ];
+  const { metres } = trip.query.from(
+    'fastest',
+    originSpot,
+    indices.map(index => table.columns.spot[index]),
   );
-  // With no usable station anywhere, a driver still needs to know where the others are.
-  const found =
-    usable.length > 0
-      ? usable
-      : nearestOf(
-          market,
-          point,
-          verdict => verdict === 'stale' || verdict === 'allBusy',
-        );
-  return found.map(({ index, verdict }) => {
-    const place = table.placeOf(index);
-    return {
-      id: table.idOf(index),
-      kind,
-      ...place,
-      straightKm: toHundredth(straightKm(origin, place)),
-      unitPriceWon: verdict.offer?.unitPriceWon ?? null,
-      ...(kind === 'charge' && { available: verdict.freeChargers ?? 0 }),
-    };
-  });
+  const isOnRoad = originSpot !== NO_SPOT;
+  const reachM = longestLegM(totalKm(trip.car.start));
+
+  return indices
+    .map((index, at) => {
+      const offers = market.offersAt(index);
+      const offer =
+        typeof offers === 'string'
+          ? null
+          : (offers.find(each => each.isFree) ?? offers[0]);
+      const place = market.stopOf(index);
+      return {
+        id: table.idOf(index),
+        kind,
+        ...place,
+        straightKm: toHundredth(straightKm(request.origin, place)),
+        roadKm: isOnRoad ? asKm(metres[at]) : null,
+        inReach: isOnRoad ? Math.round(metres[at]) <= reachM : null,
+        state: stateAt(index),
+        unitPriceWon: offer?.unitPriceWon ?? null,
+        ...(kind === 'charge' && { available: offer?.freeChargers ?? 0 }),
+      };
+    })
+    .filter(station => station.roadKm !== Infinity)
+    .sort(byUse)
+    .slice(0, LISTED);
 }
 
-/** The stations nearest to the start, whatever the route: five of each kind that the car takes. */
+/** The stations nearest to the start that a road leads to, whatever the route: five of each kind that the car takes. */
 export const nearestStations = trip =>
-  trip.car.kinds
-    .flatMap(kind => nearestOfKind(trip, kind))
-    .sort((a, b) => a.straightKm - b.straightKm);
+  trip.car.kinds.flatMap(kind => nearestOfKind(trip, kind)).sort(byUse);

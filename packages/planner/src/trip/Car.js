@@ -1,105 +1,80 @@
 import {
   amountToBuy,
+  defaultRangePct,
   energyStore,
-  levelUsedPct,
   plugsIn,
   rangeKm,
   USABLE_RANGE_SHARE,
   usesFuel,
 } from '#rules';
 
-const TAPER_FROM_PCT = 80;
-const TAPERED_POWER_SHARE = 0.5;
-
-function storeOf(vehicle, kind, { levelPct, targetPct }) {
-  const store = energyStore(vehicle, kind);
-  return {
-    ...store,
-    amount: amountToBuy(store, levelPct, targetPct),
-    startKm: rangeKm(store, levelPct),
-    targetKm: rangeKm(store, targetPct),
-  };
-}
+/** Above this a battery charges slowly, so a plan goes past it only for the target or to cross a gap. */
+const USUAL_BATTERY_CAP_PCT = 80;
 
 /** The longest leg, in whole metres, that the 90% rule allows on this much range. */
 export const longestLegM = km =>
   Math.floor(km * USABLE_RANGE_SHARE * 1000 + 1e-6);
 
-/** The km of range in the tank and in the battery at one moment. The battery is used first. */
-export class Reserves {
-  constructor(fuel, charge) {
-    this.fuel = fuel;
-    this.charge = charge;
-  }
+/** The km in both stores of a `{ fuel, charge }` range. */
+export const totalKm = range => range.fuel + range.charge;
 
-  get km() {
-    return this.fuel + this.charge;
-  }
-
-  afterDriving(km) {
-    const electricKm = Math.min(km, this.charge);
-    return new Reserves(
-      Math.max(0, this.fuel - (km - electricKm)),
-      this.charge - electricKm,
-    );
-  }
-
-  withKm(kind, km) {
-    return kind === 'fuel'
-      ? new Reserves(km, this.charge)
-      : new Reserves(this.fuel, km);
-  }
+function storeOf(vehicle, kind, { levelPct, targetPct }, rangePct) {
+  const store = energyStore(vehicle, kind);
+  return {
+    ...store,
+    kind,
+    levelPct,
+    targetPct,
+    rangePct,
+    /** The spec's amount, in L or kWh. */
+    amount: targetPct && amountToBuy(store, levelPct, targetPct),
+    unitsPerPct: store.capacity / 100,
+    /** On this trip, as against the entered economy. */
+    kmPerPct: (rangeKm(store, 1) * rangePct) / 100,
+    capPct:
+      kind === 'fuel' ? 100 : Math.max(USUAL_BATTERY_CAP_PCT, targetPct ?? 0),
+  };
 }
 
 /** A vehicle with the levels of one request. */
 export class Car {
-  constructor(request) {
+  constructor(request, departAt) {
     const { vehicle } = request;
-    this.stores = {};
-    if (usesFuel(vehicle)) this.stores.fuel = storeOf(vehicle, 'fuel', request);
-    if (plugsIn(vehicle)) {
-      const levels = (usesFuel(vehicle) && request.battery) || request;
-      this.stores.charge = storeOf(vehicle, 'charge', levels);
-    }
-    this.kinds = Object.keys(this.stores);
+    this.kinds = [
+      usesFuel(vehicle) && 'fuel',
+      plugsIn(vehicle) && 'charge',
+    ].filter(Boolean);
     this.isHybrid = this.kinds.length === 2;
-    /** What the stops after the first sell. */
-    this.refillKind = this.kinds[0];
-    this.start = new Reserves(
-      this.stores.fuel?.startKm ?? 0,
-      this.stores.charge?.startKm ?? 0,
-    );
+    const levelsOf = kind =>
+      (this.isHybrid && kind === 'charge' && request.battery) || request;
+    this.hasTarget = this.kinds.some(kind => levelsOf(kind).targetPct);
+
+    this.stores = {};
+    /** The km in each store. */
+    this.start = { fuel: 0, charge: 0 };
+    for (const kind of this.kinds) {
+      // To be compared, a plug-in hybrid's store needs an amount: with no target of its own it is filled.
+      const isFilled = this.isHybrid && (this.hasTarget || kind === 'charge');
+      const { levelPct, targetPct = isFilled ? 100 : undefined } =
+        levelsOf(kind);
+      this.stores[kind] = storeOf(
+        vehicle,
+        kind,
+        { levelPct, targetPct },
+        request.rangePct ?? defaultRangePct(kind, departAt),
+      );
+      this.start[kind] = levelPct * this.stores[kind].kmPerPct;
+    }
+    /** The store that the stops after the first fill. The reserve is a share of it. */
+    this.mainStore = this.stores[this.kinds[0]];
   }
 
-  levelPct(kind, reserves) {
-    return levelUsedPct(this.stores[kind], reserves[kind]);
+  levelPct(kind, range) {
+    return range[kind] / this.stores[kind].kmPerPct;
   }
 
-  /** The spec's amount counts from the level at the start, so this is below the target. */
-  leavingFirstStop(kind, arrival) {
-    const { startKm, targetKm } = this.stores[kind];
-    return arrival.withKm(kind, arrival[kind] + targetKm - startKm);
-  }
-
-  filledToTarget(kind, arrival) {
-    return arrival.withKm(kind, this.stores[kind].targetKm);
-  }
-
-  /** Litres or kWh. */
-  amountBetween(kind, arrival, leaving) {
-    return (leaving[kind] - arrival[kind]) / this.stores[kind].economy;
-  }
-
-  /** An estimate, for taking an offer from one battery range to another. Fuelling counts as no time. */
-  chargeSeconds({ chargeKw }, fromKm, toKm) {
-    if (!chargeKw) return 0;
-    const store = this.stores.charge;
-    const taperedKm = Math.max(
-      0,
-      toKm - Math.max(fromKm, rangeKm(store, TAPER_FROM_PCT)),
-    );
-    const fullPowerKm =
-      toKm - fromKm - taperedKm + taperedKm / TAPERED_POWER_SHARE;
-    return (3600 * fullPowerKm) / store.economy / chargeKw;
+  /** A distance as a share of the main store. */
+  pctOfMetres(metres) {
+    return metres / 1000 / this.mainStore.kmPerPct;
   }
 }

@@ -27,13 +27,33 @@ export class Course {
     return this.#along.get(table);
   }
 
-  leg(fromSpot, toSpot) {
-    return this.#trip.query.route(this.weighting, fromSpot, toSpot);
+  /** `{ metres, seconds }` from one stop's spot to each of others. */
+  between(spot, spots) {
+    return this.#trip.query.between(this.weighting, spot, spots);
+  }
+
+  /** The routes from the origin through stops' spots to the destination. */
+  legsThrough(spots) {
+    if (spots.length === 0) return [this.direct];
+    const { query, originSpot, destinationSpot } = this.#trip;
+    return [
+      query.route(this.weighting, originSpot, spots[0]),
+      ...spots
+        .slice(1)
+        .map((spot, at) => query.routeBetween(this.weighting, spots[at], spot)),
+      query.route(this.weighting, spots.at(-1), destinationSpot),
+    ];
+  }
+
+  /** The toll from the origin through these spots. */
+  tollWon(spots) {
+    const { tolls, originSpot } = this.#trip;
+    return tolls.along(this.weighting, [originSpot, ...spots]);
   }
 
   /** Sets the road figures of each candidate that is at most `withinM` from the start, and leaves the others unrouted. */
   measure(candidates, withinM = Infinity) {
-    const { graph, query, originSpot, destinationSpot } = this.#trip;
+    const { graph, query, tolls, originSpot, destinationSpot } = this.#trip;
     const { direct } = this;
     const spots = new Float64Array(candidates.length);
     for (let at = 0; at < spots.length; at++) spots[at] = candidates[at].spot;
@@ -42,6 +62,7 @@ export class Course {
     for (let at = 0; at < spots.length; at++)
       if (isTooFar(at)) spots[at] = NO_SPOT;
     const onward = query.to(this.weighting, destinationSpot, spots);
+    const { tollWon, extraTollWon } = tolls.through(this.weighting, spots);
 
     for (let at = 0; at < spots.length; at++) {
       if (isTooFar(at)) continue;
@@ -58,6 +79,8 @@ export class Course {
       stop.onwardS = Math.round(onward.seconds[at]) | 0;
       stop.detourM = Math.max(0, Math.round(metres - direct.metres) | 0);
       stop.addedTenths = Math.max(0, Math.round(addedS / 6) | 0);
+      stop.tollWon = tollWon[at] | 0;
+      stop.extraTollWon = extraTollWon[at] | 0;
       stop.staysOnHighway =
         stop.detourM < OWN_CARRIAGEWAY_DETOUR_M &&
         direct.expresswayMetres > 0 &&

@@ -1,10 +1,13 @@
-import { attachEnd, describeSpot, NO_SPOT } from '#roads';
+import { describeSpot, NO_SPOT } from '#roads';
+import { DEFAULT_PREFERENCE, DEFAULT_RESERVE_PCT } from '#rules';
 import { globePoint } from '../geometry/globe.js';
 import { ChargeMarket } from '../stops/ChargeMarket.js';
 import { FuelMarket } from '../stops/FuelMarket.js';
 import { Survey } from '../stops/Survey.js';
+import { TripTolls } from '../tolls/TripTolls.js';
 import { Car } from './Car.js';
 import { Course } from './Course.js';
+import { spotOfEnd } from './ends.js';
 
 /** Highway-first gives way to the recommended roads past this many times their driving time. */
 const LONGEST_HIGHWAY_RATIO = 1.3;
@@ -13,29 +16,39 @@ const LONGEST_HIGHWAY_RATIO = 1.3;
 export class Trip {
   #surveys = new Map();
 
-  constructor({ graph, query, fuel, charge, ratesByOperator }, request, now) {
+  constructor(world, request, now) {
+    const { graph, query, fuel, charge, ratesByOperator } = world;
     this.graph = graph;
     this.query = query;
     this.request = request;
-    this.car = new Car(request);
-    this.departAt = request.departAt ? Date.parse(request.departAt) : now;
+    const departAt = request.departAt ? Date.parse(request.departAt) : now;
+    this.departAt = departAt;
+    this.car = new Car(request, departAt);
+    this.prefer = request.prefer ?? DEFAULT_PREFERENCE;
+    this.reservePct = request.reservePct ?? DEFAULT_RESERVE_PCT;
     this.maxAddedMin = request.maxAddedMin ?? Infinity;
-    this.originSpot = attachEnd(graph, request.origin);
-    this.destinationSpot = attachEnd(graph, request.destination);
+    this.originSpot = spotOfEnd(world, request.origin);
+    this.destinationSpot = spotOfEnd(world, request.destination);
+    this.tolls = new TripTolls(world, {
+      vehicle: request.vehicle,
+      departAt,
+      originSpot: this.originSpot,
+      destinationSpot: this.destinationSpot,
+    });
 
     /** For each kind of stop, the market that was asked for, then the one to fall back to. */
     this.markets = {};
     if (this.car.stores.fuel)
       this.markets.fuel = [new FuelMarket(fuel, request, now)];
     if (this.car.stores.charge) {
-      const asked = request.filters?.speed;
-      this.markets.charge = (asked === 'fast' ? ['fast', null] : [asked]).map(
-        speed =>
+      const tries = request.filters?.speed === 'fast' ? [false, true] : [false];
+      this.markets.charge = tries.map(
+        withFallback =>
           new ChargeMarket(charge, request, {
             ratesByOperator,
-            speed,
+            withFallback,
             now,
-            departAt: this.departAt,
+            departAt,
           }),
       );
     }
@@ -71,7 +84,7 @@ export class Trip {
   }
 
   survey(course, market) {
-    const key = `${course.weighting} ${market.kind} ${market.need?.speed}`;
+    const key = `${course.weighting} ${market.kind} ${this.markets[market.kind].indexOf(market)}`;
     if (!this.#surveys.has(key))
       this.#surveys.set(key, new Survey(this, course, market));
     return this.#surveys.get(key);

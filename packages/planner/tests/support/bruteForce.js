@@ -1,241 +1,97 @@
-// The planning rules once more, written for plainness: ordinary station objects, every station
-// of the country looked at and every one in the corridor routed, whole sorts, no shared code.
+// The planning rules once more, written for plainness: ordinary station objects, every station of the
+// country looked at, every pair in the corridor routed and every whole percent tried. It shares only the roads with the planner.
 import { attachEnd, attachStop, describeSpot, NO_SPOT } from '#roads';
 import {
-  cardTypeAt,
-  chargerMatches,
-  currentStatus,
-  feeRateFor,
-  isPriceFresh,
-  KM_PER_DEGREE,
-  koreanDate,
-  passesChargeFilters,
-  passesFuelFilters,
-  stopCostWon,
+  chargeMinutes,
+  chargeOffers,
+  corridorOf,
+  fuelOffers,
+  isOpen,
+  koreanClock,
   straightKm,
-} from '#rules';
-import { isOpenAt, readOpeningHours } from '../../src/stations/openingHours.js';
+  waitMinutes,
+} from './plainRules.js';
 
-const RADIANS = Math.PI / 180;
-const EARTH_KM = KM_PER_DEGREE / RADIANS;
+/** A score is won, plus these for what no sum of money excuses. */
+export const STOP = 1e8;
+const [PAST_CAP, BELOW_ARRIVE, BELOW_RESERVE, SLOW] = [2e9, 4e10, 8e11, 16e12];
+const SLACK = 1e-9;
 
-function bearing(from, to) {
-  const [a, b, east] = [
-    from.lat * RADIANS,
-    to.lat * RADIANS,
-    (to.lng - from.lng) * RADIANS,
-  ];
-  return Math.atan2(
-    Math.sin(east) * Math.cos(b),
-    Math.cos(a) * Math.sin(b) - Math.sin(a) * Math.cos(b) * Math.cos(east),
+function storesOf(request, departAt) {
+  const { vehicle, battery } = request;
+  const month = koreanClock(departAt).getUTCMonth() + 1;
+  const coldPct = { 11: 90, 12: 80, 1: 80, 2: 80, 3: 90 }[month] ?? 100;
+  const isHybrid = vehicle.powertrain === 'PHEV';
+  const hasTarget = Boolean(
+    request.targetPct ?? (isHybrid && battery?.targetPct),
   );
-}
-
-function kmToSegment(point, start, end) {
-  const km = straightKm(start, point);
-  const angle = bearing(start, point) - bearing(start, end);
-  const alongKm = km * Math.cos(angle);
-  if (alongKm <= 0) return km;
-  if (alongKm >= straightKm(start, end)) return straightKm(end, point);
-  return Math.abs(
-    EARTH_KM * Math.asin(Math.sin(km / EARTH_KM) * Math.sin(angle)),
-  );
-}
-
-/** Whether a station is within 5 km of a path, to the metre. Segments are filed by tenths of a degree. */
-function corridorOf({ lat, lng }) {
-  const tenth = degrees => Math.floor(degrees * 10);
-  const filed = new Map();
-  for (let at = 1; at < lat.length; at++) {
-    const ends = [at - 1, at].map(index => ({
-      lat: lat[index],
-      lng: lng[index],
-    }));
-    const [south, north] = [
-      Math.min(lat[at - 1], lat[at]) - 0.046,
-      Math.max(lat[at - 1], lat[at]) + 0.046,
-    ];
-    const [west, east] = [
-      Math.min(lng[at - 1], lng[at]) - 0.06,
-      Math.max(lng[at - 1], lng[at]) + 0.06,
-    ];
-    for (let row = tenth(south); row <= tenth(north); row++)
-      for (let column = tenth(west); column <= tenth(east); column++) {
-        const key = row * 10_000 + column;
-        if (!filed.has(key)) filed.set(key, []);
-        filed.get(key).push({ ends, south, north, west, east });
-      }
-  }
-  return station =>
-    (filed.get(tenth(station.lat) * 10_000 + tenth(station.lng)) ?? []).some(
-      ({ ends, south, north, west, east }) =>
-        station.lat >= south &&
-        station.lat <= north &&
-        station.lng >= west &&
-        station.lng <= east &&
-        Math.round(1000 * kmToSegment(station, ...ends)) <= 5000,
-    );
-}
-
-const last = value => value ?? Infinity;
-const order = (a, b) => (a === b ? 0 : a < b ? -1 : 1);
-const byRule = (a, b) =>
-  order(last(a.costWon), last(b.costWon)) ||
-  a.addedMin - b.addedMin ||
-  b.free - a.free ||
-  order(a.id, b.id);
-
-function fuelOffer(station, { vehicle, filters }, { now }) {
-  const won = station.prices[vehicle.fuelType];
-  const usable =
-    won > 0 &&
-    !station.sanctionListed &&
-    isPriceFresh(station.confirmedAtMs[vehicle.fuelType], now) &&
-    passesFuelFilters(station, filters);
-  return usable && { unitPriceWon: won, free: 0 };
-}
-
-function chargeOffer(
-  station,
-  { vehicle, filters, card },
-  { now, departAt, rates, speed },
-) {
-  const { operator } = station;
-  const offers = station.chargers
-    .filter(
-      charger =>
-        chargerMatches(charger, { connectors: vehicle.connectors, speed }) &&
-        currentStatus(charger, now) === 'available',
-    )
-    .map(charger => {
-      const terms = {
-        operator,
-        speed: charger.speed,
-        kw: charger.kw,
-        cardType: cardTypeAt(operator, card),
-        date: koreanDate(departAt),
-      };
-      const isDc = charger.connectors.some(
-        plug => plug !== 'acSlow' && vehicle.connectors.includes(plug),
-      );
-      const kw = isDc
-        ? Math.min(charger.kw || 50, vehicle.maxDcKw ?? 100)
-        : Math.min(charger.kw || 7, vehicle.maxAcKw ?? 7);
-      return { unitPriceWon: feeRateFor(rates, terms)?.wonPerKWh ?? null, kw };
-    })
-    .sort(
-      (a, b) =>
-        order(last(a.unitPriceWon), last(b.unitPriceWon)) || b.kw - a.kw,
-    );
-  return (
-    passesChargeFilters(station, filters) &&
-    offers.length > 0 && { ...offers[0], free: offers.length }
-  );
-}
-
-function storesOf({ vehicle, levelPct, targetPct, battery }) {
-  const store = (capacity, economy, levels) =>
-    capacity && {
+  const store = (
+    kind,
+    capacity,
+    economy,
+    { levelPct, targetPct },
+    rangePct,
+  ) => {
+    if (isHybrid && (hasTarget || kind === 'charge')) targetPct ??= 100;
+    return {
+      kind,
       capacity,
       economy,
-      amount: ((levels.targetPct - levels.levelPct) * capacity) / 100,
-      rangeKm: (levels.levelPct * capacity * economy) / 100,
+      levelPct,
+      targetPct,
+      km: (capacity * economy * (request.rangePct ?? rangePct)) / 10_000,
+      capPct: kind === 'fuel' ? 100 : Math.max(80, targetPct ?? 0),
     };
-  const levels = { levelPct, targetPct };
-  return {
-    fuel: store(vehicle.tankL, vehicle.kmPerL, levels),
-    charge: store(
-      vehicle.batteryKWh,
-      vehicle.kmPerKWh,
-      (vehicle.tankL && battery) || levels,
-    ),
   };
+  const stores = [
+    vehicle.tankL && store('fuel', vehicle.tankL, vehicle.kmPerL, request, 100),
+    vehicle.batteryKWh &&
+      store(
+        'charge',
+        vehicle.batteryKWh,
+        vehicle.kmPerKWh,
+        (isHybrid && battery) || request,
+        coldPct,
+      ),
+  ];
+  return { stores: stores.filter(Boolean), hasTarget };
 }
 
-function chargeMinutes({ capacity, economy, amount, rangeKm }, toStopKm, kw) {
-  const from = Math.max(0, rangeKm - toStopKm) / economy;
-  const above80 = Math.max(0, from + amount - Math.max(from, 0.8 * capacity));
-  return (60 * (amount + above80)) / kw;
-}
-
-/**
- * For each option that has a stop: its direct km, the chosen stop, and every eligible stop of
- * that kind in the order of the choice rule. `stations` are what `buildWorld` takes.
- */
-export function bruteForce(graph, query, stations, request, now) {
-  const [origin, destination] = [request.origin, request.destination].map(end =>
-    attachEnd(graph, end),
-  );
-  const fastest =
-    origin !== NO_SPOT &&
-    destination !== NO_SPOT &&
-    query.route('fastest', origin, destination);
-  if (!fastest) return [];
-  const departAt = request.departAt ? Date.parse(request.departAt) : now;
-  const stores = storesOf(request);
-  const rangeKm = (stores.fuel?.rangeKm ?? 0) + (stores.charge?.rangeKm ?? 0);
-  const within90 = (km, ofKm) => km <= 0.9 * ofKm + 1e-9;
-
-  function eligibleStops(weighting, direct, kind, speed) {
-    const store = stores[kind];
-    const offerAt = kind === 'fuel' ? fuelOffer : chargeOffer;
-    return stations[kind].filter(corridorOf(direct.path)).flatMap(station => {
-      const offer = offerAt(station, request, {
-        now,
-        departAt,
-        rates: stations.rates,
-        speed,
-      });
-      if (!offer || request.avoidStationIds?.includes(station.id)) return [];
+/** The corridor's stations of one kind that have an offer, with their figures by road. */
+function stopsAlong(
+  { graph, query, stations, request, terms, ends },
+  weighting,
+  direct,
+  kind,
+) {
+  const offersOf = station =>
+    request.avoidStationIds?.includes(station.id)
+      ? []
+      : (kind === 'fuel' ? fuelOffers : chargeOffers)(station, request, terms);
+  const stops = stations[kind]
+    .filter(corridorOf(direct.path))
+    .flatMap(station => {
+      const offers = offersOf(station);
+      if (offers.length === 0) return [];
       const spot = attachStop(graph, station);
-      const [there, onward] = [
-        query.from(weighting, origin, [spot]),
-        query.to(weighting, destination, [spot]),
-      ];
+      const there = query.from(weighting, ends[0], [spot]);
+      const onward = query.to(weighting, ends[1], [spot]);
       const through = figure =>
         there[figure][0] + onward[figure][0] - direct[figure];
-      const toStopKm = Math.round(there.metres[0]) / 1000;
       const detourKm = Math.max(0, Math.round(through('metres'))) / 1000;
       const addedMin = Math.max(0, Math.round(through('seconds') / 6)) / 10;
-      const isOpen = () =>
-        isOpenAt(
-          readOpeningHours(station.hoursText),
-          departAt + 1000 * Math.round(there.seconds[0]),
-        );
-      if (
-        !Number.isFinite(detourKm) ||
-        !within90(toStopKm, rangeKm) ||
-        !isOpen() ||
-        addedMin > request.maxAddedMin
-      )
+      if (!Number.isFinite(detourKm) || addedMin > request.maxAddedMin)
         return [];
-
-      const costWon =
-        offer.unitPriceWon === null
-          ? null
-          : stopCostWon(
-              store.amount,
-              offer.unitPriceWon,
-              detourKm,
-              store.economy,
-            );
-      const chargeMin =
-        kind === 'charge' ? chargeMinutes(store, toStopKm, offer.kw) : 0;
       return {
-        id: station.id,
-        kind,
-        ...offer,
-        costWon,
-        toStopKm,
+        station,
+        spot,
+        offers,
         detourKm,
         addedMin,
-        delayTenths: Math.round(10 * addedMin) + Math.round(10 * chargeMin),
-        wonPerKm:
-          costWon === null ? null : costWon / (store.amount * store.economy),
-        finishes: within90(
-          Math.round(onward.metres[0]) / 1000,
-          rangeKm - toStopKm + store.amount * store.economy,
-        ),
+        toStopKm: Math.round(there.metres[0]) / 1000,
+        toStopMin: Math.round(there.seconds[0]) / 60,
+        onwardKm: Math.round(onward.metres[0]) / 1000,
+        onwardMin: Math.round(onward.seconds[0]) / 60,
         staysOnHighway:
           direct.expresswayMetres > 0 &&
           describeSpot(graph, spot).onExpressway &&
@@ -243,44 +99,307 @@ export function bruteForce(graph, query, stations, request, now) {
           through('offExpresswayMetres') <= 50,
       };
     });
-  }
+  return { stops, offersOf };
+}
 
-  function bestOfKind(optionKind, weighting, direct, kind) {
-    if (!stores[kind]) return undefined;
-    const speed = request.filters?.speed;
-    let eligible = eligibleStops(weighting, direct, kind, speed);
-    if (eligible.length === 0 && kind === 'charge' && speed === 'fast')
-      eligible = eligibleStops(weighting, direct, kind, 'slow');
-    eligible.sort(byRule);
-    const priced = eligible.filter(stop => stop.costWon !== null);
-    const field = priced.length > 0 ? priced : eligible;
-    const stop =
-      (optionKind === 'highway' && field.find(each => each.staysOnHighway)) ||
-      field[0];
-    return stop && { stop, eligible };
-  }
+const remembered = work => {
+  const known = new Map();
+  return key => (known.has(key) ? known : known.set(key, work(key))).get(key);
+};
 
-  const expressway = query.route('expressway', origin, destination);
-  const highway =
-    expressway.seconds > 1.3 * fastest.seconds
-      ? ['fastest', fastest]
-      : ['expressway', expressway];
-  return [
-    ['recommended', 'fastest', fastest],
-    ['highway', ...highway],
-  ].flatMap(([kind, weighting, direct]) => {
-    const [fuel, charge] = ['fuel', 'charge'].map(stopKind =>
-      bestOfKind(kind, weighting, direct, stopKind),
+/** Every trip of one option. */
+function tripsOf(setting, optionKind, weighting, direct) {
+  const { graph, query, stations, request, terms, extraTollAt } = setting;
+  const { stores, hasTarget } = storesOf(request, terms.departAt);
+  const [main] = stores;
+  const markets = remembered(kind =>
+    stopsAlong(setting, weighting, direct, kind),
+  );
+  const startKm = stores.reduce(
+    (km, store) => km + store.levelPct * store.km,
+    0,
+  );
+  const reserve = request.reservePct ?? 10;
+  const wanted = Math.max(reserve, request.arrivePct ?? 0);
+  const minuteWon = { cheapest: 20, quickest: 2000 }[request.prefer] ?? 170;
+  const avoidWon = minutes => minutes * Math.max(170, minuteWon);
+  const isOpenAfter = (station, minutes) =>
+    isOpen(station, terms.departAt + 60_000 * minutes);
+
+  const short = (pct, of, flaw) =>
+    of - pct > SLACK ? flaw + avoidWon(10) * (of - pct) : 0;
+  const arrivalScore = (fromKm, km) => {
+    const pct = (fromKm - km) / main.km;
+    const isAllowed = pct >= reserve - SLACK || km <= 0.9 * fromKm + SLACK;
+    return isAllowed ? short(pct, reserve, BELOW_RESERVE) : Infinity;
+  };
+  const lastLegScore = (fromKm, km, minutes) =>
+    minuteWon * minutes +
+    arrivalScore(fromKm, km) +
+    short(Math.max(reserve, (fromKm - km) / main.km), wanted, BELOW_ARRIVE);
+
+  const legsFrom = remembered(from => {
+    const onward = markets(main.kind).stops.filter(
+      to =>
+        to.toStopKm > from.toStopKm &&
+        to.onwardKm < from.onwardKm &&
+        straightKm(from.station, to.station) > 0.3 &&
+        isOpenAfter(to.station, to.toStopMin),
     );
-    const directKm = Math.round(direct.metres) / 1000;
-    const needsFuel =
-      !within90(directKm, rangeKm) &&
-      !charge?.eligible.some(stop => stop.finishes);
-    const chargeWins =
-      charge &&
-      (!fuel ||
-        (!needsFuel && last(charge.stop.wonPerKm) < fuel.stop.wonPerKm));
-    const best = chargeWins ? charge : fuel;
-    return best ? { kind, weighting, directKm, ...best } : [];
+    const { metres, seconds } = query.between(
+      weighting,
+      from.spot,
+      onward.map(to => to.spot),
+    );
+    return onward.map((to, at) => ({
+      to,
+      km: Math.round(metres[at]) / 1000,
+      minutes: Math.round(seconds[at]) / 60,
+    }));
   });
+  const backupKm = remembered(speed =>
+    remembered(stop => {
+      const others = stations.charge.filter(
+        other =>
+          straightKm(stop.station, other) > 0.3 &&
+          straightKm(stop.station, other) <
+            (setting.backupWithinKm ?? Infinity) &&
+          isOpenAfter(other, stop.toStopMin) &&
+          markets('charge')
+            .offersOf(other)
+            .some(offer => speed === 'slow' || offer.speed === 'fast'),
+      );
+      const spots = others.map(other => attachStop(graph, other));
+      return (
+        Math.round(
+          Math.min(...query.between(weighting, stop.spot, spots).metres),
+        ) / 1000
+      );
+    }),
+  );
+
+  /** One call at a stop. `otherKm` is what a plug-in hybrid's other store holds. */
+  function callAt(stop, offer, store, otherKm = 0, waitShare = 1) {
+    const wonPerPct = ((offer.unitPriceWon ?? 700) * store.capacity) / 100;
+    const minutesTo = Array.from({ length: 102 }, (_, pct) =>
+      chargeMinutes(request.vehicle, offer, 0, pct),
+    );
+    const filling = pct => {
+      const [below, above] = [minutesTo[pct | 0], minutesTo[(pct | 0) + 1]];
+      return (
+        wonPerPct * pct + minuteWon * (below + (pct % 1) * (above - below))
+      );
+    };
+    const leaving = pct =>
+      filling(pct) +
+      (pct > store.capPct + SLACK
+        ? PAST_CAP + avoidWon(3) * (pct - store.capPct)
+        : 0);
+    const rangeKm = pct => otherKm + pct * store.km;
+    const stopping =
+      (hasTarget ? STOP : 0) +
+      (offer.isFallback ? SLOW : 0) +
+      minuteWon * (5 + waitShare * waitMinutes(stop.station, offer)) +
+      (extraTollAt?.(weighting, stop.spot) ?? 0) +
+      (optionKind === 'highway' &&
+      direct.expresswayMetres > 0 &&
+      !stop.staysOnHighway
+        ? avoidWon(90)
+        : 0);
+    const needsBackup = store.kind === 'charge' && stores.length === 1;
+    const enoughPct = (stop.onwardKm + wanted * main.km - otherKm) / store.km;
+
+    const call = {
+      enoughPct,
+      arriving: pct =>
+        stopping -
+        filling(pct) +
+        (needsBackup && backupKm(offer.speed)(stop) > 0.9 * rangeKm(pct)
+          ? avoidWon(15)
+          : 0),
+      finishing(leastPct) {
+        const pct = Math.min(100, Math.max(leastPct, enoughPct));
+        return (
+          leaving(pct) +
+          lastLegScore(rangeKm(pct), stop.onwardKm, stop.onwardMin)
+        );
+      },
+      driving: (pct, { km, minutes }) =>
+        leaving(pct) +
+        minuteWon * minutes +
+        (km < 30 ? avoidWon(20) : 0) +
+        arrivalScore(rangeKm(pct), km),
+      arrivalPct: (pct, { km }) => (rangeKm(pct) - km) / main.km,
+      goingOn(pct) {
+        let least = Infinity;
+        for (const leg of legsFrom(stop)) {
+          const driving = call.driving(pct, leg);
+          const arrivalPct = call.arrivalPct(pct, leg);
+          if (driving === Infinity || arrivalPct > 99) continue;
+          for (const next of callsAt(leg.to))
+            least = Math.min(
+              least,
+              driving + next.arriving(arrivalPct) + next.best(arrivalPct + 1),
+            );
+        }
+        return least;
+      },
+      best: leastPct =>
+        Math.min(
+          call.finishing(leastPct),
+          goingOnFrom(Math.ceil(leastPct - SLACK)),
+        ),
+    };
+    const goingOnFrom = remembered(pct =>
+      pct > 100 ? Infinity : Math.min(call.goingOn(pct), goingOnFrom(pct + 1)),
+    );
+    return Object.assign(call, { offer });
+  }
+  const callsAt = remembered(stop =>
+    stop.offers.map(offer => callAt(stop, offer, main)),
+  );
+
+  function firstStop(stop, offer, store) {
+    const { toStopKm } = stop;
+    const battery = stores.find(({ kind }) => kind === 'charge');
+    const batteryKm = Math.max(
+      0,
+      (battery ? battery.levelPct * battery.km : 0) - toStopKm,
+    );
+    const ownKm =
+      store.kind === 'charge' ? batteryKm : startKm - toStopKm - batteryKm;
+    const pct = ownKm / store.km;
+    const buyPct = store.targetPct ? store.targetPct - store.levelPct : 1;
+    const call = callAt(
+      stop,
+      offer,
+      store,
+      startKm - toStopKm - ownKm,
+      Math.min(1, stop.toStopMin / 30),
+    );
+    const amount = (buyPct * store.capacity) / 100;
+    const leavePct = Math.max(
+      pct + buyPct,
+      Math.min(store.capPct, call.enoughPct),
+    );
+    const arriving = () =>
+      minuteWon * stop.toStopMin +
+      (hasTarget
+        ? 0
+        : short((startKm - toStopKm) / main.km, reserve, BELOW_RESERVE)) +
+      call.arriving(pct);
+    return {
+      ...stop,
+      ...offer,
+      id: stop.station.id,
+      kind: store.kind,
+      fits: pct + buyPct <= 100 + SLACK,
+      costWon:
+        offer.unitPriceWon &&
+        Math.round(
+          (amount + stop.detourKm / store.economy) * offer.unitPriceWon,
+        ),
+      delayTenths:
+        Math.round(10 * stop.addedMin) +
+        Math.round(10 * chargeMinutes(request.vehicle, offer, pct, leavePct)),
+      endsAlone: !offer.isFallback && call.finishing(pct + buyPct) < STOP,
+      score: () =>
+        arriving() +
+        Math.min(
+          call.best(pct + buyPct),
+          store.targetPct ? call.goingOn(pct + buyPct) : Infinity,
+        ),
+
+      /** The score of a plan's own stops and levels. */
+      replay(visits) {
+        let [score, at, here, leastPct] = [
+          arriving(),
+          stop,
+          call,
+          pct + buyPct,
+        ];
+        visits.slice(1).forEach((visit, before) => {
+          const shown = visits[before].leaveLevelPct;
+          const isLeast =
+            before === 0 &&
+            store.targetPct &&
+            Math.abs(shown - leastPct) < 0.051;
+          const leg = legsFrom(at).find(
+            ({ to }) => to.station.id === visit.stopStationId,
+          );
+          const options = isLeast
+            ? [leastPct, Math.ceil(leastPct)]
+            : [Math.round(shown)];
+          const leavePct = options.find(
+            each => here.driving(each, leg) < Infinity,
+          );
+          const arrivalPct = here.arrivalPct(leavePct, leg);
+          score += here.driving(leavePct, leg);
+          here = callsAt(leg.to).find(({ offer }) => isOfferOf(visit, offer));
+          score += here.arriving(arrivalPct);
+          [at, leastPct] = [leg.to, arrivalPct + 1];
+        });
+        return score + here.finishing(leastPct);
+      },
+    };
+  }
+
+  const firsts = stores
+    .filter(store => store.targetPct !== store.levelPct)
+    .flatMap(store =>
+      markets(store.kind)
+        .stops.filter(
+          stop =>
+            stop.toStopKm <= 0.9 * startKm + SLACK &&
+            isOpenAfter(stop.station, stop.toStopMin),
+        )
+        .flatMap(stop =>
+          stop.offers
+            .filter(offer => offer.isFree)
+            .slice(0, hasTarget ? 1 : undefined)
+            .map(offer => firstStop(stop, offer, store)),
+        ),
+    )
+    .filter(first => first.fits);
+  const directKm = Math.round(direct.metres) / 1000;
+  const noStopScore = hasTarget
+    ? Infinity
+    : arrivalScore(startKm, directKm) +
+      lastLegScore(startKm, directKm, Math.round(direct.seconds) / 60);
+  return {
+    kind: optionKind,
+    weighting,
+    hasTarget,
+    directKm,
+    firsts,
+    noStopScore,
+    directWon: (minuteWon * direct.seconds) / 60,
+  };
+}
+
+export const isOfferOf = (visit, offer) =>
+  offer.unitPriceWon === visit.unitPriceWon &&
+  offer.ratedKw === visit.chargerKw &&
+  offer.speed === visit.chargerSpeed;
+
+/**
+ * For each option: its eligible `firsts`, each of which can `score()` its best trip and `replay` a
+ * plan's. `stations` are what `buildWorld` takes. `extraTollAt(weighting, spot)` is optional.
+ */
+export function bruteForce({ graph, query, stations, now, ...more }, request) {
+  const ends = [request.origin, request.destination].map(end =>
+    attachEnd(graph, end),
+  );
+  const fastest = !ends.includes(NO_SPOT) && query.route('fastest', ...ends);
+  if (!fastest) return [];
+  const expressway = query.route('expressway', ...ends);
+  const departAt = request.departAt ? Date.parse(request.departAt) : now;
+  const terms = { now, departAt, rates: stations.rates };
+  const setting = { graph, query, stations, request, terms, ends, ...more };
+  return [
+    tripsOf(setting, 'recommended', 'fastest', fastest),
+    expressway.seconds > 1.3 * fastest.seconds
+      ? tripsOf(setting, 'highway', 'fastest', fastest)
+      : tripsOf(setting, 'highway', 'expressway', expressway),
+  ];
 }

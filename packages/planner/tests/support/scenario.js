@@ -1,5 +1,5 @@
-import { buildWorld, planTrip } from '#planner';
-import { buildGraph, createQuery } from '#roads';
+import { buildWorld, planTrip, TripTolls } from '#planner';
+import { attachEnd, buildGraph, createQuery } from '#roads';
 import { chargerSpeed, KM_PER_DEGREE, planRequestSchema } from '#rules';
 
 /** A Wednesday noon in Korea. */
@@ -120,6 +120,17 @@ export async function plannerOn({ graph, at }, stations) {
       ...Object.fromEntries(plan.options.map(option => [option.kind, option])),
     };
   };
+}
+
+/** For the oracle, which prices no tolls of its own: what a stop at a spot adds to a request's toll. */
+export function extraTollsOf(world, request, now) {
+  const tolls = new TripTolls(world, {
+    vehicle: request.vehicle,
+    departAt: request.departAt ? Date.parse(request.departAt) : now,
+    originSpot: attachEnd(world.graph, request.origin),
+    destinationSpot: attachEnd(world.graph, request.destination),
+  });
+  return (weighting, spot) => tolls.through(weighting, [spot]).extraTollWon[0];
 }
 
 /** One two-way edge that runs south from `a` to `z`, at 50 km/h. `km(n)` is the position n km along it. */

@@ -1,4 +1,6 @@
+import { PREFERENCES, TRIP_RANGES } from '../trips.js';
 import {
+  choiceField,
   groupField,
   idField,
   listField,
@@ -14,18 +16,43 @@ import { vehicleFiguresSchema } from './vehicle.js';
 
 export const LEVEL_RANGE = { min: 0, max: 100 };
 
-const levelsShape = {
-  levelPct: requiredNumberField(LEVEL_RANGE),
-  targetPct: requiredNumberField(LEVEL_RANGE).test(
+const isFull = ({ levelPct }) => levelPct === LEVEL_RANGE.max;
+
+const aboveLevel = (field, isExempt = () => false) =>
+  field.test(
     'aboveLevel',
     { code: 'aboveLevel' },
     // A level that is itself out of range has its own error.
-    (targetPct, { parent: { levelPct } }) =>
-      !(targetPct <= levelPct && levelPct <= LEVEL_RANGE.max),
-  ),
-};
+    (targetPct, context) =>
+      !(
+        targetPct <= context.parent.levelPct &&
+        context.parent.levelPct <= LEVEL_RANGE.max
+      ) || isExempt(targetPct, context),
+  );
 
-export const levelsSchema = groupField(levelsShape);
+/** The spec's level and target. */
+export const levelsSchema = groupField({
+  levelPct: requiredNumberField(LEVEL_RANGE),
+  targetPct: aboveLevel(requiredNumberField(LEVEL_RANGE)),
+});
+
+/** One store of a plug-in hybrid may be full, with 100 as its target, while the other has room. */
+function isOneFullStore(targetPct, { parent, from }) {
+  const request = from.at(-1).value;
+  return (
+    targetPct === LEVEL_RANGE.max &&
+    isFull(parent) &&
+    request.vehicle?.powertrain === 'PHEV' &&
+    Boolean(request.battery) &&
+    !(isFull(request) && isFull(request.battery))
+  );
+}
+
+/** With no target, the plan buys only what the trip needs. */
+const levelsShape = {
+  levelPct: requiredNumberField(LEVEL_RANGE),
+  targetPct: aboveLevel(numberField(LEVEL_RANGE), isOneFullStore),
+};
 
 export const planRequestSchema = groupField({
   origin: groupField({
@@ -36,11 +63,20 @@ export const planRequestSchema = groupField({
     REQUIRED,
   ),
   ...levelsShape,
-  battery: levelsSchema,
+  battery: groupField(levelsShape),
   vehicle: vehicleFiguresSchema.required(REQUIRED),
   departAt: timeField(),
+  prefer: choiceField(PREFERENCES),
+  reservePct: numberField(TRIP_RANGES.reservePct),
+  arrivePct: numberField(TRIP_RANGES.arrivePct),
+  rangePct: numberField(TRIP_RANGES.rangePct),
+  homeWonPerKWh: numberField(TRIP_RANGES.homeWonPerKWh),
   card: cardSchema,
-  filters: groupField({ ...fuelFilterShape, ...chargeFilterShape }),
+  filters: groupField({
+    ...fuelFilterShape,
+    ...chargeFilterShape,
+    minKw: numberField(TRIP_RANGES.minKw),
+  }),
   maxAddedMin: numberField({ min: 0, max: 600 }),
   pick: groupField({ recommended: idField(), highway: idField() }),
   avoidStationIds: listField(idField(), 20),

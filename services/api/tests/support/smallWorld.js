@@ -43,6 +43,8 @@ export const tripNorth = (km, more) => ({
   destination: { name: '북쪽', ...kmNorth(km) },
   levelPct: 20,
   targetPct: 80,
+  // A battery's range depends on the season.
+  departAt: '2026-09-02T12:00:00+09:00',
   vehicle: FUEL_CAR,
   ...more,
 });

@@ -1,10 +1,16 @@
 import { Option } from 'commander';
-import { CONNECTORS, FUEL_BRANDS, FUEL_TYPES, POWERTRAINS } from '#rules';
+import {
+  CONNECTORS,
+  FUEL_BRANDS,
+  FUEL_TYPES,
+  POWERTRAINS,
+  PREFERENCES,
+} from '#rules';
 
 const EXAMPLES = `
 Examples:
   evfuel plan --from 서울 --to 부산 --level 20 --target 80 --fuel gasoline --tank 50 --economy 12
-  evfuel plan --from 37.5663,126.9779 --to 강릉 --level 40 --target 80 --battery 77 --efficiency 5
+  evfuel plan --from 37.5663,126.9779 --to 부산 --level 100 --battery 77 --efficiency 5
 A plug-in hybrid takes the flags of both.`;
 
 const commaList = text => text.split(',').map(item => item.trim());
@@ -13,12 +19,31 @@ const commaList = text => text.split(',').map(item => item.trim());
 export function addPlanCommand(program, openSample) {
   program
     .command('plan')
-    .description('find the best stop on a trip')
+    .description('find where to stop on a trip')
     .optionsGroup('Trip:')
     .requiredOption('--from <place>', 'a place name, or lat,lng')
     .requiredOption('--to <place>', 'a place name, or lat,lng')
     .requiredOption('--level <percent>', 'the level now')
-    .requiredOption('--target <percent>', 'the level to fill to')
+    .option(
+      '--target <percent>',
+      'the level to fill to (default: only what the trip needs)',
+    )
+    .addOption(
+      new Option(
+        '--prefer <aim>',
+        'what a minute is worth (default: balanced)',
+      ).choices(PREFERENCES),
+    )
+    .option('--reserve <percent>', 'the level to keep in hand (default: 10)')
+    .option(
+      '--arrive <percent>',
+      'the level to arrive with, if above the reserve',
+    )
+    .option(
+      '--range <percent>',
+      'the share of its economy that the car gets (default: 100; a battery 80 or 90 in winter)',
+    )
+    .option('--light-car', 'a 경차, which pays half the toll')
     .option('--heading <degrees>', 'the direction of travel at the start')
     .option(
       '--depart <time>',
@@ -59,6 +84,8 @@ export function addPlanCommand(program, openSample) {
       '"ministry", or the id of the operator whose member card you hold',
     )
     .option('--operators <ids>', 'these operators only', commaList)
+    .option('--min-kw <kW>', 'chargers of at least this power only')
+    .option('--home-price <won per kWh>', 'to compare with charging at home')
     .option('--max-dc <kW>', 'the most that the car takes on DC (default: 100)')
     .option('--max-ac <kW>', 'the most that the car takes on AC (default: 7)')
     .option(

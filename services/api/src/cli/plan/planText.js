@@ -1,7 +1,18 @@
-import stringWidth from 'string-width';
+import {
+  amountOf,
+  clock,
+  joined,
+  km,
+  listed,
+  minutes,
+  percent,
+  stops,
+  table,
+  unitPrice,
+  won,
+} from './format.js';
 
 const OPTION_TITLES = { recommended: 'Recommended', highway: 'Highway-first' };
-const UNITS = { fuel: 'L', charge: 'kWh' };
 
 const REASONS = {
   range: 'it is out of range',
@@ -9,71 +20,56 @@ const REASONS = {
   closed: 'it is closed on arrival',
   maxAddedMin: 'it adds too much time',
   leavesHighway: 'it is off the expressway',
+  moreStops: 'the trip would need more stops',
+  wholeTrip: 'the whole trip would be worse',
   picked: 'you picked another',
 };
 
 const NO_STOP_REASONS = {
-  range: 'every usable station is out of range',
-  connector: 'no charger in range has your connector',
-  allBusy: 'the chargers in range are all busy',
-  stale: 'the prices or statuses in range are out of date',
-  closed: 'the stations in range are closed on arrival',
-  filters: 'no station in range passes the filters',
-  maxAddedMin: 'every station in range adds too much time',
-  noStations: 'no usable station is known along the route',
+  range: 'Every usable station is out of range',
+  connector: 'No charger in range has your connector',
+  allBusy: 'The chargers in range are all busy',
+  stale: 'The prices or statuses in range are out of date',
+  closed: 'The stations in range are closed on arrival',
+  filters: 'No station in range passes the filters',
+  maxAddedMin: 'Every station in range adds too much time',
+  noStations: 'No usable station is known along the route',
+  full: 'It is full',
 };
 
-const TAGS = { restArea: 'rest area', fewerStops: 'fewer stops' };
+const STATES = { allBusy: 'all busy', stale: 'out of date', closed: 'closed' };
+const TAGS = {
+  restArea: 'rest area',
+  fewerStops: 'fewer stops',
+  bestValue: 'best value',
+};
 
-const figure = (value, digits = 0) =>
-  value.toLocaleString('en-US', { maximumFractionDigits: digits });
-const won = value =>
-  value === null ? 'price unknown' : `${figure(value, 1)} won`;
-const km = value => `${figure(value, 1)} km`;
-const minutes = value => `${figure(value)} min`;
-const percent = value => (value === null ? 'not reached' : `${figure(value)}%`);
-const unitPrice = (value, kind) =>
-  value === null ? won(value) : `${won(value)}/${UNITS[kind]}`;
-const amountOf = ({ amount }, kind) => `${figure(amount, 1)} ${UNITS[kind]}`;
-const added = stop => `+${km(stop.detourKm)}, +${minutes(stop.addedMin)}`;
-const charging = stop =>
-  stop.chargeMin !== undefined && `about ${minutes(stop.chargeMin)} charging`;
-
-/** Columns are padded by display width, since a Hangul syllable takes two. */
-function table(rows, indent = '') {
-  const cells = rows.map(row =>
-    row.map(cell => (cell || '').replace(/\p{Cc}/gu, ' ')),
-  );
-  const widths = cells[0].map((_, column) =>
-    Math.max(...cells.map(row => stringWidth(row[column]))),
-  );
-  const padded = (cell, column) =>
-    cell + ' '.repeat(widths[column] - stringWidth(cell));
-  return cells.map(row => indent + row.map(padded).join('  ').trimEnd());
-}
+const added = stop =>
+  joined([
+    `+${km(stop.detourKm)}`,
+    `+${minutes(stop.addedMin)}`,
+    stop.extraTollWon > 0 && `+${won(stop.extraTollWon)} toll`,
+  ]);
+const wholeTrip = trip =>
+  trip.canFinish
+    ? `${won(trip.tripWon)}, ${minutes(trip.tripMin)}, ${stops(trip.stopCount)}`
+    : 'cannot be finished';
+const ofStop = cell => option => option.stop && cell(option);
 
 const SUMMARY = {
-  Stop: option => option.stop.name,
+  Stop: option => option.stop?.name ?? 'none is needed',
   Id: option => option.stopStationId,
-  Cost: option => won(option.costWon),
-  Buys: option =>
-    `${amountOf(option, option.stopKind)}, ${unitPrice(option.unitPriceWon, option.stopKind)}`,
-  Detour: added,
-  'Stop after': option =>
-    `${km(option.toStopKm)}, ${minutes(option.toStopMin)}`,
-  Charging: option =>
-    charging(option) && `${charging(option)}, ${option.freeChargers} free`,
-  'Level at stop': option =>
-    `${percent(option.arriveLevelPct)} to ${percent(option.leaveLevelPct)}`,
-  'Level at end': option => percent(option.destinationLevelPct),
+  Cost: ofStop(option => won(option.costWon)),
+  Buys: ofStop(
+    ({ amount, stopKind, unitPriceWon }) =>
+      `${amountOf(amount, stopKind)}, ${unitPrice(unitPriceWon, stopKind)}`,
+  ),
+  Detour: ofStop(added),
+  'Whole trip': wholeTrip,
+  'Of which tolls': option => won(option.tollWon),
   'Direct route': option =>
     `${km(option.directKm)}, ${minutes(option.directMin)}`,
-  'With stops': option =>
-    `${km(option.totalKm)}, ${minutes(option.totalMin + option.totalChargeMin)}`,
   Expressway: option => km(option.expresswayKm),
-  Saving: option =>
-    option.savingWon !== null &&
-    `${won(option.savingWon)} on the median of ${option.eligibleCount}`,
 };
 
 function summary(options) {
@@ -84,9 +80,6 @@ function summary(options) {
   const heading = ['', ...options.map(option => OPTION_TITLES[option.kind])];
   return table([heading, ...rows.filter(row => row.slice(1).some(Boolean))]);
 }
-
-const listed = (title, rows) =>
-  rows.length > 0 ? [`  ${title}:`, ...table(rows, '    ')] : [];
 
 function hybridLines({ fuel, charge, better, fuelRequired, missing }) {
   const rows = [fuel, charge]
@@ -101,42 +94,62 @@ function hybridLines({ fuel, charge, better, fuelRequired, missing }) {
   return [
     ...listed('Fuel or charge', rows),
     fuelRequired && '  The trip cannot be finished without fuel.',
-    missing && `  No ${missing.kind} stop: ${NO_STOP_REASONS[missing.reason]}.`,
+    missing && `  No ${missing.kind} stop. ${NO_STOP_REASONS[missing.reason]}.`,
   ];
 }
 
-function details(option) {
-  const { lowerPriceLost: lost, gap, stopKind, toTarget } = option;
-  const furtherStops = option.furtherStops.map(stop => [
-    `at ${km(stop.atKm)}`,
-    stop.stop.name,
-    amountOf(stop, stop.stopKind),
-    won(stop.costWon),
-    charging(stop),
+const charging = ({ chargeMin, chargerKw, waitMin, backup }) =>
+  joined([
+    `${minutes(chargeMin)}${chargerKw ? ` at ${chargerKw} kW` : ''}`,
+    waitMin >= 1 && `about ${minutes(waitMin)} waiting`,
+    backup ? `backup ${backup.stop.name} (${km(backup.km)})` : 'no backup',
   ]);
+
+function timeline(option) {
+  const visits = option.stop ? [option, ...option.furtherStops] : [];
+  const rows = visits.map(visit => [
+    clock(visit.arriveAt),
+    km(visit.atKm ?? visit.toStopKm),
+    visit.stop.name,
+    `${percent(visit.arriveLevelPct)} to ${percent(visit.leaveLevelPct)}`,
+    `${amountOf(visit.buyAmount, visit.stopKind)}, ${won(visit.buyWon)}`,
+    joined([
+      visit.stopKind === 'charge' && charging(visit),
+      visit.hoursUnknown && 'hours unknown',
+      visit.stop.approximate && 'approximate position',
+    ]),
+  ]);
+  const arrival = [
+    option.canFinish && clock(option.destinationAt),
+    km(option.totalKm),
+    'Destination',
+    percent(option.canFinish ? option.destinationLevelPct : null),
+  ];
+  return table([...rows, arrival], '  ');
+}
+
+function details(option) {
+  const { lowerPriceLost: lost, gap, saving, stopKind } = option;
   const alternatives = option.alternatives.map(stop => [
     stop.stop.name,
     stop.stopStationId,
     won(stop.costWon),
     added(stop),
-    charging(stop),
+    `trip ${wholeTrip(stop)}`,
     stop.tags.map(tag => TAGS[tag] ?? tag).join(', '),
   ]);
   return [
     OPTION_TITLES[option.kind],
-    option.noStopNeeded && '  No stop is needed to arrive.',
-    option.kind === 'highway' &&
-      option.staysOnHighway &&
-      '  The stop is on your own carriageway.',
+    ...timeline(option),
+    gap &&
+      `  No usable station can be reached between ${km(gap.fromKm)} and ${km(gap.toKm)}.`,
+    option.stop && option.noStopNeeded && '  No stop is needed to arrive.',
     option.leavesHighway && '  The stop is off the expressway.',
-    option.hoursUnknown && '  The opening hours are unknown.',
-    `  Reaching the target there takes ${amountOf(toTarget, stopKind)}: ${won(toTarget.costWon)}.`,
+    saving &&
+      `  It costs ${won(Math.abs(saving.won))} ${saving.won < 0 ? 'more' : 'less'} than ${saving.name}, the cheapest on the way.`,
     lost &&
       `  ${lost.name} asks ${unitPrice(lost.unitPriceWon, stopKind)}, but ${REASONS[lost.reason]}.`,
     ...(option.hybrid ? hybridLines(option.hybrid) : []),
-    ...listed('Further stops', furtherStops),
-    gap &&
-      `  No usable station can be reached between ${km(gap.fromKm)} and ${km(gap.toKm)}.`,
     ...listed('Alternatives', alternatives),
   ];
 }
@@ -145,27 +158,50 @@ function noStop({ message, reason, nearest }) {
   const rows = nearest.map(station => [
     station.name,
     station.id,
-    `${km(station.straightKm)} in a straight line`,
+    station.roadKm === null
+      ? `${km(station.straightKm)} in a straight line`
+      : `${km(station.roadKm)} by road`,
     unitPrice(station.unitPriceWon, station.kind),
+    joined([
+      STATES[station.state],
+      station.inReach === false && 'out of reach',
+    ]),
   ]);
-  const why = NO_STOP_REASONS[reason];
-  return [
-    why ? `${message}: ${why}.` : `${message}.`,
-    ...listed('Nearest stations', rows),
-  ];
+  const why = (reason !== 'range' && NO_STOP_REASONS[reason]) || message;
+  return [`${why}.`, ...listed('Nearest stations', rows)];
 }
 
-function remarks({ options, omitted, sameOptions, notes }) {
+function suggestion({ options, suggested, sameOptions }) {
+  if (sameOptions) return 'The two options are the same.';
+  if (options.length < 2) return null;
+  const [best, other] =
+    options[0].kind === suggested ? options : options.toReversed();
+  const dearerWon = best.comparedWon - other.comparedWon;
+  const slowerMin = best.tripMin - other.tripMin;
+  return joined([
+    `Suggested: ${OPTION_TITLES[suggested]}`,
+    best.comparedWon !== null &&
+      other.comparedWon !== null &&
+      `${won(Math.abs(dearerWon))} ${dearerWon > 0 ? 'dearer' : 'cheaper'} on equal arrival levels`,
+    `${minutes(Math.abs(slowerMin))} ${slowerMin > 0 ? 'slower' : 'quicker'}.`,
+  ]);
+}
+
+function remarks(plan) {
+  const { options, omitted, notes, rangePct, homeWonPerKm } = plan;
   const planned = options.length > 0;
   return [
-    sameOptions && 'The two options are the same.',
+    suggestion(plan),
     ...(planned ? omitted : []).map(
       ({ kind, reason }) =>
-        `${OPTION_TITLES[kind]} has no stop: ${NO_STOP_REASONS[reason]}.`,
+        `${OPTION_TITLES[kind]} has no stop. ${NO_STOP_REASONS[reason]}.`,
     ),
+    rangePct !== 100 && `Range is taken as ${rangePct}% of the usual.`,
+    homeWonPerKm !== undefined &&
+      `Charging at home costs ${won(homeWonPerKm)}/km.`,
     ...notes.map(note => `${note.message}.`),
     planned &&
-      'Cost is the purchase plus what the detour burns. Tolls and live traffic are not counted.',
+      'Cost is the purchase plus what the detour burns. Tolls are estimates, and live traffic is not counted.',
   ];
 }
 
@@ -174,12 +210,17 @@ const placeName = ({ name, region }) => (region ? `${name} (${region})` : name);
 /** A plan for a terminal. */
 export function planText(plan, from, to) {
   const { options, levelPct, targetPct } = plan;
+  const filling =
+    targetPct === null
+      ? `from ${levelPct}%, buying only what the trip needs`
+      : `filling from ${levelPct}% to ${targetPct}%`;
   return [
-    [
-      `${placeName(from)} to ${placeName(to)}, filling from ${levelPct}% to ${targetPct}%`,
-    ],
+    [`${placeName(from)} to ${placeName(to)}, ${filling}`],
     ...(options.length > 0
-      ? [summary(options), ...options.map(details)]
+      ? [
+          summary(options),
+          ...options.slice(0, plan.sameOptions ? 1 : 2).map(details),
+        ]
       : [noStop(plan)]),
     remarks(plan),
   ]

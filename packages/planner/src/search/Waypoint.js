@@ -1,0 +1,199 @@
+import { afterDriving } from '#rules';
+import { stopCost } from '../trip/Itinerary.js';
+import { FLAW, LEVEL_SLACK_PCT, UNKNOWN_PRICE_WON } from './Weights.js';
+
+/** No stop is made for less than this share of the store. */
+export const LEAST_BUY_PCT = 1;
+
+/** "Free now" fades to the usual wait over about one session. */
+const FREE_NOW_LASTS_S = 30 * 60;
+
+export const wholePctFrom = pct => Math.ceil(pct - LEVEL_SLACK_PCT);
+
+export const byFarthest = (a, b) =>
+  a.stop.onwardM - b.stop.onwardM || a.stopWeight - b.stopWeight;
+
+/** A stop and one of its offers, as the search weighs them. Its own levels are percents of the store that it fills. */
+export class Waypoint {
+  /** `aboutS` is roughly when the car gets there, counted from the departure. */
+  constructor({ trip, weights }, stop, offer, aboutS, isFirst = false) {
+    const { car } = trip;
+    this.weights = weights;
+    this.stop = stop;
+    this.offer = offer;
+    this.isFirst = isFirst;
+    this.aboutS = aboutS;
+    this.store = car.stores[stop.market.kind];
+    this.wonPerPct =
+      (offer.unitPriceWon ?? UNKNOWN_PRICE_WON) * this.store.unitsPerPct;
+    this.onwardPct = car.pctOfMetres(stop.onwardM);
+
+    /** For a first stop, its own level on arrival. */
+    this.arrivePct = 0;
+    // The car's whole range is `otherPct + mainPerPct * own level`, which differs only at a plug-in hybrid's first stop.
+    this.otherPct = 0;
+    this.mainPerPct = this.store.kmPerPct / car.mainStore.kmPerPct;
+    if (isFirst) {
+      const range = afterDriving(car.start, stop.toStopM / 1000);
+      const isFuel = this.store.kind === 'fuel';
+      this.arrivePct =
+        (isFuel ? range.fuel : range.charge) / this.store.kmPerPct;
+      this.otherPct = car.pctOfMetres(
+        1000 * (isFuel ? range.charge : range.fuel),
+      );
+    }
+    /** The level that just finishes the trip from here. */
+    this.enoughPct =
+      (this.onwardPct + weights.arrivePct - this.otherPct) / this.mainPerPct;
+
+    /** The weight of stopping here at all. */
+    this.stopWeight =
+      weights.eachStop +
+      weights.perSecond * this.waitS(trip, aboutS) +
+      stop.extraTollWon +
+      (stop.staysOnHighway ? 0 : weights.offHighway) +
+      (offer.isFallback ? FLAW.slowCharger : 0);
+
+    // What the search learns.
+    /** The legs to later waypoints, and whether they are routed or only estimated. */
+    this.legs = null;
+    this.isRouted = false;
+    /** For each whole percent, the least weight from here on when leaving with that much or more, filling included. */
+    this.weightByLeavePct = null;
+    /** No way on from here weighs less, this stop included. */
+    this.leastWeight = 0;
+    /** `lastStopWeight` with just enough. */
+    this.finishWeight = Infinity;
+    /** undefined until it is looked for; null if there is none. */
+    this.backup = undefined;
+    /** The range that reaching the backup takes. */
+    this.backupPct = 0;
+    this.isClosed = false;
+    /** Set on the last stop before a gap. */
+    this.endsTrip = false;
+  }
+
+  waitS(trip, arriveS) {
+    const { market, index } = this.stop;
+    const usualS = market.waitS(index, this.offer, trip.timeAfter(arriveS));
+    return this.isFirst
+      ? usualS * Math.min(1, arriveS / FREE_NOW_LASTS_S)
+      : usualS;
+  }
+
+  rangePct(ownPct) {
+    return this.otherPct + this.mainPerPct * ownPct;
+  }
+
+  /** Money and time to fill from empty, so that a purchase weighs the difference of two. */
+  fillWeight(pct) {
+    const { charger } = this.offer;
+    return charger === null
+      ? this.wonPerPct * pct
+      : this.wonPerPct * pct +
+          this.weights.perSecond * charger.curve.secondsTo(pct);
+  }
+
+  leaveWeight(pct) {
+    return (
+      this.fillWeight(pct) + this.weights.ofLeavingPast(this.store.capPct, pct)
+    );
+  }
+
+  /** The level to leave with as the last stop: just enough, and at least `leastPct`. */
+  lastLeavePct(leastPct) {
+    return Math.min(100, Math.max(leastPct, this.enoughPct));
+  }
+
+  /** Filling from empty and driving on to the destination. */
+  lastStopWeight(leastPct) {
+    const pct = this.lastLeavePct(leastPct);
+    if (this.endsTrip) return this.fillWeight(pct);
+    return (
+      this.leaveWeight(pct) +
+      this.weights.ofLastLeg(
+        this.rangePct(pct),
+        this.onwardPct,
+        this.stop.onwardS,
+      )
+    );
+  }
+
+  /** Arriving with `pct`, less the filling that this spares. */
+  arriveWeight(pct) {
+    return (
+      this.stopWeight -
+      this.fillWeight(pct) +
+      (pct < this.backupPct ? this.weights.noBackup : 0)
+    );
+  }
+
+  /** The least weight from arriving here with `pct` to the destination, once the search has weighed this waypoint. */
+  weightFrom(pct) {
+    const leastPct = pct + LEAST_BUY_PCT;
+    if (leastPct > 100) return Infinity;
+    const goingOn = this.weightByLeavePct[wholePctFrom(leastPct)];
+    const finishing =
+      leastPct <= this.enoughPct
+        ? this.finishWeight
+        : this.lastStopWeight(leastPct);
+    return this.arriveWeight(pct) + (goingOn < finishing ? goingOn : finishing);
+  }
+}
+
+/** A waypoint that the trip starts with, so that the level on arrival is known. */
+export class FirstStop extends Waypoint {
+  constructor(context, stop, offer) {
+    super(context, stop, offer, stop.toStopS, true);
+    const { targetPct, levelPct } = this.store;
+    /** The least that it leaves with: the spec's amount counts from the level at the start. */
+    this.leastPct =
+      this.arrivePct + (targetPct ? targetPct - levelPct : LEAST_BUY_PCT);
+    // With a target the first leg keeps the spec's 90% rule alone.
+    this.driveWeight =
+      this.weights.perSecond * stop.toStopS +
+      (context.trip.car.hasTarget
+        ? 0
+        : this.weights.ofArrival(this.rangePct(this.arrivePct)));
+
+    /** The spec's cost, and tenths of a minute of added driving and charging. Set by `quote`. */
+    this.costWon = null;
+    this.delayTenths = 0;
+    /** The search's last estimate for the best trip from here. */
+    this.estimatedWeight = null;
+  }
+
+  /** Prices `amount`, and times what this stop would have to charge. */
+  quote(amount) {
+    const { store, arrivePct } = this;
+    const leavePct = Math.max(
+      arrivePct + amount / store.unitsPerPct,
+      Math.min(store.capPct, this.enoughPct),
+    );
+    const chargeS = this.offer.chargeSeconds(
+      arrivePct,
+      Math.min(100, leavePct),
+    );
+    this.costWon = stopCost(this, amount).costWon;
+    this.delayTenths = this.stop.addedTenths + (Math.round(chargeS / 6) | 0);
+  }
+
+  /** The part of this stop's weight that is neither money nor time. */
+  get avoidedWeight() {
+    const { offHighway, noBackup } = this.weights;
+    return (
+      (this.stop.staysOnHighway ? 0 : offHighway) +
+      (this.arrivePct < this.backupPct ? noBackup : 0)
+    );
+  }
+
+  /** From the origin to here, less the filling that the level on arrival spares. */
+  get startWeight() {
+    return this.driveWeight + this.arriveWeight(this.arrivePct);
+  }
+
+  /** The whole trip's weight with no other stop. */
+  get onlyStopWeight() {
+    return this.startWeight + this.lastStopWeight(this.leastPct);
+  }
+}

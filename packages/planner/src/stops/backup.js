@@ -1,0 +1,50 @@
+import { nearestIndices } from '../geometry/nearby.js';
+import { chordKm } from '../geometry/globe.js';
+import { SITE_KM } from './Candidate.js';
+
+/** The nearest few in a straight line nearly always hold the nearest by road. More are tried if none is close. */
+const TRIES = [12, 80];
+const CLOSE_KM = 12;
+
+/**
+ * The nearest other site by road that could stand in for a charging stop at `time`, within `withinKm`
+ * in a straight line: `{ index, metres, workingChargers }`, or null. A fast stop's backup is fast.
+ */
+export function findBackup(course, { stop, offer }, time, withinKm) {
+  const { market, point } = stop;
+  const { points, spot } = market.table.columns;
+  const standIn = index => {
+    const offers = market.offersAt(index);
+    return (
+      typeof offers !== 'string' &&
+      offers.find(
+        ({ charger }) =>
+          charger.speed === 'fast' || offer.charger.speed === 'slow',
+      )
+    );
+  };
+  const canStandIn = index =>
+    chordKm(points, index, point) > SITE_KM &&
+    standIn(index) &&
+    market.isOpen(index, time);
+
+  let backup = null;
+  for (const count of TRIES) {
+    const km = Math.min(withinKm, (backup?.metres ?? Infinity) / 1000);
+    const indices = nearestIndices(market.table, point, count, km, canStandIn);
+    const { metres } = course.between(
+      stop.spot,
+      indices.map(index => spot[index]),
+    );
+    indices.forEach((index, at) => {
+      if (metres[at] < (backup?.metres ?? Infinity))
+        backup = {
+          index,
+          metres: Math.round(metres[at]),
+          workingChargers: standIn(index).workingChargers,
+        };
+    });
+    if (indices.length < count || backup?.metres <= 1000 * CLOSE_KM) break;
+  }
+  return backup;
+}
