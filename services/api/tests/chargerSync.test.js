@@ -107,6 +107,10 @@ test('it pages the full list, then asks for changes only and vouches for the res
 
 test.each([
   ['after a gap', () => ({ confirmedAt: Date.now() - 10 * MINUTE_MS })],
+  [
+    'after a clock that was ahead',
+    () => ({ confirmedAt: Date.now() + 9 * HOUR_MS }),
+  ],
   ['once a day', () => ({ reloadAt: Date.now() })],
 ])('it reloads the list %s, and what has gone leaves', async (_when, state) => {
   await sync();
@@ -152,8 +156,8 @@ test('refusals under HTTP 200 confirm nothing, back off, and never show the key'
   await sync();
   const { confirmedAt } = api.service.mirror.charge;
   const errors = [];
-  async function failWith(body) {
-    remote.answer = (_url, response) => response.end(body);
+  async function failWith(body, status = 200) {
+    remote.answer = (_url, response) => response.writeHead(status).end(body);
     await sync();
     errors.push((await feed()).lastError);
     return waitMs();
@@ -167,9 +171,11 @@ test('refusals under HTTP 200 confirm nothing, back off, and never show the key'
   expect(await failWith(gatewayError(30, KEY))).toBeGreaterThan(HOUR_MS / 2);
   await failWith(gatewayError(22));
   expect(koreanHour((await feed()).nextRunAt)).toBe(0);
+  await failWith('API token quota exceeded', 429);
+  expect(koreanHour((await feed()).nextRunAt)).toBe(0);
 
   expect(errors.join('\n')).toMatch(
-    /neither JSON nor XML.*\n.*code 99.*\n.*key is not registered.*\n.*quota/,
+    /neither JSON nor XML.*\n.*code 99.*\n.*key is not registered.*\n.*quota.*\n.*quota/,
   );
   expect(api.service.mirror.charge.confirmedAt).toBe(confirmedAt);
   const logged = String(logStream.read());
@@ -259,6 +265,37 @@ describe('fetching', () => {
       chargerCount: 12_000,
       found: { whole: true, pageRows: 5000 },
     });
+  });
+
+  test.each([
+    [200, gatewayError('01')],
+    [200, gatewayError('02')],
+    [200, gatewayError('04')],
+    [200, gatewayError('05')],
+    [503, gatewayError('05')],
+    [429, 'API rate limit exceeded'],
+  ])(
+    'a passing fault costs one call, and no page: %d %s',
+    async (status, body) => {
+      remote.answer = (url, response) =>
+        remote.calls.length === 3
+          ? response.writeHead(status).end(body)
+          : paging()(url, response);
+      expect(await fetchList()).toMatchObject({
+        chargerCount: 10,
+        found: { whole: true, pageRows: 9999 },
+      });
+      expect(calls()).toEqual(['Info 1', 'Info 2', 'Info 3', 'Info 3']);
+    },
+  );
+
+  test('deltas that fail between its pages do not cost the list', async () => {
+    remote.answer = (url, response) =>
+      url.pathname.endsWith('Status')
+        ? response.end(gatewayError(99))
+        : paging()(url, response);
+    const { chargerCount, found } = await fetchList({ catchUpEveryMs: 0 });
+    expect([chargerCount, found.confirmedAt]).toEqual([10, found.startedAt]);
   });
 
   test('a service that never answers is given up on', async () => {

@@ -1,11 +1,15 @@
 import { utimesSync, writeFileSync } from 'node:fs';
+import { readOverview } from '#api/features/operator/overview.js';
 import {
   listFeeds,
   runFeedNow,
   setFeed,
   stopFeed,
 } from '#api/importing/feeds/feedSettings.js';
+import { runFileFeed } from '#api/importing/feeds/fileFeed.js';
 import { openFeeds } from '#api/importing/feeds/scheduler.js';
+import { HOUR_MS } from '#rules';
+import { withClockAhead } from './support/clock.js';
 import { csv, fuelRow, setUpImports } from './support/importing.js';
 import { setUpLoopback } from './support/loopback.js';
 import { setUpProcesses } from './support/processes.js';
@@ -54,7 +58,7 @@ test('a URL is dated by Last-Modified, and is not fetched again before its time'
   expect(source.calls).toHaveLength(1);
 });
 
-test('a failing source holds up no other, shows its error with no query, and recovers', async () => {
+test('a failing source holds up no other, shows its error with no key, and recovers', async () => {
   source.answer = (url, response) =>
     url.pathname === '/lpg'
       ? response.writeHead(503).end()
@@ -64,7 +68,7 @@ test('a failing source holds up no other, shows its error with no query, and rec
   });
   await run();
   expect((await fuelFeed()).lastError).toBe(
-    `${source.url}/lpg answered HTTP 503.`,
+    `${source.url}/lpg?… answered HTTP 503.`,
   );
 
   source.answer = (_url, response) => {
@@ -100,6 +104,110 @@ test('two schedulers on one database run a feed once, and take over from a dead 
   await heldUntil(Date.now() - 1000);
   await runBoth();
   expect(source.calls).toHaveLength(1);
+});
+
+const failingFeeds = async () => (await readOverview(api.service)).failingFeeds;
+
+test("a feed's health is its own: no upload mends or spoils it, and Stop ends it", async () => {
+  await expect(api.run('fuel', 'not prices')).rejects.toThrow();
+  expect(await failingFeeds()).toBe(0);
+  expect((await fuelFeed()).uploadError).toContain('not a file of this kind');
+
+  source.answer = (_url, response) => response.writeHead(503).end();
+  await setFeed(api.service, 'fuel', { sources: [source.url] });
+  await run();
+  await api.import('fuel', priced(1700));
+  expect([await failingFeeds(), (await fuelFeed()).uploadError]).toEqual([
+    1,
+    null,
+  ]);
+  await stopFeed(api.service, 'fuel');
+  expect(await failingFeeds()).toBe(0);
+});
+
+test('a kind is as old as its oldest source or list', async () => {
+  const age = async () => {
+    const { dataAsOf, oldestPart } = await fuelFeed();
+    return [dataAsOf.toISOString().slice(0, 10), oldestPart];
+  };
+  source.answer = ({ pathname }, response) =>
+    response
+      .setHeader(
+        'Last-Modified',
+        new Date(`2025-03-0${pathname.at(-1)}`).toUTCString(),
+      )
+      .end(csv([fuelRow(pathname.at(-1))]));
+  await setFeed(api.service, 'fuel', {
+    sources: [`${source.url}/3`, `${source.url}/5`],
+  });
+  await run();
+  expect(await age()).toEqual(['2025-03-03', `${source.url}/3`]);
+  await stopFeed(api.service, 'fuel');
+  expect(await age()).toEqual(['2025-03-05', null]);
+  await api.import('fuel', '고유번호,상호,주소,LPG\nA1,한빛,서울 중구,990\n', {
+    asOf: '2025-03-01T00:00:00.000Z',
+  });
+  expect(await age()).toEqual(['2025-03-01', 'LPG']);
+});
+
+test('a source that falls silent fails, and a run that is overdue counts as failing', async () => {
+  source.answer = (_url, response) => response.write('고유번호');
+  const hung = { kind: 'fuel', sources: [source.url], state: {} };
+  await expect(
+    runFileFeed(api.service, hung, new AbortController().signal, 200),
+  ).rejects.toThrow('no answer in time');
+
+  await setFeed(api.service, 'fuel', { sources: [source.url] });
+  expect(await failingFeeds()).toBe(0);
+  expect(await withClockAhead(HOUR_MS, failingFeeds)).toBe(1);
+});
+
+test('a key in a URL is never listed, and is kept when the list is saved again', async () => {
+  source.answer = (_url, response) => response.end(priced(1700));
+  const paths = [
+    '/a?type=fuel&key=secret',
+    '/a?type=lpg&key=secret',
+    '/secret0123456789abcdef/b',
+  ];
+  await setFeed(api.service, 'fuel', {
+    sources: paths.map(path => source.url + path),
+  });
+  const { sources } = await fuelFeed();
+  await setFeed(api.service, 'fuel', { sources: sources.slice(1) });
+  await run();
+  expect(source.calls.map(url => url.pathname + url.search)).toEqual(
+    paths.slice(1),
+  );
+  expect(JSON.stringify([sources, await fuelFeed()])).not.toContain('secret');
+  await expect(
+    setFeed(api.service, 'fuel', { sources: [`${source.url}/c?…`] }),
+  ).rejects.toThrow('type the whole address');
+});
+
+test('a feed that last ran while the clock was ahead does not wait for that time', async () => {
+  source.answer = (_url, response) => response.end(priced(1700));
+  await setFeed(api.service, 'fuel', { sources: [source.url] });
+  const ahead = new Date(Date.now() + 9 * HOUR_MS);
+  await api.db
+    .updateTable('feeds')
+    .set({ lastRunAt: ahead, nextRunAt: ahead })
+    .execute();
+  await api.service.feeds.runDue();
+  expect(source.calls).toHaveLength(1);
+});
+
+test('a feed that is stopped in mid-download imports nothing, and shows no error', async () => {
+  source.answer = async (_url, response) => {
+    await stopFeed(api.service, 'fuel');
+    response.end(priced(1700));
+  };
+  await setFeed(api.service, 'fuel', { sources: [source.url] });
+  await api.service.feeds.runDue();
+  expect([source.calls.length, await api.fuelStations()]).toEqual([1, []]);
+  expect(await fuelFeed()).toMatchObject({
+    lastError: null,
+    uploadError: null,
+  });
 });
 
 test('only a URL or a full path is a source, and a stopped feed does not run', async () => {

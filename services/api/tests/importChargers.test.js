@@ -1,3 +1,7 @@
+import fc from 'fast-check';
+import { sql } from 'kysely';
+import { HOUR_MS } from '#rules';
+import { withClockAhead } from './support/clock.js';
 import {
   chargerReply,
   chargerRow,
@@ -170,6 +174,101 @@ describe('forms of a file', () => {
   });
 });
 
+test('a status from a clock that was ahead expires, and holds off no later one', async () => {
+  await withClockAhead(9 * HOUR_MS, () =>
+    api.import('chargers', csv([chargerRow(1)])),
+  );
+  const statusShown = async () =>
+    (await api.driver.get('/stations/ME000001')).body.chargers[0].status;
+  await api.service.feeds.runDue();
+  expect(await statusShown()).toBe('unknown');
+  await api.import('chargers', chargerReply([status(1, '3')]));
+  expect(await statusShown()).toBe('charging');
+});
+
+test('a station that was never full raises no alert, wherever its rows lie in an import', async () => {
+  const pair = stats =>
+    stats.map((stat, at) => chargerRow(1, { chgerId: at + 1, stat }));
+  await api.import('chargers', csv(pair(['2', '3'])));
+  await api.driver.put('/favorites', {
+    favorites: [
+      { kind: 'charge', stationId: 'ME000001', notifyFreeSlot: true },
+    ],
+  });
+  const { cursor } = (await api.driver.get('/alerts')).body;
+  const alerts = async () =>
+    (await api.driver.get('/alerts', { after: cursor })).body.alerts;
+  const second = stat => status(1, stat, { chgerId: '02' });
+
+  await api.import(
+    'chargers',
+    chargerReply([
+      status(1, '3'),
+      ...many(5000, number => status(number + 1, '3')),
+      second('2'),
+    ]),
+  );
+  await api.import('chargers', [
+    csv(pair(['3', '3'])),
+    chargerReply([status(1, '2')]),
+  ]);
+  expect(await alerts()).toEqual([]);
+
+  await api.import('chargers', chargerReply([status(1, '3')]));
+  await api.import('chargers', chargerReply([second('2')]));
+  expect(await alerts()).toMatchObject([{ type: 'freeSlot' }]);
+});
+
+test('lists that leave unchanged rows unwritten give each charger its newest status and time', async () => {
+  const IDS = many(3, number => [1, 2].map(id => [number, `0${id}`])).flat();
+  const file = fc.record({
+    isList: fc.boolean(),
+    stats: fc.array(fc.constantFrom('2', '2', '2', '3', null), {
+      minLength: 6,
+      maxLength: 6,
+    }),
+  });
+  const now = Date.now();
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(file, { minLength: 4, maxLength: 4 }),
+      fc.shuffledSubarray([1, 2, 3, 4], { minLength: 4 }),
+      async (files, minutes) => {
+        await api.empty();
+        const newest = new Map();
+        const first = { isList: true, stats: Array(6).fill('2') };
+        for (const [index, { isList, stats }] of [first, ...files].entries()) {
+          const at = now - (minutes[index - 1] ?? 9) * 60_000;
+          const rows = IDS.map(([number, chgerId], place) =>
+            isList
+              ? chargerRow(number, { chgerId, stat: stats[place] })
+              : status(number, stats[place], { chgerId }),
+          ).filter(({ stat }) => stat);
+          if (!rows.length) continue;
+          // As pages of a longer list, so that no charger leaves.
+          await api.import('chargers', chargerReply(rows, 99), {
+            asOf: new Date(at).toISOString(),
+          });
+          for (const { statId, chgerId, stat } of rows)
+            if (!(newest.get(statId + chgerId)?.[1] > at))
+              newest.set(statId + chgerId, [
+                stat === '2' ? 'available' : 'charging',
+                at,
+              ]);
+        }
+        const held = shown().flatMap(station =>
+          station.chargers.map(({ id, status, statusAt }) => [
+            station.id + id,
+            [status, statusAt],
+          ]),
+        );
+        expect(new Map(held)).toEqual(newest);
+      },
+    ),
+    { seed: 3, numRuns: 12 },
+  );
+});
+
 describe('later files', () => {
   const list = many(20, chargerRow);
   beforeEach(() => api.import('chargers', csv(list), minutesAgo(20)));
@@ -225,6 +324,25 @@ describe('later files', () => {
   ])('%s removes nothing', async (_file, content) => {
     await api.import('chargers', content);
     expect(shown()).toHaveLength(20);
+  });
+
+  test('the same list again writes no row, yet an older one then overwrites nothing', async () => {
+    const places = () =>
+      sql`select ctid::text from chargers union all select ctid::text from charge_stations`.execute(
+        api.db,
+      );
+    const before = await places();
+    await api.import('chargers', csv(list), minutesAgo(5));
+    expect((await places()).rows).toEqual(before.rows);
+    await api.import(
+      'chargers',
+      csv([chargerRow(1, { statNm: '옛 이름', stat: '3' })]),
+      minutesAgo(10),
+    );
+    expect(shown()[0]).toMatchObject({
+      name: '한빛1충전소',
+      chargers: [{ status: 'available' }],
+    });
   });
 
   test('each finished session counts once towards the dwell time', async () => {

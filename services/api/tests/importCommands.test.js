@@ -1,4 +1,6 @@
-import { readFileSync, writeFileSync } from 'node:fs';
+import { once } from 'node:events';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { request } from 'node:http';
 import path from 'node:path';
 import { SAMPLE_MARKER } from '#api/platform/config/settings.js';
 import { signIn } from './support/httpClient.js';
@@ -11,7 +13,7 @@ import {
   setUpImports,
 } from './support/importing.js';
 import { setUpProcesses } from './support/processes.js';
-import { runCommand } from './support/serverProcess.js';
+import { eventually, runCommand } from './support/serverProcess.js';
 
 const TOKEN = 'a-token-for-these-tests-only';
 
@@ -54,7 +56,7 @@ describe('with a server running', () => {
     });
   });
 
-  test('a refusal names its cause, and shows as the last error of that feed', async () => {
+  test('a refusal names its cause, and shows beside its kind', async () => {
     const refusal = async (query, body) => {
       const response = await upload(api.url, query, body);
       return [response.status, (await response.json()).error.message];
@@ -72,8 +74,37 @@ describe('with a server running', () => {
       'The upload is empty.',
     ]);
     expect((await runCommand(api.env, 'feed', 'list')).stdout).toMatch(
-      /fuel: nothing imported\n {2}failed at .*The upload is empty/,
+      /fuel: nothing imported\n {2}an upload failed at .*The upload is empty/,
     );
+  });
+
+  test('"now" is when an upload begins, so a slow one does not beat a later one', async () => {
+    const priced = won => csv([fuelRow(1, { 휘발유: won })]);
+    const slow = request(`${api.url}/imports/fuel?asOf=now`, {
+      method: 'POST',
+      headers: { Authorization: `Bearer ${TOKEN}` },
+    });
+    slow.write(priced(1700));
+    const folder = path.join(api.service.settings.dataDir, 'importing');
+    await eventually(() => expect(readdirSync(folder)).toHaveLength(1));
+    await upload(api.url, 'fuel?asOf=now', priced(1690));
+    const [response] = await once(slow.end(), 'response');
+    expect(response.resume().statusCode).toBe(200);
+    expect((await api.fuelStations())[0].prices.gasoline).toBe(1690);
+  });
+
+  test('a refusal names its option and no flag, in the language asked for', async () => {
+    const response = await upload(api.url, 'fuel', PRICES, {
+      'Accept-Language': 'ko',
+      Accept: 'application/x-ndjson',
+    });
+    const { error } = JSON.parse(
+      (await response.text()).trim().split('\n').at(-1),
+    );
+    expect(error).toMatchObject({
+      field: 'asOf',
+      message: expect.stringContaining('공개 시각이 없습니다'),
+    });
   });
 
   test('the import token opens uploads and nothing else', async () => {

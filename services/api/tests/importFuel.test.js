@@ -3,7 +3,8 @@ import fc from 'fast-check';
 import { settleSanction } from '#api/features/fuel/index.js';
 import { listSanctions } from '#api/features/fuel/sanctionTable.js';
 import { exportCsv } from '#api/features/operator/exports.js';
-import { addressKey, dayChangeWon } from '#rules';
+import { addressKey, dayChangeWon, DAY_MS, HOUR_MS, koreanDate } from '#rules';
+import { withClockAhead } from './support/clock.js';
 import { csv, fuelRow, many, setUpImports } from './support/importing.js';
 
 const api = setUpImports();
@@ -202,6 +203,157 @@ describe('time', () => {
   });
 });
 
+test.each([9 * HOUR_MS, 2 * DAY_MS])(
+  'prices from a clock that was %d ms ahead hold off no later file',
+  async aheadMs => {
+    const importNow = won => importFuel([fuelRow(1, { 휘발유: won })], {});
+    await withClockAhead(aheadMs, () => importNow(1700));
+    expect((await importNow(1690)).skipped).toEqual([]);
+    expect((await api.fuelStations())[0].prices.gasoline).toBe(1690);
+    expect((await history()).at(-1)).toBe(
+      `${koreanDate(Date.now()).slice(5)} 1690`,
+    );
+  },
+);
+
+describe('implausible prices', () => {
+  const day = (rise, changes = {}, size = 40) =>
+    many(size, number =>
+      fuelRow(number, {
+        휘발유: (number === 1 ? 2267 : 1600 + (number % 40)) + rise,
+        경유: 1500 + (number % 40) + rise,
+        ...changes[number],
+      }),
+    );
+  const moves = () =>
+    api.changesOf('fuelPrices').flatMap(change => change.moves);
+  const gasolineAt = async index =>
+    (await api.fuelStations())[index].prices.gasoline;
+  const held = async () =>
+    (
+      await api.service.consoleTables.held.list(api.db, {
+        page: 1,
+        q: '',
+        language: 'en',
+      })
+    ).rows;
+  const settle = ({ id }, confirmed) =>
+    api.service.changes.commit(trx =>
+      api.service.consoleTables.held.save(
+        trx,
+        String(id),
+        { confirmed },
+        'kim',
+        api.service,
+      ),
+    );
+  const SLIP = { 1: { 휘발유: 999 } };
+  beforeEach(() => importFuel(day(0), on('03-01')));
+
+  test.each([
+    [1, 999, 1],
+    [1, 1267, 1],
+    [1, 2067, 0],
+    [2, 1402, 1],
+    [2, 1502, 0],
+    [2, 2602, 1],
+    [2, 2100, 0],
+  ])('station %d at %d won holds back %d', async (number, won, count) => {
+    const report = await importFuel(day(0, { [number]: { 휘발유: won } }));
+    expect(report.held.count).toBe(count);
+    expect(moves()).toHaveLength(1 - count);
+    expect(await numbersShown()).toHaveLength(40);
+  });
+
+  test('a slip waits while the rest goes in, and stands once it is confirmed', async () => {
+    const report = await importFuel(day(5, SLIP));
+    expect(report.held.examples).toEqual([
+      '한빛1주유소 (A0000001): gasoline at 999 won (was 2,267, usually 1,625)',
+    ]);
+    expect([await gasolineAt(0), await gasolineAt(1)]).toEqual([2267, 1607]);
+    await settle((await held())[0], true);
+    expect(await gasolineAt(0)).toBe(999);
+    expect((await importFuel(day(6, SLIP), on('03-03'))).held.count).toBe(0);
+    await importFuel(day(7), on('03-04'));
+    expect([await gasolineAt(0), await held()]).toEqual([2274, []]);
+  });
+
+  test('a discarded slip is not asked about again, and a good price clears one', async () => {
+    await importFuel(day(0, SLIP));
+    await settle((await held())[0], false);
+    await importFuel(day(0, SLIP), on('03-03'));
+    expect(await held()).toEqual([]);
+    await importFuel(day(0, { 1: { 휘발유: 998 } }), on('03-04'));
+    expect(await held()).toHaveLength(1);
+    await importFuel(day(0), on('03-05'));
+    expect(await held()).toEqual([]);
+  });
+
+  test("a new station's slip, and one in the history, are told by the median", async () => {
+    await importFuel([fuelRow(99, { 휘발유: 999 })]);
+    await importFuel(day(0, SLIP).map(row => ({ ...row, 기간: '20250303' })));
+    expect((await held()).map(({ reason }) => reason)).toEqual([
+      '2025-03-03 gasoline at 999 won (usually 1,620)',
+      'gasoline at 999 won (usually 1,621)',
+    ]);
+    expect(await gasolineAt(0)).toBe(2267);
+  });
+
+  test.each([
+    [
+      'swapped headings',
+      day(9).map(row => ({ ...row, 휘발유: row.경유, 경유: row.휘발유 })),
+      'headings were swapped',
+    ],
+    ['an old file', day(0), '80 of the 80 prices that change go back'],
+    ["another year's prices", day(400), 'has moved by 24%'],
+  ])(
+    '%s: the file waits whole, until it is confirmed',
+    async (_what, rows, cause) => {
+      await importFuel(day(5));
+      const before = await api.fuelStations();
+      api.changes = [];
+      await expect(importFuel(rows, on('03-03'))).rejects.toMatchObject({
+        field: 'confirm',
+        message: expect.stringContaining(cause),
+      });
+      expect([await api.fuelStations(), moves()]).toEqual([before, []]);
+      await settle((await held())[0], true);
+      expect(await gasolineAt(1)).toBe(rows[1].휘발유);
+    },
+  );
+
+  test('a file of another day that was never imported shows by its pace, and --confirm takes it', async () => {
+    await importFuel(day(0, {}, 300));
+    const other = [day(-9, {}, 300), on('03-02', '09:10')];
+    await expect(importFuel(...other)).rejects.toThrow(
+      '600 of 600 prices change within an hour',
+    );
+    await importFuel(other[0], { ...other[1], confirm: true });
+    expect([await gasolineAt(1), await held()]).toEqual([1593, []]);
+  });
+
+  test.each([
+    ['positions', 1],
+    ['stations', -1],
+  ])(
+    'a position far from its address waits too, with the %s first',
+    async (_first, direction) => {
+      const steps = [
+        () => api.import('fuel-positions', 'id,lat,lng\nA0000099,35.1,129\n'),
+        () => importFuel([fuelRow(99)]),
+      ];
+      for (const step of direction > 0 ? steps : steps.toReversed())
+        await step();
+      const lat = async () => (await api.fuelStations()).at(-1).lat;
+      expect(await lat()).toBeNull();
+      await settle((await held())[0], true);
+      for (const step of steps) await step();
+      expect([await lat(), await held()]).toEqual([35.1, []]);
+    },
+  );
+});
+
 describe('stations that leave', () => {
   const DISTRICTS = ['서울 중구', '부산 중구', '제주 제주시'];
   const country = many(60, number =>
@@ -322,13 +474,13 @@ describe('positions', () => {
     await api.import('fuel-positions', [
       csv(
         [1, 2, 3]
-          .map(number => at(`서울특별시 중구 가상로 ${number}`, 37.1))
-          .concat(at('서울 중구 가상로 3', 37.2)),
+          .map(number => at(`서울특별시 중구 가상로 ${number}`, 37.51))
+          .concat(at('서울 중구 가상로 3', 37.52)),
       ),
       'id,lat,lng,car_wash\nA0000001,37.9,127,Y\n',
     ]);
     const { notes } = await importFuel(many(3, fuelRow));
-    expect(await latitudes()).toEqual([37.9, 37.1, null]);
+    expect(await latitudes()).toEqual([37.9, 37.51, null]);
     expect((await api.fuelStations())[0]).toMatchObject({
       hasCarWash: true,
       hasStore: null,
@@ -348,6 +500,31 @@ describe('positions', () => {
       csv([at(address, 37.3, '㈜가상 (강릉방향)')]),
     );
     expect(await latitudes()).toEqual([null, 37.3]);
+  });
+
+  test("the same file again leaves an operator's position alone, unless it replaces", async () => {
+    await importFuel([fuelRow(1)]);
+    const upload = (store, options) =>
+      api.import(
+        'fuel-positions',
+        `id,lat,lng,store\nA0000001,37.5,127,${store}\n`,
+        options,
+      );
+    await upload('N');
+    await api.service.changes.commit(trx =>
+      api.service.consoleTables['fuel-stations'].save(trx, 'A0000001', {
+        lat: 37.56,
+        lng: 127,
+      }),
+    );
+    expect((await upload('Y')).skipped[0].reason).toContain(
+      'set in the console',
+    );
+    expect(await api.fuelStations()).toMatchObject([
+      { lat: 37.56, hasStore: true },
+    ]);
+    await upload('Y', { replace: true });
+    expect(await latitudes()).toEqual([37.5]);
   });
 
   test('swapped or projected coordinates are refused', () =>
@@ -378,12 +555,12 @@ describe('positions', () => {
 
     const report = await api.import(
       'fuel-positions',
-      csv(rows.with(0, { ...rows[0], lat: '37,1', lng: '127,1' })),
+      csv(rows.with(0, { ...rows[0], lat: '37,51', lng: '127,1' })),
     );
     expect(report.skipped).toMatchObject([
       { reason: 'not filled in', count: 1 },
     ]);
-    expect(await latitudes()).toEqual([37.1, null, 37.3]);
+    expect(await latitudes()).toEqual([37.51, null, 37.3]);
     expect((await api.fuelStations())[0].hasStore).toBe(true);
   });
 });

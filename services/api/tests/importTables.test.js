@@ -1,7 +1,9 @@
+import { parse } from 'csv-parse/sync';
 import fc from 'fast-check';
 import iconv from 'iconv-lite';
 import { parseAsOf } from '#api/importing/asOf.js';
 import { reportIn } from '#api/importing/report.js';
+import { readRecords } from '#api/importing/table/records.js';
 import { csv, fuelRow, many, setUpFiles } from './support/importing.js';
 import { cellsOf, workbook } from './support/workbooks.js';
 
@@ -101,6 +103,60 @@ describe('a table as people and Excel save it', () => {
       { seed: 6, numRuns: 40 },
     ));
 });
+
+test('records are cut as csv-parse cuts them, wherever the chunks end', async () => {
+  const text = fc.string({
+    unit: fc.constantFrom('a', '가', ' ', ',', ',', '"', '""', '\n', '\r\n'),
+    maxLength: 30,
+  });
+  const tidied = records =>
+    records
+      .map(cells => cells.map(cell => cell.replaceAll('\r', '').trim()))
+      .filter(cells => cells.some(Boolean));
+  const met = new Set();
+  await fc.assert(
+    fc.asyncProperty(text, fc.nat(30), async (whole, cut) => {
+      const records = [];
+      const reading = readRecords(
+        [whole.slice(0, cut), whole.slice(cut)].filter(Boolean),
+        ',',
+        cells => records.push(cells),
+      );
+      const outcome = await reading.then(
+        () => tidied(records),
+        () => 'unclosed',
+      );
+      let expected;
+      try {
+        expected = tidied(
+          parse(whole, {
+            record_delimiter: ['\r\n', '\n'],
+            relax_column_count: true,
+            ltrim: true,
+          }),
+        );
+      } catch ({ code }) {
+        // Other misplaced quotation marks are taken as text.
+        fc.pre(code === 'CSV_QUOTE_NOT_CLOSED');
+        expected = 'unclosed';
+      }
+      expect(outcome).toEqual(expected);
+      met.add(
+        expected === 'unclosed' ? expected : /["\n]/.exec(expected.join())?.[0],
+      );
+    }),
+    { seed: 4, numRuns: 1000 },
+  );
+  expect(met).toEqual(new Set(['unclosed', '"', '\n', undefined]));
+});
+
+test.each(['"행복"주유소', '행복"주유소', '5" 행복"'])(
+  'a stray quotation mark is text: %s',
+  async name =>
+    expect(
+      (await readFuel(PLAIN.replace('똠방주유소', name))).fuelStations,
+    ).toMatchObject([{ name }, {}]),
+);
 
 describe('numbers and dates', () => {
   test.each([

@@ -27,6 +27,7 @@ const TABLES = [
   'recalls',
   'sanctions',
   'fuel-stations',
+  'held',
 ];
 
 let api;
@@ -272,6 +273,42 @@ describe('publishing', () => {
     ]);
     await operator.delete(`/operator/inbox/${id}`);
     expect((await read('/inbox')).items).toEqual([]);
+  });
+
+  test('Publish again, after a lost reply, sends one notice with the latest text', async () => {
+    const { cursor } = await read('/alerts');
+    const publish = title =>
+      operator.call('POST', '/operator/inbox', {
+        body: { ...COUPON, title },
+        headers: { 'Idempotency-Key': 'one form' },
+      });
+    const [{ body }] = await Promise.all([publish('세차'), publish('세차')]);
+    await publish('무료 세차');
+    expect((await read('/inbox')).items).toMatchObject([
+      { id: body.id, title: '무료 세차' },
+    ]);
+    expect((await read('/alerts', { after: cursor })).alerts).toHaveLength(1);
+    await operator.delete(`/operator/inbox/${body.id}`);
+  });
+
+  test('a save or a delete over an edit that its operator has not seen is refused', async () => {
+    const { id } = (await operator.post('/operator/inbox', COUPON)).body;
+    const { version } = (await operator.get('/operator/inbox')).body;
+    const send = (method, title, key) =>
+      operator.call(method, `/operator/inbox/${id}`, {
+        body: { ...COUPON, title },
+        headers: { 'If-Match': `"${version}"`, 'Idempotency-Key': key },
+      });
+    const replies = [
+      await send('PUT', '첫째', 'first form'),
+      await send('PUT', '첫째', 'first form'),
+      await send('PUT', '둘째', 'second form'),
+      await send('DELETE', '', 'third form'),
+    ];
+    expect(replies.map(({ status }) => status)).toEqual([200, 200, 412, 412]);
+    expect(replies[2].body.error.message).toContain('kim changed this');
+    expect((await read('/inbox')).items).toMatchObject([{ title: '첫째' }]);
+    await operator.delete(`/operator/inbox/${id}`);
   });
 
   test('a recall alerts the owners of its model, and can be edited and removed', async () => {
@@ -559,6 +596,12 @@ describe('stations', () => {
         })
       ).status,
     ).toBe(400);
+    expect(
+      await operator.put('/operator/fuel-stations/A3', {
+        lat: 35.3,
+        lng: 127.6,
+      }),
+    ).toMatchObject({ status: 409, body: { error: { field: 'confirm' } } });
     await operator.put('/operator/fuel-stations/A3', { lat: 37.3, lng: 127.6 });
     expect(await gasoline()).toMatchObject({ selling: 3, placed: 3 });
     expect(await rowsOf('fuel-stations')).toEqual([]);

@@ -1,12 +1,17 @@
 // These need a PostgreSQL server: scripts/with-postgres.sh npm test
 import { exec, spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { sql } from 'kysely';
+import { DECLARED } from '#api/features/index.js';
+import { stopFeed } from '#api/importing/feeds/feedSettings.js';
 import { openStore } from '#api/platform/store.js';
 import { httpClient, signIn } from './support/httpClient.js';
+import { setUpLoopback } from './support/loopback.js';
 import { setUpProcesses } from './support/processes.js';
 import { eventually, runCommand } from './support/serverProcess.js';
 import {
@@ -24,6 +29,8 @@ const describeOnServer = process.env.TEST_DATABASE_URL
   ? describe
   : describe.skip;
 const { fresh, serve, atTheEnd } = setUpProcesses();
+
+const source = setUpLoopback();
 
 const IMPORT_TOKEN = 'a-token-for-these-tests-only';
 const CHEAPER_AT_F2 = `고유번호,지역,상호,주소,상표,셀프여부,고급휘발유,휘발유,경유,실내등유
@@ -174,6 +181,23 @@ describeOnServer('two API processes on one PostgreSQL', () => {
       ).toEqual([]);
     },
   );
+
+  test('a feed that is stopped in mid-download imports nothing', async () => {
+    const download = new Promise(
+      resolve => (source.answer = (_url, response) => resolve(response)),
+    );
+    await runCommand(env, 'feed', 'set', 'fuel', source.url);
+    const response = await download;
+    // Through the database alone, so that the process that downloads is not told.
+    await stopFeed({ ...world.store, ...DECLARED }, 'fuel');
+    response.end(CHEAPER_AT_F2.replace('1500', '1480'));
+    const folder = path.join(env.DATA_DIR, 'importing');
+    await eventually(() => expect(readdirSync(folder)).toEqual([]));
+    const driver = await signIn(other.url);
+    expect((await driver.get('/stations/F2')).body.prices.gasoline).toBe(1500);
+    expect((await runCommand(env, 'feed')).stdout).not.toContain('failed');
+    expect(source.calls).toHaveLength(1);
+  });
 
   test('killing one loses no event', async () => {
     const driver = await watching(one.url, 'F1');

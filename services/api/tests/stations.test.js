@@ -196,9 +196,12 @@ describe('details', () => {
         stationId: 'rest',
         busy,
         seen,
-        sessions: 2,
-        sessionMinutes: 70,
       })
+      .execute();
+    await api.service.db
+      .updateTable('chargers')
+      .set({ sessions: 2, sessionMinutes: 70 })
+      .where('stationId', '=', 'rest')
       .execute();
     expect((await driver.get('/stations/rest')).body).toMatchObject({
       hourlyBusy: [null, ...Array(23).fill(25)],
@@ -360,9 +363,9 @@ describe('properties', () => {
     );
     for (const { synced, ownAt, syncAt } of cases) {
       const { rows } = await sql`
-        with charger_sync as (select ${syncAt && new Date(syncAt)}::timestamptz as confirmed_at)
+        with charger_sync as (select ${syncAt && new Date(syncAt)}::timestamptz as confirmed_at, now() as listed_at)
         select ${effectiveStatusAtSql('charger')} as at
-        from (select ${new Date(ownAt)}::timestamptz as status_at, ${synced}::boolean as synced) charger
+        from (select ${new Date(ownAt)}::timestamptz as status_at, ${synced}::boolean as synced, false as listed) charger
       `.execute(api.service.db);
       expect(rows[0].at.getTime()).toBe(
         effectiveStatusAt(ownAt, synced, syncAt ?? 0),

@@ -71,17 +71,17 @@ async function storeChargers(trx, stations, asOf) {
     chargers: station.chargers.map(charger => ({
       ...charger,
       status: chargerStatus(station, charger.id, STILL_TIME),
+      endedAt: asOf,
+      sessionMinutes: station.avgDwellMin,
     })),
   }));
   await saveChargers(trx, withStatuses, { asOf, synced: true });
   await saveFees(trx, FEE_RATES, { asOf });
   await saveRoamingTable(trx, ROAMING_NAMES, ROAMING_RATES, { asOf });
-  const usage = stations.map(({ id, hourlyBusy, avgDwellMin }) => ({
+  const usage = stations.map(({ id, hourlyBusy }) => ({
     stationId: id,
     busy: hourlyBusy,
     seen: hourlyBusy.map(() => 100),
-    sessions: 1,
-    sessionMinutes: avgDwellMin,
   }));
   await trx.insertInto('chargeUsage').values(usage).execute();
 }

@@ -7,7 +7,7 @@ import { Titled } from './Titled.jsx';
 
 /** What an import took, and what it skipped and why. */
 export function ImportReport({
-  report: { kind, files, counts, labels, skipped, notes },
+  report: { kind, files, counts, labels, skipped, held, notes },
   onClose,
 }) {
   const { t } = useTranslation();
@@ -19,6 +19,16 @@ export function ImportReport({
       <p className="text-sm wrap-anywhere text-ink-soft">
         {files.map(({ name }) => name).join(', ')}
       </p>
+      {held.count > 0 && (
+        <Notice>
+          {t('feeds.held', { number: formatNumber(held.count) })}
+          {held.examples.map(example => (
+            <span key={example} className="mt-1 block text-xs">
+              {example}
+            </span>
+          ))}
+        </Notice>
+      )}
       <dl className="text-sm tabular-nums">
         {Object.entries(counts).map(([noun, count]) => (
           <div

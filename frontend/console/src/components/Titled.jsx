@@ -2,6 +2,6 @@
 export const Titled = ({ title, detail }) => (
   <div className="max-w-md min-w-32 wrap-anywhere">
     <p className="font-medium">{title}</p>
-    {detail && <p className="line-clamp-2 text-xs text-ink-soft">{detail}</p>}
+    {detail && <p className="line-clamp-3 text-xs text-ink-soft">{detail}</p>}
   </div>
 );

@@ -36,9 +36,10 @@ export const en = {
     title: 'Overview',
     about: 'What waits for you, and how much of the country a plan can use.',
     openReports: 'Open reports',
+    heldRows: 'Held back',
     unsettledSanctions: 'Sanctions to settle',
     unplacedStations: 'Stations with no position',
-    failingFeeds: 'Failing imports',
+    failingFeeds: 'Failing feeds',
     coverage: 'Coverage by fuel',
     coverageHint:
       'A plan can use a station that has a position, a price under 7 days old, and no sanction.',
@@ -142,10 +143,23 @@ export const en = {
     all: 'Show placed ones too',
     empty: 'No station lacks a position.',
     place: 'Set position',
+    farIsRight: 'This is far from the address, and is right all the same',
     export: 'Export unplaced',
     import: 'Import positions',
     importHint:
       'Fill in lat and lng in the exported file. Rows left empty are skipped.',
+  },
+  held: {
+    title: 'Held back',
+    about:
+      'What an import found implausible. Drivers do not see it until you confirm it.',
+    all: 'Show discarded ones too',
+    empty: 'Nothing is held back.',
+    confirm: 'Confirm',
+    discard: 'Discard',
+    discarded: 'Discarded',
+    question:
+      'Is "{{subject}}" right? Drivers will see it at once, and may be alerted.',
   },
   feeds: {
     title: 'Data',
@@ -169,13 +183,17 @@ export const en = {
     report: 'Report',
     imported: 'Imported',
     failed: 'Failed {{when}}',
+    uploadFailed: 'Upload refused {{when}}',
+    late: 'Due {{when}}',
+    lateHint: 'That run has not ended. Check its source, or stop the feed.',
+    held: 'Held back: {{number}}. Confirm or discard them on the Held back page.',
     skipped: 'Skipped {{number}}: {{reason}}',
     fresh: 'The files were published just now',
     asOfHint:
       'Needed for prices and statuses in a file with no date of its own.',
-    replace: 'Remove what the files leave out, however much that is',
+    replace: 'Replace: remove what the files leave out, however much that is',
     sourcesHint:
-      'One URL, or the full path of a file on the server, on each line.',
+      'One URL, or the full path of a file on the server, on each line. A hidden part (…) is kept if you leave its line as it is.',
     syncHint:
       'The address of the charger service, up to but not including /getChargerInfo.',
     keyKept: 'Leave it empty to keep the stored key.',
@@ -211,6 +229,7 @@ export const en = {
     text: 'Text',
     status: 'Status',
     note: 'Note',
+    reason: 'Why',
     kind: 'Kind',
     title: 'Title',
     body: 'Text',

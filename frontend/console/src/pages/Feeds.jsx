@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CHARGER_SYNC, feedSchema } from '#rules';
-import { http, removeRow, saveRow } from '../api/http.js';
+import { http, removeRow } from '../api/http.js';
 import { ActButton } from '../components/ActButton.jsx';
 import { Button } from '../components/Button.jsx';
 import { Field, FieldRow } from '../components/Field.jsx';
-import { FormButton } from '../components/FormButton.jsx';
 import { Grid } from '../components/Grid.jsx';
 import { ImportReport } from '../components/ImportReport.jsx';
 import { Notice } from '../components/Notice.jsx';
 import { Reply } from '../components/Reply.jsx';
+import { EditButton } from '../components/RowTools.jsx';
 import { Tag } from '../components/Tag.jsx';
 import { Titled } from '../components/Titled.jsx';
 import { UploadButton } from '../components/UploadButton.jsx';
@@ -34,7 +34,9 @@ function FeedButton({ feed }) {
   const defaults = feedSchema.getDefault();
   const isSync = kind === CHARGER_SYNC;
   return (
-    <FormButton
+    <EditButton
+      table="feeds"
+      id={kind}
       label={t('feeds.feed')}
       title={t(`feedKind.${kind}`)}
       schema={schema}
@@ -43,7 +45,6 @@ function FeedButton({ feed }) {
         everyMinutes: everyMinutes ?? defaults.everyMinutes,
         dailyCallBudget: dailyCallBudget ?? defaults.dailyCallBudget,
       }}
-      onSubmit={values => saveRow('feeds', kind, values)}
     >
       <Field
         name="sources"
@@ -63,7 +64,7 @@ function FeedButton({ feed }) {
       ) : (
         <Field name="everyMinutes" inputMode="numeric" />
       )}
-    </FormButton>
+    </EditButton>
   );
 }
 
@@ -102,6 +103,43 @@ function Schedule({ feed }) {
   );
 }
 
+const Outcome = ({ tone, title, children }) => (
+  <div className="max-w-xs space-y-1">
+    <Tag tone={tone}>{title}</Tag>
+    {children && <p className="min-w-40 text-xs wrap-anywhere">{children}</p>}
+  </div>
+);
+
+/** The feed's own health comes first. A failed upload is told beneath it, and does not change it. */
+function LastRun({ feed }) {
+  const { t } = useTranslation();
+  const { late, lastError, lastSuccessAt, uploadError } = feed;
+  const since = (key, time) => t(key, { when: formatFromNow(time) });
+  if (!(late || lastError || lastSuccessAt || uploadError)) return NONE;
+  return (
+    <div className="space-y-2">
+      {late && (
+        <Outcome tone="bad" title={since('feeds.late', feed.nextRunAt)}>
+          {t('feeds.lateHint')}
+        </Outcome>
+      )}
+      {lastError && (
+        <Outcome tone="bad" title={since('feeds.failed', feed.lastErrorAt)}>
+          {lastError}
+        </Outcome>
+      )}
+      {lastSuccessAt && !late && !lastError && (
+        <Outcome tone="good" title={formatFromNow(lastSuccessAt)} />
+      )}
+      {uploadError && (
+        <Outcome title={since('feeds.uploadFailed', feed.uploadErrorAt)}>
+          {uploadError}
+        </Outcome>
+      )}
+    </div>
+  );
+}
+
 export function Feeds() {
   const { t } = useTranslation();
   const { sample } = useSession();
@@ -109,33 +147,22 @@ export function Feeds() {
   const [report, setReport] = useState(null);
   if (sample) return <Notice>{t('feeds.sample')}</Notice>;
 
-  function lastRun({ lastError, lastErrorAt, lastSuccessAt }) {
-    if (!lastError)
-      return lastSuccessAt ? (
-        <Tag tone="good">{formatFromNow(lastSuccessAt)}</Tag>
-      ) : (
-        NONE
-      );
-    return (
-      <div className="max-w-xs min-w-40 space-y-1">
-        <Tag tone="bad">
-          {t('feeds.failed', { when: formatFromNow(lastErrorAt) })}
-        </Tag>
-        <p className="text-xs wrap-anywhere">{lastError}</p>
-      </div>
-    );
-  }
   const columns = {
     data: feed => (
       <span className="font-medium">{t(`feedKind.${feed.kind}`)}</span>
     ),
-    age: ({ dataAsOf }) =>
+    age: ({ dataAsOf, oldestPart }) =>
       dataAsOf ? (
-        <Titled title={formatFromNow(dataAsOf)} detail={formatTime(dataAsOf)} />
+        <Titled
+          title={formatFromNow(dataAsOf)}
+          detail={[formatTime(dataAsOf), oldestPart]
+            .filter(Boolean)
+            .join(' · ')}
+        />
       ) : (
         t('feeds.never')
       ),
-    lastRun,
+    lastRun: feed => <LastRun feed={feed} />,
     source: feed => <Schedule feed={feed} />,
   };
   const actions = feed => (

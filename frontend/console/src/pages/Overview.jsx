@@ -9,6 +9,7 @@ import { formatNumber, NONE } from '../utils/format.js';
 /** Each count of the overview, and the page that deals with it. */
 const COUNTS = {
   openReports: '/reports',
+  heldRows: '/held',
   unsettledSanctions: '/sanctions',
   unplacedStations: '/positions',
   failingFeeds: '/data',
@@ -50,12 +51,12 @@ export function Overview() {
       {({ notReady, coverage, chargers, ...counts }) => (
         <>
           {notReady && <Notice>{notReady}</Notice>}
-          <div className="grid grid-cols-2 gap-4 xl:grid-cols-4">
+          <div className="grid grid-cols-2 gap-4 xl:grid-cols-5">
             {Object.entries(COUNTS).map(([name, path]) => (
               <Link
                 key={name}
                 to={path}
-                className="sheet p-6 transition-colors hover:border-leaf"
+                className="sheet p-4 md:p-6 transition-colors hover:border-leaf"
               >
                 <p className="text-sm text-ink-soft">{t(`overview.${name}`)}</p>
                 <p className="text-3xl font-semibold">

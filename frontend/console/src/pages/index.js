@@ -1,5 +1,6 @@
 import { Feeds } from './Feeds.jsx';
 import { Fees } from './Fees.jsx';
+import { Held } from './Held.jsx';
 import { Inbox } from './Inbox.jsx';
 import { Overview } from './Overview.jsx';
 import { Positions } from './Positions.jsx';
@@ -20,5 +21,6 @@ export const PAGES = [
   { name: 'recalls', path: '/recalls', Page: Recalls },
   { name: 'sanctions', path: '/sanctions', Page: Sanctions },
   { name: 'positions', path: '/positions', Page: Positions },
+  { name: 'held', path: '/held', Page: Held },
   { name: 'feeds', path: '/data', Page: Feeds },
 ];

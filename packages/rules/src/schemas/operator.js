@@ -162,4 +162,5 @@ export const sanctionStationsSchema = groupField({
 export const stationPositionSchema = groupField({
   lat: requiredNumberField({ min: 33, max: 39 }),
   lng: requiredNumberField({ min: 124, max: 132 }),
+  confirm: flagField(),
 });

@@ -1,17 +1,17 @@
 import path from 'node:path';
 import { text } from 'node:stream/consumers';
 import {
-  isUrl,
   listFeeds,
   runFeedNow,
   setFeed,
   stopFeed,
 } from '../importing/feeds/feedSettings.js';
+import { isUrl } from '../importing/feeds/sources.js';
 import { koreanClock } from './koreanClock.js';
 import { onServerOrStore } from './onServerOrStore.js';
 
 function describeFeed(feed) {
-  const { kind, sources, dataAsOf, lastError } = feed;
+  const { kind, sources, dataAsOf, oldestPart, lastError, uploadError } = feed;
   const pace = feed.everyMinutes
     ? `every ${feed.everyMinutes} min`
     : `${feed.callsToday} of ${feed.dailyCallBudget} calls made today`;
@@ -19,12 +19,17 @@ function describeFeed(feed) {
     feed.running ? 'running now' : `next at ${koreanClock(feed.nextRunAt)}`;
   return [
     `${kind}: ${dataAsOf ? `as of ${koreanClock(dataAsOf)}` : 'nothing imported'}`,
-    ...sources.map(source => `  from ${source.replace(/\?.*/s, '?…')}`),
-    ...(sources.length ? [`  ${pace}, ${next()}`] : []),
-    ...(lastError
-      ? [`  failed at ${koreanClock(feed.lastErrorAt)}: ${lastError}`]
-      : []),
-  ].join('\n');
+    oldestPart && `that is the age of ${oldestPart}; the rest is newer`,
+    ...sources.map(source => `from ${source}`),
+    sources.length && `${pace}, ${next()}`,
+    feed.late &&
+      `late: the run due at ${koreanClock(feed.nextRunAt)} has not ended`,
+    lastError && `failed at ${koreanClock(feed.lastErrorAt)}: ${lastError}`,
+    uploadError &&
+      `an upload failed at ${koreanClock(feed.uploadErrorAt)}: ${uploadError}`,
+  ]
+    .filter(Boolean)
+    .join('\n  ');
 }
 
 async function changeAndShow({ method, kind, suffix = '', change, input }) {

@@ -7,14 +7,13 @@ import { checkFiles, checkImport, runImport } from '../importing/runImport.js';
 import { koreanClock } from './koreanClock.js';
 import { onServerOrStore } from './onServerOrStore.js';
 
-async function upload(call, kind, files, { asOf, replace, onProgress }) {
+async function upload(call, kind, files, { onProgress, ...options }) {
   const body = new FormData();
   for (const file of files)
     body.append('file', await openAsBlob(file.path), file.name);
-  const query = new URLSearchParams({
-    ...(asOf && { asOf }),
-    ...(replace && { replace }),
-  });
+  const query = new URLSearchParams(
+    Object.entries(options).filter(([, value]) => value),
+  );
   onProgress('Handing the work to the running server');
   const response = await call(
     'POST',
@@ -41,7 +40,15 @@ async function upload(call, kind, files, { asOf, replace, onProgress }) {
   return outcome.report;
 }
 
-const describeReport = ({ kind, asOf, files, counts, skipped, notes }) => [
+const describeReport = ({
+  kind,
+  asOf,
+  files,
+  counts,
+  skipped,
+  held,
+  notes,
+}) => [
   `Imported ${kind} as of ${koreanClock(asOf)}`,
   ...files.map(
     ({ name, format, rows }) => `  ${name}: ${grouped(rows)} rows of ${format}`,
@@ -53,12 +60,22 @@ const describeReport = ({ kind, asOf, files, counts, skipped, notes }) => [
     `Skipped ${grouped(count)}: ${reason}`,
     ...examples.map(example => `  ${example}`),
   ]),
+  ...(held.count
+    ? [
+        `Held back ${grouped(held.count)}. Confirm what is right in the console, or import again with --confirm.`,
+      ]
+    : []),
+  ...held.examples.map(example => `  ${example}`),
   ...notes,
 ];
 
-const FLAGS = { asOf: '--as-of', replace: '--replace' };
+const FLAG_HINTS = {
+  asOf: 'Use --as-of.',
+  replace: 'Use --replace.',
+  confirm: 'Or import it again with --confirm.',
+};
 
-async function importFiles(kind, paths, { asOf, replace, json }) {
+async function importFiles(kind, paths, { asOf, replace, confirm, json }) {
   const files = paths.map(given => ({
     path: path.resolve(given),
     name: path.basename(given),
@@ -67,7 +84,7 @@ async function importFiles(kind, paths, { asOf, replace, json }) {
 
   const onProgress = step =>
     console.error(`[${process.uptime().toFixed(1).padStart(5)} s] ${step}`);
-  const options = { asOf, replace, onProgress };
+  const options = { asOf, replace, confirm, onProgress };
   const report = await onServerOrStore({
     onServer: call => upload(call, kind, files, options),
     check: declared => checkImport(declared, kind, { asOf }),
@@ -81,6 +98,6 @@ async function importFiles(kind, paths, { asOf, replace, json }) {
 
 export const run = (...given) =>
   importFiles(...given).catch(error => {
-    if (FLAGS[error.field]) error.message += ` Use ${FLAGS[error.field]}.`;
+    if (FLAG_HINTS[error.field]) error.message += ` ${FLAG_HINTS[error.field]}`;
     throw error;
   });

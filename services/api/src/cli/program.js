@@ -63,6 +63,7 @@ program
     '--replace',
     'the files are the whole list: remove whatever they lack, however much',
   )
+  .option('--confirm', 'the files are right: hold nothing back as implausible')
   .option('--json', 'print the report as JSON')
   .action(lazily(() => import('./import.js')));
 

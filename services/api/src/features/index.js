@@ -51,19 +51,21 @@ export const DRIVER_ROUTES = listed('routes');
 /** The service carries these, so that the code that runs them imports no feature. */
 export const DECLARED = {
   /**
-   * `{ reader, save, feedIsWholeList? }`. `reader` is the URL of a module whose `read(files, context)`
+   * `{ reader, save, feedIsWholeList?, lists?, rewind? }`. `reader` is the URL of a module whose `read(files, context)`
    * runs in a process of its own. Files are `{ path, name }`, and the context is
    * `{ asOf?, workDir, report, progress(text) }`. It returns an object of plain values.
    *
    * `save(trx, data, options)` gets that object, with each array as a lazy iterable that has a
-   * `length`. Options are `{ asOf, replace, whole, report, settings, progress(text) }`.
+   * `length`. Options are `{ asOf, replace, confirm, whole, report, settings, progress(text) }`.
+   *
+   * `lists` names the parts that age on their own, as in `report.lists`. `rewind(trx, to)` is for importing/clock.js.
    */
   importKinds: named('importKinds'),
 
   /** Each is `(store, { kind, report, onProgress, signal })`, and runs once an import of any kind is saved. */
   afterImport: listed('afterImport'),
 
-  /** Feeds that call a service: `{ run(service, feed, signal), settingsFrom(input, earlier), callsToday(state, now) }`. */
+  /** Feeds that call a service: `{ run(service, feed, signal), settingsFrom(input, earlier), callsToday(state, now), lateAfterMs? }`. */
   syncs: named('syncs'),
 
   /**
@@ -73,7 +75,7 @@ export const DECLARED = {
    */
   alertTypes: named('alertTypes'),
 
-  /** `{ list(db, { page, q, all }, mirror), schema, save(trx, id, input, operator), remove?(trx, id) }`. A new row has no id. */
+  /** `{ list(db, { page, q, all, language }, mirror), schema, save(trx, id, input, operator, service), remove?(trx, id) }`. A new row has no id. */
   consoleTables: named('consoleTables'),
 
   /** For sockets: `{ spelling, roomsOf(topic, session, service), push(io, service) }`. `push` returns how to stop. */

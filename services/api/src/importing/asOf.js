@@ -1,7 +1,7 @@
 import { MINUTE_MS, timeField } from '#rules';
 import { ImportError } from './ImportError.js';
 
-const CLOCK_DRIFT_MS = 5 * MINUTE_MS;
+export const CLOCK_DRIFT_MS = 5 * MINUTE_MS;
 const TIME =
   /^(\d{4})-?(\d\d)-?(\d\d)(?:[T ](\d\d:\d\d(?::\d\d(?:\.\d+)?)?)(Z|[-+ ]\d\d:\d\d)?)?$/;
 

@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { promisify } from 'node:util';
 import { serialize } from 'node:v8';
 import { deflateRawSync } from 'node:zlib';
@@ -10,7 +9,8 @@ const ROWS_PER_PACK = 500;
 
 const send = promisify(process.send.bind(process));
 
-async function sendResult(result) {
+/** Sends the lists in packs, and returns the other values. */
+async function sendLists(result) {
   const values = {};
   for (const [list, rows] of Object.entries(result)) {
     if (!Array.isArray(rows) || !rows.length) {
@@ -23,16 +23,22 @@ async function sendResult(result) {
       await send({ list, pack, length: some.length });
     }
   }
-  await send({ values });
+  return values;
+}
+
+async function answer({ url, input }) {
+  try {
+    const { job } = await import(url);
+    const result = await job(input, event => process.send({ event }));
+    return { values: await sendLists(result) };
+  } catch (error) {
+    const { message, stack } = error;
+    return { failure: { ...error, message, stack } };
+  }
 }
 
 process.once('disconnect', () => process.exit());
-const [{ url, input }] = await once(process, 'message');
-try {
-  const { job } = await import(url);
-  await sendResult(await job(input, event => process.send({ event })));
-} catch (error) {
-  const { message, stack } = error;
-  await send({ failure: { ...error, message, stack } });
-}
-process.disconnect();
+process.on('message', async request => {
+  const outcome = await answer(request);
+  await send({ ...outcome, residentBytes: process.memoryUsage.rss() });
+});

@@ -9,13 +9,14 @@ export const emptyReport = kind => ({
   counts: {},
   labels: {},
   skipped: [],
+  held: { count: 0, examples: [] },
   notes: [],
 });
 
 /** A report as plain text in 'en' or 'ko'. */
 export function reportIn(report, language) {
   const say = wording => inLanguage(wording, language);
-  const { files, counts, labels = {}, skipped, notes } = report;
+  const { files, counts, labels = {}, skipped, held, notes } = report;
   return {
     kind: report.kind,
     asOf: report.asOf,
@@ -29,6 +30,7 @@ export function reportIn(report, language) {
       count,
       examples: examples.map(say),
     })),
+    held: { count: held?.count ?? 0, examples: held?.examples.map(say) ?? [] },
     notes: notes.map(say),
   };
 }

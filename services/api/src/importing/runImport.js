@@ -1,7 +1,13 @@
 import { stat } from 'node:fs/promises';
 import { ApiError } from '../platform/http/ApiError.js';
 import { parseAsOf } from './asOf.js';
-import { noteFailure, noteSuccess } from './feedRepository.js';
+import { rewindFutureStamps } from './clock.js';
+import {
+  holdsLease,
+  noteSuccess,
+  noteUploadFailure,
+} from './feedRepository.js';
+import { heldWhole } from './held.js';
 import { ImportError } from './ImportError.js';
 import { runInReader } from './readerProcess.js';
 import { reportIn } from './report.js';
@@ -60,8 +66,29 @@ export async function checkFiles(files) {
   }
 }
 
+async function checkLease(trx, feed) {
+  if (feed && !(await holdsLease(trx, feed)))
+    throw new DOMException('The feed was stopped or changed.', 'AbortError');
+}
+
+/**
+ * Runs `save(trx)` as one transaction, and records its report. A run of a `feed` saves nothing once
+ * that feed has been stopped or changed. A file that is held back whole is a failure.
+ */
+export async function commitImport(store, report, save, { feed, source } = {}) {
+  await store.changes.commit(async trx => {
+    await rewindFutureStamps(trx, store);
+    await checkLease(trx, feed);
+    await save(trx);
+    if (!report.heldWhole) await noteSuccess(trx, report, source);
+    // The feed's row is locked by now, so a Stop comes either before this or after the commit.
+    await checkLease(trx, feed);
+  });
+  if (report.heldWhole) throw heldWhole(report.heldWhole);
+}
+
 async function readAndSave(store, kind, files, options) {
-  const { asOf, workDir, replace, whole, onProgress, signal } = options;
+  const { asOf, startedAt, workDir, onProgress, signal } = options;
   await checkFiles(files);
   onProgress(
     `Reading ${files.length === 1 ? files[0].name : `${files.length} files`}`,
@@ -72,49 +99,50 @@ async function readAndSave(store, kind, files, options) {
     { kind, reader: String(reader), files, asOf, workDir },
     { onEvent: onProgress, signal, readers: store.readers },
   );
-  report.asOf ??= asOf ?? new Date().toISOString();
+  report.asOf ??= asOf ?? new Date(startedAt).toISOString();
 
   onProgress('Saving');
-  const { settings } = store;
-  await store.changes.commit(async trx => {
-    await save(trx, data, {
-      asOf: report.asOf,
-      replace,
-      whole,
-      report,
-      settings,
-      progress: onProgress,
-    });
-    await noteSuccess(trx, kind, report);
-  });
+  const { replace, confirm, whole } = options;
+  const saving = {
+    asOf: report.asOf,
+    replace,
+    confirm,
+    whole,
+    report,
+    settings: store.settings,
+    progress: onProgress,
+  };
+  await commitImport(store, report, trx => save(trx, data, saving), options);
   for (const follow of store.afterImport)
     await follow(store, { kind, report, onProgress, signal });
   return reportIn(report, options.language ?? 'en');
 }
 
 /**
- * Imports files `{ path, name }` in one transaction, and returns the report. A failure changes
- * nothing but the feed's last error. `store` is a service, or a store with `importKinds`.
+ * Imports files `{ path, name }` in one transaction, and returns the report. A failure changes no
+ * data. `store` is a service, or a store with `importKinds`.
  *
- * Options: `asOf` (text for parseAsOf), `replace`, `whole` (see findDelisted), `language`,
- * `onProgress(text)` and `signal`.
+ * Options: `asOf` (text for parseAsOf), `replace`, `confirm` (hold nothing back), `whole` (see
+ * findDelisted), `feed` and its `source`, `language`, `onProgress(text)` and `signal`. `startedAt` is
+ * when the files began to arrive, which is what "now" means: a slow upload must not beat a later one.
  */
 export async function runImport(store, kind, files, options = {}) {
   checkImport(store, kind);
-  const asOf = options.asOf ? parseAsOf(options.asOf) : undefined;
-  const { onProgress = () => {} } = options;
+  const { startedAt = Date.now(), onProgress = () => {} } = options;
+  const asOf = options.asOf ? parseAsOf(options.asOf, startedAt) : undefined;
   try {
     return await inWorkDir(store.settings, workDir =>
       readAndSave(store, kind, files, {
         ...options,
         asOf,
+        startedAt,
         workDir,
         onProgress,
       }),
     );
   } catch (error) {
-    if (!options.signal?.aborted)
-      await noteFailure(store.db, kind, error.message);
+    if (!options.feed && !options.signal?.aborted)
+      await noteUploadFailure(store.db, kind, error);
     throw error;
   }
 }

@@ -8,3 +8,5 @@ export function composed(compose) {
     compose(wording => inLanguage(wording, language), language);
   return { en: text('en'), ko: text('ko') };
 }
+
+export const wordingOf = error => error.wording ?? error.message;

@@ -25,13 +25,16 @@ beforeAll(async () => {
 });
 afterAll(() => api.close());
 
-const importFiles = (kind, names, asOf) =>
-  runImport(
+async function importFiles(kind, names, asOf) {
+  const report = await runImport(
     api.service,
     kind,
     names.map(name => ({ path: inData(name), name })),
     { asOf },
   );
+  expect(report.held).toEqual({ count: 0, examples: [] });
+  return report;
+}
 const rowCounts = report => report.files.map(({ rows }) => rows);
 
 describe('fuel', () => {
@@ -136,6 +139,12 @@ describe('fuel', () => {
     console.log(`Placed: ${placed.length} fuel stations.`);
     expect(placed.length).toBeGreaterThanOrEqual(8300);
   });
+
+  test.each(DAYS.slice(0, 3))('%s again, as of now, is held back', day =>
+    expect(importFiles('fuel', namesIn(`fuel/${day}`), 'now')).rejects.toThrow(
+      'as in an old file',
+    ),
+  );
 
   test('the trend has each of the four days', async () => {
     const days = DAYS.map(day => [dateOf(day), published(day)]);

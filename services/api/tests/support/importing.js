@@ -6,13 +6,13 @@ import { sql } from 'kysely';
 import { DECLARED } from '#api/features/index.js';
 import { job } from '#api/importing/readJob.js';
 import { reportIn } from '#api/importing/report.js';
-import { runImport } from '#api/importing/runImport.js';
+import { commitImport, runImport } from '#api/importing/runImport.js';
 import { recordChange } from '#api/platform/changes/recordChange.js';
 import { startTestService } from './testService.js';
 
 const IMPORTED_TABLES = `fuel_stations, fuel_prices, fuel_price_months, fuel_positions,
   fuel_keyed_positions, fuel_estimates, sanctions, listed_parts, charge_stations, chargers, charge_usage,
-  subsidy_regions, subsidy_statuses, subsidy_models, model_figures, roaming_names, recalls, feeds`;
+  subsidy_regions, subsidy_statuses, subsidy_models, model_figures, roaming_names, recalls, feeds, data_ages, held_rows`;
 
 export const csv = rows =>
   stringify(rows, {
@@ -120,7 +120,7 @@ export function setUpImports(options) {
       await trx.deleteFrom('feeRates').where('operator', '<>', 'ME').execute();
       await trx
         .updateTable('chargerSync')
-        .set({ confirmedAt: null, sampledAt: null })
+        .set({ confirmedAt: null, sampledAt: null, listedAt: null })
         .execute();
       for (const what of ['fuel', 'chargers', 'fees', 'models'])
         await recordChange(trx, { type: 'reload', what });
@@ -142,8 +142,9 @@ export function setUpImports(options) {
   ) => {
     const { report, ...data } = await api.readAsIs(kind, content, { asOf });
     const { save } = DECLARED.importKinds[kind];
-    await api.service.changes.commit(trx =>
-      save(trx, data, { ...given, asOf: report.asOf ?? asOf, report }),
+    report.asOf ??= asOf;
+    await commitImport(api.service, report, trx =>
+      save(trx, data, { ...given, asOf: report.asOf, report }),
     );
     for (const follow of DECLARED.afterImport)
       await follow(api.service, { kind, report, onProgress() {} });

@@ -4,11 +4,39 @@ import { Row } from '../../importing/table/Row.js';
 import { createRowTaker } from '../../importing/table/rowTaker.js';
 
 const NO_DATA = 3;
+export const QUOTA_CODE = 22;
+
+const FAULT = { en: 'an error', ko: '오류' };
+const PASSING_FAULT = {
+  reason: 'transient',
+  en: 'a passing fault',
+  ko: '일시적 장애',
+};
 const REFUSALS = {
-  22: { reason: 'quota', meaning: 'the daily call quota is used up' },
-  30: { reason: 'key', meaning: 'the service key is not registered' },
-  31: { reason: 'key', meaning: 'the service key has expired' },
-  32: { reason: 'key', meaning: 'this address is not registered for the key' },
+  1: PASSING_FAULT,
+  2: PASSING_FAULT,
+  4: PASSING_FAULT,
+  5: { reason: 'timeout', en: 'it timed out', ko: '시간 초과' },
+  [QUOTA_CODE]: {
+    reason: 'quota',
+    en: 'the daily call quota is used up',
+    ko: '하루 호출 한도 소진',
+  },
+  30: {
+    reason: 'key',
+    en: 'the service key is not registered',
+    ko: '등록되지 않은 서비스 키',
+  },
+  31: {
+    reason: 'key',
+    en: 'the service key has expired',
+    ko: '기한이 지난 서비스 키',
+  },
+  32: {
+    reason: 'key',
+    en: 'this address is not registered for the key',
+    ko: '키에 등록되지 않은 접속 주소',
+  },
 };
 
 export const looksLikeReply = text => /^\s*[{[<]/.test(text);
@@ -24,16 +52,22 @@ async function parseDocument(name, text) {
     return /^\s*</.test(text) ? await parseXml(text) : JSON.parse(text);
   } catch {
     // The parser's own message quotes the text, which may repeat the service key.
-    throw new ImportError(`${name} is cut off, or is neither JSON nor XML.`);
+    throw new ImportError({
+      en: `${name} is cut off, or is neither JSON nor XML.`,
+      ko: `${name}: 중간에 잘렸거나 JSON도 XML도 아닙니다.`,
+    });
   }
 }
 
-function refusal(name, code) {
-  const { reason, meaning = 'an error' } = REFUSALS[code] ?? {};
-  const error = new ImportError(
-    `${name} is a refusal from the service, not data: ${meaning} (code ${code}).`,
+export function refusal(name, code) {
+  const { reason, en, ko } = REFUSALS[code] ?? FAULT;
+  return new ImportError(
+    {
+      en: `${name} is a refusal from the service, not data: ${en} (code ${code}).`,
+      ko: `${name}: 데이터가 아니라 서비스의 거부 응답입니다. ${ko}(코드 ${code}).`,
+    },
+    { reason },
   );
-  return Object.assign(error, { reason });
 }
 
 /** `{ items, totalCount }` of an EvCharger reply in JSON or XML. The gateway refuses in XML under HTTP 200. */
@@ -48,9 +82,10 @@ export async function parseReply(name, text) {
   const code = Number(reply.resultCode ?? 0);
   if (code !== 0 && code !== NO_DATA) throw refusal(name, code);
   if (reply.items === undefined && reply.resultCode === undefined)
-    throw new ImportError(
-      `${name} is not a reply of getChargerInfo or getChargerStatus: it has no items.`,
-    );
+    throw new ImportError({
+      en: `${name} is not a reply of getChargerInfo or getChargerStatus: it has no items.`,
+      ko: `${name}: items가 없어 getChargerInfo나 getChargerStatus의 응답이 아닙니다.`,
+    });
   // No rows come as "", and one row may come without its array.
   const items = Array.isArray(reply.items)
     ? reply.items

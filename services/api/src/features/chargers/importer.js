@@ -5,25 +5,31 @@ import {
   noteSkipped,
 } from '../../importing/report.js';
 import { saveChargers } from './repository.js';
-import { saveChargerStatuses } from './statuses.js';
+import { saveChargerStatuses, withStatusMoves } from './statuses.js';
 
 const STATIONS_BETWEEN_REPORTS = 10_000;
 const CHARGERS = { en: 'chargers', ko: '충전기' };
 const STATUSES = { en: 'statuses', ko: '충전기 상태' };
 
-function* counted(stations, { progress }) {
-  let done = 0;
-  for (const station of stations) {
-    yield station;
-    if (++done % STATIONS_BETWEEN_REPORTS === 0)
-      progress?.(
-        `${grouped(done)} of ${grouped(stations.length)} stations written`,
-      );
-  }
-}
+const counted = (stations, { progress }) => ({
+  length: stations.length,
+  *[Symbol.iterator]() {
+    let done = 0;
+    for (const station of stations) {
+      yield station;
+      if (++done % STATIONS_BETWEEN_REPORTS === 0)
+        progress?.(
+          `${grouped(done)} of ${grouped(stations.length)} stations written`,
+        );
+    }
+  },
+});
 
 /** Saves a list of chargers, then any statuses. `synced` and `statusesAsOf` are the charger sync's. */
-export async function importChargers(trx, data, options) {
+export const importChargers = (trx, data, options) =>
+  withStatusMoves(trx, moves => save(trx, data, options, moves));
+
+async function save(trx, data, options, moves) {
   const { stations, statuses, chargerCount } = data;
   const { asOf, statusesAsOf = asOf, replace, whole, synced, report } = options;
   if (stations.length) {
@@ -32,6 +38,7 @@ export async function importChargers(trx, data, options) {
       replace,
       whole,
       synced,
+      moves,
       operators: [...data.operators],
       spared: [...data.unread],
     });
@@ -43,6 +50,7 @@ export async function importChargers(trx, data, options) {
     const outcome = await saveChargerStatuses(trx, statuses, {
       asOf: statusesAsOf,
       synced,
+      moves,
     });
     noteCount(report, STATUSES, outcome.saved);
     noteOutcome(report, STATUSES, outcome);

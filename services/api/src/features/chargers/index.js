@@ -1,4 +1,4 @@
-import { CHARGER_SYNC } from '#rules';
+import { CHARGER_SYNC, STATUS_LIFETIME_MS } from '#rules';
 import { chargerAlerts } from './alerts.js';
 import { importChargers } from './importer.js';
 import { runChargerSync } from './sync/chargerSync.js';
@@ -7,6 +7,7 @@ import { syncSettings } from './sync/syncSettings.js';
 
 export { saveChargers } from './repository.js';
 export { confirmChargers, saveChargerStatuses } from './statuses.js';
+export { orListedAt } from './statusTime.js';
 export { sampleCongestion } from './usage.js';
 
 export const chargersFeature = {
@@ -21,6 +22,8 @@ export const chargersFeature = {
       run: runChargerSync,
       settingsFrom: syncSettings,
       callsToday,
+      // A full list can take longer than a file does.
+      lateAfterMs: STATUS_LIFETIME_MS,
     },
   },
   alertTypes: chargerAlerts,

@@ -12,9 +12,10 @@ import {
   prefetched,
   selectAsJson,
 } from '../../platform/database/bulk.js';
-import { MOVE_KEYS, recordStatusMoves } from './statuses.js';
-import { effectiveStatusAtSql } from './statusTime.js';
-import { countSessions } from './usage.js';
+import { isFullList, openFullList } from './fullList.js';
+import { withStatusMoves } from './statuses.js';
+import { effectiveStatusAtSql, orListedAt } from './statusTime.js';
+import { COUNT_SESSION } from './usage.js';
 
 const STATIONS_PER_BATCH = 1000;
 
@@ -45,6 +46,16 @@ const CHARGER_TYPES = {
   sessionMinutes: 'real',
 };
 
+// A last session alone is no reason to write a row: statuses bring enough of them.
+const COMPARED_KEYS = {
+  station: Object.keys(STATION_TYPES),
+  charger: Object.keys(CHARGER_TYPES).filter(
+    key => !['endedAt', 'sessionMinutes'].includes(key),
+  ),
+};
+
+const MOVE_KEYS = ['stationId', 'chargerId', 'from', 'to', 'outdated'];
+
 const chargerRows = stations =>
   stations.flatMap(station =>
     station.chargers.map(charger => ({
@@ -61,30 +72,27 @@ const chargerRows = stations =>
     })),
   );
 
-/** Each batch as the two tables that its statements read. */
-function* tablesOf(rows) {
-  for (const batch of batchesOf(rows, ({ id }) => id, STATIONS_PER_BATCH))
+function* rowsOf(stations) {
+  for (const batch of batchesOf(stations, ({ id }) => id, STATIONS_PER_BATCH))
     yield {
-      stations: given(
-        batch.map(row => ({ ...row, hoursText: row.hoursText ?? '' })),
-        STATION_TYPES,
-      ),
-      chargers: given(chargerRows(batch), CHARGER_TYPES),
+      stations: batch.map(row => ({ ...row, hoursText: row.hoursText ?? '' })),
+      chargers: chargerRows(batch),
     };
 }
 
-const saveStations = (trx, stations, asOf) =>
+const saveStations = (trx, stations, { asOf, listed }) =>
   sql`
     insert into charge_stations as old
-    select *, ${asOf}::timestamptz from ${stations}
+    select *, ${asOf}::timestamptz, ${listed}::boolean from ${given(stations, STATION_TYPES)}
     on conflict (id) do update set
       ${fromExcluded(['name', 'address', 'operator', 'operator_name', 'station_type', 'is_highway'])},
-      ${fromExcluded(['parking_fee', 'hours_text', 'lat', 'lng', 'described_at'])}
-    where excluded.described_at >= old.described_at
+      ${fromExcluded(['parking_fee', 'hours_text', 'lat', 'lng', 'described_at'])},
+      listed = old.listed or excluded.listed
+    where excluded.described_at >= ${orListedAt('old', 'described_at')}
   `.execute(trx);
 
 /** Returns the chargers whose status moved, and those that a newer list had described. */
-function saveChargerRows(trx, chargers, asOf, synced) {
+function saveChargerRows(trx, chargers, { asOf, synced, listed }) {
   const at = sql`${asOf}::timestamptz`;
   const noted = sql`(
     select station_id, id as charger_id, was as "from", status as "to", outdated
@@ -93,28 +101,28 @@ function saveChargerRows(trx, chargers, asOf, synced) {
   // An upsert would look each charger up a second time, and lock its row before writing it.
   return sql`
     with compared as (
-      select given.*, old.ctid as place, old.status as was, old.session_ended_at as counted_until,
-        coalesce(old.described_at > ${at}, false) as outdated,
+      select given.*, old.ctid as place, old.status as was,
+        coalesce(${orListedAt('old', 'described_at')} > ${at}, false) as outdated,
         coalesce(${effectiveStatusAtSql('old')} > ${at}, false) as status_outdated
-      from ${chargers}
+      from ${given(chargers, CHARGER_TYPES)}
       left join chargers old on (old.station_id, old.id) = (given.station_id, given.id)
-    ), fresh as not materialized (
-      select * from compared where not outdated
     ), added as (
       insert into chargers
       select station_id, id, speed, kw, connectors, restricted, removed, ${at},
-        status, ${at}, ${synced}::boolean, ended_at
-      from fresh where place is null
+        status, ${at}, ${synced}::boolean, ended_at,
+        ${listed}::boolean, (ended_at is not null)::integer, coalesce(session_minutes, 0)
+      from compared where place is null
     ), updated as (
       update chargers set
         (speed, kw, connectors, restricted, removed, described_at) =
-          (fresh.speed, fresh.kw, fresh.connectors, fresh.restricted, fresh.removed, ${at}),
-        status = case when status_outdated then was else fresh.status end,
+          (given.speed, given.kw, given.connectors, given.restricted, given.removed, ${at}),
+        status = case when status_outdated then was else given.status end,
         status_at = case when status_outdated then status_at else ${at} end,
         synced = synced or ${synced}::boolean,
-        session_ended_at = greatest(ended_at, counted_until)
-      from fresh where chargers.ctid = place
-    ), counted as (${countSessions('fresh')})
+        listed = listed or ${listed}::boolean,
+        ${COUNT_SESSION}
+      from compared given where chargers.ctid = place and not outdated
+    )
     ${selectAsJson(MOVE_KEYS, noted)}
   `
     .execute(trx)
@@ -127,7 +135,7 @@ async function removeDelisted(trx, { spared, ...listing }) {
     ...listing,
     list: 'chargers',
     members: sql`
-      select operator as part, chargers.described_at as seen_at
+      select operator as part, ${orListedAt('chargers', 'described_at')} as seen_at
       from chargers join charge_stations station on station.id = station_id where ${live}
     `,
   });
@@ -136,7 +144,7 @@ async function removeDelisted(trx, { spared, ...listing }) {
       update chargers set removed = true, described_at = given.listed_at
       from charge_stations station
       join ${given(delisted, { part: 'text', listedAt: 'timestamptz' })} on given.part = station.operator
-      where station.id = station_id and ${live} and chargers.described_at < given.listed_at
+      where station.id = station_id and ${live} and ${orListedAt('chargers', 'described_at')} < given.listed_at
     `.execute(trx);
   return { gone, kept };
 }
@@ -145,11 +153,11 @@ async function removeDelisted(trx, { spared, ...listing }) {
 const unsyncUnlisted = (trx, asOf) =>
   sql`
     update chargers old set synced = false, status_at = ${effectiveStatusAtSql('old')}
-    where synced and not removed and described_at < ${asOf}
+    where synced and not removed and ${orListedAt('old', 'described_at')} < ${asOf}
   `.execute(trx);
 
 /**
- * Saves ChargeStations, each with `chargers: [{ id, kw, connectors, status }]` that may also carry
+ * Saves ChargeStations (an iterable with a `length`), each with `chargers: [{ id, kw, connectors, status }]` that may also carry
  * `speed`, `restricted`, `removed` and their last session (`endedAt`, `sessionMinutes`).
  *
  * `synced` rows are the sync's own full list, for confirmChargers to vouch for. `operators` are
@@ -157,19 +165,27 @@ const unsyncUnlisted = (trx, asOf) =>
  * decides, unless their station is `spared`.
  */
 export async function saveChargers(trx, rows, options) {
+  if (!options.moves)
+    return withStatusMoves(trx, moves =>
+      saveChargers(trx, rows, { ...options, moves }),
+    );
   const { synced = false, operators, whole, replace, spared = [] } = options;
   const asOf = isoTime(options.asOf);
+  const listed = await isFullList(trx, rows.length, asOf);
+  const writing = { asOf, synced, listed };
+  const list = listed && openFullList(trx, COMPARED_KEYS, writing);
   let outdated = 0;
-  for await (const { stations, chargers } of prefetched(tablesOf(rows))) {
-    const noted = await saveChargerRows(trx, chargers, asOf, synced);
-    await saveStations(trx, stations, asOf);
-    const moves = noted.filter(row => !row.outdated);
-    outdated += noted.length - moves.length;
-    await recordStatusMoves(
-      trx,
-      moves.map(move => ({ ...move, statusAt: asOf })),
-    );
+  for await (const batch of prefetched(rowsOf(rows))) {
+    const { stations, chargers } = list ? await list.changed(batch) : batch;
+    if (stations.length) await saveStations(trx, stations, writing);
+    const noted = chargers.length
+      ? await saveChargerRows(trx, chargers, writing)
+      : [];
+    for (const move of noted)
+      if (move.outdated) outdated += 1;
+      else options.moves.push({ ...move, statusAt: asOf });
   }
+  if (list) await list.finish();
   const delisting = operators
     ? await removeDelisted(trx, {
         parts: operators,

@@ -2,73 +2,67 @@ import { sql } from 'kysely';
 import { isoTime } from '#rules';
 import { recordChange } from '../../platform/changes/recordChange.js';
 import { batchesOf, given } from '../../platform/database/batches.js';
-import {
-  jsonRows,
-  prefetched,
-  selectAsJson,
-} from '../../platform/database/bulk.js';
+import { prefetched } from '../../platform/database/bulk.js';
 import { alertFreeSlots } from './alerts.js';
 import { effectiveStatusAtSql } from './statusTime.js';
-import { countSessions } from './usage.js';
+import { COUNT_SESSION } from './usage.js';
 
 const STATUS_TYPES = {
+  number: 'integer',
   stationId: 'text',
   chargerId: 'text',
   status: 'text',
-  // Text, so that it comes back as the change needs it.
-  statusAt: 'text',
+  at: 'timestamptz',
   endedAt: 'timestamptz',
   sessionMinutes: 'real',
 };
 
-export const MOVE_KEYS = ['stationId', 'chargerId', 'from', 'to', 'outdated'];
-
-export async function recordStatusMoves(trx, rows) {
-  if (!rows.length) return;
-  const moves = rows.map(({ stationId, chargerId, from, to, statusAt }) => ({
-    stationId,
-    chargerId,
-    from,
-    to,
-    statusAt,
-  }));
-  await recordChange(trx, { type: 'chargerStatuses', moves }, alertFreeSlots);
+/**
+ * Runs `save(moves)`, and records the moves that it adds as one change. Alerts then see a station as
+ * it was before and after all of them: one charger freed and the next taken is no news.
+ */
+export async function withStatusMoves(trx, save) {
+  const rows = [];
+  const result = await save(rows);
+  const net = new Map();
+  for (const { stationId, chargerId, from, to, statusAt } of rows) {
+    const key = `${stationId} ${chargerId}`;
+    const first = net.get(key)?.from ?? from;
+    net.set(key, { stationId, chargerId, from: first, to, statusAt });
+  }
+  const change = { type: 'chargerStatuses', moves: [...net.values()] };
+  if (net.size) await recordChange(trx, change, alertFreeSlots);
+  return result;
 }
 
-function* tablesOf(rows, asOf) {
+function* tablesOf(rows) {
   const keyOf = row => `${row.stationId} ${row.chargerId}`;
   for (const batch of batchesOf(rows, keyOf)) {
-    const timed = batch.map(row => ({
-      ...row,
-      statusAt: row.at ? isoTime(row.at) : asOf,
-    }));
-    yield { statuses: given(timed, STATUS_TYPES), size: batch.length };
+    const numbered = batch.map((row, number) => ({ ...row, number }));
+    yield { batch, statuses: given(numbered, STATUS_TYPES) };
   }
 }
 
-const applyStatuses = (trx, statuses, synced) =>
-  sql`
+/** For each known charger, its row's number and its earlier status; none where that is newer, and stays. */
+async function applyStatuses(trx, statuses, { asOf, synced }) {
+  const at = sql`coalesce(given.at, ${asOf}::timestamptz)`;
+  const { rows } = await sql`
     with compared as (
-      select given.*, old.ctid as place, old.status as was, old.session_ended_at as counted_until,
-        given.status_at::timestamptz < ${effectiveStatusAtSql('old')} as outdated
+      select number, given.status, at, ended_at, given.session_minutes, old.ctid as place,
+        case when ${at} >= ${effectiveStatusAtSql('old')} then old.status end as was
       from ${statuses}
       join chargers old on (old.station_id, old.id) = (given.station_id, given.charger_id)
       where not old.removed
     ), saved as (
       update chargers set
-        status = compared.status,
-        status_at = compared.status_at::timestamptz,
-        synced = synced or ${synced}::boolean,
-        session_ended_at = greatest(ended_at, counted_until)
-      from compared
-      where chargers.ctid = place and not outdated
-    ), fresh as (
-      select * from compared where not outdated
-    ), counted as (${countSessions('fresh')})
-    ${selectAsJson([...MOVE_KEYS, 'statusAt'], sql`(select *, was as "from", status as "to" from compared) move`)}
-  `
-    .execute(trx)
-    .then(jsonRows);
+        status = given.status, status_at = ${at}, synced = synced or ${synced}::boolean, ${COUNT_SESSION}
+      from compared given
+      where chargers.ctid = place and was is not null
+    )
+    select string_agg(concat_ws(' ', number, was), ',') as known from compared
+  `.execute(trx);
+  return rows[0].known?.split(',').map(pair => pair.split(' ')) ?? [];
+}
 
 /**
  * Saves `{ stationId, chargerId, status }`, with any of `at` and the charger's last session
@@ -76,16 +70,22 @@ const applyStatuses = (trx, statuses, synced) =>
  * confirmChargers vouches for `synced` rows from then on.
  */
 export async function saveChargerStatuses(trx, rows, options) {
-  const { synced = false } = options;
+  const { synced = false, moves } = options;
+  if (!moves)
+    return withStatusMoves(trx, own =>
+      saveChargerStatuses(trx, rows, { ...options, moves: own }),
+    );
   const asOf = isoTime(options.asOf);
   const result = { saved: 0, outdated: 0, unknown: 0 };
-  for await (const { statuses, size } of prefetched(tablesOf(rows, asOf))) {
-    const known = await applyStatuses(trx, statuses, synced);
-    const saved = known.filter(({ outdated }) => !outdated);
-    await recordStatusMoves(trx, saved);
-    result.saved += saved.length;
-    result.outdated += known.length - saved.length;
-    result.unknown += size - known.length;
+  for await (const { batch, statuses } of prefetched(tablesOf(rows))) {
+    const known = await applyStatuses(trx, statuses, { asOf, synced });
+    result.unknown += batch.length - known.length;
+    for (const [number, from] of known) {
+      const { stationId, chargerId, status: to, at } = batch[number];
+      const statusAt = at ? isoTime(at) : asOf;
+      if (from) moves.push({ stationId, chargerId, from, to, statusAt });
+      result[from ? 'saved' : 'outdated'] += 1;
+    }
   }
   return result;
 }

@@ -3,23 +3,19 @@ import { isoTime, koreanHour, MINUTE_MS } from '#rules';
 
 const SAMPLE_EVERY_MS = 30 * MINUTE_MS;
 // What an earlier observation still weighs after a new one. At two samples of an hour a day, the
-// bars reflect about the last three weeks, and the dwell time about the last hundred sessions.
+// bars reflect about the last three weeks, and the dwell time about each charger's last thirty sessions.
 const SAMPLE_FADE = 0.975;
-const SESSION_FADE = 0.99;
+const SESSION_FADE = 0.97;
 
-/**
- * A statement that counts the sessions in `source` (station_id, ended_at, session_minutes, and
- * counted_until: the end of that charger's last counted session) that are new.
- */
-export const countSessions = source => sql`
-  insert into charge_usage as old (station_id, sessions, session_minutes)
-  select station_id, count(*), sum(session_minutes) from ${sql.table(source)}
-  where ended_at > coalesce(counted_until, '-infinity')
-  group by station_id
-  on conflict (station_id) do update set
-    sessions = old.sessions * ${sql.lit(SESSION_FADE)}::float8 ^ least(excluded.sessions, 500) + excluded.sessions,
-    session_minutes = old.session_minutes * ${sql.lit(SESSION_FADE)}::float8 ^ least(excluded.sessions, 500) + excluded.session_minutes
-`;
+const withSession = (total, added) =>
+  sql.raw(`${total} = case when given.ended_at > coalesce(chargers.session_ended_at, '-infinity')
+    then chargers.${total} * ${SESSION_FADE} + ${added} else chargers.${total} end`);
+
+/** Part of a SET list for `chargers`: it counts the last session of the row `given`, if that is new. */
+export const COUNT_SESSION = sql`
+  ${withSession('sessions', '1')},
+  ${withSession('session_minutes', 'given.session_minutes')},
+  session_ended_at = greatest(given.ended_at, chargers.session_ended_at)`;
 
 // Rounded, as PostgreSQL refuses a real that has faded to almost nothing.
 const faded = (column, slot) =>

@@ -2,9 +2,10 @@ import { sql } from 'kysely';
 import { sanctionStationsSchema, stationPositionSchema } from '#rules';
 import { openPriceTargets, priceAlerts } from './alerts.js';
 import { placeStations } from './estimates.js';
-import { importPositions } from './positions.js';
+import { importPositions } from './positionImporter.js';
 import { listFuelStations, placeStation } from './positionTable.js';
 import { importFuel } from './priceImporter.js';
+import { rewindHistory } from './prices.js';
 import { importSanctions } from './sanctionImporter.js';
 import { reloadFuel } from './sanctions.js';
 import { listSanctions, saveSanctionStations } from './sanctionTable.js';
@@ -22,6 +23,11 @@ export const fuelFeature = {
     fuel: {
       reader: new URL('priceReader.js', import.meta.url),
       save: importFuel,
+      lists: {
+        fuel: { en: 'gasoline and diesel', ko: '휘발유·경유' },
+        lpg: 'LPG',
+      },
+      rewind: rewindHistory,
     },
     'fuel-positions': {
       reader: new URL('positionReader.js', import.meta.url),

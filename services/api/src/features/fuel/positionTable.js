@@ -1,5 +1,8 @@
+import { isFarFromAddress } from '#rules';
 import { mustExist } from '../../platform/database/mustExist.js';
 import { PAGE_SIZE, paged, wordsOf } from '../../platform/database/paging.js';
+import { ApiError } from '../../platform/http/ApiError.js';
+import { markEdited } from './positionImporter.js';
 import { saveFuelPositions } from './positions.js';
 
 // From memory: the database takes half a second to place every station, and this is searched while typing.
@@ -31,9 +34,25 @@ export function listFuelStations(_db, { page, q, all }, { fuel }) {
   );
 }
 
-export async function placeStation(trx, stationId, position) {
+export async function placeStation(trx, stationId, { confirm, ...position }) {
   await mustExist(trx, 'fuelStations', stationId);
+  const { address } = await trx
+    .selectFrom('fuelStations')
+    .select('address')
+    .where('id', '=', stationId)
+    .executeTakeFirst();
+  if (!confirm && isFarFromAddress(address, position))
+    throw new ApiError(
+      409,
+      'implausible',
+      {
+        en: `This position is far from ${address}. Correct it, or confirm that it is right.`,
+        ko: `이 위치는 주소(${address})에서 멉니다. 고치거나, 맞는 위치라고 표시하세요.`,
+      },
+      { field: 'confirm' },
+    );
   await saveFuelPositions(trx, [{ stationId, ...position }], {
     asOf: new Date(),
   });
+  await markEdited(trx, stationId);
 }

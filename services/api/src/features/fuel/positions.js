@@ -76,8 +76,3 @@ export async function saveFuelPositions(trx, rows, options) {
   );
   await recordChange(trx, { type: 'reload', what: 'fuel' });
 }
-
-export async function importPositions(trx, { positions }, { asOf, report }) {
-  await saveFuelPositions(trx, positions, { asOf });
-  report.counts.positions = positions.length;
-}

@@ -3,6 +3,7 @@ import { compactText, FUEL_TYPES, koreanDate } from '#rules';
 import { ImportError, needAsOf } from '../../importing/ImportError.js';
 import { NOTE, noteCount } from '../../importing/report.js';
 import { readTable } from '../../importing/table/readTable.js';
+import { medianKey, medianOf } from './priceChecks.js';
 
 const WON_PER_LITRE = { min: 300, max: 9999, whole: true, orZero: true };
 
@@ -76,6 +77,17 @@ const listsIn = row => [
     : []),
   ...(row.has('lpg') ? ['lpg'] : []),
 ];
+
+/** The median price under `medianKey`, for each fuel on each day that has enough prices. */
+function mediansOf(entries) {
+  const groups = {};
+  for (const { at, prices } of entries)
+    for (const [fuel, won] of Object.entries(prices))
+      if (won) (groups[medianKey(fuel, at)] ??= []).push(won);
+  return Object.fromEntries(
+    Object.entries(groups).map(([key, prices]) => [key, medianOf(prices)]),
+  );
+}
 
 /** Opinet's downloads: current prices, price history and business details, for fuel and LPG. */
 export async function read(files, context) {
@@ -182,19 +194,21 @@ export async function read(files, context) {
     await readTable(file, [history, current, business], context);
 
   // By station, so that each month of history is written once.
-  const prices = [...seen.keys()].sort().map(key => {
+  const entries = [...seen.keys()].sort().map(key => {
     const { file, ...entry } = seen.get(key);
     return entry;
   });
+  const prices = entries.filter(({ at }) => !at);
+  const dated = entries.filter(({ at }) => at);
   const listings = Object.fromEntries(
     ['fuel', 'lpg']
       .filter(list => stations[list].size)
       .map(list => [list, [...(districts[list] ?? [])]]),
   );
   const { report } = context;
-  if (prices.length && prices.every(({ at }) => at))
+  if (dated.length && !prices.length)
     report.asOf = new Date(
-      prices.reduce((latest, { at }) => Math.max(latest, at), 0),
+      dated.reduce((latest, { at }) => Math.max(latest, at), 0),
     ).toISOString();
   noteCount(report, { en: 'fuel stations', ko: '주유소' }, stations.fuel.size);
   noteCount(
@@ -206,6 +220,8 @@ export async function read(files, context) {
     fuelStations: [...stations.fuel.values()],
     lpgStations: [...stations.lpg.values()],
     prices,
+    history: dated,
+    medians: mediansOf(entries),
     listings,
     unread: [...unread].filter(Boolean),
   };

@@ -59,12 +59,19 @@ function mergeMoment(trx, prices, { month, dayIndex, minute }) {
   const day = sql.lit(dayIndex + 1);
   const daysBefore = sql`${Array(dayIndex).fill(null)}::smallint[]`;
   return sql`
-    insert into fuel_price_months as old
-    select station_id, fuel_type, ${month}::date, ${daysBefore} || won, ${daysBefore} || ${minute}::smallint
-    from ${given(prices, { stationId: 'text', fuelType: 'text', won: 'smallint' })}
-    on conflict (station_id, fuel_type, month) do update
-    set won[${day}] = excluded.won[${day}], minute_of_day[${day}] = excluded.minute_of_day[${day}]
-    where excluded.minute_of_day[${day}] >= coalesce(old.minute_of_day[${day}], 0)
+    with compared as (
+      select given.*, old.ctid as place
+      from ${given(prices, { stationId: 'text', fuelType: 'text', won: 'smallint' })}
+      left join fuel_price_months old
+        on (old.station_id, old.fuel_type, old.month) = (given.station_id, given.fuel_type, ${month}::date)
+    ), added as (
+      insert into fuel_price_months
+      select station_id, fuel_type, ${month}::date, ${daysBefore} || won, ${daysBefore} || ${minute}::smallint
+      from compared where place is null
+    )
+    update fuel_price_months old set won[${day}] = compared.won, minute_of_day[${day}] = ${minute}::smallint
+    from compared
+    where old.ctid = place and ${minute}::smallint >= coalesce(old.minute_of_day[${day}], 0)
   `.execute(trx);
 }
 
@@ -120,14 +127,18 @@ function saveCurrent(trx, prices) {
   ) move`;
   return sql`
     with compared as (
-      select given.*, old.won as from_won, coalesce(old.confirmed_at > given.confirmed_at, false) as outdated
+      select given.*, old.ctid as place, old.won as from_won,
+        coalesce(old.confirmed_at > given.confirmed_at, false) as outdated
       from ${given(prices, { stationId: 'text', fuelType: 'text', won: 'integer', confirmedAt: 'timestamptz' })}
       left join fuel_prices old using (station_id, fuel_type)
-    ), saved as (
-      insert into fuel_prices
-      select station_id, fuel_type, won, confirmed_at from compared where not outdated
-      on conflict (station_id, fuel_type) do update
-      set won = excluded.won, confirmed_at = excluded.confirmed_at
+    ), added as (
+      insert into fuel_prices select station_id, fuel_type, won, confirmed_at from compared where place is null
+    ), updated as (
+      update fuel_prices old set
+        won = compared.won,
+        confirmed_at = compared.confirmed_at,
+        previous_won = case when old.won = compared.won then previous_won else old.won end
+      from compared where old.ctid = place and not outdated
     )
     ${selectAsJson(['stationId', 'fuelType', 'fromWon', 'toWon', 'outdated'], noted)}
   `
@@ -196,4 +207,21 @@ export async function saveFuelPrices(trx, rows, options) {
   }
   await recordChange(trx, { type: 'fuelPrices', moves }, alertPriceMoves);
   return { ...result, moved: moves.length };
+}
+
+/** Takes out of the history what a clock that ran ahead put after the time `to`. */
+export async function rewindHistory(trx, to) {
+  const { month, dayIndex, minute } = koreanClock(to.getTime());
+  const day = sql.lit(dayIndex + 1);
+  await sql`delete from fuel_price_months where month > ${month}::date`.execute(
+    trx,
+  );
+  await sql`
+    update fuel_price_months set won = won[:${day}], minute_of_day = minute_of_day[:${day}]
+    where month = ${month}::date and cardinality(won) > ${day}
+  `.execute(trx);
+  await sql`
+    update fuel_price_months set minute_of_day[${day}] = ${minute}
+    where month = ${month}::date and minute_of_day[${day}] > ${minute}
+  `.execute(trx);
 }

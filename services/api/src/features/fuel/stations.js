@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { sql } from 'kysely';
 import { addressKey, isoTime, nameKey } from '#rules';
 import { recordChange } from '../../platform/changes/recordChange.js';
@@ -22,7 +23,11 @@ const DESCRIPTION_TYPES = {
   isHighway: 'boolean',
   describedBy: 'text',
   describedAt: 'timestamptz',
+  digest: 'text',
 };
+const DIGESTED_KEYS = Object.keys(DESCRIPTION_TYPES).filter(
+  key => key !== 'describedAt',
+);
 
 const describe = (station, asOf) => ({
   ...station,
@@ -35,9 +40,29 @@ const describe = (station, asOf) => ({
   describedAt: isoTime(station.at ?? asOf),
 });
 
+const withDigest = station =>
+  Object.assign(station, {
+    digest: hash('sha1', JSON.stringify(station, DIGESTED_KEYS), 'base64'),
+  });
+
+/** Gives the stations that are stored just so their new time, and returns the others. */
+async function confirmUnchanged(trx, stations) {
+  const { rows } = await sql`
+    with confirmed as (
+      update fuel_stations old set described_at = greatest(old.described_at, given.described_at)
+      from ${given(stations, { id: 'text', digest: 'text', describedAt: 'timestamptz' })}
+      where old.id = given.id and old.digest = given.digest
+      returning old.id
+    )
+    select json_agg(id) as ids from confirmed
+  `.execute(trx);
+  const unchanged = new Set(rows[0].ids);
+  return stations.filter(({ id }) => !unchanged.has(id));
+}
+
 function* describedBatches(rows, asOf) {
   for (const batch of batchesOf(rows, ({ id }) => id, 2000))
-    yield batch.map(station => describe(station, asOf));
+    yield batch.map(station => withDigest(describe(station, asOf)));
 }
 
 // The fuel list describes a site that is in both lists, unless it has stopped listing it.
@@ -45,12 +70,12 @@ const saveDescriptions = (trx, stations) =>
   sql`
     insert into fuel_stations as old (
       id, name, brand, brand_name, address, district, address_key, name_key, is_self, is_highway,
-      described_by, described_at
+      described_by, described_at, digest
     )
     select * from ${given(stations, DESCRIPTION_TYPES)}
     on conflict (id) do update set
       ${fromExcluded(['name', 'brand', 'brand_name', 'address', 'district', 'address_key', 'name_key'])},
-      ${fromExcluded(['is_highway', 'described_by', 'described_at'])},
+      ${fromExcluded(['is_highway', 'described_by', 'described_at', 'digest'])},
       is_self = coalesce(excluded.is_self, old.is_self)
     where excluded.described_at >= old.described_at + case
       when excluded.described_by = old.described_by then interval '0'
@@ -73,7 +98,8 @@ const saveCertificates = (trx, stations) =>
  */
 export async function saveFuelStations(trx, rows, { asOf }) {
   for await (const stations of prefetched(describedBatches(rows, asOf))) {
-    await saveDescriptions(trx, stations);
+    const changed = await confirmUnchanged(trx, stations);
+    if (changed.length) await saveDescriptions(trx, changed);
     const checked = stations.filter(row => row.qualityCertified != null);
     if (checked.length) await saveCertificates(trx, checked);
   }

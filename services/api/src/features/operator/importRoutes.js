@@ -17,13 +17,18 @@ import { bearerToken, isFromCommand } from '../../platform/http/guards.js';
 import { jsonBody } from '../../platform/http/limits.js';
 import { validated } from '../../platform/http/validated.js';
 import { requireOperator } from './accessRoutes.js';
+import { currentVersion, noteEdit, refuseIfEdited } from './edits.js';
 import { exportCsv } from './exports.js';
 
 const PROGRESS_TYPE = 'application/x-ndjson';
 /** Keeps clients and proxies from giving up on a long import. */
 const HEARTBEAT_MS = 20_000;
 
-const importOptions = object({ asOf: textField(40), replace: flagField() });
+const importOptions = object({
+  asOf: textField(40),
+  replace: flagField(),
+  confirm: flagField(),
+});
 
 const digest = text => createHash('sha256').update(text).digest();
 
@@ -62,6 +67,7 @@ export function importRoutes(service) {
   );
 
   async function upload(request, response) {
+    const startedAt = Date.now();
     const { kind } = request.params;
     const options = validated(importOptions, { ...request.query });
     checkImport(service, kind, options);
@@ -74,6 +80,7 @@ export function importRoutes(service) {
       const run = onProgress =>
         runImport(service, kind, files, {
           ...options,
+          startedAt,
           language,
           onProgress,
           signal: hungUp.signal,
@@ -86,20 +93,30 @@ export function importRoutes(service) {
     });
   }
 
-  const showFeeds = async (request, response) =>
-    response.json({ feeds: await listFeeds(service, languageOf(request)) });
+  async function showFeeds(request, response) {
+    const version = await currentVersion(db);
+    const feeds = await listFeeds(service, languageOf(request));
+    response.json({ feeds, version });
+  }
 
   const changeFeed = change => async (request, response) => {
-    await change(service, request.params.kind, request.body);
+    await change(service, request.params.kind, request);
     service.feeds.wake();
     await showFeeds(request, response);
   };
 
+  const editFeed = change =>
+    changeFeed(async (_service, kind, request) => {
+      await refuseIfEdited(db, request, 'feeds', kind);
+      await change(service, kind, request.body);
+      await noteEdit(db, request, 'feeds', kind);
+    });
+
   return Router()
     .post('/imports/:kind', mayUpload, upload)
     .get('/operator/feeds', mayManage, showFeeds)
-    .put('/operator/feeds/:kind', mayManage, jsonBody, changeFeed(setFeed))
-    .delete('/operator/feeds/:kind', mayManage, changeFeed(stopFeed))
+    .put('/operator/feeds/:kind', mayManage, jsonBody, editFeed(setFeed))
+    .delete('/operator/feeds/:kind', mayManage, editFeed(stopFeed))
     .post('/operator/feeds/:kind/run', mayManage, changeFeed(runFeedNow))
     .get('/operator/exports/:what', mayManage, async (request, response) => {
       const csv = await exportCsv(db, request.params.what);

@@ -1,5 +1,8 @@
+import { flagField, groupField, REQUIRED } from '#rules';
 import { accessRoutes } from './accessRoutes.js';
 import { consoleFileRoutes } from './consoleFileRoutes.js';
+import { PRUNE_EDITS } from './edits.js';
+import { listHeld, PRUNE_HELD, settleHeld } from './heldTable.js';
 import { importRoutes } from './importRoutes.js';
 import { tableRoutes } from './tableRoutes.js';
 
@@ -17,4 +20,12 @@ export const operatorFeature = {
     tableRoutes,
     consoleFileRoutes,
   ],
+  consoleTables: {
+    held: {
+      list: listHeld,
+      schema: groupField({ confirmed: flagField().required(REQUIRED) }),
+      save: settleHeld,
+    },
+  },
+  pruning: [PRUNE_EDITS, PRUNE_HELD],
 };

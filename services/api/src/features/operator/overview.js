@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { countChargers, FUEL_TYPES, isPriceFresh } from '#rules';
+import { listFeeds } from '../../importing/feeds/feedSettings.js';
 import { NEEDS_SETTLING } from '../fuel/index.js';
 
 /** How much waits for an operator. */
@@ -7,7 +8,7 @@ async function countWaiting(db) {
   const { rows } = await sql`
     select
       (select count(*) from reports where resolved_at is null) as open_reports,
-      (select count(*) from feeds where last_error is not null) as failing_feeds,
+      (select count(*) from held_rows where not discarded) as held_rows,
       (select count(*) from sanctions where ${NEEDS_SETTLING}) as unsettled_sanctions`.execute(
     db,
   );
@@ -43,10 +44,13 @@ function chargerTotals({ stations }, now) {
   return totals;
 }
 
-export async function readOverview({ db, mirror, whyNotReady }) {
+export async function readOverview(service) {
+  const { db, mirror, whyNotReady } = service;
+  const feeds = await listFeeds(service);
   const now = Date.now();
   return {
     ...(await countWaiting(db)),
+    failingFeeds: feeds.filter(feed => feed.lastError || feed.late).length,
     unplacedStations: mirror.fuel.unplaced.length,
     coverage: coverageByFuel(mirror.fuel, now),
     chargers: chargerTotals(mirror.charge, now),

@@ -7,9 +7,17 @@ import {
   textField,
   WHOLE_NUMBER,
 } from '#rules';
+import { rewindFutureStamps } from '../../importing/clock.js';
+import { languageOf } from '../../platform/http/errorHandler.js';
 import { jsonBody } from '../../platform/http/limits.js';
 import { validated } from '../../platform/http/validated.js';
 import { requireOperator } from './accessRoutes.js';
+import {
+  currentVersion,
+  noteEdit,
+  refuseIfEdited,
+  rowAddedBy,
+} from './edits.js';
 import { readOverview } from './overview.js';
 
 const listSchema = groupField({
@@ -34,25 +42,40 @@ export function tableRoutes(service) {
     consoleTables,
   )) {
     const path = `/operator/${name}`;
-    router.get(path, guard, async (request, response) =>
-      response.json(
-        await list(db, validated(listSchema, request.query), mirror),
-      ),
-    );
+    router.get(path, guard, async (request, response) => {
+      const query = validated(listSchema, request.query);
+      const language = languageOf(request);
+      const version = await currentVersion(db);
+      const page = await list(db, { ...query, language }, mirror);
+      response.json({ ...page, version });
+    });
 
-    async function saveRow({ params, body, operator }, response) {
-      const { id } = validated(idSchema, { ...params });
-      const input = validated(schema, body);
-      const saved = await changes.commit(trx => save(trx, id, input, operator));
-      response.status(id ? 200 : 201).json(saved ?? {});
+    /** Runs `change(trx, id)`. A new row that is sent again edits the one that it made. */
+    function edit(request, change) {
+      const given = validated(idSchema, { ...request.params });
+      return changes.commit(async trx => {
+        await rewindFutureStamps(trx, service);
+        const id = given.id ?? (await rowAddedBy(trx, request, name));
+        await refuseIfEdited(trx, request, name, id);
+        const saved = await change(trx, id);
+        await noteEdit(trx, request, name, id ?? saved?.id);
+        return saved;
+      });
+    }
+
+    async function saveRow(request, response) {
+      const input = validated(schema, request.body);
+      const saved = await edit(request, (trx, id) =>
+        save(trx, id, input, request.operator, service),
+      );
+      response.status(request.params.id ? 200 : 201).json(saved ?? {});
     }
     router.put(`${path}/:id`, guard, jsonBody, saveRow);
     if (!remove) continue;
 
     router.post(path, guard, jsonBody, saveRow);
-    router.delete(`${path}/:id`, guard, async ({ params }, response) => {
-      const { id } = validated(idSchema, { ...params });
-      await changes.commit(trx => remove(trx, id));
+    router.delete(`${path}/:id`, guard, async (request, response) => {
+      await edit(request, remove);
       response.status(204).end();
     });
   }

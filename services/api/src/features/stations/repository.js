@@ -1,6 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { jsonRows, selectAsJson } from '../../platform/database/bulk.js';
+import { orListedAt } from '../chargers/index.js';
 
 /** Charge stations in one query: few enough to read without holding up the event loop or the database. */
 const PAGE = 2000;
@@ -66,7 +67,7 @@ const readChargePage = (db, after) =>
     sql`(
       SELECT *, ARRAY(
         SELECT concat_ws('|', speed, coalesce(kw::text, ''), connectors, restricted, synced, status,
-          (date_part('epoch', status_at) * 1000)::bigint, id)
+          (date_part('epoch', ${orListedAt('chargers', 'status_at')}) * 1000)::bigint, id)
         FROM chargers WHERE station_id = station.id AND NOT removed ORDER BY id) AS chargers
       FROM charge_stations station WHERE id > ${after} ORDER BY id LIMIT ${PAGE}) page`,
   );

@@ -1,12 +1,25 @@
 import path from 'node:path';
-import { feedSchema } from '#rules';
+import { feedSchema, MINUTE_MS } from '#rules';
 import { ApiError } from '../../platform/http/ApiError.js';
 import { validated } from '../../platform/http/validated.js';
-import { makeDue, readFeeds, saveFeedSettings } from '../feedRepository.js';
+import {
+  makeDue,
+  readAges,
+  readFeeds,
+  saveFeedSettings,
+} from '../feedRepository.js';
 import { reportIn } from '../report.js';
 import { checkImport, refuseInSampleWorld } from '../runImport.js';
+import { inLanguage } from '../wording.js';
+import {
+  hasHiddenPart,
+  isUrl,
+  restoreSources,
+  shownSources,
+} from './sources.js';
 
-export const isUrl = source => /^https?:\/\//i.test(source);
+/** A run that has not ended this long after it was due is hung, or has no server. */
+const LATE_AFTER_MS = 10 * MINUTE_MS;
 
 export const invalidSetting = (field, wording) =>
   new ApiError(400, 'invalidInput', wording, { field });
@@ -17,6 +30,11 @@ function checkFeedKind(store, kind) {
 }
 
 function checkSource(source) {
+  if (hasHiddenPart(source))
+    throw invalidSetting('sources', {
+      en: 'Part of this source is hidden, as it may hold a key. To change it, type the whole address.',
+      ko: '키가 들어 있을 수 있어 주소의 일부를 가렸습니다. 바꾸려면 주소 전체를 입력하세요.',
+    });
   const url = isUrl(source) && URL.canParse(source) && new URL(source);
   if (url ? url.username || url.password : !path.isAbsolute(source))
     throw invalidSetting('sources', {
@@ -25,25 +43,48 @@ function checkSource(source) {
     });
 }
 
-/** Every kind with its schedule, the age of its data and its last error. The service key is left out. */
+/** A kind is as old as its oldest list or source. That one is named if another is newer. */
+function ageOf({ dataAsOf = null, sources = [] }, [oldest], lists) {
+  if (!(oldest?.asOf < dataAsOf)) return { dataAsOf, oldestPart: null };
+  const { part, asOf } = oldest;
+  return {
+    dataAsOf: asOf,
+    oldestPart: lists?.[part] ?? shownSources(sources)[sources.indexOf(part)],
+  };
+}
+
+/** Every kind with its schedule, the age of its data and its last errors. Keys are left out. */
 export async function listFeeds({ db, importKinds, syncs }, language = 'en') {
-  const rows = await readFeeds(db);
+  const [rows, ages] = [await readFeeds(db), await readAges(db)];
+  const now = Date.now();
+  const say = wording => inLanguage(wording, language) ?? null;
   return Object.keys({ ...importKinds, ...syncs }).map(kind => {
     const feed = rows.find(row => row.kind === kind) ?? {};
+    const { dataAsOf, oldestPart } = ageOf(
+      feed,
+      ages.filter(age => age.kind === kind),
+      importKinds[kind]?.lists,
+    );
+    const { nextRunAt = null } = feed;
+    const lateAfterMs = syncs[kind]?.lateAfterMs ?? LATE_AFTER_MS;
     return {
       kind,
-      sources: feed.sources ?? [],
+      sources: shownSources(feed.sources ?? []),
       everyMinutes: feed.everyMinutes ?? null,
       hasServiceKey: Boolean(feed.serviceKey),
       dailyCallBudget: feed.dailyCallBudget ?? null,
-      callsToday: syncs[kind]?.callsToday(feed.state ?? {}, Date.now()) ?? null,
-      running: feed.leaseUntil > Date.now(),
-      nextRunAt: feed.nextRunAt ?? null,
-      dataAsOf: feed.dataAsOf ?? null,
+      callsToday: syncs[kind]?.callsToday(feed.state ?? {}, now) ?? null,
+      running: feed.leaseUntil > now,
+      late: nextRunAt !== null && now - nextRunAt > lateAfterMs,
+      nextRunAt,
+      dataAsOf,
+      oldestPart: say(oldestPart),
       lastSuccessAt: feed.lastSuccessAt ?? null,
       lastReport: feed.lastReport ? reportIn(feed.lastReport, language) : null,
-      lastError: feed.lastError ?? null,
+      lastError: say(feed.lastError),
       lastErrorAt: feed.lastErrorAt ?? null,
+      uploadError: say(feed.uploadError),
+      uploadErrorAt: feed.uploadErrorAt ?? null,
     };
   });
 }
@@ -52,15 +93,15 @@ export async function listFeeds({ db, importKinds, syncs }, language = 'en') {
 export async function setFeed(store, kind, input) {
   checkFeedKind(store, kind);
   const given = validated(feedSchema, input);
-  const { sources, everyMinutes } = given;
-  sources.forEach(checkSource);
   const earlier = (await readFeeds(store.db)).find(feed => feed.kind === kind);
+  const sources = restoreSources(given.sources, earlier?.sources ?? []);
+  sources.forEach(checkSource);
   await saveFeedSettings(
     store.db,
     kind,
-    store.syncs[kind]?.settingsFrom(given, earlier) ?? {
+    store.syncs[kind]?.settingsFrom({ ...given, sources }, earlier) ?? {
       sources,
-      everyMinutes,
+      everyMinutes: given.everyMinutes,
       state: earlier?.state ?? {},
     },
   );

@@ -1,23 +1,29 @@
 import { ImportError } from '../ImportError.js';
 
+const NO_ANSWER = { en: 'no answer in time', ko: '응답 시간 초과' };
+
 /** Why a request failed, in words that never hold its URL, where a key may be. */
 export function requestFailure(name, error) {
   if (error instanceof ImportError) return error;
   const timedOut = error.name === 'TimeoutError';
-  const cause = timedOut
-    ? 'no answer in time'
-    : (error.cause?.code ?? error.code ?? error.name);
-  return Object.assign(
-    new ImportError(`${name} cannot be fetched (${cause}).`),
+  const code = error.cause?.code ?? error.code ?? error.name;
+  const { en, ko } = timedOut ? NO_ANSWER : { en: code, ko: code };
+  return new ImportError(
     {
-      reason: timedOut ? 'timeout' : 'network',
+      en: `${name} cannot be fetched (${en}).`,
+      ko: `${name}: 가져올 수 없습니다(${ko}).`,
     },
+    { reason: timedOut ? 'timeout' : 'transient' },
   );
 }
 
+const REASONS = { 401: 'key', 403: 'key', 429: 'transient', 504: 'timeout' };
+
 export const statusFailure = (name, status) =>
-  Object.assign(new ImportError(`${name} answered HTTP ${status}.`), {
-    reason:
-      { 401: 'key', 403: 'key', 504: 'timeout' }[status] ??
-      (status >= 500 ? 'network' : undefined),
-  });
+  new ImportError(
+    {
+      en: `${name} answered HTTP ${status}.`,
+      ko: `${name}: HTTP ${status} 응답을 받았습니다.`,
+    },
+    { reason: REASONS[status] ?? (status >= 500 ? 'transient' : undefined) },
+  );

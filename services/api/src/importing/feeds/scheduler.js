@@ -1,16 +1,12 @@
 import { Mutex } from 'async-mutex';
 import { MINUTE_MS } from '#rules';
-import {
-  leaseDueFeeds,
-  noteFailure,
-  releaseFeed,
-  renewLease,
-} from '../feedRepository.js';
+import { hasFutureStamps, rewindFutureStamps } from '../clock.js';
+import { leaseDueFeeds, releaseFeed, renewLease } from '../feedRepository.js';
 import { runFileFeed } from './fileFeed.js';
 
 const LOOK_EVERY_MS = 5000;
 const LEASE_S = 90;
-const RENEW_EVERY_MS = 20_000;
+const RENEW_EVERY_MS = 5000;
 const FIRST_RETRY_MS = 30_000;
 const LONGEST_RETRY_MS = 30 * MINUTE_MS;
 
@@ -42,24 +38,26 @@ export function openFeeds(service) {
     try {
       return { waitMs: await run(service, feed, signal), failures: 0 };
     } catch (error) {
-      if (signal.aborted) return { waitMs: 0, failures: feed.failures };
+      if (signal.aborted || error.name === 'AbortError') return { waitMs: 0 };
       log.warn('A feed failed', { kind: feed.kind, reason: error.message });
-      await noteFailure(db, feed.kind, error.message);
       const failures = feed.failures + 1;
       return {
         waitMs: Math.max(error.waitMs ?? 0, retryMs(feed, failures)),
         failures,
+        error,
       };
     }
   }
 
   function begin(feed) {
     const stop = new AbortController();
-    const renewal = setInterval(
-      () =>
-        renewLease(db, feed, LEASE_S).then(held => held || stop.abort(), warn),
-      RENEW_EVERY_MS,
-    );
+    let renewing;
+    // One at a time: a renewal waits while an import has the database.
+    const renew = () =>
+      (renewing ??= renewLease(db, feed, LEASE_S)
+        .then(held => held || stop.abort(), warn)
+        .finally(() => (renewing = undefined)));
+    const renewal = setInterval(renew, RENEW_EVERY_MS);
     const done = attempt(feed, stop.signal)
       .then(outcome => releaseFeed(db, feed, outcome))
       .catch(warn)
@@ -71,6 +69,8 @@ export function openFeeds(service) {
   }
 
   async function beginDue() {
+    if (await hasFutureStamps(db))
+      await service.changes.commit(trx => rewindFutureStamps(trx, service));
     for (const feed of await leaseDueFeeds(db, [...running.keys()], LEASE_S))
       begin(feed);
   }

@@ -4,6 +4,7 @@ import { REPEAT } from '../report.js';
 import { numbersMeantBy } from './numbers.js';
 
 const LONGEST_TEXT = 500;
+const PLAIN_ID = /^[A-Z\d]+$/;
 const BLANK = /^(null|-)?$/i;
 // Excel's ="007" keeps zeros, and an apostrophe keeps a cell from running as a formula.
 const EXCEL_GUARD = /^="(.*)"$|^'(?=[-=+@\d])(.*)$/s;
@@ -96,7 +97,7 @@ export class Row {
   cell(key) {
     const raw = String(this.cells[this.table.columns.get(key)?.at] ?? '');
     const text = NEEDS_TIDYING.test(raw) ? tidy(raw) : raw.trim();
-    return BLANK.test(text) ? undefined : text;
+    return text.length <= 4 && BLANK.test(text) ? undefined : text;
   }
 
   text(key, longest = LONGEST_TEXT) {
@@ -111,7 +112,9 @@ export class Row {
 
   /** An identifier. Publishers' ids are in capitals. */
   code(key) {
-    const text = this.text(key, 64)
+    const given = this.text(key, 64);
+    if (PLAIN_ID.test(given ?? '')) return given;
+    const text = given
       ?.normalize('NFKC')
       .toUpperCase()
       .replace(/(?<=^\d+)\.0+$/, '');

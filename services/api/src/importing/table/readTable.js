@@ -1,17 +1,15 @@
-import { pipeline } from 'node:stream/promises';
-import { CsvError, parse } from 'csv-parse';
 import { compactText, plainText } from '#rules';
 import { ImportError } from '../ImportError.js';
 import { NOTE } from '../report.js';
 import { inLanguage } from '../wording.js';
 import { createDateReader } from './dates.js';
 import { findHeader, MOST_TITLE_LINES } from './header.js';
+import { readRecords, UnclosedQuote } from './records.js';
 import { Row } from './Row.js';
 import { createRowTaker } from './rowTaker.js';
 import { openText } from './text.js';
 
 const UNDECODED = '\ufffd';
-const LONGEST_ROW = 1024 * 1024;
 
 const TOO_WIDE = { en: 'more cells than columns', ko: '칸이 열보다 많음' };
 
@@ -36,19 +34,19 @@ async function* fromHeader(text, offset, seen) {
 }
 
 function explain(error, file, line) {
-  if (!(error instanceof CsvError)) return error;
-  return error.code === 'CSV_QUOTE_NOT_CLOSED'
+  if (!(error instanceof UnclosedQuote)) return error;
+  return error.isAtEnd
     ? cutOff(file, {
         en: `a quotation mark after line ${line} is never closed`,
         ko: `${line}행 뒤의 따옴표가 닫히지 않음`,
       })
     : new ImportError({
-        en: `${file.name} cannot be read after line ${line}: check its quotation marks (${error.code}).`,
-        ko: `${file.name}: ${line}행 뒤를 읽을 수 없습니다. 따옴표를 확인하세요(${error.code}).`,
+        en: `${file.name} cannot be read after line ${line}: the next row is too long. Check its quotation marks.`,
+        ko: `${file.name}: ${line}행 뒤를 읽을 수 없습니다. 다음 행이 너무 깁니다. 따옴표를 확인하세요.`,
       });
 }
 
-const isFilled = cell => cell !== '';
+const isFilled = cell => cell.trim() !== '';
 
 /** Hands the records from `header` on to its format. `take` says whether one is shorter than any before it. */
 function createRecordTaker(file, header, context, unit) {
@@ -62,13 +60,15 @@ function createRecordTaker(file, header, context, unit) {
 
   function take(cells, place) {
     const isHeader =
-      cells[firstAt]?.length <= firstHeading.length + 1 &&
+      cells[firstAt]?.trim().length <= firstHeading.length + 1 &&
       compactText(cells[firstAt]) === compactText(firstHeading);
     if (!cells.some(isFilled) || isHeader) return false;
 
     // A lone cell is a note, unless it looks like an id.
     const isNote =
-      width > 1 && cells.length === 1 && !/^[A-Z]*\d[\w.-]*$/i.test(cells[0]);
+      width > 1 &&
+      cells.length === 1 &&
+      !/^[A-Z]*\d[\w.-]*$/i.test(cells[0].trim());
     const isShort = !isNote && cells.length < narrowest;
     if (isNote) taker.skip(place, { reason: NOTE, isNote });
     else if (cells.findLastIndex(isFilled) >= width)
@@ -88,24 +88,13 @@ async function readDelimited(file, text, formats, context) {
   let line = header.linesBefore;
   let lastIsShort = false;
   const seen = {};
-  const parser = parse({
-    delimiter: header.delimiter,
-    record_delimiter: ['\r\n', '\n', '\r'],
-    relax_column_count: true,
-    relax_quotes: true,
-    trim: true,
-    max_record_size: LONGEST_ROW,
-    on_record(cells, { lines }) {
-      const startLine = line + 1;
-      line = header.linesBefore + lines;
-      lastIsShort = records.take(cells, startLine);
-    },
+  const chunks = fromHeader(text, header.offset, seen);
+  await readRecords(chunks, header.delimiter, (cells, lineCount) => {
+    lastIsShort = records.take(cells, line + 1);
+    line += lineCount;
+  }).catch(error => {
+    throw explain(error, file, line);
   });
-  await pipeline(fromHeader(text, header.offset, seen), parser.resume()).catch(
-    error => {
-      throw explain(error, file, line);
-    },
-  );
 
   const endsInRow = !/[\r\n]/.test(seen.lastCharacter);
   if (seen.lastCharacter === UNDECODED || (endsInRow && lastIsShort))

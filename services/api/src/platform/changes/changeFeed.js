@@ -13,7 +13,7 @@ const MAX_ATTEMPTS = 3;
 /** An import holds the write lock for long. Past this many, writers are refused rather than kept in memory. */
 const MAX_WAITING_WRITERS = 2500;
 
-const RELOAD_EVERYTHING = [
+export const RELOAD_EVERYTHING = [
   'sessions',
   'fuel',
   'chargers',

@@ -4,11 +4,14 @@ import {
   statusFailure,
 } from '../../../importing/feeds/request.js';
 import { ImportError } from '../../../importing/ImportError.js';
-import { parseReply } from '../chargerReply.js';
+import { parseReply, QUOTA_CODE, refusal } from '../chargerReply.js';
 
 export const LARGEST_PAGE_ROWS = 9999;
 const SMALLEST_PAGE_ROWS = 1000;
-const RETRIES_PER_PAGE = 3;
+const FIRST_PAGE_RETRIES = 3;
+/** About three minutes. Giving up would throw away the pages in hand, and the calls that they cost. */
+const LATER_PAGE_RETRIES = 7;
+const LONGEST_PAUSE_MS = 60_000;
 
 // The portal shows each key twice: as it is, and URL-encoded.
 const plainKey = key =>
@@ -24,9 +27,13 @@ export function openChargerService(connection, onCall) {
 
   async function call(operation, query) {
     if (callsLeft-- <= 0)
-      throw Object.assign(new ImportError("Today's call budget is used up."), {
-        reason: 'quota',
-      });
+      throw new ImportError(
+        {
+          en: "Today's call budget is used up.",
+          ko: '오늘의 호출 한도를 다 썼습니다.',
+        },
+        { reason: 'quota' },
+      );
     onCall();
     const name = `${operation} page ${query.pageNo}`;
     const search = new URLSearchParams({
@@ -39,6 +46,9 @@ export function openChargerService(connection, onCall) {
         signal: AbortSignal.timeout(timeoutMs),
       });
       const text = await response.text();
+      // Any other 429 is a momentary limit on the rate.
+      if (response.status === 429 && /quota/i.test(text))
+        throw refusal(name, QUOTA_CODE);
       if (!response.ok && !text.includes('OpenAPI_ServiceResponse'))
         throw statusFailure(name, response.status);
       return { name, ...(await parseReply(name, text)) };
@@ -48,31 +58,37 @@ export function openChargerService(connection, onCall) {
   }
 
   /** Yields `{ name, items, totalCount }` for each page, to the end that the latest page announces. */
-  async function* pages(operation, query) {
+  async function* pages(operation, queryNow = () => ({})) {
     let received = 0;
     let pageNo = 1;
+    let timeouts;
     const retrying = {
-      retries: RETRIES_PER_PAGE,
       minTimeout: pauseMs,
-      shouldRetry: ({ reason }) => reason === 'timeout' || reason === 'network',
+      maxTimeout: LONGEST_PAUSE_MS,
+      shouldRetry: ({ reason }) =>
+        reason === 'timeout' || reason === 'transient',
       onFailedAttempt({ reason }) {
-        if (reason !== 'timeout' || pageRows <= SMALLEST_PAGE_ROWS) return;
+        // Smaller pages double the calls that remain, so one timeout is not reason enough.
+        if (reason !== 'timeout' || ++timeouts % 2) return;
         pageRows = Math.max(SMALLEST_PAGE_ROWS, Math.ceil(pageRows / 2));
         pageNo = Math.floor(received / pageRows) + 1;
         received = (pageNo - 1) * pageRows;
       },
     };
     for (; ; pageNo++) {
+      timeouts = 0;
+      const retries = received ? LATER_PAGE_RETRIES : FIRST_PAGE_RETRIES;
       const page = await pRetry(
-        () => call(operation, { ...query, pageNo, numOfRows: pageRows }),
-        retrying,
+        () => call(operation, { ...queryNow(), pageNo, numOfRows: pageRows }),
+        { ...retrying, retries },
       );
       received += page.items.length;
       const expected = page.totalCount ?? 0;
       if (!page.items.length && pageNo === 1 && expected > 0)
-        throw new ImportError(
-          `${page.name} is empty, though it announces ${expected} rows.`,
-        );
+        throw new ImportError({
+          en: `${page.name} is empty, though it announces ${expected} rows.`,
+          ko: `${page.name}: ${expected}행이 있다고 하지만 비어 있습니다.`,
+        });
       yield page;
       if (!page.items.length || received >= expected) return;
     }

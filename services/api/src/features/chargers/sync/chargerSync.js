@@ -1,7 +1,7 @@
-import { CHARGER_SYNC, DAY_MS, HOUR_MS } from '#rules';
-import { noteSuccess } from '../../../importing/feedRepository.js';
+import { DAY_MS, HOUR_MS } from '#rules';
 import { ImportError } from '../../../importing/ImportError.js';
 import { runInReader } from '../../../importing/readerProcess.js';
+import { commitImport } from '../../../importing/runImport.js';
 import { importChargers } from '../importer.js';
 import { confirmChargers } from '../statuses.js';
 import { sampleCongestion } from '../usage.js';
@@ -25,12 +25,18 @@ function wantsList({ state, dailyCallBudget }, callsLeft, now) {
   if (periodSince(state.confirmedAt ?? 0, now))
     return affordable && now >= state.reloadAt;
   if (affordable) return true;
-  const message = `A full list takes ${state.listPages ?? 1} calls, and ${callsLeft} of today's ${dailyCallBudget} are left.`;
-  throw Object.assign(new ImportError(message), { reason: 'quota' });
+  const calls = state.listPages ?? 1;
+  throw new ImportError(
+    {
+      en: `A full list takes ${calls} calls, and ${callsLeft} of today's ${dailyCallBudget} are left.`,
+      ko: `전체 목록에는 호출 ${calls}회가 필요한데, 오늘 한도 ${dailyCallBudget}회 중 ${callsLeft}회만 남았습니다.`,
+    },
+    { reason: 'quota' },
+  );
 }
 
 /** Returns the time at which it last asked for statuses. */
-async function sync({ changes, readers }, feed, signal) {
+async function sync(service, feed, signal) {
   const { state } = feed;
   const now = Date.now();
   const callsLeft = Math.max(0, feed.dailyCallBudget - callsToday(state, now));
@@ -46,13 +52,17 @@ async function sync({ changes, readers }, feed, signal) {
   const { found, report, ...data } = await runInReader(
     SYNC_JOB,
     { connection, confirmedAt: reloads ? undefined : state.confirmedAt },
-    { signal, readers, onEvent: () => countCall(state, Date.now()) },
+    {
+      signal,
+      readers: service.readers,
+      onEvent: () => countCall(state, Date.now()),
+    },
   );
 
   const { startedAt, statusesAt, whole, ...learned } = found;
   const asOf = found.confirmedAt;
   report.asOf = new Date(asOf).toISOString();
-  await changes.commit(async trx => {
+  async function save(trx) {
     await importChargers(trx, data, {
       asOf: startedAt,
       statusesAsOf: statusesAt,
@@ -62,8 +72,8 @@ async function sync({ changes, readers }, feed, signal) {
     });
     await confirmChargers(trx, { asOf });
     await sampleCongestion(trx, { asOf });
-    await noteSuccess(trx, CHARGER_SYNC, report);
-  });
+  }
+  await commitImport(service, report, save, { feed });
   Object.assign(state, learned, reloads && { reloadAt: startedAt + DAY_MS });
   return statusesAt ?? startedAt;
 }

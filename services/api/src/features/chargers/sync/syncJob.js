@@ -42,16 +42,29 @@ export async function job(input, emit) {
 
   async function catchUp() {
     const askedAt = Date.now();
-    const period = periodSince(found.confirmedAt, askedAt);
-    if (!period) return;
+    // A call that is retried must look further back.
+    const periodNow = () => periodSince(found.confirmedAt, Date.now());
+    const first = periodNow();
+    if (!first) return;
     const delta = await takePages(
-      service.pages('getChargerStatus', { period }),
+      service.pages('getChargerStatus', () => ({
+        period: periodNow() ?? first,
+      })),
       rows.status,
       context,
     );
     found.deltaPages = delta.pages;
     found.statusesAt = askedAt;
-    if (delta.complete) found.confirmedAt = askedAt;
+    if (delta.complete && periodNow()) found.confirmedAt = askedAt;
+  }
+
+  // The list is worth keeping without these deltas: the next run asks for what they missed.
+  let triedAt = startedAt;
+  function tryToCatchUp() {
+    triedAt = Date.now();
+    return catchUp().catch(error => {
+      if (!(error instanceof ImportError)) throw error;
+    });
   }
 
   if (input.confirmedAt) await catchUp();
@@ -60,9 +73,7 @@ export async function job(input, emit) {
       service.pages('getChargerInfo'),
       rows.info,
       context,
-      () =>
-        Date.now() - (found.statusesAt ?? startedAt) >= catchUpEveryMs &&
-        catchUp(),
+      () => Date.now() - triedAt >= catchUpEveryMs && tryToCatchUp(),
     );
     if (!list.rows)
       throw new ImportError({
@@ -70,7 +81,7 @@ export async function job(input, emit) {
         ko: 'getChargerInfo 목록에 충전기가 없습니다.',
       });
     // Later pages may be newer than those deltas; one more leaves the newest word last.
-    if (found.statusesAt) await catchUp();
+    if (found.statusesAt) await tryToCatchUp();
     Object.assign(found, { listPages: list.pages, whole: list.complete });
   }
 

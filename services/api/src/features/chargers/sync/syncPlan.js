@@ -24,10 +24,10 @@ export function countCall(state, now) {
 export const untilTomorrowMs = now =>
   Date.parse(`${koreanDate(now)}T00:01+09:00`) + DAY_MS - now;
 
-/** The `period` in minutes that covers every change since `confirmedAt`, or null after a longer gap. */
+/** The `period` in minutes that covers every change since `confirmedAt`, or null after a longer gap or a clock that was ahead. */
 export function periodSince(confirmedAt, now) {
   const minutes = Math.ceil((now - confirmedAt + OVERLAP_MS) / MINUTE_MS);
-  return minutes <= LONGEST_PERIOD_MIN ? Math.max(1, minutes) : null;
+  return minutes >= 1 && minutes <= LONGEST_PERIOD_MIN ? minutes : null;
 }
 
 /** The wait between runs that fits the budget. One too small for unbroken deltas goes on full lists. */

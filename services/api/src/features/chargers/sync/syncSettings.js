@@ -1,7 +1,5 @@
-import {
-  invalidSetting,
-  isUrl,
-} from '../../../importing/feeds/feedSettings.js';
+import { invalidSetting } from '../../../importing/feeds/feedSettings.js';
+import { isUrl } from '../../../importing/feeds/sources.js';
 
 export function syncSettings(
   { sources, serviceKey, dailyCallBudget },

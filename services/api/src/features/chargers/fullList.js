@@ -1,0 +1,101 @@
+// A full list writes only what has changed. The rest stays `listed`, and so takes the list's time.
+import { sql } from 'kysely';
+import { given } from '../../platform/database/batches.js';
+import { orListedAt } from './statusTime.js';
+
+// Control characters, which no imported text holds.
+const [FIELD, ROW] = ['\x1f', '\x1e'];
+
+/** A row as PostgreSQL's concat_ws gives it. If the two ever differ, that only costs a write. */
+const asText = (row, keys) =>
+  keys
+    .map(key => row[key])
+    .filter(value => value != null)
+    .map(value => (typeof value === 'boolean' ? String(value)[0] : value))
+    .join(FIELD);
+
+const textOf = keys =>
+  sql`concat_ws(${FIELD}::text, ${sql.join(keys.map(key => sql.id(key)))})`;
+
+/** Whether `size` stations are the latest list, and so many that marking what they lack is the lesser work. */
+export async function isFullList(trx, size, asOf) {
+  const { rows } = await sql`
+    select coalesce(listed_at <= ${asOf}, true)
+      and (select count(*) from charge_stations where listed) <= ${2 * size}::integer as is_full
+    from charger_sync
+  `.execute(trx);
+  return rows[0].isFull;
+}
+
+/** A row that leaves the list keeps the times that it had from it. */
+async function unlist(trx, chargers, stationIds) {
+  const keep = column => sql`${sql.id(column)} = ${orListedAt('old', column)}`;
+  const keepTimes = sql`listed = false, ${keep('described_at')}, ${keep('status_at')}`;
+  await sql`
+    update chargers old set ${keepTimes} from ${given(chargers, { stationId: 'text', id: 'text' })}
+    where (old.station_id, old.id) = (given.station_id, given.id)
+  `.execute(trx);
+  await sql`
+    with absent as (
+      select id from charge_stations
+      except select json_array_elements_text(${Buffer.from(JSON.stringify(stationIds))}::json)
+    ), stations as (
+      update charge_stations old set listed = false, ${keep('described_at')}
+      from absent where old.id = absent.id and listed
+    )
+    update chargers old set ${keepTimes} from absent where old.station_id = absent.id and listed
+  `.execute(trx);
+}
+
+/**
+ * `changed(batch)` narrows `{ stations, chargers }` to the rows that differ from the stored ones in
+ * their `keys`. `finish()` follows the last write.
+ */
+export function openFullList(trx, keys, { asOf, synced }) {
+  const stationIds = [];
+  const absent = [];
+
+  async function readStored(ids) {
+    const { rows } = await sql`
+      select id, case when listed then ${textOf(keys.station)} end as station, (
+        select string_agg(${textOf(keys.charger)} || case when synced or not ${synced}::boolean then '' else '!' end, ${ROW}::text)
+        from chargers where station_id = charge_stations.id and listed
+      ) as chargers
+      from charge_stations where id = any (${ids}::text[])
+    `.execute(trx);
+    return rows;
+  }
+
+  async function changed({ stations, chargers }) {
+    const ids = stations.map(({ id }) => id);
+    stationIds.push(...ids);
+    const stored = await readStored(ids);
+    const storedStations = new Set(stored.map(({ station }) => station));
+    const unmatched = new Set(
+      stored.flatMap(row => row.chargers?.split(ROW) ?? []),
+    );
+    const changedChargers = chargers.filter(
+      row => !unmatched.delete(asText(row, keys.charger)),
+    );
+
+    const written = new Set(
+      changedChargers.map(({ stationId, id }) => stationId + FIELD + id),
+    );
+    for (const text of unmatched) {
+      const [stationId, id] = text.split(FIELD);
+      if (!written.has(stationId + FIELD + id)) absent.push({ stationId, id });
+    }
+    return {
+      stations: stations.filter(
+        row => !storedStations.has(asText(row, keys.station)),
+      ),
+      chargers: changedChargers,
+    };
+  }
+
+  async function finish() {
+    await unlist(trx, absent, stationIds);
+    await sql`update charger_sync set listed_at = ${asOf}`.execute(trx);
+  }
+  return { changed, finish };
+}
