@@ -16,6 +16,7 @@ export * from './schemas/operator.js';
 export * from './schemas/plan.js';
 export * from './schemas/problems.js';
 export * from './schemas/recalls.js';
+export * from './schemas/tolls.js';
 export * from './schemas/vehicle.js';
 export * from './stationFilters.js';
 export * from './text.js';

@@ -9,7 +9,14 @@ import { FormButton } from './FormButton.jsx';
 import { ImportReport } from './ImportReport.jsx';
 
 const DATED_KINDS = ['fuel', 'chargers', 'subsidies'];
-const REPLACEABLE_KINDS = ['roads', 'fuel', 'chargers', 'sanctions', 'fees'];
+const REPLACEABLE_KINDS = [
+  'roads',
+  'fuel',
+  'chargers',
+  'sanctions',
+  'tolls',
+  'fees',
+];
 
 const schema = groupField({
   files: mixed().test('chosen', REQUIRED, files => files?.length > 0),

@@ -1,3 +1,5 @@
+import { tolls } from './tolls.js';
+
 export const en = {
   common: {
     console: 'Console',
@@ -102,6 +104,7 @@ export const en = {
     assignHint:
       'Its code in the charger feed, such as ME. Leave it empty to match by name.',
   },
+  tolls: tolls.en,
   subsidies: {
     title: 'Subsidies',
     about: "Each region's intake. Amounts by model come from an import.",
@@ -199,6 +202,7 @@ export const en = {
     keyKept: 'Leave it empty to keep the stored key.',
   },
   feedKind: {
+    tolls: 'Tolls',
     roads: 'Roads',
     places: 'Places',
     fuel: 'Fuel prices',
@@ -212,6 +216,21 @@ export const en = {
     'charger-sync': 'Live charger sync',
   },
   fields: {
+    road: 'Road',
+    place: 'Gate or section',
+    won: 'Class 1 fare (won)',
+    onRoads: 'On the roads',
+    name: 'Name',
+    route: 'Route',
+    system: 'System',
+    lanes: 'Lanes, both ways',
+    gates: 'Main-line gates',
+    south: 'South',
+    north: 'North',
+    west: 'West',
+    east: 'East',
+    item: 'Item',
+    value: 'Value',
     data: 'Data',
     age: 'Age',
     source: 'Source',

@@ -1,3 +1,5 @@
+import { tolls } from './tolls.js';
+
 export const ko = {
   common: {
     console: '운영 콘솔',
@@ -100,6 +102,7 @@ export const ko = {
     assignHint:
       'ME처럼 충전기 데이터의 사업자 코드. 비워 두면 이름으로 찾습니다.',
   },
+  tolls: tolls.ko,
   subsidies: {
     title: '보조금',
     about: '지역별 접수 현황입니다. 차종별 금액은 파일로 가져옵니다.',
@@ -193,6 +196,7 @@ export const ko = {
     keyKept: '비워 두면 저장된 키를 그대로 씁니다.',
   },
   feedKind: {
+    tolls: '통행료',
     roads: '도로',
     places: '장소',
     fuel: '유가',
@@ -206,6 +210,21 @@ export const ko = {
     'charger-sync': '충전기 실시간 동기화',
   },
   fields: {
+    road: '도로',
+    place: '요금소 또는 구간',
+    won: '1종 요금(원)',
+    onRoads: '도로 대조',
+    name: '이름',
+    route: '노선',
+    system: '징수 방식',
+    lanes: '왕복 차로 수',
+    gates: '본선 요금소',
+    south: '남쪽 한계',
+    north: '북쪽 한계',
+    west: '서쪽 한계',
+    east: '동쪽 한계',
+    item: '항목',
+    value: '값',
     data: '데이터',
     age: '기준 시각',
     source: '원본',

@@ -43,7 +43,7 @@ export class TollMap {
   #mainLineGates;
   /** The open sections whose main-line gates are known. The others are estimated by distance. */
   #gated = new Set();
-  /** For each fare, `{ km }` or `{ gates }` once it is on the roads, or else its `problem`. */
+  /** For each fare, `{ km }` or the `{ lat, lng }` of its gate once it is on the roads, or else its `problem`. */
   matches = new Map();
 
   constructor(graph, { rates, sections, gates, fares }) {
@@ -68,11 +68,26 @@ export class TollMap {
           each =>
             each.gates || each.system !== 'free' || !each.piece.isMainLine,
         )
-        .map(({ edge }) => edge),
+        .map(({ piece }) => piece.edge),
     });
   }
 
-  #placeFare({ road, place, won }) {
+  /** `{ km }` of a section in force, or its `problem`. */
+  matchOfSection({ name }) {
+    const km = lengthKm(this.#roads.section(name));
+    return km > 0 ? { km } : { problem: 'noRoad' };
+  }
+
+  /** `{ charges }` for a listed gate, or its `problem`. One that does not charge is only known by name. */
+  matchOfGate(listed) {
+    if (this.#gates.charges(listed)) return { charges: true };
+    return this.#gates.isByRoad(listed)
+      ? { charges: false }
+      : { problem: 'noRoad' };
+  }
+
+  #placeFare({ road, place: given, won }) {
+    const place = given ?? '';
     const pieces = this.#roads.section(place) ?? this.#roads.named(road);
     if (pieces.length === 0) return { problem: 'noRoad' };
     const isExpressway = pieces[0].piece.isExpressway;

@@ -2,6 +2,10 @@ import { roadKey } from '#roads';
 import { BUILT_IN_TOLL_RATES, BUILT_IN_TOLL_SECTIONS } from './builtIn.js';
 import { TollMap } from './TollMap.js';
 
+export const sectionKey = ({ name }) => roadKey(name);
+export const fareKey = ({ road, place }) =>
+  `${roadKey(road)} ${roadKey(place ?? '')}`;
+
 const startOf = row => row.validFrom ?? '';
 
 /** For each key, the latest row that has begun by `date`; of equals, the later in the list. */
@@ -60,13 +64,9 @@ export class TollNetwork {
           value,
         ]),
       ),
-      sections: inForce(sections, date, ({ name }) => roadKey(name)),
+      sections: inForce(sections, date, sectionKey),
       gates,
-      fares: inForce(
-        fares,
-        date,
-        ({ road, place }) => `${roadKey(road)} ${roadKey(place)}`,
-      ),
+      fares: inForce(fares, date, fareKey),
     });
   }
 }

@@ -41,6 +41,7 @@ const open = (name, road, area, more) => ({
   ...area,
   ...more,
 });
+const free = (name, road, area) => ({ name, road, system: 'free', ...area });
 const wide = (name, road, area) => ({ name, road, lanes: 6, ...area });
 const named = (name, road, area) => ({ name, road, ...area });
 
@@ -66,7 +67,9 @@ export const BUILT_IN_TOLL_SECTIONS = [
     south: 37.26,
     gates: '서수지, 금토',
   }),
-  open('경부선 서울요금소 이북', '1', CAPITAL, { south: 37.37 }),
+  // The fare at the 서울 gate counts as far as 판교.
+  open('경부선 서울요금소 이북', '1', CAPITAL, { south: 37.37, north: 37.41 }),
+  free('경부선 판교 이북', '1', { ...CAPITAL, south: 37.41 }),
   open('서해안선 서서울요금소 이북', '15', CAPITAL, { south: 37.36 }),
   open('중부선 동서울요금소 이북', '35', CAPITAL, { south: 37.52 }),
   open('영동선 군자요금소 이서', '50', CAPITAL, { east: 126.775 }),
@@ -77,15 +80,12 @@ export const BUILT_IN_TOLL_SECTIONS = [
   open('남해선 북부산요금소 이동', '10', BUSAN, { west: 128.94 }),
   open('남해제1지선 창원 시내', '102', BUSAN, { west: 128.485, east: 128.6 }),
   open('남해제2지선 서부산요금소 이동', '104', BUSAN, { west: 128.877 }),
-  {
-    ...named('호남선 광주 시내', '25', {
-      south: 35.1,
-      west: 126.75,
-      north: 35.245,
-      east: 126.937,
-    }),
-    system: 'free',
-  },
+  free('호남선 광주 시내', '25', {
+    south: 35.1,
+    west: 126.75,
+    north: 35.245,
+    east: 126.937,
+  }),
 
   // Private roads, under the names that their fares are published by.
   named('천안논산고속도로', '논산천안고속도로'),

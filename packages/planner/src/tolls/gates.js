@@ -11,6 +11,8 @@ import { straightKm } from '#rules';
 
 /** A listed gate is this near its road, and a plaza, or a road's two carriageways, lie within as much. */
 const PLAZA_METRES = 150;
+/** A gate placed by its address is still this near a toll road. */
+const GEOCODED_METRES = 1000;
 /** A booth is a point of its own lane. */
 const BOOTH_METRES = 3;
 /** Booths and gates this close are one plaza. */
@@ -79,6 +81,14 @@ export class Gates {
     return booths.flatMap(booth =>
       this.#across(this.#nearest(booth, BOOTH_METRES, accepts)),
     );
+  }
+
+  charges(listed) {
+    return this.#placed.has(listed);
+  }
+
+  isByRoad(point) {
+    return Boolean(this.#nearest(point, GEOCODED_METRES, () => true));
   }
 
   isKnown(name) {

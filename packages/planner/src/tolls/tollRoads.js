@@ -1,35 +1,9 @@
 // Which roads are tolled, and under which system.
-import { addToList, expresswayPieces, piecesOfRoad, roadKey } from '#roads';
+import { addToList, piecesOfRoad, roadKey } from '#roads';
+import { expresswaysOf } from './expressways.js';
 
-/** A bridge or a tunnel often has a name of its own, and belongs to the road that leads to it. */
-const ROAD_NAME = /(?<!체험도|하부도)[로선길]$/;
 /** Cities' own motorways, such as 올림픽대로 and 동부간선도로, are free unless they are tagged or have a fare. */
 const CITY_ROAD_NAME = /((?<!도)로|(간선|고속화|도시고속|순환)도로|길)$/;
-
-/** A nameless scrap of main line this short, such as a toll plaza among ramps, belongs to the road that they hang on. */
-const STRAY_METRES = 1000;
-
-/** Gives each piece with no `field` that of the nearest one that has, in steps over `pieces`. */
-function spread(pieces, field) {
-  const lacking = new Map();
-  for (const piece of pieces) {
-    if (piece[field]) continue;
-    addToList(lacking, piece.from, piece);
-    addToList(lacking, piece.to, piece);
-  }
-  const reached = pieces.filter(piece => piece[field]);
-  const reach = (junction, value) => {
-    for (const next of lacking.get(junction) ?? []) {
-      if (next[field]) continue;
-      next[field] = value;
-      reached.push(next);
-    }
-  };
-  for (const piece of reached) {
-    reach(piece.from, piece[field]);
-    reach(piece.to, piece[field]);
-  }
-}
 
 const isWithin = ({ lat, lng }, { south, west, north, east }) =>
   lat >= (south ?? -90) &&
@@ -37,55 +11,21 @@ const isWithin = ({ lat, lng }, { south, west, north, east }) =>
   lng >= (west ?? -180) &&
   lng <= (east ?? 180);
 
-/** A piece of road with how it is tolled. A ramp has only `mainLine`, the piece that it hangs on. */
-function tollPiece(piece) {
-  return {
-    piece,
-    edge: piece.edge,
-    from: piece.from,
-    to: piece.to,
-    road: '',
-    ref: '',
-    mainLine: null,
-    /** 'closed', 'open' or 'free' */
-    system: 'free',
-    lanes: piece.lanes,
-    /** The last section that it is in, or the key of its road: what shares one set of gates. */
-    section: null,
-    /** A private road's fare, spread over its length. */
-    privateWonPerKm: null,
-    /** `{ share, passage }` */
-    gates: null,
-  };
-}
-
-/** Gives each piece of main line its `road` and `ref`, and every piece its `mainLine`. */
-function nameRoads(all, main) {
-  const keys = new Map();
-  for (const each of main) {
-    const { title } = each.piece;
-    if (!keys.has(title)) {
-      const key = roadKey(title.name);
-      keys.set(title, ROAD_NAME.test(key) ? key : '');
-    }
-    each.road = keys.get(title);
-    each.ref = title.ref;
-  }
-  const motorways = main.filter(({ piece }) => piece.isExpressway);
-  spread(motorways, 'road');
-  spread(motorways, 'ref');
-
-  const isStray = ({ road, ref, piece }) =>
-    !road && !ref && piece.metres < STRAY_METRES;
-  const strays = main.filter(isStray);
-  for (const each of main) if (!isStray(each)) each.mainLine = each;
-  spread(all, 'mainLine');
-  for (const each of strays) {
-    each.road = each.mainLine?.road ?? '';
-    each.ref = each.mainLine?.ref ?? '';
-    each.mainLine = each;
-  }
-}
+/** A piece of road with how it is tolled. */
+const tollPiece = piece => ({
+  piece,
+  /** The toll piece itself, or the one that a ramp hangs on. */
+  mainLine: null,
+  /** 'closed', 'open' or 'free' */
+  system: 'free',
+  lanes: piece.lanes,
+  /** The last section that it is in: what shares one set of gates. */
+  section: null,
+  /** A private road's fare, spread over its length. */
+  privateWonPerKm: null,
+  /** `{ share, passage }` */
+  gates: null,
+});
 
 /** The expressways and other toll roads of a graph, under the sections in force. */
 export class TollRoads {
@@ -97,13 +37,16 @@ export class TollRoads {
 
   constructor(graph, sections) {
     this.#graph = graph;
-    const all = expresswayPieces(graph).map(tollPiece);
-    for (const each of all) this.byEdge.set(each.edge, each);
-    const main = all.filter(({ piece }) => piece.isMainLine);
-    nameRoads(all, main);
-    for (const each of main) if (each.piece.isExpressway) this.#list(each);
+    const expressways = expresswaysOf(graph);
+    for (const { piece } of expressways)
+      this.byEdge.set(piece.edge, tollPiece(piece));
+    for (const { piece, road, ref, mainLine } of expressways) {
+      const each = this.byEdge.get(piece.edge);
+      each.mainLine = mainLine && this.byEdge.get(mainLine.piece.edge);
+      if (piece.isMainLine && piece.isExpressway) this.#list(each, road, ref);
+    }
     for (const section of sections) this.#apply(section);
-    for (const each of main) {
+    for (const each of this.byEdge.values()) {
       // The map's own tag outranks all that is inferred, though it cannot tell open from closed.
       const { toll } = each.piece;
       if (toll === false) each.system = 'free';
@@ -111,17 +54,15 @@ export class TollRoads {
     }
   }
 
-  #list(each) {
-    const isCityRoad = CITY_ROAD_NAME.test(each.road);
-    each.system = isCityRoad ? 'free' : 'closed';
-    each.section = each.road;
-    addToList(this.#byRoad, each.road, each);
+  #list(each, road, refs) {
+    addToList(this.#byRoad, road, each);
     // A city numbers its own roads.
-    if (isCityRoad) return;
-    for (const ref of each.ref.split(';')) addToList(this.#byRoad, ref, each);
+    if (CITY_ROAD_NAME.test(road)) return;
+    each.system = 'closed';
+    for (const ref of refs.split(';')) addToList(this.#byRoad, ref, each);
   }
 
-  /** The main line of the expressway with a name or a route number, and of any other road of that name. */
+  /** The main line of the expressway with a name or a route number, or else of any other road of that name. */
   #onRoad(road) {
     const key = roadKey(road);
     if (key === '') return [];

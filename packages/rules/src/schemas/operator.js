@@ -31,21 +31,21 @@ const BARCODE = new RegExp(
 );
 
 // A form's empty control sends '', which means "not given".
-const optional = field => field.transform(value => value || undefined);
+export const optional = field => field.transform(value => value || undefined);
 
 const isRealDate = text =>
   /^\d{4}-\d\d-\d\d$/.test(text) &&
   new Date(text).toJSON()?.startsWith(text) &&
   text >= '1900';
 
-const dateField = () =>
+export const dateField = () =>
   optional(textField(10)).test(
     'date',
     { code: 'date' },
     text => !text || Boolean(isRealDate(text)),
   );
 
-const notBefore = (field, other, isInOrder) =>
+export const notBefore = (field, other, isInOrder) =>
   field.test(
     'order',
     { code: 'order' },

@@ -26,10 +26,12 @@ export async function run(what, file) {
   await writeFile(file, csv, { flag: 'wx' }).catch(error => {
     if (error.code !== 'EEXIST') throw error;
     throw new Error(
-      `${file} exists, and may hold positions that someone typed. Name a new file.`,
+      `${file} exists, and may hold what someone typed. Name a new file.`,
     );
   });
   console.log(
-    `Wrote ${file}. Fill in lat and lng, then run: evfuel import fuel-positions ${file}`,
+    what === 'unplaced'
+      ? `Wrote ${file}. Fill in lat and lng, then run: evfuel import fuel-positions ${file}`
+      : `Wrote ${file}.`,
   );
 }

@@ -46,7 +46,7 @@ export function tableRoutes(service) {
       const query = validated(listSchema, request.query);
       const language = languageOf(request);
       const version = await currentVersion(db);
-      const page = await list(db, { ...query, language }, mirror);
+      const page = await list(db, { ...query, language }, mirror, service);
       response.json({ ...page, version });
     });
 

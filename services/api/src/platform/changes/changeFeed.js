@@ -18,6 +18,7 @@ export const RELOAD_EVERYTHING = [
   'fuel',
   'chargers',
   'fees',
+  'tolls',
   'places',
   'roads',
   'models',

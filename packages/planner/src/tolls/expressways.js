@@ -1,0 +1,73 @@
+// Which road each piece of expressway belongs to.
+import { addToList, expresswayPieces, roadKey } from '#roads';
+
+/** A bridge, a tunnel or a test track often has a name of its own, and belongs to the road that leads to it. */
+const ROAD_NAME = /(?<!체험도|하부도)[로선길]$/;
+/** A nameless scrap of main line this short, such as a toll plaza among ramps, belongs to the road that they hang on. */
+const STRAY_METRES = 1000;
+
+/** Gives each entry with no `field` that of the nearest one that has, in steps over `entries`. */
+function spread(entries, field) {
+  const lacking = new Map();
+  for (const each of entries) {
+    if (each[field]) continue;
+    addToList(lacking, each.piece.from, each);
+    addToList(lacking, each.piece.to, each);
+  }
+  const reached = entries.filter(each => each[field]);
+  const reach = (junction, value) =>
+    lacking.get(junction)?.forEach(next => {
+      if (next[field]) return;
+      next[field] = value;
+      reached.push(next);
+    });
+  for (const each of reached) {
+    reach(each.piece.from, each[field]);
+    reach(each.piece.to, each[field]);
+  }
+}
+
+function listExpressways(graph) {
+  const all = expresswayPieces(graph).map(piece => ({
+    piece,
+    road: '',
+    ref: '',
+    mainLine: null,
+  }));
+  const main = all.filter(({ piece }) => piece.isMainLine);
+  const roads = new Map();
+  for (const each of main) {
+    const { title } = each.piece;
+    if (!roads.has(title)) {
+      const key = roadKey(title.name);
+      roads.set(title, ROAD_NAME.test(key) ? key : '');
+    }
+    each.road = roads.get(title);
+    each.ref = title.ref;
+  }
+  const motorways = main.filter(({ piece }) => piece.isExpressway);
+  spread(motorways, 'road');
+  spread(motorways, 'ref');
+
+  const isStray = ({ road, ref, piece }) =>
+    !road && !ref && piece.metres < STRAY_METRES;
+  for (const each of main) if (!isStray(each)) each.mainLine = each;
+  spread(all, 'mainLine');
+  for (const each of main.filter(isStray)) {
+    each.road = each.mainLine?.road ?? '';
+    each.ref = each.mainLine?.ref ?? '';
+    each.mainLine = each;
+  }
+  return all;
+}
+
+const listed = new WeakMap();
+
+/**
+ * `{ piece, road, ref, mainLine }` for each of a graph's `expresswayPieces`. `mainLine` is the entry itself, or the one that
+ * a ramp hangs on, if any. This is most of the work of laying tolls on a graph, so it is done once.
+ */
+export function expresswaysOf(graph) {
+  if (!listed.has(graph)) listed.set(graph, listExpressways(graph));
+  return listed.get(graph);
+}
