@@ -8,7 +8,7 @@ import { Notice } from '@/components/common/Notice';
 import { Segments } from '@/components/common/Segments';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { useAccount } from '@/hooks/useAccount';
-import { useAlertHistory } from '@/hooks/useAlerts';
+import { useUnreadCount } from '@/hooks/useAlerts';
 import { useSession } from '@/hooks/useSession';
 import { useToast } from '@/hooks/useToast';
 import { CredentialsForm } from './CredentialsForm';
@@ -16,7 +16,7 @@ import { CredentialsForm } from './CredentialsForm';
 /** `text`, and what leaving the account does to unread alerts. */
 function useWithUnreadWarning(text) {
   const { t } = useTranslation();
-  const { unreadCount: count } = useAlertHistory();
+  const count = useUnreadCount();
   return count > 0 ? `${text} ${t('account.unreadErased', { count })}` : text;
 }
 
