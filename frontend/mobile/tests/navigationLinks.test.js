@@ -93,3 +93,38 @@ test('with more stops than via points, guidance ends at a stop and skips none', 
   });
   expect(link.url).not.toContain('v6');
 });
+
+describe('a place with no exact position', () => {
+  const address = '전남 순천시 노을로 181 (조곡동)';
+  const estimated = { ...stop, address, approximate: true };
+
+  test.each([
+    ['naver', 'query'],
+    ['kakao', 'q'],
+    ['tmap', 'name'],
+    ['apple', 'q'],
+  ])('%s looks up its address', (app, key) => {
+    const { searchUrl } = navigationLink(app, {
+      stops: [estimated],
+      destination,
+    });
+    expect(paramsOf({ url: searchUrl })[key]).toBe('전남 순천시 노을로 181');
+    const unplaced = { ...stop, address, lat: null, lng: null };
+    expect(navigationLink(app, { destination: unplaced }).url).toBe(searchUrl);
+  });
+
+  test('later in the trip, it carries its address in its name', () => {
+    const link = navigationLink('naver', {
+      stops: [manyStops[0], estimated],
+      destination,
+    });
+    expect(link.searchUrl).toBeUndefined();
+    expect(paramsOf(link).v2name).toBe(`${stop.name} (${address})`);
+  });
+
+  test('at a rest area, it is looked up by its name', () => {
+    const restArea = { ...estimated, address: '전남 곡성군 가상고속도로 7' };
+    const { searchUrl } = navigationLink('kakao', { destination: restArea });
+    expect(paramsOf({ url: searchUrl }).q).toBe(stop.name);
+  });
+});

@@ -241,3 +241,36 @@ test('a link opens its station on a cold start, with Home behind it', async () =
   await press('Back');
   expect(await screen.findByText(/^\d+ stations/)).toBeOnTheScreen();
 });
+
+test('an estimated station is marked, and one with no position is listed by district; both are reached by address', async () => {
+  const [estimated, unplaced] = await fuelStationsByPrice(app);
+  await app.control('estimate-position', { stationId: estimated.id });
+  await app.control('lose-position', { stationId: unplaced.id });
+  await app.launch({ settings: { navigationApp: 'kakao' } });
+  Linking.canOpenURL.mockResolvedValue(true);
+  const expectLookedUp = ({ address }) =>
+    waitFor(() =>
+      expect(Linking.openURL).toHaveBeenLastCalledWith(
+        `kakaomap://search?q=${encodeURIComponent(address)}`,
+      ),
+    );
+
+  await screen.findByText(/ · not on the map \(1\)$/);
+  expect(screen.getByTestId(`station-${unplaced.id}`)).toHaveTextContent(
+    unplaced.address,
+    { exact: false },
+  );
+  expect(screen.getByTestId(`station-${estimated.id}`)).toHaveTextContent(
+    /Approximate position/,
+  );
+
+  await openStation(estimated.id);
+  await press('Navigate');
+  await press(/^Kakao Map: Look up the address/);
+  await expectLookedUp(estimated);
+
+  await show(unplaced.id);
+  await screen.findByText(/^This station is not on the map/);
+  await press('Navigate');
+  await expectLookedUp(unplaced);
+});

@@ -75,6 +75,11 @@ control(
   'set a price; 0 is "not sold"',
 );
 control('sanction <stationId>', 'list a fuel station as sanctioned');
+control('lose-position <stationId>', 'leave a fuel station with no position');
+control(
+  'estimate-position <stationId>',
+  'make the position of a fuel station an estimate',
+);
 control('fill-station <stationId>', 'make every charger busy');
 control('free-station <stationId>', 'make every charger available');
 control('subsidy <regionCode> <status> [remaining]', "set a region's intake");

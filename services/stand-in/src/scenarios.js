@@ -4,6 +4,7 @@ import { saveFuelPrices, saveSanctions } from '#api/features/fuel/index.js';
 import { publishInboxItem } from '#api/features/inbox/index.js';
 import { saveRecalls } from '#api/features/recalls/index.js';
 import { saveSubsidyStatuses } from '#api/features/subsidies/index.js';
+import { recordChange } from '#api/platform/changes/recordChange.js';
 import { ApiError } from '#api/platform/http/ApiError.js';
 import {
   choiceField,
@@ -61,8 +62,44 @@ const everyChargerBecomes = status => ({
   },
 });
 
+/** Takes away a fuel station's given position, and may leave it as an estimate. */
+const positionBecomes = ({ isEstimated }) => ({
+  schema: stationSchema,
+  async apply(trx, { stationId }) {
+    const [{ name, address }] = await rowsOrRefusal(
+      trx,
+      'fuelStations',
+      'id',
+      stationId,
+    );
+    const [{ lat, lng }] = await rowsOrRefusal(
+      trx,
+      'fuelStationPlaces',
+      'id',
+      stationId,
+    );
+    await trx
+      .updateTable('fuelPositions')
+      .set({ lat: null, lng: null })
+      .where('stationId', '=', stationId)
+      .execute();
+    await trx
+      .deleteFrom('fuelEstimates')
+      .where('stationId', '=', stationId)
+      .execute();
+    if (isEstimated)
+      await trx
+        .insertInto('fuelEstimates')
+        .values({ stationId, name, address, chargeStations: 0, lat, lng })
+        .execute();
+    await recordChange(trx, { type: 'reload', what: 'fuel' });
+  },
+});
+
 /** The controls that change data: each has a `schema` and `apply(trx, input, asOf)`, whose result is the reply. */
 export const SCENARIOS = {
+  'lose-position': positionBecomes({ isEstimated: false }),
+  'estimate-position': positionBecomes({ isEstimated: true }),
   'fuel-price': {
     schema: stationSchema.shape({
       fuelType: choiceField(FUEL_TYPES).required(REQUIRED),

@@ -6,6 +6,7 @@ export const ENDPOINTS = {
   createAccount: ['POST', '/auth/account'],
   deleteAccount: ['DELETE', '/auth/account'],
   nearbyStations: ['GET', '/stations/:kind'],
+  unplacedStations: ['GET', '/stations/fuel/unplaced'],
   station: ['GET', '/stations/:id'],
   stationsById: ['GET', '/stations'],
   priceTrend: ['GET', '/prices/:stationId'],

@@ -13,10 +13,14 @@ const pair = ({ lat, lng }) => `${lat},${lng}`;
 const query = entries =>
   entries.map(([key, value]) => `${key}=${value}`).join('&');
 
-const named = ({ name, lat, lng }, [nameKey, latKey, lngKey]) => [
-  [latKey, lat],
-  [lngKey, lng],
-  [nameKey, encodeURIComponent(name)],
+// The other app shows the name on arrival, when the address leads the last stretch from an estimate.
+const labelOf = ({ name, address, approximate }) =>
+  approximate && !address.includes(name) ? `${name} (${address})` : name;
+
+const named = (place, [nameKey, latKey, lngKey]) => [
+  [latKey, place.lat],
+  [lngKey, place.lng],
+  [nameKey, encodeURIComponent(labelOf(place))],
 ];
 
 // Naver refuses a link that does not name its caller.
@@ -57,6 +61,21 @@ const appleLink = ({ via, goal }) =>
 const oldAppleLink = ({ goal }) =>
   `https://maps.apple.com/?daddr=${pair(goal)}&dirflg=d`;
 
+function searchLink(app, { name, address }, appId) {
+  // Twin rest areas share an expressway's address, and only the name has the direction.
+  const text = encodeURIComponent(
+    /(?<!도시)고속(도로|국도)/.test(address)
+      ? name
+      : address.replace(/\s*\(.*/, ''),
+  );
+  return {
+    naver: `nmap://search?query=${text}&appname=${appId}`,
+    kakao: `kakaomap://search?q=${text}`,
+    tmap: `tmap://search?name=${text}`,
+    apple: `https://maps.apple.com/?q=${text}`,
+  }[app];
+}
+
 function hasAppleWaypoints(osVersion) {
   const [major, minor = 0] = String(osVersion).split('.').map(Number);
   return major > 18 || (major === 18 && minor >= 4);
@@ -73,12 +92,20 @@ function linkFormat(app, osVersion) {
 
 /**
  * The link that opens `app` on a trip, and the place where its guidance ends.
- * A link with too few via points ends at a stop instead of skipping it.
+ * A link with too few via points ends at a stop instead of skipping it. Where the next
+ * place's position is an estimate, `searchUrl` looks up its address; where it has none, `url` does.
  */
 export function navigationLink(app, trip, { osVersion, appId } = {}) {
   const { write, viaPoints } = linkFormat(app, osVersion);
   const { origin, stops = [], destination } = trip;
+  const [next = destination] = stops;
+  if (next.lat === null)
+    return { url: searchLink(app, next, appId), goal: next };
   const via = [...stops, destination].slice(0, viaPoints + 1);
   const goal = via.pop();
-  return { url: write({ origin, via, goal, appId }), goal };
+  return {
+    url: write({ origin, via, goal, appId }),
+    goal,
+    ...(next.approximate && { searchUrl: searchLink(app, next, appId) }),
+  };
 }

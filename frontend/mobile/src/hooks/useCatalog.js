@@ -7,16 +7,23 @@ import {
 import { useDebounced } from './useDebounced';
 import { useServerData } from './useServerData';
 
-function useSearch(query, text) {
+// A kilometre is enough to order namesakes, and a drifting fix does not search again.
+const roughly = ({ lat, lng }) => ({
+  lat: lat.toFixed(2),
+  lng: lng.toFixed(2),
+});
+
+function useSearch(query, text, toArg = q => q) {
   const settled = useDebounced(text.trim());
-  return useServerData(query, settled, {
+  return useServerData(query, toArg(settled), {
     skip: !settled || !text.trim(),
     keepPrevious: true,
   });
 }
 
 /** Both searches follow the text as it is typed, and ask nothing while it is empty. */
-export const usePlaceSearch = text => useSearch(placesQuery, text);
+export const usePlaceSearch = (text, near) =>
+  useSearch(placesQuery, text, q => ({ q, ...(near && roughly(near)) }));
 
 export const useModelSearch = text => useSearch(modelsQuery, text);
 

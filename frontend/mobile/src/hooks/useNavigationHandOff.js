@@ -20,7 +20,7 @@ export function useNavigationHandOff() {
       change({ navigationApp: app.id });
       setQuestion(null);
     } catch {
-      setQuestion({ ...asked, failedApp: app.id });
+      setQuestion({ ...asked, only: undefined, failedApp: app.id });
     }
   }
 
@@ -37,8 +37,11 @@ export function useNavigationHandOff() {
     const remembered = asked.apps.find(
       ({ id, installed }) => installed && id === navigationApp,
     );
-    if (remembered) await open(remembered, asked);
-    else setQuestion(asked);
+    if (!remembered) setQuestion(asked);
+    // For an estimated position, the driver chooses between it and the address.
+    else if (remembered.searchUrl)
+      setQuestion({ ...asked, only: remembered.id });
+    else await open(remembered, asked);
   }
 
   function install(app) {

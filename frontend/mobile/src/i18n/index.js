@@ -22,6 +22,7 @@ import * as recalls from './recalls';
 import * as subsidy from './subsidy';
 import * as widgets from './widgets';
 import * as noStop from './noStop';
+import * as places from './places';
 import * as plan from './plan';
 import * as result from './result';
 import * as watch from './watch';
@@ -42,6 +43,7 @@ const FEATURES = {
   handOff,
   more,
   noStop,
+  places,
   plan,
   result,
   terms,

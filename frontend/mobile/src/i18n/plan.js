@@ -41,14 +41,11 @@ export const en = {
     kinds: { fuel: 'Fuel stations', charge: 'Charging stations' },
   },
   picker: {
-    search: 'City, district or landmark',
     onMap: 'Choose on the map',
     recent: 'Recent',
     cities: 'Main cities',
     forget: 'Remove {{name}} from recents',
     noMatch: 'No place by that name',
-    noMatchText:
-      'Try a district or a station nearby. House numbers are not searched.',
     noPosition:
       'Your location is not available. Allow it in the phone’s settings, or search for a place.',
     noFix: 'No position in Korea was found. Search for a place instead.',
@@ -99,14 +96,11 @@ export const ko = {
     kinds: { fuel: '주유소', charge: '충전소' },
   },
   picker: {
-    search: '도시, 동네, 역, 명소 검색',
     onMap: '지도에서 선택',
     recent: '최근 목적지',
     cities: '주요 도시',
     forget: '최근 목적지에서 {{name}} 삭제',
     noMatch: '검색 결과가 없어요',
-    noMatchText:
-      '가까운 동네나 역 이름으로 찾아보세요. 번지는 검색되지 않아요.',
     noPosition:
       '현재 위치를 알 수 없어요. 설정에서 위치를 허용하거나 장소를 검색하세요.',
     noFix: '국내 위치를 찾지 못했어요. 장소를 검색해 주세요.',

@@ -1,9 +1,9 @@
 import { ENDPOINTS } from '@/api/endpoints';
 import { defineQuery } from './queries';
 
-export const placesQuery = defineQuery('places', q => [
+export const placesQuery = defineQuery('places', params => [
   ENDPOINTS.places,
-  { params: { q } },
+  { params },
 ]);
 
 export const modelsQuery = defineQuery('models', q => [

@@ -16,7 +16,7 @@ async function planAfter(page, act) {
 async function planToBusan(page, levelPct) {
   await page.getByLabel('Route Plan').click();
   await page.getByRole('button', { name: /^To:/ }).click();
-  await page.getByPlaceholder('City, district or landmark').fill('부산');
+  await page.getByPlaceholder('Place or address').fill('부산');
   await page.getByRole('button', { name: /^부산광역시/ }).click();
   await page.getByLabel('Level now').fill(String(levelPct));
   return planAfter(page, () => button(page, 'Find the cheapest stop').click());

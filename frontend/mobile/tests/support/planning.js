@@ -28,7 +28,7 @@ export const openRoutePlan = () => press('Route Plan');
 
 export async function choosePlace(end, name) {
   await press(new RegExp(`^${end}:`));
-  await fill({ 'City, district or landmark': name });
+  await fill({ 'Place or address': name });
   const [best] = await screen.findAllByLabelText(new RegExp(`^${name}(,|$)`));
   await fireEventAsync.press(best);
 }

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/common/Badge';
 import { SPACE } from '@/config/theme';
+import { ApproximateMark } from './ApproximateMark';
 
-export function StationBadges({
-  station: { qualityCertified, sanctionListed },
-}) {
+export function StationBadges({ station }) {
+  const { qualityCertified, sanctionListed, approximate } = station;
   const { t } = useTranslation();
-  if (!qualityCertified && !sanctionListed) return null;
+  if (!qualityCertified && !sanctionListed && !approximate) return null;
   return (
     <View style={styles.badges}>
       {sanctionListed && (
@@ -20,6 +20,7 @@ export function StationBadges({
           label={t('station.certified')}
         />
       )}
+      <ApproximateMark station={station} />
     </View>
   );
 }

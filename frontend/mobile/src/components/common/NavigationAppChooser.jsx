@@ -32,25 +32,42 @@ function AppRow({ app, trip, onChoose, onInstall }) {
     app.goal === trip.destination
       ? t('handOff.wholeTrip')
       : t('handOff.endsAt', { name: app.goal.name });
-  return (
+  const row = (title, description, url) => (
     <List.Item
-      title={name}
-      description={trip.stops?.length ? reach : undefined}
+      title={title}
+      titleNumberOfLines={2}
+      description={description}
       accessibilityRole="button"
       right={props => <List.Icon {...props} icon="open-in-new" />}
-      onPress={() => onChoose(app)}
+      onPress={() => onChoose({ ...app, url })}
       style={styles.row}
     />
   );
+  const extent = trip.stops?.length ? reach : undefined;
+  if (!app.searchUrl) return row(name, extent, app.url);
+  const titled = action =>
+    t('places.handOff.with', {
+      app: name,
+      action: t(`places.handOff.${action}`),
+    });
+  return (
+    <>
+      {row(
+        titled('lookUp'),
+        extent && t('handOff.endsAt', { name: trip.stops[0].name }),
+        app.searchUrl,
+      )}
+      {row(titled('estimate'), extent, app.url)}
+    </>
+  );
 }
 
-function PlaceToEnter({ place }) {
-  const { t } = useTranslation();
+function PlaceToEnter({ place, text }) {
   const { colors } = useTheme();
   const ink = { color: colors.onHighlight };
   return (
     <>
-      <Text variant="bodyMedium">{t('handOff.none')}</Text>
+      <Text variant="bodyMedium">{text}</Text>
       <View style={[styles.place, { backgroundColor: colors.highlight }]}>
         <Text selectable variant="titleMedium" style={ink}>
           {place.name}
@@ -71,7 +88,9 @@ export function NavigationAppChooser({ question, onDismiss, ...actions }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   if (!question) return null;
-  const { trip, apps, failedApp } = question;
+  const { trip, only, failedApp } = question;
+  const apps = question.apps.filter(({ id }) => !only || id === only);
+  const next = trip.stops?.[0] ?? trip.destination;
   const hasApp = apps.some(app => app.installed);
   return (
     <Portal>
@@ -86,10 +105,13 @@ export function NavigationAppChooser({ question, onDismiss, ...actions }) {
                 {t('handOff.failed', { app: t(`handOff.apps.${failedApp}`) })}
               </Text>
             )}
-            {hasApp ? (
+            {hasApp && !next.approximate ? (
               <Text variant="bodyMedium">{t('handOff.remembered')}</Text>
             ) : (
-              <PlaceToEnter place={trip.stops?.[0] ?? trip.destination} />
+              <PlaceToEnter
+                place={next}
+                text={t(hasApp ? 'places.handOff.note' : 'handOff.none')}
+              />
             )}
           </View>
           {apps.map(app => (

@@ -11,9 +11,11 @@ import { ServerData } from '@/components/common/ServerData';
 import { StateMessage } from '@/components/common/StateMessage';
 import { useNearbyChoices } from '@/hooks/useNearby';
 import { useOrigin } from '@/hooks/useOrigin';
+import { useUnplacedStations } from '@/hooks/useUnplacedStations';
 import { formatKm, formatNumber, joinFacts } from '@/utils/format';
 import { brandOf } from '@/services/stations/wording';
 import { styles } from './styles';
+import { UnplacedStations } from './UnplacedStations';
 
 function Controls() {
   const { regionName } = useOrigin();
@@ -75,6 +77,7 @@ export function NearbyList({ query, stations, summarize }) {
   const { t } = useTranslation();
   const { kind, sort, canSortByDistance } = useNearbyChoices();
   const { data } = query;
+  const districts = useUnplacedStations();
   // Only a pull shows the spinner: the list also reloads by itself.
   const [isPulled, setIsPulled] = useState(false);
   async function refresh() {
@@ -123,11 +126,24 @@ export function NearbyList({ query, stations, summarize }) {
             />
           )}
           ItemSeparatorComponent={Divider}
-          ListEmptyComponent={<NoStations isCached={Boolean(data.savedAt)} />}
+          ListEmptyComponent={
+            districts.length > 0 ? (
+              <Caption style={styles.listFoot}>
+                {t('places.unplaced.only')}
+              </Caption>
+            ) : (
+              <NoStations isCached={Boolean(data.savedAt)} />
+            )
+          }
           refreshing={isPulled}
           onRefresh={refresh}
           ListHeaderComponent={savedOnly || null}
-          ListFooterComponent={shortened || null}
+          ListFooterComponent={
+            <>
+              {shortened}
+              <UnplacedStations districts={districts} summarize={summarize} />
+            </>
+          }
         />
       ) : (
         <ScrollView contentContainerStyle={styles.growing}>

@@ -23,21 +23,38 @@ const KIND_ICONS = {
   airport: 'airplane',
   road: 'road-variant',
   restArea: 'coffee-outline',
+  address: 'home-outline',
+  fuel: 'gas-station-outline',
+  charge: 'ev-station',
+  interchange: 'highway',
+  toll_booth: 'boom-gate-outline',
 };
+
+/** An estimate keeps its address, which a navigation app can look up. The distance was only from here. */
+function asTripEnd({ distanceKm, ...place }) {
+  const { kind, name, region, accuracy = 'exact' } = place;
+  if (accuracy === 'exact' || !['address', 'fuel'].includes(kind)) return place;
+  // A station's region is its address.
+  const address = kind === 'fuel' ? region : `${region} ${name}`.trim();
+  return { ...place, address, approximate: true };
+}
 
 function PlaceRow({ place, icon, from, onChoose, children }) {
   const { t } = useTranslation();
   const away =
     from && t('plan.straight', { distance: formatKm(straightKm(from, place)) });
+  const facts = joinFacts(place.region, away);
+  const accuracy = place.accuracy && t(`places.accuracy.${place.accuracy}`);
   return (
     <View style={styles.placeRow}>
       <LinkRow
         icon={icon ?? KIND_ICONS[place.kind] ?? 'map-marker-outline'}
         title={place.name}
-        description={joinFacts(place.region, away)}
+        description={[facts, accuracy].filter(Boolean).join('\n')}
+        descriptionNumberOfLines={4}
         right={undefined}
         style={styles.fill}
-        onPress={() => onChoose(place)}
+        onPress={() => onChoose(asTripEnd(place))}
       />
       {children}
     </View>
@@ -78,9 +95,11 @@ export function PlacePickerScreen({
   const { t } = useTranslation();
   const toast = useToast();
   const [text, setText] = useState('');
-  const search = usePlaceSearch(text);
+
   const { origin: here, refresh } = useOrigin();
   const { draft, recents, change, forget } = usePlanDraft();
+  const from = end === 'destination' ? (draft.origin ?? here) : here;
+  const search = usePlaceSearch(text, from);
   useLayoutEffect(() => {
     navigation.setOptions({ title: t(`plan.ends.${end}`) });
   }, [navigation, t, end]);
@@ -104,16 +123,13 @@ export function PlacePickerScreen({
   }
 
   const pointOnMap = () => navigation.navigate('MapPoint', { end });
-  const rowProps = {
-    from: end === 'destination' ? (draft.origin ?? here) : null,
-    onChoose: choose,
-  };
+  const rowProps = { from, onChoose: choose };
   const results = ({ places }) =>
     places.length === 0 ? (
       <StateMessage
         icon="map-search-outline"
         title={t('plan.picker.noMatch')}
-        text={t('plan.picker.noMatchText')}
+        text={t('places.noMatchText')}
         action={{ label: t('plan.picker.onMap'), onPress: pointOnMap }}
       />
     ) : (
@@ -130,8 +146,8 @@ export function PlacePickerScreen({
     <ScreenFrame padded={false}>
       <SearchField
         autoFocus
-        maxLength={60}
-        label={t('plan.picker.search')}
+        maxLength={100}
+        label={t('places.search')}
         value={text}
         onChange={setText}
         style={styles.search}
@@ -156,7 +172,10 @@ export function PlacePickerScreen({
           {recents.length > 0 ? (
             <List.Subheader>{t('plan.picker.recent')}</List.Subheader>
           ) : (
-            <MainCities {...rowProps} />
+            <MainCities
+              {...rowProps}
+              from={end === 'destination' ? from : null}
+            />
           )}
           {recents.map(place => (
             <PlaceRow

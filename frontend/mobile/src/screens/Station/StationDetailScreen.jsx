@@ -37,7 +37,9 @@ function Heading({ station }) {
       </View>
       <Caption>
         {joinFacts(
-          source === 'gps' && formatKm(straightKm(origin, station)),
+          source === 'gps' &&
+            station.lat !== null &&
+            formatKm(straightKm(origin, station)),
           brandOf(station),
           isHighway && t('station.restArea'),
         )}
@@ -58,7 +60,7 @@ function Heading({ station }) {
 }
 
 function Actions({
-  station: { id, kind, name, address, lat, lng },
+  station: { id, kind, name, address, lat, lng, approximate },
   navigation,
 }) {
   const { t } = useTranslation();
@@ -76,7 +78,9 @@ function Actions({
       <ActionButton
         icon="navigation-variant"
         style={styles.fill}
-        onPress={() => navigateTo({ destination: { name, address, lat, lng } })}
+        onPress={() =>
+          navigateTo({ destination: { name, address, lat, lng, approximate } })
+        }
       >
         {t('station.navigate')}
       </ActionButton>
@@ -125,6 +129,16 @@ export function StationDetailScreen({
         {station => (
           <>
             <Heading station={station} />
+            {(station.approximate || station.lat === null) && (
+              <Notice
+                icon="map-marker-question-outline"
+                text={t(
+                  station.approximate
+                    ? 'places.approximateNote'
+                    : 'places.unplacedNote',
+                )}
+              />
+            )}
             {station.sanctionListed && (
               <Notice icon="alert-outline" text={t('station.sanctionedNote')} />
             )}

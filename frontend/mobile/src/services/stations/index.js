@@ -31,6 +31,19 @@ export const nearbyQuery = defineQuery(
   { cache: nearbyCache },
 );
 
+export const unplacedQuery = defineQuery(
+  'unplaced',
+  ({ centre, filters }) => [
+    ENDPOINTS.unplacedStations,
+    { params: { ...centre, ...asParams(filters) } },
+  ],
+  {
+    keepOffline: true,
+    cacheKey: ({ centre: { lat, lng }, filters }) =>
+      `unplaced${JSON.stringify(filters)}${lat.toFixed(1)},${lng.toFixed(1)}`,
+  },
+);
+
 export const stationQuery = defineQuery(
   'station',
   id => [ENDPOINTS.station, { path: { id } }],

@@ -1,0 +1,11 @@
+import { unplacedQuery } from '@/services/stations';
+import { useNearbyChoices } from './useNearby';
+import { useServerData } from './useServerData';
+
+/** The fuel stations with no position in the districts around Home's search, as `{ district, stations }`. */
+export function useUnplacedStations() {
+  const { kind, filters, lastCentre: centre } = useNearbyChoices();
+  const skip = kind !== 'fuel' || !centre;
+  const { data } = useServerData(unplacedQuery, { centre, filters }, { skip });
+  return (!skip && data?.districts) || [];
+}
