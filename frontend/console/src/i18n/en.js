@@ -142,9 +142,10 @@ export const en = {
   positions: {
     title: 'Positions',
     about:
-      'Fuel stations with no position are missing from the map and from plans.',
-    all: 'Show placed ones too',
-    empty: 'No station lacks a position.',
+      'A fuel station with no position is missing from the map and from plans. An estimated one is shown as approximate until you give it a position.',
+    all: 'Show those with a given position too',
+    empty: 'Every station has a given position.',
+    approximate: 'Approximate: estimated from the address',
     place: 'Set position',
     farIsRight: 'This is far from the address, and is right all the same',
     export: 'Export unplaced',
@@ -205,6 +206,8 @@ export const en = {
     tolls: 'Tolls',
     roads: 'Roads',
     places: 'Places',
+    addresses: 'Addresses',
+    'rest-areas': 'Rest areas',
     fuel: 'Fuel prices',
     'fuel-positions': 'Station positions',
     sanctions: 'Sanctions',

@@ -138,9 +138,11 @@ export const ko = {
   },
   positions: {
     title: '주유소 위치',
-    about: '위치가 없는 주유소는 지도와 경로 추천에 나오지 않습니다.',
-    all: '위치가 있는 곳도 보기',
-    empty: '위치가 없는 주유소가 없습니다.',
+    about:
+      '위치가 없는 주유소는 지도와 경로 추천에 나오지 않습니다. 주소로 추정한 곳은 위치를 입력할 때까지 추정 위치로 표시됩니다.',
+    all: '위치를 받은 곳도 보기',
+    empty: '모든 주유소의 위치를 받았습니다.',
+    approximate: '주소로 추정한 위치',
     place: '위치 입력',
     farIsRight: '주소에서 멀지만 맞는 위치입니다',
     export: '위치 없는 곳 내보내기',
@@ -199,6 +201,8 @@ export const ko = {
     tolls: '통행료',
     roads: '도로',
     places: '장소',
+    addresses: '주소',
+    'rest-areas': '휴게소',
     fuel: '유가',
     'fuel-positions': '주유소 위치',
     sanctions: '행정처분',

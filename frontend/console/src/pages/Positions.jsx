@@ -32,8 +32,15 @@ export function Positions() {
       <Titled title={row.name} detail={`${row.id} · ${row.brandName}`} />
     ),
     address: row => row.address,
-    position: ({ lat, lng }) =>
-      lat === null ? NONE : `${lat.toFixed(5)}, ${lng.toFixed(5)}`,
+    position: ({ lat, lng, approximate }) =>
+      lat === null ? (
+        NONE
+      ) : (
+        <Titled
+          title={`${lat.toFixed(5)}, ${lng.toFixed(5)}`}
+          detail={approximate && t('positions.approximate')}
+        />
+      ),
   };
   const actions = ({ id, name, address, lat, lng }) => (
     <EditButton

@@ -116,7 +116,7 @@ test('unplaced stations are exported, filled in and imported', async () => {
   await button('Import').click();
   await see('Imported: Station positions');
   await submit('Close');
-  await see('No station lacks a position.');
+  await see('Every station has a given position.');
   expect((await read('/stations/A0000002')).lat).toBe(37.27);
 });
 
