@@ -45,3 +45,6 @@ phone.onWipe(() => tray.reset());
 
 // Replies come from a real server, perhaps on a busy machine.
 configure({ asyncUtilTimeout: 20_000 });
+
+// React records a stack for every element that it makes, and Jest's 100 frames make that a fifth of a render.
+Error.stackTraceLimit = 10;
