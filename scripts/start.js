@@ -1,9 +1,12 @@
 // The stand-in and the browser preview, together.
+import { execFile } from 'node:child_process';
 import { once } from 'node:events';
+import { promisify } from 'node:util';
 import open from 'open';
 import { startStandIn } from '#stand-in/launch.js';
+import { buildPreview } from '../frontend/mobile/preview/build.mjs';
 import { startPreview } from '../frontend/mobile/preview/index.mjs';
-import { runNode } from './run.js';
+import { ROOT } from './run.js';
 
 // A browser keeps the app's data by port, and a phone is set to one address, so both are steady.
 const BACKEND_PORT = Number(process.env.PORT || 3000);
@@ -23,7 +26,16 @@ const stopAsked = Promise.race([
 ]);
 const running = [];
 try {
-  runNode([process.env.npm_execpath, 'run', '--silent', 'prepare']);
+  // Both are built while the sample world is generated. A failure surfaces where they are awaited.
+  const built = Promise.all([
+    promisify(execFile)(
+      process.execPath,
+      [process.env.npm_execpath, 'run', 'prepare'],
+      { cwd: ROOT },
+    ),
+    buildPreview({ onBuild: () => console.log('Building the preview…') }),
+  ]);
+  built.catch(() => {});
   const standIn = await onPort(BACKEND_PORT, port =>
     startStandIn({
       port,
@@ -32,11 +44,11 @@ try {
     }),
   );
   running.push(standIn);
+  await built;
   const preview = await onPort(PREVIEW_PORT, port =>
     startPreview({
       port,
       backendUrl: standIn.url,
-      onBuild: () => console.log('Building the preview…'),
     }),
   );
   running.push(preview);

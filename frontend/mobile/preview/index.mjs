@@ -8,8 +8,8 @@ import { buildPreview } from './build.mjs';
  * Builds the browser preview if its sources changed, and serves it on loopback. Any path that is not
  * one of its files goes to `backendUrl`. A browser keeps the app's data by port, so reuse one.
  */
-export async function startPreview({ backendUrl, port = 0, onBuild }) {
-  const folder = await buildPreview({ onBuild });
+export async function startPreview({ backendUrl, port = 0 }) {
+  const folder = await buildPreview();
   const proxy = createProxyServer({ target: backendUrl, changeOrigin: true });
   // With no backend the app must get no answer, as a phone would, and not a 502.
   proxy.on('error', (_error, request) => request.socket.destroy());
