@@ -46,5 +46,5 @@ phone.onWipe(() => tray.reset());
 // Replies come from a real server, perhaps on a busy machine.
 configure({ asyncUtilTimeout: 20_000 });
 
-// React records a stack for every element that it makes, and Jest's 100 frames make that a fifth of a render.
+// React records a stack for every element that it makes, which is slow with Jest's 100 frames.
 Error.stackTraceLimit = 10;
