@@ -4,7 +4,9 @@ import { openStore } from '#api/platform/store.js';
 /** The stations and fees of a DATA_DIR that no server holds, as the planner's `buildWorld` takes them. */
 export async function readStations(settings) {
   const store = await openStore(settings);
-  const { fuel, charge, fees } = await openMirror(store).finally(store.close);
+  const mirror = openMirror(store);
+  await mirror.ready.finally(store.close);
+  const { fuel, charge, fees } = mirror;
   return {
     fuel: fuel.stations,
     unplaced: fuel.unplaced,

@@ -1,9 +1,9 @@
 export { planTrip, tripCandidates } from './planTrip.js';
 export {
   attachStations,
+  carryOver,
   confirmStatuses,
   detached,
-  keepSpots,
   packChargeStations,
   packFuelStations,
   writeCongestion,

@@ -1,4 +1,4 @@
-import { attachStations, keepSpots, packFuelStations } from '#planner';
+import { attachStations, carryOver, packFuelStations } from '#planner';
 import { fuelStation, straightRoad } from './support/scenario.js';
 
 const { graph, km } = straightRoad(100);
@@ -18,7 +18,7 @@ test('a new packing attaches only the stations that are new, moved or now in a r
     { ...moved, ...km(21) },
     { ...restArea, isHighway: true },
   ]);
-  await keepSpots(later, earlier);
+  await carryOver(later, earlier);
 
   const spotOf = ({ columns, indexById }, id) =>
     columns.spot[indexById.get(id)];

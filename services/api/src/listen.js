@@ -34,6 +34,7 @@ export async function listen(service, options) {
   });
 
   service.places.prepare();
+  service.planning.loadCongestion();
   const url = urlOf(server.address());
   const retract = announceServer(dataDir, url, app.locals.commandToken);
   return {

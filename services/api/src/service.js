@@ -4,17 +4,20 @@ import { openReaders } from './importing/readerProcess.js';
 import { startHousekeeping } from './platform/housekeeping.js';
 import { openStore } from './platform/store.js';
 
-/** The features' parts come first, so that these find them open. */
-const PARTS = {
-  ...FEATURE_PARTS,
+/** These start once the features' parts are ready. */
+const OWN_PARTS = {
   housekeeping: startHousekeeping,
   readers: openReaders,
   feeds: openFeeds,
 };
 
-/** Everything behind the HTTP app. `features` are opened after the service's own. */
-export async function openService(settings, { features } = {}) {
-  const store = await openStore(settings);
+/**
+ * Everything behind the HTTP app. `features` are opened after the service's own parts; `only` names
+ * the few parts that a command needs. The service takes over a `store` that is already open.
+ */
+export async function openService(settings, options = {}) {
+  const { features, only } = options;
+  const store = options.store ?? (await openStore(settings));
   const opened = [];
   const service = {
     ...store,
@@ -28,11 +31,22 @@ export async function openService(settings, { features } = {}) {
     },
   };
 
-  try {
-    for (const [name, open] of Object.entries({ ...PARTS, ...features })) {
+  async function openParts(parts) {
+    const loading = [];
+    for (const [name, open] of Object.entries(parts)) {
+      if (only && !only.includes(name)) continue;
       service[name] = await open(service);
       opened.push(service[name]);
+      // A failure is thrown below.
+      service[name].ready?.catch(() => {});
+      loading.push(service[name].ready);
     }
+    await Promise.all(loading);
+  }
+
+  try {
+    await openParts(FEATURE_PARTS);
+    await openParts({ ...OWN_PARTS, ...features });
     await store.changes.start();
   } catch (error) {
     await service.close();

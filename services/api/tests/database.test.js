@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { recordChange } from '#api/platform/changes/recordChange.js';
 import { asJson, writeRows } from '#api/platform/database/bulk.js';
+import { readColumns } from '#api/platform/database/columns.js';
 import { startTestService } from './support/testService.js';
 
 let api, db, changes;
@@ -27,6 +28,30 @@ test('values read back alike on either database', async () => {
     nested: [{ a_b: 1 }],
     fsync: 'on',
   });
+});
+
+test('columns read back as they were written', async () => {
+  const types = { name: 'text', isOpen: 'flag', kw: 'number', at: 'time' };
+  const source = sql`
+    SELECT * FROM (VALUES
+      ('똠 😀', true, 7.7::float8, '2026-08-01T00:00:00.123Z'::timestamptz),
+      ('', false, null, 'epoch'),
+      (${'a\x1fb'}, true, -0.5, '1999-12-31T23:59:59.999Z')
+    ) given (name, is_open, kw, at)`;
+  const { name, isOpen, kw, at } = await readColumns(db, types, source);
+  expect([name, isOpen, [...kw], [...at]]).toEqual([
+    ['똠 😀', '', 'a b'],
+    [true, false, true],
+    [7.7, NaN, -0.5],
+    [
+      Date.parse('2026-08-01T00:00:00.123Z'),
+      0,
+      Date.parse('1999-12-31T23:59:59.999Z'),
+    ],
+  ]);
+  expect((await readColumns(db, types, sql`${source} LIMIT 0`)).name).toEqual(
+    [],
+  );
 });
 
 test('a bulk write spans batches and replaces rows by key', async () => {

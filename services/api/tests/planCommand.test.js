@@ -60,6 +60,11 @@ test('with no server, it prints a table from the imported data', async () => {
   expect(stdout).not.toContain('Sample');
 });
 
+test('with no server, a fuel car can be sent to a charging station by name', async () => {
+  const { stdout } = await plan(`${TRIP} ${FUEL} --to C1충전소`);
+  expect(stdout).toMatch(/to C1 충전소/);
+});
+
 describe('with a server running', () => {
   let server;
   beforeAll(async () => {

@@ -1,7 +1,10 @@
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { confirmChargers } from '#api/features/chargers/index.js';
+import {
+  confirmChargers,
+  sampleCongestion,
+} from '#api/features/chargers/index.js';
 import { saveFees } from '#api/features/fees/index.js';
 import { saveFuelPositions } from '#api/features/fuel/index.js';
 import { savePlaces } from '#api/features/places/index.js';
@@ -182,6 +185,50 @@ describe('the very next plan sees', () => {
       costWon: 3600,
     });
   });
+});
+
+test('the wait at a stop ahead rises with observed congestion, also after the chargers are read again', async () => {
+  const departAt = new Date(Date.now() + 2 * HOUR_MS).toISOString();
+  const trip = { ...EV, departAt, pick: { recommended: 'C2' } };
+  const waitMin = async () => (await stopOf(trip)).waitMin;
+  const unobserved = await waitMin();
+
+  await world.addCharge(
+    [
+      {
+        id: 'C2',
+        ...kmNorth(20),
+        chargers: [charger('01', 'charging')],
+      },
+    ],
+    { synced: true },
+  );
+  for (const hours of [2, 3])
+    await api.service.changes.commit(trx =>
+      sampleCongestion(trx, { asOf: new Date(Date.now() + hours * HOUR_MS) }),
+    );
+  await world.setStatuses('C2', { '01': 'available' });
+  expect(await waitMin()).toBe(unobserved);
+
+  await api.service.planning.loadCongestion();
+  const observed = await waitMin();
+  expect(observed).toBeGreaterThan(unobserved);
+  await world.addCharge([{ id: 'C4', ...kmNorth(5) }]);
+  expect(await waitMin()).toBe(observed);
+});
+
+test('a plan reads the same with and without compression', async () => {
+  const ask = encoding =>
+    driver.call('POST', '/routes/plan', {
+      body: tripNorth(100, { departAt: '2030-01-01T00:00:00Z' }),
+      headers: { 'Accept-Encoding': encoding },
+    });
+  const [plain, packed] = [await ask('identity'), await ask('br, gzip')];
+  expect(
+    [plain, packed].map(({ headers }) => headers.get('Content-Encoding')),
+  ).toEqual([null, 'gzip']);
+  expect(packed.body.options).toEqual(plain.body.options);
+  expect(plain.body.options).toHaveLength(2);
 });
 
 test.each([

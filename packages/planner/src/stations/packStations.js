@@ -199,17 +199,27 @@ export async function packChargeStations(chargeStations) {
   });
 
   const models = new Catalogue();
+  // Chargers that share a `spec` object are of one model.
+  const numberBySpec = new Map();
+  function modelNumberOf({ operator }, charger) {
+    const { spec = { ...charger } } = charger;
+    if (!numberBySpec.has(spec)) {
+      const { speed, kw, connectors, restricted } = spec;
+      numberBySpec.set(
+        spec,
+        models.numberOf({ operator, speed, kw, connectors, restricted }),
+      );
+    }
+    return numberBySpec.get(spec);
+  }
+
   const table = { columns, indexById };
   await inSlices(stations, (station, index) => {
-    station.chargers.forEach(({ speed, kw, connectors, restricted }, at) => {
-      const model = {
-        operator: station.operator,
-        speed,
-        kw,
-        connectors,
-        restricted,
-      };
-      columns.modelNumber[chargerStart[index] + at] = models.numberOf(model);
+    station.chargers.forEach((charger, at) => {
+      columns.modelNumber[chargerStart[index] + at] = modelNumberOf(
+        station,
+        charger,
+      );
     });
     writeStatuses(table, station);
     if (station.hourlyBusy) writeCongestion(table, station);
@@ -251,14 +261,19 @@ export const detached = table => ({
   columns: { ...table.columns, spot: noSpots(table.columns.spot.length) },
 });
 
-/** Takes over the road attachments of the stations that have not moved since `earlier`. */
-export async function keepSpots({ columns, indexById }, earlier) {
-  await inSlices([...indexById.keys()], (id, index) => {
-    const was = earlier.indexById.get(id);
+/** Takes over from `earlier` each station's congestion, and its road attachment if it has not moved. */
+export async function carryOver({ columns, indexById }, earlier) {
+  await inSlices([...earlier.indexById], ([id, was]) => {
+    const index = indexById.get(id);
+    if (index === undefined) return;
     const unmoved = ['lat', 'lng', 'isHighway'].every(
       name => earlier.columns[name][was] === columns[name][index],
     );
     if (unmoved) columns.spot[index] = earlier.columns.spot[was];
+    columns.busyPct?.set(
+      earlier.columns.busyPct.subarray(24 * was, 24 * was + 24),
+      24 * index,
+    );
   });
 }
 

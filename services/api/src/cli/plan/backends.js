@@ -1,4 +1,5 @@
 import { existsSync, readdirSync } from 'node:fs';
+import { plugsIn } from '#rules';
 import { findRunningServer } from '../../platform/runningServer.js';
 
 async function serverBackend(url) {
@@ -20,30 +21,43 @@ async function serverBackend(url) {
   const { token } = await call('/auth/session', {});
   headers.Authorization = `Bearer ${token}`;
   return {
-    search: async q =>
-      (await call(`/places?${new URLSearchParams({ q })}`)).places,
+    findPlace: async q =>
+      (await call(`/places?${new URLSearchParams({ q })}`)).places[0],
     plan: request => call('/routes/plan', request),
     close() {},
   };
 }
 
 const serviceBackend = service => ({
-  search: service.places.search,
+  findPlace: service.places.best,
   plan: service.planning.plan,
   close: () => service.close(),
 });
 
 /** The service on what has been imported, or null if nothing has. */
-async function openImported(settings) {
+async function openImported(settings, vehicle) {
   const { dataDir, databaseUrl } = settings;
   if (!databaseUrl && !(existsSync(dataDir) && readdirSync(dataDir).length > 0))
     return null;
 
-  const { openService } = await import('../../service.js');
-  const service = await openService({ ...settings, logLevel: 'silent' });
+  const { startService } = await import('../startService.js');
+  const defersChargers = !plugsIn(vehicle);
+  const service = await startService(
+    {
+      ...settings,
+      logLevel: 'silent',
+      defersChargers,
+      ...(defersChargers && { planWorkers: 1 }),
+    },
+    { only: ['mirror', 'planning', 'places'] },
+  );
   const problem = service.planning.whyNotReady();
-  if (!problem) return service;
+  if (!problem) {
+    if (!defersChargers) await service.planning.loadCongestion();
+    return service;
+  }
 
+  await service.mirror.loadChargers();
   const { fuel, charge } = service.mirror;
   const stationCount =
     fuel.stations.length + fuel.unplaced.length + charge.stations.length;
@@ -53,12 +67,12 @@ async function openImported(settings) {
   return null;
 }
 
-/** `{ search, plan, close }` on the running server, else on the imported data, else on the sample world. */
-export async function openBackend(settings, openSample) {
+/** `{ findPlace, plan, close }` for a vehicle, on the running server, else on the imported data, else on the sample world. */
+export async function openBackend(settings, vehicle, openSample) {
   const server = findRunningServer(settings);
   if (server) return serverBackend(server.url);
   const onBuild = () => console.error('Generating the sample world…');
   return serviceBackend(
-    (await openImported(settings)) ?? (await openSample({ onBuild })),
+    (await openImported(settings, vehicle)) ?? (await openSample({ onBuild })),
   );
 }

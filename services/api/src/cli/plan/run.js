@@ -9,7 +9,7 @@ const SAMPLE_NOTICE =
 async function findPlace(backend, text) {
   const position = readPosition(text);
   if (position) return { name: text, ...position };
-  const [place] = await backend.search(text);
+  const place = await backend.findPlace(text);
   if (place) return place;
   throw new Error(
     `No place is called "${text}". Give lat,lng, or import names with: evfuel import places FILE`,
@@ -19,13 +19,13 @@ async function findPlace(backend, text) {
 export async function run(flags, openSample) {
   // Loading the data takes seconds, so a bad flag is refused first.
   const anywhere = { lat: 0, lng: 0 };
-  requestFrom(
+  const { vehicle } = requestFrom(
     flags,
     readPosition(flags.from) ?? anywhere,
     readPosition(flags.to) ?? anywhere,
   );
 
-  const backend = await openBackend(readSettings(), openSample);
+  const backend = await openBackend(readSettings(), vehicle, openSample);
   try {
     const [from, to] = [
       await findPlace(backend, flags.from),

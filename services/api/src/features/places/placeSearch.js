@@ -5,13 +5,14 @@ import { searchAddress } from './addressSearch.js';
 import { loadGazetteer } from './gazetteer.js';
 import { placeListings, stationListings } from './listings.js';
 import { visitInTurns } from './lists.js';
-import { UNDER_START } from './matchQuality.js';
+import { UNDER_START, WHOLE_NAME } from './matchQuality.js';
 import { hasWholeName, inKorean, loosened, rankAsTyped } from './nameSearch.js';
 import { buildPlaceIndex } from './placeIndex.js';
-import { isArea, isSamePlace, levelOf } from './placeKinds.js';
+import { importanceOf, isArea, isSamePlace, levelOf } from './placeKinds.js';
 
 const MAX_RESULTS = 10;
 const MAX_MAP_LABELS = 60;
+const BEST_STATION_SCORE = importanceOf({ kind: 'charge' }) + WHOLE_NAME;
 const SOURCES = ['places', 'tolls'];
 
 const listedAlike = (one, other) =>
@@ -153,6 +154,16 @@ export function openPlaceSearch(service) {
         ...place,
         distanceKm: Math.round(straightKm(near, place) * 10) / 10,
       }));
+    },
+
+    /** The first result of `search`. Stations are loaded and indexed only if one of them could be it. */
+    async best(text) {
+      followGraph();
+      const typed = rankAsTyped([await indexes.places()], text, MAX_RESULTS);
+      if (hasWholeName(typed) && typed.best[0].score > BEST_STATION_SCORE)
+        return typed.places[0];
+      await mirror.loadChargers();
+      return (await find(text))[0];
     },
 
     /** The most important cities, districts and towns in a box, as labels for a map. */

@@ -3,6 +3,7 @@ import { statSync, unwatchFile, watchFile } from 'node:fs';
 import { Mutex } from 'async-mutex';
 import { readGraph, RoadFileError } from '#roads';
 import { ApiError } from '../../platform/http/ApiError.js';
+import { readCongestion } from './congestion.js';
 import { createSharedWorld } from './sharedWorld.js';
 import { createWorkerPool } from './workerPool.js';
 
@@ -16,13 +17,14 @@ function identityOf(file) {
 }
 
 /** Plans trips in worker threads, on the graph file and on what the mirror holds. */
-export async function openPlanning({ settings, log, mirror, changes }) {
+export function openPlanning({ settings, log, db, mirror, changes }) {
   const { graphFile } = settings;
   const pool = createWorkerPool(settings.planWorkers, log);
   const world = createSharedWorld(mirror, pool);
   let graph = null;
   let graphRead;
   let graphProblem;
+  let isClosed = false;
 
   const updating = new Mutex();
   const exclusively = update => updating.runExclusive(update);
@@ -33,6 +35,7 @@ export async function openPlanning({ settings, log, mirror, changes }) {
     if (identity === graphRead) return;
     try {
       const loaded = await readGraph(graphFile);
+      pool.start();
       await world.useGraph(loaded);
       graph = loaded;
     } catch (error) {
@@ -52,6 +55,22 @@ export async function openPlanning({ settings, log, mirror, changes }) {
     });
   }
 
+  /** The reply to a request that has passed `planRequestSchema`, as JSON text or its `gzip` bytes. */
+  const encodedPlan = (request, caller, { gzip } = {}) =>
+    pool.call(caller, async run => {
+      const shared = sharedWhenReady();
+      const heading = { id: randomUUID(), sample: settings.sample };
+      const task = {
+        version: shared.version,
+        request,
+        now: Date.now(),
+        heading,
+        gzip,
+      };
+      // Copying the references to some fifty arrays takes a tenth of a short plan's time.
+      return (await run('plan', task)) ?? run('plan', { ...task, shared });
+    });
+
   const onMirror = {
     fuel: () => exclusively(() => world.packStations('fuel')),
     chargers: () => exclusively(() => world.packStations('charge')),
@@ -64,15 +83,13 @@ export async function openPlanning({ settings, log, mirror, changes }) {
       log.error('The road graph cannot be used', { reason: message }),
     );
 
-  try {
-    await onMirror.fuel();
-    await onMirror.chargers();
-    onMirror.fees();
-    await loadGraph();
-  } catch (error) {
-    await pool.close();
-    throw error;
-  }
+  // The graph is read, and the workers start, while the mirror loads.
+  onMirror.fees();
+  const ready = Promise.all([
+    onMirror.fuel(),
+    onMirror.chargers(),
+    exclusively(loadGraph),
+  ]);
   mirror.subscribe(event => onMirror[event.what]?.(event));
   changes.subscribe(
     ({ type, what }) =>
@@ -86,6 +103,8 @@ export async function openPlanning({ settings, log, mirror, changes }) {
   );
 
   return {
+    ready,
+
     /** The road graph in use, or null. */
     get graph() {
       return graph;
@@ -93,30 +112,32 @@ export async function openPlanning({ settings, log, mirror, changes }) {
 
     whyNotReady: () => (graph ? undefined : graphProblem),
 
-    /** The reply of POST /routes/plan, for a request that has passed `planRequestSchema`. */
-    async plan(request, caller) {
-      const plan = await pool.call(
-        'plan',
-        {
-          shared: sharedWhenReady(),
-          request,
-          now: Date.now(),
-        },
-        caller,
-      );
-      return { id: randomUUID(), sample: settings.sample, ...plan };
-    },
+    encodedPlan,
+
+    plan: async (request, caller) =>
+      JSON.parse(await encodedPlan(request, caller)),
 
     /** The roads in `{ west, south, east, north }`, as GeoJSON text. */
-    async roadsJson(box, caller) {
-      return pool.call(
-        'backdrop',
-        { roads: sharedWhenReady().roads, box },
-        caller,
-      );
+    roadsJson: (box, caller) =>
+      pool.call(caller, async run =>
+        run('backdrop', { roads: sharedWhenReady().roads, box }),
+      ),
+
+    /** Gives plans the hourly congestion observed so far. They use a default until then. */
+    async loadCongestion() {
+      try {
+        for await (const stations of readCongestion(db)) {
+          if (isClosed) return;
+          await exclusively(() => world.writeCongestion(stations));
+        }
+      } catch ({ message }) {
+        if (!isClosed)
+          log.warn('Congestion could not be read', { reason: message });
+      }
     },
 
     async close() {
+      isClosed = true;
       unwatchFile(graphFile, onGraphFile);
       await updating.waitForUnlock();
       await pool.close();

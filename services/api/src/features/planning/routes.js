@@ -23,12 +23,14 @@ const boxQuery = groupField({
 export const planningRoutes = service =>
   Router()
     .post('/routes/plan', async (request, response) => {
-      response.json(
-        await service.planning.plan(
-          validated(planRequestSchema, request.body),
-          callerOf(request),
-        ),
+      const gzip = request.acceptsEncodings('gzip') === 'gzip';
+      const plan = await service.planning.encodedPlan(
+        validated(planRequestSchema, request.body),
+        callerOf(request),
+        { gzip },
       );
+      if (gzip) response.set('Content-Encoding', 'gzip');
+      response.type('json').send(plan);
     })
     .get('/map/backdrop', async (request, response) => {
       const box = validated(boxQuery, { ...request.query });

@@ -1,10 +1,11 @@
 import {
   confirmStatuses,
   detached,
-  keepSpots,
+  carryOver,
   packChargeStations,
   packFuelStations,
   sharedJson,
+  writeCongestion,
   writeStatuses,
 } from '#planner';
 
@@ -51,7 +52,7 @@ export function createSharedWorld(mirror, pool) {
 
   function swapIn(newTables, parts) {
     Object.assign(tables, newTables);
-    shared = { ...shared, ...parts };
+    shared = { ...shared, ...parts, version: ++lastVersion };
     for (const [kind, { columns }] of Object.entries(newTables))
       shared[kind] = versioned(columns);
   }
@@ -72,10 +73,8 @@ export function createSharedWorld(mirror, pool) {
 
     async packStations(kind) {
       const table = await PACKERS[kind](mirror);
-      if (shared.roads) {
-        await keepSpots(table, tables[kind]);
-        await attach(shared.roads, table);
-      }
+      if (tables[kind]) await carryOver(table, tables[kind]);
+      if (shared.roads) await attach(shared.roads, table);
       swapIn({ [kind]: table });
     },
 
@@ -84,6 +83,10 @@ export function createSharedWorld(mirror, pool) {
 
     writeStatuses(stations) {
       for (const station of stations) writeStatuses(tables.charge, station);
+    },
+
+    writeCongestion(stations) {
+      for (const station of stations) writeCongestion(tables.charge, station);
     },
 
     confirmStatuses: at => confirmStatuses(tables.charge, at),

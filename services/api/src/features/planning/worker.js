@@ -1,5 +1,6 @@
 // Runs in a worker thread. Every task names the data that it is about, as `{ version, value }` over
-// shared memory, so a worker that starts late or replaces a crashed one needs no catching up.
+// shared memory, so a worker that starts late or replaces a crashed one catches up by itself.
+import { gzipSync } from 'node:zlib';
 import {
   attachStations,
   groupRates,
@@ -9,6 +10,9 @@ import {
   TollNetwork,
 } from '#planner';
 import { createQuery, openGraph, roadsInBox } from '#roads';
+
+/** Within a few percent of the default's size for a plan, in half the time. */
+const GZIP_LEVEL = 3;
 
 /** Opens a piece of shared data once for each of its versions. */
 function latest(open) {
@@ -26,9 +30,9 @@ const fuelOf = latest(columns => new StationTable(columns));
 const chargeOf = latest(columns => new StationTable(columns));
 const ratesOf = latest(bytes => groupRates(readSharedJson(bytes)));
 
-export function plan({ shared, request, now }) {
+function worldOf(shared) {
   const graph = graphOf(shared.roads);
-  const world = {
+  return {
     graph,
     query: queryOf({ version: shared.roads.version, value: graph }),
     fuel: fuelOf(shared.fuel),
@@ -36,7 +40,22 @@ export function plan({ shared, request, now }) {
     ratesByOperator: ratesOf(shared.rates),
     tolls: tollsOf({ version: shared.roads.version, value: graph }),
   };
-  return planTrip(world, request, now);
+}
+
+let held;
+
+/**
+ * The reply as JSON, encoded here so that the main thread only passes it on. Gives null if this
+ * worker lacks that `version` of the world, and it must be sent `shared` too.
+ */
+export function plan({ version, shared, request, now, heading, gzip }) {
+  if (shared) held = { version, world: worldOf(shared) };
+  if (held?.version !== version) return null;
+  const json = JSON.stringify({
+    ...heading,
+    ...planTrip(held.world, request, now),
+  });
+  return gzip ? gzipSync(json, { level: GZIP_LEVEL }) : json;
 }
 
 export function attach({ roads, columns, start, end }) {

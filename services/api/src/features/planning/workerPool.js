@@ -21,7 +21,7 @@ const BUSY = new ApiError(
   { retryAfterS: 1 },
 );
 
-/** The threads that run worker.js. They start with the first task, and one that dies is replaced. */
+/** The threads that run worker.js. One that dies is replaced. */
 export function createWorkerPool(size, log) {
   let piscina;
   const inTurn = createFairQueue({
@@ -31,6 +31,7 @@ export function createWorkerPool(size, log) {
   });
 
   function start() {
+    if (piscina) return;
     piscina = new Piscina({
       filename: new URL('./worker.js', import.meta.url).href,
       minThreads: size,
@@ -40,14 +41,14 @@ export function createWorkerPool(size, log) {
       niceIncrement: 10,
       resourceLimits: { maxYoungGenerationSizeMb: YOUNG_GENERATION_MB },
     });
-    return piscina.on('error', ({ name }) =>
+    piscina.on('error', ({ name }) =>
       log.error('A planning worker failed', { name }),
     );
   }
 
   /** Every task can be repeated, so one that loses its worker gets a second. */
   async function run(name, task, signal) {
-    const attempt = () => (piscina ?? start()).run(task, { name, signal });
+    const attempt = () => piscina.run(task, { name, signal });
     try {
       return await attempt();
     } catch (error) {
@@ -57,19 +58,21 @@ export function createWorkerPool(size, log) {
     }
   }
 
-  async function runUnlessHung(name, task) {
+  async function unlessHung(work) {
     const hung = new AbortController();
     const timer = setTimeout(() => hung.abort(), CALL_TIMEOUT_MS);
-    return run(name, task, hung.signal).finally(() => clearTimeout(timer));
+    return work((name, task) => run(name, task, hung.signal)).finally(() =>
+      clearTimeout(timer),
+    );
   }
 
   return {
     size,
+    start,
     run,
 
-    /** Runs a driver's task in its fair turn, or refuses it when too many are waiting. */
-    call: (name, task, caller) =>
-      inTurn(() => runUnlessHung(name, task), caller),
+    /** Runs a driver's `work(run)` in its fair turn, or refuses it when too many are waiting. */
+    call: (caller, work) => inTurn(() => unlessHung(work), caller),
 
     close: () => piscina?.destroy(),
   };

@@ -1,8 +1,11 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { effectiveStatusAt } from '#rules';
+import { CHARGER_STATUSES, effectiveStatusAt } from '#rules';
 import { inBatches } from '../../platform/database/bulk.js';
 import { OfferTable } from './OfferTable.js';
-import { readChargersConfirmedAt, readChargeStations } from './repository.js';
+import {
+  readChargersConfirmedAt,
+  readChargeStations,
+} from './chargeRepository.js';
 import { indexStations } from './stationIndex.js';
 
 /** Half a million of these are held, so what chargers have in common is one shared `spec`. */
@@ -40,63 +43,118 @@ class Charger {
   }
 }
 
-/** Gives the first value made for each key, so that equal values are held once. */
-function interner() {
-  const values = new Map();
-  return (key, make = () => key) => {
-    if (!values.has(key)) values.set(key, make());
-    return values.get(key);
-  };
-}
+const getOrMake = (map, key, make) =>
+  map.get(key) ?? map.set(key, make(key)).get(key);
 
-const CHARGER_LINE = /^((?:[^|]*\|){5})(\w+)\|(-?\d+)\|(.*)$/s;
+/** A `real` such as 7.7 is widened to 7.699999809. */
+const asWritten = real =>
+  Number.isNaN(real) ? null : Number(real.toPrecision(6));
 
-function readSpec(text) {
-  const [speed, kw, connectors, restricted, synced] = text.split('|');
-  return {
-    speed,
-    kw: kw ? Number(kw) : null,
-    connectors: connectors ? connectors.split(',') : [],
-    restricted: restricted === 't',
-    synced: synced === 't',
-  };
-}
+/** Makes the stations of a page of columns. Those with no charger are left out. */
+function stationMaker(mirrored) {
+  const [texts, specsByOperator] = [new Map(), new Map()];
+  const itself = value => value;
+  // Equal texts are held once.
+  const text = value => getOrMake(texts, value, itself);
 
-export async function loadChargeStations(db) {
-  const mirrored = { confirmedAt: await readChargersConfirmedAt(db) };
-  const [text, specs] = [interner(), interner()];
-  const operatorNames = new Map();
-
-  function readCharger(operator, line) {
-    const [, made, status, at, id] = CHARGER_LINE.exec(line);
-    const spec = specs(made + operator, () => ({
+  function specOf(operator, rows, row) {
+    const byKw = getOrMake(specsByOperator, operator, () => new Map());
+    const specs = getOrMake(byKw, rows.kw[row], () => []);
+    const speed = rows.speed[row];
+    const connectorList = rows.connectors[row];
+    const restricted = rows.restricted[row];
+    const synced = rows.synced[row];
+    for (const spec of specs)
+      if (
+        spec.restricted === restricted &&
+        spec.synced === synced &&
+        spec.connectorList === connectorList &&
+        spec.speed === speed
+      )
+        return spec;
+    specs.push({
       operator,
-      ...readSpec(made),
+      speed,
+      kw: asWritten(rows.kw[row]),
+      connectorList,
+      connectors: connectorList ? connectorList.split(',') : [],
+      restricted,
+      synced,
       mirrored,
-    }));
-    return new Charger(text(id), spec, text(status), Number(at));
+    });
+    return specs.at(-1);
   }
 
-  const stations = [];
-  await readChargeStations(db, page => {
-    for (const station of page) {
-      const { operator } = station;
-      station.kind = 'charge';
-      station.chargers = station.chargers.map(line =>
-        readCharger(operator, line),
+  function chargersFrom(rows, first, operator) {
+    const chargers = [];
+    for (let row = first; rows.stationId[row] === rows.stationId[first]; row++)
+      chargers.push(
+        new Charger(
+          rows.id[row],
+          specOf(operator, rows, row),
+          CHARGER_STATUSES[CHARGER_STATUSES.indexOf(rows.status[row])],
+          rows.statusAt[row],
+        ),
       );
-      operatorNames.set(operator, station.operatorName);
+    // A copy has none of the spare room that pushing leaves.
+    return chargers.slice();
+  }
+
+  return (page, rows) => {
+    const stations = [];
+    let row = 0;
+    page.id.forEach((id, at) => {
+      // Not the very next row, if a station was added between the two reads.
+      const first = rows.stationId.indexOf(id, row);
+      if (first < 0) return;
+      const operator = text(page.operator[at]);
+      const chargers = chargersFrom(rows, first, operator);
+      row = first + chargers.length;
+      stations.push({
+        id,
+        name: page.name[at],
+        address: page.address[at],
+        operator,
+        operatorName: text(page.operatorName[at]),
+        stationType: text(page.stationType[at]),
+        isHighway: page.isHighway[at],
+        parkingFee: text(page.parkingFee[at]),
+        hoursText: text(page.hoursText[at]),
+        lat: page.lat[at],
+        lng: page.lng[at],
+        chargers,
+        kind: 'charge',
+      });
+    });
+    return stations;
+  };
+}
+
+export const noChargeStations = () => ({
+  ...indexStations([]),
+  confirmedAt: 0,
+  offers: new OfferTable(),
+  operatorNames: new Map(),
+});
+
+export async function loadChargeStations(db) {
+  const mirrored = noChargeStations();
+  mirrored.confirmedAt = await readChargersConfirmedAt(db);
+  const makeStations = stationMaker(mirrored);
+  const stations = [];
+  await readChargeStations(db, (page, chargers) => {
+    for (const station of makeStations(page, chargers)) {
+      mirrored.operatorNames.set(station.operator, station.operatorName);
       stations.push(station);
     }
   });
 
-  const index = indexStations(stations);
-  const offers = new OfferTable();
-  for (const batch of inBatches(index.stations)) {
+  Object.assign(mirrored, indexStations(stations));
+  for (const batch of inBatches(mirrored.stations)) {
     await nextTurn();
-    for (const station of batch) offers.add(station);
+    for (const station of batch) mirrored.offers.add(station);
   }
-  return Object.assign(mirrored, index, { offers, operatorNames });
+  return mirrored;
 }
 
 export function applyStatusMoves(charge, moves) {

@@ -1,7 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 import { lastChangeId } from '../../platform/changes/changeFeed.js';
 import { readFeeBook } from '../fees/index.js';
-import { applyStatusMoves, loadChargeStations } from './chargeStations.js';
+import {
+  applyStatusMoves,
+  loadChargeStations,
+  noChargeStations,
+} from './chargeStations.js';
 import { readFuelStations } from './repository.js';
 import { indexStations } from './stationIndex.js';
 
@@ -16,11 +20,15 @@ const PARTS = {
 
 /**
  * Stations, prices, statuses and fees in memory, kept current by the change feed. `fuel`, `charge`
- * and `fees` are each replaced whole by a reload, so a reader never sees half of one.
+ * and `fees` are each replaced whole by a reload, so a reader never sees half of one. They are empty
+ * until `ready`, and with `settings.defersChargers`, `charge` is until `loadChargers()`.
  */
-export async function openMirror({ db, changes }) {
+export function openMirror({ db, changes, settings }) {
   const listeners = new Set();
   const mirror = {
+    fuel: indexStations([]),
+    charge: noChargeStations(),
+    fees: { rates: [] },
     station: id => mirror.fuel.get(id) ?? mirror.charge.get(id),
 
     /**
@@ -34,7 +42,7 @@ export async function openMirror({ db, changes }) {
   };
 
   // The last change that each part already held when it was read. A run of imports then costs one reload.
-  const loadedUpTo = {};
+  const loadedUpTo = { fuel: -1, chargers: -1, fees: -1 };
   async function load(what) {
     const upTo = await lastChangeId(db);
     mirror[PARTS[what].key] = await PARTS[what].read(db);
@@ -74,11 +82,21 @@ export async function openMirror({ db, changes }) {
     },
   };
 
-  for (const what of Object.keys(PARTS)) await load(what);
-  operatorNamesOfFees = mirror.charge.operatorNames;
-  changes.subscribe(async (change, id) => {
+  async function apply(change, id) {
     const event = await appliers[change.type]?.(change, id);
     if (event) await announce(event);
+  }
+  const loadOnce = what => apply({ type: 'reload', what }, 0);
+
+  // The database reads fuel and fees while listeners take in the chargers.
+  async function loadAll() {
+    if (!settings.defersChargers) await load('chargers');
+    await Promise.all([announce({ what: 'chargers' }), loadOnce('fuel')]);
+  }
+
+  changes.subscribe(apply);
+  return Object.assign(mirror, {
+    ready: loadAll(),
+    loadChargers: () => loadedUpTo.chargers < 0 && loadOnce('chargers'),
   });
-  return mirror;
 }
