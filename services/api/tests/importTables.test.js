@@ -380,3 +380,10 @@ describe('--as-of', () => {
     expect(() => parseAsOf('2026-03-02', now)).toThrow('in the future');
   });
 });
+
+test('an endless cell is refused by its length, before any pattern reads it', async () => {
+  const endless = `1${' '.repeat(300_000)}x`;
+  const rows = [fuelRow(1, { 휘발유: endless }), fuelRow(2), fuelRow(3)];
+  const { report } = await files.read('fuel', csv(rows));
+  expect(JSON.stringify(report)).toContain('휘발유 is over 500 characters');
+});

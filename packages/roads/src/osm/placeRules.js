@@ -42,7 +42,11 @@ const KINDS = [
   ['shop', ['mall', 'department_store'], 'landmark'],
 ];
 
-export const nameOf = tags => tags['name:ko'] ?? tags.name;
+/** OpenStreetMap's own limit, which a file made elsewhere need not keep. */
+const LONGEST_NAME = 255;
+
+export const nameOf = tags =>
+  (tags['name:ko'] ?? tags.name)?.slice(0, LONGEST_NAME);
 
 /** `{ name, kind }` for a node or way that a driver might head for; else undefined. */
 export function namedPlace(tags) {

@@ -64,7 +64,10 @@ export class Row {
   otherCells() {
     const named = Array.from(this.table.columns.values(), ({ at }) => at);
     return this.table.headings
-      .map((heading, at) => [tidy(heading), tidy(this.cells[at] ?? '')])
+      .map((heading, at) => [
+        tidy(heading),
+        tidy(this.cells[at] ?? '').slice(0, LONGEST_TEXT + 1),
+      ])
       .filter(([heading], at) => heading && !named.includes(at));
   }
 
@@ -94,14 +97,16 @@ export class Row {
     kept.set(key, value);
   }
 
-  cell(key) {
+  /** Cut just past `longest`, so that no pattern meets an endless text. */
+  cell(key, longest = LONGEST_TEXT) {
     const raw = String(this.cells[this.table.columns.get(key)?.at] ?? '');
     const text = NEEDS_TIDYING.test(raw) ? tidy(raw) : raw.trim();
+    if (text.length > longest) return text.slice(0, longest + 1);
     return text.length <= 4 && BLANK.test(text) ? undefined : text;
   }
 
   text(key, longest = LONGEST_TEXT) {
-    const text = this.cell(key);
+    const text = this.cell(key, longest);
     if (text?.length > longest)
       this.skip({
         en: `${this.heading(key)} is over ${longest} characters`,
@@ -131,7 +136,7 @@ export class Row {
 
   /** The one meaning that `meaningsOf` finds for a cell; `wanted()` words a good cell. */
   read(key, wanted, meaningsOf) {
-    const value = this.cell(key);
+    const value = this.text(key);
     if (value === undefined) return undefined;
     const meanings = meaningsOf(value);
     if (meanings.length === 1) return meanings[0];
@@ -179,7 +184,7 @@ export class Row {
 
   /** `[from, to]` of a cell such as "2026.01.05 ~ 2026.07.04". An open end is undefined. */
   dateRange(key) {
-    const ends = this.cell(key)?.split(/[~∼～]/) ?? [];
+    const ends = this.text(key)?.split(/[~∼～]/) ?? [];
     const { at } = this.table.columns.get(key) ?? {};
     return ends.map(end => new Row(this.table, { [at]: end }).date(key));
   }

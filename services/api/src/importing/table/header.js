@@ -5,6 +5,7 @@ import { composed } from '../wording.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 export const MOST_TITLE_LINES = 50;
+const LONGEST_HEADING = 200;
 const LINE = /[^\r\n]*(\r\n|\r|\n|$)/g;
 
 // "휘발유(원/L)" is 휘발유. A scale such as 만원 changes the meaning, so it is never dropped.
@@ -52,7 +53,9 @@ const describeNeeds = (format, columns, say) =>
 function cellsOf(line, delimiter) {
   const options = { delimiter, quote: false, relax_column_count: true };
   const [cells = []] = parse(line, options);
-  return cells.map(cell => cell.replace(/^\s*"|"\s*$/g, ''));
+  return cells.map(cell =>
+    cell.slice(0, LONGEST_HEADING).replace(/^\s*"|"\s*$/g, ''),
+  );
 }
 
 function* candidates(start, formats) {
