@@ -134,13 +134,17 @@ test('with location denied, the picked region is searched and there is no order 
   phone.grantsLocation = false;
   await app.launch({ fresh: true });
   await press('Allow location');
-  await press('Busan');
+  await doubleTap('Busan');
   await press('Not now');
   await press('Back');
 
   await expectListed(await fuelStationsByPrice(app, BUSAN_CENTRE));
   expect(screen.queryByLabelText('Distance')).toBeNull();
   expect(screen.queryByLabelText('My position')).toBeNull();
+
+  await press('Busan');
+  await doubleTap('Seoul');
+  await expectListed(await fuelStationsByPrice(app));
 });
 
 test('a position abroad asks for a region, which can be searched for by name', async () => {

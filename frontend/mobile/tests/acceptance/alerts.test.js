@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import {
   fetchInBackground,
   openFromMore,
@@ -197,7 +197,11 @@ test('check 12: a popup dismissed with “Don’t show again” stays away after
   await app.launch();
 
   await screen.findByText('Double points');
-  await press('Don’t show again');
+  // The second tap of a double tap lands on the next popup.
+  for (const timeStamp of [1000, 1150])
+    await fireEventAsync.press(screen.getByText('Don’t show again'), {
+      timeStamp,
+    });
   await screen.findByText('Maintenance tonight');
   await press('Close');
   expect(screen.queryByText('Maintenance tonight')).toBeNull();

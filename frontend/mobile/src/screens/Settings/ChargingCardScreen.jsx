@@ -10,11 +10,13 @@ import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { SPACE } from '@/config/theme';
 import { useFees } from '@/hooks/useCatalog';
 import { useSettings } from '@/hooks/useSettings';
+import { useSinglePress } from '@/hooks/useSinglePress';
 import { cardsIn, isIssuedBy } from '@/services/fees/rules';
 
 export function ChargingCardScreen({ navigation }) {
   const { t } = useTranslation();
   const { card: chosen, change } = useSettings();
+  const goBack = useSinglePress(navigation.goBack);
   const fees = useFees();
   const [typed, setTyped] = useState('');
 
@@ -33,9 +35,9 @@ export function ChargingCardScreen({ navigation }) {
             icon={isChosen ? 'radiobox-marked' : 'radiobox-blank'}
           />
         )}
-        onPress={() => {
+        onPress={event => {
           change({ card });
-          navigation.goBack();
+          goBack(event);
         }}
       />
     );

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { watchPosition } from '@/device/location';
 import { startWatchService, stopWatchService } from '@/device/notifications';
 import { i18n } from '@/i18n';
@@ -25,8 +26,8 @@ export function trackCar({ dispatch, getState, subscribe }) {
   let stopPositions = startPositions();
 
   // In turn, or a slow start could outlive the stop. If the system refuses, the watch goes on in front.
-  let lastCall = Promise.resolve();
-  const inTurn = call => (lastCall = lastCall.then(call).catch(() => {}));
+  const service = new Mutex();
+  const inTurn = call => service.runExclusive(call).catch(() => {});
   let shown;
   function showStatus() {
     const watch = selectRunningWatch(getState());
