@@ -1,16 +1,20 @@
 import { openMirror } from '#api/features/stations/index.js';
+import { readTolls } from '#api/features/tolls/index.js';
 import { openStore } from '#api/platform/store.js';
 
-/** The stations and fees of a DATA_DIR that no server holds, as the planner's `buildWorld` takes them. */
+/** The stations, fees and tolls of a DATA_DIR that no server holds, as the planner's `buildWorld` takes them. */
 export async function readStations(settings) {
   const store = await openStore(settings);
   const mirror = openMirror(store);
-  await mirror.ready.finally(store.close);
+  const tolls = await mirror.ready
+    .then(() => readTolls(store.db))
+    .finally(store.close);
   const { fuel, charge, fees } = mirror;
   return {
     fuel: fuel.stations,
     unplaced: fuel.unplaced,
     charge: charge.stations,
     rates: fees.rates,
+    tolls,
   };
 }

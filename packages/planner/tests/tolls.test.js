@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { TollNetwork, TripTolls } from '#planner';
+import { matchTolls, TollNetwork, TripTolls } from '#planner';
 import {
   attachEnd,
   attachStop,
@@ -45,7 +45,7 @@ function driverOn({ graph, at }, data) {
     expect(fast).toEqual(plain);
     return fast;
   };
-  const matches = () => [...tolls.on('2027-01-06').matches.values()];
+  const matches = () => matchTolls(graph, data).fares;
   return { drive, matches };
 }
 

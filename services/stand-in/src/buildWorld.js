@@ -18,6 +18,7 @@ import {
   saveModelSubsidies,
   saveSubsidyStatuses,
 } from '#api/features/subsidies/index.js';
+import { saveTolls } from '#api/features/tolls/index.js';
 import { SAMPLE_MARKER } from '#api/platform/config/settings.js';
 import { openStore } from '#api/platform/store.js';
 import { buildGraph, writeGraph } from '#roads';
@@ -34,6 +35,7 @@ import { samplePlaces } from './world/places.js';
 import { drawRoadNetwork } from './world/roadNetwork.js';
 import { chargerStatus } from './world/simulation.js';
 import { modelSubsidies, SUBSIDY_INTAKE } from './world/subsidies.js';
+import { sampleTolls } from './world/tolls.js';
 import { createWorldState } from './worldState.js';
 
 async function storeFuel(trx, stations, asOf) {
@@ -120,6 +122,7 @@ async function buildWorld({ dataDir, key }) {
       await savePlaces(trx, samplePlaces());
       await storeFuel(trx, stations.fuel, asOf);
       await storeChargers(trx, stations.charge, asOf);
+      await saveTolls(trx, sampleTolls(network.osm));
       await storeLists(trx, asOf);
       // What the world starts with is not news to anyone.
       await trx.deleteFrom('alerts').execute();

@@ -13,6 +13,7 @@ const KEPT_TABLES = [
 const FIXED_TABLES = /migration|^places$|^subsidy_amounts$/;
 // What the service holds in memory, and the tables that each is read from.
 const IN_MEMORY = {
+  tolls: /^toll_/,
   fuel: /^(fuel_|sanction)/,
   chargers: /^(chargers$|charge_)/,
   fees: /^(fee_|roaming_)/,

@@ -9,6 +9,7 @@ import { Reports } from './Reports.jsx';
 import { RoamingNames } from './RoamingNames.jsx';
 import { Sanctions } from './Sanctions.jsx';
 import { Subsidies } from './Subsidies.jsx';
+import { Tolls } from './Tolls.jsx';
 
 /** In the order of the menu. `name` is the page's section in the wording. */
 export const PAGES = [
@@ -16,6 +17,7 @@ export const PAGES = [
   { name: 'reports', path: '/reports', Page: Reports },
   { name: 'inbox', path: '/inbox', Page: Inbox },
   { name: 'fees', path: '/fees', Page: Fees },
+  { name: 'tolls', path: '/tolls', Page: Tolls },
   { name: 'roaming', path: '/roaming', Page: RoamingNames },
   { name: 'subsidies', path: '/subsidies', Page: Subsidies },
   { name: 'recalls', path: '/recalls', Page: Recalls },

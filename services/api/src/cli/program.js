@@ -70,7 +70,10 @@ program
 program
   .command('export')
   .description('write a table as CSV, to fill in and import again')
-  .argument('<what>', 'unplaced: the fuel stations with no position')
+  .argument(
+    '<what>',
+    'unplaced (the fuel stations with no position), toll-fares, toll-gates, toll-sections or toll-rates',
+  )
   .argument('[file]', 'a new file (default: standard output)')
   .action(lazily(() => import('./export.js')));
 

@@ -13,6 +13,7 @@ import { recallsFeature } from './recalls/index.js';
 import { reportsFeature } from './reports/index.js';
 import { stationsFeature } from './stations/index.js';
 import { subsidiesFeature } from './subsidies/index.js';
+import { tollsFeature } from './tolls/index.js';
 
 /** Parts are opened, and import kinds listed, in this order. */
 const FEATURES = [
@@ -22,6 +23,7 @@ const FEATURES = [
   fuelFeature,
   chargersFeature,
   feesFeature,
+  tollsFeature,
   modelsFeature,
   subsidiesFeature,
   recallsFeature,
@@ -75,7 +77,7 @@ export const DECLARED = {
    */
   alertTypes: named('alertTypes'),
 
-  /** `{ list(db, { page, q, all, language }, mirror), schema, save(trx, id, input, operator, service), remove?(trx, id) }`. A new row has no id. */
+  /** `{ list(db, { page, q, all, language }, mirror, service), schema, save(trx, id, input, operator, service), remove?(trx, id) }`. A new row has no id. */
   consoleTables: named('consoleTables'),
 
   /** For sockets: `{ spelling, roomsOf(topic, session, service), push(io, service) }`. `push` returns how to stop. */

@@ -1,8 +1,9 @@
 import { stringify } from 'csv-stringify/sync';
 import { ApiError } from '../../platform/http/ApiError.js';
 import { unplacedExport } from '../fuel/index.js';
+import { TOLL_EXPORTS } from '../tolls/index.js';
 
-const EXPORTS = { unplaced: unplacedExport };
+const EXPORTS = { unplaced: unplacedExport, ...TOLL_EXPORTS };
 
 /** A table as CSV. The byte-order mark makes Excel read it as UTF-8, and no cell runs as a formula. */
 export async function exportCsv(db, what) {

@@ -4,6 +4,7 @@ import { Mutex } from 'async-mutex';
 import { readGraph, RoadFileError } from '#roads';
 import { ApiError } from '../../platform/http/ApiError.js';
 import { readCongestion } from './congestion.js';
+import { createSharedTolls } from './sharedTolls.js';
 import { createSharedWorld } from './sharedWorld.js';
 import { createWorkerPool } from './workerPool.js';
 
@@ -21,6 +22,7 @@ export function openPlanning({ settings, log, db, mirror, changes }) {
   const { graphFile } = settings;
   const pool = createWorkerPool(settings.planWorkers, log);
   const world = createSharedWorld(mirror, pool);
+  const tolls = createSharedTolls({ db, log }, world, pool);
   let graph = null;
   let graphRead;
   let graphProblem;
@@ -38,6 +40,7 @@ export function openPlanning({ settings, log, db, mirror, changes }) {
       pool.start();
       await world.useGraph(loaded);
       graph = loaded;
+      tolls.prepare();
     } catch (error) {
       if (!(error instanceof RoadFileError)) throw error;
       graphProblem = error.code === 'missing' ? NO_ROADS : error.message;
@@ -88,6 +91,7 @@ export function openPlanning({ settings, log, db, mirror, changes }) {
   const ready = Promise.all([
     onMirror.fuel(),
     onMirror.chargers(),
+    tolls.load(),
     exclusively(loadGraph),
   ]);
   mirror.subscribe(event => onMirror[event.what]?.(event));
@@ -95,6 +99,7 @@ export function openPlanning({ settings, log, db, mirror, changes }) {
     ({ type, what }) =>
       type === 'reload' && what === 'roads' && exclusively(loadGraph),
   );
+  changes.subscribe(({ what }) => what === 'tolls' && tolls.load());
   // A graph may also be copied in from another machine, with no change recorded.
   watchFile(
     graphFile,
@@ -123,6 +128,8 @@ export function openPlanning({ settings, log, db, mirror, changes }) {
         run('backdrop', { roads: sharedWhenReady().roads, box }),
       ),
 
+    matchedTolls: tolls.matched,
+
     /** Gives plans the hourly congestion observed so far. They use a default until then. */
     async loadCongestion() {
       try {
@@ -140,6 +147,7 @@ export function openPlanning({ settings, log, db, mirror, changes }) {
       isClosed = true;
       unwatchFile(graphFile, onGraphFile);
       await updating.waitForUnlock();
+      await tolls.prepared();
       await pool.close();
     },
   };

@@ -81,6 +81,8 @@ export function createSharedWorld(mirror, pool) {
     packFees: () =>
       swapIn({}, { rates: versioned(sharedJson(mirror.fees.rates)) }),
 
+    packTolls: tolls => swapIn({}, { tolls: versioned(sharedJson(tolls)) }),
+
     writeStatuses(stations) {
       for (const station of stations) writeStatuses(tables.charge, station);
     },

@@ -4,12 +4,14 @@ import { gzipSync } from 'node:zlib';
 import {
   attachStations,
   groupRates,
+  matchTolls,
   planTrip,
   readSharedJson,
   StationTable,
   TollNetwork,
 } from '#planner';
 import { createQuery, openGraph, roadsInBox } from '#roads';
+import { koreanDate } from '#rules';
 
 /** Within a few percent of the default's size for a plan, in half the time. */
 const GZIP_LEVEL = 3;
@@ -25,10 +27,19 @@ function latest(open) {
 
 const graphOf = latest(openGraph);
 const queryOf = latest(createQuery);
-const tollsOf = latest(graph => new TollNetwork(graph));
+const networkOf = latest(
+  ({ roads, tolls }) =>
+    new TollNetwork(graphOf(roads), readSharedJson(tolls.value)),
+);
 const fuelOf = latest(columns => new StationTable(columns));
 const chargeOf = latest(columns => new StationTable(columns));
 const ratesOf = latest(bytes => groupRates(readSharedJson(bytes)));
+
+const tollsOf = ({ roads, tolls }) =>
+  networkOf({
+    version: `${roads.version} ${tolls.version}`,
+    value: { roads, tolls },
+  });
 
 function worldOf(shared) {
   const graph = graphOf(shared.roads);
@@ -38,7 +49,7 @@ function worldOf(shared) {
     fuel: fuelOf(shared.fuel),
     charge: chargeOf(shared.charge),
     ratesByOperator: ratesOf(shared.rates),
-    tolls: tollsOf({ version: shared.roads.version, value: graph }),
+    tolls: tollsOf(shared),
   };
 }
 
@@ -57,6 +68,13 @@ export function plan({ version, shared, request, now, heading, gzip }) {
   });
   return gzip ? gzipSync(json, { level: GZIP_LEVEL }) : json;
 }
+
+export function prepareTolls({ shared, now }) {
+  tollsOf(shared).on(koreanDate(now));
+}
+
+export const tollMatches = ({ roads, tolls }) =>
+  matchTolls(graphOf(roads), readSharedJson(tolls.value));
 
 export function attach({ roads, columns, start, end }) {
   attachStations(graphOf(roads), columns, start, end);
