@@ -1,10 +1,14 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Dialog, Portal, Text, useTheme } from 'react-native-paper';
+import { DOUBLE_TAP_MS } from '@/hooks/useSinglePress';
 import { ActionButton } from './ActionButton';
 
-export function ConfirmDialog({
-  visible,
+export const ConfirmDialog = ({ visible, ...props }) =>
+  visible ? <OpenDialog {...props} /> : null;
+
+function OpenDialog({
   title,
   text,
   confirmLabel,
@@ -15,10 +19,13 @@ export function ConfirmDialog({
 }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  if (!visible) return null;
+  const [openedAt] = useState(Date.now);
+  // The second tap of a double tap on what opened it lands on the backdrop.
+  const dismissFromOutside = () =>
+    Date.now() - openedAt > DOUBLE_TAP_MS && onDismiss();
   return (
     <Portal>
-      <Dialog visible onDismiss={onDismiss}>
+      <Dialog visible onDismiss={dismissFromOutside}>
         <Dialog.Title style={styles.title}>{title}</Dialog.Title>
         <Dialog.Content>
           <Text variant="bodyMedium">{text}</Text>
