@@ -6,10 +6,11 @@ import { httpClient, signIn } from './httpClient.js';
 /** The real service on an empty database and a loopback port. `prepare(settings)` runs before it opens. */
 export async function startTestService({
   settings: overrides,
+  bare,
   prepare,
   extraRoutes,
 } = {}) {
-  const fresh = await freshSettings();
+  const fresh = await freshSettings({ bare });
   const settings = { ...fresh.settings, ...overrides };
   await prepare?.(settings);
   const service = await openService(settings);
