@@ -457,6 +457,28 @@ describe('news', () => {
 });
 
 describe('the cursor', () => {
+  test('drivers who read at once each get their own alerts, from their own cursor', async () => {
+    const watched = [];
+    for (const won of [1601, 1602, 1603, 1604]) {
+      const { driver, move } = await watchedFuel();
+      await move(won);
+      watched.push(driver);
+    }
+    const { cursor } = (await watched[0].get('/alerts')).body;
+    const replies = await Promise.all(
+      [0, cursor].flatMap(after =>
+        watched.map(driver => driver.get('/alerts', { after })),
+      ),
+    );
+    expect(
+      replies.map(({ body }) =>
+        body.alerts.flatMap(({ type, data }) =>
+          type === 'priceChange' ? data.toWon : [],
+        ),
+      ),
+    ).toEqual([[1601], [1602], [1603], [1604], [], [], [], []]);
+  });
+
   test('a reader loses none and gets none twice while slow and fast writers overlap', async () => {
     const driver = await driverWith({});
     const ids = Array.from({ length: 130 }, (_, index) => `item${index}`);

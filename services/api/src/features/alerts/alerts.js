@@ -1,3 +1,4 @@
+import { gathered } from '../../platform/database/gathered.js';
 import { lastAlertId, readAlertsAfter, readAlertsById } from './repository.js';
 
 const PAGE = 100;
@@ -14,20 +15,28 @@ async function judged({ changes, mirror, alertTypes }, rows) {
   }));
 }
 
-/** A page of a session's alerts after a cursor. With no cursor it gives the one to start from. */
-export async function alertsAfter(service, session, after) {
-  if (after === undefined)
+/**
+ * `(session, after)` gives a page of a session's alerts after a cursor, or with no cursor the one to
+ * start from. One change sends every phone that it alerts here at once, so their reads are gathered.
+ */
+export function alertPager(service) {
+  const read = gathered(sessions =>
+    readAlertsAfter(service, sessions, PAGE + 1),
+  );
+  return async (session, after) => {
+    if (after === undefined)
+      return {
+        cursor: String(await lastAlertId(service.db)),
+        more: false,
+        alerts: [],
+      };
+    const rows = await read({ ...session, after });
+    const alerts = await judged(service, rows.slice(0, PAGE));
     return {
-      cursor: String(await lastAlertId(service.db)),
-      more: false,
-      alerts: [],
+      cursor: alerts.at(-1)?.id ?? String(after),
+      more: rows.length > PAGE,
+      alerts,
     };
-  const rows = await readAlertsAfter(service, session, after, PAGE + 1);
-  const alerts = await judged(service, rows.slice(0, PAGE));
-  return {
-    cursor: alerts.at(-1)?.id ?? String(after),
-    more: rows.length > PAGE,
-    alerts,
   };
 }
 

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { rowsAsTable } from '../../platform/database/bulk.js';
 
 export async function lastAlertId(db) {
   const { id } = await db
@@ -17,36 +18,51 @@ export const usersAlertedAfter = (db, after) =>
     .groupBy('userId')
     .execute();
 
+const ASKER = {
+  number: 'integer',
+  userId: 'uuid',
+  sessionId: 'uuid',
+  after: 'bigint',
+};
+
 /**
- * A session's first `limit` alerts that meet `condition`. `stands` is what the database knows of whether
- * each still holds: no later one of its kind, still wanted, and its region, recall or item unchanged.
+ * For each of `sessions`, its first `limit` alerts that meet `condition`. `stands` is what the database knows of
+ * whether each still holds: no later one of its kind, still wanted, and its region, recall or item unchanged.
  */
-async function readAlerts(
-  { db, alertTypes },
-  { userId, sessionId },
-  condition,
-  limit,
-) {
+async function readAlerts({ db, alertTypes }, sessions, condition, limit) {
   const isLatest = sql`NOT EXISTS (
     SELECT FROM alerts later
     WHERE later.user_id = a.user_id AND later.id > a.id AND (later.type, later.target_id) = (a.type, a.target_id)
-      AND ${sessionId} <> ALL (later.hidden_from))`;
+      AND asker.session_id <> ALL (later.hidden_from))`;
   const cases = Object.entries(alertTypes).map(
     ([type, { stands, isNeverReplaced }]) =>
       sql`WHEN ${sql.lit(type)} THEN ${isNeverReplaced ? stands : sql`${stands} AND ${isLatest}`}`,
   );
   const page = owner => sql`(
     SELECT * FROM alerts
-    WHERE ${owner} AND ${condition} AND ${sessionId} <> ALL (hidden_from) ORDER BY id LIMIT ${limit})`;
+    WHERE ${owner} AND ${condition} AND asker.session_id <> ALL (hidden_from) ORDER BY id LIMIT ${limit})`;
+  const askers = sessions.map((session, number) => ({ ...session, number }));
   const { rows } = await sql`
-    SELECT a.id, a.type, a.target_id, a.data, a.created_at, CASE a.type ${sql.join(cases, sql` `)} END AS stands
-    FROM (${page(sql`user_id = ${userId}`)} UNION ALL ${page(sql`user_id IS NULL`)}) a
-    ORDER BY a.id LIMIT ${limit}`.execute(db);
-  return rows;
+    SELECT asker.number, a.id, a.type, a.target_id, a.data, a.created_at,
+      CASE a.type ${sql.join(cases, sql` `)} END AS stands
+    FROM ${rowsAsTable(askers, ASKER, 'asker')}, LATERAL (
+      ${page(sql`user_id = asker.user_id`)} UNION ALL ${page(sql`user_id IS NULL`)} ORDER BY id LIMIT ${limit}) a
+    ORDER BY a.id`.execute(db);
+  const lists = sessions.map(() => []);
+  for (const { number, ...alert } of rows) lists[number].push(alert);
+  return lists;
 }
 
-export const readAlertsAfter = (service, session, after, limit) =>
-  readAlerts(service, session, sql`id > ${after}`, limit);
+/** Each session has its own cursor, `after`. */
+export const readAlertsAfter = (service, sessions, limit) =>
+  readAlerts(service, sessions, sql`id > asker.after`, limit);
 
-export const readAlertsById = (service, session, ids) =>
-  readAlerts(service, session, sql`id = ANY (${ids}::bigint[])`, ids.length);
+export const readAlertsById = async (service, session, ids) =>
+  (
+    await readAlerts(
+      service,
+      [session],
+      sql`id = ANY (${ids}::bigint[])`,
+      ids.length,
+    )
+  )[0];

@@ -13,7 +13,7 @@ import {
 } from '#rules';
 import { validated } from '../../platform/http/validated.js';
 import { writeAsUser } from '../accounts/index.js';
-import { alertsAfter, outdatedAmong } from './alerts.js';
+import { alertPager, outdatedAmong } from './alerts.js';
 import { replaceSubscriptions } from './subscriptions.js';
 
 const subscriptionsSchema = groupField({
@@ -29,8 +29,9 @@ const idsQuery = groupField({
   ids: listField(alertId, MAX_ALERT_HISTORY).required(REQUIRED),
 });
 
-export const alertRoutes = service =>
-  Router()
+export function alertRoutes(service) {
+  const alertsAfter = alertPager(service);
+  return Router()
     .put('/subscriptions', async ({ session, body }, response) => {
       const wanted = validated(subscriptionsSchema, body);
       await writeAsUser(service.db, session, trx =>
@@ -40,7 +41,7 @@ export const alertRoutes = service =>
     })
     .get('/alerts', async ({ session, query }, response) => {
       const { after } = validated(cursorQuery, query);
-      response.json(await alertsAfter(service, session, after));
+      response.json(await alertsAfter(session, after));
     })
     .get('/alerts/outdated', async ({ session, query }, response) => {
       const { ids } = validated(idsQuery, {
@@ -48,3 +49,4 @@ export const alertRoutes = service =>
       });
       response.json({ ids: await outdatedAmong(service, session, ids) });
     });
+}

@@ -56,14 +56,29 @@ function specPricer({ grouped }, need, card, now) {
       : null;
 }
 
-function chargeSummary({ chargers, ...summary }, won, need, now) {
-  const matching = chargers.filter(charger => chargerMatches(charger, need));
-  return Object.assign(summary, {
+// Spelled out, since copying all but one property of 500 stations takes a third of a query's time.
+function chargeSummary(station, won, need, now) {
+  const matching = station.chargers.filter(charger =>
+    chargerMatches(charger, need),
+  );
+  return {
+    id: station.id,
+    kind: station.kind,
+    name: station.name,
+    address: station.address,
+    operator: station.operator,
+    operatorName: station.operatorName,
+    stationType: station.stationType,
+    isHighway: station.isHighway,
+    parkingFee: station.parkingFee,
+    hoursText: station.hoursText,
+    lat: station.lat,
+    lng: station.lng,
     counts: countChargers(matching, need, now),
     statusAt: isoTime(Math.max(...matching.map(charger => charger.statusAt))),
     speeds: [...new Set(matching.map(charger => charger.speed))].sort(),
     wonPerKWh: won < Infinity ? won : null,
-  });
+  };
 }
 
 /** Stations with a charger that the driver may use, each priced by the cheapest such charger. */
