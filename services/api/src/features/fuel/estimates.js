@@ -98,7 +98,8 @@ async function updateEstimates(store, kind, { onProgress, signal }) {
 /** After an import, estimates the positions that it may have changed, and reports how many stations have one. */
 export async function placeStations(store, { kind, report, ...options }) {
   const isEvidence = EVIDENCE_KINDS.includes(kind);
-  if (!isEvidence && kind !== 'fuel' && kind !== 'chargers') return;
+  const listsChargers = kind === 'chargers' && report.counts.stations > 0;
+  if (!isEvidence && kind !== 'fuel' && !listsChargers) return;
   await updateEstimates(store, kind, options).catch(({ message }) =>
     report.notes.push({
       en: `The import is saved, but stations could not be placed by their addresses: ${message}`,
