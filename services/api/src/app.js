@@ -24,7 +24,7 @@ export function createApp(service, { extraRoutes } = {}) {
   app.use(helmet());
   // Any origin may call: a token is sent by its holder, never by the browser on its own.
   app.use(cors({ maxAge: 7200, exposedHeaders: ['Retry-After'] }));
-  // Level 3 takes half the time of the default, for replies a tenth larger.
+  // Level 3 takes half the time of the default, for a list of stations a fifth larger.
   app.use(compression({ level: 3, chunkSize: 64 * 1024 }));
   if (extraRoutes) app.use(extraRoutes);
   app.use(limitEachAddress(settings));

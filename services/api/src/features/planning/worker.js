@@ -13,9 +13,6 @@ import {
 import { createQuery, openGraph, roadsInBox } from '#roads';
 import { koreanDate } from '#rules';
 
-/** Within a few percent of the default's size for a plan, in half the time. */
-const GZIP_LEVEL = 3;
-
 /** Opens a piece of shared data once for each of its versions. */
 function latest(open) {
   let held;
@@ -66,7 +63,7 @@ export function plan({ version, shared, request, now, heading, gzip }) {
     ...heading,
     ...planTrip(held.world, request, now),
   });
-  return gzip ? gzipSync(json, { level: GZIP_LEVEL }) : json;
+  return gzip ? gzipSync(json) : json;
 }
 
 export function prepareTolls({ shared, now }) {
