@@ -8,6 +8,7 @@ import {
   readdirSync,
   renameSync,
   rmSync,
+  symlinkSync,
 } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -68,8 +69,8 @@ async function importInto(dataDir, ...args) {
   if (code !== 0) throw new Error(`evfuel import ${args[0]} failed: ${stderr}`);
 }
 
-/** Imports the real places, fuel stations and chargers of a real-data folder, as of now. */
-export async function importRealData(dataDir, folder) {
+/** Imports the real places, fuel stations and chargers of a real-data folder, as of now. With a `graphFile`, stations are placed by address too. */
+export async function importRealData(dataDir, folder, graphFile) {
   const filesIn = part =>
     readdirSync(join(folder, part)).map(name => join(folder, part, name));
   const positions = filesIn('fuel').filter(file => file.endsWith('.csv'));
@@ -77,9 +78,15 @@ export async function importRealData(dataDir, folder) {
     /getChargerInfo.*\.csv$/.test(file),
   );
   await importInto(dataDir, 'places', ...filesIn('places'));
-  await importInto(dataDir, 'fuel', ...filesIn(FUEL_DAY), '--as-of', 'now');
+  await importInto(dataDir, 'addresses', ...filesIn('addresses'));
+  await importInto(dataDir, 'rest-areas', ...filesIn('rest-areas'));
   await importInto(dataDir, 'fuel-positions', ...positions);
   await importInto(dataDir, 'chargers', ...chargers, '--as-of', 'now');
+  // Fuel comes last, so that positions are estimated once.
+  const link = readSettings(envFor(dataDir)).graphFile;
+  if (graphFile) symlinkSync(graphFile, link);
+  await importInto(dataDir, 'fuel', ...filesIn(FUEL_DAY), '--as-of', 'now');
+  if (graphFile) rmSync(link);
 }
 
 async function commitTo(dataDir, write) {
@@ -101,7 +108,7 @@ export async function nationalGraphFile(folder) {
 }
 
 async function buildDatabase(dataDir, folder, graphFile) {
-  await importRealData(dataDir, folder);
+  await importRealData(dataDir, folder, graphFile);
   const graph = await readGraph(graphFile);
   await commitTo(dataDir, async (trx, options) => {
     const real = await trx

@@ -13,6 +13,7 @@ import { savePlaces } from '#api/features/places/index.js';
 import { saveRecalls } from '#api/features/recalls/index.js';
 import { saveModelSubsidies } from '#api/features/subsidies/index.js';
 import { runImport } from '#api/importing/runImport.js';
+import { recordChange } from '#api/platform/changes/recordChange.js';
 import { startTestService } from './support/testService.js';
 
 const PLACES = [
@@ -444,6 +445,21 @@ describe('stations with no given position', () => {
       approximate: false,
     });
   });
+});
+
+test('a toll gate of the toll data is found by any of its words', async () => {
+  await api.service.changes.commit(async trx => {
+    await trx
+      .insertInto('tollGates')
+      .values({ name: '서새별(개)', lat: 36, lng: 128 })
+      .execute();
+    await recordChange(trx, { type: 'reload', what: 'tolls' });
+  });
+  for (const typed of ['서새별IC', '서새별 톨게이트'])
+    expect((await search(typed))[0]).toMatchObject({
+      name: '서새별요금소',
+      lat: 36,
+    });
 });
 
 test('an imported list of areas or of places can be searched at once', async () => {

@@ -4,14 +4,9 @@ import {
   placesQuery,
   roamingFeesQuery,
 } from '@/services/catalog';
+import { roughPosition } from '@/utils/roughPosition';
 import { useDebounced } from './useDebounced';
 import { useServerData } from './useServerData';
-
-// A kilometre is enough to order namesakes, and a drifting fix does not search again.
-const roughly = ({ lat, lng }) => ({
-  lat: lat.toFixed(2),
-  lng: lng.toFixed(2),
-});
 
 function useSearch(query, text, toArg = q => q) {
   const settled = useDebounced(text.trim());
@@ -23,7 +18,7 @@ function useSearch(query, text, toArg = q => q) {
 
 /** Both searches follow the text as it is typed, and ask nothing while it is empty. */
 export const usePlaceSearch = (text, near) =>
-  useSearch(placesQuery, text, q => ({ q, ...(near && roughly(near)) }));
+  useSearch(placesQuery, text, q => ({ q, ...(near && roughPosition(near)) }));
 
 export const useModelSearch = text => useSearch(modelsQuery, text);
 

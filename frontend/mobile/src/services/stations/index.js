@@ -37,11 +37,7 @@ export const unplacedQuery = defineQuery(
     ENDPOINTS.unplacedStations,
     { params: { ...centre, ...asParams(filters) } },
   ],
-  {
-    keepOffline: true,
-    cacheKey: ({ centre: { lat, lng }, filters }) =>
-      `unplaced${JSON.stringify(filters)}${lat.toFixed(1)},${lng.toFixed(1)}`,
-  },
+  { keepOffline: true },
 );
 
 export const stationQuery = defineQuery(

@@ -4,7 +4,7 @@ import { Areas } from './addresses/areas.js';
 import { Locator } from './addresses/Locator.js';
 import { mergeAreas, regionFinder, tidied } from './listings.js';
 import { isArea } from './placeKinds.js';
-import { readPlaces } from './repository.js';
+import { readPlaces, readTollGates } from './repository.js';
 import { readRestAreas, restAreaPlace } from './restAreas.js';
 import { areasOfStations } from './stationAreas.js';
 
@@ -13,6 +13,7 @@ export async function loadGazetteer(db, graph, fuelStations) {
   const lists = [
     await readPlaces(db),
     (await readRestAreas(db)).map(restAreaPlace),
+    (await readTollGates(db)).map(gate => ({ ...gate, kind: 'toll_booth' })),
     graph ? await nextTurn().then(() => namedPlaces(graph)) : [],
   ];
   await nextTurn();

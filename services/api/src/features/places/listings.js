@@ -44,7 +44,8 @@ export function tidied(place) {
 }
 
 function* exitListings(listing) {
-  const [, stem, word] = EXIT_NAME.exec(listing.place.name) ?? [];
+  const [, stem, word] =
+    EXIT_NAME.exec(listing.place.name.replace(/\s*\(.*/, '')) ?? [];
   if (!stem) return;
   const words = exitWords(listing.place.kind, word);
   const place = { ...listing.place, name: stem + words[0] };

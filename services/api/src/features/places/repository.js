@@ -38,3 +38,6 @@ export const readPlaces = db =>
   selectAsJson(Object.keys(COLUMNS), sql`places`)
     .execute(db)
     .then(jsonRows);
+
+export const readTollGates = db =>
+  db.selectFrom('tollGates').select(['name', 'lat', 'lng']).execute();
