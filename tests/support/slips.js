@@ -1,4 +1,4 @@
-import { assemble, disassemble } from 'es-hangul';
+import { assemble, canBeJungseong, disassemble } from 'es-hangul';
 
 const KEYBOARD = [
   'ㅂㅈㄷㄱㅅㅛㅕㅑㅐㅔ',
@@ -36,6 +36,7 @@ export function misspelt(name, random) {
     const keys = [...disassemble(syllable)];
     return keys.flatMap((key, pressed) =>
       keysBeside(key)
+        .filter(other => canBeJungseong(other) === canBeJungseong(key))
         .map(other => assemble(keys.with(pressed, other)))
         .filter(typed => /^[가-힣]$/.test(typed))
         .map(typed => name.slice(0, at) + typed + name.slice(at + 1)),

@@ -1,4 +1,4 @@
-import { straightKm } from '#rules';
+import { parseAddress, straightKm } from '#rules';
 import { flatMapAt } from './addresses/flatMap.js';
 import { mainNumberOf, streetOf } from './addresses/knownAddresses.js';
 import { CONFIDENT, streetsFor } from './addresses/Locator.js';
@@ -131,7 +131,9 @@ export async function searchAddress(address, sources, near) {
   // The road's name was misspelt, or run together with its city's.
   if (roads.length > 0 && roads[0].name !== address.road) {
     const [{ name, region }] = roads;
-    const areas = area.box ? address.areas : region.split(' ');
+    const { areas } = area.box
+      ? address
+      : (parseAddress(`${region} ${name} 1`) ?? address);
     const meant = await placesOf(
       { ...address, road: name, areas },
       gazetteer.areas.find(areas),

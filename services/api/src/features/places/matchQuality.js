@@ -108,7 +108,10 @@ function addressQuality(slots, address) {
 }
 
 const besideRegion = quality =>
-  quality - (quality >= WHOLE_STEM ? REGION_PENALTY : REGION_AND_PART_PENALTY);
+  quality -
+  (quality >= WHOLE_STEM || quality === FIRST_WORD
+    ? REGION_PENALTY
+    : REGION_AND_PART_PENALTY);
 
 // A region is read only from whole syllables: initials alone would fit most addresses.
 const mayHoldRegion = slots =>

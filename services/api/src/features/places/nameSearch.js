@@ -14,10 +14,12 @@ import {
 // Penalties, on the scale of a match's quality.
 const HALF_TYPED = 45;
 const WRONG_LETTER = 50;
-const PER_DROPPED_CHARACTER = 12;
-const CUT_WORD = 25;
+const PER_DROPPED_CHARACTER = 16;
+const CUT_WORD = 35;
+/** A place's name mostly comes first, and words such as 주차장 after it. */
+const DROPPED_START = 20;
 /** In part of a query, a city's name is more often where the place is than the place itself. */
-const PART_WEIGHT = 0.4;
+const PART_WEIGHT = 0.2;
 
 /** Only the start of longer text is read loosely, which bounds the work. */
 const MOST_LOOSE_CHARACTERS = 30;
@@ -125,7 +127,7 @@ function* slips(slots) {
 
 /**
  * What is left of the text without one of its words, or without some at its start and any of its end, as
- * `{ slots, cutsWord }`. A word keeps at least half its length, or three characters. Longest first.
+ * `{ slots, penalty }`. A word keeps at least half its length, or three characters. Longest first.
  */
 function partsOf(text) {
   const words = text
@@ -136,13 +138,15 @@ function partsOf(text) {
   const parts = [];
   for (const first of words.keys()) {
     if (first > 0 && first < words.length - 1)
-      parts.push({ slots: words.toSpliced(first, 1).flat(), cutsWord: false });
+      parts.push({ slots: words.toSpliced(first, 1).flat(), penalty: 0 });
     for (let last = first; last < words.length; last++) {
       const [before, word] = [words.slice(first, last).flat(), words[last]];
       for (let kept = word.length; kept >= Math.min(3, word.length / 2); kept--)
         parts.push({
           slots: [...before, ...word.slice(0, kept)],
-          cutsWord: kept < word.length,
+          penalty:
+            (kept < word.length ? CUT_WORD : 0) +
+            (first > 0 ? DROPPED_START : 0),
         });
     }
   }
@@ -158,11 +162,10 @@ function partsOf(text) {
 function addParts(ranking, text) {
   const { length } = slotsOf(text);
   let shortest = 0;
-  for (const { slots, cutsWord } of partsOf(text)) {
+  for (const { slots, penalty: forCut } of partsOf(text)) {
     if (slots.length < shortest) break;
-    const penalty =
-      PER_DROPPED_CHARACTER * (length - slots.length) +
-      (cutsWord ? CUT_WORD : 0);
+    const [first] = ranking.best;
+    const penalty = PER_DROPPED_CHARACTER * (length - slots.length) + forCut;
     ranking.add({
       slots,
       penalty,
@@ -170,7 +173,7 @@ function addParts(ranking, text) {
       weight: PART_WEIGHT,
     });
     // A part that is much shorter than one that fits could not score as well.
-    if (ranking.best.length > 0) shortest ||= slots.length - 3;
+    if (ranking.best[0] !== first) shortest ||= slots.length - 3;
   }
 }
 
@@ -201,16 +204,16 @@ export const hasWholeName = ranking => ranking.hasQualityOver(UNDER_WHOLE);
 /** The places of a ranking of the text as typed, with those that a looser reading finds where it has no good one. */
 export function loosened(ranking, text) {
   if (hasWholeName(ranking)) return ranking.places;
-  const { indexes, limit, near } = ranking;
-  const spellings = inKorean(text, indexes);
+  const spellings = inKorean(text, ranking.indexes);
   for (const spelling of spellings) addAsTyped(ranking, spelling);
-  const [korean = text] = spellings;
-  if (!hasWholeName(ranking))
-    for (const pattern of misspellings(slotsOf(korean))) ranking.add(pattern);
-  if (ranking.hasQualityOver(UNDER_START)) return ranking.places;
+  if (hasWholeName(ranking)) return ranking.places;
 
-  const loose = new Ranking(indexes, limit, near);
-  for (const pattern of slips(slotsOf(korean))) loose.add(pattern);
-  for (const spelling of new Set([korean, text])) addParts(loose, spelling);
-  return [...ranking.places, ...loose.places];
+  const startsName = ranking.hasQualityOver(UNDER_START);
+  const [korean = text] = spellings;
+  for (const pattern of misspellings(slotsOf(korean))) ranking.add(pattern);
+  if (startsName || hasWholeName(ranking)) return ranking.places;
+
+  for (const pattern of slips(slotsOf(korean))) ranking.add(pattern);
+  for (const spelling of new Set([korean, text])) addParts(ranking, spelling);
+  return ranking.places;
 }

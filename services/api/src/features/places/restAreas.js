@@ -65,10 +65,12 @@ function fitsSide(after, side, isOnlySide) {
  */
 export function restAreaOf({ name, address }, restAreas) {
   const text = compactText(name);
+  const outsideBrackets = compactText(name.replace(/\([^)]*\)/g, ''));
   const found = restAreas.flatMap(area => {
     const whole = compactText(area.name);
     let length = whole.length;
-    while (length >= 2 && !text.includes(whole.slice(0, length))) length -= 1;
+    while (length >= 2 && !outsideBrackets.includes(whole.slice(0, length)))
+      length -= 1;
     const start = text.indexOf(whole.slice(0, length));
     // 남성주 is not 성주.
     if (
