@@ -85,10 +85,6 @@ test.each([
       const isWanted = place =>
         place.name.startsWith(wanted.name) && isWithinReach(wanted, place);
       if (body.places.slice(0, 3).some(isWanted)) found += 1;
-      else if (process.env.MISS)
-        process.stdout.write(
-          `${wanted.name} ${wanted.kind}: ${body.places.slice(0, 3).map(p => p.name)}\n`,
-        );
     }
     process.stdout.write(
       `Of 300 ${label}, ${found} find the place in the first three.\n`,

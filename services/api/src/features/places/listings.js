@@ -100,6 +100,12 @@ export function mergeAreas(areas) {
   }
   const mappedOnly = areas.filter(area => {
     if (area.region != null) return false;
+    // 낭산리 is a village of 낭산면, and not that town under another name.
+    if (
+      /..리$/.test(area.name) &&
+      namesakesOf(area).every(({ name }) => name !== area.name)
+    )
+      return true;
     const twins = namesakesOf(area).filter(other => isWithinReach(area, other));
     const [nearest] = twins.sort(
       (one, other) => straightKm(one, area) - straightKm(other, area),

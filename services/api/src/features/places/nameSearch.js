@@ -208,6 +208,7 @@ export function loosened(ranking, text) {
   for (const spelling of spellings) addAsTyped(ranking, spelling);
   if (hasWholeName(ranking)) return ranking.places;
 
+  const asTyped = ranking.places;
   const startsName = ranking.hasQualityOver(UNDER_START);
   const [korean = text] = spellings;
   for (const pattern of misspellings(slotsOf(korean))) ranking.add(pattern);
@@ -215,5 +216,6 @@ export function loosened(ranking, text) {
 
   for (const pattern of slips(slotsOf(korean))) ranking.add(pattern);
   for (const spelling of new Set([korean, text])) addParts(ranking, spelling);
-  return ranking.places;
+  // However weakly, these match every word.
+  return [...new Set([...asTyped, ...ranking.places])];
 }
