@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import {
   EV,
   FUEL_CAR,
@@ -29,6 +30,9 @@ const NAMES = {
   account: ['Account', '계정'],
   createAccount: ['Create account', '계정 만들기'],
 };
+
+// A button ignores a second tap that comes sooner.
+const pastDoubleTap = () => setTimeout(400);
 
 function driverOf({ page }, language) {
   const controls = page
@@ -67,6 +71,7 @@ test.each([
     await page.getByTestId('allow-location').click();
     await page.getByTestId('allow-notifications').waitFor();
     await shot('02-notifications');
+    await pastDoubleTap();
     await page.getByTestId('allow-notifications').click();
     await type('tankL', '10');
     await type('modelName', '흥부');
@@ -74,6 +79,7 @@ test.each([
     await see(/20.*150/);
     await see('흥부 세단');
     await shot('03-vehicle-refused');
+    await pastDoubleTap();
     await saveVehicle(page, FUEL_CAR);
 
     await stations.first().waitFor();
@@ -133,6 +139,13 @@ test.each([
     await shot('19-account');
     await tap('createAccount');
     await see(`${language}@example.com`);
+    await tap('account');
+    await page
+      .getByRole('button', { name: /^(Sign out|로그아웃)$/ })
+      .dblclick();
+    await pastDoubleTap();
+    await see(/^(Sign out|로그아웃할까요)\?$/);
+    await shot('19-sign-out');
 
     await page.reload();
     await tap('favorites');
