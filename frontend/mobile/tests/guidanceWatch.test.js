@@ -1,14 +1,21 @@
 import { screen, fireEventAsync, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { HOUR_MS, KM_PER_DEGREE, MINUTE_MS } from '#rules';
+import { openDatabase } from '@/device/database';
 import { findReplacements } from '@/services/guidance/replanning';
 import { pushChannel } from '@/services/pushChannel';
 import { vehicleDeleted } from '@/store/slices/vehiclesSlice';
 import { shownTitles, untilHistoryHas } from './support/alerting';
-import { fill, press } from './support/gestures';
+import { expectGone, fill, press } from './support/gestures';
 import { tray } from './support/fakes/notifee';
 import { EV, FUEL_CAR, phone, PHEV, SEOUL, setUpApp } from './support/harness';
-import { installApps, planTrip, startWatch, watchOf } from './support/planning';
+import {
+  BUSAN,
+  installApps,
+  planTrip,
+  startWatch,
+  watchOf,
+} from './support/planning';
 
 const app = setUpApp();
 
@@ -212,6 +219,183 @@ describe('the alert', () => {
   });
 });
 
+describe('the trip', () => {
+  const SMALL_EV = { ...EV, batteryKWh: 40 };
+  let opened;
+
+  /** Seoul to Busan in a car that needs several stops. */
+  function startLongTrip() {
+    opened = installApps('nmap');
+    return launchAndStart({ vehicles: [SMALL_EV] });
+  }
+
+  const stopsAhead = () =>
+    [watchOf(app), ...watchOf(app).furtherStops].map(({ stop }) => stop.name);
+
+  /** The places of the `count`th link opened, in the order driven. */
+  async function placesInLink(count) {
+    await waitFor(() => expect(opened).toHaveLength(count));
+    const params = [...new URL(opened.at(-1)).searchParams];
+    const named = pattern =>
+      params.filter(([key]) => pattern.test(key)).map(([, name]) => name);
+    return [...named(/^v\dname$/), ...named(/^dname$/)];
+  }
+
+  async function switchToFirst(control = /^Switch · /) {
+    const [choice] = replacementsOf();
+    await press(control);
+    await screen.findByText(SOME_FREE);
+    expect(watchOf(app).stationId).toBe(choice.stopStationId);
+    return choice;
+  }
+
+  test('a switch replans the rest, the link carries it, and the old plan is gone', async () => {
+    const { stationId } = await startLongTrip();
+    await fillStation(stationId);
+    const choice = await switchToFirst();
+    expect(choice.stopCount).toBeGreaterThan(1);
+    expect(stopsAhead()).toHaveLength(choice.stopCount);
+    expect(await placesInLink(2)).toEqual([...stopsAhead(), BUSAN]);
+    expect(opened[1]).toContain('appname=kr.example.evfuel');
+
+    // With no plan for the rest, the link must not run on to the destination.
+    await fillStation(choice.stopStationId);
+    await app.control('fail', { path: '/routes/plan', status: 429, times: 1 });
+    const { stop } = await switchToFirst();
+    expect(await placesInLink(3)).toEqual([stop.name]);
+
+    await press('Back');
+    await screen.findByLabelText('Level now');
+    expect(screen.queryAllByText('Start')).toHaveLength(0);
+  });
+
+  test('arrival offers the next stop with the level filled in, also after a restart and offline', async () => {
+    const { stop, leaveLevelPct, furtherStops } = await startLongTrip();
+    const level = Math.ceil(leaveLevelPct);
+    phone.setAppState('background');
+    phone.moveTo(stop);
+    await waitFor(() =>
+      expect(shownTitles()).toEqual([`Charge to ${level}% at ${stop.name}`]),
+    );
+    phone.setAppState('active');
+    await app.relaunch();
+    await press(/^Guidance Watch: .*Continue trip$/);
+    expect(
+      await screen.findByLabelText('Battery when you leave'),
+    ).toHaveDisplayValue(String(level));
+
+    await fill({ 'Battery when you leave': '0' });
+    await press('Continue trip');
+    await screen.findByText(/is in reach on 0%. Charge more/);
+    await fill({ 'Battery when you leave': '100' });
+    await press('Continue trip');
+    await screen.findByText(/with 100%, the stops have changed/);
+    expect(opened).toHaveLength(1);
+
+    await fill({ 'Battery when you leave': String(level) });
+    const [{ stopStationId: stationId, stop: next }] = furtherStops;
+    await app.control('fill-station', { stationId });
+    await press('Continue trip');
+    await screen.findByText(`${next.name} is not free`, { exact: false });
+    await fill({ 'Battery when you leave': String(level) });
+    app.setAirplaneMode(true);
+    await press('Continue trip');
+    await press('Keep the earlier plan');
+    await screen.findByText(`Stop 2 of ${furtherStops.length + 1}`);
+    expect(watchOf(app).levels).toEqual({ chargePct: level });
+    expect(await placesInLink(2)).toEqual([
+      ...furtherStops.map(further => further.stop.name),
+      BUSAN,
+    ]);
+  });
+
+  test('arriving at a full station ends the watch, and keeps alternatives from there', async () => {
+    const { stationId, stop } = await launchAndStart();
+    await fillStation(stationId);
+    await untilHistoryHas(app, 1);
+    phone.moveTo(stop);
+    await screen.findByText(/Wait here, or switch/);
+    expect(watchOf(app).state).toBe('ended');
+
+    await app.relaunch();
+    await tray.tap(tray.shown[0]);
+    await screen.findAllByTestId('replacement');
+    await switchToFirst(replacementsOf()[0].stop.name);
+    expect(watchOf(app).request.origin).toEqual({
+      lat: stop.lat,
+      lng: stop.lng,
+    });
+  });
+
+  test('a stop that falls out of reach alerts once, with stops that are in reach', async () => {
+    const { stop, toStopKm } = await launchAndStart();
+    const { rangePct, leg } = watchOf(app);
+    const levelPct = Math.floor((100 * toStopKm) / (3.85 * rangePct));
+    await press('Correct the battery level');
+    await fill({ 'Battery now': String(levelPct) });
+    await press('Save');
+    await untilHistoryHas(app, 1);
+    expect(screen.getByText('Out of reach')).toBeVisible();
+    await screen.findAllByTestId('replacement');
+    for (const choice of replacementsOf())
+      expect(choice.toStopKm).toBeLessThan(0.9 * toStopKm);
+
+    phone.moveTo(leg[1]);
+    passOneMinute();
+    await app.relaunch();
+    await press(/^Guidance Watch: .*Out of reach$/);
+    await screen.findAllByTestId('replacement');
+    expect(shownTitles()).toEqual([`${stop.name} is out of reach`]);
+  });
+
+  test('a plan and a watch that version 1.0 saved go on', async () => {
+    const { stationId, stop, need } = await launchAndStart();
+    const { origin, destination, vehicle, filters } = watchOf(app).request;
+    const further = { name: '칠곡', lat: 36.01, lng: 128.43 };
+    const request = { origin, destination, vehicle, filters };
+    const saved = {
+      plan: {
+        recents: [destination],
+        targets: { targetPct: 80, batteryTargetPct: 100 },
+      },
+      watch: {
+        current: {
+          stationId,
+          stop,
+          need,
+          state: 'watching',
+          startedAt: Date.now(),
+          alertedAt: null,
+          planId: 'plan',
+          request: { ...request, levelPct: 40, targetPct: 80 },
+          optionKind: 'recommended',
+          furtherStops: [further],
+          levels: { chargePct: 38.2 },
+          position: SEOUL,
+        },
+      },
+    };
+    await app.close();
+    const db = await openDatabase('evfuel.sqlite');
+    for (const [name, slice] of Object.entries(saved))
+      await db.execute('UPDATE saved_slices SET json = ? WHERE name = ?', [
+        JSON.stringify(slice),
+        name,
+      ]);
+    opened = installApps('nmap');
+    await app.open();
+
+    await press(/^Guidance Watch: /);
+    await screen.findByText('Battery about 38%');
+    await press('Open navigation');
+    expect(await placesInLink(1)).toEqual([stop.name, further.name, BUSAN]);
+    phone.moveTo(stop);
+    await screen.findByText('Charge to 80%');
+    expect(screen.getByText(further.name)).toBeVisible();
+    expect(app.store.getState().plan.recents).toEqual([destination]);
+  });
+});
+
 describe('the end', () => {
   const phoneOs = Platform.OS;
   beforeEach(() => (Platform.OS = 'android'));
@@ -251,8 +435,13 @@ describe('the end', () => {
     expect(shownTitles()).toEqual([]);
   });
 
-  test('within 200 m of the stop, and not at 210 m', async () => {
+  test('within 200 m of the stop and not at 210 m, once location is precise', async () => {
+    phone.preciseLocation = false;
     const { stop } = await startInBackground();
+    await screen.findByText(/^Your location is only approximate/);
+    phone.preciseLocation = true;
+    phone.setAppState('active');
+    await expectGone(/^Your location is only approximate/);
     phone.moveTo(north(stop, 0.21));
     expect(watchOf(app).state).toBe('watching');
     phone.moveTo(north(stop, 0.19));
@@ -260,15 +449,22 @@ describe('the end', () => {
     await expectEnded('arrived');
   });
 
-  test('after 3 hours', async () => {
-    await startInBackground();
+  test('after 3 hours, which the driver hears of and can start again', async () => {
+    const { stationId, stop } = await startInBackground();
     const { run: expire, ms } = timers.findLast(
       timer => timer.ms > 2 * HOUR_MS,
     );
     expect(ms / HOUR_MS).toBeCloseTo(3, 2);
+    phone.setAppState('background');
     expire();
     await screen.findByText('The watch ended after 3 hours');
     await expectEnded('expired');
+    expect(shownTitles()).toEqual([`${stop.name} is no longer watched`]);
+
+    await fill({ 'Battery now': '45' });
+    await press('Continue trip');
+    await screen.findByText('Battery about 45%');
+    expect(watchOf(app)).toMatchObject({ state: 'watching', stationId });
   });
 
   test('when the 3 hours passed while the app was closed', async () => {

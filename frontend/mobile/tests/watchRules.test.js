@@ -13,6 +13,7 @@ import {
   carMoved,
   chargeCorrected,
   fixQualityChanged,
+  tripContinued,
   tripStarted,
   watchExpired,
   watchSlice,
@@ -106,6 +107,17 @@ describe('the level', () => {
   test('falls faster in the cold', () => {
     const { levels } = watchAfter([driveTo(80)], { rangePct: 80 });
     expect(levels.chargePct).toBeCloseTo(35, 1);
+  });
+
+  test('counts from the stop when the trip is continued some way past it', () => {
+    const onward = tripContinued({
+      origin: at(200),
+      levels: { chargePct: 60 },
+      itinerary: { visits: [{ kind: 'charge', stop: at(400) }], leg: null },
+    });
+    const precise = fixQualityChanged('precise');
+    const watch = watchAfter([driveTo(200), onward, precise, driveTo(216)]);
+    expect(watch.levels.chargePct).toBeCloseTo(55, 1);
   });
 
   test('of a plug-in hybrid falls in the battery before the tank', () => {

@@ -50,14 +50,17 @@ export const en = {
   restOfTrip: 'The rest of the trip',
   continue: 'Continue trip',
   onward: {
-    changed:
-      'Leaving now with {{level}}, the stops have changed. Check them above.',
+    changed: 'Leaving now with {{level}}, the stops have changed to these.',
+    stopLost:
+      '{{name}} is not free or not in reach right now. You can go this way instead.',
     accept: 'Go this way',
-    none: 'No free charger on the route is in reach on {{level}}. Charge more, or try one of the nearest.',
+    none: 'No free charger on the route is in reach on {{level}}. Try one of the nearest.',
+    chargeMore:
+      'No free charger on the route is in reach on {{level}}. Charge more here.',
     noPosition:
       'Your position is not known. Allow location, or stop and plan again.',
     failed: 'The rest could not be checked. {{reason}}',
-    useSaved: 'Go as planned',
+    useSaved: 'Keep the earlier plan',
   },
   paused: {
     arrived: {
@@ -81,6 +84,7 @@ export const en = {
   goAnyway: 'Go there anyway',
   alternatives: 'Switch to another stop',
   switch: 'Switch',
+  switchToBest: 'Switch · {{km}}',
   ahead: '{{km}} away · arrive at {{level}}',
   fromStart:
     'Your position is not known, so these are measured from the start.',
@@ -95,7 +99,7 @@ export const en = {
     'Without location the watch pauses behind other apps and can’t tell when you arrive.',
   fixes: {
     approximate:
-      'Your location is only approximate, so distances are rough and the watch can’t tell when you arrive.',
+      'Your location is only approximate, so arrival can’t be detected.',
     off: 'The phone’s location is off, so the watch can’t follow the battery or tell when you arrive.',
   },
   settings: 'Settings',
@@ -187,13 +191,17 @@ export const ko = {
   restOfTrip: '남은 길',
   continue: '이어서 가기',
   onward: {
-    changed: '지금 {{level}}로 출발하면 들를 곳이 달라져요. 위에서 확인하세요.',
+    changed: '지금 {{level}}로 출발하면 들를 곳이 이렇게 달라져요.',
+    stopLost:
+      '{{name}}에 지금은 빈 충전기가 없거나 배터리가 모자라요. 대신 이렇게 갈 수 있어요.',
     accept: '이대로 가기',
-    none: '{{level}}로 갈 수 있는 빈 충전기가 경로에 없어요. 더 충전하거나 가까운 충전소로 가세요.',
+    none: '{{level}}로 갈 수 있는 빈 충전기가 경로에 없어요. 가까운 충전소로 가세요.',
+    chargeMore:
+      '{{level}}로 갈 수 있는 빈 충전기가 경로에 없어요. 여기서 더 충전하세요.',
     noPosition:
       '현재 위치를 알 수 없어요. 위치를 허용하거나, 종료하고 다시 계획하세요.',
     failed: '남은 길을 확인하지 못했어요. {{reason}}',
-    useSaved: '계획대로 가기',
+    useSaved: '원래 계획대로 가기',
   },
   paused: {
     arrived: {
@@ -217,6 +225,7 @@ export const ko = {
   goAnyway: '그대로 가기',
   alternatives: '대신 갈 수 있는 곳',
   switch: '여기로',
+  switchToBest: '경유지 변경 · {{km}}',
   ahead: '{{km}} 앞 · 도착 시 {{level}}',
   fromStart: '현재 위치를 몰라 출발지 기준으로 계산했어요.',
   notRefreshed: '새로 고치지 못해 지금과 다를 수 있어요.',
@@ -228,8 +237,7 @@ export const ko = {
   noLocation:
     '위치 권한이 없으면 다른 앱을 쓰는 동안 확인이 멈추고, 도착도 알 수 없어요.',
   fixes: {
-    approximate:
-      '대략적인 위치만 알 수 있어 거리가 부정확하고, 도착도 알 수 없어요.',
+    approximate: '위치가 정확하지 않아 도착을 알 수 없어요.',
     off: '휴대폰 위치가 꺼져 있어 배터리를 추정하지 못하고, 도착도 알 수 없어요.',
   },
   settings: '설정',

@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { NearestRow } from '@/components/cards/NearestRow';
+import { ActionButton } from '@/components/common/ActionButton';
 import { Notice } from '@/components/common/Notice';
 import { SectionTitle } from '@/components/common/SectionTitle';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
@@ -17,6 +18,10 @@ import { StatusCard } from './StatusCard';
 import { styles } from './styles';
 import { TripActions } from './TripActions';
 import { TripAhead } from './TripAhead';
+import { useSwitching } from './useSwitching';
+
+// A notice is scrolled to with this much above it, which keeps the level field in view.
+const FIELD_DP = 88;
 
 function PauseStatus({ watch, leavePct }) {
   const { t } = useTranslation();
@@ -61,31 +66,31 @@ function PauseStatus({ watch, leavePct }) {
   );
 }
 
-/** Why Continue has not left yet. */
+/** Why Continue has not left yet. A stop that is busy now may be free on arrival, so the driver can keep it. */
 function OnwardNotice({ onward, saved, onGo }) {
   const { t } = useTranslation();
-  const { origin, levels, itinerary, failure } = onward;
-  const level = formatPct(levels.chargePct);
-  if (!origin)
-    return <Notice icon="crosshairs-off" text={t('watch.onward.noPosition')} />;
-  if (itinerary) return <Notice text={t('watch.onward.changed', { level })} />;
-  if (!failure)
-    return (
-      <Notice icon="alert-outline" text={t('watch.onward.none', { level })} />
-    );
-  const isUsable =
-    saved.canFinish !== null && saved.visits.every(visit => visit.stationId);
+  const { outcome, levels, failure } = onward;
+  const canKeep =
+    ['failed', 'stopLost'].includes(outcome) &&
+    saved.canFinish !== null &&
+    saved.visits.every(visit => visit.stationId);
+  const text = t(`watch.onward.${outcome}`, {
+    level: formatPct(levels.chargePct),
+    name: saved.visits[0]?.stop.name,
+    reason: failure?.message,
+  });
   return (
-    <Notice
-      icon="cloud-off-outline"
-      text={t('watch.onward.failed', { reason: failure.message })}
-      action={
-        isUsable && {
-          label: t('watch.onward.useSaved'),
-          onPress: () => onGo({ ...onward, itinerary: saved }),
-        }
-      }
-    />
+    <View aria-live="polite">
+      <Notice icon="alert-outline" text={text} />
+      {canKeep && (
+        <ActionButton
+          mode="text"
+          onPress={() => onGo({ ...onward, itinerary: saved })}
+        >
+          {t('watch.onward.useSaved')}
+        </ActionButton>
+      )}
+    </View>
   );
 }
 
@@ -95,6 +100,8 @@ function NextLeg({ watching, guideThrough, leavePct }) {
   const { control, handleSubmit, formState } = useLevelForm(leavePct);
   // What the last Continue found, where that was not the stop on screen.
   const [onward, setOnward] = useState(null);
+  const switching = useSwitching(watching, guideThrough);
+  const scroller = useRef(null);
   const saved = itineraryLeft(watch);
 
   function go(leg) {
@@ -103,31 +110,29 @@ function NextLeg({ watching, guideThrough, leavePct }) {
   }
   const submit = handleSubmit(async ({ levelPct }) => {
     if (onward?.itinerary) return go(onward);
+    setOnward(null);
     const found = await watching.planOnward(levelPct);
-    return found.isAsPlanned ? go(found) : setOnward(found);
+    return found.outcome === 'asPlanned' ? go(found) : setOnward(found);
   });
 
   const footer = (
-    <>
-      {onward && <OnwardNotice onward={onward} saved={saved} onGo={go} />}
-      <TripActions
-        onStop={watching.stop}
-        mode={watch.alertedAt ? 'outlined' : 'contained'}
-        label={t(onward?.itinerary ? 'watch.onward.accept' : 'watch.continue')}
-        loading={formState.isSubmitting}
-        disabled={formState.isSubmitting}
-        onPress={submit}
-      />
-    </>
+    <TripActions
+      onStop={watching.stop}
+      mode={watch.alertedAt ? 'outlined' : 'contained'}
+      label={t(onward?.itinerary ? 'watch.onward.accept' : 'watch.continue')}
+      loading={formState.isSubmitting}
+      disabled={formState.isSubmitting}
+      onPress={submit}
+    />
   );
   return (
-    <ScreenFrame footer={footer}>
+    <ScreenFrame footer={footer} scrollRef={scroller}>
       <PauseStatus watch={watch} leavePct={leavePct} />
       {hasArrived(watch) && (
         <ChargeLeft watch={watch} onCorrect={watching.correctCharge} />
       )}
       {watch.alertedAt ? (
-        <Replacements watching={watching} guideThrough={guideThrough} />
+        <Replacements watching={watching} switching={switching} />
       ) : null}
       <View style={styles.group}>
         <SectionTitle>
@@ -141,6 +146,15 @@ function NextLeg({ watching, guideThrough, leavePct }) {
           onSubmitEditing={submit}
         />
       </View>
+      {onward && (
+        <View
+          onLayout={({ nativeEvent }) =>
+            scroller.current?.scrollTo({ y: nativeEvent.layout.y - FIELD_DP })
+          }
+        >
+          <OnwardNotice onward={onward} saved={saved} onGo={go} />
+        </View>
+      )}
       {onward?.nearest ? (
         <View style={styles.bleed}>
           {onward.nearest.map(station => (

@@ -1,4 +1,4 @@
-import { Fragment, useState } from 'react';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActivityIndicator, Divider, Text, useTheme } from 'react-native-paper';
@@ -8,22 +8,15 @@ import { Caption } from '@/components/common/Caption';
 import { Notice } from '@/components/common/Notice';
 import { SectionTitle } from '@/components/common/SectionTitle';
 import { ServerData } from '@/components/common/ServerData';
-import { useToast } from '@/hooks/useToast';
 import { hasArrived } from '@/services/guidance/rules';
 import { formatPct } from '@/services/planning/wording';
 import { formatKm } from '@/utils/format';
 import { styles } from './styles';
 
-function ChoiceList({ choices, onSwitch }) {
+function ChoiceList({ choices, awaitedId, switchTo }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const [awaitedId, setAwaitedId] = useState(null);
   const paint = { backgroundColor: colors.primary, color: colors.onPrimary };
-  async function choose(choice) {
-    setAwaitedId(choice.stopStationId);
-    await onSwitch(choice);
-    setAwaitedId(null);
-  }
   return choices.map(choice => (
     <Fragment key={choice.stopStationId}>
       <Divider />
@@ -48,24 +41,17 @@ function ChoiceList({ choices, onSwitch }) {
           )
         }
         disabled={awaitedId !== null}
-        onPress={() => choose(choice)}
+        onPress={() => switchTo(choice)}
       />
     </Fragment>
   ));
 }
 
 /** The three best other stops from where the car is. A tap anywhere on one switches to it. */
-export function Replacements({ watching, guideThrough }) {
+export function Replacements({ watching, switching }) {
   const { t } = useTranslation();
-  const toast = useToast();
   const { current: watch, replacements, searchAgain } = watching;
   const { choices, nearest, direct, failure } = replacements;
-
-  async function switchTo(choice) {
-    const itinerary = await watching.switchStop(choice);
-    if (itinerary) await guideThrough(itinerary);
-    else toast(t('watch.gone', { name: choice.stop.name }));
-  }
 
   const isPlaced = watch.position || hasArrived(watch);
   const caveat = (!isPlaced && 'fromStart') || (failure && 'notRefreshed');
@@ -84,7 +70,7 @@ export function Replacements({ watching, guideThrough }) {
                 })}
                 action={{
                   label: t('watch.skipStop'),
-                  onPress: () => guideThrough(watching.switchItinerary(direct)),
+                  onPress: () => switching.skipStop(direct),
                 }}
               />
             )}
@@ -99,7 +85,7 @@ export function Replacements({ watching, guideThrough }) {
               />
             )}
             <View style={styles.bleed}>
-              <ChoiceList choices={choices} onSwitch={switchTo} />
+              <ChoiceList choices={choices} {...switching} />
               {nearest.map(station => (
                 <NearestRow key={station.id} station={station} />
               ))}

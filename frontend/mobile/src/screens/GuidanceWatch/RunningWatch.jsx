@@ -7,12 +7,13 @@ import {
   needsOtherStop,
   WATCH_LIFETIME_MS,
 } from '@/services/guidance/rules';
-import { formatTime } from '@/utils/format';
+import { formatKm, formatTime } from '@/utils/format';
 import { ChargeLeft } from './ChargeLeft';
 import { Replacements } from './Replacements';
 import { StopStatus } from './StopStatus';
 import { TripActions } from './TripActions';
 import { TripAhead } from './TripAhead';
+import { useSwitching } from './useSwitching';
 import { WatchMap } from './WatchMap';
 import { WatchNotices } from './WatchNotices';
 
@@ -21,20 +22,37 @@ export function RunningWatch({ watching, guideThrough }) {
   const { current: watch, reading, fixQuality } = watching;
   const isTroubled = needsOtherStop(watch);
   const itinerary = itineraryLeft(watch);
-  const footer = (
-    <TripActions
-      onStop={watching.stop}
-      mode={isTroubled ? 'outlined' : 'contained'}
-      label={t(isTroubled ? 'watch.goAnyway' : 'watch.navigate')}
-      onPress={() => guideThrough(itinerary)}
-    />
-  );
+  const switching = useSwitching(watching, guideThrough);
+  const goThere = () => guideThrough(itinerary);
+
+  // On a small screen the list is below the fold, so its first stop is also the main button.
+  const best = isTroubled && watching.replacements.choices?.[0];
+  const main = best
+    ? {
+        label: t('watch.switchToBest', { km: formatKm(best.toStopKm) }),
+        loading: switching.awaitedId !== null,
+        disabled: switching.awaitedId !== null,
+        onPress: () => switching.switchTo(best),
+      }
+    : {
+        label: t(isTroubled ? 'watch.goAnyway' : 'watch.navigate'),
+        mode: isTroubled ? 'outlined' : 'contained',
+        onPress: goThere,
+      };
+  const footer = <TripActions onStop={watching.stop} {...main} />;
   return (
     <ScreenFrame footer={footer}>
       <StopStatus watch={watch} reading={reading} />
       <ChargeLeft watch={watch} onCorrect={watching.correctCharge} />
       {isTroubled ? (
-        <Replacements watching={watching} guideThrough={guideThrough} />
+        <>
+          <Replacements watching={watching} switching={switching} />
+          {best && (
+            <ActionButton mode="outlined" onPress={goThere}>
+              {t('watch.goAnyway')}
+            </ActionButton>
+          )}
+        </>
       ) : (
         <>
           <WatchNotices fixQuality={fixQuality} />

@@ -10,6 +10,7 @@ import {
 import { locate } from '../locating';
 import { levelToLeaveWith } from './levelRules';
 import {
+  ARRIVAL_KM,
   hasArrived,
   itineraryLeft,
   itineraryOf,
@@ -25,6 +26,8 @@ const SWITCH_PATIENCE_MS = 5000;
 
 // Leaving this far from the planned level, another next stop may be better, or none.
 const AS_PLANNED_PCT = 3;
+
+const STATIONS_A_SITE = 6;
 
 /** Plans `request`, through the station `pickedId` if that is eligible. Gives the option of the trip's kind. */
 async function replan({ optionKind }, request, pickedId) {
@@ -99,9 +102,36 @@ export const switchStop = choice => async (dispatch, getState) => {
   return null;
 };
 
+/** The stops that the driver accepted, on a new plan's road to the first. A new plan may choose other later stops. */
+function withFreshLeg({ visits: [next, ...later], ...saved }, { visits, leg }) {
+  const { arriveLevelPct, backup } = visits[0];
+  return {
+    ...saved,
+    leg,
+    visits: [{ ...next, arriveLevelPct, backup }, ...later],
+  };
+}
+
+/** Plans from a stop that the driver is leaving. One site can be several stations, and none is the next stop. */
+async function replanLeaving(watch, request, pickedId) {
+  const avoidStationIds = [watch.stationId];
+  for (;;) {
+    const reply = await replan(
+      watch,
+      { ...request, avoidStationIds },
+      pickedId,
+    );
+    const { stop, stopStationId, toStopKm } = reply.option ?? {};
+    const isHere = stop && toStopKm <= ARRIVAL_KM;
+    if (!isHere || avoidStationIds.length === STATIONS_A_SITE) return reply;
+    avoidStationIds.push(stopStationId);
+  }
+}
+
 /**
- * Plans the next leg of a trip whose watch has ended, leaving with `chargePct`. Gives `origin` and
- * `levels`, with an `itinerary` and whether it `isAsPlanned`, or else the `nearest` stations or a `failure`.
+ * Plans the next leg of a trip whose watch has ended, leaving with `chargePct`. Gives `origin`, `levels`
+ * and an `outcome`: asPlanned, changed or stopLost with an `itinerary`; none with the `nearest`
+ * stations; failed with the `failure`; chargeMore; or noPosition.
  */
 export const planOnward = chargePct => async (dispatch, getState) => {
   const watch = selectTrip(getState());
@@ -110,24 +140,37 @@ export const planOnward = chargePct => async (dispatch, getState) => {
     ? whereabouts(watch)
     : (await dispatch(locate({ ask: true }))).position;
   const levels = { ...watch.levels, chargePct };
-  if (!origin) return { origin, levels };
+  const found = (outcome, facts) => ({ origin, levels, outcome, ...facts });
+  if (!origin) return found('noPosition');
 
-  const [next] = itineraryLeft(watch).visits;
+  const saved = itineraryLeft(watch);
+  const [next] = saved.visits;
   const keepsNext =
     !isAtStop ||
     Math.abs(chargePct - levelToLeaveWith(watch)) <= AS_PLANNED_PCT;
+  const pickedId = keepsNext ? next?.stationId : undefined;
   try {
-    const { plan, option } = await replan(
+    const { plan, option } = await (isAtStop ? replanLeaving : replan)(
       watch,
       onwardRequest(watch, origin, levels),
-      keepsNext ? next?.stationId : undefined,
+      pickedId,
     );
-    if (!option) return { origin, levels, nearest: plan.nearest ?? [] };
+    if (!option)
+      return isAtStop
+        ? found('chargeMore')
+        : found('none', { nearest: plan.nearest });
     const itinerary = itineraryOf(plan, option);
-    const isAsPlanned =
-      option.canFinish && itinerary.visits[0]?.stop.name === next?.stop.name;
-    return { origin, levels, itinerary, isAsPlanned };
+    const isSame = option.stop?.name === next?.stop.name;
+    if (isSame && option.canFinish) {
+      const stands =
+        pickedId && saved.canFinish && saved.plannedRangePct === watch.rangePct;
+      return found('asPlanned', {
+        itinerary: stands ? withFreshLeg(saved, itinerary) : itinerary,
+      });
+    }
+    const isLost = pickedId && option.stop && !isSame;
+    return found(isLost ? 'stopLost' : 'changed', { itinerary });
   } catch (error) {
-    return { origin, levels, failure: plainFailure(error) };
+    return found('failed', { failure: plainFailure(error) });
   }
 };

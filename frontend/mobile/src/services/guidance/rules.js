@@ -47,7 +47,7 @@ export function itineraryOf(plan, option) {
     leg: option.stopKind === 'charge' ? legOf(option) : null,
     canFinish: option.canFinish,
     destinationLevelPct: option.destinationLevelPct,
-    plannedRangePct: plan.rangePct ?? 100,
+    plannedRangePct: plan.rangePct,
   };
 }
 

@@ -195,12 +195,15 @@ export const watchSlice = createSlice({
     carMoved: timed(
       onlyIf(isRunning, (state, position, at) => {
         const { current, fixQuality } = state;
-        const from = current.position;
+        // A driver may continue the trip some way past the last stop.
+        const from =
+          current.position ?? (current.stopsMade > 0 && current.request.origin);
         const km = from ? drivenKm(from, position, current.leg) : 0;
         const isThere =
           fixQuality === 'precise' &&
           straightKm(position, current.stop) <= ARRIVAL_KM;
-        if (from && km < LEAST_MOVE_KM[fixQuality] && !isThere) return;
+        if (current.position && km < LEAST_MOVE_KM[fixQuality] && !isThere)
+          return;
         drive(current, km);
         current.position = position;
         if (isThere) pause(state, 'arrived', at);
