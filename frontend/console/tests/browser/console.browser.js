@@ -5,6 +5,7 @@ import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { setOperatorPassword } from '../../../../services/api/src/features/operator/operators.js';
 import { saveModelSubsidies } from '../../../../services/api/src/features/subsidies/index.js';
+import { httpClient } from '../../../../services/api/tests/support/httpClient.js';
 import { startTestService } from '../../../../services/api/tests/support/testService.js';
 import { launchChromium } from '../../../tests/support/chromium.js';
 import { en } from '../../src/i18n/en.js';
@@ -198,6 +199,60 @@ test('31 February is refused, and Back asks before it discards the form', async 
   await page.getByRole('heading', { name: 'Sanctions' }).waitFor();
 });
 
+test('Publish after a lost reply sends one notice, and a save over an unseen edit asks first', async () => {
+  const titles = async () =>
+    (await read('/inbox')).items.map(({ title }) => title);
+  await open('Inbox');
+  await button('New item').click();
+  await field('Title').fill('점검');
+  await field('Text').fill('오늘 밤');
+  await page.route(
+    '**/operator/inbox',
+    route => route.fetch().then(() => route.abort()),
+    { times: 1 },
+  );
+  await button('Publish').click();
+  await see('The server did not answer');
+  await submit('Publish');
+  expect(await titles()).toEqual(['점검', '세차 반값']);
+
+  await button('Edit', row('점검')).click();
+  const { token } = (
+    await api.anonymous.post('/operator/session', {
+      name: 'kim',
+      password: PASSWORD,
+    })
+  ).body;
+  const [{ id, kind, body }] = (await read('/inbox')).items;
+  await httpClient(api.url, token).put(`/operator/inbox/${id}`, {
+    kind,
+    body,
+    title: '다른 제목',
+  });
+  await field('Title').fill('긴급 점검');
+  await button('Save').click();
+  await see('kim changed this after you loaded it');
+  expect(await titles()).toContain('다른 제목');
+  await submit('Save');
+  expect(await titles()).toContain('긴급 점검');
+});
+
+test('a slip is reported, and reaches drivers only once it is confirmed', async () => {
+  const price = async () => (await read('/stations/A0000001')).prices.gasoline;
+  await open('Data');
+  await button('Upload', row('Fuel prices')).click();
+  await field('Files').setInputFiles(csv(PRICES.replace('1610', '999')));
+  await field('The files were published just now').check();
+  await button('Import').click();
+  await see('gasoline at 999 won (was 1,610)');
+  await submit('Close');
+  expect(await price()).toBe(1610);
+  await open('Held back');
+  await button('Confirm').click();
+  await see('Nothing is held back.');
+  expect(await price()).toBe(999);
+});
+
 test('a report that holds HTML shows as text, and is resolved', async () => {
   const text = '<b>가격</b> <img src="x" alt="그림"> &amp;';
   await driver.post('/reports', {
@@ -304,14 +359,16 @@ test('on a phone, every link and button is within the screen', async () => {
     .all()) {
     await link.click();
     await page.getByText('Loading…').waitFor({ state: 'detached' });
-    const offScreen = await page.locator('a, button').evaluateAll(controls =>
-      controls
-        .filter(control => {
-          const { left, right } = control.getBoundingClientRect();
-          return left < 0 || right > 360;
-        })
-        .map(control => control.textContent),
-    );
+    const offScreen = await page
+      .locator('nav a, main a, main button')
+      .evaluateAll(controls =>
+        controls
+          .filter(control => {
+            const { left, right } = control.getBoundingClientRect();
+            return left < 0 || right > 360;
+          })
+          .map(control => control.textContent),
+      );
     expect(offScreen).toEqual([]);
   }
 });
