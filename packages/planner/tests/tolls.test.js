@@ -298,6 +298,16 @@ describe('a private road', () => {
     expect([drive('AZ'), drive('AU')]).toEqual([3200, 0]);
   });
 
+  test("leaves the road beyond its gate's section at the public rate", () => {
+    const map = expressway();
+    const { drive } = driverOn(map, {
+      sections: [{ name: '동쪽', road: '달빛고속도로', west: map.at('c').lng }],
+      gates: [{ name: '별', ...map.at('g') }],
+      fares: [fare('달빛고속도로', '별', 3200)],
+    });
+    expect([drive('AZ'), drive('AU')]).toEqual([1800 + 3200, 1700]);
+  });
+
   const bridge = tags =>
     asciiMap(
       `

@@ -28,6 +28,7 @@ const FARES = `road,gate_or_section,class1_won
 별빛대교,,"2,500"
 달빛고속도로,달빛,1200
 없는터널,,1000
+합계,,4700
 `;
 
 const files = setUpFiles();
@@ -95,9 +96,9 @@ test('a section gives a fare its road, and a row is edited and deleted but never
   expect(fare.match.problem).toBeUndefined();
 
   const path = `/operator/toll-fares/${fare.id}`;
-  expect((await operator.put(path, { road: '별빛대교', won: 1 })).status).toBe(
-    409,
-  );
+  expect(
+    (await operator.put(path, { road: '별빛대교', won: 900 })).status,
+  ).toBe(409);
   expect(
     (
       await operator.put(path, {

@@ -108,13 +108,15 @@ export class TollMap {
     return this.#spreadFare(pieces, won);
   }
 
+  /** A main-line gate pays for its own section of the road, and leaves the rest as it is. */
   #chargeOwnFare(pieces, crossings, passage) {
+    if (crossings.length === 0) return { problem: 'noRoad' };
     this.#gates.charge(crossings, () => passage);
-    if (crossings.some(({ on }) => on.piece.isMainLine)) {
-      for (const each of pieces) {
-        each.system = 'open';
-        each.privateWonPerKm = 0;
-      }
+    const mainLine = crossings.find(({ on }) => on.piece.isMainLine)?.on;
+    for (const each of mainLine ? pieces : []) {
+      if (each.section !== mainLine.section) continue;
+      each.system = 'open';
+      each.privateWonPerKm = 0;
     }
     const { lat, lng } = crossings[0].point;
     return { lat, lng };

@@ -34,7 +34,7 @@ export const TOLL_SYSTEMS = ['closed', 'open', 'free'];
 
 /** What the other toll rows may hold, whether they are typed or imported. */
 export const TOLL_RANGES = {
-  won: { min: 0, max: 100_000 },
+  won: { min: 100, max: 100_000 },
   lanes: { min: 1, max: 20 },
   lat: { min: 32, max: 39 },
   lng: { min: 124, max: 132 },

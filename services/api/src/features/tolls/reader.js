@@ -1,6 +1,6 @@
 import { TOLL_RANGES, TOLL_RATE_ITEMS, TOLL_RATE_RANGES } from '#rules';
 import { ImportError } from '../../importing/ImportError.js';
-import { grouped } from '../../importing/report.js';
+import { grouped, NOTE } from '../../importing/report.js';
 import { readTable } from '../../importing/table/readTable.js';
 import { spellings } from '../../importing/table/Row.js';
 import { TOLL_TABLES } from './tables.js';
@@ -16,6 +16,7 @@ const SYSTEMS = spellings({
   open: ['개방식'],
   free: ['무료'],
 });
+const TOTAL = /^(합계|총계|소계|total)$/i;
 const VALID_FROM = ['valid_from', '적용일', '시행일'];
 const ROAD = ['road', '도로', '도로명'];
 
@@ -53,6 +54,7 @@ const FORMATS = {
     required: ['road', 'place', 'won'],
     read(row) {
       row.need('road', 'won');
+      if (TOTAL.test(row.cell('road'))) row.skip(NOTE, { expected: true });
       return {
         road: nameIn(row, 'road'),
         place: nameIn(row, 'place'),
