@@ -1,4 +1,5 @@
 import { compactText } from '#rules';
+import { lazily } from '../../platform/lazily.js';
 import { readSubsidyModels } from '../subsidies/index.js';
 import { createModelSearch } from './modelSearch.js';
 import { readModelFigures, readRecalledModels } from './repository.js';
@@ -47,12 +48,8 @@ async function readModels(db) {
 }
 
 /** The models of every list, for the app's model picker. */
-export async function openModelCatalog({ db, changes }) {
-  const catalog = {};
-  async function load() {
-    catalog.search = createModelSearch(await readModels(db));
-  }
-  await load();
-  changes.subscribe(({ what }) => what === 'models' && load());
-  return catalog;
+export function openModelCatalog({ db, changes }) {
+  const search = lazily(async () => createModelSearch(await readModels(db)));
+  changes.subscribe(({ what }) => what === 'models' && search.forget());
+  return { search: async text => (await search())(text) };
 }

@@ -5,6 +5,8 @@ import { validated } from '../../platform/http/validated.js';
 const modelQuery = groupField({ q: textField(120).default('') });
 
 export const modelRoutes = ({ models }) =>
-  Router().get('/models', ({ query }, response) => {
-    response.json({ models: models.search(validated(modelQuery, query).q) });
+  Router().get('/models', async ({ query }, response) => {
+    response.json({
+      models: await models.search(validated(modelQuery, query).q),
+    });
   });

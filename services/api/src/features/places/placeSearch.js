@@ -1,4 +1,5 @@
 import { parseAddress, straightKm } from '#rules';
+import { lazily } from '../../platform/lazily.js';
 import { fileAddress } from './addresses/knownAddresses.js';
 import { readKnownAddresses } from './addresses/repository.js';
 import { searchAddress } from './addressSearch.js';
@@ -21,17 +22,6 @@ const listedAlike = (one, other) =>
   one.lat === other.lat &&
   one.lng === other.lng &&
   one.approximate === other.approximate;
-
-/** Builds on first use, and again after `forget()` or a failure. */
-function lazily(build) {
-  let built;
-  const get = () =>
-    (built ??= build().catch(error => {
-      built = undefined;
-      throw error;
-    }));
-  return Object.assign(get, { forget: () => (built = undefined) });
-}
 
 const withoutRepeats = places =>
   places.filter(

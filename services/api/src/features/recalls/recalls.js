@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { lazily } from '../../platform/lazily.js';
 import { judgeFor } from './applicability.js';
 import { createRecallMatcher } from './matcher.js';
 import { isAnyOf, readListedModels, selectRecalls } from './queries.js';
@@ -20,20 +21,16 @@ const readRecallsNaming = (db, modelNames) =>
     .execute();
 
 /** Finds a car's recalls by its model name, however the lists or the driver spell it. */
-export async function openRecalls({ db, changes }) {
-  let match;
-
-  async function load() {
-    match = createRecallMatcher(await readListedModels(db));
-  }
-
-  await load();
-  changes.subscribe(({ what }) => what === 'models' && load());
+export function openRecalls({ db, changes }) {
+  const matcher = lazily(async () =>
+    createRecallMatcher(await readListedModels(db)),
+  );
+  changes.subscribe(({ what }) => what === 'models' && matcher.forget());
 
   return {
     /** Takes `{ name, year?, powertrain?, fuelType? }`. The recalls that may apply to it come first. */
     async forCar(car) {
-      const matches = match(car.name);
+      const matches = (await matcher())(car.name);
       const { periodsOf, mayApply } = judgeFor(car, matches);
       const matchedNames = [
         ...new Set(matches.map(({ modelName }) => modelName)),
