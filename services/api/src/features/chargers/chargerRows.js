@@ -63,16 +63,18 @@ function lastSession(row, now) {
 
 function statusIn(row) {
   row.need('statId', 'chgerId');
+  const session = lastSession(row, Date.now());
   return {
     // Excel drops the zero of "01".
     chargerId: row.code('chgerId').padStart(2, '0'),
     status: STATUS_OF_STAT[row.number('stat', CODE)] ?? 'unknown',
-    ...lastSession(row, Date.now()),
+    endedAt: session?.endedAt,
+    sessionMinutes: session?.sessionMinutes,
   };
 }
 
 function chargerIn(row) {
-  const { chargerId, ...status } = statusIn(row);
+  const { chargerId, status, endedAt, sessionMinutes } = statusIn(row);
   row.need('chgerType');
   const type = row.number('chgerType', CODE);
   const connectors = CONNECTORS_OF_TYPE[type];
@@ -89,14 +91,16 @@ function chargerIn(row) {
     id: chargerId,
     kw: row.number('output', KW) || null,
     connectors,
-    ...(type === SLOW_COMBO_TYPE && { speed: 'slow' }),
+    speed: type === SLOW_COMBO_TYPE ? 'slow' : undefined,
     restricted:
       type === BUS_TYPE ||
       row.flag('limitYn') ||
       NEVER_OPEN.test(useTime) ||
       CLOSED_TO_THE_PUBLIC.test(`${row.cell('limitDetail') ?? ''}|${useTime}`),
     removed: row.flag('delYn') ?? false,
-    ...status,
+    status,
+    endedAt,
+    sessionMinutes,
   };
 }
 
@@ -187,7 +191,9 @@ export function createChargerRows() {
     // A list of chargers that lacks a column must be refused, not taken for its statuses alone.
     absent: ['statNm', 'chgerType'],
     take(row) {
-      statuses.push({ ...statusIn(row), stationId: row.code('statId') });
+      statuses.push(
+        Object.assign(statusIn(row), { stationId: row.code('statId') }),
+      );
     },
   };
 

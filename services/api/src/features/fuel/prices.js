@@ -9,7 +9,11 @@ import {
 import { findDelisted } from '../../importing/delisting.js';
 import { recordChange } from '../../platform/changes/recordChange.js';
 import { batchesOf, given } from '../../platform/database/batches.js';
-import { jsonRows, selectAsJson } from '../../platform/database/bulk.js';
+import {
+  jsonRows,
+  prefetched,
+  selectAsJson,
+} from '../../platform/database/bulk.js';
 import { alertPriceMoves } from './alerts.js';
 
 const PRICES_PER_MERGE = 50_000;
@@ -27,6 +31,15 @@ function koreanClock(time) {
     minute: Math.floor(((time + KOREAN_OFFSET_MS) % DAY_MS) / MINUTE_MS),
     iso: isoTime(time),
   };
+}
+
+/** Batches of prices as tables. Each is encoded while the database takes the one before. */
+function tablesOf(prices, types) {
+  function* tables() {
+    for (const batch of batchesOf(prices, ({ key }) => key))
+      yield given(batch, { stationId: 'text', fuelType: 'text', ...types });
+  }
+  return prefetched(tables());
 }
 
 const MONTH_TYPES = {
@@ -61,7 +74,7 @@ function mergeMoment(trx, prices, { month, dayIndex, minute }) {
   return sql`
     with compared as (
       select given.*, old.ctid as place
-      from ${given(prices, { stationId: 'text', fuelType: 'text', won: 'smallint' })}
+      from ${prices}
       left join fuel_price_months old
         on (old.station_id, old.fuel_type, old.month) = (given.station_id, given.fuel_type, ${month}::date)
     ), added as (
@@ -99,7 +112,7 @@ async function saveHistory(trx, prices) {
   const sold = prices.filter(({ won }) => won > 0);
   const clock = sold[0]?.clock;
   if (sold.every(price => price.clock === clock))
-    for (const batch of batchesOf(sold, ({ key }) => key))
+    for await (const batch of tablesOf(sold, { won: 'smallint' }))
       await mergeMoment(trx, batch, clock);
   else
     for (const batch of batchesOf(monthsOf(sold)))
@@ -129,7 +142,7 @@ function saveCurrent(trx, prices) {
     with compared as (
       select given.*, old.ctid as place, old.won as from_won,
         coalesce(old.confirmed_at > given.confirmed_at, false) as outdated
-      from ${given(prices, { stationId: 'text', fuelType: 'text', won: 'integer', confirmedAt: 'timestamptz' })}
+      from ${prices}
       left join fuel_prices old using (station_id, fuel_type)
     ), added as (
       insert into fuel_prices select station_id, fuel_type, won, confirmed_at from compared where place is null
@@ -193,7 +206,8 @@ export async function saveFuelPrices(trx, rows, options) {
       if (!(newest.get(price.key)?.confirmedAt > price.confirmedAt))
         newest.set(price.key, price);
   }
-  for (const batch of batchesOf(newest.values())) {
+  const types = { won: 'integer', confirmedAt: 'timestamptz' };
+  for await (const batch of tablesOf(newest.values(), types)) {
     for (const { outdated, ...move } of await saveCurrent(trx, batch)) {
       if (outdated) result.outdated += 1;
       else moves.push(move);

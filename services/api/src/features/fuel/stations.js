@@ -25,11 +25,8 @@ const DESCRIPTION_TYPES = {
   describedAt: 'timestamptz',
   digest: 'text',
 };
-const DIGESTED_KEYS = Object.keys(DESCRIPTION_TYPES).filter(
-  key => key !== 'describedAt',
-);
 
-const describe = (station, asOf) => ({
+const withKeys = station => ({
   ...station,
   district: station.district ?? '',
   isHighway: station.isHighway ?? false,
@@ -37,13 +34,43 @@ const describe = (station, asOf) => ({
   addressKey: station.isHighway ? null : addressKey(station.address),
   nameKey: nameKey(station.name, station.address),
   describedBy: station.list ?? 'fuel',
-  describedAt: isoTime(station.at ?? asOf),
 });
 
-const withDigest = station =>
-  Object.assign(station, {
-    digest: hash('sha1', JSON.stringify(station, DIGESTED_KEYS), 'base64'),
-  });
+// Keys are not in it, as making them is most of the work. A migration that changes them clears the digests.
+const digestOf = ({
+  name,
+  brand,
+  brandName,
+  address,
+  district,
+  isSelf,
+  isHighway,
+  list,
+}) =>
+  hash(
+    'sha1',
+    JSON.stringify([
+      name,
+      brand,
+      brandName,
+      address,
+      district,
+      isSelf,
+      isHighway,
+      list,
+    ]),
+    'base64',
+  );
+
+function* datedBatches(rows, asOf) {
+  const now = isoTime(asOf);
+  for (const batch of batchesOf(rows, ({ id }) => id, 2000))
+    yield batch.map(station => ({
+      ...station,
+      describedAt: station.at ? isoTime(station.at) : now,
+      digest: digestOf(station),
+    }));
+}
 
 /** Gives the stations that are stored just so their new time, and returns the others. */
 async function confirmUnchanged(trx, stations) {
@@ -58,11 +85,6 @@ async function confirmUnchanged(trx, stations) {
   `.execute(trx);
   const unchanged = new Set(rows[0].ids);
   return stations.filter(({ id }) => !unchanged.has(id));
-}
-
-function* describedBatches(rows, asOf) {
-  for (const batch of batchesOf(rows, ({ id }) => id, 2000))
-    yield batch.map(station => withDigest(describe(station, asOf)));
 }
 
 // The fuel list describes a site that is in both lists, unless it has stopped listing it.
@@ -97,9 +119,9 @@ const saveCertificates = (trx, stations) =>
  * `qualityCertified`, `list` ('fuel' or 'lpg') and `at`. A station shows once it has a price.
  */
 export async function saveFuelStations(trx, rows, { asOf }) {
-  for await (const stations of prefetched(describedBatches(rows, asOf))) {
+  for await (const stations of prefetched(datedBatches(rows, asOf))) {
     const changed = await confirmUnchanged(trx, stations);
-    if (changed.length) await saveDescriptions(trx, changed);
+    if (changed.length) await saveDescriptions(trx, changed.map(withKeys));
     const checked = stations.filter(row => row.qualityCertified != null);
     if (checked.length) await saveCertificates(trx, checked);
   }

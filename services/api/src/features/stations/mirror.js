@@ -82,9 +82,15 @@ export function openMirror({ db, changes, settings }) {
     },
   };
 
+  // One import may record several reloads, and listeners need hear of its part only once.
+  const announced = new WeakSet();
   async function apply(change, id) {
     const event = await appliers[change.type]?.(change, id);
-    if (event) await announce(event);
+    if (!event) return;
+    const part = mirror[PARTS[event.what]?.key];
+    if (announced.has(part)) return;
+    await announce(event);
+    if (part) announced.add(part);
   }
   const loadOnce = what => apply({ type: 'reload', what }, 0);
 

@@ -198,7 +198,9 @@ export class Row {
         return { en: `one of ${values}`, ko: `${values} 중 하나` };
       },
       value =>
-        [table.get(value) ?? table.get(compactText(value))].filter(Boolean),
+        [
+          table.get(value.toLowerCase()) ?? table.get(compactText(value)),
+        ].filter(Boolean),
     );
   }
 
