@@ -1,5 +1,10 @@
 import { KM_PER_DEGREE } from '#rules';
-import { matchQuality, qualityCeiling, WHOLE_NAME } from './matchQuality.js';
+import {
+  matchQuality,
+  qualityCeiling,
+  UNDER_START,
+  WHOLE_NAME,
+} from './matchQuality.js';
 import { candidates } from './placeIndex.js';
 import { isSamePlace } from './placeKinds.js';
 
@@ -49,36 +54,47 @@ export class Ranking {
 
   /** Ranks what fits the slots with a quality over `floor`, less `penalty`. Importance counts by `weight`. */
   add({ slots, penalty = 0, floor = 0, weight = 1 }) {
-    const { near } = this;
-    const ceilingOf = qualityCeiling(slots);
-    const most = WHOLE_NAME - penalty + (near ? NEAR_POINTS : 0);
+    const most = WHOLE_NAME - penalty + (this.near ? NEAR_POINTS : 0);
+    const pattern = {
+      slots,
+      penalty,
+      floor,
+      weight,
+      most,
+      ceilingOf: qualityCeiling(slots),
+    };
     for (const index of this.indexes) {
-      const { entries, importances, lats, lngs, firstCodes, initials } = index;
-      let toBeat = this.#toBeat();
-      if (weight * importances[0] + most <= toBeat) continue;
-      const ids = candidates(index, slots);
-      for (let at = 0; at < ids.length; at++) {
-        const id = ids[at];
-        const importance = weight * importances[id];
-        if (importance + most <= toBeat) break;
-        const ceiling = ceilingOf(firstCodes[id], initials[id]);
-        if (ceiling <= floor) continue;
-        const base =
-          importance -
-          penalty +
-          (near ? nearPoints(near, lats[id], lngs[id]) : 0);
-        const needed = Math.max(floor, toBeat - base);
-        if (ceiling <= needed) continue;
-        const quality = matchQuality(slots, entries[id]);
-        if (quality <= needed) continue;
-        this.#offer({
-          place: entries[id].place,
-          score: base + quality,
-          quality,
-        });
-        toBeat = this.#toBeat();
-      }
+      if (weight * index.importances[0] + most <= this.#toBeat()) continue;
+      for (const ids of candidates(index, slots, floor < UNDER_START))
+        this.#rank(index, ids, pattern);
     }
     return this;
+  }
+
+  #rank(index, ids, { slots, penalty, floor, weight, most, ceilingOf }) {
+    const { entries, importances, lats, lngs, firstCodes, initials } = index;
+    const { near } = this;
+    let toBeat = this.#toBeat();
+    for (let at = 0; at < ids.length; at++) {
+      const id = ids[at];
+      const importance = weight * importances[id];
+      if (importance + most <= toBeat) break;
+      const ceiling = ceilingOf(firstCodes[id], initials[id]);
+      if (
+        ceiling <= floor ||
+        importance + most - WHOLE_NAME + ceiling <= toBeat
+      )
+        continue;
+      const base =
+        importance -
+        penalty +
+        (near ? nearPoints(near, lats[id], lngs[id]) : 0);
+      const needed = Math.max(floor, toBeat - base);
+      if (ceiling <= needed) continue;
+      const quality = matchQuality(slots, entries[id]);
+      if (quality <= needed) continue;
+      this.#offer({ place: entries[id].place, score: base + quality, quality });
+      toBeat = this.#toBeat();
+    }
   }
 }

@@ -7,6 +7,7 @@ import { Ranking } from './Ranking.js';
 import {
   ANY_SYLLABLE,
   finishedSlots,
+  isExact,
   mistypedSlot,
   slotsOf,
 } from './typedPattern.js';
@@ -90,8 +91,6 @@ function fromEnglish(text, indexes) {
   }
   return [];
 }
-
-const isExact = ({ low, high }) => low === high;
 
 /** A short name with one letter changed is too often the start of another, so it must be whole. */
 const floorFor = slots => (slots.length < 3 ? UNDER_WHOLE : UNDER_START);
@@ -211,6 +210,13 @@ export function loosened(ranking, text) {
   const asTyped = ranking.places;
   const startsName = ranking.hasQualityOver(UNDER_START);
   const [korean = text] = spellings;
+  // Ten names that start with so many characters were not found by a slip.
+  if (
+    startsName &&
+    asTyped.length === ranking.limit &&
+    slotsOf(korean).length > 3
+  )
+    return asTyped;
   for (const pattern of misspellings(slotsOf(korean))) ranking.add(pattern);
   if (startsName || hasWholeName(ranking)) return ranking.places;
 

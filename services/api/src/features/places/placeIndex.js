@@ -1,12 +1,17 @@
 import { compactText, foldedText } from '#rules';
 import { visitInTurns } from './lists.js';
-import { initialBit, initialsOf } from './typedPattern.js';
+import { initialBit, initialsOf, isExact } from './typedPattern.js';
 
 /** So few entries are quicker read than narrowed further. */
 const FEW_IDS = 24;
+/** Added to a character, the key of the entries whose name, or a word of whose address, starts with it. */
+const OPENER = 0x10000;
 const STRIDE = 16; // ids skipped at once in the longer of two lists
 /** A remark in brackets, or which campus or branch it is, can be found, but a name is whole without it. */
 const REMARK = /(?<=\S)\s*\(.*\)$| \S+(캠퍼스|점)$/;
+
+const pairBit = (first, second) =>
+  1 << (Math.imul(first * 31 + second, 0x9e3779b1) >>> 27);
 
 function entryFor(listing, addressOf) {
   const { place, importance, stem, foundByAddress = false } = listing;
@@ -49,7 +54,7 @@ export async function buildPlaceIndex(listings, signal) {
     () => new Float32Array(entries.length),
   );
   const firstCodes = new Uint16Array(entries.length);
-  const initials = new Int32Array(entries.length);
+  const [initials, pairs] = [0, 1].map(() => new Int32Array(entries.length));
   const holders = new Map();
   const list = (key, id) => {
     const ids = holders.get(key);
@@ -66,14 +71,29 @@ export async function buildPlaceIndex(listings, signal) {
       for (let at = 0; at < key.length; at++) {
         list(key.charCodeAt(at), id);
         initials[id] |= initialBit(key.charCodeAt(at));
+        if (at > 0)
+          pairs[id] |= pairBit(key.charCodeAt(at - 1), key.charCodeAt(at));
       }
-      for (let at = 0; at < address.length; at++)
+      list(OPENER + key.charCodeAt(0), id);
+      for (let at = 0; at < address.length; at++) {
         list(address.charCodeAt(at), id);
+        if (at === 0 || address[at - 1] === ' ')
+          list(OPENER + address.charCodeAt(at), id);
+      }
     },
     signal,
   );
   for (const [key, ids] of holders) holders.set(key, Uint32Array.from(ids));
-  return { entries, importances, lats, lngs, firstCodes, initials, holders };
+  return {
+    entries,
+    importances,
+    lats,
+    lngs,
+    firstCodes,
+    initials,
+    pairs,
+    holders,
+  };
 }
 
 const NONE = new Uint32Array(0);
@@ -100,14 +120,41 @@ function idsWithInitials(initials, wanted) {
   return ids.subarray(0, count);
 }
 
-/** The entries that hold the pattern's rarest characters, or else its initials; most important first. */
-export function candidates({ holders, initials }, slots) {
-  const exact = slots
-    .filter(({ low, high }) => low === high)
-    .map(({ low }) => low);
-  if (exact.length === 0) return idsWithInitials(initials, initialsOf(slots));
-  return [...new Set(exact)]
-    .map(code => holders.get(code) ?? NONE)
+function idsHolding(holders, keys) {
+  return [...new Set(keys)]
+    .map(key => holders.get(key) ?? NONE)
     .sort((one, other) => one.length - other.length)
     .reduce((ids, more) => (ids.length > FEW_IDS ? commonIds(ids, more) : ids));
+}
+
+/** Those that could have the slots side by side, since they have each pair of neighbours. */
+function withPairs(ids, pairs, slots) {
+  const wanted = slots.reduce(
+    (bits, slot, at) =>
+      at > 0 && isExact(slot) && isExact(slots[at - 1])
+        ? bits | pairBit(slots[at - 1].low, slot.low)
+        : bits,
+    0,
+  );
+  return ids.filter(id => (pairs[id] & wanted) === wanted);
+}
+
+/**
+ * Lists of the entries that could fit the slots, each with the most important first: those whose name or
+ * address opens with the first slot and, if `alsoInside`, those that may have them all inside their name.
+ */
+export function candidates({ holders, initials, pairs }, slots, alsoInside) {
+  const codes = slots.filter(isExact).map(({ low }) => low);
+  if (codes.length === 0) return [idsWithInitials(initials, initialsOf(slots))];
+  const [first] = slots;
+  if (first.only)
+    return [...first.only]
+      .filter(code => holders.has(OPENER + code))
+      .map(code => idsHolding(holders, [OPENER + code, ...codes]));
+  if (!isExact(first) || (alsoInside && slots.length < 3))
+    return [idsHolding(holders, codes)];
+  const opening = idsHolding(holders, [OPENER + first.low, ...codes]);
+  return alsoInside
+    ? [opening, withPairs(idsHolding(holders, codes), pairs, slots)]
+    : [opening];
 }

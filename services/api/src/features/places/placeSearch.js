@@ -1,6 +1,7 @@
 import { parseAddress, straightKm } from '#rules';
 import { lazily } from '../../platform/lazily.js';
 import { fileAddress } from './addresses/knownAddresses.js';
+import { streetsFor } from './addresses/Locator.js';
 import { readKnownAddresses } from './addresses/repository.js';
 import { searchAddress } from './addressSearch.js';
 import { loadGazetteer } from './gazetteer.js';
@@ -169,6 +170,13 @@ export function openPlaceSearch(service) {
         if (areas.size === MAX_MAP_LABELS) break;
       }
       return [...areas];
+    },
+
+    /** What the Locator makes of a parsed road-name address. */
+    async locate(address) {
+      followGraph();
+      const { locator } = await gazetteer();
+      return locator.locate(address, await knownOn(streetsFor(address)));
     },
 
     areas: async () => (await gazetteer()).areas,

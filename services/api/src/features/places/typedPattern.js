@@ -24,6 +24,8 @@ const slotOf = (low, high = low, only = null) => ({ low, high, only });
 
 export const ANY_SYLLABLE = slotOf(FIRST_SYLLABLE, LAST_SYLLABLE);
 
+export const isExact = ({ low, high }) => low === high;
+
 export const fits = ({ low, high, only }, code) =>
   code >= low && code <= high && (only === null || only.has(code));
 

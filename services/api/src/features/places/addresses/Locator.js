@@ -247,3 +247,7 @@ export function streetsFor({ road, number }) {
       : []),
   ];
 }
+
+/** A list of the `{ id, lat, lng }` for an address with an id, which is empty unless `locate` was confident. */
+export const confidentPosition = ({ id }, [best]) =>
+  best?.confidence > CONFIDENT ? [{ id, lat: best.lat, lng: best.lng }] : [];

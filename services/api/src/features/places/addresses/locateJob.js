@@ -3,7 +3,7 @@ import { namedPlaces, readGraph } from '#roads';
 import { addToList } from '../lists.js';
 import { Areas } from './areas.js';
 import { fileAddress } from './knownAddresses.js';
-import { CONFIDENT, Locator, streetsFor } from './Locator.js';
+import { confidentPosition, Locator, streetsFor } from './Locator.js';
 
 /** `places` and `sites` come as JSON text, which the server need not read. */
 export async function job({ graphFile, addresses, places, sites, imported }) {
@@ -24,8 +24,7 @@ export async function job({ graphFile, addresses, places, sites, imported }) {
     const known = streetsFor(address).flatMap(
       ({ street }) => byStreet.get(street) ?? [],
     );
-    const [{ lat, lng, confidence } = {}] = locator.locate(address, known);
-    return confidence > CONFIDENT ? { id: address.id, lat, lng } : [];
+    return confidentPosition(address, locator.locate(address, known));
   });
   return { positions };
 }
