@@ -1,11 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { ALERT_TYPES, chargerMatches } from '#rules';
+import { ALERT_TYPES, chargerMatches, DAY_MS } from '#rules';
 import { request } from '@/api/client';
 import { ENDPOINTS } from '@/api/endpoints';
 import { i18n, LANGUAGES } from '@/i18n';
 import { recordAlert } from '@/services/alerts';
 import { PRESENTATION } from '@/services/alerts/presentation';
+import { subscribe } from '@/services/alerts/subscriptions';
 import { createAccount, signIn, signOut } from '@/services/session';
 import { alertsReceived } from '@/store/slices/alertsSlice';
 import { vehicleDeleted, vehicleSaved } from '@/store/slices/vehiclesSlice';
@@ -343,6 +344,22 @@ test('a new phone gets no notification for an account’s earlier alerts or for 
   await app.store.dispatch(signIn(ACCOUNT));
   await untilHistoryHas(app, 1);
   expect(tray.shown).toEqual([]);
+});
+
+test('a phone that was away for long subscribes again, as the backend may have forgotten it', async () => {
+  await app.launch({ vehicles: [EV] });
+  await untilBackendKnows(app);
+  await request(ENDPOINTS.editSubscriptions, {
+    body: { subsidyRegions: [], models: [] },
+  });
+  const clock = jest
+    .spyOn(Date, 'now')
+    .mockReturnValue(Date.now() + 400 * DAY_MS);
+  await app.store.dispatch(subscribe).finally(() => clock.mockRestore());
+
+  await app.control('recall', { modelName: '아이오닉5', title: 'New' });
+  await untilHistoryHas(app, 1);
+  expect(historyOf(app)[0].type).toBe('recall');
 });
 
 test('vehicles changed offline are subscribed later, and their old recalls do not alert', async () => {

@@ -39,8 +39,8 @@ const listed = key => FEATURES.flatMap(feature => feature[key] ?? []);
 const named = key => Object.assign({}, ...listed(key));
 
 /**
- * Each is `open(service)`, and becomes `service[name]`. A part may have `close()`, and
- * `whyNotReady()`, whose text makes /health answer 503.
+ * Each is `open(service)`, and becomes `service[name]`. A part may have `close()`; `ready`, a promise
+ * of its loading, which goes on while later parts open; and `whyNotReady()`, whose text makes /health answer 503.
  */
 export const FEATURE_PARTS = named('parts');
 

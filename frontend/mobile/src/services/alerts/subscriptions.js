@@ -1,4 +1,4 @@
-import { CONNECTORS, plugsIn } from '#rules';
+import { CONNECTORS, koreanDate, plugsIn } from '#rules';
 import { request, sessionToken } from '@/api/client';
 import { ENDPOINTS } from '@/api/endpoints';
 import { isTemporary } from '@/api/RequestFailure';
@@ -37,7 +37,12 @@ export const subscribe = serialized(
     await sessionToken();
     const state = getState();
     const body = wantedBy(state);
-    if (JSON.stringify(body) === state.alerts.subscribed) return;
+    // Sent anew each month, since the backend forgets those of a guest who stays away for a year.
+    const sent = JSON.stringify({
+      ...body,
+      month: koreanDate(Date.now()).slice(0, 7),
+    });
+    if (sent === state.alerts.subscribed) return;
     // Until the reply comes, the backend may hold either list.
     dispatch(subscriptionsSent(null));
     try {
@@ -51,7 +56,7 @@ export const subscribe = serialized(
       return;
     }
     if (getState().session.user === state.session.user)
-      dispatch(subscriptionsSent(JSON.stringify(body)));
+      dispatch(subscriptionsSent(sent));
   },
 );
 
