@@ -15,7 +15,7 @@ const KW = { min: 0, max: 2000 };
 
 // Operators often leave limitYn at N and say it in words. "May be limited" is not a restriction.
 const CLOSED_TO_THE_PUBLIC =
-  /(거주자|입주[민자]|관계자|직원|임직원|버스|택시|관용차량?)\s*(전용|만|외|이외|에\s*한)|외부(인|차량)\s*(은|의)?\s*(이용|사용|출입|충전)?\s*(제한|불가|금지)|비개방/;
+  /(거주자|입주[민자]|관계자|직원|임직원|버스|택시|관용차량?)\s*(전용|만|외|이외|에\s*한)|외부(인|차량)\s*([은의]\s*)?((이용|사용|출입|충전)\s*)?(제한|불가|금지)|비개방/;
 const NEVER_OPEN = /^(이용|사용)\s*불가$/;
 
 const columns = (...names) => Object.fromEntries(names.map(name => [name, []]));
