@@ -1,10 +1,11 @@
+import Geolocation from '@react-native-community/geolocation';
 import {
   screen,
+  fireEvent,
   fireEventAsync,
   waitFor,
   within,
 } from '@testing-library/react-native';
-import { vehicleRangePct } from '#rules';
 import { formatWon } from '@/utils/format';
 import { fill, press } from './support/gestures';
 import { EV, PHEV, setUpApp } from './support/harness';
@@ -13,6 +14,8 @@ import {
   choosePlace,
   fillTrip,
   installApps,
+  leaveInMay,
+  noonIn,
   openRoutePlan,
   planTrip,
   resultOf,
@@ -26,6 +29,17 @@ const app = setUpApp();
 const NO_STOP = 'Not enough range for any station on this route';
 
 const card = async kind => within(await screen.findByTestId(`option-${kind}`));
+
+const stopList = async () =>
+  within(await screen.findByLabelText('Stops to choose from'));
+
+async function pickStop({ stop }) {
+  await fireEventAsync.press((await stopList()).getByText(stop.name));
+  await untilPlanned(app);
+}
+
+const chooseOption = async kind =>
+  fireEventAsync.press(await screen.findByTestId(`option-${kind}`));
 
 const plansAsked = () =>
   app.airwaves.requests.filter(line => line === 'POST /routes/plan');
@@ -71,11 +85,17 @@ describe('the form', () => {
     expect(plansAsked()).toEqual([]);
   });
 
-  test('a first trip from abroad says why there is no position, and goes between main cities', async () => {
+  test('a first trip from abroad shows the wait for a position and why there is none, and goes between main cities', async () => {
     await app.launch({ position: { lat: 37.77, lng: -122.42 } });
     await openRoutePlan();
     await press(/^From:/);
-    await press('Current location');
+    let giveUp;
+    jest
+      .spyOn(Geolocation, 'getCurrentPosition')
+      .mockImplementationOnce((_onReading, onError) => (giveUp = onError));
+    fireEvent.press(await screen.findByText('Current location'));
+    await screen.findByLabelText('Current location, Finding your location…');
+    await waitFor(() => giveUp({ code: 3 }));
     await screen.findByText(/^No position in Korea was found/);
     await press('Seoul');
     await press(/^To:/);
@@ -118,44 +138,102 @@ describe('the form', () => {
     expect((await submitTrip(app)).levelPct).toBe(20);
   });
 
-  test('sends Fast by default, and the car’s own figures, card, filters and time limit', async () => {
-    const vehicle = { ...EV, maxDcKw: 180, isLightCar: true, coldRangePct: 94 };
+  test('a full battery is offered only what the trip needs, which is remembered and can be no stop', async () => {
+    await app.launch({ vehicles: [EV] });
+    leaveInMay(app);
+    await fillTrip({ to: '수원시', level: 100 });
+    await press('Find the cheapest stop');
+    await screen.findByText('Must be above the current level and at most 100');
+    await press('Plan only what the trip needs');
+    expect(
+      (await card('recommended')).getByText('No stop needed'),
+    ).toBeVisible();
+    expect(resultOf(app).plan).toMatchObject({
+      levelPct: 100,
+      targetPct: null,
+    });
+    expect(plansAsked()).toHaveLength(1);
+
+    await app.relaunch();
+    await openRoutePlan();
+    expect(
+      await screen.findByRole('switch', { name: 'Only what the trip needs' }),
+    ).toBeChecked();
+    await press('Only what the trip needs');
+    expect(await screen.findByLabelText('Target')).toHaveDisplayValue('80');
+  });
+
+  test('sends Fast by default, and the car’s own figures, card, limits, departure and margins', async () => {
+    const vehicle = { ...EV, maxDcKw: 180, isLightCar: true, coldRangePct: 74 };
     await app.launch({
       vehicles: [vehicle],
       settings: { card: { type: 'ministry' } },
     });
     await fillTrip({ level: 40 });
     expect(screen.getByRole('radio', { name: /^Fast/ })).toBeChecked();
+    await press('Quickest');
     await press(/^Filters and added time/);
     await press('5 min');
     await press(/rest area/i);
+    await press('100 kW+');
     await press('Done');
-    const [option] = (await submitTrip(app)).options;
+    await press(/^Departure and margins/);
+    await press('Later');
+    await fireEventAsync(
+      await screen.findByLabelText('Departure time'),
+      'change',
+      {
+        nativeEvent: { timestamp: noonIn(1) },
+      },
+    );
+    await press('30%');
+    await press('15%');
+    await press('Done');
+    // 40% of 77 kWh at 5 km/kWh, in the cold.
+    await screen.findByText(/^About 114 km left/);
+    expect(screen.getByText('Winter range 74%')).toBeVisible();
+
+    const plan = await submitTrip(app);
     expect(resultOf(app).request).toMatchObject({
       card: { type: 'ministry' },
       vehicle: { maxDcKw: 180, isLightCar: true },
-      rangePct: vehicleRangePct(vehicle, Date.now()),
       maxAddedMin: 5,
-      filters: { speed: 'fast', highway: true },
+      arrivePct: 30,
+      filters: { speed: 'fast', highway: true, minKw: 100 },
     });
-    expect(option).toMatchObject({
+    expect(plan).toMatchObject({
+      prefer: 'quickest',
+      reservePct: 15,
+      rangePct: 74,
+    });
+    expect(Date.parse(plan.departAt)).toBe(noonIn(1));
+    expect(plan.options[0]).toMatchObject({
       chargerSpeed: 'fast',
       stop: { isHighway: true },
     });
+    expect(await screen.findByText('Winter range 74%')).toBeVisible();
 
     await press('Any');
     await untilPlanned(app);
-    expect(resultOf(app).request.filters).toEqual({ highway: true });
+    expect(resultOf(app).request.filters).toEqual({
+      highway: true,
+      minKw: 100,
+    });
   });
 });
 
 describe('the result', () => {
-  test('an alternative can be made the stop, and undone', async () => {
+  test('opens on the suggested option, and an alternative can be made the stop and undone', async () => {
     await app.launch();
-    const [best] = (await planTrip(app)).options;
+    leaveInMay(app);
+    const { options, suggested } = await planTrip(app);
+    expect(suggested).toBe('highway');
+    expect(await screen.findByTestId('option-highway')).toBeChecked();
+
+    const [best] = options;
     const other = best.alternatives.at(-1);
-    const list = within(await screen.findByLabelText('Stops to choose from'));
-    await fireEventAsync.press(list.getByText(other.stop.name));
+    await chooseOption('recommended');
+    await pickStop(other);
     expect(
       await (await card('recommended')).findByText(other.stop.name),
     ).toBeVisible();
@@ -166,6 +244,39 @@ describe('the result', () => {
     await press('Back to the suggested stop');
     expect(
       await (await card('recommended')).findByText(best.stop.name),
+    ).toBeVisible();
+  });
+
+  test('a trip that needs more than the target says what it really costs, and offers the better stop', async () => {
+    await app.launch({ vehicles: [EV] });
+    leaveInMay(app);
+    const [option] = (await planTrip(app, { level: 70 })).options;
+    expect(option.buyWon).toBeGreaterThan(2 * option.costWon);
+    const shown = await card('recommended');
+    expect(shown.getByText(formatWon(option.tripWon))).toBeVisible();
+    expect(shown.getByText('First 7.7 kWh')).toBeVisible();
+    expect(shown.getByText(formatWon(option.costWon))).toBeVisible();
+    expect(screen.getByTestId('start-summary')).toHaveTextContent(
+      `${formatWon(option.tripWon)} whole trip1 stop · ${option.stop.name}`,
+    );
+    // The purchase, and the larger one beside it, are both what is paid at the charger.
+    const visit = within(screen.getByTestId('visit'));
+    expect(visit.getByText(formatWon(option.buyWon))).toBeVisible();
+    expect(visit.getByText(/^To leave with 80%/)).toHaveTextContent(
+      formatWon(option.toTarget.costWon),
+      { exact: false },
+    );
+    expect(visit.getByText(/^Backup/)).toHaveTextContent(
+      option.backup.stop.name,
+      { exact: false },
+    );
+
+    const better = option.alternatives.find(({ tags }) =>
+      tags.includes('bestValue'),
+    );
+    await press(`Better value: ${better.stop.name}`);
+    expect(
+      await (await card('recommended')).findByText(better.stop.name),
     ).toBeVisible();
   });
 
@@ -183,14 +294,14 @@ describe('the result', () => {
       app.store.listen({ type: 'plan/trip/fulfilled', effect }),
     );
     release();
-    expect((await late).payload.destination.name).toBe(BUSAN);
+    expect((await late).payload.plan.destination.name).toBe(BUSAN);
     expect(resultOf(app).plan).toBe(newer);
     expect(
       (await card('recommended')).getByText(newer.options[0].stop.name),
     ).toBeVisible();
   });
 
-  test('a failed plan can be tried again, and a failed pick leaves the plan as it was', async () => {
+  test('a failed plan can be tried again, and a failed or refused pick is explained beside Start', async () => {
     await app.launch();
     const failOnce = () =>
       app.control('fail', { path: '/routes/plan', status: 429, times: 1 });
@@ -198,21 +309,26 @@ describe('the result', () => {
     await planTrip(app);
     await screen.findByText('Could not plan this trip');
     await press('Try again');
-    await card('recommended');
+    await chooseOption('recommended');
 
     const { plan } = resultOf(app);
     await failOnce();
-    const list = within(screen.getByLabelText('Stops to choose from'));
-    await fireEventAsync.press(
-      list.getByText(plan.options[0].alternatives[0].stop.name),
-    );
+    await pickStop(plan.options[0].alternatives[0]);
     await screen.findByText(/^The plan was not changed/);
     expect(resultOf(app).plan).toBe(plan);
+
+    const [gone] = plan.options[0].alternatives;
+    await app.control('sanction', { stationId: gone.stopStationId });
+    await pickStop(gone);
+    expect(await screen.findByRole('alert')).toHaveTextContent(
+      /^That station can’t be used now/,
+    );
   });
 
   test('a trip that cannot be finished says so beside Start, and names the gap', async () => {
-    await app.launch({ vehicles: [{ ...EV, batteryKWh: 30 }] });
-    await planTrip(app, { level: 10, target: 12 });
+    await app.launch({ vehicles: [{ ...EV, batteryKWh: 10, kmPerKWh: 2 }] });
+    leaveInMay(app);
+    await planTrip(app, { level: 60 });
     expect(
       await screen.findByText(
         'This plan does not safely reach the destination.',
@@ -232,6 +348,8 @@ describe('the result', () => {
     expect(nearest.length).toBeGreaterThan(0);
     for (const { name } of nearest)
       expect(screen.getByText(name)).toBeVisible();
+    expect(screen.getAllByText('Out of reach')).toHaveLength(nearest.length);
+    expect(screen.getByText(/^None of these is safely in reach/)).toBeVisible();
   });
 
   test('limits that leave no stop are lifted in one tap', async () => {
@@ -241,7 +359,8 @@ describe('the result', () => {
     await press('E1');
     await press('Done');
     await submitTrip(app);
-    await screen.findByText(NO_STOP);
+    await screen.findByText('Your filters leave no station within reach');
+    expect(screen.queryByText(NO_STOP)).toBeNull();
     await press('Plan without limits');
     expect((await card('recommended')).getByText('Detour')).toBeVisible();
   });
@@ -256,20 +375,38 @@ describe('the result', () => {
     expect(await screen.findByLabelText('Level now')).toHaveDisplayValue('20');
   });
 
-  test('a plug-in hybrid can give the battery its own level and start the charging stop', async () => {
+  test('a plug-in hybrid can give the battery its own level, keeps its charger under Any, and starts it', async () => {
     installApps('nmap');
     await app.launch({
-      vehicles: [PHEV],
+      vehicles: [{ ...PHEV, connectors: ['dcCombo', 'acSlow'] }],
       settings: { navigationApp: 'naver' },
     });
+    leaveInMay(app);
     await fillTrip();
     await press('The battery is at another level');
-    await fill({ 'Battery now': '50' });
-    const [{ hybrid }] = (await submitTrip(app)).options;
-    expect(hybrid.charge.amount).toBe(7);
+    await fill({ 'Battery now': '100' });
+    await submitTrip(app);
+    await screen.findByText('Already full');
 
-    await fireEventAsync.press(await screen.findByTestId('hybrid-charge'));
-    await (await card('recommended')).findByText(hybrid.charge.stop.name);
+    await press('Back');
+    await fill({ 'Battery now': '50' });
+    const [option] = (await submitTrip(app)).options;
+    expect(option).toMatchObject({
+      stopKind: 'fuel',
+      hybrid: { charge: { amount: 7 } },
+    });
+    await chooseOption('recommended');
+    await fireEventAsync.press(screen.getByTestId('hybrid-charge'));
+    await (
+      await card('recommended')
+    ).findByText(option.hybrid.charge.stop.name);
+    await press('Any');
+    await untilPlanned(app);
+    const [{ stopKind, hybrid }] = resultOf(app).plan.options;
+    expect([stopKind, resultOf(app).request.filters]).toEqual(['charge', {}]);
+    await waitFor(() =>
+      expect(screen.getByRole('button', { name: 'Start' })).toBeEnabled(),
+    );
     await press('Start');
     await screen.findByText(/^\d+ of \d+ free$/);
     expect(watchOf(app)).toMatchObject({
@@ -288,9 +425,10 @@ describe('Start', () => {
       destination,
     } = await planTrip(app);
     const via = ({ stop }) => `vp=${stop.lat},${stop.lng}&`;
+    await chooseOption('recommended');
     await press('Start');
     await press(/^Kakao Map/);
-    await fireEventAsync.press(screen.getByTestId('option-highway'));
+    await chooseOption('highway');
     await press('Start');
 
     await waitFor(() => expect(opened).toHaveLength(2));
@@ -306,6 +444,7 @@ describe('Start', () => {
     const opened = installApps();
     await app.launch({ settings: { navigationApp: 'tmap' } });
     const [{ stop }] = (await planTrip(app)).options;
+    await chooseOption('recommended');
     await press('Start');
     expect(
       await screen.findByText('No navigation app found'),

@@ -2,6 +2,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import {
   draftChanged,
   NO_LIMITS,
+  preferencesChanged,
   recentForgotten,
 } from '@/store/slices/planSlice';
 
@@ -13,7 +14,9 @@ export function usePlanDraft() {
     draft: useSelector(state => state.plan.draft),
     recents: useSelector(state => state.plan.recents),
     targets: useSelector(state => state.plan.targets),
+    preferences: useSelector(state => state.plan.preferences),
     change,
+    setPreferences: patch => dispatch(preferencesChanged(patch)),
     clearLimits: () => change({ limits: NO_LIMITS }),
     forget: place => dispatch(recentForgotten(place)),
   };

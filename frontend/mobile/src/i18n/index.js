@@ -25,6 +25,8 @@ import * as noStop from './noStop';
 import * as places from './places';
 import * as plan from './plan';
 import * as result from './result';
+import * as journey from './journey';
+import * as whyStop from './whyStop';
 import * as watch from './watch';
 
 const FEATURES = {
@@ -46,6 +48,8 @@ const FEATURES = {
   places,
   plan,
   result,
+  journey,
+  whyStop,
   terms,
   watch,
   alerts,

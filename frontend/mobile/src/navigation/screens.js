@@ -24,6 +24,7 @@ import { MapPointScreen } from '@/screens/RoutePlan/MapPointScreen';
 import { PlacePickerScreen } from '@/screens/RoutePlan/PlacePickerScreen';
 import { PlanLimitsScreen } from '@/screens/RoutePlan/PlanLimitsScreen';
 import { RoutePlanScreen } from '@/screens/RoutePlan/RoutePlanScreen';
+import { TripOptionsScreen } from '@/screens/RoutePlan/TripOptionsScreen';
 
 /** `title` is an i18n key. A tab has a header only if it asks for one; a stack screen unless it declines. */
 export const TABS = [
@@ -110,5 +111,10 @@ export const STACK_SCREENS = [
     name: 'PlanLimits',
     component: PlanLimitsScreen,
     title: 'plan.limits.title',
+  },
+  {
+    name: 'TripOptions',
+    component: TripOptionsScreen,
+    title: 'plan.options.title',
   },
 ];

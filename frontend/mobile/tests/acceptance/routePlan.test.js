@@ -10,9 +10,11 @@ import { press } from '../support/gestures';
 import { EV, PHEV, setUpApp } from '../support/harness';
 import {
   installApps,
+  leaveInMay,
   planTrip,
   startWatch,
   submitTrip,
+  suggestedIn,
   watchOf,
 } from '../support/planning';
 
@@ -73,7 +75,8 @@ test('check 4: the cheapest station on the route never appears once it is sancti
 
 test('check 5: a plug-in hybrid sees fuel and charge, and the cheaper per km is tagged better', async () => {
   await app.launch({ vehicles: [PHEV] });
-  const [{ hybrid }] = (await planTrip(app)).options;
+  leaveInMay(app);
+  const { hybrid } = suggestedIn(await planTrip(app));
 
   const cheaper =
     hybrid.fuel.wonPerKm < hybrid.charge.wonPerKm ? 'fuel' : 'charge';
@@ -92,7 +95,10 @@ test('check 5: a plug-in hybrid sees fuel and charge, and the cheaper per km is 
 test('check 6: when every target charger is taken, an alert arrives with alternatives', async () => {
   const opened = installApps('nmap');
   await app.launch({ vehicles: [EV], settings: { navigationApp: 'naver' } });
-  const { stopStationId: stationId, stop } = await startWatch(app);
+  leaveInMay(app);
+  const { stopStationId: stationId, stop } = await startWatch(app, {
+    level: 30,
+  });
 
   await app.control('fill-station', { stationId });
 

@@ -1,5 +1,6 @@
 import { screen, fireEventAsync, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { draftChanged } from '@/store/slices/planSlice';
 import { fill, press } from './gestures';
 
 export const BUSAN = '부산광역시';
@@ -19,10 +20,21 @@ export function installApps(...schemes) {
 
 export const resultOf = app => app.store.getState().plan.result;
 
+/** The option that the result opens on. */
+export const suggestedIn = ({ options, suggested }) =>
+  options.find(({ kind }) => kind === suggested);
+
 export const watchOf = app => app.store.getState().watch.current;
 
 export const untilPlanned = app =>
   waitFor(() => expect(resultOf(app).awaitedId).toBeNull());
+
+/** Noon in Korea on the 20th of a month of next year, from 1. A battery's range, tolls and opening hours go by it. */
+export const noonIn = month =>
+  Date.UTC(new Date().getUTCFullYear() + 1, month - 1, 20, 3);
+
+export const leaveInMay = app =>
+  app.store.dispatch(draftChanged({ departAt: noonIn(5) }));
 
 export const openRoutePlan = () => press('Route Plan');
 
@@ -35,7 +47,7 @@ export async function choosePlace(end, name) {
 
 /** Submits the form, and gives the plan that the app then holds. */
 export async function submitTrip(app) {
-  await press('Find the cheapest stop');
+  await press(/^Find the (cheapest stop|best stops)$/);
   await screen.findByLabelText('Back');
   await untilPlanned(app);
   return resultOf(app).plan;
@@ -55,10 +67,10 @@ export async function planTrip(app, trip) {
   return submitTrip(app);
 }
 
-/** Plans for the active plug-in car and starts the recommended option, which it gives. */
+/** Plans for the active plug-in car and starts the suggested option, which it gives. */
 export async function startWatch(app, trip = { level: 40 }) {
-  const { options } = await planTrip(app, trip);
+  const plan = await planTrip(app, trip);
   await press('Start');
   await screen.findByText(/^\d+ of \d+ free$/);
-  return options[0];
+  return suggestedIn(plan);
 }

@@ -1,29 +1,50 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '@/components/common/Badge';
 import { LinkRow } from '@/components/common/LinkRow';
-import { formatKm, joinFacts } from '@/utils/format';
 import { describeUnitPrice } from '@/services/planning/wording';
+import { formatKm, joinFacts } from '@/utils/format';
 
-/** A station of a plan's `nearest` list. It has not been routed, so its distance says "straight line". */
+function describeStation(t, station) {
+  const { kind, state, roadKm, straightKm, unitPriceWon, available } = station;
+  return joinFacts(
+    roadKm === null
+      ? t('plan.straight', { distance: formatKm(straightKm) })
+      : formatKm(roadKm),
+    state !== 'usable' && t(`noStop.states.${state}`),
+    state === 'usable' &&
+      kind === 'charge' &&
+      t('result.freeChargers', { count: available }),
+    describeUnitPrice(kind, unitPriceWon),
+    station.approximate && t('places.approximate'),
+  );
+}
+
+/** A station of a plan's `nearest` list: how far it is by road, and whether the car can get there and use it. */
 export function NearestRow({ station }) {
   const navigation = useNavigation();
   const { t } = useTranslation();
-  const { kind, name, straightKm, unitPriceWon, available } = station;
+  const { id, kind, name, inReach } = station;
+  const description = describeStation(t, station);
+  const warning = inReach === false && t('noStop.outOfReach');
   return (
     <LinkRow
       icon={kind === 'fuel' ? 'gas-station' : 'ev-station'}
       title={name}
-      description={joinFacts(
-        t('plan.straight', { distance: formatKm(straightKm) }),
-        describeUnitPrice(kind, unitPriceWon) ?? t('result.priceUnknown'),
-        kind === 'charge' &&
-          (available
-            ? t('result.freeChargers', { count: available })
-            : t('result.noneKnownFree')),
-      )}
-      onPress={() =>
-        navigation.navigate('StationDetail', { stationId: station.id })
-      }
+      description={description}
+      descriptionNumberOfLines={4}
+      {...(warning && {
+        accessibilityLabel: [name, warning, description].join(', '),
+        right: () => (
+          <View style={styles.centred}>
+            <Badge tone="bad" label={warning} />
+          </View>
+        ),
+      })}
+      onPress={() => navigation.navigate('StationDetail', { stationId: id })}
     />
   );
 }
+
+const styles = StyleSheet.create({ centred: { justifyContent: 'center' } });

@@ -10,8 +10,14 @@ import {
   describeChargeTime,
   describeCost,
   describeDetour,
+  describeExit,
   describeUnitPrice,
+  formatAmount,
 } from '@/services/planning/wording';
+import { ApproximateMark } from './ApproximateMark';
+
+// A stop that is the cheapest or the quickest may start a trip that is neither, so those go unsaid.
+const SHOWN_TAGS = ['bestValue', 'fewerStops', 'restArea'];
 
 /** A stop that a plan offers. `lead` goes before it, `headline` under its name and `aside` under its cost. */
 export function StopRow({
@@ -24,13 +30,15 @@ export function StopRow({
 }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { stop, stopKind, unitPriceWon, costWon, tags } = choice;
+  const { stop, stopKind, unitPriceWon, costWon, amount } = choice;
+  const tags = SHOWN_TAGS.filter(tag => choice.tags.includes(tag));
   const facts = [
     joinFacts(
       describeDetour(t, choice),
       describeUnitPrice(stopKind, unitPriceWon),
     ),
     joinFacts(describeChargers(t, choice), describeChargeTime(t, choice)),
+    choice.extraTollWon > 0 && describeExit(t, choice),
   ];
   return (
     <TouchableRipple
@@ -49,10 +57,15 @@ export function StopRow({
               {fact}
             </Caption>
           ))}
+          <ApproximateMark station={stop} />
           {tags.length > 0 && (
             <View style={styles.tags}>
               {tags.map(tag => (
-                <Badge key={tag} tone="good" label={t(`result.tags.${tag}`)} />
+                <Badge
+                  key={tag}
+                  tone={tag === 'bestValue' ? 'good' : 'plain'}
+                  label={t(`result.tags.${tag}`)}
+                />
               ))}
             </View>
           )}
@@ -61,6 +74,9 @@ export function StopRow({
           <Text variant={costWon === null ? 'labelMedium' : 'titleMedium'}>
             {describeCost(t, costWon)}
           </Text>
+          <Caption variant="bodySmall">
+            {formatAmount(stopKind, amount)}
+          </Caption>
           {aside}
         </View>
       </View>

@@ -2,8 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple, useTheme } from 'react-native-paper';
 import { FONTS, TOUCH_TARGET } from '@/config/theme';
 
-/** One of a few `options` (`{ value, label }`), side by side. Paper's own is 40 dp tall and cuts its labels. */
-export function Segments({ options, value, onChange }) {
+/**
+ * One of a few `options` (`{ value, label }`), side by side. Paper's own is 40 dp tall and cuts its labels.
+ * One that is `stretched` across the screen needs no padding, which leaves room for large text.
+ */
+export function Segments({ options, value, onChange, stretched }) {
   const { colors } = useTheme();
   const chosenLabel = {
     color: colors.onSecondaryContainer,
@@ -25,6 +28,7 @@ export function Segments({ options, value, onChange }) {
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
+              stretched && styles.unpadded,
               index > 0 && [styles.following, { borderColor: colors.outline }],
               chosen && { backgroundColor: colors.secondaryContainer },
             ]}
@@ -57,6 +61,7 @@ const styles = StyleSheet.create({
     minWidth: 64,
     paddingHorizontal: 14,
   },
+  unpadded: { paddingHorizontal: 2 },
   following: { borderLeftWidth: 1 },
   label: { textAlign: 'center' },
 });

@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { FAST_CHARGER_KW, hasFastConnector, plugsIn } from '#rules';
+import { FAST_CHARGER_KW } from '#rules';
 import { SPACE } from '@/config/theme';
+import { chargesFast } from '@/services/planning/rules';
 import { Segments } from './Segments';
 
 /** A plan's Fast / Any choice, for a car that can charge fast. */
 export function SpeedControl({ vehicle, value, onChange }) {
   const { t } = useTranslation();
-  if (!plugsIn(vehicle) || !hasFastConnector(vehicle)) return null;
+  if (!chargesFast(vehicle)) return null;
   const options = ['fast', 'any'].map(speed => ({
     value: speed,
     label: t(`plan.speeds.${speed}`, { kw: FAST_CHARGER_KW }),

@@ -63,6 +63,28 @@ function Cluster({ count }) {
   );
 }
 
+/** One of a trip's several stops, small enough for all to sit on the route. */
+function Visit({ marker: { label, tone } }) {
+  const theme = useTheme();
+  const { fill, ink } = toneColors(theme, tone);
+  return (
+    <View
+      style={[
+        styles.visit,
+        { backgroundColor: fill, borderColor: theme.colors.surface },
+      ]}
+    >
+      <Text
+        variant="labelSmall"
+        allowFontScaling={false}
+        style={{ color: ink }}
+      >
+        {label}
+      </Text>
+    </View>
+  );
+}
+
 function Dot({ kind }) {
   const { colors } = useTheme();
   const paint =
@@ -76,6 +98,7 @@ function Dot({ kind }) {
 export function MarkerFace({ marker }) {
   if (isPin(marker)) return <Pin marker={marker} />;
   if (marker.kind === 'cluster') return <Cluster count={marker.count} />;
+  if (marker.kind === 'visit') return <Visit marker={marker} />;
   return <Dot kind={marker.kind} />;
 }
 
@@ -106,6 +129,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: 6,
     borderRadius: 22,
     borderWidth: 2,
+  },
+  visit: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 20,
+    height: 20,
+    borderRadius: 10,
+    borderWidth: 1.5,
   },
   dot: { width: 16, height: 16, borderRadius: 8, borderWidth: 3 },
 });

@@ -27,6 +27,8 @@ export function CardPair({ label, children }) {
 export function ChoiceCard({
   title,
   figure,
+  figureIsWords,
+  isAlarming,
   color,
   chosen,
   onPress,
@@ -67,9 +69,13 @@ export function ChoiceCard({
         </View>
         {figure ? (
           <Text
-            variant="headlineSmall"
+            variant={figureIsWords ? 'titleMedium' : 'headlineSmall'}
             maxFontSizeMultiplier={1.3}
-            style={[styles.cost, isTight && styles.tightCost]}
+            style={[
+              styles.cost,
+              isTight && !figureIsWords && styles.tightCost,
+              isAlarming && { color: colors.error },
+            ]}
           >
             {figure}
           </Text>

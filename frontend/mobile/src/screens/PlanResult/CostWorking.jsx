@@ -3,28 +3,20 @@ import { View } from 'react-native';
 import { Divider, Icon, Text, useTheme } from 'react-native-paper';
 import { energyStore } from '#rules';
 import { Caption } from '@/components/common/Caption';
-import { formatKm, formatNumber, formatWon } from '@/utils/format';
-import { levelsFor } from '@/services/planning/rules';
+import { reasonsFor } from '@/services/planning/reasonWording';
+import { buysBeyondTarget, levelsFor } from '@/services/planning/rules';
 import {
   describeUnitPrice,
   formatAmount,
   formatPct,
   UNITS,
 } from '@/services/planning/wording';
+import { formatNumber, formatWon } from '@/utils/format';
+import { CostLine } from './CostLine';
 import { Section } from './Section';
 import { styles } from './styles';
 
-const Line = ({ title, working, won, variant = 'bodyLarge' }) => (
-  <View style={styles.line}>
-    <View style={styles.fill}>
-      <Text variant={variant}>{title}</Text>
-      {working ? <Caption>{working}</Caption> : null}
-    </View>
-    {won !== null && <Text variant={variant}>{formatWon(won)}</Text>}
-  </View>
-);
-
-function Insight({ icon, text }) {
+function Reason({ icon, text }) {
   const { colors } = useTheme();
   return (
     <View style={styles.insight}>
@@ -36,75 +28,61 @@ function Insight({ icon, text }) {
   );
 }
 
-function savingText(t, { savingWon, eligibleCount }) {
-  if (eligibleCount === 1) return t('result.cost.onlyStop');
-  if (savingWon === null) return null;
-  const verdict = ['dearer', 'typical', 'saving'][Math.sign(savingWon) + 1];
-  return t(`result.cost.${verdict}`, {
-    won: formatWon(Math.abs(savingWon)),
-    total: formatNumber(eligibleCount),
-  });
-}
-
-function lostText(t, { lowerPriceLost: lost, stopKind, costWon }) {
-  if (!lost) return null;
-  const isEligible = lost.costWon !== undefined;
-  const reason =
-    lost.reason === 'detour' && lost.costWon === costWon
-      ? 'detourEven'
-      : lost.reason;
-  return t(`result.cost.lost.${reason}`, {
-    name: lost.name,
-    price: describeUnitPrice(stopKind, lost.unitPriceWon),
-    ...(isEligible && {
-      km: formatKm(lost.detourKm),
-      won: formatWon(Math.abs(lost.costWon - costWon)),
-    }),
-  });
-}
-
-/** The cost worked out in the driver's own numbers, and why this stop won. */
-export function CostWorking({ request, option }) {
+function Working({ request, option }) {
   const { t } = useTranslation();
-  const { stopKind, amount, unitPriceWon, costWon } = option;
+  const { stopKind, amount, unitPriceWon } = option;
   const { capacity, economy } = energyStore(request.vehicle, stopKind);
   const { levelPct, targetPct } = levelsFor(request, stopKind);
-  const price =
-    describeUnitPrice(stopKind, unitPriceWon) ?? t('result.priceUnknown');
-  const insights = [
-    ['piggy-bank-outline', savingText(t, option)],
-    ['scale-balance', lostText(t, option)],
-  ].filter(([, text]) => text);
+  const price = describeUnitPrice(stopKind, unitPriceWon);
+  const purchase = targetPct
+    ? t(`whyStop.buy.${stopKind}`, {
+        from: formatPct(levelPct),
+        to: formatPct(targetPct),
+        capacity: formatAmount(stopKind, capacity),
+      })
+    : t('whyStop.buy.needed');
   return (
-    <Section title={t('result.cost.title')}>
-      <Line
-        title={t(`result.cost.buy.${stopKind}`, {
-          from: formatPct(levelPct),
-          to: formatPct(targetPct),
-          capacity: formatAmount(stopKind, capacity),
-        })}
+    <>
+      <CostLine
+        title={purchase}
         working={`${formatAmount(stopKind, amount, 2)} × ${price}`}
-        won={option.purchaseWon}
+        cost={formatWon(option.purchaseWon)}
       />
-      <Line
-        title={t(`result.cost.detour.${stopKind}`)}
+      <CostLine
+        title={t(`whyStop.detour.${stopKind}`)}
         working={`${formatNumber(option.detourKm, 2)} km ÷ ${economy} km/${UNITS[stopKind]} × ${price}`}
-        won={option.detourWon}
+        cost={formatWon(option.detourWon)}
       />
-      {costWon !== null && (
-        <>
-          <Divider />
-          <Line
-            variant="titleMedium"
-            title={t('result.cost.total')}
-            won={costWon}
-          />
-        </>
+      <Divider />
+      <CostLine
+        isTotal
+        title={t('whyStop.total')}
+        cost={formatWon(option.costWon)}
+      />
+      {buysBeyondTarget(option) && (
+        <Caption>
+          {t('whyStop.buysMore', {
+            amount: formatAmount(stopKind, amount),
+            bought: formatAmount(stopKind, option.buyAmount),
+          })}
+        </Caption>
       )}
-      {insights.map(([icon, text]) => (
-        <Insight key={icon} icon={icon} text={text} />
+    </>
+  );
+}
+
+/** The first stop's cost worked out in the driver's own numbers, and why it won. */
+export function CostWorking({ request, option }) {
+  const { t } = useTranslation();
+  if (option.costWon === null) return null;
+  return (
+    <Section
+      title={t(option.stopCount > 1 ? 'whyStop.titleFirst' : 'whyStop.title')}
+    >
+      {reasonsFor(t, option).map(reason => (
+        <Reason key={reason.icon} {...reason} />
       ))}
-      <Caption variant="bodySmall">{t('result.cost.leftOut')}</Caption>
+      <Working request={request} option={option} />
     </Section>
   );
 }

@@ -92,7 +92,7 @@ export function DetourChart({ option, choices, economy, chosenPaint, onPick }) {
       : { fill: colors.surface, ink: colors.onSurface, rim: colors.onSurface };
   const counts = {
     shown: dots.length + badges.length,
-    total: formatNumber(option.eligibleCount),
+    total: formatNumber(Math.max(option.eligibleCount, option.chart.length)),
   };
 
   return (

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
-
 import { Divider, Text, useTheme } from 'react-native-paper';
 import { STATION_KINDS } from '#rules';
 import { Caption } from '@/components/common/Caption';
 import { Badge } from '@/components/common/Badge';
 import { formatKm, formatMinutes, formatWon } from '@/utils/format';
-import { describeCost, formatAmount } from '@/services/planning/wording';
+import { formatAmount } from '@/services/planning/wording';
 import { CardPair, ChoiceCard } from './ChoiceCard';
 import { Figure } from './Figure';
 import { Section } from './Section';
@@ -38,6 +37,7 @@ function Side({ kind, option, onPick }) {
       testID={`hybrid-${kind}`}
       title={title}
       figure={rate}
+      figureIsWords={choice.wonPerKm === null}
       color={colors.onSurface}
       chosen={option.stopKind === kind}
       onPress={onPick && (() => onPick(choice.stopStationId))}
@@ -47,13 +47,17 @@ function Side({ kind, option, onPick }) {
         )
       }
     >
-      <Text variant="labelLarge" numberOfLines={3} style={styles.growing}>
+      <Text variant="labelLarge" numberOfLines={2} style={styles.stopFacts}>
         {choice.stop.name}
       </Text>
       <Divider style={styles.cardRule} />
       <Figure
         label={formatAmount(kind, choice.amount)}
-        value={describeCost(t, choice.costWon)}
+        value={
+          choice.costWon === null
+            ? t('result.unknown')
+            : formatWon(choice.costWon)
+        }
       />
       <Figure
         label={t('result.figures.detour')}
@@ -65,19 +69,25 @@ function Side({ kind, option, onPick }) {
       />
       <Figure
         label={t('result.figures.charging')}
-        value={
-          kind === 'charge'
-            ? t('result.about', { time: formatMinutes(choice.chargeMin) })
-            : '–'
-        }
+        value={kind === 'charge' ? formatMinutes(choice.chargeMin) : '–'}
+      />
+      <Figure
+        label={t('result.figures.stops')}
+        value={choice.canFinish ? choice.stopCount : '–'}
       />
     </ChoiceCard>
   );
 }
 
 /** A plug-in hybrid's best fuel stop beside its best charging stop. Either can be made the stop. */
-export function HybridChoice({ option, onPick }) {
+export function HybridChoice({ plan, option, onPick }) {
   const { t } = useTranslation();
+  const { better, fuelRequired } = option.hybrid;
+  const remarks = [
+    better === 'charge' && fuelRequired && t('result.hybrid.fuelRequired'),
+    plan.homeWonPerKm &&
+      t('result.hybrid.home', { won: formatWon(plan.homeWonPerKm, 1) }),
+  ];
   const title = t('result.hybrid.title');
   return (
     <Section title={title}>
@@ -86,6 +96,11 @@ export function HybridChoice({ option, onPick }) {
           <Side key={kind} kind={kind} option={option} onPick={onPick} />
         ))}
       </CardPair>
+      {remarks.filter(Boolean).map(remark => (
+        <Text key={remark} variant="bodyMedium">
+          {remark}
+        </Text>
+      ))}
       <Caption variant="bodySmall">{t('result.hybrid.explained')}</Caption>
     </Section>
   );

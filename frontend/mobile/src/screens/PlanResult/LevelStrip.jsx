@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import Svg, { Circle, Line, Polygon, Polyline, Rect } from 'react-native-svg';
-import { USABLE_RANGE_SHARE } from '#rules';
 import { Caption } from '@/components/common/Caption';
 import { useWidth } from '@/hooks/useWidth';
 import { formatKm } from '@/utils/format';
+import { stopsOf } from '@/services/planning/rules';
 import { formatPct } from '@/services/planning/wording';
 import { AxisText } from '@/components/common/AxisText';
 import { OPTION_LOOK } from './optionLook';
@@ -14,33 +14,14 @@ import { OPTION_LOOK } from './optionLook';
 const HEIGHT = 132;
 const MARGIN = { left: 36, right: 8, top: 12, bottom: 22 };
 
-/** The corners of the reserve line: on each leg, the part of its starting level that a plan never spends. */
-function reserveCorners({
-  levels,
-  toStopKm,
-  leaveLevelPct,
-  furtherStops,
-  totalKm,
-}) {
-  const starts = [
-    [0, levels[0].pct],
-    [toStopKm, leaveLevelPct],
-    ...furtherStops.map(stop => [stop.atKm, stop.leaveLevelPct]),
-  ];
-  return starts.flatMap(([km, pct], leg) =>
-    [km, starts[leg + 1]?.[0] ?? totalKm].map(at => ({
-      km: at,
-      pct: pct * (1 - USABLE_RANGE_SHARE),
-    })),
-  );
-}
-
 /** The level along the trip, with the stops and the reserve. A plug-in hybrid also shows its other store. */
-export function LevelStrip({ option }) {
+export function LevelStrip({ option, reservePct }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [width, onLayout] = useWidth();
-  const { levels, totalKm, stopKind, hybrid } = option;
+  const { levels, totalKm } = option;
+  const hybrid = 'fuelPct' in levels[0];
+  const stopKind = option.stopKind ?? 'fuel';
   const look = OPTION_LOOK[option.kind];
   const color = colors[look.color];
   const x = km =>
@@ -50,17 +31,17 @@ export function LevelStrip({ option }) {
   const trace = (corners, figure = 'pct') =>
     corners.map(corner => `${x(corner.km)},${y(corner[figure])}`).join(' ');
   const lastKm = levels.at(-1).km;
-  const stops = [{ ...option, atKm: option.toStopKm }, ...option.furtherStops];
+  const stops = stopsOf(option);
   const levelOnLeaving = stop =>
     levels.findLast(({ km }) => km <= stop.atKm).pct;
-  // A hybrid's reserve is a share of both stores together, and its range lies in the tank.
+  // A hybrid's reserve lies in the tank.
   const hasReserve = !hybrid || stopKind === 'fuel';
 
   return (
     <View>
       <View
         role="img"
-        accessibilityLabel={t('result.journey.strip')}
+        accessibilityLabel={t('journey.strip')}
         onLayout={onLayout}
         style={{ height: HEIGHT }}
       >
@@ -111,7 +92,9 @@ export function LevelStrip({ option }) {
             )}
             {hasReserve && (
               <Polyline
-                points={trace(reserveCorners(option))}
+                points={trace(
+                  [0, totalKm].map(km => ({ km, pct: reservePct })),
+                )}
                 fill="none"
                 stroke={colors.error}
                 strokeDasharray="4 3"
@@ -152,9 +135,10 @@ export function LevelStrip({ option }) {
       </View>
       <Caption variant="bodySmall">
         {[
-          hybrid && t(`result.journey.hybridKey.${stopKind}`),
-          hasReserve && t('result.journey.reserve'),
-          option.destinationLevelPct === null && t('result.journey.dry'),
+          hybrid && t(`journey.hybridKey.${stopKind}`),
+          hasReserve &&
+            t('journey.reserve', { reserve: formatPct(reservePct) }),
+          option.destinationLevelPct === null && t('journey.dry'),
         ]
           .filter(Boolean)
           .join(' ')}

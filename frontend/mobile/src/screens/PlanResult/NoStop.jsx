@@ -1,30 +1,75 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { straightKm } from '#rules';
 import { NearestRow } from '@/components/cards/NearestRow';
+import { ActionButton } from '@/components/common/ActionButton';
 import { Caption } from '@/components/common/Caption';
+import { Notice } from '@/components/common/Notice';
 import { StateMessage } from '@/components/common/StateMessage';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
+import { coverageNotice } from '@/services/planning/noticeWording';
+import { kmLeft, levelsFor, stopKindsOf } from '@/services/planning/rules';
 import { Section } from './Section';
 import { styles } from './styles';
 
-const ROAD_REASONS = ['noRoad', 'originOffRoad', 'destinationOffRoad'];
+const OFF_ROAD = { icon: 'map-marker-off-outline', isAboutRoads: true };
 
-const NEXT_STEPS = {
-  connector: 'editVehicle',
-  allBusy: 'retry',
-  stale: 'retry',
-  filters: 'clearLimits',
-  maxAddedMin: 'clearLimits',
+const REASONS = {
+  range: { icon: 'gauge-empty' },
+  connector: { icon: 'power-plug-off-outline', step: 'editVehicle' },
+  allBusy: { icon: 'timer-sand', step: 'retry' },
+  stale: { icon: 'update', step: 'retry' },
+  closed: { icon: 'weather-night' },
+  filters: { icon: 'filter-outline', step: 'clearLimits' },
+  maxAddedMin: { icon: 'clock-outline', step: 'clearLimits' },
+  noStations: { icon: 'map-search-outline' },
+  noRoad: OFF_ROAD,
+  originOffRoad: OFF_ROAD,
+  destinationOffRoad: OFF_ROAD,
 };
 
+/** Whether it is worth asking again with no target. The road is no shorter than the straight line. */
+function mayNeedNoStop(request) {
+  const { vehicle, origin, destination, targetPct, rangePct } = request;
+  const km = stopKindsOf(vehicle).reduce(
+    (sum, kind) =>
+      sum + kmLeft(vehicle, kind, levelsFor(request, kind).levelPct, rangePct),
+    0,
+  );
+  return Boolean(targetPct) && km > straightKm(origin, destination);
+}
+
+/** A list that filters have narrowed may lack the nearest station, so it is no proof of being stranded. */
+function Nearest({ stations, isFiltered }) {
+  const { t } = useTranslation();
+  const isStranded =
+    !isFiltered && stations.every(({ inReach }) => inReach === false);
+  return (
+    <Section title={t('noStop.nearest')}>
+      {isStranded ? (
+        <Notice icon="tow-truck" text={t('noStop.noneInReach')} />
+      ) : (
+        <Caption>
+          {t(isFiltered ? 'noStop.nearestFiltered' : 'noStop.nearestText')}
+        </Caption>
+      )}
+      <View style={styles.bleed}>
+        {stations.map(station => (
+          <NearestRow key={station.id} station={station} />
+        ))}
+      </View>
+    </Section>
+  );
+}
+
 /** A plan with no option: why, what to do next, and the nearest stations whatever the route. */
-export function NoStop({ planning: { plan, request, retry, clearLimits } }) {
+export function NoStop({ planning }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { plan, request, retry, clearLimits, dropTarget } = planning;
   const { reason, nearest = [] } = plan;
-  const hasNoRoad = ROAD_REASONS.includes(reason);
-  const step = NEXT_STEPS[reason] ?? 'editTrip';
+  const { icon, isAboutRoads, step = 'editTrip' } = REASONS[reason];
   const actions = {
     retry,
     clearLimits,
@@ -32,24 +77,30 @@ export function NoStop({ planning: { plan, request, retry, clearLimits } }) {
     editVehicle: () =>
       navigation.replace('VehicleForm', { vehicleId: request.vehicle.id }),
   };
-  const advice = t(`noStop.advice.${reason}`);
+  const isFiltered = Object.keys(request.filters).some(
+    name => name !== 'speed',
+  );
+  const coverage = !isAboutRoads && coverageNotice(t, plan);
   return (
     <ScreenFrame padded={false}>
+      {coverage && <Notice flush {...coverage} />}
       <StateMessage
-        icon={hasNoRoad ? 'map-marker-off-outline' : 'gauge-empty'}
-        title={t(hasNoRoad ? `noStop.reasons.${reason}` : 'noStop.title')}
-        text={hasNoRoad ? advice : `${t(`noStop.reasons.${reason}`)} ${advice}`}
+        icon={icon}
+        title={t(`noStop.reasons.${reason}`)}
+        text={t(`noStop.advice.${reason}`)}
         action={{ label: t(`noStop.steps.${step}`), onPress: actions[step] }}
       />
-      {!hasNoRoad && nearest.length > 0 && (
-        <Section title={t('noStop.nearest')}>
-          <Caption>{t('noStop.nearestText')}</Caption>
-          <View style={styles.bleed}>
-            {nearest.map(station => (
-              <NearestRow key={station.id} station={station} />
-            ))}
-          </View>
-        </Section>
+      {!isAboutRoads && mayNeedNoStop(request) && (
+        <ActionButton
+          mode="text"
+          style={styles.secondStep}
+          onPress={dropTarget}
+        >
+          {t('plan.onlyNeededOffer')}
+        </ActionButton>
+      )}
+      {!isAboutRoads && nearest.length > 0 && (
+        <Nearest stations={nearest} isFiltered={isFiltered} />
       )}
     </ScreenFrame>
   );

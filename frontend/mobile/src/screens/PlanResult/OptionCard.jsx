@@ -2,12 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Divider, Text, useTheme } from 'react-native-paper';
 import { Caption } from '@/components/common/Caption';
-import { formatKm, formatMinutes, joinFacts } from '@/utils/format';
+import { buysBeyondTarget } from '@/services/planning/rules';
 import {
-  describeCost,
+  describeExit,
+  describeStopCount,
+  describeTripCost,
   describeUnitPrice,
-  tripMinutes,
+  formatAmount,
+  formatPct,
 } from '@/services/planning/wording';
+import { formatKm, formatMinutes, formatWon, joinFacts } from '@/utils/format';
 import { ChoiceCard, useIsTight } from './ChoiceCard';
 import { Figure } from './Figure';
 import { OPTION_LOOK } from './optionLook';
@@ -24,59 +28,40 @@ function LineKey({ color, dashed }) {
   );
 }
 
-function remarksOn(
-  t,
-  { canFinish, furtherStops, leavesHighway, staysOnHighway },
-) {
-  return [
-    leavesHighway && t('result.leavesHighway'),
-    staysOnHighway && t('result.staysOnHighway'),
-
-    canFinish &&
-      furtherStops.length > 0 &&
-      t('result.moreStops', { count: furtherStops.length }),
-  ];
-}
-
-export function OptionCard({ option, chosen, onPress }) {
+function FirstStop({ option }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  const isTight = useIsTight();
-  const { kind, stop, stopKind, costWon } = option;
-  const look = OPTION_LOOK[kind];
-  const color = colors[look.color];
-  const offer = joinFacts(
-    describeUnitPrice(stopKind, option.unitPriceWon),
-    stopKind === 'charge' &&
-      t('result.freeChargers', { count: option.freeChargers }),
-  );
-
+  const { stop, stopKind, amount, costWon } = option;
+  const facts = [
+    joinFacts(
+      describeUnitPrice(stopKind, option.unitPriceWon),
+      stopKind === 'charge' &&
+        t('result.freeChargers', { count: option.freeChargers }),
+    ),
+    describeExit(t, option),
+    stop.approximate && t('places.approximate'),
+  ];
   return (
-    <ChoiceCard
-      testID={`option-${kind}`}
-      title={t(`result.kinds.${kind}`)}
-      figure={describeCost(t, costWon)}
-      color={color}
-      chosen={chosen}
-      onPress={onPress}
-      mark={!isTight && <LineKey color={color} dashed={look.dashed} />}
-    >
-      <Text variant="labelLarge" numberOfLines={3}>
-        {stop.name}
-      </Text>
-      <View style={styles.growing}>
-        {[offer, ...remarksOn(t, option)].filter(Boolean).map(fact => (
+    <>
+      <View style={styles.stopFacts}>
+        <Text variant="titleSmall" numberOfLines={2}>
+          {stop.name}
+        </Text>
+        {facts.filter(Boolean).map(fact => (
           <Caption key={fact} variant="bodySmall">
             {fact}
           </Caption>
         ))}
-        {!option.canFinish && (
-          <Text variant="labelMedium" style={{ color: colors.error }}>
-            {t('result.cannotFinish')}
-          </Text>
-        )}
       </View>
-      <Divider style={styles.cardRule} />
+      <Figure
+        label={
+          buysBeyondTarget(option)
+            ? t('result.figures.part', {
+                amount: formatAmount(stopKind, amount),
+              })
+            : t('result.figures.cost')
+        }
+        value={costWon === null ? t('result.unknown') : formatWon(costWon)}
+      />
       <Figure
         label={t('result.figures.detour')}
         value={`+${formatKm(option.detourKm)}`}
@@ -85,16 +70,68 @@ export function OptionCard({ option, chosen, onPress }) {
         label={t('result.figures.added')}
         value={`+${formatMinutes(option.addedMin)}`}
       />
-      {stopKind === 'charge' && (
-        <Figure
-          label={t('result.figures.charging')}
-          value={t('result.about', { time: formatMinutes(option.chargeMin) })}
-        />
+    </>
+  );
+}
+
+function Nonstop({ option: { totalKm, levels } }) {
+  const { t } = useTranslation();
+  const { pct, fuelPct = pct } = levels.at(-1);
+  return (
+    <>
+      <Text variant="titleSmall" style={styles.stopFacts}>
+        {t('result.noStopNeeded')}
+      </Text>
+      <Figure label={t('result.figures.distance')} value={formatKm(totalKm)} />
+      <Figure label={t('result.figures.left')} value={formatPct(fuelPct)} />
+    </>
+  );
+}
+
+function whatTotalHolds({ stopCount, tollWon }) {
+  if (stopCount === 0) return tollWon > 0 ? 'tollsOnly' : 'nothingToPay';
+  return tollWon > 0 ? 'withTolls' : 'tollFree';
+}
+
+/** The whole trip first, then its first stop. */
+export function OptionCard({ option, chosen, onPress }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const isTight = useIsTight();
+  const { kind, canFinish, tripWon, stopCount } = option;
+  const look = OPTION_LOOK[kind];
+  const color = colors[look.color];
+  return (
+    <ChoiceCard
+      testID={`option-${kind}`}
+      title={t(`result.kinds.${kind}`)}
+      figure={describeTripCost(t, option)}
+      figureIsWords={tripWon === null}
+      isAlarming={!canFinish}
+      color={color}
+      chosen={chosen}
+      onPress={onPress}
+      mark={!isTight && <LineKey color={color} dashed={look.dashed} />}
+    >
+      {tripWon !== null && (
+        <Caption variant="bodySmall">
+          {t(`result.${whatTotalHolds(option)}`)}
+        </Caption>
       )}
-      <Figure
-        label={t('result.figures.trip')}
-        value={option.canFinish ? formatMinutes(tripMinutes(option)) : '–'}
-      />
+      {canFinish && (
+        <Text variant="labelLarge">
+          {joinFacts(
+            formatMinutes(option.tripMin),
+            describeStopCount(t, stopCount),
+          )}
+        </Text>
+      )}
+      <Divider style={styles.cardRule} />
+      {option.stop ? (
+        <FirstStop option={option} />
+      ) : (
+        <Nonstop option={option} />
+      )}
     </ChoiceCard>
   );
 }
@@ -106,12 +143,11 @@ export function OmittedCard({ kind, reason }) {
   return (
     <ChoiceCard
       title={t(`result.kinds.${kind}`)}
+      figure={t('result.omitted')}
+      figureIsWords
       color={colors.onSurfaceVariant}
       chosen={false}
     >
-      <Text variant="titleSmall" style={styles.cost}>
-        {t('result.omitted')}
-      </Text>
       <Caption variant="bodySmall">{t(`noStop.reasons.${reason}`)}</Caption>
     </ChoiceCard>
   );

@@ -14,7 +14,7 @@ export function PlanResultScreen({ navigation }) {
   const { t } = useTranslation();
   const planning = usePlan();
   const { request, plan, failure, retry } = planning;
-  const [chosenKind, setChosenKind] = useState('recommended');
+  const [chosenKind, setChosenKind] = useState(null);
   const { name } = request.destination;
   useLayoutEffect(() => {
     navigation.setOptions({
@@ -23,8 +23,8 @@ export function PlanResultScreen({ navigation }) {
   }, [navigation, t, name]);
 
   if (plan?.options.length > 0) {
-    const option =
-      plan.options.find(({ kind }) => kind === chosenKind) ?? plan.options[0];
+    const ofKind = wanted => plan.options.find(({ kind }) => kind === wanted);
+    const option = ofKind(chosenKind) ?? ofKind(plan.suggested);
     return (
       <PlanView planning={planning} option={option} onChoose={setChosenKind} />
     );

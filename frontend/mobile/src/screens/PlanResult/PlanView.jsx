@@ -3,28 +3,38 @@ import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { OPTION_KINDS } from '#rules';
 import { Notice } from '@/components/common/Notice';
+import { PreferenceControl } from '@/components/common/PreferenceControl';
+import { SpeedControl } from '@/components/common/SpeedControl';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { useOffline } from '@/hooks/useOffline';
 import { noticesFor } from '@/services/planning/noticeWording';
-import { compareOptions } from '@/services/planning/wording';
+import { compareOptions } from '@/services/planning/comparisonWording';
+import { BetterStop } from './BetterStop';
 import { CardPair } from './ChoiceCard';
 import { CostWorking } from './CostWorking';
 import { HybridChoice } from './HybridChoice';
-import { Journey } from './Journey';
 import { OmittedCard, OptionCard } from './OptionCard';
 import { OtherStops } from './OtherStops';
 import { RouteMap } from './RouteMap';
+import { Section } from './Section';
 import { StartBar } from './StartBar';
 import { styles } from './styles';
+import { WholeTrip } from './WholeTrip';
 
-/** The answer first (map, options, Start), then the working for the chosen `option`. */
+/** The answer first (map, options, Start), then the trip and the working of the chosen `option`. */
 export function PlanView({ planning, option, onChoose }) {
   const { t } = useTranslation();
   const offline = useOffline();
   const { plan, request } = planning;
-  const pick = offline
-    ? undefined
-    : stationId => planning.pick(option.kind, stationId);
+  // The next reply may suggest the other option, but the driver is working on this one.
+  const refining = refine =>
+    offline
+      ? undefined
+      : value => {
+          onChoose(option.kind);
+          return refine(value);
+        };
+  const pick = refining(stationId => planning.pick(option.kind, stationId));
   const difference = compareOptions(t, plan);
 
   const cardFor = kind => {
@@ -52,7 +62,7 @@ export function PlanView({ planning, option, onChoose }) {
     >
       <RouteMap
         request={request}
-        options={plan.options}
+        plan={plan}
         chosen={option}
         onChoose={onChoose}
       />
@@ -70,19 +80,36 @@ export function PlanView({ planning, option, onChoose }) {
             {difference}
           </Text>
         )}
-        {noticesFor(t, plan, option, request.card).map(notice => (
+        <BetterStop option={option} prefer={plan.prefer} onPick={pick} />
+        {noticesFor(t, plan, option, request).map(notice => (
           <Notice key={notice.text} {...notice} />
         ))}
       </View>
-      {option.hybrid && <HybridChoice option={option} onPick={pick} />}
-      <CostWorking request={request} option={option} />
-      <OtherStops
-        request={request}
-        option={option}
-        onPick={pick}
-        onSpeed={offline ? undefined : planning.setSpeed}
-      />
-      <Journey request={request} option={option} />
+      {option.hybrid && (
+        <HybridChoice plan={plan} option={option} onPick={pick} />
+      )}
+      <WholeTrip plan={plan} request={request} option={option} />
+      {option.stop && (
+        <>
+          <CostWorking request={request} option={option} />
+          <OtherStops request={request} option={option} onPick={pick} />
+        </>
+      )}
+      {option.stop && !offline && (
+        <Section title={t('result.replan')}>
+          <PreferenceControl
+            value={request.prefer}
+            onChange={refining(planning.setPrefer)}
+          />
+          {option.stopKind === 'charge' && (
+            <SpeedControl
+              vehicle={request.vehicle}
+              value={request.filters.speed ?? 'any'}
+              onChange={refining(planning.setSpeed)}
+            />
+          )}
+        </Section>
+      )}
     </ScreenFrame>
   );
 }

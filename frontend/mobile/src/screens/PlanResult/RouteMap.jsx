@@ -5,13 +5,15 @@ import { useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { KM_PER_DEGREE } from '#rules';
 import { IconAction } from '@/components/common/IconAction';
+import { RangeBadge } from '@/components/common/RangeBadge';
 import { StationMap } from '@/device/StationMap';
-import { describeCost } from '@/services/planning/wording';
+import { stopsOf } from '@/services/planning/rules';
+import { describeUnitPrice } from '@/services/planning/wording';
 import { OPTION_LOOK } from './optionLook';
 import { styles } from './styles';
 
 // The share of the screen's height that leaves room for both options and Start.
-const HEIGHT_SHARE = 0.32;
+const HEIGHT_SHARE = 0.24;
 const LEAST_CLOSE_UP_KM = 0.6;
 
 const pointsOf = path => decode(path).map(([lat, lng]) => ({ lat, lng }));
@@ -25,55 +27,56 @@ function closeUpOf({ stop: { lat, lng }, detourKm }) {
   }));
 }
 
-/** Labels stand off the route, one on each side, so that they hide neither it nor each other. */
-function labelSide({ origin, destination }, option, options) {
+/** Labels stand off the route on either side of it, so that they hide neither it nor each other. */
+function labelSides({ origin, destination }) {
   const runsNorthSouth =
     Math.abs(origin.lat - destination.lat) >
     Math.abs(origin.lng - destination.lng) / 2;
-  const across = runsNorthSouth ? 'lng' : 'lat';
-  const [outermost] = [...options].sort(
-    (a, b) => b.stop[across] - a.stop[across],
-  );
-  const [outer, inner] = runsNorthSouth
-    ? ['right', 'left']
-    : ['above', 'below'];
-  return option === outermost ? outer : inner;
+  return runsNorthSouth
+    ? { across: 'lng', sides: ['right', 'left'] }
+    : { across: 'lat', sides: ['above', 'below'] };
 }
 
+/** Every stop of the chosen option, and the other's first. A lone stop shows its price, and several their order. */
 function stopMarkers(t, request, options, chosen) {
-  const shared = options.every(
-    ({ stopStationId }) => stopStationId === chosen.stopStationId,
+  const visits = stopsOf(chosen);
+  const other = options.find(
+    option =>
+      option.stop &&
+      visits.every(
+        ({ stopStationId }) => stopStationId !== option.stopStationId,
+      ),
   );
-  const shown = shared ? [chosen] : options;
-  const first = shown.map(option => ({
-    ...option.stop,
-    id: option.kind,
+  const { across, sides } = labelSides(request);
+  if (other && chosen.stop && other.stop[across] > chosen.stop[across])
+    sides.reverse();
+
+  const markerOf = (option, visit, number) => ({
+    ...visit.stop,
+    id: visit.stopStationId,
     option: option.kind,
-    kind: option.stopKind,
     tone: OPTION_LOOK[option.kind].tone,
-    side: labelSide(request, option, shown),
-    label: describeCost(t, option.costWon),
+    ...(option.stopCount > 1
+      ? { kind: 'visit', label: String(number) }
+      : {
+          kind: visit.stopKind,
+          side: sides[option === chosen ? 0 : 1],
+          label: describeUnitPrice(visit.stopKind, visit.unitPriceWon),
+        }),
     accessibilityLabel: t('result.map.stop', {
       option: t(`result.kinds.${option.kind}`),
-      name: option.stop.name,
+      name: visit.stop.name,
     }),
-  }));
-  const further = chosen.furtherStops.map(
-    ({ stop, stopStationId, stopKind }, index) => ({
-      ...stop,
-      id: stopStationId,
-      kind: stopKind,
-      tone: 'plain',
-      side: labelSide(request, chosen, shown),
-      label: String(index + 2),
-      accessibilityLabel: stop.name,
-    }),
-  );
-  return [...first, ...further];
+  });
+  return [
+    ...visits.map((visit, at) => markerOf(chosen, visit, at + 1)),
+    ...(other ? [markerOf(other, other, 1)] : []),
+  ];
 }
 
 /** Both routes with their stops, never clustered. */
-export function RouteMap({ request, options, chosen, onChoose }) {
+export function RouteMap({ request, plan, chosen, onChoose }) {
+  const { options } = plan;
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
@@ -91,7 +94,7 @@ export function RouteMap({ request, options, chosen, onChoose }) {
     () => routes.map(route => ({ ...route, thin: route.id !== chosen.kind })),
     [routes, chosen.kind],
   );
-  const focus = isClose && chosen;
+  const focus = isClose && chosen.stop && chosen;
   const fitTo = useMemo(
     () =>
       focus
@@ -125,15 +128,24 @@ export function RouteMap({ request, options, chosen, onChoose }) {
         ]}
         onMarkerPress={({ option }) => option && onChoose(option)}
       />
-      <IconAction
-        mode="outlined"
-        size={20}
-        icon={isClose ? 'arrow-expand' : 'magnify-plus-outline'}
-        label={t(isClose ? 'result.map.whole' : 'result.map.close')}
-        containerColor={colors.surface}
-        style={styles.mapButton}
-        onPress={() => setClose(!isClose)}
-      />
+      <View style={styles.mapBadge}>
+        <RangeBadge
+          vehicle={request.vehicle}
+          rangePct={plan.rangePct}
+          time={Date.parse(plan.departAt)}
+        />
+      </View>
+      {chosen.stop && (
+        <IconAction
+          mode="outlined"
+          size={20}
+          icon={isClose ? 'arrow-expand' : 'magnify-plus-outline'}
+          label={t(isClose ? 'result.map.whole' : 'result.map.close')}
+          containerColor={colors.surface}
+          style={styles.mapButton}
+          onPress={() => setClose(!isClose)}
+        />
+      )}
     </View>
   );
 }

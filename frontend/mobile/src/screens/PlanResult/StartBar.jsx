@@ -6,38 +6,49 @@ import { Caption } from '@/components/common/Caption';
 import { FieldProblem } from '@/components/common/FieldProblem';
 import { NavigationAppChooser } from '@/components/common/NavigationAppChooser';
 import { useStartTrip } from '@/hooks/useStartTrip';
-
-import { describeCost } from '@/services/planning/wording';
+import { noteOn } from '@/services/planning/noticeWording';
+import {
+  describeStopCount,
+  describeTripCost,
+} from '@/services/planning/wording';
+import { joinFacts } from '@/utils/format';
 import { styles } from './styles';
 
-/** What Start would start, always in view. */
+/** What Start would start, always in view, with whatever has just gone wrong. */
 export function StartBar({
   planning: { plan, request, loading, failure },
   option,
 }) {
   const { t } = useTranslation();
   const { start, chooser } = useStartTrip();
+  const { canFinish, stop, stopCount, tripWon } = option;
+  const problems = [
+    failure && t('result.unchanged', { reason: failure.message }),
+    !failure &&
+      noteOn(plan, option, 'pickNotEligible') &&
+      t('result.pickRefused'),
+    !canFinish && t('result.runsOut'),
+  ];
 
   return (
     <>
-      <FieldProblem
-        error={
-          failure && {
-            message: t('result.unchanged', { reason: failure.message }),
-          }
-        }
-        padding="none"
-      />
-      <FieldProblem
-        error={!option.canFinish && { message: t('result.runsOut') }}
-        padding="none"
-      />
+      {problems.filter(Boolean).map(message => (
+        <FieldProblem key={message} error={{ message }} padding="none" />
+      ))}
       <View style={styles.startBar}>
-        <View style={styles.fill} aria-live="polite">
+        <View testID="start-summary" style={styles.fill} aria-live="polite">
+          <Text variant="titleMedium">
+            {describeTripCost(t, option)}
+            {tripWon !== null && (
+              <Caption variant="bodySmall">{` ${t('result.inAll')}`}</Caption>
+            )}
+          </Text>
           <Caption variant="bodySmall" numberOfLines={1}>
-            {option.stop.name}
+            {joinFacts(
+              canFinish && describeStopCount(t, stopCount),
+              stop?.name,
+            )}
           </Caption>
-          <Text variant="titleMedium">{describeCost(t, option.costWon)}</Text>
         </View>
         <ActionButton
           icon="navigation-variant"

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { SPACE } from '@/config/theme';
+import { SPACE, TOUCH_TARGET } from '@/config/theme';
 
 const BADGE = 24;
 const row = { flexDirection: 'row', alignItems: 'center' };
@@ -7,7 +7,6 @@ const centre = { alignItems: 'center', justifyContent: 'center' };
 
 export const styles = StyleSheet.create({
   fill: { flex: 1 },
-  growing: { flexGrow: 1 },
   centred: { textAlign: 'center' },
   inert: { pointerEvents: 'none' },
   bleed: { marginHorizontal: -SPACE.md },
@@ -15,15 +14,22 @@ export const styles = StyleSheet.create({
   waiting: { ...centre, flexGrow: 1, gap: SPACE.md },
 
   mapButton: { position: 'absolute', top: SPACE.sm, right: SPACE.sm },
-  answer: { padding: SPACE.md, paddingTop: 12, gap: 12 },
+  mapBadge: {
+    position: 'absolute',
+    top: SPACE.sm,
+    left: SPACE.sm,
+    pointerEvents: 'none',
+  },
+  answer: { padding: SPACE.md, paddingTop: 10, gap: 10 },
   section: { padding: SPACE.md, gap: 12, borderTopWidth: SPACE.sm },
 
   card: { flex: 1, borderRadius: 12, borderWidth: 2 },
   // The thinner border is made up in padding, so that choosing a card moves nothing.
   unchosenCard: { borderWidth: 1, padding: 1 },
-  cardBody: { flexGrow: 1, paddingHorizontal: 10, paddingVertical: 10 },
+  cardBody: { flexGrow: 1, paddingHorizontal: 10, paddingVertical: SPACE.sm },
   cardHead: { ...row, gap: SPACE.xs, minHeight: 22 },
   cardRule: { marginVertical: 6 },
+  stopFacts: { flexGrow: 1, marginBottom: SPACE.xs },
   cost: { marginTop: 2 },
   widePair: { marginHorizontal: -SPACE.sm },
   tightCardBody: { paddingHorizontal: 7 },
@@ -40,6 +46,20 @@ export const styles = StyleSheet.create({
   dashedKey: { gap: 3 },
   keyPiece: { flex: 1, height: 3 },
 
+  offer: { borderRadius: SPACE.sm },
+  offerBody: {
+    ...row,
+    gap: SPACE.xs,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: 12,
+    paddingVertical: 6,
+  },
+  secondStep: {
+    alignSelf: 'center',
+    marginTop: -SPACE.md,
+    marginBottom: SPACE.sm,
+  },
+
   line: { flexDirection: 'row', gap: SPACE.md },
   insight: { flexDirection: 'row', gap: SPACE.sm },
   badge: {
@@ -51,10 +71,19 @@ export const styles = StyleSheet.create({
   },
 
   step: { flexDirection: 'row', gap: 12 },
-  rail: { alignItems: 'center' },
-  railLine: { flex: 1, width: 2, marginVertical: 2 },
+  rail: { alignItems: 'center', width: BADGE },
+  railLine: { flex: 1, width: 2 },
   endMark: { ...centre, width: BADGE, height: BADGE },
-  stepBody: { flex: 1, paddingTop: 2, paddingBottom: SPACE.md, gap: 2 },
+  stepBody: { flex: 1, paddingTop: 2, gap: 2 },
+  drive: { marginVertical: 10 },
+  purchase: {
+    ...row,
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACE.sm,
+  },
+  fact: { flexDirection: 'row', gap: 6 },
+  factIcon: { marginTop: 1 },
 
   startBar: { ...row, gap: SPACE.md },
   startButton: { minHeight: 48, paddingHorizontal: SPACE.sm },

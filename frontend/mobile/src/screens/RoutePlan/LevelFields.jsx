@@ -2,15 +2,25 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { amountToBuy, energyStore, levelsSchema, rangeKm } from '#rules';
+import { amountToBuy, energyStore, levelsSchema } from '#rules';
+import { ActionButton } from '@/components/common/ActionButton';
 import { Caption } from '@/components/common/Caption';
 import { FormField } from '@/components/common/FormField';
 import { SectionTitle } from '@/components/common/SectionTitle';
-import { formatNumber, joinFacts } from '@/utils/format';
+import { kmLeft } from '@/services/planning/rules';
 import { formatAmount } from '@/services/planning/wording';
+import { formatNumber, joinFacts } from '@/utils/format';
 import { styles } from './styles';
 
-function Gauge({ levelPct = 0, targetPct = 0 }) {
+const levelSchema = levelsSchema.pick(['levelPct']);
+
+/** As much of what was typed as is valid: both figures, the level alone, or nothing. */
+const validPartOf = typed =>
+  [levelsSchema, levelSchema]
+    .find(schema => schema.isValidSync(typed))
+    ?.cast(typed, { stripUnknown: true });
+
+function Gauge({ levelPct = 0, targetPct = levelPct }) {
   const { colors } = useTheme();
   const part = (pct, backgroundColor) => (
     <View style={{ width: `${pct}%`, backgroundColor }} />
@@ -27,44 +37,53 @@ function Gauge({ levelPct = 0, targetPct = 0 }) {
 }
 
 /** What the typed levels mean for this car, so that a slip shows before the plan does. */
-function meaningOf(t, vehicle, kinds, { levelPct, targetPct }) {
+function meaningOf(t, { vehicle, kinds, rangePct }, { levelPct, targetPct }) {
   const km = kinds.reduce(
-    (sum, kind) => sum + rangeKm(energyStore(vehicle, kind), levelPct),
+    (sum, kind) => sum + kmLeft(vehicle, kind, levelPct, rangePct),
     0,
   );
-  const amounts = kinds.map(kind =>
+  const amountOf = kind =>
     formatAmount(
       kind,
       amountToBuy(energyStore(vehicle, kind), levelPct, targetPct),
-    ),
-  );
+    );
   return joinFacts(
     t('plan.range', { km: formatNumber(km) }),
-    t('plan.buying', { amount: amounts.join(t('plan.or')) }),
+    targetPct &&
+      t('plan.buying', { amount: kinds.map(amountOf).join(t('plan.or')) }),
   );
 }
 
 /** A level and its target, for the tank, the battery or both `kinds`. `group` nests them in the form. */
 export function LevelFields({
-  form: { control },
-  vehicle,
-  kinds,
+  form: { control, formState, getFieldState, trigger },
+  hasTarget,
   group,
+  aside,
   onSubmit,
+  onDropTarget,
+  ...car
 }) {
   const { t } = useTranslation();
-  const fields = ['levelPct', 'targetPct'];
+  const { kinds } = car;
+  const fields = hasTarget ? ['levelPct', 'targetPct'] : ['levelPct'];
   const nameOf = field => (group ? `${group}.${field}` : field);
-  const [levelPct, targetPct] = useWatch({ control, name: fields.map(nameOf) });
-  const typed = { levelPct, targetPct };
-  const levels = levelsSchema.isValidSync(typed)
-    ? levelsSchema.cast(typed)
-    : null;
+  const [levelPct, targetPct] = useWatch({
+    control,
+    name: [nameOf('levelPct'), nameOf('targetPct')],
+  });
+  const levels = validPartOf({ levelPct, ...(hasTarget && { targetPct }) });
+  const { error } = getFieldState(nameOf('targetPct'), formState);
+  // The target's error depends on the level too.
+  const recheck = () => formState.isSubmitted && trigger(nameOf('targetPct'));
   return (
     <View style={styles.group}>
-      <SectionTitle>
-        {t(`plan.stores.${kinds.length > 1 ? 'both' : kinds[0]}`)}
-      </SectionTitle>
+      <View style={styles.levelHeading}>
+        <SectionTitle>
+          {t(`plan.stores.${kinds.length > 1 ? 'both' : kinds[0]}`)}
+        </SectionTitle>
+        {aside}
+      </View>
       <View style={styles.pair}>
         {fields.map(field => (
           <FormField
@@ -77,14 +96,20 @@ export function LevelFields({
             maxLength={5}
             selectTextOnFocus
             returnKeyType="done"
+            onChangeText={recheck}
             onSubmitEditing={onSubmit}
             style={styles.fill}
           />
         ))}
       </View>
+      {error?.message.code === 'aboveLevel' && (
+        <ActionButton mode="contained-tonal" onPress={onDropTarget}>
+          {t('plan.onlyNeededOffer')}
+        </ActionButton>
+      )}
       <Gauge {...levels} />
       <Caption>
-        {levels ? meaningOf(t, vehicle, kinds, levels) : t('plan.levelHint')}
+        {levels ? meaningOf(t, car, levels) : t('plan.levelHint')}
       </Caption>
     </View>
   );

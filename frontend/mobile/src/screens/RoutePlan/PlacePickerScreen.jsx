@@ -1,7 +1,7 @@
 import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Divider, List } from 'react-native-paper';
+import { ActivityIndicator, Divider, List } from 'react-native-paper';
 import { straightKm } from '#rules';
 import { IconAction } from '@/components/common/IconAction';
 import { LinkRow } from '@/components/common/LinkRow';
@@ -96,7 +96,7 @@ export function PlacePickerScreen({
   const toast = useToast();
   const [text, setText] = useState('');
 
-  const { origin: here, refresh } = useOrigin();
+  const { origin: here, locating, refresh } = useOrigin();
   const { draft, recents, change, forget } = usePlanDraft();
   const from = end === 'destination' ? (draft.origin ?? here) : here;
   const search = usePlaceSearch(text, from);
@@ -160,6 +160,10 @@ export function PlacePickerScreen({
             <LinkRow
               icon="crosshairs-gps"
               title={t('plan.here')}
+              {...(locating && {
+                description: t('plan.locating'),
+                right: props => <ActivityIndicator {...props} />,
+              })}
               onPress={startHere}
             />
           )}

@@ -9,10 +9,11 @@ import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { usePlanDraft } from '@/hooks/usePlanDraft';
 import { useVehicles } from '@/hooks/useVehicles';
 import { formatMinutes } from '@/utils/format';
-import { stopKindsOf } from '@/services/planning/rules';
+import { chargesFast, stopKindsOf } from '@/services/planning/rules';
 import { styles } from './styles';
 
 const LIMITS_MIN = [null, 3, 5, 10, 20];
+const LEAST_KW = [undefined, 100, 200, 300];
 
 export function PlanLimitsScreen({ navigation }) {
   const { t } = useTranslation();
@@ -50,6 +51,17 @@ export function PlanLimitsScreen({ navigation }) {
       {stopKindsOf(active).map(kind => (
         <View key={kind} style={styles.section}>
           <SectionTitle>{t(`plan.limits.kinds.${kind}`)}</SectionTitle>
+          {kind === 'charge' && chargesFast(active) && (
+            <ChoiceChips
+              label={t('plan.limits.power')}
+              options={LEAST_KW.map(kw => ({
+                value: kw,
+                label: kw ? t('plan.limits.kwOrMore', { kw }) : t('common.any'),
+              }))}
+              value={limits.charge.minKw}
+              onChange={minKw => set({ charge: { ...limits.charge, minKw } })}
+            />
+          )}
           <StationFilterFields
             kind={kind}
             value={limits[kind]}

@@ -4,11 +4,15 @@ import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { plugsIn } from '#rules';
 import { LinkRow } from '@/components/common/LinkRow';
+import { PreferenceControl } from '@/components/common/PreferenceControl';
 import { SpeedControl } from '@/components/common/SpeedControl';
 import { useCardName } from '@/hooks/useCardName';
 import { usePlanDraft } from '@/hooks/usePlanDraft';
-import { describeLimits } from '@/services/planning/wording';
-import { filtersFor, speedFor } from '@/services/planning/rules';
+import {
+  describeLimits,
+  describeTripOptions,
+} from '@/services/planning/wording';
+import { departureOf, filtersFor, speedFor } from '@/services/planning/rules';
 import { styles } from './styles';
 
 function CardRow() {
@@ -25,14 +29,18 @@ function CardRow() {
   );
 }
 
-/** Which stops count, and at what rate: charging speed, card, filters and the limit on added time. */
-export function StopPreferences({ vehicle }) {
+/** What the plan aims at, when it leaves, which stops count and at what rate. */
+export function StopPreferences({ vehicle, now }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { draft, change } = usePlanDraft();
+  const { draft, change, preferences, setPreferences } = usePlanDraft();
   const { speed, limits } = draft;
   return (
     <>
+      <PreferenceControl
+        value={preferences.prefer}
+        onChange={prefer => setPreferences({ prefer })}
+      />
       <SpeedControl
         vehicle={vehicle}
         value={speedFor(vehicle, speed)}
@@ -40,6 +48,16 @@ export function StopPreferences({ vehicle }) {
       />
       <View style={styles.bleed}>
         <Divider />
+        <LinkRow
+          icon="clock-outline"
+          title={t('plan.options.title')}
+          description={describeTripOptions(t, {
+            departAt: departureOf(draft, now),
+            arrivePct: draft.arrivePct,
+            reservePct: preferences.reservePct,
+          })}
+          onPress={() => navigation.navigate('TripOptions')}
+        />
         {plugsIn(vehicle) && <CardRow />}
         <LinkRow
           icon="tune-variant"

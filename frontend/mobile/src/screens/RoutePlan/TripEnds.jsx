@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
+  ActivityIndicator,
   Divider,
   Icon,
   Text,
@@ -13,7 +14,7 @@ import { styles } from './styles';
 
 const ICONS = { origin: 'circle-outline', destination: 'flag-checkered' };
 
-function EndRow({ end, place, prompt, onEdit }) {
+function EndRow({ end, place, prompt, isAwaited, onEdit }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const label = t(`plan.ends.${end}`);
@@ -36,7 +37,14 @@ function EndRow({ end, place, prompt, onEdit }) {
             {words}
           </Text>
         </View>
-        <Icon source="magnify" size={20} color={colors.onSurfaceVariant} />
+        {isAwaited ? (
+          <ActivityIndicator
+            size={20}
+            accessibilityLabel={t('plan.locating')}
+          />
+        ) : (
+          <Icon source="magnify" size={20} color={colors.onSurfaceVariant} />
+        )}
       </View>
     </TouchableRipple>
   );
@@ -53,7 +61,9 @@ export function TripEnds({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const missing =
-    showMissing && ((!origin && 'origin') || (!destination && 'destination'));
+    showMissing &&
+    ((!origin && (locating ? 'position' : 'origin')) ||
+      (!destination && 'destination'));
   return (
     <View>
       <View
@@ -66,6 +76,7 @@ export function TripEnds({
           end="origin"
           place={origin}
           prompt={t(locating ? 'plan.locating' : 'plan.prompts.origin')}
+          isAwaited={locating}
           onEdit={onEdit}
         />
         <Divider style={styles.endDivider} />

@@ -1,44 +1,48 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
-import { Text } from 'react-native-paper';
-import { levelsSchema } from '#rules';
+import { Text, TouchableRipple } from 'react-native-paper';
 import { ActionButton } from '@/components/common/ActionButton';
 import { Caption } from '@/components/common/Caption';
+import { RangeBadge } from '@/components/common/RangeBadge';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { VehicleSwitcher } from '@/components/common/VehicleSwitcher';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
+import { useNow } from '@/hooks/useNow';
 import { useOffline } from '@/hooks/useOffline';
 import { useOrigin } from '@/hooks/useOrigin';
 import { usePlanTrip } from '@/hooks/usePlan';
 import { usePlanDraft } from '@/hooks/usePlanDraft';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useSettings } from '@/hooks/useSettings';
-import { planRequest, stopKindsOf } from '@/services/planning/rules';
+import {
+  departureOf,
+  planRequest,
+  stopKindsOf,
+  tripRangePct,
+} from '@/services/planning/rules';
 import { LevelFields } from './LevelFields';
 import { RecentChips } from './RecentChips';
 import { StopPreferences } from './StopPreferences';
 import { styles } from './styles';
 import { TripEnds } from './TripEnds';
-
-const withBatterySchema = levelsSchema.shape({ battery: levelsSchema });
+import { useLevelsForm } from './useLevelsForm';
 
 export function TripForm({ vehicle }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const offline = useOffline();
   const { card } = useSettings();
-  const { draft, recents, targets, change } = usePlanDraft();
+  const now = useNow();
+  const { draft, recents, targets, preferences, change, setPreferences } =
+    usePlanDraft();
+  const { onlyNeeded } = preferences;
   const planTrip = usePlanTrip();
   const { origin: here, source, regionName, locating, refresh } = useOrigin();
   const [ownBattery, setOwnBattery] = useState(false);
   const [wasSubmitted, setSubmitted] = useState(false);
-  const form = useSchemaForm(ownBattery ? withBatterySchema : levelsSchema, {
-    levelPct: '',
-    targetPct: targets.targetPct,
-    battery: { levelPct: '', targetPct: targets.batteryTargetPct },
-  });
+  const plansOnceSwitched = useRef(false);
+  const form = useLevelsForm({ vehicle, targets, onlyNeeded, ownBattery });
   useFocusEffect(
     useCallback(() => {
       refresh();
@@ -48,33 +52,68 @@ export function TripForm({ vehicle }) {
   const hereName = source === 'gps' ? t('plan.here') : regionName;
   const origin = draft.origin ?? (here && { ...here, name: hereName });
   const kinds = stopKindsOf(vehicle);
+  const rangePct = tripRangePct(vehicle, draft, now);
 
   function chooseRecent(destination) {
     change({ destination });
     if (!form.getValues('levelPct')) form.setFocus('levelPct');
   }
 
-  const planWithLevels = form.handleSubmit(({ battery, ...pair }) => {
+  function plan(levels) {
     if (offline || !origin || !draft.destination) return;
     Keyboard.dismiss();
-    const levels = ownBattery ? { ...pair, battery } : pair;
-    planTrip(planRequest({ vehicle, origin, draft, levels, card }));
+    const trip = { vehicle, origin, levels, card, draft, preferences };
+    planTrip(planRequest(trip, Date.now()));
     navigation.navigate('PlanResult');
-  });
+  }
   function submit() {
     setSubmitted(true);
-    return planWithLevels();
+    return form.handleSubmit(plan)();
   }
+  function setOnlyNeeded(on) {
+    setPreferences({ onlyNeeded: on });
+    form.clearErrors(['targetPct', 'battery.targetPct']);
+  }
+  function submitWithoutTarget() {
+    setOnlyNeeded(true);
+    plansOnceSwitched.current = true;
+  }
+  // The form checks by the mode of its last render, so the offer submits after the next one.
+  useEffect(() => {
+    if (!plansOnceSwitched.current || !onlyNeeded) return;
+    plansOnceSwitched.current = false;
+    submit();
+  });
 
   const footer = (
     <>
       {offline && <Caption style={styles.centred}>{t('plan.offline')}</Caption>}
       <ActionButton disabled={offline} onPress={submit}>
-        {t('plan.submit')}
+        {t(onlyNeeded ? 'plan.submitOnlyNeeded' : 'plan.submit')}
       </ActionButton>
     </>
   );
-  const levelProps = { form, vehicle, onSubmit: submit };
+  const rangeBadge = rangePct !== 100 && (
+    <TouchableRipple
+      role="button"
+      style={styles.badgeTarget}
+      onPress={() => navigation.navigate('TripOptions')}
+    >
+      <RangeBadge
+        vehicle={vehicle}
+        rangePct={rangePct}
+        time={departureOf(draft, now) ?? now}
+      />
+    </TouchableRipple>
+  );
+  const levelProps = {
+    form,
+    vehicle,
+    rangePct,
+    hasTarget: !onlyNeeded,
+    onSubmit: submit,
+    onDropTarget: submitWithoutTarget,
+  };
   return (
     <ScreenFrame topInset footer={footer}>
       <View style={styles.heading}>
@@ -87,7 +126,7 @@ export function TripForm({ vehicle }) {
         <TripEnds
           origin={origin}
           destination={draft.destination}
-          locating={locating}
+          locating={locating && !draft.origin}
           showMissing={wasSubmitted}
           onEdit={end => navigation.navigate('PlacePicker', { end })}
         />
@@ -97,18 +136,34 @@ export function TripForm({ vehicle }) {
           onChoose={chooseRecent}
         />
       </View>
-      <LevelFields {...levelProps} kinds={ownBattery ? ['fuel'] : kinds} />
-      {kinds.length > 1 && (
+      {ownBattery ? (
+        <>
+          <LevelFields {...levelProps} kinds={['fuel']} />
+          <LevelFields
+            {...levelProps}
+            kinds={['charge']}
+            group="battery"
+            aside={rangeBadge}
+          />
+        </>
+      ) : (
+        <LevelFields {...levelProps} kinds={kinds} aside={rangeBadge} />
+      )}
+      <View style={styles.switches}>
         <SwitchRow
-          label={t('plan.ownBattery')}
-          value={ownBattery}
-          onChange={setOwnBattery}
+          label={t('plan.onlyNeeded')}
+          value={onlyNeeded}
+          onChange={setOnlyNeeded}
         />
-      )}
-      {ownBattery && (
-        <LevelFields {...levelProps} kinds={['charge']} group="battery" />
-      )}
-      <StopPreferences vehicle={vehicle} />
+        {kinds.length > 1 && (
+          <SwitchRow
+            label={t('plan.ownBattery')}
+            value={ownBattery}
+            onChange={setOwnBattery}
+          />
+        )}
+      </View>
+      <StopPreferences vehicle={vehicle} now={now} />
     </ScreenFrame>
   );
 }

@@ -19,6 +19,15 @@ export const styles = StyleSheet.create({
   },
 
   title: { flexShrink: 0 },
+  levelHeading: {
+    ...row,
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACE.sm,
+  },
+  // The badge is a full touch target, without making its line any taller.
+  badgeTarget: { ...row, minHeight: TOUCH_TARGET, marginVertical: -10 },
+  switches: { marginVertical: -SPACE.sm },
 
   ends: { borderWidth: 1, borderRadius: 12, overflow: 'hidden' },
   endRow: { ...row, gap: 12, paddingHorizontal: SPACE.md, paddingVertical: 10 },

@@ -1,62 +1,95 @@
 import { formatKm, formatMinutes, formatNumber } from '@/utils/format';
+import { stopsOf } from './rules';
+import { formatPct } from './wording';
 
-const NOTE_ICONS = {
-  needsOtherStop: 'alert-outline',
-  pickNotEligible: 'swap-horizontal',
-  slowFallback: 'timer-sand',
-  highwayTooSlow: 'highway',
-  lowCoverage: 'map-marker-question-outline',
-};
+/** The server's note with this code, if it is about this option. */
+export const noteOn = ({ notes }, { kind }, code) =>
+  notes.find(
+    note => note.code === code && (note.kinds?.includes(kind) ?? true),
+  );
 
-const concerns = (note, { kind }) =>
-  note.code === 'highwayTooSlow'
-    ? kind === 'highway'
-    : (note.kinds?.includes(kind) ?? true);
-
-/** What a driver should know before starting an option, the gravest first, as `{ icon, text }`. */
-export function noticesFor(t, plan, option, card) {
-  const { gap, hybrid, stop } = option;
-  const own = (code, icon, values) => ({
-    icon,
-    text: t(`result.notices.${code}`, values),
-  });
-  const fromServer = code => {
-    const note = plan.notes.find(
-      each => each.code === code && concerns(each, option),
-    );
-    if (!note) return null;
-    return own(code, NOTE_ICONS[code], {
-      time: formatMinutes(option.totalChargeMin),
-      ...(note.total && {
+export function coverageNotice(t, plan) {
+  const note = noteOn(plan, {}, 'lowCoverage');
+  return (
+    note && {
+      icon: 'map-marker-question-outline',
+      text: t('result.notices.lowCoverage', {
         placed: formatNumber(note.placed),
         total: formatNumber(note.total),
       }),
-    });
-  };
-  const hours = stop.hoursText ? 'hoursAsWritten' : 'hoursUnknown';
+    }
+  );
+}
+
+/** What a driver should know before starting an option, the gravest first, as `{ icon, text }`. */
+export function noticesFor(t, plan, option, { card, arrivePct }) {
+  const { gap, stop, canFinish } = option;
+  const stops = stopsOf(option);
+  const notice = (code, icon, values) => ({
+    icon,
+    text: t(`result.notices.${code}`, values),
+  });
+  const noted = code => noteOn(plan, option, code);
+  const shorter = option.alternatives.find(({ tags }) =>
+    tags.includes('fewerStops'),
+  );
+  const unbacked = stops.filter(each => !each.backup);
+  const hours = stop?.hoursText ? 'hoursAsWritten' : 'hoursUnknown';
   return [
     gap &&
-      own('gap', 'alert-outline', {
+      notice('gap', 'alert-outline', {
         from: formatKm(gap.fromKm),
         to: formatKm(gap.toKm),
       }),
-    fromServer('needsOtherStop'),
-    fromServer('pickNotEligible'),
-    fromServer('slowFallback'),
-    hybrid?.fuelRequired &&
-      hybrid.better === 'charge' &&
-      option.stopKind === 'fuel' &&
-      own('fuelRequired', 'gas-station'),
-    option.costWon === null &&
+    noted('needsOtherStop') && notice('needsOtherStop', 'alert-outline'),
+    canFinish &&
+      noted('belowReserve') &&
+      notice('belowReserve', 'gauge-low', {
+        reserve: formatPct(plan.reservePct),
+      }),
+    noted('belowArriveLevel') &&
+      notice('belowArriveLevel', 'flag-checkered', {
+        level: formatPct(arrivePct),
+      }),
+    canFinish &&
+      shorter &&
+      notice('moreStops', 'map-marker-plus-outline', {
+        total: option.stopCount,
+        name: shorter.stop.name,
+        fewest: shorter.stopCount,
+      }),
+    noted('slowFallback') &&
+      option.totalChargeMin > 0 &&
+      notice('slowFallback', 'timer-sand', {
+        time: formatMinutes(option.totalChargeMin),
+      }),
+    noted('noBackup') &&
+      notice(
+        unbacked.length > 1 ? 'noBackups' : 'noBackup',
+        'alert-circle-outline',
+        {
+          total: unbacked.length,
+          name: unbacked[0].stop.name,
+        },
+      ),
+    stops.some(({ unitPriceWon }) => unitPriceWon === null) &&
       (card
         ? { icon: 'credit-card-off-outline', text: t('fees.mayNotWork') }
-        : own('priceUnknown', 'help-circle-outline')),
+        : notice('priceUnknown', 'help-circle-outline')),
     option.hoursUnknown &&
-      own(option.stopKind === 'fuel' ? 'night' : hours, 'clock-alert-outline', {
-        hours: stop.hoursText,
-      }),
-    option.noStopNeeded && own('noStopNeeded', 'check-circle-outline'),
-    fromServer('highwayTooSlow'),
-    fromServer('lowCoverage'),
+      notice(
+        option.stopKind === 'fuel' ? 'night' : hours,
+        'clock-alert-outline',
+        {
+          hours: stop.hoursText,
+        },
+      ),
+    stop &&
+      option.noStopNeeded &&
+      notice('noStopNeeded', 'check-circle-outline'),
+    option.kind === 'highway' &&
+      noted('highwayTooSlow') &&
+      notice('highwayTooSlow', 'highway'),
+    stop && coverageNotice(t, plan),
   ].filter(Boolean);
 }

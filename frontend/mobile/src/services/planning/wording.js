@@ -2,6 +2,7 @@ import {
   formatKm,
   formatMinutes,
   formatNumber,
+  formatTime,
   formatWon,
   joinFacts,
 } from '@/utils/format';
@@ -24,55 +25,53 @@ export const describeDetour = (t, { detourKm, addedMin }) =>
 
 export const describeChargeTime = (t, { stopKind, chargeMin }) =>
   stopKind === 'charge' &&
-  t('result.chargeTime', { time: formatMinutes(chargeMin) });
+  t('result.chargeTime', { time: formatMinutes(Math.max(1, chargeMin)) });
 
-export const describeChargers = (t, { stopKind, freeChargers, chargerKw }) =>
-  stopKind === 'charge' &&
-  joinFacts(
-    t('result.freeChargers', { count: freeChargers }),
-    chargerKw && `${formatNumber(chargerKw)} kW`,
+/** "Free now" says nothing about a stop that is hours away, so a later one gives only what works. */
+export function describeChargers(t, stop, { isLater } = {}) {
+  const { stopKind, freeChargers, workingChargers, chargerKw } = stop;
+  return (
+    stopKind === 'charge' &&
+    joinFacts(
+      chargerKw && `${formatNumber(chargerKw)}\u00a0kW`,
+      isLater
+        ? t('result.workingChargers', { count: workingChargers })
+        : t('result.freeNow', { free: freeChargers, total: workingChargers }),
+    )
   );
+}
 
-export function describeLimits(t, filters, maxAddedMin) {
+export const describeStopCount = (t, count) =>
+  count === 0 ? t('result.nonstop') : t('result.stops', { count });
+
+/** What a whole trip costs, or why it has no cost. */
+export const describeTripCost = (t, { canFinish, tripWon }) =>
+  canFinish ? describeCost(t, tripWon) : t('result.cannotFinish');
+
+/** How a stop lies to the expressway, and what leaving it adds in tolls. */
+export function describeExit(t, stop) {
+  if (stop.extraTollWon > 0)
+    return t('result.exitToll', { won: formatWon(stop.extraTollWon) });
+  if (stop.leavesHighway) return t('result.leavesHighway');
+  return stop.staysOnHighway && t('result.staysOnHighway');
+}
+
+export function describeLimits(t, { minKw, ...filters }, maxAddedMin) {
   const count = Object.keys(filters).length;
   return joinFacts(
+    minKw && t('plan.limits.kwOrMore', { kw: minKw }),
     count > 0 && t('plan.limits.filters', { count }),
     maxAddedMin &&
       t('plan.limits.within', { time: formatMinutes(maxAddedMin) }),
   );
 }
 
-/** Driving and charging together. Each part is rounded as it is shown, so that the cards add up. */
-export const tripMinutes = ({ directMin, totalMin, totalChargeMin }) =>
-  Math.round(directMin) +
-  Math.round(totalMin - directMin) +
-  Math.round(totalChargeMin);
-
-/** One sentence on how two options differ, led by the cheaper or else the quicker one. */
-export function compareOptions(t, { options, sameOptions }) {
-  if (options.length < 2) return null;
-  if (sameOptions) return t('result.compare.same');
-  // The time of a trip that cannot be finished means nothing.
-  if (options.some(({ canFinish }) => !canFinish)) return null;
-  const [first, second] = options;
-  // A tank of fuel and a charge do not buy the same distance, so their costs are not set side by side.
-  const comparable =
-    first.stopKind === second.stopKind &&
-    first.costWon !== null &&
-    second.costWon !== null;
-  const wonSaved = comparable ? second.costWon - first.costWon : 0;
-  const minutesSaved = tripMinutes(second) - tripMinutes(first);
-  const firstLeads = (wonSaved || minutesSaved) >= 0;
-  const leadMinutes = firstLeads ? minutesSaved : -minutesSaved;
-
-  let verdict = 'cheaper';
-  if (!wonSaved && !leadMinutes) verdict = comparable ? 'even' : 'sameTime';
-  else if (!wonSaved) verdict = comparable ? 'sameCostQuicker' : 'quicker';
-  else if (leadMinutes)
-    verdict = leadMinutes > 0 ? 'cheaperQuicker' : 'cheaperLonger';
-  return t(`result.compare.${verdict}`, {
-    subject: t(`result.compare.subjects.${(firstLeads ? first : second).kind}`),
-    won: formatWon(Math.abs(wonSaved)),
-    time: formatMinutes(Math.abs(leadMinutes)),
-  });
-}
+export const describeTripOptions = (t, { departAt, arrivePct, reservePct }) =>
+  joinFacts(
+    departAt
+      ? t('plan.options.leavingAt', { time: formatTime(departAt) })
+      : t('plan.options.leavingNow'),
+    t('plan.options.arrivingWith', {
+      level: formatPct(Math.max(arrivePct, reservePct)),
+    }),
+  );

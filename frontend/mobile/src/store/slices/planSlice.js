@@ -1,4 +1,5 @@
 import { createAsyncThunk, createSlice } from '@reduxjs/toolkit';
+import { DEFAULT_PREFERENCE, DEFAULT_RESERVE_PCT } from '#rules';
 import { request as call } from '@/api/client';
 import { ENDPOINTS } from '@/api/endpoints';
 import { plainFailure } from '@/api/RequestFailure';
@@ -12,12 +13,30 @@ export const NO_LIMITS = { fuel: {}, charge: {}, maxAddedMin: null };
 export const fetchPlan = body =>
   call(ENDPOINTS.planRoute, { body, timeout: PLAN_TIMEOUT_MS });
 
+/** Gives `{ plan, request }`, in which a plug-in hybrid's options of `optionKinds` stop at a charger if there is one. */
+export async function fetchChargingPlan(request, optionKinds) {
+  const plan = await fetchPlan(request);
+  const picks = plan.options
+    .filter(({ kind }) => optionKinds.includes(kind))
+    .filter(({ stopKind, hybrid }) => stopKind === 'fuel' && hybrid?.charge)
+    .map(({ kind, hybrid }) => [kind, hybrid.charge.stopStationId]);
+  if (picks.length === 0) return { plan, request };
+  const picking = {
+    ...request,
+    pick: { ...request.pick, ...Object.fromEntries(picks) },
+  };
+  return { plan: await fetchPlan(picking), request: picking };
+}
+
 /** Plans `request`. With `refines` it is the same trip, and the last plan stays up meanwhile. */
 export const planTrip = createAsyncThunk(
   'plan/trip',
-  ({ request }) => fetchPlan(request),
+  ({ request, chargingKinds = [] }) =>
+    fetchChargingPlan(request, chargingKinds),
   { serializeError: plainFailure },
 );
+
+const aimsHigher = ({ levelPct, targetPct }) => targetPct > levelPct;
 
 const without = (places, gone) =>
   places.filter(place => placeKey(place) !== placeKey(gone));
@@ -27,13 +46,30 @@ export const planSlice = createSlice({
   initialState: {
     recents: [],
     targets: { targetPct: 80, batteryTargetPct: 100 },
-    // A null origin is wherever the driver is; a null speed is the vehicle's default.
-    draft: { origin: null, destination: null, speed: null, limits: NO_LIMITS },
+    preferences: {
+      onlyNeeded: false,
+      prefer: DEFAULT_PREFERENCE,
+      reservePct: DEFAULT_RESERVE_PCT,
+      homeWonPerKWh: null,
+    },
+    // A null origin is wherever the driver is, a null speed the vehicle's default, and a null departure now.
+    draft: {
+      origin: null,
+      destination: null,
+      speed: null,
+      limits: NO_LIMITS,
+      departAt: null,
+      arrivePct: null,
+      rangePctByVehicle: {},
+    },
     result: { request: null, plan: null, failure: null, awaitedId: null },
   },
   reducers: {
     draftChanged({ draft }, { payload }) {
       Object.assign(draft, payload);
+    },
+    preferencesChanged({ preferences }, { payload }) {
+      Object.assign(preferences, payload);
     },
     recentForgotten(state, { payload: place }) {
       state.recents = without(state.recents, place);
@@ -45,19 +81,20 @@ export const planSlice = createSlice({
       .addCase(planTrip.pending, (state, { meta: { arg, requestId } }) => {
         Object.assign(state.result, { awaitedId: requestId, failure: null });
         if (arg.refines) return;
-        const { destination, targetPct, battery } = arg.request;
+        const { destination, battery } = arg.request;
         Object.assign(state.result, { request: arg.request, plan: null });
         state.recents = [
           destination,
           ...without(state.recents, destination),
         ].slice(0, RECENTS_KEPT);
-        state.targets.targetPct = targetPct;
-        if (battery) state.targets.batteryTargetPct = battery.targetPct;
+        if (aimsHigher(arg.request))
+          state.targets.targetPct = arg.request.targetPct;
+        if (battery && aimsHigher(battery))
+          state.targets.batteryTargetPct = battery.targetPct;
       })
-      .addCase(planTrip.fulfilled, ({ result }, { payload: plan, meta }) => {
+      .addCase(planTrip.fulfilled, ({ result }, { payload, meta }) => {
         if (meta.requestId !== result.awaitedId) return;
-        const { request } = meta.arg;
-        Object.assign(result, { plan, request, awaitedId: null });
+        Object.assign(result, payload, { awaitedId: null });
       })
       .addCase(planTrip.rejected, ({ result }, { error, meta }) => {
         if (meta.requestId !== result.awaitedId) return;
@@ -65,4 +102,5 @@ export const planSlice = createSlice({
       }),
 });
 
-export const { draftChanged, recentForgotten } = planSlice.actions;
+export const { draftChanged, preferencesChanged, recentForgotten } =
+  planSlice.actions;

@@ -1,0 +1,176 @@
+import { useNavigation } from '@react-navigation/native';
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper';
+import { ApproximateMark } from '@/components/cards/ApproximateMark';
+import { Caption } from '@/components/common/Caption';
+import { stopKindsOf, stopsOf } from '@/services/planning/rules';
+import { factsOfVisit } from '@/services/planning/visitWording';
+import { describeCost, formatPct } from '@/services/planning/wording';
+import { formatKm, formatTime, joinFacts } from '@/utils/format';
+import { NumberMark } from './NumberMark';
+import { OPTION_LOOK } from './optionLook';
+import { styles } from './styles';
+
+function Step({ mark, isLast, children }) {
+  const { colors } = useTheme();
+  const rail = { backgroundColor: colors.outlineVariant };
+  return (
+    <View style={styles.step}>
+      <View style={styles.rail}>
+        {mark}
+        {!isLast && <View style={[styles.railLine, rail]} />}
+      </View>
+      <View style={styles.stepBody}>{children}</View>
+    </View>
+  );
+}
+
+const Heading = ({ name, time }) => (
+  <View style={styles.line}>
+    <Text variant="titleSmall" style={styles.fill}>
+      {name}
+    </Text>
+    {time ? <Text variant="labelLarge">{formatTime(time)}</Text> : null}
+  </View>
+);
+
+function End({ icon, name, time, level, isLast }) {
+  const { colors } = useTheme();
+  const mark = (
+    <View style={styles.endMark}>
+      <Icon source={icon} size={20} color={colors.onSurface} />
+    </View>
+  );
+  return (
+    <Step mark={mark} isLast={isLast}>
+      <Heading name={name} time={time} />
+      <Text variant="labelLarge">{level}</Text>
+    </Step>
+  );
+}
+
+function Drive({ text, isAlarming }) {
+  const { colors } = useTheme();
+  return (
+    <Step>
+      <Caption
+        variant="bodySmall"
+        style={[styles.drive, isAlarming && { color: colors.error }]}
+      >
+        {text}
+      </Caption>
+    </Step>
+  );
+}
+
+function Fact({ icon, text, isWarning }) {
+  const { colors } = useTheme();
+  const color = isWarning ? colors.error : colors.onSurfaceVariant;
+  return (
+    <View style={styles.fact}>
+      <View style={styles.factIcon}>
+        <Icon source={icon} size={14} color={color} />
+      </View>
+      <Text variant="bodySmall" style={[styles.fill, { color }]}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+function Visit({ visit, mark, store, facts }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { stop, stopStationId: stationId, buyWon } = visit;
+  return (
+    <TouchableRipple
+      role="link"
+      testID="visit"
+      onPress={() => navigation.navigate('StationDetail', { stationId })}
+    >
+      <Step mark={mark}>
+        <Heading name={`${stop.name}\u00a0›`} time={visit.arriveAt} />
+        <View style={styles.purchase}>
+          <Text variant="titleMedium">
+            {`${store}${formatPct(visit.arriveLevelPct)} → ${formatPct(visit.leaveLevelPct)}`}
+          </Text>
+          <Text variant={buyWon === null ? 'labelLarge' : 'titleMedium'}>
+            {describeCost(t, buyWon)}
+          </Text>
+        </View>
+        {facts.map(fact => (
+          <Fact key={fact.text} {...fact} />
+        ))}
+        <ApproximateMark station={stop} />
+      </Step>
+    </TouchableRipple>
+  );
+}
+
+/** The trip in order: where, when, from and to what level, what is paid, and the backup. */
+export function Timeline({ plan, request, option }) {
+  const { t } = useTranslation();
+  const { levels, totalKm, canFinish, gap } = option;
+  const visits = stopsOf(option);
+  const kinds = stopKindsOf(request.vehicle);
+  const isHybrid = kinds.length > 1;
+  const levelOf = (kind, pct) =>
+    `${t(`plan.stores.${kind}`)} ${formatPct(pct)}`;
+  const levelAt = ({ pct, fuelPct, batteryPct }) =>
+    isHybrid
+      ? joinFacts(levelOf('fuel', fuelPct), levelOf('charge', batteryPct))
+      : levelOf(kinds[0], pct);
+  // A hybrid has two levels, so each stop says which it raises.
+  const storeOf = kind => (isHybrid ? `${t(`plan.stores.${kind}`)} ` : '');
+  const driveTo = (atKm, from) =>
+    t('journey.drive', { km: formatKm(atKm - (from?.atKm ?? 0)) });
+
+  return (
+    <View>
+      <End
+        icon="circle-outline"
+        name={request.origin.name}
+        time={plan.departAt}
+        level={levelAt(levels[0])}
+      />
+      {visits.map((visit, at) => (
+        <Fragment key={visit.stopStationId}>
+          <Drive text={driveTo(visit.atKm, visits[at - 1])} />
+          <Visit
+            visit={visit}
+            mark={
+              <NumberMark number={at + 1} look={OPTION_LOOK[option.kind]} />
+            }
+            store={storeOf(visit.stopKind)}
+            facts={factsOfVisit(t, visit, {
+              request,
+              isHybrid,
+              isLater: at > 0,
+            })}
+          />
+        </Fragment>
+      ))}
+      <Drive
+        isAlarming={!canFinish}
+        text={
+          gap
+            ? t('journey.gap', { km: formatKm(gap.toKm - gap.fromKm) })
+            : driveTo(totalKm, visits.at(-1))
+        }
+      />
+      <End
+        isLast
+        icon="flag-checkered"
+        name={request.destination.name}
+        time={canFinish && option.destinationAt}
+        level={
+          option.destinationLevelPct === null
+            ? t('journey.outOfReach')
+            : levelAt(levels.at(-1))
+        }
+      />
+    </View>
+  );
+}
