@@ -144,11 +144,11 @@ test('a first start with no connection says so, and signs in once there is one',
 });
 
 test('a 5xx is retried, and one that lasts ends in an error with a way to try again', async () => {
-  await app.control('fail', { path: '/stations/fuel', status: 503, times: 6 });
+  await app.control('fail', { path: '/stations/fuel?', status: 503, times: 6 });
   await app.launch();
   await press('Try again');
   expect(await screen.findByText(/^\d+ stations/)).toBeOnTheScreen();
-  expect(requestsTo('GET /stations/fuel')).toHaveLength(7);
+  expect(requestsTo('GET /stations/fuel?')).toHaveLength(7);
 });
 
 test('a report that is too long or refused keeps its text, shows why and is not retried', async () => {

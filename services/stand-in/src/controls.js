@@ -22,7 +22,7 @@ const failureSchema = groupField({
 
 /** The routes under /stand-in, and what they do to every other call. Each answers once its change is applied. */
 export function controlRoutes({ db, changes, sessions, simulatedFeed }) {
-  // By the start of the path that they hit.
+  // By the start of the path and query that they hit.
   const failures = new Map();
   const controls = Router().use(jsonBody);
   const control = (name, run) =>
@@ -72,7 +72,7 @@ export function controlRoutes({ db, changes, sessions, simulatedFeed }) {
 
   function failAsScripted(request, _response, next) {
     for (const [path, failure] of failures) {
-      if (failure.times === 0 || !request.path.startsWith(path)) continue;
+      if (failure.times === 0 || !request.url.startsWith(path)) continue;
       failure.times -= 1;
       throw new ApiError(failure.status, 'scriptedFailure', {
         en: 'The stand-in was told to refuse this call.',
