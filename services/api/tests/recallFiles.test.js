@@ -1,18 +1,16 @@
 // Starts from a database as version 1.0.0 left it, with one recall stored under two spellings of its maker.
 import { randomUUID } from 'node:crypto';
-import { sql } from 'kysely';
 import { DAY_MS, koreanDate } from '#rules';
 import {
   removeRecall,
   saveRecall,
 } from '#api/features/recalls/consoleTable.js';
 import { runImport } from '#api/importing/runImport.js';
-import { readMigrations } from '#api/platform/database/migrate.js';
-import { openStore } from '#api/platform/store.js';
 import { setUpApi } from './support/describedApi.js';
 import { holdToDescription } from './support/described.js';
 import { httpClient } from './support/httpClient.js';
 import { csv, setUpFiles } from './support/importing.js';
+import { releasedDatabase } from './support/releasedDatabase.js';
 
 const [KEPT, TWIN, SISTER] = [
   'R4c463fe0922f8915',
@@ -36,21 +34,7 @@ const RELEASED_ROWS = `
   INSERT INTO alerts (user_id, type, target_id, data) VALUES
     ('${SESSION.userId}', 'recall', '${TWIN}', '{"modelName": "가람", "modelCode": null, "title": "볼트"}');`;
 
-async function writeReleasedDatabase(settings) {
-  const { db, close } = await openStore(settings);
-  const released = readMigrations().filter(({ name }) => name < '031');
-  await sql
-    .raw(
-      `DROP SCHEMA public CASCADE; CREATE SCHEMA public;
-      CREATE TABLE migrations (name text PRIMARY KEY, applied_at timestamptz NOT NULL DEFAULT now());
-      ${released.map(({ name, text }) => `${text}; INSERT INTO migrations VALUES ('${name}');`).join('')}
-      ${RELEASED_ROWS}`,
-    )
-    .execute(db);
-  await close();
-}
-
-const api = setUpApi({ prepare: writeReleasedDatabase });
+const api = setUpApi({ prepare: releasedDatabase(RELEASED_ROWS) });
 const files = setUpFiles();
 let driver;
 beforeAll(() => {

@@ -1,4 +1,9 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import {
+  copyFileSync,
+  readdirSync,
+  readFileSync,
+  writeFileSync,
+} from 'node:fs';
 import path from 'node:path';
 import { parse } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
@@ -146,6 +151,30 @@ describe('fuel', () => {
     ),
   );
 
+  test('the last day with its headings swapped is held back, and with one slip only that is', async () => {
+    const [name] = namesIn(`fuel/${DAYS[3]}`, /판매가격\(주유소/);
+    const text = iconv.decode(readFileSync(inData(name)), 'cp949');
+    const importAs = changed => {
+      const file = {
+        path: path.join(api.service.settings.dataDir, 'changed.csv'),
+        name,
+      };
+      writeFileSync(file.path, changed);
+      return runImport(api.service, 'fuel', [file], {
+        asOf: `${dateOf(DAYS[3])} 13:00`,
+      });
+    };
+    await expect(
+      importAs(text.replace(',휘발유,경유', ',경유,휘발유')),
+    ).rejects.toThrow('headings were swapped');
+    expect(
+      await importAs(text.replace(/(,"?)2267\b/, (_, start) => `${start}999`)),
+    ).toMatchObject({
+      counts: { 'prices changed': 0 },
+      held: { count: 1 },
+    });
+  });
+
   test('the trend has each of the four days', async () => {
     const days = DAYS.map(day => [dateOf(day), published(day)]);
     for (const { id, prices } of api.service.mirror.fuel.stations.filter(
@@ -211,3 +240,13 @@ test('recalls', async () => {
     expect.stringMatching(/^28 production periods/),
   ]);
 });
+
+test.each(namesIn('roads', /^(jeju|porto)/))(
+  "%s does not replace the country's roads unasked",
+  async name => {
+    copyFileSync(process.env.REAL_GRAPH_FILE, api.service.settings.graphFile);
+    await expect(importFiles('roads', [name])).rejects.toThrow(
+      /miss about (9\d|100)% of the stations/,
+    );
+  },
+);
