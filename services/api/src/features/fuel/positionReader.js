@@ -19,7 +19,7 @@ export async function read(files, context) {
   const positions = [];
 
   const byId = {
-    name: 'positions by id',
+    name: { en: 'positions by id', ko: '고유번호별 위치' },
     columns: { id: ['id', '고유번호', 'station_id'], ...POSITION_COLUMNS },
     required: ['id', ['lat', 'carWash', 'store'], ['lng', 'carWash', 'store']],
     take(row) {
@@ -27,13 +27,16 @@ export async function read(files, context) {
       const amenities = amenitiesIn(row);
       const placed = hasPosition(row) ? row.position() : undefined;
       if (!placed && (amenities.hasCarWash ?? amenities.hasStore) === undefined)
-        row.skip('not filled in', { expected: true });
+        row.skip(
+          { en: 'not filled in', ko: '입력되지 않음' },
+          { expected: true },
+        );
       positions.push({ stationId: row.code('id'), ...placed, ...amenities });
     },
   };
 
   const byAddress = {
-    name: 'positions by address',
+    name: { en: 'positions by address', ko: '주소별 위치' },
     columns: {
       address: ['address', '소재지도로명주소', '도로명주소', '주소'],
       lotAddress: ['lot_address', '소재지지번주소', '지번주소'],
