@@ -37,6 +37,7 @@ export const en = {
   overview: {
     title: 'Overview',
     about: 'What waits for you, and how much of the country a plan can use.',
+    notReady: 'Plans need roads. Upload them on the Data page.',
     openReports: 'Open reports',
     heldRows: 'Held back',
     unsettledSanctions: 'Sanctions to settle',

@@ -35,6 +35,7 @@ export const ko = {
   overview: {
     title: '현황',
     about: '처리할 일과, 경로 추천에 쓸 수 있는 데이터의 범위입니다.',
+    notReady: '경로 추천에는 도로가 필요합니다. 데이터 페이지에서 올리세요.',
     openReports: '미처리 신고',
     heldRows: '보류 중',
     unsettledSanctions: '확인할 행정처분',

@@ -12,7 +12,11 @@ export function Held() {
     data: row => (
       <Titled title={row.subject} detail={t(`feedKind.${row.kind}`)} />
     ),
-    reason: row => <p className="max-w-md wrap-anywhere">{row.reason}</p>,
+    reason: row => (
+      <p className="max-w-md wrap-anywhere first-letter:uppercase">
+        {row.reason}
+      </p>
+    ),
     publishedAt: row => formatTime(row.asOf),
   };
   const actions = ({ id, subject, discarded }) => (

@@ -50,7 +50,14 @@ export function Overview() {
     <Reply of={reply}>
       {({ notReady, coverage, chargers, ...counts }) => (
         <>
-          {notReady && <Notice>{notReady}</Notice>}
+          {notReady && (
+            <Notice>
+              {t('overview.notReady')}
+              <span lang="en" className="mt-1 block text-xs">
+                {notReady}
+              </span>
+            </Notice>
+          )}
           <div className="grid grid-cols-2 gap-4 xl:grid-cols-5">
             {Object.entries(COUNTS).map(([name, path]) => (
               <Link
