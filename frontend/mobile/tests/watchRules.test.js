@@ -12,6 +12,7 @@ import {
   arrivalConfirmed,
   carMoved,
   chargeCorrected,
+  chargersRead,
   fixQualityChanged,
   tripContinued,
   tripStarted,
@@ -195,6 +196,34 @@ test('a replacement keeps the trip’s terms, and its target until the level has
   };
   expect(requestAt(70)).toEqual({ ...rest, levelPct: 70, targetPct: 80 });
   expect(requestAt(100)).toEqual({ ...rest, levelPct: 100 });
+});
+
+test('a plug-in hybrid with a full tank is still offered chargers up to its target', () => {
+  const battery = { levelPct: 20, targetPct: 90 };
+  const request = { vehicle: PHEV, levelPct: 100, targetPct: 100, battery };
+  expect(replacementRequest(watchAfter([], request))).toMatchObject(request);
+});
+
+test('at a full station, others are sought from the way in, so that the whole site is ahead', () => {
+  const counts = { total: 2, available: 0, unknown: 0 };
+  const full = chargersRead({ stationId: 'C1', counts });
+  expect(replacementRequest(watchAfter([full, driveTo(200)])).origin).toEqual({
+    lat: expect.closeTo(at(199.7).lat, 4),
+    lng: 127,
+    heading: 180,
+  });
+});
+
+test('an option with no stop starts no watch, and ends an older one', () => {
+  const start = tripStarted({
+    request: { vehicle: CAR, levelPct: 100 },
+    itinerary: itineraryOf(
+      {},
+      { stop: null, stopKind: null, furtherStops: [] },
+    ),
+  });
+  expect(watchSlice.reducer(undefined, start).current).toBeNull();
+  expect(watchAfter([start])).toMatchObject({ endedBy: 'noStop' });
 });
 
 test.each([driveTo(200), watchExpired()])(

@@ -9,6 +9,9 @@ const SPACING_KM = { least: 0.1, most: 2, shareOfLeft: 1 / 25 };
 const ON_LEG_KM = 1.5;
 const SAME_ROAD_KM = 0.1;
 
+// Stations this near each other are one site, as in a plan.
+const SITE_KM = 0.3;
+
 // Across a long gap between fixes (a tunnel, a restart) the road is longer than the straight line.
 const LONG_GAP_KM = 2;
 const ROAD_WINDING = 1.25;
@@ -37,14 +40,28 @@ export function legOf({ path, stop, toStopKm }) {
   }));
 }
 
+/** The km east and north from one point to a near one. */
+const offsetKm = (from, { lat, lng }) => [
+  (lng - from.lng) * Math.cos((from.lat * Math.PI) / 180) * KM_PER_DEGREE,
+  (lat - from.lat) * KM_PER_DEGREE,
+];
+
+/** The point and heading at which a leg enters its stop's site, or null if it starts there. */
+export function approachOf(leg) {
+  const at = leg.findLastIndex(({ kmLeft }) => kmLeft >= SITE_KM);
+  if (at < 0) return null;
+  const [from, to] = leg.slice(at);
+  const share = (from.kmLeft - SITE_KM) / (from.kmLeft - to.kmLeft);
+  return {
+    lat: from.lat + share * (to.lat - from.lat),
+    lng: from.lng + share * (to.lng - from.lng),
+    heading: ((Math.atan2(...offsetKm(from, to)) * 180) / Math.PI + 360) % 360,
+  };
+}
+
 function placeBetween(from, to, position) {
-  const narrowing = Math.cos((position.lat * Math.PI) / 180);
-  const offset = ({ lat, lng }) => [
-    (lng - from.lng) * narrowing * KM_PER_DEGREE,
-    (lat - from.lat) * KM_PER_DEGREE,
-  ];
-  const [x, y] = offset(position);
-  const [toX, toY] = offset(to);
+  const [x, y] = offsetKm(from, position);
+  const [toX, toY] = offsetKm(from, to);
   const along = (x * toX + y * toY) / (toX ** 2 + toY ** 2) || 0;
   const share = Math.min(1, Math.max(0, along));
   return {

@@ -160,10 +160,14 @@ export const planOnward = chargePct => async (dispatch, getState) => {
         ? found('chargeMore')
         : found('none', { nearest: plan.nearest });
     const itinerary = itineraryOf(plan, option);
+    // Stations of one site often share a name, and are one stop to the driver.
     const isSame = option.stop?.name === next?.stop.name;
     if (isSame && option.canFinish) {
       const stands =
-        pickedId && saved.canFinish && saved.plannedRangePct === watch.rangePct;
+        pickedId &&
+        option.stopStationId === pickedId &&
+        saved.canFinish &&
+        saved.plannedRangePct === watch.rangePct;
       return found('asPlanned', {
         itinerary: stands ? withFreshLeg(saved, itinerary) : itinerary,
       });

@@ -109,21 +109,24 @@ export function onwardRequest({ request, rangePct }, origin, levels) {
   };
 }
 
-/** The rest of the trip without the watched stop. A first stop keeps its target, unless the level has reached it. */
+/** The rest of the trip without the watched stop. A first stop keeps its target, unless the battery has reached it. */
 export function replacementRequest(watch) {
-  const { request, levels, stationId, stopsMade } = watch;
+  const { request, levels, stationId, stopsMade, approach } = watch;
+  // From the station itself, a one-way road hides the chargers of its site that the car has passed.
+  const origin = approach ?? whereabouts(watch);
   const onward = {
-    ...onwardRequest(watch, whereabouts(watch), levels),
+    ...onwardRequest(watch, origin, levels),
     avoidStationIds: [stationId],
   };
-  const { targetPct } = request;
-  const battery = onward.battery && {
-    ...onward.battery,
-    targetPct: levelsFor(request, 'charge').targetPct,
-  };
-  const keepsTarget =
-    stopsMade === 0 &&
-    targetPct > onward.levelPct &&
-    (!battery || battery.targetPct > battery.levelPct);
-  return keepsTarget ? { ...onward, targetPct, battery } : onward;
+  const { targetPct } = levelsFor(request, 'charge');
+  const { levelPct } = levelsFor(onward, 'charge');
+  if (stopsMade > 0 || !(targetPct > levelPct)) return onward;
+  return onward.battery
+    ? {
+        ...onward,
+        targetPct:
+          request.targetPct > onward.levelPct ? request.targetPct : 100,
+        battery: { levelPct, targetPct },
+      }
+    : { ...onward, targetPct };
 }

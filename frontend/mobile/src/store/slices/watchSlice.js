@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { straightKm } from '#rules';
-import { drivenKm, kmToStop } from '@/services/guidance/legRules';
+import { approachOf, drivenKm, kmToStop } from '@/services/guidance/legRules';
 import {
   corrected,
   isOutOfReach,
@@ -58,10 +58,12 @@ function closed({ current: { planId, stationId, stop, startedAt } }, endedBy) {
 function pause(state, endedBy, at) {
   const { current } = state;
   Object.assign(current, { state: 'ended', endedBy, endedAt: at });
+  if (endedBy === 'expired') current.alertedAt = null;
+  if (current.alertedAt && current.leg)
+    current.approach = approachOf(current.leg);
   Object.assign(current, { leg: null, outOfReachAt: null });
   delete current.position;
   delete current.request.origin;
-  if (endedBy === 'expired') current.alertedAt = null;
   Object.assign(state, { fixQuality: null, replacements: NO_REPLACEMENTS });
 }
 
