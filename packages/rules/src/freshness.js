@@ -1,9 +1,9 @@
-import { DAY_MS, MINUTE_MS } from './koreanTime.js';
+import { DAY_MS, epochMs, MINUTE_MS } from './koreanTime.js';
 
 export const STATUS_LIFETIME_MS = 30 * MINUTE_MS;
 export const FUEL_PRICE_LIFETIME_MS = 7 * DAY_MS;
 
-const ageMs = (time, now) => now - new Date(time).getTime();
+const ageMs = (time, now) => now - epochMs(time);
 
 /**
  * When a charger's status was last known to be true; all times are epoch ms. An unbroken sync vouches

@@ -7,15 +7,19 @@ export const KOREAN_OFFSET_MS = 9 * HOUR_MS;
 
 export const isoTime = time => new Date(time).toISOString();
 
+/** Of a Date, ISO text or epoch ms. A plan asks this of thousands of numbers, so it makes no Date of one. */
+export const epochMs = time =>
+  typeof time === 'number' ? time : new Date(time).getTime();
+
 /** A Date whose UTC fields read as the clock in Korea. */
-export const onKoreanClock = time =>
-  new Date(new Date(time).getTime() + KOREAN_OFFSET_MS);
+export const onKoreanClock = time => new Date(epochMs(time) + KOREAN_OFFSET_MS);
 
 /** YYYY-MM-DD in Korea at a Date, ISO text or epoch ms. */
 export const koreanDate = time =>
   onKoreanClock(time).toISOString().slice(0, 10);
 
-export const koreanHour = time => onKoreanClock(time).getUTCHours();
+export const koreanHour = time =>
+  Math.floor((epochMs(time) + KOREAN_OFFSET_MS) / HOUR_MS) % 24;
 
 /** Minutes since Sunday 00:00 in Korea. */
 export function koreanMinuteOfWeek(time) {

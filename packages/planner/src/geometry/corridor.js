@@ -13,12 +13,25 @@ export class Corridor {
   #line;
   #last;
   #strayKm;
+  /** The least and the greatest height above the equator's plane. */
+  #heightsKm = [Infinity, -Infinity];
+  #path;
+  #stations = new Map();
 
-  constructor({ lat, lng }) {
+  constructor(path) {
+    this.#path = path;
+  }
+
+  /** Left until stations are asked for, which a trip with no stop never does. */
+  #build({ lat, lng }) {
     this.#last = lat.length - 1;
-    this.#line = new Float64Array(3 * lat.length);
-    for (let at = 0; at < lat.length; at++)
-      placeOnGlobe(this.#line, at, lat[at], lng[at]);
+    const line = (this.#line = new Float64Array(3 * lat.length));
+    const heightsKm = this.#heightsKm;
+    for (let at = 0; at < lat.length; at++) {
+      placeOnGlobe(line, at, lat[at], lng[at]);
+      heightsKm[0] = Math.min(heightsKm[0], line[3 * at + 2]);
+      heightsKm[1] = Math.max(heightsKm[1], line[3 * at + 2]);
+    }
     // Indexed by the point that halves the stretch.
     this.#strayKm = new Float64Array(lat.length);
     this.#measure(0, this.#last);
@@ -68,10 +81,23 @@ export class Corridor {
   }
 
   /** The indices of a table's stations that lie within 5 km of the route. */
-  stationsOf({ points, cellStart, cellCentres, cellRadiusKm }) {
+  stationsOf(table) {
+    if (!this.#line) this.#build(this.#path);
+    if (!this.#stations.has(table))
+      this.#stations.set(table, this.#find(table));
+    return this.#stations.get(table);
+  }
+
+  #find(table) {
+    const { points, cellStart, cellCentres, cellRadiusKm } = table.columns;
+    const [lowKm, highKm] = this.#heightsKm;
+    const [first, end] = table.cellsBetween(
+      lowKm - LIMIT_KM,
+      highKm + LIMIT_KM,
+    );
     const found = [];
     let near = [];
-    for (let cell = 0; cell < cellRadiusKm.length; cell++) {
+    for (let cell = first; cell < end; cell++) {
       const radius = cellRadiusKm[cell];
       this.#gather(cellCentres, cell, LIMIT_KM + radius, 0, this.#last, near);
       if (near.length === 0) continue;

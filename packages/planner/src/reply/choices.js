@@ -7,13 +7,13 @@ function describeVisit(trip, visit) {
   const { stop, offer } = visit.waypoint;
   const { market, index } = stop;
   const arriveAt = trip.timeAfter(visit.arriveS);
-  return {
+  const described = {
     stopStationId: stop.id,
     stopKind: market.kind,
     stop: market.stopOf(index),
     unitPriceWon: offer.unitPriceWon,
     amount: toHundredth(visit.amount),
-    costWon: visit.costWon,
+    costWon: visit.cost.costWon,
     buyAmount: toHundredth(visit.buyAmount),
     buyWon: visit.buyWon,
     detourKm: asKm(stop.detourM),
@@ -25,15 +25,16 @@ function describeVisit(trip, visit) {
     leaveLevelPct: toTenth(trip.car.levelPct(market.kind, visit.leaving)),
     hoursUnknown: market.hoursUnknown(index, arriveAt),
     waitMin: asMinutes(visit.waitS),
-    ...(offer.charger && {
-      chargeMin: asMinutes(visit.chargeS),
-      chargerKw: offer.charger.kw,
-      chargerSpeed: offer.charger.speed,
-      freeChargers: offer.freeChargers,
-      workingChargers: offer.workingChargers,
-      need: market.needAt(offer),
-    }),
   };
+  if (!offer.charger) return described;
+  return Object.assign(described, {
+    chargeMin: asMinutes(visit.chargeS),
+    chargerKw: offer.charger.kw,
+    chargerSpeed: offer.charger.speed,
+    freeChargers: offer.freeChargers,
+    workingChargers: offer.workingChargers,
+    need: market.needAt(offer),
+  });
 }
 
 /** What a whole trip comes to. */
@@ -51,15 +52,18 @@ export const describeTotals = (itinerary, yardstick) => ({
 export function describeChoice(context, itinerary, yardstick, tags) {
   const [visit] = itinerary.visits;
   const { stop } = visit.waypoint;
-  return {
-    ...describeVisit(context.trip, visit),
-    purchaseWon: visit.purchaseWon,
-    detourWon: visit.detourWon,
-    toStopKm: asKm(stop.toStopM),
-    toStopMin: asMinutes(stop.toStopS),
-    ...describeTotals(itinerary, yardstick),
-    tags,
-  };
+  // Spreading objects of this size costs several times as much.
+  return Object.assign(
+    describeVisit(context.trip, visit),
+    describeTotals(itinerary, yardstick),
+    {
+      purchaseWon: visit.cost.purchaseWon,
+      detourWon: visit.cost.detourWon,
+      toStopKm: asKm(stop.toStopM),
+      toStopMin: asMinutes(stop.toStopS),
+      tags,
+    },
+  );
 }
 
 /** The site that can stand in for a stop, if the car can get there on what it arrives with. */

@@ -1,6 +1,4 @@
 import { isoTime } from '#rules';
-import { encodePaths } from '../geometry/polyline.js';
-import { sumOf } from '../lists.js';
 import { asKm, asMinutes, toTenth } from '../rounding.js';
 import { comesAfter, metresByPosition } from '../search/legs.js';
 import { needsNoStop, wonPerKm } from '../stops/selectOption.js';
@@ -50,7 +48,7 @@ const NO_STOP = {
 };
 
 function describeDrive({ trip, course }, itinerary) {
-  const legs = course.legsThrough(itinerary.spots);
+  const { path, expresswayMetres } = course.draw(itinerary);
   return {
     directKm: asKm(course.direct.metres),
     directMin: asMinutes(course.direct.seconds),
@@ -58,8 +56,8 @@ function describeDrive({ trip, course }, itinerary) {
     totalMin: asMinutes(itinerary.driveS),
     totalChargeMin: asMinutes(itinerary.chargeS),
     destinationAt: isoTime(trip.timeAfter(itinerary.seconds)),
-    expresswayKm: asKm(sumOf(legs, 'expresswayMetres')),
-    path: encodePaths(legs.map(leg => leg.path)),
+    expresswayKm: asKm(expresswayMetres),
+    path,
   };
 }
 

@@ -32,17 +32,17 @@ const bySpec = (a, b) =>
   b.charger.curve.kw - a.charger.curve.kw ||
   b.charger.kw - a.charger.kw;
 
-/** Turns each offer's own counts into the station's. */
+/** Gives each of a station's offers the counts of all that could stand in for it. */
 function countTogether(offers) {
-  const own = offers.map(offer => [offer.freeChargers, offer.workingChargers]);
+  const free = [0, 0];
+  const working = { fast: 0, slow: 0 };
   for (const offer of offers) {
-    offer.freeChargers = offer.workingChargers = 0;
-    offers.forEach(({ charger }, at) => {
-      if (charger.isFallback === offer.isFallback)
-        offer.freeChargers += own[at][0];
-      if (charger.speed === offer.charger.speed)
-        offer.workingChargers += own[at][1];
-    });
+    free[Number(offer.isFallback)] += offer.freeChargers;
+    working[offer.charger.speed] += offer.workingChargers;
+  }
+  for (const offer of offers) {
+    offer.freeChargers = free[Number(offer.isFallback)];
+    offer.workingChargers = working[offer.charger.speed];
   }
   return offers.sort(bySpec);
 }
@@ -59,8 +59,10 @@ export class ChargeMarket {
   #passes;
   #curveAt;
   #makes;
-  /** By station, so that both options read its chargers once. */
-  #offers = new Map();
+  #avoided;
+  /** What `offersAt` has found, so that both options read a station's chargers once, and its place there by station. */
+  #found = [undefined, 'noStations'];
+  #placeOf;
 
   constructor(
     table,
@@ -85,8 +87,7 @@ export class ChargeMarket {
     this.#passes = table.filter(traits => passesChargeFilters(traits, filters));
     this.#curveAt = chargeCurves(vehicle);
     this.#makes = new Array(table.models.length).fill(undefined);
-    for (const id of avoidStationIds)
-      this.#offers.set(table.indexOf(id), 'noStations');
+    this.#avoided = avoidStationIds;
   }
 
   /** Which of a station's chargers a driver who was sent to an offer can use. */
@@ -156,10 +157,12 @@ export class ChargeMarket {
 
   /** An Offer for each make of a station's matching chargers that is in order, or the reason why there is none. */
   offersAt(index) {
-    let offers = this.#offers.get(index);
-    if (offers === undefined)
-      this.#offers.set(index, (offers = this.#readOffers(index)));
-    return offers;
+    if (!this.#placeOf) {
+      this.#placeOf = new Int32Array(this.table.count);
+      for (const id of this.#avoided) this.#placeOf[this.table.indexOf(id)] = 1;
+    }
+    this.#placeOf[index] ||= this.#found.push(this.#readOffers(index)) - 1;
+    return this.#found[this.#placeOf[index]];
   }
 
   isOpen(index, time) {

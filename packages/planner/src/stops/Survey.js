@@ -1,5 +1,6 @@
 import { longestLegM, totalKm } from '../trip/Car.js';
 import { Candidate } from './Candidate.js';
+import { withoutOutclassed } from './outclassed.js';
 
 /** Reasons for having no stop, from the least telling to the most. */
 const REASONS = [
@@ -63,11 +64,12 @@ export class Survey {
     return this.#addsTooMuch(stop) ? 'maxAddedMin' : null;
   }
 
-  /** The stops that could come after the first. Asking for them routes the whole corridor. */
+  /** The stops that are worth weighing after the first, routed. */
   get later() {
     if (!this.#later) {
-      this.#course.measure(this.usable.filter(stop => stop.reachable === null));
-      this.#later = this.usable.filter(
+      const stops = withoutOutclassed(this.#trip, this.usable);
+      this.#course.measure(stops.filter(stop => stop.reachable === null));
+      this.#later = stops.filter(
         stop => stop.reachable && !this.#addsTooMuch(stop),
       );
     }

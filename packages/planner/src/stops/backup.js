@@ -3,8 +3,10 @@ import { chordKm } from '../geometry/globe.js';
 import { SITE_KM } from './Candidate.js';
 
 /** The nearest few in a straight line nearly always hold the nearest by road. More are tried if none is close. */
-const TRIES = [12, 80];
-const CLOSE_KM = 12;
+const TRIES = [
+  { count: 12, km: 12 },
+  { count: 80, km: Infinity },
+];
 
 /**
  * The nearest other site by road that could stand in for a charging stop at `time`, within `withinKm`
@@ -29,9 +31,15 @@ export function findBackup(course, { stop, offer }, time, withinKm) {
     market.isOpen(index, time);
 
   let backup = null;
-  for (const count of TRIES) {
-    const km = Math.min(withinKm, (backup?.metres ?? Infinity) / 1000);
-    const indices = nearestIndices(market.table, point, count, km, canStandIn);
+  for (const { count, km } of TRIES) {
+    const mostKm = Math.min(km, withinKm, (backup?.metres ?? Infinity) / 1000);
+    const indices = nearestIndices(
+      market.table,
+      point,
+      count,
+      mostKm,
+      canStandIn,
+    );
     const { metres } = course.between(
       stop.spot,
       indices.map(index => spot[index]),
@@ -44,7 +52,7 @@ export function findBackup(course, { stop, offer }, time, withinKm) {
           workingChargers: standIn(index).workingChargers,
         };
     });
-    if (indices.length < count || backup?.metres <= 1000 * CLOSE_KM) break;
+    if (backup?.metres <= 1000 * km) break;
   }
   return backup;
 }

@@ -42,7 +42,8 @@ function chooseOfKind(context, kind, searchAmong) {
 
 /** The spec's cost for each km that the purchase drives; null when the price is unknown. */
 export function wonPerKm({ chosen, itinerary }) {
-  const { amount, costWon } = itinerary.visits[0];
+  const [{ amount, cost }] = itinerary.visits;
+  const { costWon } = cost;
   return costWon === null ? null : costWon / (amount * chosen.store.economy);
 }
 

@@ -41,13 +41,21 @@ export class TripTolls {
     this.#localShare = 1 - lightPct / 100;
   }
 
+  /** What a query sums along its routes for `through`. */
+  get tally() {
+    return this.#map.tally;
+  }
+
   /**
    * `{ tollWon, extraTollWon }` with each spot as the only stop: the whole trip's toll, and what the stop adds by
-   * leaving a tolled road and entering it again.
+   * leaving a tolled road and entering it again. Pass the sums to the spots and on from them if they are at hand.
    */
-  through(weighting, spots) {
-    const there = this.#sum('from', weighting, this.#originSpot, spots);
-    const onward = this.#sum('to', weighting, this.#destinationSpot, spots);
+  through(
+    weighting,
+    spots,
+    there = this.#sum('from', weighting, this.#originSpot, spots),
+    onward = this.#sum('to', weighting, this.#destinationSpot, spots),
+  ) {
     const direct = this.#directUnder(weighting);
     const tollWon = new Int32Array(spots.length);
     const extraTollWon = new Int32Array(spots.length);
@@ -82,7 +90,7 @@ export class TripTolls {
   }
 
   #sum(measure, weighting, root, spots) {
-    return this.#query.sum(measure, weighting, root, spots, this.#map.tally);
+    return this.#query[measure](weighting, root, spots, this.tally).sums;
   }
 
   #leg(weighting, from, to) {

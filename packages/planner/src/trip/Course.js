@@ -1,5 +1,7 @@
 import { describeSpot, NO_SPOT } from '#roads';
 import { Corridor } from '../geometry/corridor.js';
+import { encodePaths } from '../geometry/polyline.js';
+import { sumOf } from '../lists.js';
 
 /** A rest area on the route's own carriageway adds less than this; the one opposite adds more. */
 const OWN_CARRIAGEWAY_DETOUR_M = 1500;
@@ -9,22 +11,20 @@ const OFF_EXPRESSWAY_SLACK_M = 50;
 export class Course {
   #trip;
   #corridor;
-  #along = new Map();
 
-  constructor(trip, weighting, direct) {
+  /** `twin` is another Course on the same roads, whose corridor then serves both. */
+  constructor(trip, weighting, direct, twin) {
     this.#trip = trip;
     this.weighting = weighting;
     this.direct = direct;
     this.directM = Math.round(direct.metres);
     this.directS = Math.round(direct.seconds);
+    this.#corridor = twin?.#corridor ?? new Corridor(direct.path);
   }
 
   /** The indices of the table's stations within the corridor. */
   stationsAlong(table) {
-    this.#corridor ??= new Corridor(this.direct.path);
-    if (!this.#along.has(table))
-      this.#along.set(table, this.#corridor.stationsOf(table.columns));
-    return this.#along.get(table);
+    return this.#corridor.stationsOf(table);
   }
 
   /** `{ metres, seconds }` from one stop's spot to each of others. */
@@ -32,8 +32,21 @@ export class Course {
     return this.#trip.query.between(this.weighting, spot, spots);
   }
 
-  /** The routes from the origin through stops' spots to the destination. */
-  legsThrough(spots) {
+  /** An itinerary's `{ path, expresswayMetres }`. Both options often drive the same, which is then drawn once. */
+  draw({ spots, metres, driveS }) {
+    const { drawings } = this.#trip;
+    const key = `${spots} ${metres} ${driveS}`;
+    if (!drawings.has(key)) {
+      const legs = this.#legsThrough(spots);
+      drawings.set(key, {
+        path: encodePaths(legs.map(leg => leg.path)),
+        expresswayMetres: sumOf(legs, 'expresswayMetres'),
+      });
+    }
+    return drawings.get(key);
+  }
+
+  #legsThrough(spots) {
     if (spots.length === 0) return [this.direct];
     const { query, originSpot, destinationSpot } = this.#trip;
     return [
@@ -57,12 +70,22 @@ export class Course {
     const { direct } = this;
     const spots = new Float64Array(candidates.length);
     for (let at = 0; at < spots.length; at++) spots[at] = candidates[at].spot;
-    const there = query.from(this.weighting, originSpot, spots);
+    const there = query.from(this.weighting, originSpot, spots, tolls.tally);
     const isTooFar = at => Math.round(there.metres[at]) > withinM;
     for (let at = 0; at < spots.length; at++)
       if (isTooFar(at)) spots[at] = NO_SPOT;
-    const onward = query.to(this.weighting, destinationSpot, spots);
-    const { tollWon, extraTollWon } = tolls.through(this.weighting, spots);
+    const onward = query.to(
+      this.weighting,
+      destinationSpot,
+      spots,
+      tolls.tally,
+    );
+    const { tollWon, extraTollWon } = tolls.through(
+      this.weighting,
+      spots,
+      there.sums,
+      onward.sums,
+    );
 
     for (let at = 0; at < spots.length; at++) {
       if (isTooFar(at)) continue;

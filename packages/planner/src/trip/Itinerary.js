@@ -6,9 +6,13 @@ import { totalKm } from './Car.js';
 export function stopCost({ stop, offer, store }, amount) {
   if (offer.unitPriceWon === null)
     return { costWon: null, purchaseWon: null, detourWon: null };
-  const won = detourM =>
-    stopCostWon(amount, offer.unitPriceWon, detourM / 1000, store.economy);
-  const [costWon, purchaseWon] = [won(stop.detourM), won(0)];
+  const costWon = stopCostWon(
+    amount,
+    offer.unitPriceWon,
+    stop.detourM / 1000,
+    store.economy,
+  );
+  const purchaseWon = stopCostWon(amount, offer.unitPriceWon, 0, store.economy);
   return { costWon, purchaseWon, detourWon: costWon - purchaseWon };
 }
 
@@ -70,7 +74,7 @@ export class Itinerary {
       waitS: waypoint.waitS(this.#trip, this.seconds),
       chargeS: waypoint.offer.chargeSeconds(fromPct, fromPct + boughtPct),
       amount,
-      ...stopCost(waypoint, amount),
+      cost: stopCost(waypoint, amount),
       buyAmount,
       buyWon: stopCost(waypoint, buyAmount).purchaseWon,
       arrival,

@@ -15,6 +15,7 @@ const LONGEST_HIGHWAY_RATIO = 1.3;
 /** One request on the roads: its ends, its car, and what both options share. */
 export class Trip {
   #surveys = new Map();
+  drawings = new Map();
 
   constructor(world, request, now) {
     const { graph, query, fuel, charge, ratesByOperator } = world;
@@ -68,19 +69,26 @@ export class Trip {
     if (this.originSpot === NO_SPOT) return { reason: 'originOffRoad' };
     if (this.destinationSpot === NO_SPOT)
       return { reason: 'destinationOffRoad' };
-    const [fastest, expressway] = ['fastest', 'expressway'].map(weighting =>
-      this.query.route(weighting, this.originSpot, this.destinationSpot),
-    );
+    const { query, originSpot, destinationSpot } = this;
+    const fastest = query.route('fastest', originSpot, destinationSpot);
     if (!fastest) return { reason: 'noRoad' };
 
-    this.originPoint = this.pointAt(this.originSpot);
+    this.originPoint = this.pointAt(originSpot);
     const recommended = new Course(this, 'fastest', fastest);
-    const highwayTooSlow =
-      expressway.seconds > LONGEST_HIGHWAY_RATIO * fastest.seconds;
-    const highway = highwayTooSlow
-      ? recommended
-      : new Course(this, 'expressway', expressway);
-    return { recommended, highway, highwayTooSlow };
+    const { seconds, metres } = query.from('expressway', originSpot, [
+      destinationSpot,
+    ]);
+    if (seconds[0] > LONGEST_HIGHWAY_RATIO * fastest.seconds)
+      return { recommended, highway: recommended, highwayTooSlow: true };
+    const highway =
+      seconds[0] === fastest.seconds && metres[0] === fastest.metres
+        ? new Course(this, 'expressway', fastest, recommended)
+        : new Course(
+            this,
+            'expressway',
+            query.route('expressway', originSpot, destinationSpot),
+          );
+    return { recommended, highway, highwayTooSlow: false };
   }
 
   survey(course, market) {

@@ -53,6 +53,7 @@ export class HierarchySearch {
       const slot = queue.pop();
       if (cost > major[slot]) continue;
       const vertex = vertexAt[slot];
+      if (this.#isStalled(vertex, cost)) continue;
       const run = 3 * vertex + this.climbRun;
       for (let link = runs[run]; link < runs[run + 2]; link++) {
         const at = link * LINK_DOUBLES;
@@ -64,6 +65,18 @@ export class HierarchySearch {
         );
       }
     }
+  }
+
+  /** Whether a higher vertex already leads here for less. No best path then climbs on from this one. */
+  #isStalled(vertex, cost) {
+    const { slotOf, runs, links, ints, major } = this;
+    const run = 3 * vertex + this.descentRun;
+    for (let link = runs[run], end = runs[run + 2]; link < end; link++) {
+      const slot = -slotOf[ints[link * LINK_INTS + OTHER]] | 0;
+      if (slot > 0 && major[slot] + links[link * LINK_DOUBLES] < cost)
+        return true;
+    }
+    return false;
   }
 
   #climbTo(vertex, major, minor, parent) {
@@ -103,6 +116,8 @@ export class HierarchySearch {
     }
     const run = 3 * vertex + this.descentRun;
     for (let link = runs[run], end = runs[run + 2]; link < end; link++) {
+      // On a short trip this spares most of the top of the hierarchy.
+      if (links[link * LINK_DOUBLES] > bestMajor) continue;
       const higher = ints[link * LINK_INTS + OTHER];
       let from = slotOf[higher];
       if (from <= 0) from = this.#descendTo(higher);

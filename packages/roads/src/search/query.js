@@ -5,23 +5,25 @@ import { PlainSearch } from './plainSearch.js';
 import { routePath } from './routePath.js';
 import { SpotSearch } from './spotSearch.js';
 
-const SEARCH_OF = { from: 'forward', to: 'backward', between: 'between' };
-
-function measureAll(search, root, spots) {
+function measureAll(search, root, spots, tally) {
   search.setRoot(root);
-  const [weight, seconds, metres, offExpresswayMetres] = [0, 1, 2, 3].map(
-    () => new Float64Array(spots.length),
+  const count = spots.length;
+  const figures = new Float64Array(4 * count);
+  const [weight, seconds, metres, offExpresswayMetres] = [0, 1, 2, 3].map(at =>
+    figures.subarray(at * count, (at + 1) * count),
   );
-  for (let index = 0; index < spots.length; index++) {
+  const sums = [];
+  for (let index = 0; index < count; index++) {
     search.measure(spots[index]);
     const { major, minor } = search;
+    const isReached = major !== Infinity;
     weight[index] = secondsOf(major);
     seconds[index] = secondsOf(minor);
-    metres[index] = major === Infinity ? Infinity : metresOf(major);
-    offExpresswayMetres[index] =
-      major === Infinity ? Infinity : metresOf(minor);
+    metres[index] = isReached ? metresOf(major) : Infinity;
+    offExpresswayMetres[index] = isReached ? metresOf(minor) : Infinity;
+    if (tally) sums.push(isReached ? search.sum(spots[index], tally) : null);
   }
-  return { weight, seconds, metres, offExpresswayMetres };
+  return { weight, seconds, metres, offExpresswayMetres, sums };
 }
 
 /**
@@ -57,33 +59,32 @@ class Query {
     return searches;
   }
 
-  /** `{ weight, seconds, metres, offExpresswayMetres }` from the origin to each spot; Infinity where no road leads. */
-  from(weighting, origin, spots) {
-    return measureAll(this.#searchesFor(weighting).forward, origin, spots);
+  /**
+   * `{ weight, seconds, metres, offExpresswayMetres }` from the origin to each spot; Infinity where no road leads.
+   * With a Tally, `sums` has its sum along each route, or null.
+   */
+  from(weighting, origin, spots, tally) {
+    return measureAll(
+      this.#searchesFor(weighting).forward,
+      origin,
+      spots,
+      tally,
+    );
   }
 
   /** The same from each spot to the destination. */
-  to(weighting, destination, spots) {
+  to(weighting, destination, spots, tally) {
     return measureAll(
       this.#searchesFor(weighting).backward,
       destination,
       spots,
+      tally,
     );
   }
 
   /** The same from a stop on the way, which leaves the origin's search as it is. */
-  between(weighting, from, spots) {
-    return measureAll(this.#searchesFor(weighting).between, from, spots);
-  }
-
-  /** A Tally's sum along the routes that `from`, `to` or `between` measures, for each spot; null where no road leads. */
-  sum(measure, weighting, root, spots, tally) {
-    const search = this.#searchesFor(weighting)[SEARCH_OF[measure]];
-    search.setRoot(root);
-    const sums = new Array(spots.length);
-    for (let index = 0; index < spots.length; index++)
-      sums[index] = search.sum(spots[index], tally);
-    return sums;
+  between(weighting, from, spots, tally) {
+    return measureAll(this.#searchesFor(weighting).between, from, spots, tally);
   }
 
   /** The best route between two spots with its line, or null where no road leads. */
@@ -111,7 +112,7 @@ class Query {
       metres,
       expresswayMetres: metres - metresOf(minor),
       offExpresswayMetres: metresOf(minor),
-      path: routePath(this.#graph, from, to, search.arcs(), metres),
+      path: routePath(this.#graph, from, to, search.arcs()),
     };
   }
 }

@@ -153,10 +153,8 @@ export class SpotSearch {
     this.#vertex = vertex;
   }
 
-  /** What a Tally makes of the drive to or from a spot; null if there is no road. */
+  /** What a Tally makes of the drive to or from the spot that the last `measure` reached. */
   sum(spot, tally) {
-    this.measure(spot);
-    if (this.major === Infinity) return null;
     const { root, backward } = this;
     if (this.#vertex === NO_VERTEX) {
       const [one, other] = [alongOf(root), alongOf(spot)];
