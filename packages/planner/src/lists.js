@@ -16,10 +16,9 @@ export function firstFew(items, count, compare) {
   const first = [];
   for (const item of items) {
     let at = first.length;
-    while (at > 0 && compare(item, first[at - 1]) < 0) at--;
-    if (at === count) continue;
-    first.splice(at, 0, item);
-    if (first.length > count) first.pop();
+    for (; at > 0 && compare(item, first[at - 1]) < 0; at--)
+      if (at < count) first[at] = first[at - 1];
+    if (at < count) first[at] = item;
   }
   return first;
 }
@@ -40,7 +39,9 @@ export function leastBy(items, figureOf) {
   let [least, leastFigure] = [items[0], Infinity];
   for (const item of items) {
     const figure = figureOf(item);
-    if (figure < leastFigure) [least, leastFigure] = [item, figure];
+    if (!(figure < leastFigure)) continue;
+    least = item;
+    leastFigure = figure;
   }
   return least;
 }

@@ -214,7 +214,7 @@ export class TripSearch {
   }
 
   /** Follows the estimates from a first stop on routed legs: `{ itinerary, weight }`, whose weight is Infinity at a dead end. */
-  #drive(first) {
+  #drive(first, findsBackups) {
     const { trip, course, weights } = this.#context;
     const itinerary = new Itinerary(trip, course);
     let weight = first.driveWeight;
@@ -226,7 +226,7 @@ export class TripSearch {
     let [pct, leastPct] = [first.arrivePct, first.leastPct];
     for (;;) {
       const from = leg.to;
-      this.#findBackup(from);
+      if (findsBackups) this.#findBackup(from);
       let move = this.#bestMove(from, leastPct);
       if (move.leg && !from.isRouted) {
         this.#route(from);
@@ -254,7 +254,7 @@ export class TripSearch {
     }
   }
 
-  #bestByEstimates(firsts) {
+  #bestByEstimates(firsts, findsBackups) {
     const nearEnough = this.later.isExact
       ? 1e-3
       : NEAR_ENOUGH_S * this.#context.weights.perSecond;
@@ -271,7 +271,7 @@ export class TripSearch {
         if (rival.weight < lightest.weight) lightest = rival;
       }
       if (lightest.weight >= best.weight) return best;
-      const driven = this.#drive(lightest.first);
+      const driven = this.#drive(lightest.first, findsBackups);
       if (driven.weight < best.weight) best = driven;
       const isOfEstimatedRank = rankOf(best.weight) <= rankOf(lightest.weight);
       if (
@@ -312,10 +312,13 @@ export class TripSearch {
     return { itinerary, weight };
   }
 
-  /** The best trip that starts with one of `firsts`: `{ itinerary, weight }`. Its weight is Infinity if none can finish. */
-  bestTrip(firsts) {
+  /**
+   * The best trip that starts with one of `firsts`: `{ itinerary, weight }`. Its weight is Infinity if none
+   * can finish. Backups take a search each, so a trip that is only compared assumes those not yet known.
+   */
+  bestTrip(firsts, { findsBackups = false } = {}) {
     for (;;) {
-      const best = this.#bestByEstimates(firsts);
+      const best = this.#bestByEstimates(firsts, findsBackups);
       if (best.weight < Infinity) return best;
       const unrouted = firstFew(
         this.#reachableFrom(firsts),

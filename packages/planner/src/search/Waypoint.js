@@ -15,9 +15,12 @@ export const byFarthest = (a, b) =>
 
 /** A stop and one of its offers, as the search weighs them. Its own levels are percents of the store that it fills. */
 export class Waypoint {
+  #stopWeight = null;
+
   /** `aboutS` is roughly when the car gets there, counted from the departure. */
   constructor({ trip, weights }, stop, offer, aboutS, isFirst = false) {
     const { car } = trip;
+    this.trip = trip;
     this.weights = weights;
     this.stop = stop;
     this.offer = offer;
@@ -46,14 +49,6 @@ export class Waypoint {
     this.enoughPct =
       (this.onwardPct + weights.arrivePct - this.otherPct) / this.mainPerPct;
 
-    /** The weight of stopping here at all. */
-    this.stopWeight =
-      weights.eachStop +
-      weights.perSecond * this.waitS(trip, aboutS) +
-      stop.extraTollWon +
-      (stop.staysOnHighway ? 0 : weights.offHighway) +
-      (offer.isFallback ? FLAW.slowCharger : 0);
-
     // What the search learns.
     /** The legs to later waypoints, and whether they are routed or only estimated. */
     this.legs = null;
@@ -73,9 +68,24 @@ export class Waypoint {
     this.endsTrip = false;
   }
 
-  waitS(trip, arriveS) {
+  /** The weight of stopping here at all. */
+  get stopWeight() {
+    const { weights, stop, offer } = this;
+    return (this.#stopWeight ??=
+      weights.eachStop +
+      weights.perSecond * this.waitS(this.aboutS) +
+      stop.extraTollWon +
+      (stop.staysOnHighway ? 0 : weights.offHighway) +
+      (offer.isFallback ? FLAW.slowCharger : 0));
+  }
+
+  waitS(arriveS) {
     const { market, index } = this.stop;
-    const usualS = market.waitS(index, this.offer, trip.timeAfter(arriveS));
+    const usualS = market.waitS(
+      index,
+      this.offer,
+      this.trip.timeAfter(arriveS),
+    );
     return this.isFirst
       ? usualS * Math.min(1, arriveS / FREE_NOW_LASTS_S)
       : usualS;
@@ -149,12 +159,6 @@ export class FirstStop extends Waypoint {
     /** The least that it leaves with: the spec's amount counts from the level at the start. */
     this.leastPct =
       this.arrivePct + (targetPct ? targetPct - levelPct : LEAST_BUY_PCT);
-    // With a target the first leg keeps the spec's 90% rule alone.
-    this.driveWeight =
-      this.weights.perSecond * stop.toStopS +
-      (context.trip.car.hasTarget
-        ? 0
-        : this.weights.ofArrival(this.rangePct(this.arrivePct)));
 
     /** The spec's cost, and tenths of a minute of added driving and charging. Set by `quote`. */
     this.costWon = null;
@@ -184,6 +188,25 @@ export class FirstStop extends Waypoint {
     return (
       (this.stop.staysOnHighway ? 0 : offHighway) +
       (this.arrivePct < this.backupPct ? noBackup : 0)
+    );
+  }
+
+  /** The first leg, which with a target keeps the spec's 90% rule alone. */
+  get driveWeight() {
+    const { weights, trip, stop } = this;
+    return (
+      weights.perSecond * stop.toStopS +
+      (trip.car.hasTarget
+        ? 0
+        : weights.ofArrival(this.rangePct(this.arrivePct)))
+    );
+  }
+
+  /** Whether it can be the last stop with no flaw after it. With a target, no other trip from it is then as good. */
+  get endsAlone() {
+    return (
+      Math.max(this.leastPct, this.enoughPct) <=
+      this.store.capPct + LEVEL_SLACK_PCT
     );
   }
 

@@ -7,6 +7,7 @@ import {
   passesChargeFilters,
   STATUS_LIFETIME_MS,
 } from '#rules';
+import { firstFew } from '../lists.js';
 import { isOpenAt } from '../stations/openingHours.js';
 import {
   chargeCurves,
@@ -32,19 +33,20 @@ const bySpec = (a, b) =>
   b.charger.curve.kw - a.charger.curve.kw ||
   b.charger.kw - a.charger.kw;
 
-/** Gives each of a station's offers the counts of all that could stand in for it. */
+/** Gives each of a station's offers the counts of all that could stand in for it, and sorts them. */
 function countTogether(offers) {
-  const free = [0, 0];
-  const working = { fast: 0, slow: 0 };
-  for (const offer of offers) {
-    free[Number(offer.isFallback)] += offer.freeChargers;
-    working[offer.charger.speed] += offer.workingChargers;
+  let [asked, fallback, fast, slow] = [0, 0, 0, 0];
+  for (const { charger, freeChargers, workingChargers } of offers) {
+    if (charger.isFallback) fallback += freeChargers;
+    else asked += freeChargers;
+    if (charger.speed === 'fast') fast += workingChargers;
+    else slow += workingChargers;
   }
   for (const offer of offers) {
-    offer.freeChargers = free[Number(offer.isFallback)];
-    offer.workingChargers = working[offer.charger.speed];
+    offer.freeChargers = offer.isFallback ? fallback : asked;
+    offer.workingChargers = offer.charger.speed === 'fast' ? fast : slow;
   }
-  return offers.sort(bySpec);
+  return firstFew(offers, offers.length, bySpec);
 }
 
 /** The charging stations as one request sees them. `withFallback` lets slow chargers in where fast ones were asked for. */

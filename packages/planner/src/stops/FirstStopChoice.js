@@ -1,6 +1,6 @@
 import { firstFew, firstOf, leastBy } from '../lists.js';
 import { FirstStop } from '../search/Waypoint.js';
-import { FLAW, hazardOf, rankOf, withoutFlaws } from '../search/Weights.js';
+import { hazardOf, rankOf, withoutFlaws } from '../search/Weights.js';
 import { byChoiceRule, byHighwayFirst } from './order.js';
 
 /** Stops that pass by estimate are driven in the spec's order, this many at most, until one holds. */
@@ -9,10 +9,9 @@ const MOST_TRIES = 12;
 /** How many stops that promise a better total are driven to find out. */
 const CONTENDERS = 2;
 
-const firstOfTrip = ({ itinerary }) => itinerary.visits[0].waypoint;
+const WITH_BACKUPS = { findsBackups: true };
 
-/** With a target no other trip from a stop can beat this one, which has one stop and no flaw after it. */
-const endsAlone = first => first.lastStopWeight(first.leastPct) < FLAW.stop;
+const firstOfTrip = ({ itinerary }) => itinerary.visits[0].waypoint;
 
 /**
  * One option's first stop among one survey's stations. `best` is the planner's and `chosen` the
@@ -52,7 +51,11 @@ export class FirstStopChoice {
     if (!this.picked) this.chosen = this.best;
     else this.chosen = hasTarget ? picked[0] : this.#chooseByTotal(picked);
 
-    if (this.tripFrom(this.chosen).weight === Infinity) {
+    const { itinerary, weight } = this.tripFrom(this.chosen);
+    if (hasTarget && weight < Infinity && itinerary.visits.length > 1) {
+      const backed = this.search.bestTrip([this.chosen], WITH_BACKUPS);
+      if (rankOf(backed.weight) <= rankOf(weight)) this.#keep(backed);
+    } else if (weight === Infinity) {
       const isFree = !hasTarget && !this.picked;
       this.chosen = this.#keep(
         this.search.farthestTrip(
@@ -77,7 +80,7 @@ export class FirstStopChoice {
     if (!this.#trips.has(first)) {
       const isSettled =
         !this.anyFinishes ||
-        (this.#context.trip.car.hasTarget && endsAlone(first));
+        (this.#context.trip.car.hasTarget && first.endsAlone);
       const trip = !isSettled && this.search.bestTrip([first]);
       this.#keep(trip.itinerary ? trip : this.search.onlyStop(first));
     }
@@ -87,9 +90,10 @@ export class FirstStopChoice {
   /** With no target: the stop that starts the trip with the lowest total. */
   #chooseByTotal(firsts) {
     const alone = leastBy(firsts, first => first.onlyStopWeight);
-    const trip = this.search.bestTrip([
-      ...new Set([alone, ...this.search.later.pickFirsts(firsts)]),
-    ]);
+    const trip = this.search.bestTrip(
+      [...new Set([alone, ...this.search.later.pickFirsts(firsts)])],
+      WITH_BACKUPS,
+    );
     if (trip.itinerary) return this.#keep(trip);
     if (firsts === this.firsts) this.anyFinishes = false;
     return alone;
@@ -102,7 +106,9 @@ export class FirstStopChoice {
       this.#context.optionKind === 'highway' ? byHighwayFirst : byChoiceRule;
     for (const first of firsts) first.quote(first.store.amount);
 
-    this.field = firsts.filter(first => rankOf(first.onlyStopWeight) === 1);
+    this.field = firsts.filter(
+      first => first.endsAlone && !first.offer.isFallback,
+    );
     if (this.field.length === 0) {
       const fewest = search.bestTrip(search.later.pickFirsts(firsts));
       if (fewest.itinerary) {
@@ -166,33 +172,38 @@ export class FirstStopChoice {
     if (!this.anyFinishes) return [];
     const { firsts, search } = this;
     const mostHazard = hazardOf(this.tripFrom(this.best).weight);
-    const rivals = [];
-    const enter = (first, weight) => {
+    const wonOf = (first, weight) => {
       if (hazardOf(weight) > mostHazard || first.offer.unitPriceWon === null)
-        return;
+        return Infinity;
       const { stop, store } = first;
       const spareKm =
         Math.max(0, first.leastPct - first.enoughPct) * store.kmPerPct;
-      rivals.push({
-        first,
-        won:
-          withoutFlaws(weight) -
-          first.avoidedWeight +
-          (stop.tollWon - stop.extraTollWon) -
-          spareKm * yardstick.wonPerKm[store.kind],
-      });
+      return (
+        withoutFlaws(weight) -
+        first.avoidedWeight +
+        (stop.tollWon - stop.extraTollWon) -
+        spareKm * yardstick.wonPerKm[store.kind]
+      );
+    };
+    let rivals = [];
+    const enter = (first, weight) => {
+      const won = wonOf(first, weight);
+      if (won < (rivals[CONTENDERS - 1]?.won ?? Infinity))
+        rivals = firstFew(
+          [...rivals, { first, won }],
+          CONTENDERS,
+          (a, b) => a.won - b.won,
+        );
     };
 
     const goingOn = [];
     for (const first of firsts) {
-      if (endsAlone(first)) enter(first, first.onlyStopWeight);
+      if (first.endsAlone) enter(first, first.onlyStopWeight);
       else goingOn.push(first);
     }
     if (goingOn.length > 0)
       for (const first of search.later.pickFirsts(goingOn))
         enter(first, first.estimatedWeight ?? search.estimate(first));
-    return firstFew(rivals, CONTENDERS, (a, b) => a.won - b.won).map(
-      rival => rival.first,
-    );
+    return rivals.map(rival => rival.first);
   }
 }

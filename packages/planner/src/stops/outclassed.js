@@ -1,11 +1,12 @@
 import { WON_PER_MINUTE } from '#rules';
+import { firstFew } from '../lists.js';
 import { UNKNOWN_PRICE_WON } from '../search/Weights.js';
 
 /** Fewer stations than this are all routed. */
 const CROWD = 1000;
 
-/** About 4 km. */
-const DISTRICT_DEGREES = 0.04;
+/** About 6 km. */
+const DISTRICT_DEGREES = 0.06;
 const KEPT_IN_DISTRICT = 3;
 
 /** The purchase by which stations are ranked. */
@@ -13,6 +14,8 @@ const [FROM_PCT, TO_PCT] = [10, 50];
 
 /** No difference of detour within a district makes up for more than this many minutes, or this much money. */
 const MOST_BEHIND = { minutes: 8, won: 300 };
+
+const byWon = (a, b) => a.won - b.won;
 
 /**
  * In a crowded corridor, the stations that are among the best few of their district by price, power and
@@ -24,17 +27,17 @@ export function withoutOutclassed({ car, prefer, departAt }, stops) {
   const { lat, lng } = market.table.columns;
   const wonPerSecond = WON_PER_MINUTE[prefer] / 60;
   const amount = (TO_PCT - FROM_PCT) * car.stores[market.kind].unitsPerPct;
-  const wonAt = ({ index, offers }) => {
+  const wonAt = ({ index, offers }, toBeat) => {
     let least = Infinity;
     for (const offer of offers) {
-      const seconds =
-        offer.chargeSeconds(FROM_PCT, TO_PCT) +
-        market.waitS(index, offer, departAt);
-      least = Math.min(
-        least,
+      const won =
         amount * (offer.unitPriceWon ?? UNKNOWN_PRICE_WON) +
-          wonPerSecond * seconds,
-      );
+        wonPerSecond * offer.chargeSeconds(FROM_PCT, TO_PCT);
+      if (won < Math.min(least, toBeat))
+        least = Math.min(
+          least,
+          won + wonPerSecond * market.waitS(index, offer, departAt),
+        );
     }
     return least;
   };
@@ -53,14 +56,14 @@ export function withoutOutclassed({ car, prefer, departAt }, stops) {
           Math.floor(lng[stop.index] / DISTRICT_DEGREES)) +
       2 * Number(market.isAlwaysOpen(stop.index)) +
       Number(stop.offers[0].isFallback);
-    const best =
-      districts.get(district) ?? districts.set(district, []).get(district);
-    const won = wonAt(stop);
-    let at = best.length;
-    while (at > 0 && won < best[at - 1].won) at--;
-    if (at === KEPT_IN_DISTRICT) continue;
-    best.splice(at, 0, { stop, won });
-    if (best.length > KEPT_IN_DISTRICT) best.pop();
+    const best = districts.get(district) ?? [];
+    const toBeat = best[KEPT_IN_DISTRICT - 1]?.won ?? Infinity;
+    const won = wonAt(stop, toBeat);
+    if (won < toBeat)
+      districts.set(
+        district,
+        firstFew([...best, { stop, won }], KEPT_IN_DISTRICT, byWon),
+      );
   }
   const slackWon = MOST_BEHIND.won + 60 * MOST_BEHIND.minutes * wonPerSecond;
   for (const best of districts.values())

@@ -71,7 +71,7 @@ export class Itinerary {
       waypoint,
       atM: this.metres,
       arriveS: this.seconds,
-      waitS: waypoint.waitS(this.#trip, this.seconds),
+      waitS: waypoint.waitS(this.seconds),
       chargeS: waypoint.offer.chargeSeconds(fromPct, fromPct + boughtPct),
       amount,
       cost: stopCost(waypoint, amount),
