@@ -319,6 +319,15 @@ describe('levels', () => {
     });
   });
 
+  test('a car that starts at its reserve makes no extra stop to stay a little nearer to it', async () => {
+    const fuel = [
+      fuelStation('near', km(2), 1800),
+      fuelStation('cheap', km(15), 1550),
+    ];
+    const plan = await planWith({ fuel }, 400, { levelPct: 10, ...NO_TARGET });
+    expect(idsOf(plan.recommended)).toEqual(['cheap']);
+  });
+
   test('a level that cannot be reached at the destination is said', async () => {
     const plan = await planWith({ charge: chargeEvery(100, 100) }, 160, {
       ...request,
@@ -460,6 +469,20 @@ describe('a plug-in hybrid', () => {
     });
   });
 
+  test('a range that is given is the battery’s alone', async () => {
+    const plan = await planWith(stations, 48, {
+      vehicle,
+      rangePct: 80,
+      levelPct: 50,
+      ...NO_TARGET,
+    });
+    // 20 km on the battery, then 28 of the tank's 400.
+    expect(plan.recommended.levels.at(-1)).toMatchObject({
+      fuelPct: 43,
+      batteryPct: 0,
+    });
+  });
+
   test('with no target it buys the fuel that the trip needs, and still compares by the km', async () => {
     const plan = await planWith(stations, 300, {
       vehicle,
@@ -554,6 +577,33 @@ describe('an expressway with a rest area, and a town beside it', () => {
       stopStationId: 'R',
       lowerPriceLost: { stopStationId: 'j', reason: 'wholeTrip' },
     });
+  });
+});
+
+test('a rest area whose road is partly mapped as a street is on the carriageway, and adds no toll', async () => {
+  const gap = ' '.repeat(60);
+  const map = asciiMap(
+    `
+    s a${gap}b      c${gap}f z
+       ${gap} R m n`,
+    {
+      sa: 'primary',
+      abcf: 'motorway',
+      fz: 'primary',
+      bRm: RAMP,
+      mn: { highway: 'tertiary', oneway: 'yes' },
+      nc: RAMP,
+    },
+  );
+  const plan = await plannerOn(map, {
+    fuel: [fuelStation('R', map.at('R'), 1650, { isHighway: true })],
+  });
+  const { tollWon } = plan('s', 'z', NO_TARGET).highway;
+  expect(tollWon).toBeGreaterThan(900);
+  expect(plan('s', 'z').highway).toMatchObject({
+    staysOnHighway: true,
+    extraTollWon: 0,
+    tollWon,
   });
 });
 

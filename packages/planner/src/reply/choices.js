@@ -79,11 +79,11 @@ export function describeBackup({ waypoint, arrivePct }) {
   };
 }
 
-export const describeFurtherStops = ({ trip, course }, { visits, spots }) =>
+export const describeFurtherStops = ({ trip, course }, { visits, stops }) =>
   visits.slice(1).map((visit, at) => ({
     ...describeVisit(trip, visit),
     atKm: asKm(visit.atM),
-    tollWon: course.tollWon(spots.slice(0, at + 2)),
+    tollWon: course.tollWon(stops.slice(0, at + 1), stops[at + 1].spot),
     backup: describeBackup(visit),
   }));
 

@@ -1,10 +1,12 @@
-import { leastBy } from '../lists.js';
+import { firstFew, leastBy } from '../lists.js';
 import { hazardOf } from '../search/Weights.js';
 import {
   bestRestArea,
   lowerPriceLost,
+  onePerStation,
   Standings,
 } from '../stops/comparisons.js';
+import { byChoiceRule } from '../stops/order.js';
 import { describeBriefly, describeChoice, nameAndPrice } from './choices.js';
 
 const REPLACEMENTS = 3;
@@ -36,6 +38,17 @@ function bestValueAmong(firsts, choice, yardstick) {
     : undefined;
 }
 
+/** The field's best three. A narrow field is topped up from the other stops, so that a watch has three to offer. */
+function replacements(standings, contenders, { firsts }) {
+  const best = standings.best(REPLACEMENTS);
+  if (best.length === REPLACEMENTS) return best;
+  return onePerStation([
+    ...best,
+    ...contenders,
+    ...firstFew(firsts, 3 * REPLACEMENTS, byChoiceRule),
+  ]).slice(0, REPLACEMENTS);
+}
+
 /** The chosen stop as a Choice, with the other first stops set beside it. */
 export function describeField(context, choice, yardstick) {
   const { trip } = context;
@@ -47,11 +60,9 @@ export function describeField(context, choice, yardstick) {
     !chosen.stop.isRestArea &&
     chosen.stop.market.hoursUnknown(chosen.stop.index, arriveAt);
   const mustKeep = [best, mayBeShut && bestRestArea(field)];
+  const contenders = choice.contenders(yardstick);
   const bestValue = bestValueAmong(
-    [
-      ...choice.contenders(yardstick),
-      ...standings.alternativesTo(chosen, mustKeep),
-    ],
+    [...contenders, ...standings.alternativesTo(chosen, mustKeep)],
     choice,
     yardstick,
   );
@@ -91,7 +102,7 @@ export function describeField(context, choice, yardstick) {
         : medianCostWon - chosen.costWon,
     saving: saving && { won: saving.won, ...nameAndPrice(saving.usual) },
     alternatives: alternatives.map(choiceOf),
-    cheapest: standings.best(REPLACEMENTS).map(choiceOf),
+    cheapest: replacements(standings, contenders, choice).map(choiceOf),
     chart: standings.chartStops([chosen, ...alternatives]).map(describeBriefly),
     lowerPriceLost: lost && { ...describeBriefly(lost), reason: lost.reason },
   };

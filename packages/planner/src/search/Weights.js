@@ -31,6 +31,8 @@ const AVOIDED_MIN = {
   offHighway: 90,
   eachPctPastCap: 3,
   eachPctShort: 10,
+  /** A little under the reserve is no reason for another stop. */
+  eachPctShortAboveHalfReserve: 1,
 };
 
 /** A driver who has just stopped does not want to stop again within this. */
@@ -59,6 +61,7 @@ export class Weights {
         : 0;
     this.eachPctPastCap = avoided('eachPctPastCap');
     this.eachPctShort = avoided('eachPctShort');
+    this.eachPctShortAboveHalfReserve = avoided('eachPctShortAboveHalfReserve');
   }
 
   /** The lowest level on which a leg that began on `leavePct` may end: the reserve, or failing that the 90% rule. */
@@ -71,9 +74,13 @@ export class Weights {
 
   ofArrival(pct) {
     const shortPct = this.reservePct - pct;
-    return shortPct > LEVEL_SLACK_PCT
-      ? FLAW.belowReserve + this.eachPctShort * shortPct
-      : 0;
+    if (shortPct <= LEVEL_SLACK_PCT) return 0;
+    const mildPct = Math.min(shortPct, this.reservePct / 2);
+    return (
+      FLAW.belowReserve +
+      this.eachPctShortAboveHalfReserve * mildPct +
+      this.eachPctShort * (shortPct - mildPct)
+    );
   }
 
   /** The last leg, which uses `usedPct` of `leavePct`. */

@@ -30,6 +30,8 @@ export class Candidate {
     /** Tenths of a minute of driving. */
     this.addedTenths = 0;
     this.staysOnHighway = false;
+    /** A rest area that the map reaches by a street, which must not be charged as a new entry. */
+    this.seemsToExit = false;
     /** The trip's toll with this as its only stop, and what leaving a tolled road for it adds. */
     this.tollWon = 0;
     this.extraTollWon = 0;

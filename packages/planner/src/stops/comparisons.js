@@ -33,6 +33,14 @@ export const bestRestArea = field =>
       b.stop.staysOnHighway - a.stop.staysOnHighway || byChoiceRule(a, b),
   );
 
+/** A station can have a FirstStop for each of its offers. This keeps the one listed first. */
+export function onePerStation(firsts) {
+  const byStop = new Map();
+  for (const first of firsts)
+    if (first && !byStop.has(first.stop)) byStop.set(first.stop, first);
+  return [...byStop.values()];
+}
+
 const costWithToll = ({ costWon, stop }) => costWon + stop.extraTollWon;
 
 /** How a field of first stops stand against each other, whichever of them is chosen. */
@@ -57,29 +65,28 @@ export class Standings {
 
   /** `mustKeep`, the cheapest and the quickest, then as many other unbeaten stations as there is room for. */
   alternativesTo(chosen, mustKeep) {
-    const byStop = new Map([[chosen.stop, chosen]]);
-    const keep = firsts => {
-      for (const first of firsts)
-        if (first && !byStop.has(first.stop)) byStop.set(first.stop, first);
-    };
-    keep([...mustKeep, this.quickest, this.cheapest]);
-    const others = this.#unbeaten.filter(({ stop }) => !byStop.has(stop));
-    keep(spreadOver(others, 1 + MOST_ALTERNATIVES - byStop.size));
-    return [...byStop.values()].slice(1).sort(byChoiceRule);
+    const kept = onePerStation([
+      chosen,
+      ...mustKeep,
+      this.quickest,
+      this.cheapest,
+    ]);
+    const others = onePerStation([...kept, ...this.#unbeaten]).slice(
+      kept.length,
+    );
+    return [
+      ...kept.slice(1),
+      ...spreadOver(others, 1 + MOST_ALTERNATIVES - kept.length),
+    ].sort(byChoiceRule);
   }
 
   /** A bounded picture of the field: `marked`, the cheapest, and a spread of the rest. */
   chartStops(marked) {
-    const byStop = new Map();
-    for (const first of [
+    return onePerStation([
       ...marked,
       ...this.#leaders,
       ...spreadOver(this.#priced, CHART_OTHERS),
-    ]) {
-      if (first.costWon !== null && !byStop.has(first.stop))
-        byStop.set(first.stop, first);
-    }
-    return [...byStop.values()];
+    ]).filter(first => first.costWon !== null);
   }
 
   /** What a stop saves, tolls included, on the cheapest that is on the way: `{ usual, won }`, or null. */

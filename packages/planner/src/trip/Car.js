@@ -61,7 +61,9 @@ export class Car {
         vehicle,
         kind,
         { levelPct, targetPct },
-        request.rangePct ?? defaultRangePct(kind, departAt),
+        // A plug-in hybrid's figure is its battery's, since the cold spares its tank.
+        (kind === this.kinds.at(-1) && request.rangePct) ||
+          defaultRangePct(kind, departAt),
       );
       this.start[kind] = levelPct * this.stores[kind].kmPerPct;
     }

@@ -6,6 +6,8 @@ import { sumOf } from '../lists.js';
 /** A rest area on the route's own carriageway adds less than this; the one opposite adds more. */
 const OWN_CARRIAGEWAY_DETOUR_M = 1500;
 const OFF_EXPRESSWAY_SLACK_M = 50;
+/** Part of a rest area's own road is sometimes mapped as a street. */
+const REST_AREA_STREET_M = 500;
 
 /** The direct route under one weighting, and the drive through any stop under the same. */
 export class Course {
@@ -33,7 +35,8 @@ export class Course {
   }
 
   /** An itinerary's `{ path, expresswayMetres }`. Both options often drive the same, which is then drawn once. */
-  draw({ spots, metres, driveS }) {
+  draw({ stops, metres, driveS }) {
+    const spots = stops.map(stop => stop.spot);
     const { drawings } = this.#trip;
     const key = `${spots} ${metres} ${driveS}`;
     if (!drawings.has(key)) {
@@ -58,10 +61,13 @@ export class Course {
     ];
   }
 
-  /** The toll from the origin through these spots. */
-  tollWon(spots) {
+  /** The toll from the origin through these stops to a spot. */
+  tollWon(stops, endSpot = this.#trip.destinationSpot) {
     const { tolls, originSpot } = this.#trip;
-    return tolls.along(this.weighting, [originSpot, ...spots]);
+    const spots = stops
+      .filter(stop => !stop.seemsToExit)
+      .map(stop => stop.spot);
+    return tolls.along(this.weighting, [originSpot, ...spots, endSpot]);
   }
 
   /** Sets the road figures of each candidate that is at most `withinM` from the start, and leaves the others unrouted. */
@@ -94,21 +100,26 @@ export class Course {
       stop.reachable = metres < Infinity;
       if (!stop.reachable) continue;
       const addedS = there.seconds[at] + onward.seconds[at] - direct.seconds;
-      const offExpresswayM =
-        there.offExpresswayMetres[at] + onward.offExpresswayMetres[at];
+      const addedStreetM =
+        there.offExpresswayMetres[at] +
+        onward.offExpresswayMetres[at] -
+        direct.offExpresswayMetres;
       stop.toStopM = Math.round(there.metres[at]) | 0;
       stop.toStopS = Math.round(there.seconds[at]) | 0;
       stop.onwardM = Math.round(onward.metres[at]) | 0;
       stop.onwardS = Math.round(onward.seconds[at]) | 0;
       stop.detourM = Math.max(0, Math.round(metres - direct.metres) | 0);
       stop.addedTenths = Math.max(0, Math.round(addedS / 6) | 0);
-      stop.tollWon = tollWon[at] | 0;
-      stop.extraTollWon = extraTollWon[at] | 0;
       stop.staysOnHighway =
         stop.detourM < OWN_CARRIAGEWAY_DETOUR_M &&
         direct.expresswayMetres > 0 &&
-        offExpresswayM <= direct.offExpresswayMetres + OFF_EXPRESSWAY_SLACK_M &&
+        addedStreetM <=
+          (stop.isRestArea ? REST_AREA_STREET_M : OFF_EXPRESSWAY_SLACK_M) &&
         describeSpot(graph, spots[at]).onExpressway;
+      stop.seemsToExit =
+        stop.staysOnHighway && extraTollWon[at] > 0 && addedStreetM > 0;
+      stop.tollWon = stop.seemsToExit ? this.tollWon([]) : tollWon[at] | 0;
+      stop.extraTollWon = stop.staysOnHighway ? 0 : extraTollWon[at] | 0;
     }
   }
 }

@@ -112,15 +112,15 @@ export class Itinerary {
     return this.lowestPct >= this.#trip.reservePct - 1e-6;
   }
 
-  get spots() {
-    return this.visits.map(({ waypoint }) => waypoint.stop.spot);
+  get stops() {
+    return this.visits.map(({ waypoint }) => waypoint.stop);
   }
 
   get tollWon() {
     return (this.#tollWon ??=
       this.visits.length === 1
         ? this.visits[0].waypoint.stop.tollWon
-        : this.#course.tollWon([...this.spots, this.#trip.destinationSpot]));
+        : this.#course.tollWon(this.stops));
   }
 
   /** Purchases and tolls; null if a price is unknown or the trip cannot be finished. */

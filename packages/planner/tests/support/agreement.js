@@ -94,9 +94,14 @@ function checkChoice(option, eligible, firsts) {
     'the field',
   );
   same(
-    option.cheapest.map(factsOf),
+    option.cheapest.slice(0, eligible.length).map(factsOf),
     eligible.slice(0, 3).map(factsOf),
     'the cheapest',
+  );
+  const asked = firsts.filter(first => !first.isFallback);
+  assert.ok(
+    option.cheapest.length >= Math.min(3, asked.length),
+    'too few replacements',
   );
   checkAlternatives(option, eligible, stop, firsts);
 }

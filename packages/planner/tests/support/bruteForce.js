@@ -39,19 +39,26 @@ function storesOf(request, departAt) {
       economy,
       levelPct,
       targetPct,
-      km: (capacity * economy * (request.rangePct ?? rangePct)) / 10_000,
+      km: (capacity * economy * rangePct) / 10_000,
       capPct: kind === 'fuel' ? 100 : Math.max(80, targetPct ?? 0),
     };
   };
   const stores = [
-    vehicle.tankL && store('fuel', vehicle.tankL, vehicle.kmPerL, request, 100),
+    vehicle.tankL &&
+      store(
+        'fuel',
+        vehicle.tankL,
+        vehicle.kmPerL,
+        request,
+        isHybrid ? 100 : (request.rangePct ?? 100),
+      ),
     vehicle.batteryKWh &&
       store(
         'charge',
         vehicle.batteryKWh,
         vehicle.kmPerKWh,
         (isHybrid && battery) || request,
-        coldPct,
+        request.rangePct ?? coldPct,
       ),
   ];
   return { stores: stores.filter(Boolean), hasTarget };
@@ -96,7 +103,7 @@ function stopsAlong(
           direct.expresswayMetres > 0 &&
           describeSpot(graph, spot).onExpressway &&
           detourKm < 1.5 &&
-          through('offExpresswayMetres') <= 50,
+          through('offExpresswayMetres') <= (station.isHighway ? 500 : 50),
       };
     });
   return { stops, offersOf };
@@ -126,17 +133,22 @@ function tripsOf(setting, optionKind, weighting, direct) {
   const isOpenAfter = (station, minutes) =>
     isOpen(station, terms.departAt + 60_000 * minutes);
 
-  const short = (pct, of, flaw) =>
-    of - pct > SLACK ? flaw + avoidWon(10) * (of - pct) : 0;
+  const belowWanted = pct =>
+    wanted - pct > SLACK ? BELOW_ARRIVE + avoidWon(10) * (wanted - pct) : 0;
+  const belowReserve = pct =>
+    reserve - pct > SLACK
+      ? BELOW_RESERVE +
+        avoidWon(reserve - pct + 9 * Math.max(0, reserve / 2 - pct))
+      : 0;
   const arrivalScore = (fromKm, km) => {
     const pct = (fromKm - km) / main.km;
     const isAllowed = pct >= reserve - SLACK || km <= 0.9 * fromKm + SLACK;
-    return isAllowed ? short(pct, reserve, BELOW_RESERVE) : Infinity;
+    return isAllowed ? belowReserve(pct) : Infinity;
   };
   const lastLegScore = (fromKm, km, minutes) =>
     minuteWon * minutes +
     arrivalScore(fromKm, km) +
-    short(Math.max(reserve, (fromKm - km) / main.km), wanted, BELOW_ARRIVE);
+    belowWanted(Math.max(reserve, (fromKm - km) / main.km));
 
   const legsFrom = remembered(from => {
     const onward = markets(main.kind).stops.filter(
@@ -200,7 +212,7 @@ function tripsOf(setting, optionKind, weighting, direct) {
       (hasTarget ? STOP : 0) +
       (offer.isFallback ? SLOW : 0) +
       minuteWon * (5 + waitShare * waitMinutes(stop.station, offer)) +
-      (extraTollAt?.(weighting, stop.spot) ?? 0) +
+      (stop.staysOnHighway ? 0 : (extraTollAt?.(weighting, stop.spot) ?? 0)) +
       (optionKind === 'highway' &&
       direct.expresswayMetres > 0 &&
       !stop.staysOnHighway
@@ -284,9 +296,7 @@ function tripsOf(setting, optionKind, weighting, direct) {
     );
     const arriving = () =>
       minuteWon * stop.toStopMin +
-      (hasTarget
-        ? 0
-        : short((startKm - toStopKm) / main.km, reserve, BELOW_RESERVE)) +
+      (hasTarget ? 0 : belowReserve((startKm - toStopKm) / main.km)) +
       call.arriving(pct);
     return {
       ...stop,
