@@ -160,7 +160,7 @@ export class FirstStop extends Waypoint {
     this.leastPct =
       this.arrivePct + (targetPct ? targetPct - levelPct : LEAST_BUY_PCT);
 
-    /** The spec's cost, and tenths of a minute of added driving and charging. Set by `quote`. */
+    /** The spec's cost, and tenths of a minute of added driving, waiting and charging. Set by `quote`. */
     this.costWon = null;
     this.delayTenths = 0;
     /** The search's last estimate for the best trip from here. */
@@ -179,7 +179,9 @@ export class FirstStop extends Waypoint {
       Math.min(100, leavePct),
     );
     this.costWon = stopCost(this, amount).costWon;
-    this.delayTenths = this.stop.addedTenths + (Math.round(chargeS / 6) | 0);
+    this.delayTenths =
+      this.stop.addedTenths +
+      (Math.round((chargeS + this.waitS(this.aboutS)) / 6) | 0);
   }
 
   /** The part of this stop's weight that is neither money nor time. */

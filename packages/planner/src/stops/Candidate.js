@@ -56,6 +56,10 @@ export class Candidate {
     return chordKm(this.market.table.columns.points, this.index, point);
   }
 
+  isAtSiteOf(other) {
+    return this.kmTo(other.point) <= SITE_KM;
+  }
+
   /** No drive between the stop and a globe point on a road is shorter than this. */
   leastKmTo(point) {
     return this.kmTo(point) - ATTACHMENT_SLACK_KM;

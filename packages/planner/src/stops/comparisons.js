@@ -89,7 +89,7 @@ export class Standings {
     ]).filter(first => first.costWon !== null);
   }
 
-  /** What a stop saves, tolls included, on the cheapest that is on the way: `{ usual, won }`, or null. */
+  /** What a stop saves, tolls included, on the cheapest that is on the way: `{ usual, won }`, or null if that is at its own site. */
   savingOf(chosen) {
     const usual = leastBy(
       this.#priced.filter(
@@ -100,7 +100,9 @@ export class Standings {
       ),
       costWithToll,
     );
-    return usual && usual.stop !== chosen.stop && chosen.costWon !== null
+    return usual &&
+      !usual.stop.isAtSiteOf(chosen.stop) &&
+      chosen.costWon !== null
       ? { usual, won: costWithToll(usual) - costWithToll(chosen) }
       : null;
   }

@@ -281,13 +281,14 @@ function tripsOf(setting, optionKind, weighting, direct) {
     const ownKm =
       store.kind === 'charge' ? batteryKm : startKm - toStopKm - batteryKm;
     const pct = ownKm / store.km;
+    const waitShare = Math.min(1, stop.toStopMin / 30);
     const buyPct = store.targetPct ? store.targetPct - store.levelPct : 1;
     const call = callAt(
       stop,
       offer,
       store,
       startKm - toStopKm - ownKm,
-      Math.min(1, stop.toStopMin / 30),
+      waitShare,
     );
     const amount = (buyPct * store.capacity) / 100;
     const leavePct = Math.max(
@@ -311,7 +312,11 @@ function tripsOf(setting, optionKind, weighting, direct) {
         ),
       delayTenths:
         Math.round(10 * stop.addedMin) +
-        Math.round(10 * chargeMinutes(request.vehicle, offer, pct, leavePct)),
+        Math.round(
+          10 *
+            (chargeMinutes(request.vehicle, offer, pct, leavePct) +
+              waitShare * waitMinutes(stop.station, offer)),
+        ),
       endsAlone: !offer.isFallback && call.finishing(pct + buyPct) < STOP,
       score: () =>
         arriving() +
