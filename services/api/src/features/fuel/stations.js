@@ -26,6 +26,17 @@ const DESCRIPTION_TYPES = {
   digest: 'text',
 };
 
+const GIVEN_KEYS = [
+  'name',
+  'brand',
+  'brandName',
+  'address',
+  'district',
+  'isSelf',
+  'isHighway',
+  'list',
+];
+
 const withKeys = station => ({
   ...station,
   district: station.district ?? '',
@@ -37,30 +48,8 @@ const withKeys = station => ({
 });
 
 // Keys are not in it, as making them is most of the work. A migration that changes them clears the digests.
-const digestOf = ({
-  name,
-  brand,
-  brandName,
-  address,
-  district,
-  isSelf,
-  isHighway,
-  list,
-}) =>
-  hash(
-    'sha1',
-    JSON.stringify([
-      name,
-      brand,
-      brandName,
-      address,
-      district,
-      isSelf,
-      isHighway,
-      list,
-    ]),
-    'base64',
-  );
+const digestOf = station =>
+  hash('sha1', JSON.stringify(GIVEN_KEYS.map(key => station[key])), 'base64');
 
 function* datedBatches(rows, asOf) {
   const now = isoTime(asOf);
