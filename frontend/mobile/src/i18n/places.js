@@ -37,7 +37,7 @@ export const ko = {
   approximate: '추정 위치',
   approximateNote: '주소로 추정한 위치예요. 대개 300m 이내로 맞아요.',
   unplacedNote:
-    '지도에 없는 곳이라 경로 추천에서는 빠져요. 길안내를 누르면 주소로 검색해요.',
+    '지도에 없는 곳이라 경로 추천에서는 빠져요. 길 안내를 누르면 주소로 검색해요.',
   unplaced: {
     heading: '{{district}} · 지도에 없는 {{count}}곳',
     only: '지도에는 조건에 맞는 곳이 없어요. 가까운 시군구에는 이런 곳이 있어요.',

@@ -1,21 +1,27 @@
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Divider, List } from 'react-native-paper';
+import { StyleSheet } from 'react-native';
+import { Divider, Text, useTheme } from 'react-native-paper';
 import { StationRow } from '@/components/cards/StationRow';
 import { ActionButton } from '@/components/common/ActionButton';
+import { SPACE } from '@/config/theme';
 
 const FIRST_ROWS = 3;
 
 function District({ district, stations, summarize }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const [showsAll, setShowsAll] = useState(false);
   const shown = showsAll ? stations : stations.slice(0, FIRST_ROWS);
   return (
     <>
-      <Divider />
-      <List.Subheader role="heading" numberOfLines={2}>
+      <Text
+        role="heading"
+        variant="titleSmall"
+        style={[styles.heading, { backgroundColor: colors.surfaceVariant }]}
+      >
         {t('places.unplaced.heading', { district, count: stations.length })}
-      </List.Subheader>
+      </Text>
       {shown.map((station, at) => (
         <Fragment key={station.id}>
           {at > 0 && <Divider />}
@@ -40,3 +46,7 @@ export const UnplacedStations = ({ districts, summarize }) =>
   districts.map(group => (
     <District key={group.district} {...group} summarize={summarize} />
   ));
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
+});
