@@ -108,7 +108,8 @@ beforeAll(async () => {
   const { settings, discard } = await freshSettings({ embedded: true });
   await importRealData(settings.dataDir, REAL_DATA_DIR, REAL_GRAPH_FILE);
   const store = await openStore(settings);
-  const mirror = await openMirror(store);
+  const mirror = openMirror(store);
+  await mirror.ready;
   const places = await readPlaces(store.db);
   restAreas = await readRestAreas(store.db);
   await store.close().finally(discard);
