@@ -258,6 +258,44 @@ describe('with no target', () => {
     });
   });
 
+  test('no token stop is made so that a better charger, busy now, can count as a later one', async () => {
+    const charge = [
+      chargeStation('token', km(2), chargers(6, { kw: 50 })),
+      chargeStation('free', km(90), chargers(6, { kw: 50 })),
+      chargeStation('busy', km(100), chargers(6, { status: 'charging' })),
+    ];
+    const { recommended } = await planWith({ charge }, 300, {
+      vehicle: LARGE_EV,
+      levelPct: 40,
+      ...NO_TARGET,
+    });
+    expect(idsOf(recommended)).toEqual(['free']);
+  });
+
+  test('no token stop is made to steer the trip down a shorter road', async () => {
+    const map = asciiMap(
+      `
+      a F     b     z
+                  T
+
+              c`,
+      { aFb: 'trunk', bcz: 'trunk', bTz: 'residential' },
+      { cellMetres: 4000 },
+    );
+    const plan = await plannerOn(map, {
+      fuel: [
+        fuelStation('F', map.at('F'), 1500),
+        fuelStation('T', map.at('T'), 1700),
+      ],
+    });
+    const request = {
+      vehicle: { ...FUEL_CAR, kmPerL: 5 },
+      prefer: 'cheapest',
+      ...NO_TARGET,
+    };
+    expect(idsOf(plan('a', 'z', request).recommended)).toEqual(['F']);
+  });
+
   test('minKw keeps to chargers of at least that power', async () => {
     const charge = [
       chargeStation('50', km(100), chargers(6, { kw: 50 })),

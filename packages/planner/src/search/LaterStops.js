@@ -19,7 +19,6 @@ const ABOUT_A_STOP_S = 30 * 60;
 export class LaterStops {
   #context;
   #stretchM;
-  #firstLegM;
 
   constructor(context, stops) {
     const { trip, course, weights } = context;
@@ -30,7 +29,6 @@ export class LaterStops {
     const legM = metres(capPct - weights.reservePct);
     this.#context = context;
     this.stops = stops;
-    this.#firstLegM = longestLegM(startKm);
     this.#stretchM = Math.min(
       course.directM / STRETCHES_IN_ROUTE,
       legM / STRETCHES_IN_LEG,
@@ -39,13 +37,13 @@ export class LaterStops {
     /** Of a trip with no flaw. */
     this.stages = new Stages(course, stops, {
       firstLegM: trip.car.hasTarget
-        ? this.#firstLegM
+        ? trip.car.firstLegM
         : 1000 * startKm - metres(weights.reservePct),
       legM,
       lastLegM: metres(capPct - weights.arrivePct),
     });
     const atFullStretch = new Stages(course, stops, {
-      firstLegM: this.#firstLegM,
+      firstLegM: trip.car.firstLegM,
       legM: fullLegM,
       lastLegM: fullLegM,
     });
@@ -75,7 +73,7 @@ export class LaterStops {
   pickFirsts(firsts) {
     const stretchM = Math.min(
       this.#stretchM,
-      this.#firstLegM / STRETCHES_IN_FIRST_LEG,
+      this.#context.trip.car.firstLegM / STRETCHES_IN_FIRST_LEG,
     );
     return [
       ...new Set([

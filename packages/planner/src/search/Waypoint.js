@@ -18,9 +18,10 @@ export class Waypoint {
   #stopWeight = null;
 
   /** `aboutS` is roughly when the car gets there, counted from the departure. */
-  constructor({ trip, weights }, stop, offer, aboutS, isFirst = false) {
+  constructor({ trip, course, weights }, stop, offer, aboutS, isFirst = false) {
     const { car } = trip;
     this.trip = trip;
+    this.course = course;
     this.weights = weights;
     this.stop = stop;
     this.offer = offer;
@@ -76,7 +77,25 @@ export class Waypoint {
       weights.perSecond * this.waitS(this.aboutS) +
       stop.extraTollWon +
       (stop.staysOnHighway ? 0 : weights.offHighway) +
-      (offer.isFallback ? FLAW.slowCharger : 0));
+      (offer.isFallback ? FLAW.slowCharger : 0) +
+      (this.isFirst ? 0 : this.#tokenStopWeight));
+  }
+
+  /** What the detour's energy costs. It is below 0 where the way through the stop is shorter, though slower. */
+  get detourWeight() {
+    const { toStopM, onwardM } = this.stop;
+    const addedM = toStopM + onwardM - this.course.directM;
+    return this.wonPerPct * this.trip.car.pctOfMetres(addedM);
+  }
+
+  /** Takes away the two reasons for stopping to buy next to nothing: a shorter road, and a charger that is busy now. */
+  get #tokenStopWeight() {
+    const { stop, offer, trip, weights } = this;
+    const isBusyInReach = !offer.isFree && stop.toStopM <= trip.car.firstLegM;
+    return (
+      Math.max(0, -this.detourWeight) +
+      (isBusyInReach ? weights.busyInReach : 0)
+    );
   }
 
   waitS(arriveS) {

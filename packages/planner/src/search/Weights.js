@@ -26,6 +26,8 @@ export const hazardOf = weight => Math.floor(weight / FLAW.pastCap);
 /** What a driver would rather avoid, as the minutes that avoiding it is worth. */
 const AVOIDED_MIN = {
   closeStops: 20,
+  /** A busy stop that the car could reach from the start, which a token stop before it would make a later one. */
+  busyInReach: 20,
   noBackup: 15,
   /** For highway-first. */
   offHighway: 90,
@@ -54,6 +56,7 @@ export class Weights {
     const avoided = name =>
       AVOIDED_MIN[name] * Math.max(wonPerMinute, WON_PER_MINUTE.balanced);
     this.closeStops = avoided('closeStops');
+    this.busyInReach = avoided('busyInReach');
     this.noBackup = car.isHybrid ? 0 : avoided('noBackup');
     this.offHighway =
       optionKind === 'highway' && course.direct.expresswayMetres > 0

@@ -6,7 +6,7 @@ const [FROM_PCT, SMALL_TO_PCT, LARGE_TO_PCT] = [10, 25, 70];
  * for each other, so each group keeps its best for a small purchase, for a large one, and for a
  * large one at any hour.
  */
-export function shortlist({ trip, weights }, waypoints, groupOf) {
+export function shortlist({ weights }, waypoints, groupOf) {
   const groups = new Map();
   for (const waypoint of waypoints) {
     const { stop } = waypoint;
@@ -17,7 +17,7 @@ export function shortlist({ trip, weights }, waypoints, groupOf) {
     const callWeight =
       waypoint.stopWeight +
       6 * weights.perSecond * stop.addedTenths +
-      waypoint.wonPerPct * trip.car.pctOfMetres(stop.detourM) -
+      waypoint.detourWeight -
       waypoint.fillWeight(FROM_PCT);
     const largeWeight = callWeight + waypoint.fillWeight(LARGE_TO_PCT);
     keepLightest(

@@ -1,4 +1,3 @@
-import { longestLegM, totalKm } from '../trip/Car.js';
 import { Candidate } from './Candidate.js';
 import { withoutOutclassed } from './outclassed.js';
 
@@ -26,7 +25,7 @@ export class Survey {
   constructor(trip, course, market) {
     this.#trip = trip;
     this.#course = course;
-    this.#rangeM = longestLegM(totalKm(trip.car.start));
+    this.#rangeM = trip.car.firstLegM;
     this.market = market;
     this.usable = [];
 

@@ -3,7 +3,6 @@ import { straightKm } from '#rules';
 import { globePoint } from '../geometry/globe.js';
 import { nearestIndices } from '../geometry/nearby.js';
 import { asKm, toHundredth } from '../rounding.js';
-import { longestLegM, totalKm } from '../trip/Car.js';
 
 const LISTED = 5;
 
@@ -45,7 +44,7 @@ function nearestOfKind(trip, kind) {
     indices.map(index => table.columns.spot[index]),
   );
   const isOnRoad = originSpot !== NO_SPOT;
-  const reachM = longestLegM(totalKm(trip.car.start));
+  const reachM = trip.car.firstLegM;
 
   return indices
     .map((index, at) => {

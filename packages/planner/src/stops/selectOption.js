@@ -1,11 +1,10 @@
 import { TripSearch } from '../search/TripSearch.js';
 import { rankOf, Weights } from '../search/Weights.js';
-import { longestLegM, totalKm } from '../trip/Car.js';
+import { totalKm } from '../trip/Car.js';
 import { Itinerary } from '../trip/Itinerary.js';
 import { FirstStopChoice } from './FirstStopChoice.js';
 
-export const needsNoStop = ({ car }, course) =>
-  course.directM <= longestLegM(totalKm(car.start));
+export const needsNoStop = ({ car }, course) => course.directM <= car.firstLegM;
 
 /** The trip with no stop: `{ itinerary, weight }`. Its one leg is judged both as the first and as the last. */
 function withNoStop({ trip, course, weights }) {

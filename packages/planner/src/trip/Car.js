@@ -67,6 +67,7 @@ export class Car {
       );
       this.start[kind] = levelPct * this.stores[kind].kmPerPct;
     }
+    this.firstLegM = longestLegM(totalKm(this.start));
     /** The store that the stops after the first fill. The reserve is a share of it. */
     this.mainStore = this.stores[this.kinds[0]];
   }

@@ -119,6 +119,7 @@ function tripsOf(setting, optionKind, weighting, direct) {
   const { graph, query, stations, request, terms, extraTollAt } = setting;
   const { stores, hasTarget } = storesOf(request, terms.departAt);
   const [main] = stores;
+  const directKm = Math.round(direct.metres) / 1000;
   const markets = remembered(kind =>
     stopsAlong(setting, weighting, direct, kind),
   );
@@ -223,6 +224,7 @@ function tripsOf(setting, optionKind, weighting, direct) {
 
     const call = {
       enoughPct,
+      wonPerPct,
       arriving: pct =>
         stopping -
         filling(pct) +
@@ -268,7 +270,16 @@ function tripsOf(setting, optionKind, weighting, direct) {
     return Object.assign(call, { offer });
   }
   const callsAt = remembered(stop =>
-    stop.offers.map(offer => callAt(stop, offer, main)),
+    stop.offers.map(offer => {
+      const call = callAt(stop, offer, main);
+      const shortcutKm = Math.max(0, directKm - stop.toStopKm - stop.onwardKm);
+      const tokenStop =
+        (shortcutKm / main.km) * call.wonPerPct +
+        (!offer.isFree && stop.toStopKm <= 0.9 * startKm + SLACK
+          ? avoidWon(20)
+          : 0);
+      return { ...call, arriving: pct => tokenStop + call.arriving(pct) };
+    }),
   );
 
   function firstStop(stop, offer, store) {
@@ -376,7 +387,6 @@ function tripsOf(setting, optionKind, weighting, direct) {
         ),
     )
     .filter(first => first.fits);
-  const directKm = Math.round(direct.metres) / 1000;
   const noStopScore = hasTarget
     ? Infinity
     : arrivalScore(startKm, directKm) +

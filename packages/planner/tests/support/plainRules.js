@@ -159,7 +159,8 @@ export function chargeOffers(station, request, { now, departAt, rates }) {
         a.isFallback - b.isFallback ||
         last(a.unitPriceWon) - last(b.unitPriceWon) ||
         b.kw - a.kw ||
-        b.ratedKw - a.ratedKw,
+        b.ratedKw - a.ratedKw ||
+        b.isFree - a.isFree,
     );
 }
 
