@@ -2,9 +2,12 @@ import { screen, fireEventAsync, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { HOUR_MS, KM_PER_DEGREE, MINUTE_MS } from '#rules';
 import { openDatabase } from '@/device/database';
+import { openScreen } from '@/navigation/openScreen';
 import { findReplacements } from '@/services/guidance/replanning';
+import { itineraryOf } from '@/services/guidance/rules';
 import { pushChannel } from '@/services/pushChannel';
 import { vehicleDeleted } from '@/store/slices/vehiclesSlice';
+import { tripStarted } from '@/store/slices/watchSlice';
 import { shownTitles, untilHistoryHas } from './support/alerting';
 import { expectGone, fill, press } from './support/gestures';
 import { tray } from './support/fakes/notifee';
@@ -45,9 +48,26 @@ const launch = (options = {}) =>
     ...options,
   });
 
-async function launchAndStart(options) {
-  await launch(options);
-  const option = await startWatch(app);
+/** Starts a winter trip to Busan as Start does, which spares each test the form. */
+async function launchAndStart({ vehicles = [EV] } = {}) {
+  await launch({ vehicles });
+  const request = {
+    origin: SEOUL,
+    destination: { name: BUSAN, lat: 35.1798, lng: 129.075 },
+    vehicle: vehicles.at(-1),
+    levelPct: 40,
+    targetPct: 80,
+    rangePct: 80,
+    filters: { speed: 'fast' },
+  };
+  const plan = await app.callAsDriver('POST', '/routes/plan', request);
+  const [option] = plan.options;
+  const itinerary = itineraryOf(plan, option);
+  app.store.dispatch(
+    tripStarted({ request, optionKind: option.kind, itinerary }),
+  );
+  openScreen('GuidanceWatch', { handsOff: true });
+  await screen.findByText(SOME_FREE);
   return { ...option, stationId: option.stopStationId };
 }
 
@@ -156,10 +176,9 @@ describe('the alert', () => {
 
   test('offers stops from where the car is, on the charge that is left or that the driver enters', async () => {
     const { stationId } = await launchAndStart();
-    const { rangePct } = watchOf(app);
-    // A tenth of this car's 385 km, or of what the season leaves of it.
-    for (let step = 1; step <= 35; step++)
-      phone.moveTo(north(SEOUL, (-1.1 * step * rangePct) / 100));
+    // 30.8 km is a tenth of this car's 308 km in winter.
+    for (let step = 1; step <= 28; step++)
+      phone.moveTo(north(SEOUL, -1.1 * step));
     await screen.findByText('Battery about 30%');
     await fillStation(stationId);
     const { options } = await app.callAsDriver('POST', '/routes/plan', {
@@ -220,14 +239,9 @@ describe('the alert', () => {
 });
 
 describe('the trip', () => {
+  // It needs several stops to reach Busan.
   const SMALL_EV = { ...EV, batteryKWh: 40 };
   let opened;
-
-  /** Seoul to Busan in a car that needs several stops. */
-  function startLongTrip() {
-    opened = installApps('nmap');
-    return launchAndStart({ vehicles: [SMALL_EV] });
-  }
 
   const stopsAhead = () =>
     [watchOf(app), ...watchOf(app).furtherStops].map(({ stop }) => stop.name);
@@ -250,8 +264,9 @@ describe('the trip', () => {
   }
 
   test('a switch replans the rest, the link carries it, and the old plan is gone', async () => {
-    const { stationId } = await startLongTrip();
-    await fillStation(stationId);
+    opened = installApps('nmap');
+    await launch({ vehicles: [SMALL_EV] });
+    await fillStation((await startWatch(app)).stopStationId);
     const choice = await switchToFirst();
     expect(choice.stopCount).toBeGreaterThan(1);
     expect(stopsAhead()).toHaveLength(choice.stopCount);
@@ -270,7 +285,10 @@ describe('the trip', () => {
   });
 
   test('arrival offers the next stop with the level filled in, also after a restart and offline', async () => {
-    const { stop, leaveLevelPct, furtherStops } = await startLongTrip();
+    opened = installApps('nmap');
+    const { stop, leaveLevelPct, furtherStops } = await launchAndStart({
+      vehicles: [SMALL_EV],
+    });
     const level = Math.ceil(leaveLevelPct);
     phone.setAppState('background');
     phone.moveTo(stop);
@@ -329,8 +347,7 @@ describe('the trip', () => {
 
   test('a stop that falls out of reach alerts once, with stops that are in reach', async () => {
     const { stop, toStopKm } = await launchAndStart();
-    const { rangePct, leg } = watchOf(app);
-    const levelPct = Math.floor((100 * toStopKm) / (3.85 * rangePct));
+    const levelPct = Math.floor((100 * toStopKm) / 308);
     await press('Correct the battery level');
     await fill({ 'Battery now': String(levelPct) });
     await press('Save');
@@ -340,7 +357,7 @@ describe('the trip', () => {
     for (const choice of replacementsOf())
       expect(choice.toStopKm).toBeLessThan(0.9 * toStopKm);
 
-    phone.moveTo(leg[1]);
+    phone.moveTo(watchOf(app).leg[1]);
     passOneMinute();
     await app.relaunch();
     await press(/^Guidance Watch: .*Out of reach$/);
@@ -378,9 +395,9 @@ describe('the trip', () => {
     await app.close();
     const db = await openDatabase('evfuel.sqlite');
     for (const [name, slice] of Object.entries(saved))
-      await db.execute('UPDATE saved_slices SET json = ? WHERE name = ?', [
-        JSON.stringify(slice),
+      await db.execute('INSERT OR REPLACE INTO saved_slices VALUES (?, ?)', [
         name,
+        JSON.stringify(slice),
       ]);
     opened = installApps('nmap');
     await app.open();
