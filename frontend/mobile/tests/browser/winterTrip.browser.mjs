@@ -113,7 +113,13 @@ test('a winter trip of three stops is followed to its end, with one switch', asy
   await expectHandOff(page, option.stop);
   expect(await page.getByTestId('step').count()).toBe(4);
 
+  await page.reload();
+  await page
+    .getByRole('button', { name: `Guidance Watch: ${option.stop.name}` })
+    .click();
   for (const number of [1, 2, 3]) await chargeAt(number);
   await shown(page, 'No more stops');
+  await button(page, 'Open navigation').click();
+  await expectHandOff(page, { name: '부산광역시' });
   expect(option.destinationLevelPct).toBeGreaterThanOrEqual(9.5);
 });

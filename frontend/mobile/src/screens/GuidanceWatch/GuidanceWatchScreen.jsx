@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NavigationAppChooser } from '@/components/common/NavigationAppChooser';
 import { StateMessage } from '@/components/common/StateMessage';
@@ -20,7 +20,10 @@ const ICONS = {
   replaced: 'gas-station',
 };
 
-function NoWatch({ watch, onPlan }) {
+// These end the watch with the drive still ahead.
+const HANDED_OFF = ['noStop', 'replaced'];
+
+function NoWatch({ watch, onPlan, onNavigate }) {
   const { t } = useTranslation();
   const reason = watch?.endedBy ?? 'none';
   return (
@@ -29,7 +32,11 @@ function NoWatch({ watch, onPlan }) {
         icon={ICONS[reason] ?? 'ev-station'}
         title={t(`watch.ended.${reason}.title`)}
         text={t(`watch.ended.${reason}.text`, { name: watch?.stop.name })}
-        action={{ label: t('watch.plan'), onPress: onPlan }}
+        action={
+          onNavigate && HANDED_OFF.includes(reason)
+            ? { label: t('watch.navigate'), onPress: onNavigate }
+            : { label: t('watch.plan'), onPress: onPlan }
+        }
       />
     </ScreenFrame>
   );
@@ -40,12 +47,17 @@ export function GuidanceWatchScreen({ navigation, route: { params } }) {
   const watching = useWatch();
   const { navigateTo, chooser } = useNavigationHandOff();
   const { current } = watching;
-  const guideThrough = itinerary =>
-    navigateTo(handOffOf(itinerary, current.request.destination));
+  const [lastHandOff, setLastHandOff] = useState(null);
+  const handOff = itinerary =>
+    handOffOf(itinerary, current.request.destination);
+  function guideThrough(itinerary) {
+    setLastHandOff(handOff(itinerary));
+    return navigateTo(handOff(itinerary));
+  }
 
   const handOffOnce = useEffectEvent(() => {
     navigation.setParams({ handsOff: false });
-    guideThrough(itineraryLeft(current));
+    navigateTo(handOff(itineraryLeft(current)));
   });
   const handsOff = params?.handsOff;
   useEffect(() => {
@@ -65,6 +77,7 @@ export function GuidanceWatchScreen({ navigation, route: { params } }) {
       ) : (
         <NoWatch
           watch={current}
+          onNavigate={lastHandOff && (() => navigateTo(lastHandOff))}
           onPlan={() => navigation.popTo('Tabs', { screen: 'RoutePlan' })}
         />
       )}

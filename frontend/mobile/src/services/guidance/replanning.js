@@ -1,6 +1,7 @@
 import { nanoid } from '@reduxjs/toolkit';
+import { OPTION_KINDS } from '#rules';
 import { plainFailure } from '@/api/RequestFailure';
-import { fetchPlan } from '@/store/slices/planSlice';
+import { fetchChargingPlan, fetchPlan } from '@/store/slices/planSlice';
 import {
   replacementsAsked,
   replacementsSettled,
@@ -29,22 +30,25 @@ const AS_PLANNED_PCT = 3;
 
 const STATIONS_A_SITE = 6;
 
+const withOption = (plan, { optionKind }) => ({
+  plan,
+  option:
+    plan.options.find(({ kind }) => kind === optionKind) ?? plan.options[0],
+});
+
 /** Plans `request`, through the station `pickedId` if that is eligible. Gives the option of the trip's kind. */
-async function replan({ optionKind }, request, pickedId) {
+async function replan(watch, request, pickedId) {
   const pick = pickedId && { recommended: pickedId, highway: pickedId };
-  const plan = await fetchPlan({ ...request, pick });
-  const option =
-    plan.options.find(({ kind }) => kind === optionKind) ?? plan.options[0];
-  return { plan, option };
+  return withOption(await fetchPlan({ ...request, pick }), watch);
 }
 
 async function searchFor(watch) {
-  const request = replacementRequest(watch);
-  let { plan, option } = await replan(watch, request);
   // A plug-in hybrid's driver chose to charge, so fuel is offered only when no charger is left.
-  const charger = option?.stopKind === 'fuel' && option.hybrid?.charge;
-  if (charger)
-    ({ plan, option } = await replan(watch, request, charger.stopStationId));
+  const reply = await fetchChargingPlan(
+    replacementRequest(watch),
+    OPTION_KINDS,
+  );
+  const { plan, option } = withOption(reply.plan, watch);
   return {
     choices: option?.cheapest ?? [],
     nearest: plan.nearest ?? [],
