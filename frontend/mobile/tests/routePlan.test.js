@@ -139,7 +139,8 @@ describe('the form', () => {
   });
 
   test('a full battery is offered only what the trip needs, which is remembered and can be no stop', async () => {
-    await app.launch({ vehicles: [EV] });
+    const opened = installApps('nmap');
+    await app.launch({ vehicles: [EV], settings: { navigationApp: 'naver' } });
     leaveInMay(app);
     await fillTrip({ to: '수원시', level: 100 });
     await press('Find the cheapest stop');
@@ -153,6 +154,11 @@ describe('the form', () => {
       targetPct: null,
     });
     expect(plansAsked()).toHaveLength(1);
+
+    await press('Start');
+    await waitFor(() => expect(opened).toHaveLength(1));
+    expect(decodeURIComponent(opened[0])).toMatch(/dname=수원시&appname=/);
+    expect(watchOf(app)).toBeNull();
 
     await app.relaunch();
     await openRoutePlan();
