@@ -130,3 +130,21 @@ test('a car parked at a rest area with no mapped roads starts on its carriageway
   expect(kmFrom(moved(pumps, -50))).toBeCloseTo(2, 1);
   expect(kmFrom(moved(map.at('m'), 0, -500))).toBeCloseTo(5.7, 1);
 });
+
+test('a car standing in a rest area can use a station a few metres behind it on the one-way road', async () => {
+  const map = asciiMap(
+    `
+    a   b     c      z
+         P Q`,
+    { abcz: 'motorway', bPQc: REST_AREA_ROAD },
+  );
+  const plan = await plannerOn(map, {
+    fuel: ['P', 'Q'].map(id =>
+      fuelStation(id, map.at(id), 1650, { isHighway: true }),
+    ),
+  });
+  expect(plan('Q', 'z', { avoidStationIds: ['Q'] }).recommended).toMatchObject({
+    stopStationId: 'P',
+    detourKm: 0,
+  });
+});

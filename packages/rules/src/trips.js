@@ -9,6 +9,9 @@ export const DEFAULT_PREFERENCE = 'balanced';
 /** The level that a plan keeps in hand at each arrival. */
 export const DEFAULT_RESERVE_PCT = 10;
 
+/** Stations this near each other are one site, which a trip visits once. */
+export const SITE_KM = 0.3;
+
 export const TRIP_RANGES = {
   reservePct: { min: 0, max: 50 },
   arrivePct: { min: 0, max: 100 },

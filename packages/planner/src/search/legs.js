@@ -1,4 +1,4 @@
-import { SITE_KM } from '../stops/Candidate.js';
+import { SITE_KM } from '#rules';
 import { CLOSE_STOPS_M } from './Weights.js';
 
 /** A trip never turns back: each stop is farther from the start, and nearer the destination, than the one before. */

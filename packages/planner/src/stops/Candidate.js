@@ -1,10 +1,8 @@
+import { SITE_KM } from '#rules';
 import { chordKm } from '../geometry/globe.js';
 
 /** A station may stand 1 km from its road, and the roads' own lengths are rounded. */
 const ATTACHMENT_SLACK_KM = 1.5;
-
-/** Stations this near each other are one site, which a trip visits once. */
-export const SITE_KM = 0.3;
 
 const isFree = offer => offer.isFree;
 

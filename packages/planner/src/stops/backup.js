@@ -1,6 +1,6 @@
+import { SITE_KM } from '#rules';
 import { nearestIndices } from '../geometry/nearby.js';
 import { chordKm } from '../geometry/globe.js';
-import { SITE_KM } from './Candidate.js';
 
 /** The nearest few in a straight line nearly always hold the nearest by road. More are tried if none is close. */
 const TRIES = [

@@ -14,14 +14,13 @@ export class Course {
   #trip;
   #corridor;
 
-  /** `twin` is another Course on the same roads, whose corridor then serves both. */
-  constructor(trip, weighting, direct, twin) {
+  constructor(trip, weighting, direct) {
     this.#trip = trip;
     this.weighting = weighting;
     this.direct = direct;
     this.directM = Math.round(direct.metres);
     this.directS = Math.round(direct.seconds);
-    this.#corridor = twin?.#corridor ?? new Corridor(direct.path);
+    this.#corridor = new Corridor(direct.path);
   }
 
   /** The indices of the table's stations within the corridor. */

@@ -7,7 +7,7 @@ import { Survey } from '../stops/Survey.js';
 import { TripTolls } from '../tolls/TripTolls.js';
 import { Car } from './Car.js';
 import { Course } from './Course.js';
-import { spotOfEnd } from './ends.js';
+import { spotOfDestination, spotOfOrigin } from './ends.js';
 
 /** Highway-first gives way to the recommended roads past this many times their driving time. */
 const LONGEST_HIGHWAY_RATIO = 1.3;
@@ -28,8 +28,8 @@ export class Trip {
     this.prefer = request.prefer ?? DEFAULT_PREFERENCE;
     this.reservePct = request.reservePct ?? DEFAULT_RESERVE_PCT;
     this.maxAddedMin = request.maxAddedMin ?? Infinity;
-    this.originSpot = spotOfEnd(world, request.origin);
-    this.destinationSpot = spotOfEnd(world, request.destination);
+    this.originSpot = spotOfOrigin(world, request.origin);
+    this.destinationSpot = spotOfDestination(world, request.destination);
     this.tolls = new TripTolls(world, {
       vehicle: request.vehicle,
       departAt,
@@ -78,17 +78,19 @@ export class Trip {
     const { seconds, metres } = query.from('expressway', originSpot, [
       destinationSpot,
     ]);
-    if (seconds[0] > LONGEST_HIGHWAY_RATIO * fastest.seconds)
-      return { recommended, highway: recommended, highwayTooSlow: true };
+    const highwayTooSlow = seconds[0] > LONGEST_HIGHWAY_RATIO * fastest.seconds;
+    // On the same roads, a stop has one detour whichever option it is in.
+    const isSame =
+      seconds[0] === fastest.seconds && metres[0] === fastest.metres;
     const highway =
-      seconds[0] === fastest.seconds && metres[0] === fastest.metres
-        ? new Course(this, 'expressway', fastest, recommended)
+      highwayTooSlow || isSame
+        ? recommended
         : new Course(
             this,
             'expressway',
             query.route('expressway', originSpot, destinationSpot),
           );
-    return { recommended, highway, highwayTooSlow: false };
+    return { recommended, highway, highwayTooSlow };
   }
 
   survey(course, market) {

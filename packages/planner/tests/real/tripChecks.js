@@ -10,7 +10,7 @@ import {
   scoresOf,
   visitsOf,
 } from '../support/agreement.js';
-import { bruteForce, STOP } from '../support/bruteForce.js';
+import { bruteForce, highwayWeighting, STOP } from '../support/bruteForce.js';
 import { straightKm } from '../support/plainRules.js';
 import { extraTollsOf } from '../support/scenario.js';
 
@@ -71,14 +71,16 @@ function kmAlong({ lat, lng }, place) {
 /** Drives each option of a plan, throwing where a driver could not follow it. Gives the plan, with what each drive saw. */
 export function drivePlan(request) {
   const plan = planTrip(world, request, now);
-  const tooSlow = plan.notes.some(({ code }) => code === 'highwayTooSlow');
+  const ends = [request.origin, request.destination].map(end =>
+    attachEnd(graph, end),
+  );
+  const routeBy = weighting => world.query.route(weighting, ...ends);
   for (const option of plan.options) {
     const weighting =
-      option.kind === 'highway' && !tooSlow ? 'expressway' : 'fastest';
-    const ends = [request.origin, request.destination].map(end =>
-      attachEnd(graph, end),
-    );
-    const { path } = world.query.route(weighting, ...ends);
+      option.kind === 'highway'
+        ? highwayWeighting(routeBy('fastest'), routeBy('expressway'))
+        : 'fastest';
+    const { path } = routeBy(weighting);
     const alongKm = visitsOf(option).map(({ stop }) => kmAlong(path, stop));
     assert.ok(
       alongKm.every((km, at) => at === 0 || km >= alongKm[at - 1]),

@@ -402,6 +402,13 @@ function tripsOf(setting, optionKind, weighting, direct) {
   };
 }
 
+/** Highway-first takes the recommended roads where its own are the same, or far slower. */
+export const highwayWeighting = (fastest, { seconds, metres }) =>
+  seconds > 1.3 * fastest.seconds ||
+  (seconds === fastest.seconds && metres === fastest.metres)
+    ? 'fastest'
+    : 'expressway';
+
 export const isOfferOf = (visit, offer) =>
   offer.unitPriceWon === visit.unitPriceWon &&
   offer.ratedKw === visit.chargerKw &&
@@ -423,7 +430,7 @@ export function bruteForce({ graph, query, stations, now, ...more }, request) {
   const setting = { graph, query, stations, request, terms, ends, ...more };
   return [
     tripsOf(setting, 'recommended', 'fastest', fastest),
-    expressway.seconds > 1.3 * fastest.seconds
+    highwayWeighting(fastest, expressway) === 'fastest'
       ? tripsOf(setting, 'highway', 'fastest', fastest)
       : tripsOf(setting, 'highway', 'expressway', expressway),
   ];

@@ -1,5 +1,5 @@
 import { decode } from '@googlemaps/polyline-codec';
-import { KM_PER_DEGREE, straightKm } from '#rules';
+import { KM_PER_DEGREE, SITE_KM, straightKm } from '#rules';
 
 // A leg is the planned road to the watched stop, as `{ lat, lng, kmLeft }` points. It is saved with
 // every fix, so it is thinned: to a point each 2 km, and more closely towards the stop.
@@ -8,9 +8,6 @@ const SPACING_KM = { least: 0.1, most: 2, shareOfLeft: 1 / 25 };
 // Farther than this from its leg, the car is on roads that the navigation app chose.
 const ON_LEG_KM = 1.5;
 const SAME_ROAD_KM = 0.1;
-
-// Stations this near each other are one site, as in a plan.
-const SITE_KM = 0.3;
 
 // Across a long gap between fixes (a tunnel, a restart) the road is longer than the straight line.
 const LONG_GAP_KM = 2;
