@@ -1,8 +1,8 @@
 import { KM_PER_DEGREE } from '#rules';
 import {
+  INSIDE_NAME,
   matchQuality,
   qualityCeiling,
-  UNDER_START,
   WHOLE_NAME,
 } from './matchQuality.js';
 import { candidates } from './placeIndex.js';
@@ -65,7 +65,11 @@ export class Ranking {
     };
     for (const index of this.indexes) {
       if (weight * index.importances[0] + most <= this.#toBeat()) continue;
-      for (const ids of candidates(index, slots, floor < UNDER_START))
+      const alsoInside = () =>
+        floor < INSIDE_NAME &&
+        weight * index.importances[0] + most - WHOLE_NAME + INSIDE_NAME >
+          this.#toBeat();
+      for (const ids of candidates(index, slots, alsoInside))
         this.#rank(index, ids, pattern);
     }
     return this;

@@ -6,6 +6,7 @@ import { initialBit, initialsOf, isExact } from './typedPattern.js';
 const FEW_IDS = 24;
 /** Added to a character, the key of the entries whose name, or a word of whose address, starts with it. */
 const OPENER = 0x10000;
+
 const STRIDE = 16; // ids skipped at once in the longer of two lists
 /** A remark in brackets, or which campus or branch it is, can be found, but a name is whole without it. */
 const REMARK = /(?<=\S)\s*\(.*\)$| \S+(캠퍼스|점)$/;
@@ -141,20 +142,19 @@ function withPairs(ids, pairs, slots) {
 
 /**
  * Lists of the entries that could fit the slots, each with the most important first: those whose name or
- * address opens with the first slot and, if `alsoInside`, those that may have them all inside their name.
+ * address opens with the first slot and, if `alsoInside()` by then, those that may have them all inside their name.
  */
-export function candidates({ holders, initials, pairs }, slots, alsoInside) {
+export function* candidates({ holders, initials, pairs }, slots, alsoInside) {
   const codes = slots.filter(isExact).map(({ low }) => low);
-  if (codes.length === 0) return [idsWithInitials(initials, initialsOf(slots))];
   const [first] = slots;
-  if (first.only)
-    return [...first.only]
-      .filter(code => holders.has(OPENER + code))
-      .map(code => idsHolding(holders, [OPENER + code, ...codes]));
-  if (!isExact(first) || (alsoInside && slots.length < 3))
-    return [idsHolding(holders, codes)];
-  const opening = idsHolding(holders, [OPENER + first.low, ...codes]);
-  return alsoInside
-    ? [opening, withPairs(idsHolding(holders, codes), pairs, slots)]
-    : [opening];
+  if (codes.length === 0) yield idsWithInitials(initials, initialsOf(slots));
+  else if (first.only) {
+    for (const code of first.only)
+      if (holders.has(OPENER + code))
+        yield idsHolding(holders, [OPENER + code, ...codes]);
+  } else if (!isExact(first)) yield idsHolding(holders, codes);
+  else {
+    yield idsHolding(holders, [OPENER + first.low, ...codes]);
+    if (alsoInside()) yield withPairs(idsHolding(holders, codes), pairs, slots);
+  }
 }
