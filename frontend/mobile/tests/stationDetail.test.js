@@ -145,7 +145,7 @@ test('a charging station shows today’s fee for each card, the hour’s congest
 test('any issuer’s card can be chosen, pays its own roaming rate, and is said to perhaps not work where it has none', async () => {
   const [priced, unpriced] = await Promise.all(['S1', 'S4'].map(stationOf));
   await app.launch({ vehicles: [EV] });
-  await act(() => openScreen('ChargingCard'));
+  await act(async () => openScreen('ChargingCard'));
   await fill({ 'Search cards': '까치' });
   await press('까치페이');
 
