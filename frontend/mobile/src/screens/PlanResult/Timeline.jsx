@@ -6,7 +6,10 @@ import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper';
 import { ApproximateMark } from '@/components/cards/ApproximateMark';
 import { Caption } from '@/components/common/Caption';
 import { stopKindsOf, stopsOf } from '@/services/planning/rules';
-import { factsOfVisit } from '@/services/planning/visitWording';
+import {
+  factsOfVisit,
+  formatTimeAfter,
+} from '@/services/planning/visitWording';
 import { describeCost, formatPct } from '@/services/planning/wording';
 import { formatKm, formatTime, joinFacts } from '@/utils/format';
 import { NumberMark } from './NumberMark';
@@ -32,7 +35,7 @@ const Heading = ({ name, time }) => (
     <Text variant="titleSmall" style={styles.fill}>
       {name}
     </Text>
-    {time ? <Text variant="labelLarge">{formatTime(time)}</Text> : null}
+    {time ? <Text variant="labelLarge">{time}</Text> : null}
   </View>
 );
 
@@ -80,7 +83,7 @@ function Fact({ icon, text, isWarning }) {
   );
 }
 
-function Visit({ visit, mark, store, facts }) {
+function Visit({ visit, time, mark, store, facts }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { stop, stopStationId: stationId, buyWon } = visit;
@@ -91,7 +94,7 @@ function Visit({ visit, mark, store, facts }) {
       onPress={() => navigation.navigate('StationDetail', { stationId })}
     >
       <Step mark={mark}>
-        <Heading name={`${stop.name}\u00a0›`} time={visit.arriveAt} />
+        <Heading name={`${stop.name}\u00a0›`} time={time} />
         <View style={styles.purchase}>
           <Text variant="titleMedium">
             {`${store}${formatPct(visit.arriveLevelPct)} → ${formatPct(visit.leaveLevelPct)}`}
@@ -124,6 +127,8 @@ export function Timeline({ plan, request, option }) {
       : levelOf(kinds[0], pct);
   // A hybrid has two levels, so each stop says which it raises.
   const storeOf = kind => (isHybrid ? `${t(`plan.stores.${kind}`)} ` : '');
+  const timeAfter = (time, from) =>
+    formatTimeAfter(time, from?.arriveAt ?? plan.departAt);
   const driveTo = (atKm, from) =>
     t('journey.drive', { km: formatKm(atKm - (from?.atKm ?? 0)) });
 
@@ -132,7 +137,7 @@ export function Timeline({ plan, request, option }) {
       <End
         icon="circle-outline"
         name={request.origin.name}
-        time={plan.departAt}
+        time={formatTime(plan.departAt)}
         level={levelAt(levels[0])}
       />
       {visits.map((visit, at) => (
@@ -140,6 +145,7 @@ export function Timeline({ plan, request, option }) {
           <Drive text={driveTo(visit.atKm, visits[at - 1])} />
           <Visit
             visit={visit}
+            time={timeAfter(visit.arriveAt, visits[at - 1])}
             mark={
               <NumberMark number={at + 1} look={OPTION_LOOK[option.kind]} />
             }
@@ -164,7 +170,7 @@ export function Timeline({ plan, request, option }) {
         isLast
         icon="flag-checkered"
         name={request.destination.name}
-        time={canFinish && option.destinationAt}
+        time={canFinish && timeAfter(option.destinationAt, visits.at(-1))}
         level={
           option.destinationLevelPct === null
             ? t('journey.outOfReach')

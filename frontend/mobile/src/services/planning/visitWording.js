@@ -1,4 +1,6 @@
+import dayjs from 'dayjs';
 import {
+  formatDay,
   formatKm,
   formatMinutes,
   formatNumber,
@@ -18,6 +20,14 @@ import {
 // Less than these is lost in the other estimates.
 const NOTABLE_SHORTFALL_PCT = 3;
 const NOTABLE_WAIT_MIN = 3;
+
+/** hh:mm, led by the day only where that has changed since the `earlier` time. */
+export function formatTimeAfter(time, earlier) {
+  const clock = dayjs(time).format('HH:mm');
+  return dayjs(time).isSame(earlier, 'day')
+    ? clock
+    : `${formatDay(time)} ${clock}`;
+}
 
 /** Like the purchase beside it, this is what is paid at the station, with no detour in it. */
 function toTargetText(t, { toTarget, leaveLevelPct, stopKind }, request) {
