@@ -89,7 +89,7 @@ export const en = {
     finishes: 'Reaches the destination',
   },
   notices: {
-    gap: 'This trip can’t be finished: no usable station between {{from}} and {{to}}. Loosen the filters, or split the trip.',
+    gap: 'This trip can’t be finished: no usable station between {{from}} and {{to}}. Loosen the filters, or try another route.',
     needsOtherStop:
       'From this stop the car can’t finish the trip. Pick the stop marked “Fewer stops” below.',
     belowReserve:
@@ -231,7 +231,7 @@ export const ko = {
     finishes: '도착 가능',
   },
   notices: {
-    gap: '{{from}}~{{to}} 구간에 들를 곳이 없어 이대로는 도착할 수 없어요. 필터를 줄이거나 경로를 나눠 보세요.',
+    gap: '{{from}}~{{to}} 구간에 들를 곳이 없어 이대로는 도착할 수 없어요. 필터를 줄이거나 다른 경로를 고르세요.',
     needsOtherStop:
       '이곳에 들르면 목적지까지 갈 수 없어요. 아래에서 ‘정차 적음’ 표시가 있는 곳을 고르세요.',
     belowReserve:

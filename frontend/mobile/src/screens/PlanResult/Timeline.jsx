@@ -162,7 +162,9 @@ export function Timeline({ plan, request, option }) {
         isAlarming={!canFinish}
         text={
           gap
-            ? t('journey.gap', { km: formatKm(gap.toKm - gap.fromKm) })
+            ? t('journey.gap', {
+                km: formatKm(Math.round(gap.toKm) - Math.round(gap.fromKm)),
+              })
             : driveTo(totalKm, visits.at(-1))
         }
       />

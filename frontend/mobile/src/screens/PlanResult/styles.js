@@ -13,7 +13,7 @@ export const styles = StyleSheet.create({
   pair: { flexDirection: 'row', gap: SPACE.sm },
   waiting: { ...centre, flexGrow: 1, gap: SPACE.md },
 
-  mapButton: { position: 'absolute', top: SPACE.sm, right: SPACE.sm },
+  mapButton: { position: 'absolute', bottom: SPACE.lg, right: SPACE.sm },
   mapBadge: {
     position: 'absolute',
     top: SPACE.sm,

@@ -1,5 +1,5 @@
 import { formatKm, formatMinutes, formatNumber } from '@/utils/format';
-import { stopsOf } from './rules';
+import { betterStopThan, stopsOf } from './rules';
 import { formatPct } from './wording';
 
 /** The server's note with this code, if it is about this option. */
@@ -53,6 +53,7 @@ export function noticesFor(t, plan, option, { card, arrivePct }) {
       }),
     canFinish &&
       shorter &&
+      shorter !== betterStopThan(option, plan.prefer) &&
       notice('moreStops', 'map-marker-plus-outline', {
         total: option.stopCount,
         name: shorter.stop.name,
@@ -63,7 +64,8 @@ export function noticesFor(t, plan, option, { card, arrivePct }) {
       notice('slowFallback', 'timer-sand', {
         time: formatMinutes(option.totalChargeMin),
       }),
-    noted('noBackup') &&
+    canFinish &&
+      noted('noBackup') &&
       notice(
         unbacked.length > 1 ? 'noBackups' : 'noBackup',
         'alert-circle-outline',
