@@ -96,9 +96,7 @@ test('check 6: when every target charger is taken, an alert arrives with alterna
   const opened = installApps('nmap');
   await app.launch({ vehicles: [EV], settings: { navigationApp: 'naver' } });
   leaveInMay(app);
-  const { stopStationId: stationId, stop } = await startWatch(app, {
-    level: 30,
-  });
+  const { stopStationId: stationId, stop } = await startWatch(app);
 
   await app.control('fill-station', { stationId });
 
