@@ -2,10 +2,13 @@ import { openAsBlob } from 'node:fs';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { Readable } from 'node:stream';
+import { checkFiles } from '../importing/files.js';
 import { grouped } from '../importing/report.js';
-import { checkFiles, checkImport, runImport } from '../importing/runImport.js';
 import { koreanClock } from './koreanClock.js';
 import { onServerOrStore } from './onServerOrStore.js';
+
+// Loaded only with no server to hand the work to.
+const importing = () => import('../importing/runImport.js');
 
 async function upload(call, kind, files, { onProgress, ...options }) {
   const body = new FormData();
@@ -87,8 +90,10 @@ async function importFiles(kind, paths, { asOf, replace, confirm, json }) {
   const options = { asOf, replace, confirm, onProgress };
   const report = await onServerOrStore({
     onServer: call => upload(call, kind, files, options),
-    check: declared => checkImport(declared, kind, { asOf }),
-    onStore: store => runImport(store, kind, files, options),
+    check: async declared =>
+      (await importing()).checkImport(declared, kind, { asOf }),
+    onStore: async store =>
+      (await importing()).runImport(store, kind, files, options),
   });
   onProgress('Done');
   console.log(

@@ -28,7 +28,7 @@ export async function onServerOrStore({ onServer, check, onStore }) {
   if (server) return onServer((...request) => callServer(server, ...request));
 
   const { DECLARED } = await import('../features/index.js');
-  check?.({ settings, ...DECLARED });
+  await check?.({ settings, ...DECLARED });
   const { openStore } = await import('../platform/store.js');
   const store = await openStore(settings);
   try {

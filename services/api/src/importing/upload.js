@@ -4,7 +4,7 @@ import { pipeline } from 'node:stream/promises';
 import { promisify } from 'node:util';
 import multer from 'multer';
 import { ApiError } from '../platform/http/ApiError.js';
-import { MOST_BYTES, MOST_FILES } from './runImport.js';
+import { MOST_BYTES, MOST_FILES } from './files.js';
 
 const tooLarge = () =>
   new ApiError(413, 'tooLarge', {

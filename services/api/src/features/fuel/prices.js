@@ -9,14 +9,12 @@ import {
 import { findDelisted } from '../../importing/delisting.js';
 import { recordChange } from '../../platform/changes/recordChange.js';
 import { batchesOf, given } from '../../platform/database/batches.js';
-import {
-  jsonRows,
-  prefetched,
-  selectAsJson,
-} from '../../platform/database/bulk.js';
+import { jsonRows, selectAsJson } from '../../platform/database/bulk.js';
 import { alertPriceMoves } from './alerts.js';
 
 const PRICES_PER_MERGE = 50_000;
+/** With more, the planner reads the whole history rather than look each one up. */
+const PRICES_PER_LOOKUP = 1000;
 
 const FUELS_OF_LIST = {
   fuel: ['gasoline', 'premium', 'diesel'],
@@ -33,13 +31,16 @@ function koreanClock(time) {
   };
 }
 
-/** Batches of prices as tables. Each is encoded while the database takes the one before. */
-function tablesOf(prices, types) {
-  function* tables() {
-    for (const batch of batchesOf(prices, ({ key }) => key))
-      yield given(batch, { stationId: 'text', fuelType: 'text', ...types });
-  }
-  return prefetched(tables());
+/**
+ * Prices as a table called `given`. Splitting a text for each column takes the database a third of
+ * the time that JSON does, and tells its planner how many rows there are.
+ */
+function priceTable(prices) {
+  const column = key =>
+    sql`string_to_array(${Buffer.from(prices.map(price => price[key]).join('\n'))}::text, E'\\n')`;
+  return sql`unnest(
+    ${column('stationId')}, ${column('fuelType')}, ${column('won')}::smallint[], ${column('confirmedAt')}::timestamptz[]
+  ) as given (station_id, fuel_type, won, confirmed_at)`;
 }
 
 const MONTH_TYPES = {
@@ -74,7 +75,7 @@ function mergeMoment(trx, prices, { month, dayIndex, minute }) {
   return sql`
     with compared as (
       select given.*, old.ctid as place
-      from ${prices}
+      from ${priceTable(prices)}
       left join fuel_price_months old
         on (old.station_id, old.fuel_type, old.month) = (given.station_id, given.fuel_type, ${month}::date)
     ), added as (
@@ -112,7 +113,7 @@ async function saveHistory(trx, prices) {
   const sold = prices.filter(({ won }) => won > 0);
   const clock = sold[0]?.clock;
   if (sold.every(price => price.clock === clock))
-    for await (const batch of tablesOf(sold, { won: 'smallint' }))
+    for (const batch of batchesOf(sold, ({ key }) => key, PRICES_PER_LOOKUP))
       await mergeMoment(trx, batch, clock);
   else
     for (const batch of batchesOf(monthsOf(sold)))
@@ -142,7 +143,7 @@ function saveCurrent(trx, prices) {
     with compared as (
       select given.*, old.ctid as place, old.won as from_won,
         coalesce(old.confirmed_at > given.confirmed_at, false) as outdated
-      from ${prices}
+      from ${priceTable(prices)}
       left join fuel_prices old using (station_id, fuel_type)
     ), added as (
       insert into fuel_prices select station_id, fuel_type, won, confirmed_at from compared where place is null
@@ -206,8 +207,7 @@ export async function saveFuelPrices(trx, rows, options) {
       if (!(newest.get(price.key)?.confirmedAt > price.confirmedAt))
         newest.set(price.key, price);
   }
-  const types = { won: 'integer', confirmedAt: 'timestamptz' };
-  for await (const batch of tablesOf(newest.values(), types)) {
+  for (const batch of batchesOf(newest.values(), undefined, PRICES_PER_MERGE)) {
     for (const { outdated, ...move } of await saveCurrent(trx, batch)) {
       if (outdated) result.outdated += 1;
       else moves.push(move);
