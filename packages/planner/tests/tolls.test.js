@@ -208,6 +208,20 @@ describe('the open system', () => {
     expect(drive('AUZ').extra).toBe(0);
   });
 
+  test('charges nothing for a stretch too short to be worth a gate', () => {
+    const short = asciiMap(
+      'A b   c Z',
+      {
+        Ab: 'primary',
+        bc: { highway: 'motorway', name: '달빛고속도로' },
+        cZ: 'primary',
+      },
+      { cellMetres: 1000 },
+    );
+    expect(driverOn(short).drive('AZ')).toBe(1100);
+    expect(driverOn(short, { sections }).drive('AZ')).toBe(0);
+  });
+
   test('charges only at the main-line gates that it names', () => {
     const gates = [beside('별(개)', 'g'), beside('나들목', 'b')];
     const { drive } = driverOn(map, { sections, gates });

@@ -258,6 +258,28 @@ describe('with no target', () => {
     });
   });
 
+  test('among several stops, none plugs in for under 10% of the battery', async () => {
+    // 1% at the dear one would be enough to reach the cheap one.
+    const charge = [
+      chargeStation('dear', km(40)),
+      chargeStation('cheap', km(123), { operator: 'LO' }),
+      chargeStation('backup', km(124)),
+    ];
+    const { recommended } = await planWith(
+      { charge, rates: [rate('ME', 400), rate('LO', 300)] },
+      310,
+      {
+        vehicle: ELECTRIC_CAR,
+        levelPct: 50,
+        ...NO_TARGET,
+      },
+    );
+    expect(stopsOf(recommended)).toMatchObject([
+      { arriveLevelPct: 36.7, leaveLevelPct: 47 },
+      { stopStationId: 'cheap' },
+    ]);
+  });
+
   test('no token stop is made so that a better charger, busy now, can count as a later one', async () => {
     const charge = [
       chargeStation('token', km(2), chargers(6, { kw: 50 })),

@@ -9,7 +9,7 @@ import {
   metresByPosition,
   routeLegs,
 } from './legs.js';
-import { byFarthest, LEAST_BUY_PCT, wholePctFrom } from './Waypoint.js';
+import { byFarthest, wholePctFrom } from './Waypoint.js';
 import { FLAW, rankOf } from './Weights.js';
 
 /** A trip is taken once it comes this near to its estimate, or after this many estimates. */
@@ -163,9 +163,12 @@ export class TripSearch {
       move.weight - from.fillWeight(leastPct),
     );
     // Further stops are reached on whole percents, or on just the spec's amount.
-    const isSpecAmount = from.isFirst && from.store.targetPct;
+    let firstPct = leastPct;
+    if (!from.isFirst) firstPct = wholePctFrom(leastPct);
+    else if (!from.store.targetPct)
+      firstPct = wholePctFrom(from.leastLeavePct(from.arrivePct));
     for (
-      let pct = isSpecAmount ? leastPct : wholePctFrom(leastPct);
+      let pct = firstPct;
       pct <= 100 && legs.length > 0;
       pct = Math.floor(pct) + 1
     ) {
@@ -248,7 +251,7 @@ export class TripSearch {
         return { weight: Infinity };
       }
       pct = from.rangePct(move.leavePct) - leg.usedPct;
-      leastPct = pct + LEAST_BUY_PCT;
+      leastPct = leg.to.leastLeavePct(pct);
       weight +=
         from.leaveWeight(move.leavePct) + leg.weight + weights.ofArrival(pct);
     }

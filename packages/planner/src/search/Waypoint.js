@@ -3,7 +3,9 @@ import { stopCost } from '../trip/Itinerary.js';
 import { FLAW, LEVEL_SLACK_PCT, UNKNOWN_PRICE_WON } from './Weights.js';
 
 /** No stop is made for less than this share of the store. */
-export const LEAST_BUY_PCT = 1;
+const LEAST_BUY_PCT = 1;
+/** Among several stops, plugging in is worth it for no less than this, which the others then need not buy. */
+const LEAST_CHARGE_PCT = 10;
 
 /** "Free now" fades to the usual wait over about one session. */
 const FREE_NOW_LASTS_S = 30 * 60;
@@ -110,6 +112,16 @@ export class Waypoint {
       : usualS;
   }
 
+  /** The least that it leaves with, as one of several stops. */
+  leastLeavePct(arrivePct) {
+    const leastPct = arrivePct + LEAST_BUY_PCT;
+    if (this.offer.charger === null) return leastPct;
+    return Math.max(
+      leastPct,
+      Math.min(this.store.capPct, arrivePct + LEAST_CHARGE_PCT),
+    );
+  }
+
   rangePct(ownPct) {
     return this.otherPct + this.mainPerPct * ownPct;
   }
@@ -159,7 +171,7 @@ export class Waypoint {
 
   /** The least weight from arriving here with `pct` to the destination, once the search has weighed this waypoint. */
   weightFrom(pct) {
-    const leastPct = pct + LEAST_BUY_PCT;
+    const leastPct = this.leastLeavePct(pct);
     if (leastPct > 100) return Infinity;
     const goingOn = this.weightByLeavePct[wholePctFrom(leastPct)];
     const finishing =

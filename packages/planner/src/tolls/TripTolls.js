@@ -130,10 +130,14 @@ export class TripTolls {
     return this.#price(paysAlike ? direct : trip);
   }
 
-  #price({ publicWon, privateWon, localWon }) {
-    const expresswayWon = toHundreds(
+  #price({ charges, publicWon, privateWon, localWon }) {
+    const estimateWon = toHundreds(
       publicWon * this.#weekendFactor + privateWon,
     );
+    // An estimate by distance that comes to under half a gate's fare most likely passes no gate.
+    const isTooShort =
+      charges === 0 && estimateWon < this.#map.rates.openGateWon / 2;
+    const expresswayWon = isTooShort ? 0 : estimateWon;
     return (
       10 *
       Math.round(

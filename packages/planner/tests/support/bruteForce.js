@@ -225,6 +225,11 @@ function tripsOf(setting, optionKind, weighting, direct) {
     const call = {
       enoughPct,
       wonPerPct,
+      leastAmongSeveral: pct =>
+        Math.max(
+          pct + 1,
+          store.kind === 'charge' ? Math.min(store.capPct, pct + 10) : 0,
+        ),
       arriving: pct =>
         stopping -
         filling(pct) +
@@ -253,15 +258,17 @@ function tripsOf(setting, optionKind, weighting, direct) {
           for (const next of callsAt(leg.to))
             least = Math.min(
               least,
-              driving + next.arriving(arrivalPct) + next.best(arrivalPct + 1),
+              driving +
+                next.arriving(arrivalPct) +
+                next.best(next.leastAmongSeveral(arrivalPct)),
             );
         }
         return least;
       },
-      best: leastPct =>
+      best: (leastPct, leastToGoOn = leastPct) =>
         Math.min(
           call.finishing(leastPct),
-          goingOnFrom(Math.ceil(leastPct - SLACK)),
+          goingOnFrom(Math.ceil(leastToGoOn - SLACK)),
         ),
     };
     const goingOnFrom = remembered(pct =>
@@ -331,10 +338,9 @@ function tripsOf(setting, optionKind, weighting, direct) {
       endsAlone: !offer.isFallback && call.finishing(pct + buyPct) < STOP,
       score: () =>
         arriving() +
-        Math.min(
-          call.best(pct + buyPct),
-          store.targetPct ? call.goingOn(pct + buyPct) : Infinity,
-        ),
+        (store.targetPct
+          ? Math.min(call.best(pct + buyPct), call.goingOn(pct + buyPct))
+          : call.best(pct + buyPct, call.leastAmongSeveral(pct))),
 
       /** The score of a plan's own stops and levels. */
       replay(visits) {
@@ -363,7 +369,7 @@ function tripsOf(setting, optionKind, weighting, direct) {
           score += here.driving(leavePct, leg);
           here = callsAt(leg.to).find(({ offer }) => isOfferOf(visit, offer));
           score += here.arriving(arrivalPct);
-          [at, leastPct] = [leg.to, arrivalPct + 1];
+          [at, leastPct] = [leg.to, here.leastAmongSeveral(arrivalPct)];
         });
         return score + here.finishing(leastPct);
       },
