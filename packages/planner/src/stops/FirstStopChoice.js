@@ -1,5 +1,5 @@
 import { firstFew, firstOf, leastBy } from '../lists.js';
-import { FirstStop } from '../search/Waypoint.js';
+import { FirstStop } from '../search/FirstStop.js';
 import { hazardOf, rankOf, withoutFlaws } from '../search/Weights.js';
 import { byChoiceRule, byHighwayFirst } from './order.js';
 
