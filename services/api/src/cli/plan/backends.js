@@ -28,11 +28,18 @@ async function serverBackend(url) {
   };
 }
 
-const serviceBackend = service => ({
-  findPlace: service.places.best,
-  plan: service.planning.plan,
-  close: () => service.close(),
-});
+function serviceBackend(service, vehicle) {
+  const { places, planning } = service;
+  const congestion = plugsIn(vehicle) && planning.loadCongestion();
+  return {
+    findPlace: places.best,
+    async plan(request) {
+      await congestion;
+      return planning.plan(request);
+    },
+    close: () => service.close(),
+  };
+}
 
 /** The service on what has been imported, or null if nothing has. */
 async function openImported(settings, vehicle) {
@@ -52,10 +59,7 @@ async function openImported(settings, vehicle) {
     { only: ['mirror', 'planning', 'places'] },
   );
   const problem = service.planning.whyNotReady();
-  if (!problem) {
-    if (!defersChargers) await service.planning.loadCongestion();
-    return service;
-  }
+  if (!problem) return service;
 
   await service.mirror.loadChargers();
   const { fuel, charge } = service.mirror;
@@ -74,5 +78,6 @@ export async function openBackend(settings, vehicle, openSample) {
   const onBuild = () => console.error('Generating the sample world…');
   return serviceBackend(
     (await openImported(settings, vehicle)) ?? (await openSample({ onBuild })),
+    vehicle,
   );
 }
