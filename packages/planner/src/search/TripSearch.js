@@ -77,7 +77,6 @@ export class TripSearch {
       course,
       waypoint,
       trip.timeAfter(waypoint.aboutS),
-      waypoint.rangePct(100) * trip.car.mainStore.kmPerPct,
     );
     waypoint.backupPct =
       trip.car.pctOfMetres(waypoint.backup?.metres ?? Infinity) /

@@ -2,17 +2,17 @@ import { SITE_KM } from '#rules';
 import { nearestIndices } from '../geometry/nearby.js';
 import { chordKm } from '../geometry/globe.js';
 
-/** The nearest few in a straight line nearly always hold the nearest by road. More are tried if none is close. */
+/** The nearest few in a straight line nearly always hold the nearest by road. More are tried if none is close, up to a distance at which none is a backup. */
 const TRIES = [
   { count: 12, km: 12 },
-  { count: 80, km: Infinity },
+  { count: 80, km: 50 },
 ];
 
 /**
- * The nearest other site by road that could stand in for a charging stop at `time`, within `withinKm`
- * in a straight line: `{ index, metres, workingChargers }`, or null. A fast stop's backup is fast.
+ * The nearest other site by road that could stand in for a charging stop at `time`:
+ * `{ index, metres, workingChargers }`, or null. A fast stop's backup is fast.
  */
-export function findBackup(course, { stop, offer }, time, withinKm) {
+export function findBackup(course, { stop, offer }, time) {
   const { market, point } = stop;
   const { points, spot } = market.table.columns;
   const standIn = index => {
@@ -32,7 +32,7 @@ export function findBackup(course, { stop, offer }, time, withinKm) {
 
   let backup = null;
   for (const { count, km } of TRIES) {
-    const mostKm = Math.min(km, withinKm, (backup?.metres ?? Infinity) / 1000);
+    const mostKm = Math.min(km, (backup?.metres ?? Infinity) / 1000);
     const indices = nearestIndices(
       market.table,
       point,

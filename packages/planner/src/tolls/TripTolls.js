@@ -21,6 +21,8 @@ export class TripTolls {
   #expresswayShare;
   #localShare;
   #direct = new Map();
+  /** A leg between stops takes a search of its own, and is part of many sums. */
+  #legs = new Map();
 
   constructor(
     { query, tolls },
@@ -98,7 +100,10 @@ export class TripTolls {
       return this.#sum('from', weighting, from, [to])[0];
     if (to === this.#destinationSpot)
       return this.#sum('to', weighting, to, [from])[0];
-    return this.#sum('between', weighting, from, [to])[0];
+    const key = `${weighting} ${from} ${to}`;
+    if (!this.#legs.has(key))
+      this.#legs.set(key, this.#sum('between', weighting, from, [to])[0]);
+    return this.#legs.get(key);
   }
 
   #directUnder(weighting) {

@@ -44,7 +44,6 @@ export function compareTotal(request) {
       stations,
       now,
       extraTollAt,
-      backupWithinKm: 40,
     },
     request,
   );

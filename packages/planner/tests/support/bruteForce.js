@@ -175,8 +175,7 @@ function tripsOf(setting, optionKind, weighting, direct) {
       const others = stations.charge.filter(
         other =>
           straightKm(stop.station, other) > 0.3 &&
-          straightKm(stop.station, other) <
-            (setting.backupWithinKm ?? Infinity) &&
+          straightKm(stop.station, other) < 50 &&
           isOpenAfter(other, stop.toStopMin) &&
           markets('charge')
             .offersOf(other)
