@@ -99,7 +99,7 @@ describe('with a target', () => {
   });
 
   test('a first stop that is 143 won cheaper, in a trip that is dearer, compares as dearer', async () => {
-    // For the spec's 7.7 kWh the detour to B does not pay. For the 24.4 that the trip needs, it does.
+    // For the target's 7.7 kWh the detour to B does not pay. For the 24.4 that the trip needs, it does.
     const map = asciiMap(
       `a${' '.repeat(39)}Aj${' '.repeat(28)}z\n${' '.repeat(41)}B`,
       { aAjz: 'trunk', jB: 'trunk' },

@@ -14,7 +14,7 @@ import {
   straightKm,
 } from '#rules';
 
-test("the spec's formulas", () => {
+test('the amount, range and cost formulas', () => {
   const tank = { capacity: 50, economy: 12 };
   expect(amountToBuy(tank, 20, 80)).toBe(30);
   expect(rangeKm(tank, 20)).toBe(120);

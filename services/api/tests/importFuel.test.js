@@ -119,7 +119,7 @@ describe("Opinet's files", () => {
       fuelRow(4, { 상호: '남부고속주유소' }),
       fuelRow(5, { 주소: '대전 대덕구 가상도시고속도로 10' }),
       fuelRow(6, { 상호: '가상(부산)주유소/충전소' }),
-      fuelRow(7, { 상호: '한마음(진주)주유소' }),
+      fuelRow(7, { 상호: '가상(진주)주유소' }),
     ]);
     expect(await numbersShown(station => station.isHighway)).toEqual([
       1, 2, 3, 6,

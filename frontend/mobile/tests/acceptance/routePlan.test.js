@@ -100,7 +100,7 @@ test('check 6: when every target charger is taken, an alert arrives with alterna
 
   await app.control('fill-station', { stationId });
 
-  // The harness waits well under the 60 s that the spec allows.
+  // The harness waits well under the 60 s within which the alert must come.
   await waitFor(() =>
     expect(shownTitles()).toEqual([`No free charger at ${stop.name}`]),
   );

@@ -161,7 +161,7 @@ export class TripSearch {
       from,
       move.weight - from.fillWeight(leastPct),
     );
-    // Further stops are reached on whole percents, or on just the spec's amount.
+    // Further stops are reached on whole percents, or on just the target's amount.
     let firstPct = leastPct;
     if (!from.isFirst) firstPct = wholePctFrom(leastPct);
     else if (!from.store.targetPct)

@@ -15,7 +15,7 @@ export class Candidate {
     this.market = market;
     this.index = index;
     this.offers = offers;
-    /** What the spec prices as a first stop: the cheapest Offer that is free now, if any is. */
+    /** What a first stop is priced by: the cheapest Offer that is free now, if any is. */
     this.offer = offers.find(isFree) ?? null;
 
     /** null until it is routed; then whether a road leads to it and on, so that the figures below are set. */

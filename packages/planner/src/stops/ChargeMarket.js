@@ -26,7 +26,7 @@ const [RESTRICTED, CONNECTOR, FILTERS, STALE, BUSY] = SHORTFALLS.keys();
 
 const NO_PRICE = 1e9;
 
-/** The spec's order: the cheapest first, the faster on a tie. */
+/** The cheapest first, the faster on a tie. */
 const bySpec = (a, b) =>
   a.isFallback - b.isFallback ||
   (a.unitPriceWon ?? NO_PRICE) - (b.unitPriceWon ?? NO_PRICE) ||

@@ -3,7 +3,7 @@ import { FirstStop } from '../search/FirstStop.js';
 import { hazardOf, rankOf, withoutFlaws } from '../search/Weights.js';
 import { byChoiceRule, byHighwayFirst } from './order.js';
 
-/** Stops that pass by estimate are driven in the spec's order, this many at most, until one holds. */
+/** Stops that pass by estimate are driven in order of cost, this many at most, until one holds. */
 const MOST_TRIES = 12;
 
 /** How many stops that promise a better total are driven to find out. */
@@ -28,7 +28,7 @@ export class FirstStopChoice {
     this.survey = survey;
     this.search = search;
     const { hasTarget } = context.trip.car;
-    /** Every stop that the spec allows. With no target there is one for each free offer. */
+    /** Every eligible first stop. With no target there is one for each free offer. */
     this.firsts = [];
     for (const stop of survey.eligible) {
       for (const offer of stop.offers) {
@@ -99,7 +99,7 @@ export class FirstStopChoice {
     return alone;
   }
 
-  /** With a target: the lowest spec cost among the stops from which the trip takes the fewest. */
+  /** With a target: the lowest `costWon` among the stops from which the trip takes the fewest. */
   #chooseByCost() {
     const { firsts, search } = this;
     const order =

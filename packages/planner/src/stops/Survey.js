@@ -15,7 +15,7 @@ const REASONS = [
 const mostTelling = reasons =>
   REASONS.findLast(reason => reasons.includes(reason)) ?? 'noStations';
 
-/** One market's stations along one course, and which of them the spec allows as the first stop. */
+/** One market's stations along one course, and which of them are eligible as the first stop. */
 export class Survey {
   #trip;
   #course;

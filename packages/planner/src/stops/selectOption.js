@@ -39,7 +39,7 @@ function chooseOfKind(context, kind, searchAmong) {
   );
 }
 
-/** The spec's cost for each km that the purchase drives; null when the price is unknown. */
+/** `costWon` for each km that the purchase drives; null when the price is unknown. */
 export function wonPerKm({ chosen, itinerary }) {
   const [{ amount, cost }] = itinerary.visits;
   const { costWon } = cost;

@@ -26,7 +26,7 @@ function storeOf(vehicle, kind, { levelPct, targetPct }, rangePct) {
     levelPct,
     targetPct,
     rangePct,
-    /** The spec's amount, in L or kWh. */
+    /** The target less the level, in L or kWh. */
     amount: targetPct && amountToBuy(store, levelPct, targetPct),
     unitsPerPct: store.capacity / 100,
     /** On this trip, as against the entered economy. */

@@ -2,7 +2,7 @@ import { afterDriving, stopCostWon } from '#rules';
 import { STOP_S } from '../search/Weights.js';
 import { totalKm } from './Car.js';
 
-/** The spec's cost of buying `amount` at a stop, with its parts. All are null when the price is unknown. */
+/** The cost of buying `amount` at a stop, detour included, with its parts. All are null when the price is unknown. */
 export function stopCost({ stop, offer, store }, amount) {
   if (offer.unitPriceWon === null)
     return { costWon: null, purchaseWon: null, detourWon: null };

@@ -70,7 +70,7 @@ function checkAlternatives(option, eligible, chosen, firsts) {
   }
 }
 
-/** Throws unless an option's stop and its field are the spec's choice among the `eligible` of `firsts`. */
+/** Throws unless an option's stop and its field are the right choice among the `eligible` of `firsts`. */
 function checkChoice(option, eligible, firsts) {
   eligible.sort(byRule);
   const priced = eligible.filter(stop => stop.costWon !== null);

@@ -117,7 +117,7 @@ function rateWon(rates, { operator }, { speed, kw }, card, time) {
   return latest?.wonPerKWh ?? null;
 }
 
-/** One for each matching charger that is in order, in the spec's order: the cheapest, then the fastest. */
+/** One for each matching charger that is in order: the cheapest first, then the fastest. */
 export function chargeOffers(station, request, { now, departAt, rates }) {
   const { vehicle, filters = {}, card } = request;
   if ((filters.parkingFee ?? station.parkingFee) !== station.parkingFee)

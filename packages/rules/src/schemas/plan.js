@@ -30,7 +30,7 @@ const aboveLevel = (field, isExempt = () => false) =>
       ) || isExempt(targetPct, context),
   );
 
-/** The spec's level and target. */
+/** The level now, and the target. */
 export const levelsSchema = groupField({
   levelPct: requiredNumberField(LEVEL_RANGE),
   targetPct: aboveLevel(requiredNumberField(LEVEL_RANGE)),

@@ -30,7 +30,7 @@ const NO_REPLACEMENTS = {
   awaitedId: null,
 };
 
-/** `current` is the spec's GuidanceWatch with its trip; the rest is live, and read afresh after a restart. */
+/** `current` is the saved watch with its trip; the rest is live, and read afresh after a restart. */
 const initialState = {
   current: null,
   reading: null,
