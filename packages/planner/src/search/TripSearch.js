@@ -12,8 +12,8 @@ import {
 import { byFarthest, wholePctFrom } from './Waypoint.js';
 import { FLAW, rankOf } from './Weights.js';
 
-/** A trip is taken once it comes this near to its estimate, or after this many estimates. */
-const NEAR_ENOUGH_S = 20;
+/** A trip is taken once it comes this near to its estimate for each stop, or after this many estimates. */
+const NEAR_ENOUGH = { won: 25, seconds: 10 };
 const MOST_ROUNDS = 4;
 
 /** Before a gap is named, the legs from this many of the farthest stops are routed, since positions miss side roads. */
@@ -257,9 +257,10 @@ export class TripSearch {
   }
 
   #bestByEstimates(firsts, findsBackups) {
+    const { perSecond } = this.#context.weights;
     const nearEnough = this.later.isExact
       ? 1e-3
-      : NEAR_ENOUGH_S * this.#context.weights.perSecond;
+      : Math.max(NEAR_ENOUGH.won, NEAR_ENOUGH.seconds * perSecond);
     const rivals = firsts.map(first => ({ first, weight: -Infinity }));
     let best = { weight: Infinity };
     for (let round = 1; ; round++) {
@@ -276,8 +277,9 @@ export class TripSearch {
       const driven = this.#drive(lightest.first, findsBackups);
       if (driven.weight < best.weight) best = driven;
       const isOfEstimatedRank = rankOf(best.weight) <= rankOf(lightest.weight);
+      const stopCount = best.itinerary?.visits.length ?? 0;
       if (
-        best.weight <= lightest.weight + nearEnough ||
+        best.weight <= lightest.weight + nearEnough * stopCount ||
         (round >= MOST_ROUNDS && isOfEstimatedRank) ||
         !this.#refresh()
       )
