@@ -7,11 +7,11 @@ export class FirstStop extends Waypoint {
   constructor(context, stop, offer) {
     super(context, stop, offer, stop.toStopS, true);
     const { targetPct, levelPct } = this.store;
-    /** The least that it leaves with: the spec's amount counts from the level at the start. */
+    /** The least that it leaves with: the target's amount counts from the level at the start. */
     this.leastPct =
       this.arrivePct + (targetPct ? targetPct - levelPct : LEAST_BUY_PCT);
 
-    /** The spec's cost, and tenths of a minute of added driving, waiting and charging. Set by `quote`. */
+    /** Its `costWon`, and tenths of a minute of added driving, waiting and charging. Set by `quote`. */
     this.costWon = null;
     this.delayTenths = 0;
     /** The search's last estimate for the best trip from here. */
@@ -44,7 +44,7 @@ export class FirstStop extends Waypoint {
     );
   }
 
-  /** The first leg, which with a target keeps the spec's 90% rule alone. */
+  /** The first leg, which with a target keeps the 90% rule alone. */
   get driveWeight() {
     const { weights, trip, stop } = this;
     return (
