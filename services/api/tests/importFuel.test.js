@@ -103,6 +103,9 @@ describe("Opinet's files", () => {
       format: 'Opinet price history',
       rows: 3,
     });
+    expect(report.skipped.map(({ reason }) => reason)).not.toContain(
+      'newer data is stored',
+    );
     expect(await history()).toEqual(['02-27 1690', '02-28 1700', '03-01 1720']);
     const [station] = await api.fuelStations();
     expect([station.name, dayChangeWon(station, 'gasoline')]).toEqual([

@@ -54,7 +54,8 @@ const describeReport = ({
 }) => [
   `Imported ${kind} as of ${koreanClock(asOf)}`,
   ...files.map(
-    ({ name, format, rows }) => `  ${name}: ${grouped(rows)} rows of ${format}`,
+    ({ name, format, rows }) =>
+      `  ${name}: ${grouped(rows)} ${rows === 1 ? 'row' : 'rows'} of ${format}`,
   ),
   ...Object.entries(counts).map(
     ([noun, count]) => `  ${noun}: ${grouped(count)}`,

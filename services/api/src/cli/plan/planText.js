@@ -143,7 +143,9 @@ function details(option) {
     ...timeline(option),
     gap &&
       `  No usable station can be reached between ${km(gap.fromKm)} and ${km(gap.toKm)}.`,
-    option.stop && option.noStopNeeded && '  No stop is needed to arrive.',
+    option.stop &&
+      option.noStopNeeded &&
+      '  The stop is for your target; the car would arrive without it.',
     option.leavesHighway && '  The stop is off the expressway.',
     saving &&
       `  It costs ${won(Math.abs(saving.won))} ${saving.won < 0 ? 'more' : 'less'} than ${saving.name}, the cheapest on the way.`,

@@ -110,7 +110,13 @@ export async function importFuel(trx, given, options) {
     spared,
   });
   noteCount(report, { en: 'prices changed', ko: '바뀐 가격' }, outcome.moved);
-  noteOutcome(report, { en: 'stations', ko: '주유소' }, outcome);
+  // Past prices are meant to be older than those stored, and all join the history.
+  const outdated = current.length ? outcome.outdated : 0;
+  noteOutcome(
+    report,
+    { en: 'stations', ko: '주유소' },
+    { ...outcome, outdated },
+  );
 
   const taken = new Set(
     prices.flatMap(row =>
