@@ -148,3 +148,36 @@ test('a car standing in a rest area can use a station a few metres behind it on 
     detourKm: 0,
   });
 });
+
+test('in a crowd of stations, every stop that is shown still has its tolls', async () => {
+  const gap = ' '.repeat(40);
+  const map = asciiMap(
+    `
+    s a${gap}d e${gap}f z
+       ${gap} j
+       ${gap} T`,
+    {
+      sa: 'primary',
+      adef: 'motorway',
+      fz: 'primary',
+      dj: RAMP,
+      je: RAMP,
+      jT: 'primary',
+    },
+    { cellMetres: 1000 },
+  );
+  const fuel = Array.from({ length: 1200 }, (_, at) =>
+    fuelStation(`T${at}`, moved(map.at('T'), at * 0.7), 1500 + (at % 97)),
+  );
+  const { recommended } = (await plannerOn(map, { fuel }))('s', 'z');
+  expect(recommended.eligibleCount).toBe(1200);
+  for (const stop of [
+    recommended,
+    ...recommended.alternatives,
+    ...recommended.cheapest,
+  ])
+    expect(stop).toMatchObject({
+      extraTollWon: 800,
+      tripWon: stop.buyWon + recommended.tollWon,
+    });
+});

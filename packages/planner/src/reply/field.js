@@ -90,7 +90,7 @@ export function describeField(context, choice, yardstick) {
     return described;
   };
   const lost = lowerPriceLost(choice, trip.car.hasTarget);
-  const saving = standings.savingOf(chosen);
+  const saving = standings.savingOf(chosen, context.course);
   const { medianCostWon } = standings;
   return {
     ...choiceOf(chosen),

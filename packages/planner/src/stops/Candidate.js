@@ -30,8 +30,8 @@ export class Candidate {
     this.staysOnHighway = false;
     /** A rest area that the map reaches by a street, which must not be charged as a new entry. */
     this.seemsToExit = false;
-    /** The trip's toll with this as its only stop, and what leaving a tolled road for it adds. */
-    this.tollWon = 0;
+    /** The trip's toll with this as its only stop (null until it is priced), and what leaving a tolled road for it adds. */
+    this.tollWon = null;
     this.extraTollWon = 0;
     /** Why it cannot be the first stop: 'range', 'allBusy', 'closed' or 'maxAddedMin'; null if it can. */
     this.barredBy = 'range';

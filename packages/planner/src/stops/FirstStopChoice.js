@@ -1,5 +1,6 @@
 import { firstFew, firstOf, leastBy } from '../lists.js';
 import { FirstStop } from '../search/FirstStop.js';
+import { byFarthest } from '../search/Waypoint.js';
 import { hazardOf, rankOf, withoutFlaws } from '../search/Weights.js';
 import { byChoiceRule, byHighwayFirst } from './order.js';
 
@@ -20,6 +21,7 @@ const firstOfTrip = ({ itinerary }) => itinerary.visits[0].waypoint;
 export class FirstStopChoice {
   #context;
   #trips = new Map();
+  #weighed;
   /** Whether the trip can be finished from any first stop. */
   anyFinishes = true;
 
@@ -70,6 +72,18 @@ export class FirstStopChoice {
     return this;
   }
 
+  /** The first stops whose whole trips are worth estimating. */
+  get #worthWeighing() {
+    const { survey, firsts } = this;
+    if (survey.weighsAll) return firsts;
+    if (!this.#weighed) {
+      const best = new Set([...survey.best, firstOf(firsts, byFarthest).stop]);
+      this.#weighed = firsts.filter(({ stop }) => best.has(stop));
+      this.#context.course.priceTolls(this.#weighed.map(({ stop }) => stop));
+    }
+    return this.#weighed;
+  }
+
   #keep(trip) {
     this.#trips.set(firstOfTrip(trip), trip);
     return firstOfTrip(trip);
@@ -78,6 +92,7 @@ export class FirstStopChoice {
   /** The best trip from a first stop: `{ itinerary, weight }`, whose weight is Infinity if it cannot be finished. */
   tripFrom(first) {
     if (!this.#trips.has(first)) {
+      this.#context.course.priceTolls([first.stop]);
       const isSettled =
         !this.anyFinishes ||
         (this.#context.trip.car.hasTarget && first.endsAlone);
@@ -110,7 +125,9 @@ export class FirstStopChoice {
       first => first.endsAlone && !first.offer.isFallback,
     );
     if (this.field.length === 0) {
-      const fewest = search.bestTrip(search.later.pickFirsts(firsts));
+      const fewest = search.bestTrip(
+        search.later.pickFirsts(this.#worthWeighing),
+      );
       if (fewest.itinerary) {
         this.#narrowToRankOf(this.#keep(fewest), order);
       } else {
@@ -170,7 +187,7 @@ export class FirstStopChoice {
   /** The few first stops that promise the lowest total, with no worse flaw than the best trip has. */
   contenders(yardstick) {
     if (!this.anyFinishes) return [];
-    const { firsts, search } = this;
+    const { search } = this;
     const mostHazard = hazardOf(this.tripFrom(this.best).weight);
     const wonOf = (first, weight) => {
       if (hazardOf(weight) > mostHazard || first.offer.unitPriceWon === null)
@@ -197,7 +214,7 @@ export class FirstStopChoice {
     };
 
     const goingOn = [];
-    for (const first of firsts) {
+    for (const first of this.#worthWeighing) {
       if (first.endsAlone) enter(first, first.onlyStopWeight);
       else goingOn.push(first);
     }

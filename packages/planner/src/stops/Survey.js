@@ -1,5 +1,5 @@
 import { Candidate } from './Candidate.js';
-import { withoutOutclassed } from './outclassed.js';
+import { CROWD, withoutOutclassed } from './outclassed.js';
 
 /** Reasons for having no stop, from the least telling to the most. */
 const REASONS = [
@@ -20,6 +20,7 @@ export class Survey {
   #trip;
   #course;
   #rangeM;
+  #best;
   #later;
 
   constructor(trip, course, market) {
@@ -38,7 +39,12 @@ export class Survey {
       this.usable.push(stop);
       if (this.#mayBeInRange(stop)) nearby.push(stop);
     }
-    course.measure(nearby, this.#rangeM);
+    /** With a target, a crowd is ranked by cost alone, and only its best are weighed with time and tolls. */
+    this.weighsAll = this.usable.length < CROWD || !trip.car.hasTarget;
+    course.measure(nearby, {
+      withinM: this.#rangeM,
+      withTolls: this.weighsAll,
+    });
     for (const stop of nearby) stop.barredBy = this.#barrierTo(stop);
     this.eligible = nearby.filter(stop => stop.barredBy === null);
   }
@@ -63,14 +69,20 @@ export class Survey {
     return this.#addsTooMuch(stop) ? 'maxAddedMin' : null;
   }
 
+  /** The usable stations that no neighbour outclasses. */
+  get best() {
+    return (this.#best ??= withoutOutclassed(this.#trip, this.usable));
+  }
+
   /** The stops that are worth weighing after the first, routed. */
   get later() {
     if (!this.#later) {
-      const stops = withoutOutclassed(this.#trip, this.usable);
+      const stops = this.best;
       this.#course.measure(stops.filter(stop => stop.reachable === null));
       this.#later = stops.filter(
         stop => stop.reachable && !this.#addsTooMuch(stop),
       );
+      this.#course.priceTolls(this.#later);
     }
     return this.#later;
   }
@@ -89,7 +101,10 @@ export class Survey {
       const stop = new Candidate(this.market, index, []);
       if (this.#mayBeInRange(stop)) nearby.set(stop, shortfall);
     }
-    this.#course.measure([...nearby.keys()], this.#rangeM);
+    this.#course.measure([...nearby.keys()], {
+      withinM: this.#rangeM,
+      withTolls: false,
+    });
     for (const [stop, shortfall] of nearby)
       if (this.#isInRange(stop)) inRange.push(shortfall);
     if (inRange.length > 0) return mostTelling(inRange);

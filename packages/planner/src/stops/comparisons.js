@@ -7,6 +7,11 @@ const CHART_OTHERS = 30;
 
 /** A stop that adds no more than this is on the way, as is a rest area on the route's own carriageway. */
 const ON_THE_WAY = { metres: 1500, tenths: 20 };
+const isOnTheWay = ({ stop }) =>
+  stop.staysOnHighway ||
+  (stop.detourM < ON_THE_WAY.metres && stop.addedTenths <= ON_THE_WAY.tenths);
+/** Of those, the cheapest with its toll is among this many of the cheapest without. */
+const CHEAPEST_ON_THE_WAY = 20;
 
 /** The stops that no other beats on both cost and delay, the quickest first. */
 function unbeatenStops(field, cheapest) {
@@ -90,16 +95,14 @@ export class Standings {
   }
 
   /** What a stop saves, tolls included, on the cheapest that is on the way: `{ usual, won }`, or null if that is at its own site. */
-  savingOf(chosen) {
-    const usual = leastBy(
-      this.#priced.filter(
-        ({ stop }) =>
-          stop.staysOnHighway ||
-          (stop.detourM < ON_THE_WAY.metres &&
-            stop.addedTenths <= ON_THE_WAY.tenths),
-      ),
-      costWithToll,
+  savingOf(chosen, course) {
+    const onTheWay = firstFew(
+      this.#priced.filter(isOnTheWay),
+      CHEAPEST_ON_THE_WAY,
+      byChoiceRule,
     );
+    course.priceTolls(onTheWay.map(({ stop }) => stop));
+    const usual = leastBy(onTheWay, costWithToll);
     return usual &&
       !usual.stop.isAtSiteOf(chosen.stop) &&
       chosen.costWon !== null

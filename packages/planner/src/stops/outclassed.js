@@ -3,7 +3,7 @@ import { firstFew } from '../lists.js';
 import { UNKNOWN_PRICE_WON } from '../search/Weights.js';
 
 /** Fewer stations than this are all routed. */
-const CROWD = 1000;
+export const CROWD = 1000;
 
 /** About 6 km. */
 const DISTRICT_DEGREES = 0.06;

@@ -69,28 +69,21 @@ export class Course {
     return tolls.along(this.weighting, [originSpot, ...spots, endSpot]);
   }
 
-  /** Sets the road figures of each candidate that is at most `withinM` from the start, and leaves the others unrouted. */
-  measure(candidates, withinM = Infinity) {
+  /**
+   * Sets the road figures of each candidate that is at most `withinM` from the start, and leaves the
+   * others unrouted. Tolls cost least in the same pass, unless few of the candidates will need theirs.
+   */
+  measure(candidates, { withinM = Infinity, withTolls = true } = {}) {
     const { graph, query, tolls, originSpot, destinationSpot } = this.#trip;
-    const { direct } = this;
+    const { direct, weighting } = this;
+    const tally = withTolls ? tolls.tally : undefined;
     const spots = new Float64Array(candidates.length);
     for (let at = 0; at < spots.length; at++) spots[at] = candidates[at].spot;
-    const there = query.from(this.weighting, originSpot, spots, tolls.tally);
+    const there = query.from(weighting, originSpot, spots, tally);
     const isTooFar = at => Math.round(there.metres[at]) > withinM;
     for (let at = 0; at < spots.length; at++)
       if (isTooFar(at)) spots[at] = NO_SPOT;
-    const onward = query.to(
-      this.weighting,
-      destinationSpot,
-      spots,
-      tolls.tally,
-    );
-    const { tollWon, extraTollWon } = tolls.through(
-      this.weighting,
-      spots,
-      there.sums,
-      onward.sums,
-    );
+    const onward = query.to(weighting, destinationSpot, spots, tally);
 
     for (let at = 0; at < spots.length; at++) {
       if (isTooFar(at)) continue;
@@ -115,10 +108,35 @@ export class Course {
         addedStreetM <=
           (stop.isRestArea ? REST_AREA_STREET_M : OFF_EXPRESSWAY_SLACK_M) &&
         describeSpot(graph, spots[at]).onExpressway;
-      stop.seemsToExit =
-        stop.staysOnHighway && extraTollWon[at] > 0 && addedStreetM > 0;
-      stop.tollWon = stop.seemsToExit ? this.tollWon([]) : tollWon[at] | 0;
-      stop.extraTollWon = stop.staysOnHighway ? 0 : extraTollWon[at] | 0;
+      stop.seemsToExit = stop.staysOnHighway && addedStreetM > 0;
+    }
+    if (withTolls)
+      this.#setTolls(
+        candidates,
+        tolls.through(weighting, spots, there.sums, onward.sums),
+      );
+  }
+
+  /** Sets the tolls of the routed candidates that were measured without. */
+  priceTolls(candidates) {
+    const stops = candidates.filter(stop => stop.tollWon === null);
+    if (stops.length > 0)
+      this.#setTolls(
+        stops,
+        this.#trip.tolls.through(
+          this.weighting,
+          stops.map(stop => stop.spot),
+        ),
+      );
+  }
+
+  #setTolls(stops, { tollWon, extraTollWon }) {
+    for (let at = 0; at < stops.length; at++) {
+      const stop = stops[at];
+      if (!stop.reachable) continue;
+      stop.seemsToExit &&= extraTollWon[at] > 0;
+      stop.tollWon = stop.seemsToExit ? this.tollWon([]) : tollWon[at];
+      stop.extraTollWon = stop.staysOnHighway ? 0 : extraTollWon[at];
     }
   }
 }
