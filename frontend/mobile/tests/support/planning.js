@@ -1,6 +1,7 @@
 import { screen, fireEventAsync, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { draftChanged } from '@/store/slices/planSlice';
+import { selectActiveVehicle } from '@/store/slices/vehiclesSlice';
 import { fill, press } from './gestures';
 
 export const BUSAN = '부산광역시';
@@ -69,6 +70,9 @@ export async function planTrip(app, trip) {
 
 /** Plans for the active plug-in car and starts the suggested option, which it gives. */
 export async function startWatch(app, trip = { level: 40 }) {
+  // A watch leaves now, so the season is kept out by the range rather than the date.
+  const { id } = selectActiveVehicle(app.store.getState());
+  app.store.dispatch(draftChanged({ rangePctByVehicle: { [id]: 80 } }));
   const plan = await planTrip(app, trip);
   await press('Start');
   await screen.findByText(/^\d+ of \d+ free$/);
