@@ -15,6 +15,9 @@ import { FLAW, rankOf } from './Weights.js';
 /** A trip is taken once it comes this near to its estimate for each stop, or after this many estimates. */
 const NEAR_ENOUGH = { won: 25, seconds: 10 };
 const MOST_ROUNDS = 4;
+const FIRSTS_ROUTED = 8;
+
+const byWeight = (a, b) => (a.weight > b.weight) - (a.weight < b.weight);
 
 /** Before a gap is named, the legs from this many of the farthest stops are routed, since positions miss side roads. */
 const STOPS_TRIED_AT_GAP = 6;
@@ -256,19 +259,28 @@ export class TripSearch {
     }
   }
 
+  /** Routes the legs from the likeliest first stops. One on a parallel road may be better than its position says. */
+  #routeLikeliest(rivals) {
+    for (const rival of rivals) rival.weight = this.estimate(rival.first);
+    for (const rival of firstFew(rivals, FIRSTS_ROUTED, byWeight)) {
+      this.#route(rival.first);
+      rival.weight = -Infinity;
+    }
+  }
+
   #bestByEstimates(firsts, findsBackups) {
     const { perSecond } = this.#context.weights;
     const nearEnough = this.later.isExact
       ? 1e-3
       : Math.max(NEAR_ENOUGH.won, NEAR_ENOUGH.seconds * perSecond);
     const rivals = firsts.map(first => ({ first, weight: -Infinity }));
+    if (!this.#context.trip.car.hasTarget && firsts.length > 1)
+      this.#routeLikeliest(rivals);
     let best = { weight: Infinity };
     for (let round = 1; ; round++) {
       // What is learnt seldom lightens a trip, so a rival that was already heavier is not weighed again.
       let lightest = { weight: Infinity };
-      for (const rival of rivals.sort(
-        (a, b) => (a.weight > b.weight) - (a.weight < b.weight),
-      )) {
+      for (const rival of rivals.sort(byWeight)) {
         if (rival.weight >= lightest.weight) break;
         rival.weight = this.estimate(rival.first);
         if (rival.weight < lightest.weight) lightest = rival;

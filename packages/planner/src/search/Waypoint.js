@@ -3,8 +3,8 @@ import { FLAW, LEVEL_SLACK_PCT, UNKNOWN_PRICE_WON } from './Weights.js';
 
 /** No stop is made for less than this share of the store. */
 export const LEAST_BUY_PCT = 1;
-/** Among several stops, plugging in is worth it for no less than this, which the others then need not buy. */
-const LEAST_CHARGE_PCT = 10;
+/** Among several stops, one is worth making for no less than this, which the others then need not buy. */
+const LEAST_AMONG_SEVERAL_PCT = 10;
 
 /** "Free now" fades to the usual wait over about one session. */
 const FREE_NOW_LASTS_S = 30 * 60;
@@ -114,10 +114,11 @@ export class Waypoint {
   /** The least that it leaves with, as one of several stops. */
   leastLeavePct(arrivePct) {
     const leastPct = arrivePct + LEAST_BUY_PCT;
-    if (this.offer.charger === null) return leastPct;
+    // A splash of dear fuel, to reach cheaper, is what drivers do.
+    if (this.isFirst && this.offer.charger === null) return leastPct;
     return Math.max(
       leastPct,
-      Math.min(this.store.capPct, arrivePct + LEAST_CHARGE_PCT),
+      Math.min(this.store.capPct, arrivePct + LEAST_AMONG_SEVERAL_PCT),
     );
   }
 

@@ -225,10 +225,7 @@ function tripsOf(setting, optionKind, weighting, direct) {
       enoughPct,
       wonPerPct,
       leastAmongSeveral: pct =>
-        Math.max(
-          pct + 1,
-          store.kind === 'charge' ? Math.min(store.capPct, pct + 10) : 0,
-        ),
+        Math.max(pct + 1, Math.min(store.capPct, pct + 10)),
       arriving: pct =>
         stopping -
         filling(pct) +
@@ -339,7 +336,10 @@ function tripsOf(setting, optionKind, weighting, direct) {
         arriving() +
         (store.targetPct
           ? Math.min(call.best(pct + buyPct), call.goingOn(pct + buyPct))
-          : call.best(pct + buyPct, call.leastAmongSeveral(pct))),
+          : call.best(
+              pct + buyPct,
+              store.kind === 'charge' ? call.leastAmongSeveral(pct) : pct + 1,
+            )),
 
       /** The score of a plan's own stops and levels. */
       replay(visits) {
