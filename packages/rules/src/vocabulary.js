@@ -47,3 +47,7 @@ export const usesFuel = ({ powertrain }) => powertrain !== 'EV';
 
 export const plugsIn = ({ powertrain }) =>
   powertrain === 'EV' || powertrain === 'PHEV';
+
+/** The kinds of station at which a vehicle can stop. */
+export const stopKindsOf = vehicle =>
+  [usesFuel(vehicle) && 'fuel', plugsIn(vehicle) && 'charge'].filter(Boolean);

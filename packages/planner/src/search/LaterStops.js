@@ -5,7 +5,7 @@ import { Stages } from './Stages.js';
 import { byFarthest, Waypoint } from './Waypoint.js';
 
 /** Up to this many stations are all weighed, with every leg between them routed, so the search is exact. */
-export const EXACT_STATIONS = 16;
+const EXACT_STATIONS = 16;
 
 // The shortlist has a group for each stretch of the route. A stretch is the shorter of these shares.
 const STRETCHES_IN_ROUTE = 24;

@@ -2,10 +2,9 @@ import {
   amountToBuy,
   defaultRangePct,
   energyStore,
-  plugsIn,
   rangeKm,
+  stopKindsOf,
   USABLE_RANGE_SHARE,
-  usesFuel,
 } from '#rules';
 
 /** Above this a battery charges slowly, so a plan goes past it only for the target or to cross a gap. */
@@ -40,10 +39,7 @@ function storeOf(vehicle, kind, { levelPct, targetPct }, rangePct) {
 export class Car {
   constructor(request, departAt) {
     const { vehicle } = request;
-    this.kinds = [
-      usesFuel(vehicle) && 'fuel',
-      plugsIn(vehicle) && 'charge',
-    ].filter(Boolean);
+    this.kinds = stopKindsOf(vehicle);
     this.isHybrid = this.kinds.length === 2;
     const levelsOf = kind =>
       (this.isHybrid && kind === 'charge' && request.battery) || request;

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { straightKm } from '#rules';
+import { stopKindsOf, straightKm } from '#rules';
 import { NearestRow } from '@/components/cards/NearestRow';
 import { ActionButton } from '@/components/common/ActionButton';
 import { Caption } from '@/components/common/Caption';
@@ -9,7 +9,7 @@ import { Notice } from '@/components/common/Notice';
 import { StateMessage } from '@/components/common/StateMessage';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { coverageNotice } from '@/services/planning/noticeWording';
-import { kmLeft, levelsFor, stopKindsOf } from '@/services/planning/rules';
+import { kmLeft, levelsFor } from '@/services/planning/rules';
 import { Section } from './Section';
 import { styles } from './styles';
 

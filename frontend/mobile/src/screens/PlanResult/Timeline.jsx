@@ -3,9 +3,10 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper';
+import { stopKindsOf } from '#rules';
 import { ApproximateMark } from '@/components/cards/ApproximateMark';
 import { Caption } from '@/components/common/Caption';
-import { stopKindsOf, stopsOf } from '@/services/planning/rules';
+import { stopsOf } from '@/services/planning/rules';
 import {
   factsOfVisit,
   formatTimeAfter,

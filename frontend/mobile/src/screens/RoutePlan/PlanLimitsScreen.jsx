@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { stopKindsOf } from '#rules';
 import { ActionButton } from '@/components/common/ActionButton';
 import { Caption } from '@/components/common/Caption';
 import { ChoiceChips } from '@/components/common/ChoiceChips';
@@ -9,7 +10,7 @@ import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { usePlanDraft } from '@/hooks/usePlanDraft';
 import { useVehicles } from '@/hooks/useVehicles';
 import { formatMinutes } from '@/utils/format';
-import { chargesFast, stopKindsOf } from '@/services/planning/rules';
+import { chargesFast } from '@/services/planning/rules';
 import { styles } from './styles';
 
 const LIMITS_MIN = [null, 3, 5, 10, 20];

@@ -3,6 +3,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
+import { stopKindsOf } from '#rules';
 import { ActionButton } from '@/components/common/ActionButton';
 import { Caption } from '@/components/common/Caption';
 import { RangeBadge } from '@/components/common/RangeBadge';
@@ -18,7 +19,6 @@ import { useSettings } from '@/hooks/useSettings';
 import {
   departureOf,
   planRequest,
-  stopKindsOf,
   tripRangePct,
 } from '@/services/planning/rules';
 import { LevelFields } from './LevelFields';

@@ -5,16 +5,12 @@ import {
   LEVEL_RANGE,
   plugsIn,
   rangeKm,
-  usesFuel,
+  stopKindsOf,
   vehicleFiguresSchema,
   vehicleRangePct,
   WON_PER_MINUTE,
 } from '#rules';
 import { isSet } from '@/utils/isSet';
-
-/** The kinds of station at which a vehicle can stop. */
-export const stopKindsOf = vehicle =>
-  [usesFuel(vehicle) && 'fuel', plugsIn(vehicle) && 'charge'].filter(Boolean);
 
 export const chargesFast = vehicle =>
   plugsIn(vehicle) && hasFastConnector(vehicle);
