@@ -22,7 +22,6 @@ module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/src', '<rootDir>/tests'],
   testMatch: ['**/*.test.js'],
-  maxWorkers: '100%',
   testTimeout: 120_000,
   setupFilesAfterEnv: ['<rootDir>/tests/support/setup.js'],
   // Node's build uses real sockets.
