@@ -1099,6 +1099,7 @@ components:
             batteryKWh: { type: number }
             kmPerKWh: { type: number }
             maxDcKw: { type: number }
+            fastChargeMin: { type: number }
             coldRangePct: { type: integer }
             isLightCar: { type: boolean }
 
@@ -1277,6 +1278,11 @@ components:
             kmPerKWh: { type: number, minimum: 2, maximum: 10 }
             connectors: { $ref: '#/components/schemas/Connectors' }
             maxDcKw: { type: number, minimum: 10, maximum: 500 }
+            fastChargeMin:
+              type: number
+              minimum: 5
+              maximum: 180
+              description: Minutes from 10 to 80% on a charger that does not hold the car back
             maxAcKw: { type: number, minimum: 1, maximum: 44 }
             isLightCar:
               { type: boolean, description: A 경차 pays half the toll }

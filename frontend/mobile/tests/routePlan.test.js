@@ -170,7 +170,13 @@ describe('the form', () => {
   });
 
   test('sends Fast by default, and the car’s own figures, card, limits, departure and margins', async () => {
-    const vehicle = { ...EV, maxDcKw: 180, isLightCar: true, coldRangePct: 74 };
+    const vehicle = {
+      ...EV,
+      maxDcKw: 180,
+      fastChargeMin: 24,
+      isLightCar: true,
+      coldRangePct: 74,
+    };
     await app.launch({
       vehicles: [vehicle],
       settings: { card: { type: 'ministry' } },
@@ -202,7 +208,7 @@ describe('the form', () => {
     const plan = await submitTrip(app);
     expect(resultOf(app).request).toMatchObject({
       card: { type: 'ministry' },
-      vehicle: { maxDcKw: 180, isLightCar: true },
+      vehicle: { maxDcKw: 180, fastChargeMin: 24, isLightCar: true },
       maxAddedMin: 5,
       arrivePct: 30,
       filters: { speed: 'fast', highway: true, minKw: 100 },

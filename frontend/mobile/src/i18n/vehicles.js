@@ -17,7 +17,8 @@ export const en = {
   kmPerKWh: 'Efficiency (km/kWh)',
   connectors: 'Connectors',
   chargingLimits:
-    'Optional: the most power that the car takes, for closer charging times.',
+    'Optional: how fast the car charges at best, for closer charging times.',
+  fastChargeMin: '10 to 80% (min)',
   maxDcKw: 'Fast limit (kW)',
   maxAcKw: 'Slow limit (kW)',
   coldRange:
@@ -71,7 +72,8 @@ export const ko = {
   kmPerKWh: '전비 (km/kWh)',
   connectors: '커넥터',
   chargingLimits:
-    '선택: 차량의 최대 충전 출력을 넣으면 충전 시간이 더 정확해져요.',
+    '선택: 차량의 급속 충전 시간과 최대 출력을 넣으면 충전 시간이 더 정확해져요.',
+  fastChargeMin: '10→80% 충전 (분)',
   maxDcKw: '급속 최대 (kW)',
   maxAcKw: '완속 최대 (kW)',
   coldRange:

@@ -26,6 +26,8 @@ export const VEHICLE_RANGES = {
   batteryKWh: { min: 10, max: 200 },
   kmPerKWh: { min: 2, max: 10 },
   maxDcKw: { min: 10, max: 500 },
+  // From 10 to 80%, on a charger that does not hold the car back.
+  fastChargeMin: { min: 5, max: 180 },
   maxAcKw: { min: 1, max: 44 },
   coldRangePct: { min: 50, max: 100 },
 };
@@ -71,6 +73,7 @@ export const vehicleFiguresSchema = groupField({
       .min(1, PICK_ONE),
   ),
   maxDcKw: onlyIf(plugsIn, numberField(VEHICLE_RANGES.maxDcKw)),
+  fastChargeMin: onlyIf(plugsIn, numberField(VEHICLE_RANGES.fastChargeMin)),
   maxAcKw: onlyIf(plugsIn, numberField(VEHICLE_RANGES.maxAcKw)),
   isLightCar: flagField(),
 });

@@ -208,7 +208,7 @@ export function VehicleFormScreen({ navigation, route }) {
             onChange={() => (connectorsChosen.current = true)}
           />
           <Caption>{t('vehicles.chargingLimits')}</Caption>
-          {figures('maxDcKw', 'maxAcKw')}
+          {figures('fastChargeMin', 'maxDcKw', 'maxAcKw')}
           <Caption>
             {t('vehicles.coldRange', { percent: DEFAULT_COLD_RANGE_PCT })}
           </Caption>
