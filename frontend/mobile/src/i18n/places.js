@@ -1,6 +1,8 @@
 export const en = {
   search: 'Place or address',
   noMatchText: 'Try a street address, a district or a station nearby.',
+  onlyGuesses: 'No exact match. These are guesses, so check the region.',
+  alsoGuesses: 'The rest are guesses with similar names.',
   accuracy: {
     exact: 'Exact address',
     estimated: 'Estimated, usually within 300 m',
@@ -28,6 +30,8 @@ export const en = {
 export const ko = {
   search: '장소 또는 주소 검색',
   noMatchText: '도로명 주소나 가까운 동네, 역 이름으로 찾아보세요.',
+  onlyGuesses: '일치하는 곳이 없어 비슷한 이름을 찾았어요. 지역을 확인하세요.',
+  alsoGuesses: '아래는 이름만 비슷한 곳이에요.',
   accuracy: {
     exact: '정확한 주소',
     estimated: '추정 위치, 대개 300m 이내',

@@ -5,6 +5,7 @@ import { ActivityIndicator, Divider, List } from 'react-native-paper';
 import { straightKm } from '#rules';
 import { IconAction } from '@/components/common/IconAction';
 import { LinkRow } from '@/components/common/LinkRow';
+import { Notice } from '@/components/common/Notice';
 import { SearchField } from '@/components/common/SearchField';
 import { ServerData } from '@/components/common/ServerData';
 import { StateMessage } from '@/components/common/StateMessage';
@@ -30,8 +31,8 @@ const KIND_ICONS = {
   toll_booth: 'boom-gate-outline',
 };
 
-/** An estimate keeps its address, which a navigation app can look up. The distance was only from here. */
-function asTripEnd({ distanceKm, ...place }) {
+/** An estimate keeps its address, which a navigation app can look up. The distance and the match were only for this search. */
+function asTripEnd({ distanceKm, match, ...place }) {
   const { kind, name, region, accuracy = 'exact' } = place;
   if (accuracy === 'exact' || !['address', 'fuel'].includes(kind)) return place;
   // A station's region is its address.
@@ -58,6 +59,44 @@ function PlaceRow({ place, icon, from, onChoose, children }) {
       />
       {children}
     </View>
+  );
+}
+
+const isGuess = ({ match }) => match === 'partial' || match === 'corrected';
+
+/** The places of that name, and then the guesses, which a driver must not take for them. */
+function Results({ places, onMap, ...rowProps }) {
+  const { t } = useTranslation();
+  const mapAction = { label: t('plan.picker.onMap'), onPress: onMap };
+  if (places.length === 0)
+    return (
+      <StateMessage
+        icon="map-search-outline"
+        title={t('plan.picker.noMatch')}
+        text={t('places.noMatchText')}
+        action={mapAction}
+      />
+    );
+  const matches = places.filter(place => !isGuess(place));
+  const guesses = places.filter(isGuess);
+  const rowOf = place => (
+    <PlaceRow key={place.name + placeKey(place)} place={place} {...rowProps} />
+  );
+  return (
+    <>
+      {matches.map(rowOf)}
+      {guesses.length > 0 && (
+        <Notice
+          flush
+          icon="help-circle-outline"
+          text={t(
+            matches.length > 0 ? 'places.alsoGuesses' : 'places.onlyGuesses',
+          )}
+          action={mapAction}
+        />
+      )}
+      {guesses.map(rowOf)}
+    </>
   );
 }
 
@@ -124,23 +163,6 @@ export function PlacePickerScreen({
 
   const pointOnMap = () => navigation.navigate('MapPoint', { end });
   const rowProps = { from, onChoose: choose };
-  const results = ({ places }) =>
-    places.length === 0 ? (
-      <StateMessage
-        icon="map-search-outline"
-        title={t('plan.picker.noMatch')}
-        text={t('places.noMatchText')}
-        action={{ label: t('plan.picker.onMap'), onPress: pointOnMap }}
-      />
-    ) : (
-      places.map(place => (
-        <PlaceRow
-          key={place.name + placeKey(place)}
-          place={place}
-          {...rowProps}
-        />
-      ))
-    );
 
   return (
     <ScreenFrame padded={false}>
@@ -153,7 +175,11 @@ export function PlacePickerScreen({
         style={styles.search}
       />
       {text.trim() ? (
-        <ServerData query={search}>{results}</ServerData>
+        <ServerData query={search}>
+          {({ places }) => (
+            <Results places={places} onMap={pointOnMap} {...rowProps} />
+          )}
+        </ServerData>
       ) : (
         <>
           {end === 'origin' && (
