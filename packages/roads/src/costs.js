@@ -1,12 +1,17 @@
 import {
   ARC_MASK,
   CENTISECONDS,
+  CHARGED,
+  CLASS_MASK,
   DECIMETRES,
   EDGE_SIZE,
   EXPRESSWAY,
   FLAGS,
+  FREE_ALONG,
   GATEWAY,
+  MINOR,
   NO_ARC,
+  TOLL_GATE,
   U_TURN,
 } from './layout.js';
 
@@ -17,10 +22,6 @@ import {
 // The 53 bits of a double hold 372 hours and 6,700 km.
 export const SHIFT = 2 ** 26;
 
-/** How many times each weighting counts a second spent off the expressway. */
-export const OFF_EXPRESSWAY_FACTOR = { fastest: 1, expressway: 2 };
-export const WEIGHTINGS = Object.keys(OFF_EXPRESSWAY_FACTOR);
-
 /** Weighs on the choice of route without being driving time, so that private roads are never a short cut. */
 const GATEWAY_CENTISECONDS = 30 * 60 * 100;
 const U_TURN_CENTISECONDS = 60 * 100;
@@ -28,15 +29,29 @@ const U_TURN_CENTISECONDS = 60 * 100;
 export const isCheaper = (major, minor, thanMajor, thanMinor) =>
   major < thanMajor || (major === thanMajor && minor < thanMinor);
 
-/** The major cost of driving a share (0 to 1) of an arc. */
-export function arcMajor(edges, arc, share, offFactor) {
+/** In centiseconds, for the whole arc. */
+function weightOf(edges, arc, weighting) {
   const record = (arc >> 1) * EDGE_SIZE;
   const flags = edges[record + FLAGS];
-  let weight = Math.round(edges[record + CENTISECONDS + (arc & 1)] * share);
-  if (!(flags & EXPRESSWAY)) weight *= offFactor;
-  if (flags & GATEWAY) weight += Math.round(GATEWAY_CENTISECONDS * share);
-  return weight * SHIFT + Math.round(edges[record + DECIMETRES] * share);
+  let weight = edges[record + CENTISECONDS + (arc & 1)];
+  if (!(flags & EXPRESSWAY))
+    weight *=
+      (flags & CLASS_MASK) < MINOR
+        ? weighting.offExpressway
+        : weighting.onSideStreet;
+  let secondsPerKm = weighting.secondsPerKm;
+  if (!(flags & (FREE_ALONG << (arc & 1)))) {
+    if (flags & CHARGED) secondsPerKm += weighting.secondsPerTolledKm;
+    if (flags & TOLL_GATE) weight += 100 * weighting.secondsPerTollGate;
+  }
+  if (flags & GATEWAY) weight += GATEWAY_CENTISECONDS;
+  return weight + (edges[record + DECIMETRES] * secondsPerKm) / 100;
 }
+
+/** The major cost of driving a share (0 to 1) of an arc. */
+export const arcMajor = (edges, arc, share, weighting) =>
+  Math.round(weightOf(edges, arc, weighting) * share) * SHIFT +
+  Math.round(edges[(arc >> 1) * EDGE_SIZE + DECIMETRES] * share);
 
 /** The minor cost of driving a share (0 to 1) of an arc. */
 export function arcMinor(edges, arc, share) {
@@ -49,15 +64,15 @@ export function arcMinor(edges, arc, share) {
 
 /** The cost of every link, by its label. No link is free, or a search could settle a vertex too early. */
 export function linkCosts(edges, labels, weighting) {
-  const offFactor = OFF_EXPRESSWAY_FACTOR[weighting];
   const major = new Float64Array(labels.length).fill(SHIFT);
   const minor = new Float64Array(labels.length);
   labels.forEach((label, link) => {
     if (label === NO_ARC) return;
-    const turn = label & U_TURN ? U_TURN_CENTISECONDS * SHIFT : 0;
+    const turn = label & U_TURN ? U_TURN_CENTISECONDS : 0;
     major[link] =
-      arcMajor(edges, label & ARC_MASK, 1, offFactor) + turn * offFactor;
-    minor[link] = arcMinor(edges, label & ARC_MASK, 1) + turn;
+      arcMajor(edges, label & ARC_MASK, 1, weighting) +
+      Math.round(turn * weighting.offExpressway) * SHIFT;
+    minor[link] = arcMinor(edges, label & ARC_MASK, 1) + turn * SHIFT;
   });
   return { major, minor };
 }

@@ -2,11 +2,11 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { crc32 } from 'node:zlib';
 import Flatbush from 'flatbush';
 import { RoadFileError } from './errors.js';
-import { NO_STREETS } from './streets.js';
+import { hierarchiesOf } from './hierarchyLayout.js';
+import { inCurrentFormat } from './olderFormats.js';
 
 /** Raise this whenever the layout or the meaning of a section changes. */
-export const GRAPH_VERSION = 2;
-/** Version 1 lacks the sections of streets.js and the toll and lane flags, so it reads as a map with no such tags. */
+export const GRAPH_VERSION = 3;
 const OLDEST_VERSION = 1;
 
 // The header is the magic text and four little-endian Uint32. A JSON table of contents follows, then the sections.
@@ -61,25 +61,29 @@ export function packGraph(summary, arrays) {
 export function openGraph(buffer) {
   const bytes = Buffer.from(buffer);
   const contentsEnd = HEADER_BYTES + bytes.readUInt32LE(CONTENTS_LENGTH_AT);
-  const { summary, sections } = JSON.parse(
+  const contents = JSON.parse(
     bytes.toString('utf8', HEADER_BYTES, contentsEnd),
   );
-  const graph = {
-    ...NO_STREETS,
+  const stored = contents.sections.map(({ name, type, offset, length }) => [
+    name,
+    new ARRAY_TYPES[type](buffer, wholeBlocks(contentsEnd) + offset, length),
+  ]);
+  const { summary, sections } = inCurrentFormat(
+    bytes.readUInt32LE(VERSION_AT),
+    contents.summary,
+    Object.fromEntries(stored),
+  );
+  return {
+    ...sections,
     buffer,
     summary,
     junctionCount: summary.junctions,
     vertexCount: summary.vertices,
+    /** The weightings that it was built for. Any other is answered as 'fastest'. */
+    weightings: summary.weightings,
+    hierarchies: hierarchiesOf(sections, summary.weightings),
+    edgeIndex: Flatbush.from(buffer, sections.edgeIndex.byteOffset),
   };
-  for (const { name, type, offset, length } of sections) {
-    graph[name] = new ARRAY_TYPES[type](
-      buffer,
-      wholeBlocks(contentsEnd) + offset,
-      length,
-    );
-  }
-  graph.edgeIndex = Flatbush.from(buffer, graph.edgeIndex.byteOffset);
-  return graph;
 }
 
 /** Refuses a file by its first bytes, before room is made for all of it. */

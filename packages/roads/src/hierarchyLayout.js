@@ -1,4 +1,5 @@
 import { NO_ARC } from './layout.js';
+import { WEIGHTING_BY_NAME, WEIGHTINGS } from './weightings.js';
 
 // A hierarchy lists, for each vertex, its links with higher vertices, in three runs: those that only lead up,
 // those that are the same both ways, and those that only lead down to it. `runs[3 * vertex]` and the three numbers
@@ -18,6 +19,23 @@ export const oppositeVia = via => (via >= 0 || via === ~NO_ARC ? via : via ^ 1);
 
 export const intsOf = links =>
   new Int32Array(links.buffer, links.byteOffset, 2 * links.length);
+
+/** `{ weighting, ids, runs, links, ints }` under every weighting's name, from a graph's sections. */
+export function hierarchiesOf(sections, builtFor) {
+  const open = name => ({
+    weighting: WEIGHTING_BY_NAME[name],
+    ids: sections[`${name}.ids`],
+    runs: sections[`${name}.runs`],
+    links: sections[`${name}.links`],
+    ints: intsOf(sections[`${name}.links`]),
+  });
+  return new Map(
+    WEIGHTINGS.map(name => [
+      name,
+      open(builtFor.includes(name) ? name : 'fastest'),
+    ]),
+  );
+}
 
 /** The link with `other` in two runs that follow each other, or -1. */
 export function findLink({ runs, ints }, run, other) {

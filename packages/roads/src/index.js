@@ -1,18 +1,13 @@
 export { attachEnd, attachStop } from './attach.js';
 export { roadsInBox } from './backdrop.js';
 export { buildGraph, importPbf } from './build/assemble.js';
-export { WEIGHTINGS } from './costs.js';
 export { RoadFileError } from './errors.js';
+export { expresswaysOf } from './expressways.js';
 export { readGraph, writeGraph } from './graphFile.js';
 export { GRAPH_VERSION, openGraph } from './graphFormat.js';
 export { addToList } from './groups.js';
 export { namedPlaces } from './names.js';
-export {
-  crossingsAt,
-  expresswayPieces,
-  nearestPiece,
-  piecesOfRoad,
-} from './pieces.js';
+export { crossingsAt, nearestPiece, piecesOfRoad } from './pieces.js';
 export { createPlainQuery, createQuery } from './search/query.js';
 export { Tally } from './search/Tally.js';
 export { describeSpot, NO_SPOT } from './spots.js';
@@ -24,3 +19,4 @@ export {
   roadNamesStartingWith,
   tollBooths,
 } from './streets.js';
+export { WEIGHTINGS } from './weightings.js';

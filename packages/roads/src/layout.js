@@ -47,6 +47,12 @@ export const TOLL_FREE = 1 << 13;
 /** The four bits from here hold `lanes`, or 0 where it is untagged. */
 export const LANES_SHIFT = 14;
 export const MOST_LANES = 15;
+/** `toll:forward` or `toll:backward` spares a direction: `FREE_ALONG << (arc & 1)`. */
+export const FREE_ALONG = 1 << 18;
+export const FREE_AGAINST = 1 << 19;
+/** For the weightings: tolled by its tag or as a national expressway, and a place where a fare is taken. */
+export const CHARGED = 1 << 20;
+export const TOLL_GATE = 1 << 21;
 
 /** The main line of an expressway, as against its ramps and rest areas. */
 export const isCarriageway = flags =>

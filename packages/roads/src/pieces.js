@@ -18,6 +18,8 @@ import {
   EXIT,
   EXPRESSWAY,
   FLAGS,
+  FREE_AGAINST,
+  FREE_ALONG,
   isDrivable,
   LANES_SHIFT,
   LINK,
@@ -56,6 +58,11 @@ function describeEdge(graph, edge, titles) {
     isMainLine: !(flags & LINK) && (flags & CLASS_MASK) !== SERVICE,
     /** The `toll` tag, or null. */
     toll: flags & (TOLLED | TOLL_FREE) ? (flags & TOLLED) !== 0 : null,
+    /** The one direction (0 along its points, 1 against them) that `toll:forward` or `toll:backward` spares, or null. */
+    freeDirection:
+      flags & (FREE_ALONG | FREE_AGAINST)
+        ? Number(!(flags & FREE_ALONG))
+        : null,
     /** Of both directions together; 0 if untagged. */
     lanes: ((flags >> LANES_SHIFT) & MOST_LANES) * (isOneWay ? 2 : 1),
     /** These are known only from `expresswayPieces`. */

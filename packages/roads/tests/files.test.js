@@ -9,11 +9,13 @@ import {
   namedPlaces,
   openGraph,
   readGraph,
+  WEIGHTINGS,
   writeGraph,
 } from '#roads';
 import { asciiMap } from './support/asciiMap.js';
 import { driverOn } from './support/driving.js';
 import { FORMAT_1_FILE, format1Map } from './support/format1.js';
+import { FORMAT_2_FILE, format2Map } from './support/format2.js';
 import { toPbf } from './support/pbfWriter.js';
 
 const map = asciiMap(
@@ -142,6 +144,24 @@ describe('a graph file', () => {
     expect(linesOfRoad(graph, '달빛고속도로')).toEqual([]);
     expect(addressesOn(graph, '달빛고속도로')).toEqual([]);
   });
+
+  test.each([
+    [1, FORMAT_1_FILE, format1Map, 'AZ', 'AabcdZ'],
+    [2, FORMAT_2_FILE, format2Map, 'Ae', 'Abadcxnpe'],
+  ])(
+    'of format %i answers under every weighting, and says which are its own',
+    async (version, file, drawMap, ends, way) => {
+      const graph = await readGraph(file);
+      expect(bytesOf(graph).readUInt32LE(8)).toBe(version);
+      expect(graph.weightings).toEqual(['fastest', 'expressway']);
+      const drawn = drawMap();
+      expect(drawn.graph.weightings).toEqual(WEIGHTINGS);
+      for (const weighting of WEIGHTINGS)
+        expect(driverOn({ ...drawn, graph }, weighting).passes(...ends)).toBe(
+          way,
+        );
+    },
+  );
 
   test('is refused whichever byte has changed', async () => {
     for (let at = 0; at < bytes.length; at += at < 32 ? 1 : 61) {

@@ -1,9 +1,5 @@
 // Which roads are tolled, and under which system.
-import { addToList, piecesOfRoad, roadKey } from '#roads';
-import { expresswaysOf } from './expressways.js';
-
-/** Cities' own motorways, such as 올림픽대로 and 동부간선도로, are free unless they are tagged or have a fare. */
-const CITY_ROAD_NAME = /((?<!도)로|(간선|고속화|도시고속|순환)도로|길)$/;
+import { addToList, expresswaysOf, piecesOfRoad, roadKey } from '#roads';
 
 const isWithin = ({ lat, lng }, { south, west, north, east }) =>
   lat >= (south ?? -90) &&
@@ -40,10 +36,11 @@ export class TollRoads {
     const expressways = expresswaysOf(graph);
     for (const { piece } of expressways)
       this.byEdge.set(piece.edge, tollPiece(piece));
-    for (const { piece, road, ref, mainLine } of expressways) {
+    for (const { piece, road, ref, mainLine, isNational } of expressways) {
       const each = this.byEdge.get(piece.edge);
       each.mainLine = mainLine && this.byEdge.get(mainLine.piece.edge);
-      if (piece.isMainLine && piece.isExpressway) this.#list(each, road, ref);
+      if (piece.isMainLine && piece.isExpressway)
+        this.#list(each, road, ref, isNational);
     }
     for (const section of sections) this.#apply(section);
     for (const each of this.byEdge.values()) {
@@ -54,10 +51,10 @@ export class TollRoads {
     }
   }
 
-  #list(each, road, refs) {
+  #list(each, road, refs, isNational) {
     addToList(this.#byRoad, road, each);
     // A city numbers its own roads.
-    if (CITY_ROAD_NAME.test(road)) return;
+    if (!isNational) return;
     each.system = 'closed';
     for (const ref of refs.split(';')) addToList(this.#byRoad, ref, each);
   }

@@ -1,10 +1,10 @@
 import { Worker } from 'node:worker_threads';
 import Flatbush from 'flatbush';
-import { WEIGHTINGS } from '../costs.js';
 import { emptyBox, extendBox } from '../geometry.js';
 import { packGraph } from '../graphFormat.js';
 import { extractFromMemory } from '../osm/extract.js';
 import { extractFromPbf } from '../osm/pbfFile.js';
+import { WEIGHTING_BY_NAME, WEIGHTINGS } from '../weightings.js';
 import { buildHierarchy } from './contraction.js';
 import { alignMotorways } from './motorwayFlow.js';
 import { listNames } from './names.js';
@@ -14,6 +14,7 @@ import { markScraps } from './scraps.js';
 import { buildSearchGraph } from './searchGraph.js';
 import { buildStreets } from './streets.js';
 import { buildStrokes } from './strokes.js';
+import { markTolls } from './tolls.js';
 import { hairpinBans, restrictionBans } from './turnBans.js';
 
 function indexEdges(network) {
@@ -21,7 +22,7 @@ function indexEdges(network) {
   for (let edge = 0; edge < network.edgeCount; edge++)
     index.add(...extendBox(emptyBox(), network, edge));
   index.finish();
-  return new Uint8Array(index.data);
+  return index;
 }
 
 /** Everything but the hierarchies. */
@@ -38,6 +39,9 @@ function buildRoads(extract) {
   const addresses = extract.addresses();
   const streets = buildStreets(network, addresses, extract.booths);
   const { edges, turnLinks, junctionCount, vertexCount } = searchGraph;
+  const { points, pointStart } = network;
+  const edgeIndex = indexEdges(network);
+  markTolls({ ...searchGraph, ...streets, points, pointStart, edgeIndex });
   return {
     searchGraph,
     summary: {
@@ -54,13 +58,14 @@ function buildRoads(extract) {
       names: names.length,
       addresses: addresses.length,
       booths: extract.booths.length,
+      weightings: WEIGHTINGS,
     },
     sections: {
       edges,
       turnLinks,
-      points: network.points,
-      pointStart: network.pointStart,
-      edgeIndex: indexEdges(network),
+      points,
+      pointStart,
+      edgeIndex: new Uint8Array(edgeIndex.data),
       names: new TextEncoder().encode(JSON.stringify(names)),
       ...buildStrokes(network),
       ...streets,
@@ -95,7 +100,9 @@ export function buildGraph(osm) {
   const roads = buildRoads(extractFromMemory(osm));
   return withHierarchies(
     roads,
-    WEIGHTINGS.map(weighting => buildHierarchy(roads.searchGraph, weighting)),
+    WEIGHTINGS.map(name =>
+      buildHierarchy(roads.searchGraph, WEIGHTING_BY_NAME[name]),
+    ),
   );
 }
 
@@ -107,11 +114,15 @@ export async function importPbf(file, { onProgress = () => {} } = {}) {
   });
   onProgress('junctions', 1);
   const shares = WEIGHTINGS.map(() => 0);
-  const hierarchies = WEIGHTINGS.map((weighting, index) =>
-    buildHierarchyInWorker(roads.searchGraph, weighting, share => {
-      shares[index] = share;
-      onProgress('shortcuts', Math.min(...shares));
-    }),
+  const hierarchies = WEIGHTINGS.map((name, index) =>
+    buildHierarchyInWorker(
+      roads.searchGraph,
+      WEIGHTING_BY_NAME[name],
+      share => {
+        shares[index] = share;
+        onProgress('shortcuts', Math.min(...shares));
+      },
+    ),
   );
   return withHierarchies(roads, await Promise.all(hierarchies));
 }

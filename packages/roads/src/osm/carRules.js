@@ -1,6 +1,8 @@
 import {
   ENDS_ONLY,
   EXPRESSWAY,
+  FREE_AGAINST,
+  FREE_ALONG,
   IMPLIED_FLOW,
   LANES_SHIFT,
   LINK,
@@ -176,11 +178,29 @@ function allowedDirections(tags) {
   return [true, !implied];
 }
 
-function tollFlags(tags) {
-  const toll = tags['toll:motorcar'] ?? tags.toll;
+/** Whether each direction is tolled, [along, against] the way's nodes; undefined where the tags do not say. */
+function tolledDirections(tags) {
+  const [both, forward, backward] = ['', ':forward', ':backward']
+    .map(suffix => tags[`toll:motorcar${suffix}`] ?? tags[`toll${suffix}`])
+    .map(value => (value ? value !== 'no' : undefined));
+  // To name one direction as tolled is to say that the other is free.
+  const unnamed = both ?? (forward || backward ? false : undefined);
+  return [forward ?? unnamed, backward ?? unnamed];
+}
+
+/** `tolled` has an entry for each direction that may be driven, the direction of a one-way first. */
+function tollFlags(tolled) {
+  if (tolled.every(each => each === false)) return TOLL_FREE;
+  return (
+    (tolled.includes(true) ? TOLLED : 0) |
+    (tolled[0] === false ? FREE_ALONG : 0) |
+    (tolled[1] === false ? FREE_AGAINST : 0)
+  );
+}
+
+function laneFlags(tags) {
   const lanes = Math.min(Number.parseInt(tags.lanes, 10), MOST_LANES);
-  const tollFlag = toll && (toll === 'no' ? TOLL_FREE : TOLLED);
-  return tollFlag | (lanes > 0 ? lanes << LANES_SHIFT : 0);
+  return lanes > 0 ? lanes << LANES_SHIFT : 0;
 }
 
 /**
@@ -213,8 +233,11 @@ export function carRoad(tags) {
   if (tags.highway === 'motorway' && !tags.oneway) flags |= IMPLIED_FLOW;
   if (isSet(tags.bridge) || isSet(tags.tunnel)) flags |= OFF_GROUND;
   if (access === PRIVATE) flags |= ENDS_ONLY;
+  const tolled = tolledDirections(tags).filter((_, direction) =>
+    direction ? against : along,
+  );
   return {
-    flags: flags | tollFlags(tags),
+    flags: flags | tollFlags(tolled) | laneFlags(tags),
     reversed: !along,
     forwardKmh: drivingKmh(
       tags,

@@ -3,6 +3,7 @@ import {
   findLink,
   LINK_DOUBLES,
   LINK_INTS,
+  oppositeVia,
   OTHER,
   VIA,
 } from '../hierarchyLayout.js';
@@ -75,7 +76,10 @@ class LinkSums {
     const up = findLink(hierarchy, 3 * tail, head);
     const link = up >= 0 ? up : findLink(hierarchy, 3 * head + 1, tail);
     const via = hierarchy.ints[link * LINK_INTS + VIA];
-    if (via < 0) return this.#tally.ofLabel(~via);
+    if (via < 0) {
+      const isOpposite = up < 0 && link < hierarchy.runs[3 * head + 2];
+      return this.#tally.ofLabel(~(isOpposite ? oppositeVia(via) : via));
+    }
     const { links } = hierarchy;
     const at = link * LINK_DOUBLES;
     if (this.#isPlainStreet(tail, head, links[at], links[at + 1]))
@@ -94,9 +98,10 @@ class LinkSums {
  * Adds something up along routes, such as tolls, without drawing them. Keep one for as long as its rule holds:
  * it remembers the sums of the shortcuts.
  *
- * A sum is any object. `join(before, after)` must be associative, with `nothing` as its identity. `ofEdge(edge, from, to)`
- * gives the sum between two shares of an edge's length, the same in both directions. It must be `street` for every edge
- * off the expressways but `listedEdges`, and two of `street` must join to one.
+ * A sum is any object. `join(before, after)` must be associative, with `nothing` as its identity.
+ * `ofEdge(edge, from, to, direction)` gives the sum between two shares of an edge's length, the lesser first, driven
+ * along its points (0) or against them (1). It must be `street` for every edge off the expressways but `listedEdges`,
+ * and two of `street` must join to one.
  */
 export class Tally {
   #graph;
@@ -119,13 +124,14 @@ export class Tally {
   }
 
   /** To stand on a street, even at its junction with a ramp, is to be off the expressway. */
-  ofPart(edge, fromStep, toStep) {
+  ofPart(arc, fromStep, toStep) {
+    const edge = arc >> 1;
     const isListed =
       this.#isOnExpressway(edge) || this.#listedStreets.has(edge);
     if (!isListed) return this.street;
     return fromStep === toStep
       ? this.nothing
-      : this.#ofEdge(edge, fromStep / WHOLE_EDGE, toStep / WHOLE_EDGE);
+      : this.#ofEdge(edge, fromStep / WHOLE_EDGE, toStep / WHOLE_EDGE, arc & 1);
   }
 
   #isOnExpressway(edge) {
@@ -135,7 +141,7 @@ export class Tally {
   ofLabel(label) {
     return label === NO_ARC
       ? this.nothing
-      : this.ofPart((label & ARC_MASK) >> 1, 0, WHOLE_EDGE);
+      : this.ofPart(label & ARC_MASK, 0, WHOLE_EDGE);
   }
 
   linksOf(hierarchy) {

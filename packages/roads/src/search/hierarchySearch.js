@@ -2,7 +2,6 @@ import FlatQueue from 'flatqueue';
 import { isCheaper } from '../costs.js';
 import {
   findLink,
-  intsOf,
   LINK_DOUBLES,
   LINK_INTS,
   oppositeVia,
@@ -19,11 +18,11 @@ export class HierarchySearch {
   /** The sums from one set of seeds, by slot. */
   #summed = {};
 
-  constructor(graph, weighting, backward) {
-    this.ids = graph[`${weighting}.ids`];
-    this.runs = graph[`${weighting}.runs`];
-    this.links = graph[`${weighting}.links`];
-    this.ints = intsOf(this.links);
+  constructor(graph, { ids, runs, links, ints }, backward) {
+    this.ids = ids;
+    this.runs = runs;
+    this.links = links;
+    this.ints = ints;
     this.backward = backward;
     /** The first of the two runs that the climb follows, and of the two that lead down. */
     this.climbRun = backward ? 1 : 0;

@@ -1,5 +1,6 @@
-import { metresOf, secondsOf, WEIGHTINGS } from '../costs.js';
+import { metresOf, secondsOf } from '../costs.js';
 import { allLinks } from '../links.js';
+import { WEIGHTINGS } from '../weightings.js';
 import { HierarchySearch } from './hierarchySearch.js';
 import { PlainSearch } from './plainSearch.js';
 import { routePath } from './routePath.js';
@@ -32,31 +33,32 @@ function measureAll(search, root, spots, tally) {
  */
 class Query {
   #graph;
-  #searches = new Map();
+  #createVertexSearch;
+  /** Each is made when it is first asked for. */
+  #searches = { forward: new Map(), backward: new Map(), between: new Map() };
 
   constructor(graph, createVertexSearch) {
     this.#graph = graph;
-    for (const weighting of WEIGHTINGS) {
-      const [forward, backward, between] = [false, true, false].map(
-        isBackward =>
-          new SpotSearch(
-            graph,
-            createVertexSearch(weighting, isBackward),
-            weighting,
-            isBackward,
-          ),
-      );
-      this.#searches.set(weighting, { forward, backward, between });
-    }
+    this.#createVertexSearch = createVertexSearch;
   }
 
-  #searchesFor(weighting) {
-    const searches = this.#searches.get(weighting);
-    if (!searches)
+  #search(role, name) {
+    const searches = this.#searches[role];
+    if (searches.has(name)) return searches.get(name);
+    const hierarchy = this.#graph.hierarchies.get(name);
+    if (!hierarchy)
       throw new RangeError(
-        `The weighting must be ${WEIGHTINGS.join(' or ')}, not ${weighting}.`,
+        `The weighting must be one of ${WEIGHTINGS.join(', ')}, not ${name}.`,
       );
-    return searches;
+    const backward = role === 'backward';
+    const search = new SpotSearch(
+      this.#graph,
+      this.#createVertexSearch(hierarchy, backward),
+      hierarchy.weighting,
+      backward,
+    );
+    searches.set(name, search);
+    return search;
   }
 
   /**
@@ -64,18 +66,13 @@ class Query {
    * With a Tally, `sums` has its sum along each route, or null.
    */
   from(weighting, origin, spots, tally) {
-    return measureAll(
-      this.#searchesFor(weighting).forward,
-      origin,
-      spots,
-      tally,
-    );
+    return measureAll(this.#search('forward', weighting), origin, spots, tally);
   }
 
   /** The same from each spot to the destination. */
   to(weighting, destination, spots, tally) {
     return measureAll(
-      this.#searchesFor(weighting).backward,
+      this.#search('backward', weighting),
       destination,
       spots,
       tally,
@@ -84,35 +81,49 @@ class Query {
 
   /** The same from a stop on the way, which leaves the origin's search as it is. */
   between(weighting, from, spots, tally) {
-    return measureAll(this.#searchesFor(weighting).between, from, spots, tally);
+    return measureAll(this.#search('between', weighting), from, spots, tally);
   }
 
   /** The best route between two spots with its line, or null where no road leads. */
   route(weighting, from, to) {
-    const { forward, backward } = this.#searchesFor(weighting);
-    const search =
-      forward.root !== from && backward.root === to ? backward : forward;
-    return this.#routeBy(search, from, to);
+    const hasRoot = (role, spot) =>
+      this.#searches[role].get(weighting)?.root === spot;
+    const role =
+      !hasRoot('forward', from) && hasRoot('backward', to)
+        ? 'backward'
+        : 'forward';
+    return this.#routeBy(role, weighting, from, to);
   }
 
   /** The same from a stop on the way. */
   routeBetween(weighting, from, to) {
-    return this.#routeBy(this.#searchesFor(weighting).between, from, to);
+    return this.#routeBy('between', weighting, from, to);
   }
 
-  #routeBy(search, from, to) {
+  #routeBy(role, weighting, from, to) {
+    const search = this.#search(role, weighting);
     search.setRoot(search.backward ? to : from);
     search.measure(search.backward ? from : to);
     const { major, minor } = search;
     if (major === Infinity) return null;
     const metres = metresOf(major);
+    const graph = this.#graph;
+    const arcs = search.arcs();
+    let path;
     return {
+      weighting,
+      from,
+      to,
       weight: secondsOf(major),
       seconds: secondsOf(minor),
       metres,
       expresswayMetres: metres - metresOf(minor),
       offExpresswayMetres: metresOf(minor),
-      path: routePath(this.#graph, from, to, search.arcs()),
+      /** The first and the last are driven only in part. */
+      arcs,
+      get path() {
+        return (path ??= routePath(graph, from, to, arcs));
+      },
     };
   }
 }
@@ -120,7 +131,7 @@ class Query {
 export const createQuery = graph =>
   new Query(
     graph,
-    (weighting, backward) => new HierarchySearch(graph, weighting, backward),
+    (hierarchy, backward) => new HierarchySearch(graph, hierarchy, backward),
   );
 
 /** Gives the same figures as `createQuery` by one forward and one backward Dijkstra, with no use of the hierarchy. */
@@ -128,6 +139,7 @@ export function createPlainQuery(graph) {
   const links = allLinks(graph);
   return new Query(
     graph,
-    (weighting, backward) => new PlainSearch(graph, links, weighting, backward),
+    ({ weighting }, backward) =>
+      new PlainSearch(graph, links, weighting, backward),
   );
 }

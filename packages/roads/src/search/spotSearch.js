@@ -1,9 +1,4 @@
-import {
-  arcMajor,
-  arcMinor,
-  isCheaper,
-  OFF_EXPRESSWAY_FACTOR,
-} from '../costs.js';
+import { arcMajor, arcMinor, isCheaper } from '../costs.js';
 import {
   ARC_MASK,
   EDGE_SIZE,
@@ -27,8 +22,8 @@ const stepsBefore = (along, direction) =>
 /** The sum for the part of its own edge that is driven to reach a spot by an arc, or to leave it. */
 const sumOfEnd = (tally, spot, arc, leaving) =>
   Boolean(arc & 1) === leaving
-    ? tally.ofPart(arc >> 1, 0, alongOf(spot))
-    : tally.ofPart(arc >> 1, alongOf(spot), WHOLE_EDGE);
+    ? tally.ofPart(arc, 0, alongOf(spot))
+    : tally.ofPart(arc, alongOf(spot), WHOLE_EDGE);
 
 /**
  * Costs between one root spot and any others: from the root, or to it when `backward`.
@@ -52,7 +47,7 @@ export class SpotSearch {
   constructor(graph, vertexSearch, weighting, backward) {
     this.edges = graph.edges;
     this.search = vertexSearch;
-    this.offFactor = OFF_EXPRESSWAY_FACTOR[weighting];
+    this.weighting = weighting;
     this.backward = backward;
     this.seeds = [];
   }
@@ -85,7 +80,7 @@ export class SpotSearch {
       this.seeds.push({
         arc,
         vertex,
-        major: arcMajor(this.edges, arc, share, this.offFactor),
+        major: arcMajor(this.edges, arc, share, this.weighting),
         minor: arcMinor(this.edges, arc, share),
       });
     }
@@ -144,7 +139,7 @@ export class SpotSearch {
 
   #offer(arc, steps, vertex, majorSoFar, minorSoFar) {
     const share = steps / WHOLE_EDGE;
-    const major = majorSoFar + arcMajor(this.edges, arc, share, this.offFactor);
+    const major = majorSoFar + arcMajor(this.edges, arc, share, this.weighting);
     const minor = minorSoFar + arcMinor(this.edges, arc, share);
     if (!isCheaper(major, minor, this.major, this.minor)) return;
     this.major = major;
@@ -159,7 +154,7 @@ export class SpotSearch {
     if (this.#vertex === NO_VERTEX) {
       const [one, other] = [alongOf(root), alongOf(spot)];
       return tally.ofPart(
-        edgeOf(spot),
+        this.#arc,
         Math.min(one, other),
         Math.max(one, other),
       );

@@ -7,7 +7,8 @@ const isAt = (path, index, { lat, lng }) =>
   Math.abs(path.lng[index] - lng) < 1e-6;
 
 /** Two routes of exactly equal cost may have different lines. */
-const figuresOf = answer => answer && { ...answer, path: undefined };
+const figuresOf = answer =>
+  answer && { ...answer, arcs: undefined, path: undefined };
 
 /** A driver on an ASCII map. Every answer comes from the fast query and is checked against the plain one. */
 export function driverOn({ graph, at, points }, weighting = 'fastest') {

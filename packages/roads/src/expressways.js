@@ -1,8 +1,12 @@
-// Which road each piece of expressway belongs to.
-import { addToList, expresswayPieces, roadKey } from '#roads';
+// Which road each piece of expressway belongs to, and whether the map makes it a toll road.
+import { addToList } from './groups.js';
+import { expresswayPieces } from './pieces.js';
+import { roadKey } from './streets.js';
 
 /** A bridge, a tunnel or a test track often has a name of its own, and belongs to the road that leads to it. */
 const ROAD_NAME = /(?<!체험도|하부도)[로선길]$/;
+/** Cities' own motorways, such as 올림픽대로 and 동부간선도로, are free unless they are tagged or have a fare. */
+const CITY_ROAD_NAME = /((?<!도)로|(간선|고속화|도시고속|순환)도로|길)$/;
 /** A nameless scrap of main line this short, such as a toll plaza among ramps, belongs to the road that they hang on. */
 const STRAY_METRES = 1000;
 
@@ -33,6 +37,8 @@ function listExpressways(graph) {
     road: '',
     ref: '',
     mainLine: null,
+    isNational: false,
+    isTolled: false,
   }));
   const main = all.filter(({ piece }) => piece.isMainLine);
   const roads = new Map();
@@ -58,14 +64,21 @@ function listExpressways(graph) {
     each.ref = each.mainLine?.ref ?? '';
     each.mainLine = each;
   }
+  for (const each of all) {
+    const { isMainLine, isExpressway, toll } = each.piece;
+    each.isNational =
+      isMainLine && isExpressway && !CITY_ROAD_NAME.test(each.road);
+    each.isTolled = toll ?? each.isNational;
+  }
   return all;
 }
 
 const listed = new WeakMap();
 
 /**
- * `{ piece, road, ref, mainLine }` for each of a graph's `expresswayPieces`. `mainLine` is the entry itself, or the one that
- * a ramp hangs on, if any. This is most of the work of laying tolls on a graph, so it is done once.
+ * `{ piece, road, ref, mainLine, isNational, isTolled }` for each of a graph's `expresswayPieces`. `mainLine` is the entry
+ * itself, or the one that a ramp hangs on, if any. `isNational` marks the main line of an expressway that is not a city's
+ * own, which is tolled unless its tag says otherwise. This is most of the work of laying tolls on a graph, so it is done once.
  */
 export function expresswaysOf(graph) {
   if (!listed.has(graph)) listed.set(graph, listExpressways(graph));
