@@ -1251,6 +1251,20 @@ components:
               heading: { type: number, minimum: 0, maximum: 360 },
             }
         destination: { $ref: '#/components/schemas/Destination' }
+        via:
+          description: Visited in order. A return trip has the destination as its last via, and the start as its destination
+          type: array
+          maxItems: 5
+          items: { $ref: '#/components/schemas/Via' }
+        avoidTolls:
+          description: Makes Recommended toll-free, or as nearly so as the roads allow
+          type: boolean
+        cruiseKmh:
+          description: The usual speed on the expressway. It sets driving times, and a battery's use
+          type: number
+          minimum: 80
+          maximum: 130
+          default: 105
         levelPct: { $ref: '#/components/schemas/Percent' }
         targetPct:
           {
@@ -1304,7 +1318,7 @@ components:
         departAt:
           {
             $ref: '#/components/schemas/Time',
-            description: 'Sets the tariff, tolls, opening hours and season',
+            description: 'From 2020 to 2099. It sets the tariff, tolls, opening hours and season',
           }
         card:
           type: object
@@ -1337,6 +1351,22 @@ components:
           properties:
             { recommended: { type: string }, highway: { type: string } }
         avoidStationIds: { type: array, maxItems: 20, items: { type: string } }
+
+    Via:
+      type: object
+      required: [lat, lng]
+      properties:
+        name: { type: string }
+        lat: { type: number }
+        lng: { type: number }
+        stayMin:
+          description: Moves the clock, and is no part of tripMin
+          type: number
+          minimum: 0
+          maximum: 10080
+        leavePct:
+          $ref: '#/components/schemas/Percent'
+          description: The driver can charge or fill to this level here, which is in no cost. For a plug-in hybrid it is the battery's
 
     Preference:
       description: A minute is worth 20, 170 or 2,000 won

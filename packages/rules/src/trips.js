@@ -12,7 +12,14 @@ export const DEFAULT_RESERVE_PCT = 10;
 /** Stations this near each other are one site, which a trip visits once. */
 export const SITE_KM = 0.3;
 
+/** As many as Naver Map and Kakao Map take. */
+export const MOST_VIAS = 5;
+
 export const TRIP_RANGES = {
+  cruiseKmh: { min: 80, max: 130 },
+  stayMin: { min: 0, max: 7 * 24 * 60 },
+  leavePct: { min: 0, max: 100 },
+  departYear: { min: 2020, max: 2099 },
   reservePct: { min: 0, max: 50 },
   arrivePct: { min: 0, max: 100 },
   rangePct: { min: 50, max: 120 },

@@ -1,6 +1,8 @@
-import { PREFERENCES, TRIP_RANGES } from '../trips.js';
+import { onKoreanClock } from '../koreanTime.js';
+import { MOST_VIAS, PREFERENCES, TRIP_RANGES } from '../trips.js';
 import {
   choiceField,
+  flagField,
   groupField,
   idField,
   listField,
@@ -54,18 +56,38 @@ const levelsShape = {
   targetPct: aboveLevel(numberField(LEVEL_RANGE), isOneFullStore),
 };
 
+const placeShape = { ...positionShape, name: textField(200) };
+
+export const viaSchema = groupField({
+  ...placeShape,
+  stayMin: numberField(TRIP_RANGES.stayMin),
+  leavePct: numberField(TRIP_RANGES.leavePct),
+});
+
+const departureField = timeField().test(
+  'year',
+  { code: 'year', ...TRIP_RANGES.departYear },
+  text => {
+    // A text that is no time has its own error.
+    const year = onKoreanClock(text).getUTCFullYear();
+    const { min, max } = TRIP_RANGES.departYear;
+    return !(year < min || year > max);
+  },
+);
+
 export const planRequestSchema = groupField({
   origin: groupField({
     ...positionShape,
     heading: numberField({ min: 0, max: 360 }),
   }).required(REQUIRED),
-  destination: groupField({ ...positionShape, name: textField(200) }).required(
-    REQUIRED,
-  ),
+  destination: groupField(placeShape).required(REQUIRED),
+  via: listField(viaSchema, MOST_VIAS),
   ...levelsShape,
   battery: groupField(levelsShape),
   vehicle: vehicleFiguresSchema.required(REQUIRED),
-  departAt: timeField(),
+  departAt: departureField,
+  avoidTolls: flagField(),
+  cruiseKmh: numberField(TRIP_RANGES.cruiseKmh),
   prefer: choiceField(PREFERENCES),
   reservePct: numberField(TRIP_RANGES.reservePct),
   arrivePct: numberField(TRIP_RANGES.arrivePct),

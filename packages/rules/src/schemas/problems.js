@@ -60,6 +60,10 @@ const WORDING = {
     ko: ({ characters, digits }) =>
       `숫자 ${digits}자리 이하, 또는 영문·숫자·기호 ${characters}자 이하여야 합니다`,
   },
+  year: {
+    en: ({ min, max }) => `Must be in a year from ${min} to ${max}`,
+    ko: ({ min, max }) => `${min}년부터 ${max}년 사이여야 합니다`,
+  },
   time: {
     en: () => 'Must be a time with its zone, such as 2026-08-01T09:00:00+09:00',
     ko: () => '2026-08-01T09:00:00+09:00처럼 시간대를 포함한 시각이어야 합니다',
