@@ -18,7 +18,14 @@ import {
   SCRAP,
   TWO_WAY,
 } from './layout.js';
-import { BACKWARD, FORWARD, makeSpot, NO_SPOT, WHOLE_EDGE } from './spots.js';
+import {
+  BACKWARD,
+  directionsOn,
+  FORWARD,
+  makeSpot,
+  NO_SPOT,
+  WHOLE_EDGE,
+} from './spots.js';
 
 const END_REACH_METRES = 5000;
 const STOP_REACH_METRES = 1000;
@@ -171,11 +178,7 @@ function spotAt(
   // A spot at the very end of an edge is on the junction, where a car could face any way.
   if (facing)
     return makeSpot(edge, facing, Math.max(1, Math.min(WHOLE_EDGE - 1, along)));
-  return makeSpot(
-    edge,
-    edges[edge * EDGE_SIZE + FLAGS] & TWO_WAY ? FORWARD | BACKWARD : FORWARD,
-    along,
-  );
+  return makeSpot(edge, directionsOn(edges[edge * EDGE_SIZE + FLAGS]), along);
 }
 
 /** The spot for the start or the end of a trip. A `heading` (degrees from north) picks the road and the direction. */

@@ -1,10 +1,8 @@
 // Which road each piece of expressway belongs to, and whether the map makes it a toll road.
 import { addToList } from './groups.js';
 import { expresswayPieces } from './pieces.js';
-import { roadKey } from './streets.js';
+import { isRoadName, roadKey } from './streets.js';
 
-/** A bridge, a tunnel or a test track often has a name of its own, and belongs to the road that leads to it. */
-const ROAD_NAME = /(?<!체험도|하부도)[로선길]$/;
 /** Cities' own motorways, such as 올림픽대로 and 동부간선도로, are free unless they are tagged or have a fare. */
 const CITY_ROAD_NAME = /((?<!도)로|(간선|고속화|도시고속|순환)도로|길)$/;
 /** A nameless scrap of main line this short, such as a toll plaza among ramps, belongs to the road that they hang on. */
@@ -46,7 +44,7 @@ function listExpressways(graph) {
     const { title } = each.piece;
     if (!roads.has(title)) {
       const key = roadKey(title.name);
-      roads.set(title, ROAD_NAME.test(key) ? key : '');
+      roads.set(title, isRoadName(key) ? key : '');
     }
     each.road = roads.get(title);
     each.ref = title.ref;

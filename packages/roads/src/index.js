@@ -8,6 +8,8 @@ export { GRAPH_VERSION, openGraph } from './graphFormat.js';
 export { addToList } from './groups.js';
 export { namedPlaces } from './names.js';
 export { crossingsAt, nearestPiece, piecesOfRoad } from './pieces.js';
+export { mainRoads } from './routes/mainRoads.js';
+export { shapePoints } from './routes/shapePoints.js';
 export { createPlainQuery, createQuery } from './search/query.js';
 export { Tally } from './search/Tally.js';
 export { describeSpot, NO_SPOT } from './spots.js';

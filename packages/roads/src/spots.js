@@ -1,5 +1,5 @@
 import { lineMetres, segmentMetres, UNITS_PER_DEGREE } from './geometry.js';
-import { EDGE_SIZE, EXPRESSWAY, FLAGS } from './layout.js';
+import { EDGE_SIZE, EXPRESSWAY, FLAGS, TWO_WAY } from './layout.js';
 
 // A spot is a place on an edge, with the directions in which a car may be facing there, packed into one double.
 
@@ -17,6 +17,17 @@ export const makeSpot = (edge, directions, along) =>
 export const edgeOf = spot => (spot / (4 * STEPS)) | 0;
 export const directionsOf = spot => (spot / STEPS) & 3;
 export const alongOf = spot => (spot - ((spot / STEPS) | 0) * STEPS) | 0;
+
+/** The directions in which a road with these flags may be driven. */
+export const directionsOn = flags =>
+  flags & TWO_WAY ? FORWARD | BACKWARD : FORWARD;
+
+export const middleOf = (edge, flags) =>
+  makeSpot(edge, directionsOn(flags), WHOLE_EDGE >> 1);
+
+/** How much of an arc lies before a place on its edge, in steps. */
+export const stepsBefore = (along, direction) =>
+  direction ? WHOLE_EDGE - along : along;
 
 /** Where a spot lies: `lat` and `lng` in units, and the index of the edge's point before it. */
 export function locate({ points, pointStart }, spot) {

@@ -24,6 +24,9 @@ export const NO_STREETS = {
 export const roadKey = name =>
   name.normalize('NFC').replace(/\([^)]*\)|\s/g, '');
 
+/** A bridge, a tunnel or a test track often has a name of its own, and belongs to the road that leads to it. */
+export const isRoadName = key => /(?<!체험도|하부도)[로선길]$/.test(key);
+
 const textOf = ({ texts, textStart }, id) =>
   Buffer.from(
     texts.buffer,

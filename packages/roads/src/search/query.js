@@ -3,7 +3,7 @@ import { allLinks } from '../links.js';
 import { WEIGHTINGS } from '../weightings.js';
 import { HierarchySearch } from './hierarchySearch.js';
 import { PlainSearch } from './plainSearch.js';
-import { routePath } from './routePath.js';
+import { routePath } from '../routes/routePath.js';
 import { SpotSearch } from './spotSearch.js';
 
 function measureAll(search, root, spots, tally) {
@@ -35,7 +35,12 @@ class Query {
   #graph;
   #createVertexSearch;
   /** Each is made when it is first asked for. */
-  #searches = { forward: new Map(), backward: new Map(), between: new Map() };
+  #searches = {
+    forward: new Map(),
+    backward: new Map(),
+    fromStop: new Map(),
+    toStop: new Map(),
+  };
 
   constructor(graph, createVertexSearch) {
     this.#graph = graph;
@@ -50,7 +55,7 @@ class Query {
       throw new RangeError(
         `The weighting must be one of ${WEIGHTINGS.join(', ')}, not ${name}.`,
       );
-    const backward = role === 'backward';
+    const backward = role === 'backward' || role === 'toStop';
     const search = new SpotSearch(
       this.#graph,
       this.#createVertexSearch(hierarchy, backward),
@@ -59,6 +64,11 @@ class Query {
     );
     searches.set(name, search);
     return search;
+  }
+
+  /** The role whose search already has a root, or else the spare one. */
+  #roleFor(role, spare, weighting, root) {
+    return this.#searches[role].get(weighting)?.root === root ? role : spare;
   }
 
   /**
@@ -81,23 +91,27 @@ class Query {
 
   /** The same from a stop on the way, which leaves the origin's search as it is. */
   between(weighting, from, spots, tally) {
-    return measureAll(this.#search('between', weighting), from, spots, tally);
+    const role = this.#roleFor('forward', 'fromStop', weighting, from);
+    return measureAll(this.#search(role, weighting), from, spots, tally);
+  }
+
+  /** The same from each spot to a stop on the way, which leaves the destination's search as it is. */
+  toStop(weighting, to, spots, tally) {
+    const role = this.#roleFor('backward', 'toStop', weighting, to);
+    return measureAll(this.#search(role, weighting), to, spots, tally);
   }
 
   /** The best route between two spots with its line, or null where no road leads. */
   route(weighting, from, to) {
-    const hasRoot = (role, spot) =>
-      this.#searches[role].get(weighting)?.root === spot;
-    const role =
-      !hasRoot('forward', from) && hasRoot('backward', to)
-        ? 'backward'
-        : 'forward';
+    const other = this.#roleFor('backward', 'forward', weighting, to);
+    const role = this.#roleFor('forward', other, weighting, from);
     return this.#routeBy(role, weighting, from, to);
   }
 
   /** The same from a stop on the way. */
   routeBetween(weighting, from, to) {
-    return this.#routeBy('between', weighting, from, to);
+    const role = this.#roleFor('forward', 'fromStop', weighting, from);
+    return this.#routeBy(role, weighting, from, to);
   }
 
   #routeBy(role, weighting, from, to) {

@@ -12,12 +12,9 @@ import {
   directionsOf,
   edgeOf,
   NO_SPOT,
+  stepsBefore,
   WHOLE_EDGE,
 } from '../spots.js';
-
-/** How much of an arc lies before a place on its edge, in steps. */
-const stepsBefore = (along, direction) =>
-  direction ? WHOLE_EDGE - along : along;
 
 /** The sum for the part of its own edge that is driven to reach a spot by an arc, or to leave it. */
 const sumOfEnd = (tally, spot, arc, leaving) =>
