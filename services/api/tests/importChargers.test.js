@@ -103,16 +103,6 @@ describe("the feed's codes", () => {
     expect((await stationOf({ parkingFree: 'N' })).parkingFee).toBe('paid');
   });
 
-  test('a station far from its address is told', async () => {
-    const { report } = await api.read(
-      'chargers',
-      csv([chargerRow(1), chargerRow(2, { lat: '35.1' })]),
-    );
-    expect(report.notes).toEqual([
-      expect.stringMatching(/: 1, such as 한빛2충전소/),
-    ]);
-  });
-
   test('an operator under two names is one operator', async () => {
     const rows = ['기후에너지환경부', '환경부', '환경부'].map((bnm, at) =>
       chargerRow(at, { bnm }),

@@ -7,7 +7,7 @@ import {
   noteUploadFailure,
 } from './feedRepository.js';
 import { checkFiles } from './files.js';
-import { heldWhole } from './held.js';
+import { ImportError } from './ImportError.js';
 import { runInReader } from './readerProcess.js';
 import { reportIn } from './report.js';
 import { inWorkDir } from './workDir.js';
@@ -52,7 +52,8 @@ export async function commitImport(store, report, save, { feed, source } = {}) {
     // The feed's row is locked by now, so a Stop comes either before this or after the commit.
     await checkLease(trx, feed);
   });
-  if (report.heldWhole) throw heldWhole(report.heldWhole);
+  if (report.heldWhole)
+    throw new ImportError(report.heldWhole, { field: 'confirm' });
 }
 
 async function readAndSave(store, kind, files, options) {

@@ -122,7 +122,7 @@ export function setUpImports(options) {
         .updateTable('chargerSync')
         .set({ confirmedAt: null, sampledAt: null, listedAt: null })
         .execute();
-      for (const what of ['fuel', 'chargers', 'fees', 'models'])
+      for (const what of ['fuel', 'chargers', 'fees', 'models', 'held'])
         await recordChange(trx, { type: 'reload', what });
     });
   beforeEach(() => {
@@ -150,6 +150,26 @@ export function setUpImports(options) {
       await follow(api.service, { kind, report, onProgress() {} });
     return reportIn(report, given.language ?? 'en');
   };
+
+  /** The console's tables, with no HTTP. */
+  const tableOf = name => api.service.consoleTables[name];
+  api.rowsOf = async (name, query) =>
+    (
+      await tableOf(name).list(
+        api.db,
+        { page: 1, q: '', language: 'en', ...query },
+        api.service.mirror,
+        api.service,
+      )
+    ).rows;
+  api.save = (name, id, input) =>
+    api.service.changes.commit(trx =>
+      tableOf(name).save(trx, id && String(id), input, 'kim', api.service),
+    );
+  api.remove = (name, id) =>
+    api.service.changes.commit(trx => tableOf(name).remove(trx, String(id)));
+  api.held = () => api.rowsOf('held');
+  api.settle = ({ id }, confirmed) => api.save('held', id, { confirmed });
 
   api.changesOf = type => api.changes.filter(change => change.type === type);
   api.fuelStations = () =>

@@ -1,4 +1,5 @@
 import { HOUR_MS, KOREAN_OFFSET_MS, MINUTE_MS } from '#rules';
+import { doubtPosition } from '../../importing/positions.js';
 import { REPEAT } from '../../importing/report.js';
 import {
   BUS_TYPE,
@@ -110,17 +111,20 @@ function stationIn(row, id) {
   const kindDetail = row.cell('kindDetail')?.toUpperCase();
   const kind = row.cell('kind')?.toUpperCase() ?? kindDetail;
   const isFree = row.flag('parkingFree');
+  const address = row.text('addr') ?? '';
+  const position = row.coordinates();
   return {
     id,
     name: row.text('statNm'),
-    address: row.text('addr') ?? '',
+    address,
     operator,
     operatorName: row.text('bnm') ?? row.text('busiNm') ?? operator,
     stationType: STATION_TYPE_OF_KIND[kind?.[0]] ?? 'other',
     isHighway: kindDetail === REST_AREA_KIND,
     parkingFee: { true: 'free', false: 'paid' }[isFree] ?? 'unknown',
     hoursText: row.text('useTime') ?? '',
-    ...row.position(),
+    ...position,
+    isDoubted: Boolean(doubtPosition(position, address)),
     chargers: [],
   };
 }

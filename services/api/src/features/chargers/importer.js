@@ -4,6 +4,7 @@ import {
   noteOutcome,
   noteSkipped,
 } from '../../importing/report.js';
+import { confirmPositions, holdDoubtedStations } from './positions.js';
 import { saveChargers } from './repository.js';
 import { saveChargerStatuses, withStatusMoves } from './statuses.js';
 
@@ -25,9 +26,11 @@ const counted = (stations, { progress }) => ({
   },
 });
 
-/** Saves a list of chargers, then any statuses. `synced` and `statusesAsOf` are the charger sync's. */
+/** Saves a list of chargers, then any statuses. `synced` and `statusesAsOf` are the charger sync's. A position that was held back comes alone. */
 export const importChargers = (trx, data, options) =>
-  withStatusMoves(trx, moves => save(trx, data, options, moves));
+  data.positions
+    ? confirmPositions(trx, data.positions)
+    : withStatusMoves(trx, moves => save(trx, data, options, moves));
 
 async function save(trx, data, options, moves) {
   const { stations, statuses, chargerCount } = data;
@@ -45,6 +48,7 @@ async function save(trx, data, options, moves) {
     noteCount(report, { en: 'stations', ko: '충전소' }, stations.length);
     noteCount(report, CHARGERS, chargerCount);
     noteOutcome(report, CHARGERS, outcome);
+    await holdDoubtedStations(trx, options);
   }
   if (statuses.length) {
     const outcome = await saveChargerStatuses(trx, statuses, {

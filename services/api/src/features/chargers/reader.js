@@ -1,6 +1,5 @@
 import { stat } from 'node:fs/promises';
 import { text as wholeText } from 'node:stream/consumers';
-import { isFarFromAddress } from '#rules';
 import { ImportError, needAsOf } from '../../importing/ImportError.js';
 import { grouped } from '../../importing/report.js';
 import { readTable } from '../../importing/table/readTable.js';
@@ -29,22 +28,6 @@ async function readReply(file, text, rows, context) {
   return isInfo ? totalCount : undefined;
 }
 
-/** The publisher's own list has a few such stations, which no operator can correct, so they are told and not held. */
-function noteFarStations({ stations }, { notes }) {
-  const far = stations.filter(station =>
-    isFarFromAddress(station.address, station),
-  );
-  const some = far
-    .slice(0, 3)
-    .map(({ name, id }) => `${name} (${id})`)
-    .join(', ');
-  if (far.length)
-    notes.push({
-      en: `Stations that are published far from their addresses, and shown there: ${grouped(far.length)}, such as ${some}.`,
-      ko: `주소에서 먼 위치로 공개되어 그 위치에 표시되는 충전소가 ${grouped(far.length)}곳 있습니다: ${some}.`,
-    });
-}
-
 /** 한국환경공단's getChargerInfo and getChargerStatus, as JSON, XML or a table of the same fields. */
 export async function read(files, context) {
   const rows = createChargerRows();
@@ -64,7 +47,6 @@ export async function read(files, context) {
   }
 
   const data = rows.collected();
-  noteFarStations(data, context.report);
   const listed = context.report.skipped.reduce(
     (sum, { count }) => sum + count,
     data.chargerCount,

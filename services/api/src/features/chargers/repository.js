@@ -31,6 +31,7 @@ const STATION_TYPES = {
   hoursText: 'text',
   lat: 'float8',
   lng: 'float8',
+  isDoubted: 'boolean',
 };
 
 const CHARGER_TYPES = {
@@ -75,18 +76,22 @@ const chargerRows = stations =>
 function* rowsOf(stations) {
   for (const batch of batchesOf(stations, ({ id }) => id, STATIONS_PER_BATCH))
     yield {
-      stations: batch.map(row => ({ ...row, hoursText: row.hoursText ?? '' })),
+      stations: batch.map(row => ({
+        ...row,
+        hoursText: row.hoursText ?? '',
+        isDoubted: row.isDoubted ?? false,
+      })),
       chargers: chargerRows(batch),
     };
 }
 
 const saveStations = (trx, stations, { asOf, listed }) =>
   sql`
-    insert into charge_stations as old
+    insert into charge_stations as old (${sql.join(Object.keys(STATION_TYPES).map(key => sql.id(key)))}, described_at, listed)
     select *, ${asOf}::timestamptz, ${listed}::boolean from ${given(stations, STATION_TYPES)}
     on conflict (id) do update set
       ${fromExcluded(['name', 'address', 'operator', 'operator_name', 'station_type', 'is_highway'])},
-      ${fromExcluded(['parking_fee', 'hours_text', 'lat', 'lng', 'described_at'])},
+      ${fromExcluded(['parking_fee', 'hours_text', 'lat', 'lng', 'is_doubted', 'described_at'])},
       listed = old.listed or excluded.listed
     where excluded.described_at >= ${orListedAt('old', 'described_at')}
   `.execute(trx);

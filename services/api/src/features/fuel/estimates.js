@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { sql } from 'kysely';
+import { doubtPosition } from '../../importing/positions.js';
 import { recordChange } from '../../platform/changes/recordChange.js';
 import { writeRows } from '../../platform/database/bulk.js';
 import { locateAll, readRestAreas, restAreaOf } from '../places/index.js';
@@ -28,7 +29,7 @@ const COLUMNS = {
 const GIVEN_SITES = sql`(
   select address, lat, lng from fuel_stations join fuel_station_places using (id)
   where lat is not null and not approximate
-  union all select address, lat, lng from charge_stations
+  union all select address, lat, lng from placed_charge_stations
 ) site`;
 
 async function countChargeStations(db) {
@@ -60,9 +61,11 @@ async function estimate(store, stations, signal) {
   const restAreas = await readRestAreas(store.db);
   return stations.map(station => {
     const { id, name, address, isHighway } = station;
-    const position = isHighway
+    const found = isHighway
       ? restAreaOf(station, restAreas)
       : positions.get(id);
+    // With no road of its name in its own district, a namesake elsewhere can be the only fit.
+    const position = found && doubtPosition(found, address) ? undefined : found;
     const [lat, lng] = [position?.lat, position?.lng].map(
       degrees => degrees && Number(degrees.toFixed(6)),
     );

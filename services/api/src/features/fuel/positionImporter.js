@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import { isFarFromAddress } from '#rules';
 import { hold, releaseHeld } from '../../importing/held.js';
+import { describeDoubt, doubtPosition } from '../../importing/positions.js';
 import { noteCount, noteSkipped } from '../../importing/report.js';
 import { jsonRows, selectAsJson } from '../../platform/database/bulk.js';
 import { saveFuelPositions } from './positions.js';
@@ -19,10 +19,7 @@ const heldPosition = (row, { name, address }) => ({
   subject:
     [name, row.stationId && `(${row.stationId})`].filter(Boolean).join(' ') ||
     address,
-  reason: {
-    en: `${row.lat}, ${row.lng} is far from ${address}`,
-    ko: `${row.lat}, ${row.lng} 위치가 주소(${address})에서 멉니다`,
-  },
+  reason: describeDoubt(row, address),
   data: { positions: [row] },
 });
 
@@ -33,8 +30,14 @@ const mark = (trx, ids, flags) =>
     .where(sql`station_id = any (${ids}::text[])`)
     .execute();
 
-export const markEdited = (trx, stationId) =>
-  mark(trx, [stationId], { edited: true, checked: true });
+/** A position set in the console also settles any that was held back for its station. */
+export async function markEdited(trx, stationId) {
+  await mark(trx, [stationId], { edited: true, checked: true });
+  await releaseHeld(trx, key => key === stationId, {
+    kind: KIND,
+    asOf: new Date(),
+  });
+}
 
 const readStations = (trx, condition) =>
   selectAsJson(
@@ -52,7 +55,7 @@ export async function holdFarPositions(trx, options) {
   );
   if (!stations.length) return;
   const far = stations.filter(station =>
-    isFarFromAddress(station.address, station),
+    doubtPosition(station, station.address),
   );
   const idsOf = some => some.map(({ id }) => id);
   await mark(trx, idsOf(stations), { checked: true });
@@ -72,6 +75,7 @@ export async function importPositions(trx, { positions }, options) {
     (await readStations(trx, sql`true`)).map(row => [row.id, row]),
   );
   const [rows, placed, far] = [[], [], []];
+  let edited = 0;
   for (const row of positions) {
     const { lat, lng, ...amenities } = row;
     const station = stations.get(row.stationId);
@@ -81,12 +85,8 @@ export async function importPositions(trx, { positions }, options) {
     if (isNews && station?.edited && !replace) {
       noteSkipped(report, EDITED, `${name} (${row.stationId})`);
       rows.push(amenities);
-    } else if (
-      isNews &&
-      !confirm &&
-      address &&
-      isFarFromAddress(address, row)
-    ) {
+      edited += 1;
+    } else if (isNews && !confirm && doubtPosition(row, address)) {
       far.push(heldPosition(row, { name, address }));
     } else {
       rows.push(row);
@@ -103,5 +103,5 @@ export async function importPositions(trx, { positions }, options) {
   const taken = new Set(rows.filter(({ lat }) => lat !== undefined).map(keyOf));
   await releaseHeld(trx, key => taken.has(key), options);
   await hold(trx, far, options);
-  noteCount(report, { en: 'positions', ko: '위치' }, rows.length);
+  noteCount(report, { en: 'positions', ko: '위치' }, rows.length - edited);
 }

@@ -25,7 +25,7 @@ export async function read(files, context) {
     take(row) {
       row.need('id');
       const amenities = amenitiesIn(row);
-      const placed = hasPosition(row) ? row.position() : undefined;
+      const placed = hasPosition(row) ? row.coordinates() : undefined;
       if (!placed && (amenities.hasCarWash ?? amenities.hasStore) === undefined)
         row.skip(
           { en: 'not filled in', ko: '입력되지 않음' },
@@ -50,7 +50,7 @@ export async function read(files, context) {
         name: row.text('name'),
         address: row.text('address'),
         lotAddress: row.text('lotAddress'),
-        ...row.position(),
+        ...row.coordinates(),
         ...amenitiesIn(row),
       });
     },

@@ -1,7 +1,7 @@
-import { isFarFromAddress } from '#rules';
+import { needConfirming } from '../../importing/held.js';
+import { describeDoubt } from '../../importing/positions.js';
 import { mustExist } from '../../platform/database/mustExist.js';
 import { PAGE_SIZE, paged, wordsOf } from '../../platform/database/paging.js';
-import { ApiError } from '../../platform/http/ApiError.js';
 import { markEdited } from './positionImporter.js';
 import { saveFuelPositions } from './positions.js';
 
@@ -41,16 +41,7 @@ export async function placeStation(trx, stationId, { confirm, ...position }) {
     .select('address')
     .where('id', '=', stationId)
     .executeTakeFirst();
-  if (!confirm && isFarFromAddress(address, position))
-    throw new ApiError(
-      409,
-      'implausible',
-      {
-        en: `This position is far from ${address}. Correct it, or confirm that it is right.`,
-        ko: `이 위치는 주소(${address})에서 멉니다. 고치거나, 맞는 위치라고 표시하세요.`,
-      },
-      { field: 'confirm' },
-    );
+  needConfirming(describeDoubt(position, address), { confirm });
   await saveFuelPositions(trx, [{ stationId, ...position }], {
     asOf: new Date(),
   });

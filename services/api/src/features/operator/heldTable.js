@@ -1,9 +1,11 @@
 import { sql } from 'kysely';
 import { noteSuccess } from '../../importing/feedRepository.js';
+import { reloadHeld } from '../../importing/held.js';
 import { emptyReport } from '../../importing/report.js';
-import { inLanguage } from '../../importing/wording.js';
+import { composed, inLanguage } from '../../importing/wording.js';
 import { mustExist } from '../../platform/database/mustExist.js';
 import { holdsWords, pageOf } from '../../platform/database/paging.js';
+import { ApiError } from '../../platform/http/ApiError.js';
 
 export async function listHeld(db, { page, q, all, language }) {
   const query = db
@@ -22,9 +24,25 @@ export async function listHeld(db, { page, q, all, language }) {
   };
 }
 
+/** Confirming must not pass for done where the saver took nothing. */
+function refuseIfOvertaken({ skipped: [skip], counts }) {
+  if (skip && !Object.values(counts).some(Boolean))
+    throw new ApiError(
+      409,
+      'overtaken',
+      composed(say =>
+        say({
+          en: `This can no longer take effect: ${say(skip.reason)}. Discard it.`,
+          ko: `이제는 반영할 수 없습니다(${say(skip.reason)}). 버리세요.`,
+        }),
+      ),
+    );
+}
+
 /** What is confirmed goes in as of its own import, so it never overwrites newer data. */
 export async function settleHeld(trx, id, { confirmed }, _operator, service) {
   await mustExist(trx, 'heldRows', id);
+  await reloadHeld(trx);
   if (!confirmed) {
     await trx
       .updateTable('heldRows')
@@ -46,6 +64,7 @@ export async function settleHeld(trx, id, { confirmed }, _operator, service) {
     report,
     settings: service.settings,
   });
+  refuseIfOvertaken(report);
   // Only a whole list makes its kind's data newer.
   if (report.lists?.length) await noteSuccess(trx, report);
 }

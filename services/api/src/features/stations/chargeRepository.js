@@ -35,7 +35,7 @@ const readStationsAfter = (db, after) =>
   readColumns(
     db,
     STATION_COLUMNS,
-    sql`SELECT * FROM charge_stations WHERE id > ${after} ORDER BY id LIMIT ${PAGE}`,
+    sql`SELECT * FROM placed_charge_stations WHERE id > ${after} ORDER BY id LIMIT ${PAGE}`,
   );
 
 const readChargersOf = (db, { id }) =>

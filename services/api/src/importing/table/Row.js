@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { compactText } from '#rules';
+import { doubtPosition } from '../positions.js';
 import { REPEAT } from '../report.js';
 import { numbersMeantBy } from './numbers.js';
 
@@ -209,12 +210,20 @@ export class Row {
     return answer && answer === 'yes';
   }
 
-  /** `{ lat, lng }` in Korea, which also catches swapped columns and projected coordinates. */
-  position() {
+  /** `{ lat, lng }` in Korea, which also catches swapped columns and projected coordinates. For a saver that holds back doubtful ones. */
+  coordinates() {
     this.need('lat', 'lng');
     return {
       lat: this.number('lat', { min: 32, max: 39 }),
       lng: this.number('lng', { min: 124, max: 132 }),
     };
+  }
+
+  /** The same, or skips the row if it is at sea or does not fit one of its `addresses`. */
+  position(...addresses) {
+    const position = this.coordinates();
+    const doubt = doubtPosition(position, ...addresses);
+    if (doubt) this.skip(doubt, { value: `${position.lat}, ${position.lng}` });
+    return position;
   }
 }

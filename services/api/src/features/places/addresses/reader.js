@@ -1,4 +1,4 @@
-import { addressKey, isFarFromAddress, parseAddress, straightKm } from '#rules';
+import { addressKey, parseAddress, straightKm } from '#rules';
 import { noteSkipped } from '../../../importing/report.js';
 import { readTable } from '../../../importing/table/readTable.js';
 import { mainNumberOf, streetOf } from './knownAddresses.js';
@@ -8,10 +8,6 @@ const SAME_SITE_KM = 0.2;
 const NO_BUILDING = {
   en: 'the address lacks its district or its number',
   ko: '주소에 시군구 또는 번호가 없음',
-};
-const FAR_AWAY = {
-  en: 'the position is far outside the province of its address',
-  ko: '위치가 주소의 시도에서 멀리 벗어남',
 };
 const DISPUTED = {
   en: 'one address is given two positions',
@@ -54,9 +50,7 @@ export async function read(files, context) {
       const texts = [row.text('address'), row.text('lotAddress')].filter(
         Boolean,
       );
-      const position = row.position();
-      if (texts.some(text => isFarFromAddress(text, position)))
-        row.skip(FAR_AWAY);
+      const position = row.position(...texts);
       if (!texts.map(text => add(text, position)).includes(true))
         row.skip(NO_BUILDING);
     },
