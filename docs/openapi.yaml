@@ -434,8 +434,17 @@ paths:
 
   /models:
     get:
-      summary: Search the car models of every list, with their official figures
-      parameters: [$ref: '#/components/parameters/q']
+      summary: Search the car models of every list, with their figures
+      parameters:
+        - $ref: '#/components/parameters/q'
+        - name: powertrain
+          in: query
+          description: Among equal matches, these come first
+          schema: { enum: [ICE, HEV, PHEV, EV] }
+        - name: subsidised
+          in: query
+          description: Every match of the subsidy list alone, without figures
+          schema: { type: boolean }
       responses:
         '200':
           description: The best first
@@ -450,6 +459,31 @@ paths:
                       type: array,
                       items: { $ref: '#/components/schemas/Model' },
                     }
+        default: { $ref: '#/components/responses/Error' }
+
+  /models/charging:
+    get:
+      summary: How an EV charges at best. Give modelCode or modelName
+      parameters:
+        - { name: modelCode, in: query, schema: { type: string } }
+        - { name: modelName, in: query, schema: { type: string } }
+        - { name: batteryKWh, in: query, schema: { type: number } }
+        - { name: year, in: query, schema: { type: integer } }
+      responses:
+        '200':
+          description: Both are empty for an unknown family
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [figures, sources]
+                properties:
+                  figures:
+                    type: object
+                    properties:
+                      maxDcKw: { type: number }
+                      fastChargeMin: { type: number }
+                  sources: { $ref: '#/components/schemas/ChargingSources' }
         default: { $ref: '#/components/responses/Error' }
 
   /subsidies:
@@ -516,7 +550,7 @@ paths:
 
   /recalls:
     get:
-      summary: A model's recalls, those that may apply first, then newest first. Give modelCode or modelName
+      summary: A model's recalls, those that may apply first and the doubtful last among them, then newest first. Give modelCode or modelName
       parameters:
         - { name: modelCode, in: query, schema: { type: string } }
         - { name: modelName, in: query, schema: { type: string } }
@@ -585,6 +619,24 @@ paths:
                                 { type: [string, 'null'], format: date }
                               productionTo:
                                 { type: [string, 'null'], format: date }
+        default: { $ref: '#/components/responses/Error' }
+
+  /recalls/missed:
+    post:
+      summary: Repeat to this session the recall alerts that an ended guest session did not read
+      description: Only those of cars that this session subscribes to, and each once. They keep their `createdAt`
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [guestId, after]
+              properties:
+                guestId: { type: string, format: uuid }
+                after: { type: string, description: The guest's last cursor }
+      responses:
+        '204': { description: Read them from /alerts }
         default: { $ref: '#/components/responses/Error' }
 
   /inbox:
@@ -1090,7 +1142,7 @@ components:
         maker: { type: string }
         year: { type: integer, description: When it was certified }
         figures:
-          description: Those fields of a vehicle that the official lists give
+          description: Those fields of a vehicle that the lists or the name give
           type: object
           properties:
             powertrain: { enum: [ICE, HEV, PHEV, EV] }
@@ -1101,7 +1153,16 @@ components:
             maxDcKw: { type: number }
             fastChargeMin: { type: number }
             coldRangePct: { type: integer }
+            connectors: { $ref: '#/components/schemas/Connectors' }
             isLightCar: { type: boolean }
+        sources: { $ref: '#/components/schemas/ChargingSources' }
+
+    ChargingSources:
+      description: Where each charging figure is from. Every other figure is official
+      type: object
+      properties:
+        maxDcKw: { enum: [official, published, typical] }
+        fastChargeMin: { enum: [official, published, typical] }
 
     Favorite:
       type: object
@@ -1198,6 +1259,8 @@ components:
                   modelName: { type: string },
                   modelCode: { type: [string, 'null'] },
                   year: { type: [integer, 'null'] },
+                  powertrain: { enum: [ICE, HEV, PHEV, EV, null] },
+                  fuelType: { enum: [gasoline, premium, diesel, lpg, null] },
                   title: { type: string },
                 }
             - title: inbox

@@ -218,10 +218,18 @@ Model Y 가상형,테슬라코리아,승용차,일반형,5.0,400,5,5,
         kmPerKWh: 5,
         coldRangePct: 75,
         maxDcKw: 200,
+        fastChargeMin: 31,
+        connectors: ['acSlow', 'nacs'],
       },
     ]);
     expect(niro.map(({ figures }) => figures)).toEqual([
-      { powertrain: 'EV', batteryKWh: 60, kmPerKWh: 6.5 },
+      {
+        powertrain: 'EV',
+        batteryKWh: 60,
+        kmPerKWh: 6.5,
+        maxDcKw: 84,
+        fastChargeMin: 42,
+      },
     ]);
     expect(genesis.map(({ modelName }) => modelName)).toEqual(['GV80 가상형']);
     expect(await found('tesla 가상')).toEqual(modelY);

@@ -4,6 +4,7 @@ import {
   choiceField,
   groupField,
   numberField,
+  REQUIRED,
   WHOLE_NUMBER,
 } from './fields.js';
 import { vehicleSchema } from './vehicle.js';
@@ -18,4 +19,12 @@ export const carSchema = groupField({
   year: numberField({ min: 1970, max: 2100 }).integer(WHOLE_NUMBER),
   powertrain: choiceField(POWERTRAINS),
   fuelType: choiceField(FUEL_TYPES),
+});
+
+/** A car in a query, where its code may stand for its name. */
+export const namedCarSchema = carSchema.shape({
+  modelName: carSchema.fields.modelCode.when(
+    'modelCode',
+    ([modelCode], field) => (modelCode ? field : field.required(REQUIRED)),
+  ),
 });

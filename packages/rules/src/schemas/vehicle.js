@@ -39,7 +39,7 @@ export const modelYears = (now = Date.now()) => ({
 });
 
 /** Where a figure came from, if its driver did not type it. */
-export const FIGURE_SOURCES = ['official', 'typical'];
+export const FIGURE_SOURCES = ['official', 'published', 'typical'];
 
 /** A field that counts only for some powertrains, and is dropped for the others. */
 const onlyIf = (applies, field) =>

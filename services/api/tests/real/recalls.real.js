@@ -115,6 +115,50 @@ describe('the 2025 list', () => {
     expect(await batteryRecalls('EV')).not.toEqual([]);
   });
 
+  test('a gasoline E 300 has none that is for the plug-in or the diesel alone', async () => {
+    const recalls = await api.recallsOf({
+      modelName: 'E 300 4MATIC',
+      year: 2020,
+      powertrain: 'ICE',
+      fuelType: 'gasoline',
+    });
+    const leading = recalls.filter(({ mayApply }) => mayApply);
+    expect(leading).toHaveLength(5);
+    for (const { periods } of leading)
+      expect(
+        periods.some(({ modelName }) => !/300 ?[de]\b/i.test(modelName)),
+      ).toBe(true);
+  });
+
+  test.each([
+    ['코나', 2021, 'gasoline', /디젤|코나N/],
+    ['포터', 2023, 'diesel', /LPG/],
+  ])(
+    'a %s of %d on %s has those of other versions last',
+    async (modelName, year, fuelType, other) => {
+      const doubts = (
+        await api.recallsOf({ modelName, year, powertrain: 'ICE', fuelType })
+      )
+        .filter(({ mayApply }) => mayApply)
+        .map(({ defect, periods }) =>
+          other.test(defect + periods[0].modelName),
+        );
+      expect(new Set(doubts)).toEqual(new Set([false, true]));
+      expect(doubts).toEqual(doubts.toSorted());
+    },
+  );
+
+  test.each([
+    ['LF쏘나타', '쏘나타'],
+    ['DN8 쏘나타', '쏘나타'],
+    ['IG그랜저', '그랜저'],
+    ['카니발하이리무진', '카니발'],
+  ])('%s is a %s', async (typed, family) => {
+    const recalls = await api.recallsOf({ modelName: typed });
+    expect(recalls).not.toEqual([]);
+    expect(recalls).toEqual(await api.recallsOf({ modelName: family }));
+  });
+
   test('the 2023 file beside it adds no recall and changes no id', async () => {
     const before = await api.ids();
     const { counts } = await api.importFolder('recalls-2023');

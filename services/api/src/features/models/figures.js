@@ -1,25 +1,20 @@
 // From a published row to the fields of a vehicle. What the row does not say is left out.
 import { VEHICLE_RANGES } from '#rules';
-import { readModelName } from './modelNames.js';
+import { isElectricOnly } from './charging.js';
+import { FUELS, splitDrives } from './drives.js';
 
 // The lists have no column for the class. The electric Casper is too long for it.
 const LIGHT_CARS =
   /(?<![가-힣a-z])(더뉴|올뉴|뉴)?(모닝|레이|스파크|마티즈|다마스|라보|morning|ray|spark|(캐스퍼|casper)(?!.*(ev|일렉트릭|electric)))(?![가-힣a-z])/i;
-
-const FUEL_WORDS = Object.entries({
-  diesel: /경유|디젤|diesel|\d{3} ?l?d\b/i,
-  lpg: /lp(g|i|li|di|e\b)/i,
-  gasoline: /휘발유|가솔린|gasoline|gdi|mpi|cvvl/i,
-});
 
 /** No plug-in hybrid goes this far on a charge, and no EV has a label this high. */
 const ELECTRIC = { leastRangeKm: 150, mostKmPerKWh: 8 };
 
 /** Hydrogen's label is in km/kg, at about 90. */
 export const isHydrogen = (name, { fuel, economy }) =>
-  /수소|hydrogen|fcev/i.test(fuel + name) || economy > 60;
+  /수소|hydrogen|fcev|넥쏘|nexo/i.test(fuel + name) || economy > 60;
 
-const drivesOf = name => readModelName(name)[0]?.drives ?? [];
+const drivesOf = name => splitDrives(name).drives;
 
 function powertrainOf(name, { fuel, economy, rangeKm }) {
   const drives = drivesOf(name);
@@ -34,10 +29,9 @@ function powertrainOf(name, { fuel, economy, rangeKm }) {
   return drives.includes('hybrid') || /하이브리드/.test(fuel) ? 'HEV' : 'ICE';
 }
 
-function fuelTypeOf(name, fuel) {
-  const named = text => FUEL_WORDS.find(([, words]) => words.test(text))?.[0];
-  const stated = [...drivesOf(name), named(name)];
-  return named(fuel) ?? FUEL_WORDS.find(([type]) => stated.includes(type))?.[0];
+function fuelTypeOf(name, fuel = '') {
+  const fuelsIn = text => drivesOf(text).filter(drive => FUELS.includes(drive));
+  return fuelsIn(fuel)[0] ?? fuelsIn(name)[0];
 }
 
 /** Those of `figures` that are given, and that a vehicle may have. */
@@ -67,11 +61,29 @@ export function economyFigures(name, label) {
 }
 
 /** Efficiency is rounded down, so that battery times efficiency is never beyond the official range. */
-export const rangeFigures = (name, { batteryKWh, warmKm, coldKm, peakKw }) =>
+export const rangeFigures = (
+  name,
+  { batteryKWh, warmKm, coldKm, peakKw, fastChargeMin },
+) =>
   usable(name, {
     powertrain: drivesOf(name).includes('plugIn') ? 'PHEV' : 'EV',
     batteryKWh,
     kmPerKWh: Math.floor((10 * warmKm) / batteryKWh) / 10,
     coldRangePct: Math.round((100 * coldKm) / warmKm),
     maxDcKw: peakKw,
+    fastChargeMin,
   });
+
+/** What the name alone tells of a model that has no figures. Every subsidised model is an EV. */
+export function namedFigures(name, { isSubsidised }) {
+  const drives = drivesOf(name);
+  const fuels = drives.filter(drive => FUELS.includes(drive));
+  const isElectric = isSubsidised || isElectricOnly(name);
+  if (isHydrogen(name, { fuel: '' }) || !(isElectric || drives.length > 0))
+    return undefined;
+  const powertrain = powertrainOf(name, { fuel: isElectric ? '전기' : '' });
+  return usable(name, {
+    powertrain,
+    fuelType: powertrain !== 'EV' && fuels.length === 1 && fuels[0],
+  });
+}

@@ -3,12 +3,14 @@ import { openModelCatalog } from './modelCatalog.js';
 import { modelRoutes } from './routes.js';
 
 export { brandsSoldBy } from './brands.js';
+export { FUELS, MOTORS } from './drives.js';
 export {
   createModelMatcher,
   indexByFamily,
   isHangul,
   readModelName,
 } from './modelNames.js';
+export { usualSpelling } from './spellings.js';
 export { saveModelFigures } from './repository.js';
 
 export const modelsFeature = {

@@ -1,6 +1,7 @@
 // Recall lists, subsidy lists and drivers each spell a model their own way, and no id links them.
 // A name is read down to its brand, family ("아이오닉5"), engine variant ("E 300") and drive.
 import { splitBrand } from './brands.js';
+import { splitDrives } from './drives.js';
 import { usualSpelling } from './spellings.js';
 
 const GENERATION_WORDS =
@@ -10,17 +11,6 @@ const MODEL_YEARS =
 const FIGURES_WITH_UNITS =
   /(?<![\d.])\d+(\.\d+)? ?(인승|인치|톤|세대|년형|년식|년|wd\b)|(?<![\d.])\d\.\d\w*/g;
 const CLASS_WORDS = /(클래스|\bclass\b)\D*/g;
-
-/** The words that say what moves a car. Each is taken out before the next is looked for. */
-const DRIVE_WORDS = Object.entries({
-  plugIn: /플러그 ?인( ?하이브리드)?|plug-?in( hybrid)?|phev/g,
-  hybrid: /하이브리드|\bhybrid|f?hev\b/g,
-  electric:
-    /일렉트릭|일렉트리파이드|전기차|전동화|수소(연료전지|전기)?|electri(c|fied)|\b(fcev|evx|euv|z\.e)\b|\bev\b(?![ -]?\d\b)/g,
-  diesel: /디젤|경유|diesel|(?<![a-z])(tdi|cdi|dci|crdi|(blue)?hdi|bluetec)\b/g,
-  gasoline: /가솔린|휘발유|gasoline|(?<![a-z])(tf?si|gde|tce)\b/g,
-  lpg: /\blp[gie]\b/g,
-});
 
 const spelled = words => new Set(words.map(usualSpelling));
 
@@ -47,6 +37,7 @@ const WHOLE_NAMES = new Map(
     ['렉스턴스포츠'],
     ['그랜드체로키'],
     ['아르카나', 'xm3'],
+    ['etrongt'],
     ['crv'],
     ['hrv'],
     ['jcw에이스맨', '에이스맨'],
@@ -97,20 +88,34 @@ function readFamily(words) {
   return { families };
 }
 
+/** A generation's code that leads a Korean car's name: "LF쏘나타", "DN8 쏘나타", "DL3 K5". */
+const LEADING_CODE = /^[a-z]{2}\d? ?(?=[가-힣]|(k\d|gv?\d0)\b)/;
+/** A trim that is joined to its family has two syllables or more, so "레이스" is no "레이". */
+const JOINED_TRIM = /^([가-힣]{2,}|밴)$/;
+
+const wordsOf = text => text.match(/[가-힣]+|[a-z]+|\d+/g)?.map(usualSpelling);
+
+/** The families to try, best first, if no list has the name as it stands. "카니발하이리무진" may be a "카니발". */
+function guessFamilies(text) {
+  const words = wordsOf(
+    withoutLeadingWords(text.replace(LEADING_CODE, '')).text,
+  );
+  const { families } = readFamily(words);
+  const [first] = words;
+  const starts = [];
+  if (families[0] === first && isHangul(first))
+    for (let end = first.length - 1; end >= 2; end--)
+      if (JOINED_TRIM.test(first.slice(end))) starts.push(first.slice(0, end));
+  return [...families, ...starts];
+}
+
 /**
  * One reading for each model that the text names: "제네시스(DH)/G80(DH)" names two. A reading has
- * `families`, `words` and `drives`, and a `brand` and a `variant` if the name states them.
+ * `families`, `guesses()`, `words` and `drives`, and a `brand` and a `variant` if the name states them.
  */
 export function readModelName(name) {
-  let text = name.normalize('NFKC').toLowerCase();
-  const drives = [];
-  for (const [drive, words] of DRIVE_WORDS) {
-    const rest = text.replace(words, ' ');
-    if (rest !== text) drives.push(drive);
-    text = rest;
-  }
-  const withClass = text;
-  text = text.replace(CLASS_WORDS, ' ');
+  const { drives, rest: withClass } = splitDrives(name);
+  const text = withClass.replace(CLASS_WORDS, ' ');
   let brand = text === withClass ? undefined : 'mercedes';
   return text
     .replace(/\([^)]*\)?/g, ' ')
@@ -121,13 +126,15 @@ export function readModelName(name) {
     .flatMap(part => {
       const bare = withoutLeadingWords(part.trim(), brand);
       brand = bare.brand;
-      const words = bare.text.match(/[가-힣]+|[a-z]+|\d+/g)?.map(usualSpelling);
-      return words ? { ...readFamily(words), words, brand, drives } : [];
+      const words = wordsOf(bare.text);
+      if (!words) return [];
+      const guesses = () => guessFamilies(bare.text);
+      return { ...readFamily(words), guesses, words, brand, drives };
     });
 }
 
 // What only one of two names states cannot tell them apart: a missed recall is the worse mistake.
-const agree = (one, other) => !one || !other || one === other;
+export const agree = (one, other) => !one || !other || one === other;
 
 /**
  * Indexes `{ modelName }` rows. Gives a function from a reading to the `{ row, reading }` of
@@ -141,8 +148,9 @@ export function indexByFamily(rows) {
         if (!byFamily.has(family)) byFamily.set(family, []);
         byFamily.get(family).push({ row, reading });
       }
-  return ({ families, variant }) =>
-    families
+  const isListed = family => byFamily.has(family);
+  return ({ families, guesses, variant }) =>
+    (families.some(isListed) ? families : [guesses().find(isListed)])
       .flatMap(family => byFamily.get(family) ?? [])
       .filter(({ reading }) => agree(reading.variant, variant));
 }

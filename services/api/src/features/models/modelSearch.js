@@ -3,8 +3,6 @@ import { brandsSoldBy, splitBrand } from './brands.js';
 import { createModelMatcher } from './modelNames.js';
 import { usualSpelling } from './spellings.js';
 
-const MAX_RESULTS = 30;
-
 // The lists file Genesis under Hyundai, by letter and number alone.
 const GENESIS = {
   names: ['제네시스', 'genesis'],
@@ -73,7 +71,17 @@ function relevance(entry, words, isNamed) {
   return words.every(word => holds(entry, word, '\n')) ? 3 : 1;
 }
 
-/** Gives a function from typed text to the best of `models`. Among equals, those that fill the form come first. */
+/** A name that states no drive is most likely a combustion car's, but may be any. */
+function fitOf({ figures }, powertrain) {
+  if (!powertrain) return 0;
+  if (!figures) return powertrain === 'ICE' ? 1 : 0;
+  return figures.powertrain === powertrain ? 1 : -1;
+}
+
+/**
+ * Gives a function from typed text to those of `models` that match, the best first. Among equals, those of
+ * `powertrain` come first, and then those that fill the form.
+ */
 export function createModelSearch(models) {
   const lookUps = {
     soldBy: remembering(brandsSoldBy),
@@ -88,7 +96,7 @@ export function createModelSearch(models) {
     );
   const sameModelAs = createModelMatcher(models.map(model => model.modelName));
 
-  return query => {
+  return (query, powertrain) => {
     const words = foldedText(query).split(' ').filter(Boolean).map(readWord);
     const named = new Set(
       words.every(({ brand }) => brand) ? [] : sameModelAs(query),
@@ -99,8 +107,11 @@ export function createModelSearch(models) {
         score: relevance(entry, words, named.has(entry.model.modelName)),
       }))
       .filter(({ score }) => score)
-      .sort((a, b) => b.score - a.score)
-      .slice(0, MAX_RESULTS)
+      .sort(
+        (a, b) =>
+          b.score - a.score ||
+          fitOf(b.model, powertrain) - fitOf(a.model, powertrain),
+      )
       .map(({ model }) => model);
   };
 }

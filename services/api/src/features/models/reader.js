@@ -3,26 +3,35 @@ import { readTable } from '../../importing/table/readTable.js';
 import { economyFigures, isHydrogen, rangeFigures } from './figures.js';
 
 const NAME = ['모델명', '차명', 'model'];
-const MAKER = ['제조(수입사)', '제조사', '업체명'];
+const MAKER = ['제조(수입사)', '제조사', '업체명', 'maker'];
 const YEAR = ['연도', '출시연도', '연식'];
+const CHARGING = {
+  peakKw: ['최대충전출력', '급속충전출력', 'peak_kw'],
+  fastChargeMin: ['급속충전시간', '급속충전시간(분)', 'minutes_10_to_80'],
+};
 
 // Wide enough for every listed vehicle. A figure that no car in the app may have is left out later.
 const ECONOMY = { min: 0.1, max: 200 };
 const RANGE_KM = { min: 5, max: 2000, orZero: true };
 const BATTERY_KWH = { min: 1, max: 1000, orZero: true };
+const PEAK_KW = { min: 1, max: 1000, orZero: true };
+const MINUTES = { ...VEHICLE_RANGES.fastChargeMin, orZero: true };
 
 const NO_CAR = {
   en: 'runs on hydrogen, or has no figure that a car in the app may have',
   ko: '수소차이거나 앱의 차량에 쓸 수 있는 수치가 없습니다',
 };
 
-/** 한국에너지공단's economy labels, and a table of EVs' batteries and ranges. */
+/** 한국에너지공단's economy labels, a table of EVs' batteries and ranges, and one of their charging times. */
 export async function read(files, context) {
   const models = new Map();
 
   function keep(row, list, figuresOf) {
-    const name = plainText(row.text('name', 120));
     const maker = plainText(row.text('maker', 120) ?? '');
+    const model = plainText(row.text('name', 120));
+    // Polestar's "2" names no family without its maker.
+    const name =
+      list === 'charging' && /^\d\b/.test(model) ? `${maker} ${model}` : model;
     const year = row.number('year', { min: 1970, max: 2100, whole: true }) ?? 0;
     const figures = figuresOf(name);
     if (!Object.keys(VEHICLE_RANGES).some(figure => figure in figures))
@@ -74,7 +83,7 @@ export async function read(files, context) {
       batteryKWh: ['배터리용량', '배터리용량(kWh)', '배터리'],
       warmKm: ['상온주행거리', '상온주행거리(km)', '상온'],
       coldKm: ['저온주행거리', '저온주행거리(km)', '저온'],
-      peakKw: ['최대충전출력', '급속충전출력'],
+      ...CHARGING,
       year: YEAR,
     },
     required: ['name', 'batteryKWh'],
@@ -84,12 +93,36 @@ export async function read(files, context) {
         batteryKWh: row.number('batteryKWh', BATTERY_KWH),
         warmKm: row.number('warmKm', RANGE_KM),
         coldKm: row.number('coldKm', RANGE_KM),
-        peakKw: row.number('peakKw', { min: 1, max: 1000, orZero: true }),
+        peakKw: row.number('peakKw', PEAK_KW),
+        fastChargeMin: row.number('fastChargeMin', MINUTES),
       };
       keep(row, 'range', name => rangeFigures(name, listed));
     },
   };
 
-  for (const file of files) await readTable(file, [economy, range], context);
+  const charging = {
+    name: { en: 'a table of charging times', ko: '급속 충전 시간 표' },
+    columns: {
+      name: NAME,
+      maker: MAKER,
+      usableKWh: ['가용용량', '가용용량(kWh)', 'usable_kwh'],
+      ...CHARGING,
+    },
+    required: ['name', 'peakKw', 'fastChargeMin'],
+    take(row) {
+      row.need('name', 'peakKw', 'fastChargeMin');
+      keep(row, 'charging', () => ({
+        usableKWh: row.number('usableKWh', BATTERY_KWH),
+        maxDcKw: row.number('peakKw', VEHICLE_RANGES.maxDcKw),
+        fastChargeMin: row.number(
+          'fastChargeMin',
+          VEHICLE_RANGES.fastChargeMin,
+        ),
+      }));
+    },
+  };
+
+  for (const file of files)
+    await readTable(file, [economy, range, charging], context);
   return { models: [...models.values()] };
 }

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { takeWriteLock } from '../../platform/changes/recordChange.js';
 import { inBatches, rowsAsTable } from '../../platform/database/bulk.js';
 import { judgeFor } from './applicability.js';
 import { createRecallMatcher } from './matcher.js';
@@ -13,6 +14,8 @@ const CAR_AND_RECALL = {
 };
 
 const SUBSCRIBED_NAME = sql`coalesce(model_code, model_name)`;
+
+const ONE_CAR = sql`car.user_id, car.model_name, car.year, car.powertrain, car.fuel_type`;
 
 const selectSubscribedNames = trx =>
   trx
@@ -62,15 +65,41 @@ export async function alertRecalls(trx, news) {
   for (const batch of inBatches(hits))
     await sql`
       INSERT INTO alerts (user_id, type, target_id, data)
-      SELECT DISTINCT ON (recall.id, car.user_id, car.model_name, car.year) car.user_id, 'recall', recall.id,
+      SELECT DISTINCT ON (recall.id, ${ONE_CAR}) car.user_id, 'recall', recall.id,
         jsonb_build_object(
-          'modelName', car.model_name, 'modelCode', car.model_code, 'year', car.year, 'title', recall.title)
+          'modelName', car.model_name, 'modelCode', car.model_code, 'year', car.year,
+          'powertrain', car.powertrain, 'fuelType', car.fuel_type, 'title', recall.title)
       FROM ${rowsAsTable(batch, CAR_AND_RECALL, 'hit')}
       JOIN model_subscriptions car ON coalesce(car.model_code, car.model_name) = hit.name
         AND concat_ws(' ', car.year, car.powertrain, car.fuel_type) = concat_ws(' ', hit.year, hit.powertrain, hit.fuel_type)
       JOIN recalls recall ON recall.id = hit.recall_id
-      ORDER BY recall.id, car.user_id, car.model_name, car.year`.execute(trx);
+      ORDER BY recall.id, ${ONE_CAR}`.execute(trx);
 }
+
+/**
+ * Gives a session the recall alerts that an earlier guest of its phone got after the cursor `after`. The guest's
+ * token is void, so the caller shows its right by knowing their random id and subscribing to the same cars.
+ */
+export const repeatMissedAlerts = (
+  db,
+  { userId, sessionId },
+  { guestId, after },
+) =>
+  db.transaction().execute(async trx => {
+    await takeWriteLock(trx);
+    await sql`
+      INSERT INTO alerts (user_id, type, target_id, data, created_at)
+      SELECT ${userId}, type, target_id, data, missed.created_at
+      FROM alerts missed JOIN users guest ON guest.id = missed.user_id AND guest.email IS NULL
+      WHERE guest.id = ${guestId} AND missed.id > ${after} AND type = 'recall'
+        AND EXISTS (
+          SELECT FROM model_subscriptions
+          WHERE user_id = ${userId} AND session_id = ${sessionId} AND model_name = missed.data ->> 'modelName')
+        AND NOT EXISTS (
+          SELECT FROM alerts
+          WHERE user_id = ${userId} AND (type, target_id, data) = (missed.type, missed.target_id, missed.data))
+      ORDER BY missed.id`.execute(trx);
+  });
 
 export const recallAlerts = {
   recall: {

@@ -1,8 +1,5 @@
 // Whether a recall of a car's model can be about that car. What is unknown rules nothing out.
-import { readModelName } from '../models/index.js';
-
-const MOTORS = ['electric', 'plugIn', 'hybrid'];
-const FUELS = ['gasoline', 'diesel', 'lpg'];
+import { FUELS, MOTORS, readModelName } from '../models/index.js';
 
 // Lists often call a plug-in just "hybrid".
 const MOTORS_OF = {
@@ -15,7 +12,7 @@ const MOTORS_OF = {
 /** The published list writes an unknown date as 1900 or 1990-01-01. */
 const FIRST_REAL_DATE = '1990-01-02';
 
-function fuelsOf({ powertrain, fuelType }) {
+export function fuelsOf({ powertrain, fuelType }) {
   if (powertrain === 'EV') return [];
   return fuelType ? [fuelType === 'premium' ? 'gasoline' : fuelType] : FUELS;
 }
@@ -47,27 +44,33 @@ function fitsYear(year, { productionFrom, productionTo }, publishedAt) {
   return first <= `${year}-12-31` && last >= `${year - 1}-01-01`;
 }
 
+/** Names one of the matcher's pairs, from a recall and one of its periods. */
+export const listingKey = ({ maker }, { modelName }) =>
+  `${maker}\n${modelName}`;
+
 /**
  * Takes a car, `{ name, year?, powertrain?, fuelType? }`, and the matcher's pairs for its name. Gives
- * `periodsOf(recall)`, the periods that name its model, and `mayApply(recall)`.
+ * `periodsOf(recall)`, the periods that name its model; `applyingPeriods(recall)`, those of them that may cover
+ * it; and `mayApply(recall)`.
  */
 export function judgeFor(car, matches) {
   const possible = drivesOf(car);
   const fits = new Map(
-    matches.map(({ maker, modelName, drives }) => [
-      `${maker}\n${modelName}`,
-      fitsDrives(drives, possible),
+    matches.map(match => [
+      listingKey(match, match),
+      fitsDrives(match.drives, possible),
     ]),
   );
-  const keyOf = ({ maker }, { modelName }) => `${maker}\n${modelName}`;
+  const applyingPeriods = recall =>
+    recall.periods.filter(
+      period =>
+        fits.get(listingKey(recall, period)) &&
+        fitsYear(car.year, period, recall.publishedAt),
+    );
   return {
     periodsOf: recall =>
-      recall.periods.filter(period => fits.has(keyOf(recall, period))),
-    mayApply: recall =>
-      recall.periods.some(
-        period =>
-          fits.get(keyOf(recall, period)) &&
-          fitsYear(car.year, period, recall.publishedAt),
-      ),
+      recall.periods.filter(period => fits.has(listingKey(recall, period))),
+    applyingPeriods,
+    mayApply: recall => applyingPeriods(recall).length > 0,
   };
 }

@@ -36,7 +36,7 @@ function brandsOf({ row: { maker, soldBrands }, reading: { brand } }) {
 
 /**
  * Takes the recall list's `{ maker, modelName }` pairs. Gives a function from a driver's model name
- * to the pairs of that model and maker, each with the `drives` that its name states.
+ * to the pairs of that model and maker, each with the `drives` and `words` of its name.
  */
 export function createRecallMatcher(listed) {
   const sold = new Map(
@@ -55,11 +55,11 @@ export function createRecallMatcher(listed) {
       ? [typed.brand]
       : likeliestBrands(typed, relatives);
     // Makers share letters and numbers. However an operator spells its maker, a 쏘나타 is a 쏘나타.
-    const isOwnName = isHangul(typed.families[0]);
     return relatives.filter(
       relative =>
         overlap(brandsOf(relative), brands) ||
-        (isOwnName && relative.row.soldBrands.length === 0),
+        (isHangul(relative.reading.families[0]) &&
+          relative.row.soldBrands.length === 0),
     );
   }
 
@@ -67,9 +67,9 @@ export function createRecallMatcher(listed) {
     ...new Map(
       readModelName(typedName)
         .flatMap(sameModelAs)
-        .map(({ row, reading: { drives } }) => [
+        .map(({ row, reading: { drives, words } }) => [
           row,
-          { maker: row.maker, modelName: row.modelName, drives },
+          { maker: row.maker, modelName: row.modelName, drives, words },
         ]),
     ).values(),
   ];

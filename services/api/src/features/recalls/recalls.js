@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { lazily } from '../../platform/lazily.js';
 import { judgeFor } from './applicability.js';
+import { doubterFor } from './doubts.js';
 import { createRecallMatcher } from './matcher.js';
 import { isAnyOf, readListedModels, selectRecalls } from './queries.js';
 
@@ -28,10 +29,15 @@ export function openRecalls({ db, changes }) {
   changes.subscribe(({ what }) => what === 'models' && matcher.forget());
 
   return {
-    /** Takes `{ name, year?, powertrain?, fuelType? }`. The recalls that may apply to it come first. */
+    /** Takes `{ name, year?, powertrain?, fuelType? }`. The recalls that may apply to it come first, the doubtful last among them. */
     async forCar(car) {
       const matches = (await matcher())(car.name);
-      const { periodsOf, mayApply } = judgeFor(car, matches);
+      const { periodsOf, applyingPeriods, mayApply } = judgeFor(car, matches);
+      const isDoubtful = doubterFor(car, matches);
+      const rankOf = recall =>
+        recall.mayApply
+          ? Number(isDoubtful(recall, applyingPeriods(recall)))
+          : 2;
       const matchedNames = [
         ...new Set(matches.map(({ modelName }) => modelName)),
       ].sort();
@@ -43,7 +49,9 @@ export function openRecalls({ db, changes }) {
           mayApply: mayApply(recall),
         }))
         .filter(({ periods }) => periods.length > 0)
-        .sort((one, other) => other.mayApply - one.mayApply);
+        .map(recall => ({ recall, rank: rankOf(recall) }))
+        .sort((one, other) => one.rank - other.rank)
+        .map(({ recall }) => recall);
       return { matched, matchedNames, recalls };
     },
   };
