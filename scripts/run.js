@@ -1,7 +1,11 @@
 import { spawnSync } from 'node:child_process';
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 export const ROOT = fileURLToPath(new URL('..', import.meta.url));
+
+export const isInstalled = name => existsSync(join(ROOT, 'node_modules', name));
 
 /** Runs a Node script from the project's root, and ends this process if it fails. */
 export function runNode(args, env = {}) {

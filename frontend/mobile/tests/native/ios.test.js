@@ -1,4 +1,6 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { spawnSync } from 'node:child_process';
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 import plist from 'plist';
 import xcode from 'xcode';
@@ -136,6 +138,44 @@ test('the installed geolocation library can keep a watch running in the backgrou
   expect(source.indexOf('[CLLocationManager new]')).toBeLessThan(
     source.indexOf('[self enableBackgroundLocationUpdates]'),
   );
+});
+
+test('a build checks the patches first, and fails with the remedy while one is missing', () => {
+  expect(read('ios/Podfile')).toMatch(
+    /script_phase .+\s+:script => 'sh "\$SRCROOT\/..\/patches\/check.sh"',\s+:execution_position => :before_compile/,
+  );
+  const root = mkdtempSync(path.join(tmpdir(), 'patches-'));
+  const inRoot = (...args) =>
+    spawnSync(args[0], args.slice(1), { cwd: root, encoding: 'utf8' });
+  const library = 'node_modules/@react-native-community/geolocation/ios';
+  const patches = 'frontend/mobile/patches';
+  for (const folder of [library, patches])
+    cpSync(inApp('../..', folder), path.join(root, folder), {
+      recursive: true,
+    });
+
+  const patched = inRoot('sh', `${patches}/check.sh`);
+  inRoot('sh', '-c', `git apply --reverse ${patches}/*.patch`);
+  const unpatched = inRoot('sh', `${patches}/check.sh`);
+  rmSync(root, { recursive: true });
+  expect(patched.status).toBe(0);
+  expect(unpatched).toMatchObject({
+    status: 1,
+    stderr: expect.stringMatching(/^error: .*geolocation.*npm run prepare/),
+  });
+});
+
+test('the patches’ tool is installed wherever the libraries are', () => {
+  expect(JSON.parse(read('package.json')).dependencies).toHaveProperty(
+    'patch-package',
+  );
+});
+
+// iOS 27 ignores UIApplication's setStatusBarStyle, which React Native's StatusBar calls.
+test('the status bar takes its style from the screen in front', () => {
+  expect(info.UIViewControllerBasedStatusBarAppearance).toBe(true);
+  expect(read('src/navigation/AppScreens.jsx')).toContain('statusBarStyle:');
+  expect(read('src/App.jsx')).not.toContain('<StatusBar');
 });
 
 test('each of the theme’s fonts is listed and bundled, as is the vibrate mode’s sound', () => {
