@@ -1,22 +1,19 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  AppState,
-  StatusBar,
-  StyleSheet,
-  useColorScheme,
-  View,
-} from 'react-native';
+import { AppState, StyleSheet, useColorScheme, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { StateMessage } from '@/components/common/StateMessage';
+import { ErrorGuard } from '@/components/layout/ErrorGuard';
 import { Toast } from '@/components/layout/Toast';
 import { THEMES } from '@/config/theme';
+import { SecondTapGuard } from '@/device/SecondTapGuard';
 import { useOrigin } from '@/hooks/useOrigin';
 import { useSettings } from '@/hooks/useSettings';
 import { AppScreens } from '@/navigation/AppScreens';
+import { shownScreenKey } from '@/navigation/openScreen';
 import { openApp } from '@/services/runtime';
 
 const PAPER_SETTINGS = {
@@ -31,7 +28,6 @@ function Themed({ choice = 'system', children }) {
     THEMES[choice === 'system' ? phoneScheme : choice] ?? THEMES.light;
   return (
     <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
-      <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
       <View style={[styles.fill, { backgroundColor: theme.colors.background }]}>
         {children}
       </View>
@@ -52,7 +48,9 @@ function OpenedApp({ launchLink }) {
   }, [refresh]);
   return (
     <Themed choice={theme}>
-      <AppScreens launchLink={launchLink} />
+      <ErrorGuard>
+        <AppScreens launchLink={launchLink} />
+      </ErrorGuard>
       <Toast />
     </Themed>
   );
@@ -74,7 +72,9 @@ export function App({ launchLink }) {
     <SafeAreaProvider>
       {store ? (
         <Provider store={store}>
-          <OpenedApp launchLink={launchLink} />
+          <SecondTapGuard screenKey={shownScreenKey}>
+            <OpenedApp launchLink={launchLink} />
+          </SecondTapGuard>
         </Provider>
       ) : (
         <Themed>

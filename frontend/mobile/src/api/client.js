@@ -1,3 +1,4 @@
+import { isPlainObject } from '@reduxjs/toolkit';
 import axios from 'axios';
 import axiosRetry, { exponentialDelay } from 'axios-retry';
 import { AppState, Platform } from 'react-native';
@@ -43,9 +44,17 @@ export function serverUrl() {
   return env.apiUrl;
 }
 
+/** A Wi-Fi portal answers every call with a page of its own, under any status. */
+const isFromBackend = ({ status, data }) =>
+  status === 204 ||
+  (status < 300 ? isPlainObject(data) : Boolean(data?.error?.code));
+
 function failureOf(response, hadToken) {
   if (!response) return new RequestFailure('unreachable');
   const { status, data } = response;
+  // A proxy answers for a backend that is down.
+  if (status < 500 && !isFromBackend(response))
+    return new RequestFailure('unreachable');
   if (status === 401 && hadToken)
     return new RequestFailure('signedOut', { status });
   return new RequestFailure(status >= 500 ? 'server' : 'refused', {
@@ -64,7 +73,7 @@ export async function request(
   const baseURL = serverUrl();
   const token = WITHOUT_TOKEN.includes(endpoint) ? null : await readToken();
   try {
-    const { data } = await http.request({
+    const response = await http.request({
       method,
       baseURL,
       url: template.replace(/:(\w+)/g, (_, name) =>
@@ -79,8 +88,9 @@ export async function request(
         ...(token && { Authorization: `Bearer ${token}` }),
       },
     });
+    if (!isFromBackend(response)) throw new RequestFailure('unreachable');
     onReachable(true);
-    return data;
+    return response.data;
   } catch (error) {
     if (axios.isCancel(error)) throw error;
     const failure = failureOf(error.response, Boolean(token));

@@ -14,3 +14,6 @@ export function startCrashReports() {
     beforeSend: withoutPositions,
   });
 }
+
+/** Reports an error that the app caught and outlived. */
+export const reportError = error => Sentry.captureException(error);

@@ -1,7 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useRef } from 'react';
-
-export const DOUBLE_TAP_MS = 400;
+import { DOUBLE_TAP_MS } from '@/utils/doubleTap';
 
 /**
  * Makes a control's `onPress` act once. It ignores the second tap of a double tap, a tap while the

@@ -18,6 +18,9 @@ export const en = {
   signedOut: 'Your session has ended.',
   signIn: 'Sign in',
   loadFailed: 'Could not load this',
+  screenFailed: 'This screen could not be shown',
+  screenFailedHint:
+    'Your saved data is safe. Try again, or go to another screen.',
   saveFailed: 'Could not save on this phone. Free some storage and try again.',
   startFailed: 'The app could not open its saved data',
   otherTab:
@@ -60,6 +63,9 @@ export const ko = {
   signedOut: '로그인이 만료되었어요.',
   signIn: '로그인',
   loadFailed: '불러오지 못했어요',
+  screenFailed: '화면을 표시하지 못했어요',
+  screenFailedHint:
+    '저장된 데이터는 그대로예요. 다시 시도하거나 다른 화면으로 이동하세요.',
   saveFailed:
     '휴대폰에 저장하지 못했어요. 저장 공간을 확보한 뒤 다시 시도하세요.',
   startFailed: '저장된 데이터를 열지 못했어요',

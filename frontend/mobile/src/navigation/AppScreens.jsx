@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useTheme } from 'react-native-paper';
+import { guardedScreen } from '@/components/layout/ErrorGuard';
 import { TitleBar } from '@/components/layout/TitleBar';
 import { navigationTheme } from '@/config/theme';
 import { useSession } from '@/hooks/useSession';
@@ -44,7 +45,12 @@ export function AppScreens({ launchLink }) {
     >
       <Stack.Navigator
         initialRouteName={onboarded ? 'Tabs' : 'Onboarding'}
-        screenOptions={{ header: props => <TitleBar {...props} /> }}
+        screenLayout={guardedScreen}
+        screenOptions={{
+          header: props => <TitleBar {...props} />,
+          // React Native's own StatusBar makes a call that iOS 27 ignores.
+          statusBarStyle: theme.dark ? 'light' : 'dark',
+        }}
       >
         <Stack.Screen
           name="Tabs"

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { Icon, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { guardedScreen } from '@/components/layout/ErrorGuard';
 import { TitleBar } from '@/components/layout/TitleBar';
 import { TABS } from './screens';
 
@@ -15,6 +16,7 @@ export function TabScreens() {
   const insets = useSafeAreaInsets();
   return (
     <Tab.Navigator
+      screenLayout={guardedScreen}
       screenOptions={{
         header: props => <TitleBar {...props} />,
         tabBarInactiveTintColor: colors.onSurfaceVariant,

@@ -2,6 +2,9 @@ import { createNavigationContainerRef } from '@react-navigation/native';
 
 export const navigationRef = createNavigationContainerRef();
 
+export const shownScreenKey = () =>
+  navigationRef.isReady() && navigationRef.getCurrentRoute()?.key;
+
 let waiting = null;
 
 /** Opens a screen from outside React. On a cold start it waits until the navigator is ready. */

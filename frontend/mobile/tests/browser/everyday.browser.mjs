@@ -1,4 +1,3 @@
-import { setTimeout } from 'node:timers/promises';
 import {
   EV,
   FUEL_CAR,
@@ -30,9 +29,6 @@ const NAMES = {
   account: ['Account', '계정'],
   createAccount: ['Create account', '계정 만들기'],
 };
-
-// A button ignores a second tap that comes sooner.
-const pastDoubleTap = () => setTimeout(400);
 
 function driverOf({ page }, language) {
   const controls = page
@@ -71,7 +67,6 @@ test.each([
     await page.getByTestId('allow-location').click();
     await page.getByTestId('allow-notifications').waitFor();
     await shot('02-notifications');
-    await pastDoubleTap();
     await page.getByTestId('allow-notifications').click();
     await type('tankL', '10');
     await type('modelName', '흥부');
@@ -79,7 +74,6 @@ test.each([
     await see(/20.*150/);
     await see('흥부 세단');
     await shot('03-vehicle-refused');
-    await pastDoubleTap();
     await saveVehicle(page, FUEL_CAR);
 
     await stations.first().waitFor();
@@ -140,10 +134,9 @@ test.each([
     await tap('createAccount');
     await see(`${language}@example.com`);
     await tap('account');
-    await page
-      .getByRole('button', { name: /^(Sign out|로그아웃)$/ })
-      .dblclick();
-    await pastDoubleTap();
+    await phone.doubleTap(
+      page.getByRole('button', { name: /^(Sign out|로그아웃)$/ }),
+    );
     await see(/^(Sign out|로그아웃할까요)\?$/);
     await shot('19-sign-out');
 
@@ -172,7 +165,7 @@ test('with no position, a small phone picks a region, pans the map and opens a m
   });
   const { page, shot } = phone;
   const { stations, tap, see } = driverOf(phone, 'en');
-  await page.getByTestId('skip-location').click();
+  await phone.doubleTap(page.getByTestId('skip-location'));
   await shot('30-region');
   await page.getByRole('button', { name: 'Busan' }).click();
   await page.getByTestId('skip-notifications').click();

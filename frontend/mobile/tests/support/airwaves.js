@@ -9,6 +9,7 @@ export async function openAirwaves(backendUrl) {
   let doomedRequest = null;
   let doomsAll = false;
   let hold = null;
+  let impostor = null;
   const requests = [];
 
   const server = net.createServer(phoneSide => {
@@ -19,6 +20,8 @@ export async function openAirwaves(backendUrl) {
       const [line] =
         /^[A-Z]+ \/\S*/.exec(bytes.toString('latin1', 0, 2000)) ?? [];
       if (line) requests.push(line);
+      if (impostor && line?.match(impostor.request))
+        return phoneSide.end(impostor.reply);
       if (doomedRequest && line?.startsWith(doomedRequest))
         [losesReply, doomedRequest] = [true, doomsAll ? doomedRequest : null];
       if (hold && line?.startsWith(hold.request)) {
@@ -56,6 +59,12 @@ export async function openAirwaves(backendUrl) {
     /** The next request that starts so, such as "POST /reports", is served but its reply is lost. With `always`, every one. */
     loseReplyTo(request, { always = false } = {}) {
       [doomedRequest, doomsAll] = [request, always];
+    },
+    /** Answers each request that matches in the backend's place, as a Wi-Fi portal does. Returns the function that ends it. */
+    answerInstead(request, { status = 200, type = 'text/html', body }) {
+      const head = `HTTP/1.1 ${status} Answered\r\nContent-Type: ${type}\r\nConnection: close`;
+      impostor = { request, reply: `${head}\r\n\r\n${body}` };
+      return () => (impostor = null);
     },
     /** The reply to the next request that starts so waits until the returned function is called. */
     holdReplyTo(request) {

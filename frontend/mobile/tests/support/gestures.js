@@ -31,6 +31,28 @@ export async function doubleTap(name) {
   });
 }
 
+let touchClock = 0;
+
+/** A touch on a control, which as on a phone is first offered to the views around it, outermost first. */
+async function touch(control, timestamp) {
+  const around = [];
+  for (let node = control; node; node = node.parent)
+    if (node.type === 'View') around.unshift(node.props);
+  const nativeEvent = { pageX: 200, pageY: 600, timestamp, target: control };
+  const isTaken = around.some(view =>
+    view.onStartShouldSetResponderCapture?.({ nativeEvent }),
+  );
+  if (!isTaken) await fireEventAsync.press(control, { timeStamp: timestamp });
+  for (const view of around) view.onTouchEnd?.({ nativeEvent });
+}
+
+/** Taps `first`, and `afterMs` later by the touches' clock taps the same spot, where `second` has come to be. */
+export async function tapTwiceOnto(first, second, afterMs = 150) {
+  const timestamp = (touchClock += 10_000);
+  await touch(await findControl(first), timestamp);
+  await touch(await findControl(second), timestamp + afterMs);
+}
+
 /** Types into each field, by its label. */
 export async function fill(textByLabel) {
   for (const [label, text] of Object.entries(textByLabel))

@@ -79,6 +79,9 @@ export function setUpApp() {
       phone.setConnected(!on);
     },
 
+    /** Gives the errors logged so far, which then do not fail the test. */
+    takeLoggedErrors: () => loggedErrors.splice(0),
+
     /** Runs one of the stand-in's scenario controls. */
     control: (name, data = {}) =>
       standIn.call('POST', `/stand-in/${name}`, { data }),

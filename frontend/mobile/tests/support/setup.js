@@ -20,7 +20,10 @@ jest.mock('@react-native-community/geolocation', () =>
   require('./fakes/geolocation'),
 );
 jest.mock('@react-native-community/netinfo', () => require('./fakes/netinfo'));
-jest.mock('@sentry/react-native', () => ({ init: jest.fn() }));
+jest.mock('@sentry/react-native', () => ({
+  init: jest.fn(),
+  captureException: jest.fn(),
+}));
 jest.mock('react-native-keychain', () => require('./fakes/keychain'));
 jest.mock('react-native-maps', () => require('./fakes/maps'));
 jest.mock('react-native-permissions', () => require('./fakes/permissions'));

@@ -1,8 +1,6 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Dialog, Portal, Text, useTheme } from 'react-native-paper';
-import { DOUBLE_TAP_MS } from '@/hooks/useSinglePress';
 import { ActionButton } from './ActionButton';
 
 export const ConfirmDialog = ({ visible, ...props }) =>
@@ -19,13 +17,9 @@ function OpenDialog({
 }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const [openedAt] = useState(Date.now);
-  // The second tap of a double tap on what opened it lands on the backdrop.
-  const dismissFromOutside = () =>
-    Date.now() - openedAt > DOUBLE_TAP_MS && onDismiss();
   return (
     <Portal>
-      <Dialog visible onDismiss={dismissFromOutside}>
+      <Dialog visible onDismiss={onDismiss}>
         <Dialog.Title style={styles.title}>{title}</Dialog.Title>
         <Dialog.Content>
           <Text variant="bodyMedium">{text}</Text>

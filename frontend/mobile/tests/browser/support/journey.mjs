@@ -5,6 +5,47 @@ import { startStandIn } from '../../../../../services/stand-in/src/launch.js';
 import { launchChromium } from '../../../../tests/support/chromium.js';
 import { SEOUL } from '../../support/samples.mjs';
 
+const THUMB = { restsMs: 400, reachPx: 25 };
+
+/**
+ * Runs in the page. No driver taps one spot twice within a double tap's time, unless by a slip, which
+ * the app ignores. So the thumb covers the spot for that long, and Playwright waits for it to lift.
+ */
+function restThumbAfterTaps({ restsMs, reachPx }) {
+  function rest({ clientX, clientY, detail }) {
+    if (detail === 0 || window.isDoubleTapping) return;
+    const thumb = document.createElement('div');
+    thumb.style.cssText = `position: fixed; z-index: 99999; box-sizing: content-box; padding: ${reachPx}px;
+      left: ${clientX - reachPx}px; top: ${clientY - reachPx}px`;
+    document.documentElement.append(thumb);
+    setTimeout(() => thumb.remove(), restsMs);
+  }
+  window.addEventListener('click', rest, true);
+}
+
+/** Two taps on one spot, 150 ms apart by their own clock however busy the machine is. */
+async function doubleTap(page, control) {
+  await control.hover();
+  const box = await control.boundingBox();
+  const spot = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+  const devTools = await page.context().newCDPSession(page);
+  await page.evaluate(() => (window.isDoubleTapping = true));
+  const firstS = Date.now() / 1000;
+  for (const timestamp of [firstS, firstS + 0.15]) {
+    for (const type of ['mousePressed', 'mouseReleased'])
+      await devTools.send('Input.dispatchMouseEvent', {
+        ...spot,
+        type,
+        timestamp,
+        button: 'left',
+        clickCount: 1,
+      });
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+  }
+  await page.evaluate(() => (window.isDoubleTapping = false));
+  await page.waitForTimeout(THUMB.restsMs);
+}
+
 const LOCALES = { en: 'en-US', ko: 'ko-KR' };
 
 export { EV, FUEL_CAR, PHEV } from '../../support/samples.mjs';
@@ -40,6 +81,7 @@ async function openPhone(browser, url, options) {
       permissions: ['geolocation', 'notifications'],
     }),
   });
+  await context.addInitScript(restThumbAfterTaps, THUMB);
   const page = await context.newPage();
   page.setDefaultTimeout(20_000);
   const logged = [];
@@ -61,6 +103,7 @@ async function openPhone(browser, url, options) {
   return {
     page,
     context,
+    doubleTap: control => doubleTap(page, control),
     moveTo: ({ lat, lng }) =>
       context.setGeolocation({ latitude: lat, longitude: lng }),
     /** Allows errors that match, such as the browser's own for a refused request. */
