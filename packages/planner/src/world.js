@@ -11,7 +11,7 @@ import { TollNetwork } from './tolls/TollNetwork.js';
 export async function buildWorld(
   graph,
   query,
-  { fuel = [], unplaced, charge = [], rates = [], tolls },
+  { fuel = [], unplaced, charge = [], rates = [], tolls, heights = null },
 ) {
   const open = ({ columns }) => {
     attachStations(graph, columns);
@@ -20,6 +20,7 @@ export async function buildWorld(
   return {
     graph,
     query,
+    heights,
     fuel: open(await packFuelStations(fuel, unplaced)),
     charge: open(await packChargeStations(charge)),
     ratesByOperator: groupRates(rates),

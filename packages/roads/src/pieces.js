@@ -72,6 +72,8 @@ function describeEdge(graph, edge, titles) {
   };
 }
 
+export const pieceOf = (graph, edge) => describeEdge(graph, edge, new Map());
+
 /** The main line of every road of a name. */
 export function piecesOfRoad(graph, name) {
   const titles = new Map();
