@@ -1,21 +1,24 @@
-import { koreanDate, koreanMinuteOfWeek } from '#rules';
+import { DAY_MS, koreanDate, koreanMinuteOfWeek } from '#rules';
+import { isHoliday } from '../holidays.js';
 
 const DAY_MIN = 24 * 60;
-const WEEK_MIN = 7 * DAY_MIN;
 const DAY_NAMES = '일월화수목금토';
-const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
+const SUNDAY = 0;
+/** A public holiday is an eighth kind of day. */
+const HOLIDAY = 7;
+const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6, HOLIDAY];
+const WORKING_DAYS = [1, 2, 3, 4, 5];
 const WHOLE_DAY = { from: 0, to: DAY_MIN };
 
-// We hold no calendar of public holidays, so a rule about them covers no day.
 const DAY_GROUPS = {
   매일: EVERY_DAY,
-  평일: [1, 2, 3, 4, 5],
-  주중: [1, 2, 3, 4, 5],
-  영업일: [1, 2, 3, 4, 5],
+  평일: WORKING_DAYS,
+  주중: WORKING_DAYS,
+  영업일: WORKING_DAYS,
   주말: [6, 0],
-  공휴일: [],
+  공휴일: [HOLIDAY],
   휴무일: [],
-  휴일: [6, 0],
+  휴일: [6, 0, HOLIDAY],
 };
 
 const DAY = `([${DAY_NAMES}])(?:요일)?`;
@@ -123,11 +126,7 @@ function spansOf(rules) {
   const spans = ({ days = otherDays, months }, { from, to }) =>
     days
       .filter(day => !shutDays.includes(day))
-      .map(day => ({
-        months,
-        start: day * DAY_MIN + from,
-        minutes: to - from,
-      }));
+      .map(day => ({ months, day, from, to }));
 
   return {
     open: (opening.length > 0 ? opening : [{ window: WHOLE_DAY }]).flatMap(
@@ -137,6 +136,17 @@ function spansOf(rules) {
       rule.barred ? spans(rule, rule.barred) : [],
     ),
   };
+}
+
+/**
+ * The kind of day whose hours hold on a public holiday: its own if the text names it, and Sunday's if the text speaks of
+ * working days. Null where it is a day like any other.
+ */
+function holidayKindOf(tokens) {
+  const named = tokens.map(({ days }) => days);
+  if (named.some(days => days !== EVERY_DAY && days?.includes(HOLIDAY)))
+    return HOLIDAY;
+  return named.includes(WORKING_DAYS) ? SUNDAY : null;
 }
 
 /**
@@ -152,7 +162,8 @@ export function readOpeningHours(written) {
     (sofar, [from, to]) => sofar.replace(from, to),
     plain,
   );
-  const rules = rulesOf(tokensOf(text) ?? []);
+  const tokens = tokensOf(text) ?? [];
+  const rules = rulesOf(tokens);
   // "09~18, otherwise closed" must not read as closed all week.
   const shutAlways = rules.some(rule => rule.shut && !rule.days);
   if (rules.length === 0 || (shutAlways && rules.length > 1)) return null;
@@ -161,15 +172,27 @@ export function readOpeningHours(written) {
   const always = rules.every(
     rule => rule.window === WHOLE_DAY && !rule.days && !rule.months,
   );
-  return { ...hours, always, never: hours.open.length === 0 };
+  return {
+    ...hours,
+    holidayKind: holidayKindOf(tokens),
+    always,
+    never: hours.open.length === 0,
+  };
 }
 
-/** Hours that could not be read count as open. */
+/** `time` is in epoch ms. Hours that could not be read count as open. */
 export function isOpenAt(hours, time) {
   if (!hours || hours.always) return true;
-  const minute = koreanMinuteOfWeek(time);
-  const covers = ({ months, start, minutes }) =>
-    (minute - start + WEEK_MIN) % WEEK_MIN < minutes &&
+  const minuteOfWeek = koreanMinuteOfWeek(time);
+  const minute = minuteOfWeek % DAY_MIN;
+  const weekday = Math.floor(minuteOfWeek / DAY_MIN);
+  const kindOfDay = daysAgo =>
+    (isHoliday(time - daysAgo * DAY_MS) ? hours.holidayKind : null) ??
+    (weekday + 7 - daysAgo) % 7;
+  const [today, yesterday] = [kindOfDay(0), kindOfDay(1)];
+  const covers = ({ months, day, from, to }) =>
+    ((day === today && minute >= from && minute < to) ||
+      (day === yesterday && minute + DAY_MIN < to)) &&
     (!months || months.includes(koreanDate(time).slice(5, 7) - 1));
   return hours.open.some(covers) && !hours.barred.some(covers);
 }
