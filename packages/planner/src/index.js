@@ -16,6 +16,7 @@ export {
   BUILT_IN_TOLL_SECTIONS,
 } from './tolls/builtIn.js';
 export { matchTolls } from './tolls/matchTolls.js';
+export { SectionTolls } from './tolls/SectionTolls.js';
 export { TollNetwork } from './tolls/TollNetwork.js';
 export { TripTolls } from './tolls/TripTolls.js';
 export { buildWorld } from './world.js';

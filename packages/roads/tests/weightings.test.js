@@ -104,7 +104,7 @@ test('a tally is told the direction of every edge, whichever way the search runs
   });
   const tally = new Tally(graph, {
     nothing: { text: '' },
-    street: { text: '' },
+    street: () => ({ text: '' }),
     join: (before, after) => ({ text: before.text + after.text }),
     ofEdge: (edge, from, to, direction) => ({ text: '><'[direction] }),
     listedEdges: [],

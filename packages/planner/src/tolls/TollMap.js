@@ -1,14 +1,16 @@
 import { roadKey, Tally } from '#roads';
 import { straightKm } from '#rules';
+import { toHundreds } from './bill.js';
 import { Gates } from './gates.js';
 import {
-  closedRoad,
-  gate,
+  CLOSED,
+  GATE,
   join,
   NOTHING,
-  openRoad,
-  STREET,
-  toHundreds,
+  OPEN,
+  passageOf,
+  RAMP,
+  street,
 } from './passage.js';
 import { TollRoads } from './tollRoads.js';
 
@@ -18,6 +20,8 @@ const NARROW_LANES = 2;
 const WHOLE_ROAD = /^(전구간)?$|.[-~].+/;
 /** Parts of one road may go by other names, but not for longer than this. */
 const LONGEST_GAP_KM = 15;
+
+const gate = fare => passageOf(GATE, 0, fare);
 
 const gatesOf = section =>
   section.gates?.split(',').map(name => name.trim()) ?? [];
@@ -56,13 +60,16 @@ export class TollMap {
     this.#chargeOpenFare(
       this.#gates.otherBooths(({ mainLine }) => this.#isPublicOpen(mainLine)),
     );
+    // A booth means a fare. Where nothing tells how much, a public gate's stands in for it.
+    this.#gates.charge(this.#gates.strayBooths(), on =>
+      gate({ localWon: this.#openFareOn(on) }),
+    );
 
-    this.join = (before, after) => join(before, after, rates.entryWon);
     this.tally = new Tally(graph, {
       nothing: NOTHING,
-      street: STREET,
-      join: this.join,
-      ofEdge: (edge, from, to) => this.#passageOn(edge, from, to),
+      street,
+      join,
+      ofEdge: (...part) => this.#passageOn(...part),
       listedEdges: [...this.#roads.byEdge.values()]
         .filter(
           each =>
@@ -90,8 +97,9 @@ export class TollMap {
     const place = given ?? '';
     const pieces = this.#roads.section(place) ?? this.#roads.named(road);
     if (pieces.length === 0) return { problem: 'noRoad' };
-    const isExpressway = pieces[0].piece.isExpressway;
-    const passage = gate({ [isExpressway ? 'privateWon' : 'localWon']: won });
+    const passage = gate({
+      [pieces[0].isNational ? 'privateWon' : 'localWon']: won,
+    });
     if (!WHOLE_ROAD.test(roadKey(place))) {
       const isMainLine =
         place.includes('본선') || this.#mainLineGates.has(place);
@@ -103,7 +111,7 @@ export class TollMap {
       return this.#chargeOwnFare(pieces, crossings, passage);
     }
     if (areNamesakes(pieces)) return { problem: 'severalRoads' };
-    if (!isExpressway)
+    if (!pieces[0].piece.isExpressway)
       return this.#chargeOwnFare(pieces, this.#gates.midway(pieces), passage);
     return this.#spreadFare(pieces, won);
   }
@@ -153,16 +161,16 @@ export class TollMap {
   }
 
   #chargeOpenFare(crossings) {
-    const { openGateWon, openGateKm } = this.rates;
     this.#gates.charge(crossings, ({ mainLine }) =>
-      gate({
-        publicWon: toHundreds(
-          openGateWon + openGateKm * this.#wonPerKm(mainLine),
-        ),
-      }),
+      gate({ publicWon: this.#openFareOn(mainLine) }),
     );
     for (const { on } of crossings)
       if (on.piece.isMainLine) this.#gated.add(on.section);
+  }
+
+  #openFareOn(each) {
+    const { openGateWon, openGateKm } = this.rates;
+    return toHundreds(openGateWon + openGateKm * this.#wonPerKm(each));
   }
 
   #wonPerKm({ lanes }) {
@@ -173,28 +181,40 @@ export class TollMap {
     return wonPerKm;
   }
 
-  #passageOn(edge, from, to) {
+  #passageOn(edge, from, to, direction, seconds) {
     const each = this.#roads.byEdge.get(edge);
-    if (!each) return STREET;
-    let passage = this.#roadPassage(
-      each,
-      ((to - from) * each.piece.metres) / 1000,
-    );
-    for (const { share, passage: fare } of each.gates ?? []) {
-      if (from <= share && (share < to || to === 1))
-        passage = this.join(passage, fare);
+    if (!each || direction === each.piece.freeDirection) return street(seconds);
+    const roadOver = share =>
+      this.#roadPassage(
+        each,
+        (share * each.piece.metres) / 1000,
+        (seconds * share) / (to - from),
+      );
+    const parts = [];
+    let reached = from;
+    for (const { share, passage } of each.gates ?? []) {
+      if (share < from || (share >= to && to < 1)) continue;
+      parts.push(roadOver(share - reached), passage);
+      reached = share;
     }
-    return passage;
+    parts.push(roadOver(to - reached));
+    return (direction ? parts.reverse() : parts).reduce(join);
   }
 
-  #roadPassage(each, km) {
-    const { piece, system, privateWonPerKm } = each;
+  #roadPassage(each, km, seconds) {
+    const { piece, system, privateWonPerKm, isNational } = each;
     // A ramp to a street passes the gate, even for a car that turns round at its foot.
-    if (!piece.isMainLine) return piece.endsAtStreet ? STREET : NOTHING;
-    if (system === 'free') return STREET;
-    const road = system === 'closed' ? closedRoad : openRoad;
-    if (privateWonPerKm !== null) return road(0, km * privateWonPerKm);
-    const paysAtGates = system === 'open' && this.#gated.has(each.section);
-    return paysAtGates ? STREET : road(km * this.#wonPerKm(each), 0);
+    if (!piece.isMainLine)
+      return piece.endsAtStreet ? street(seconds) : passageOf(RAMP, seconds);
+    const isPrivate = privateWonPerKm !== null;
+    const won = km * (privateWonPerKm ?? this.#wonPerKm(each));
+    const paysAtGates =
+      system === 'open' &&
+      (isPrivate ? privateWonPerKm === 0 : this.#gated.has(each.section));
+    if (system === 'free' || paysAtGates) return street(seconds);
+    const payee = isPrivate ? 'privateWon' : 'publicWon';
+    return passageOf(system === 'closed' ? CLOSED : OPEN, seconds, {
+      [isNational ? payee : 'localWon']: won,
+    });
   }
 }

@@ -4,6 +4,7 @@ import {
   addToList,
   crossingsAt,
   nearestPiece,
+  pieceOf,
   roadKey,
   tollBooths,
 } from '#roads';
@@ -35,6 +36,7 @@ const isOnMainLine = each => each.piece.isMainLine;
 /** The map's booths and the listed gates. */
 export class Gates {
   #graph;
+  #roads;
   #byEdge;
   #booths;
   #boothsByName;
@@ -43,6 +45,7 @@ export class Gates {
 
   constructor(graph, roads, listed) {
     this.#graph = graph;
+    this.#roads = roads;
     this.#byEdge = roads.byEdge;
     this.#booths = tollBooths(graph);
     this.#boothsByName = byName(this.#booths);
@@ -127,14 +130,38 @@ export class Gates {
     );
   }
 
-  /** Where the map's booths stand on the pieces that `accepts`, but those of a plaza that already charges. */
-  otherBooths(accepts) {
+  /** All but those of a plaza that already charges. */
+  #idleBooths() {
     const placed = [...this.#placed];
+    return this.#booths.filter(booth =>
+      placed.every(point => straightKm(point, booth) > SAME_PLAZA_KM),
+    );
+  }
+
+  /** Where the map's idle booths stand on the pieces that `accepts`. */
+  otherBooths(accepts) {
+    return this.#atBooths(this.#idleBooths(), accepts);
+  }
+
+  /**
+   * Where idle booths stand on through roads that no tag or section says anything of. One by a tolled road is that road's
+   * own gate, and one on a service road is a car park's.
+   */
+  strayBooths() {
+    const isUntagged = piece => piece.isMainLine && piece.toll === null;
+    const isTolled = ({ mainLine }) => mainLine && mainLine.system !== 'free';
+    const booths = this.#idleBooths().filter(
+      booth => !this.#nearest(booth, 1000 * SAME_PLAZA_KM, isTolled),
+    );
+    for (const booth of booths) {
+      const place = nearestPiece(this.#graph, booth, BOOTH_METRES, edge =>
+        isUntagged(pieceOf(this.#graph, edge)),
+      );
+      if (place) this.#roads.add(pieceOf(this.#graph, place.edge));
+    }
     return this.#atBooths(
-      this.#booths.filter(booth =>
-        placed.every(point => straightKm(point, booth) > SAME_PLAZA_KM),
-      ),
-      accepts,
+      booths,
+      ({ piece, section }) => isUntagged(piece) && !section,
     );
   }
 
@@ -148,7 +175,9 @@ export class Gates {
           Math.abs(other.share - share) * on.piece.metres <
           1000 * SAME_PLAZA_KM,
       );
-      if (!isTaken) on.gates.push({ share, passage: passageAt(on) });
+      if (isTaken) continue;
+      on.gates.push({ share, passage: passageAt(on) });
+      on.gates.sort((one, other) => one.share - other.share);
     }
   }
 }

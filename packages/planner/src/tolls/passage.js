@@ -1,33 +1,21 @@
-// A passage is what a stretch of driving owes. A ride in the closed system is priced only once both its ends are known,
-// so a passage keeps the rides that run past its own ends open. Passages never change, and are shared freely.
+// A passage is a piece of driving as the toll roads see it: a list of stretches, each under one system. What it costs
+// depends on what comes before and after it, and on the time, so bill.js prices it. Passages never change, and are shared freely.
 
-/** Ramps and rest areas: they neither start a ride nor end one. */
-const BETWEEN = 0;
-/** One unbroken part of a ride. Its distance fare is `headWon`, and `tailWon` is the same. */
-const INSIDE = 1;
-/** Leaves the closed system somewhere, or never enters it. */
-const OUTSIDE = 2;
+/** Any road that is not tolled by distance. It ends a ride in the closed system. */
+export const STREET = 0;
+/** Ramps between expressways, and rest areas: they neither start a ride nor end one. */
+export const RAMP = 1;
+/** The closed system: one fare, paid at the exit, for all that was driven since the entrance. */
+export const CLOSED = 2;
+/** The open system where its gates are not known, so that its fares are estimated by distance. */
+export const OPEN = 3;
+/** A gate with a fixed fare. */
+export const GATE = 4;
 
-const NO_RIDE = -1;
-
-export const toHundreds = won => Math.round(won / 100) * 100;
-
-class Passage {
-  constructor(
-    place,
-    headWon,
-    tailWon,
-    charges,
-    publicWon,
-    privateWon,
-    localWon,
-  ) {
-    this.place = place;
-    /** The distance fares of the rides under way at its start and at its end, or NO_RIDE. */
-    this.headWon = headWon;
-    this.tailWon = tailWon;
-    /** How many rides were finished and gates passed. */
-    this.charges = charges;
+class Stretch {
+  constructor(kind, seconds, publicWon, privateWon, localWon) {
+    this.kind = kind;
+    this.seconds = seconds;
     /** Owed to the public expressways, to private ones, and to other toll roads. Their discounts differ. */
     this.publicWon = publicWon;
     this.privateWon = privateWon;
@@ -35,46 +23,41 @@ class Passage {
   }
 }
 
-export const NOTHING = new Passage(BETWEEN, NO_RIDE, NO_RIDE, 0, 0, 0, 0);
-export const STREET = new Passage(OUTSIDE, NO_RIDE, NO_RIDE, 0, 0, 0, 0);
+export const NOTHING = [];
 
-export const closedRoad = (publicWon, privateWon) =>
-  new Passage(INSIDE, publicWon, publicWon, 0, 0, privateWon, 0);
+/** A passage of one stretch. */
+export const passageOf = (
+  kind,
+  seconds,
+  { publicWon = 0, privateWon = 0, localWon = 0 } = {},
+) => [new Stretch(kind, seconds, publicWon, privateWon, localWon)];
 
-export const openRoad = (publicWon, privateWon) =>
-  new Passage(OUTSIDE, NO_RIDE, NO_RIDE, 0, publicWon, privateWon, 0);
+export const street = seconds => [new Stretch(STREET, seconds, 0, 0, 0)];
 
-export const gate = ({ publicWon = 0, privateWon = 0, localWon = 0 }) =>
-  new Passage(BETWEEN, NO_RIDE, NO_RIDE, 1, publicWon, privateWon, localWon);
+const continues = (last, next) =>
+  next.kind === RAMP || (next.kind === last.kind && next.kind !== GATE);
 
-/** Whether it is tolled by more than distance: it passes a gate, or drives in the closed system. */
-export const meetsGate = passage =>
-  passage.charges > 0 || passage.headWon >= 0 || passage.tailWon >= 0;
-
-/** One passage after another, where each ride starts at `entryWon`. */
-export function join(before, after, entryWon) {
-  if (before === NOTHING) return after;
-  if (after === NOTHING) return before;
-  if (after === STREET && before.place === OUTSIDE && before.tailWon < 0)
-    return before;
-  if (before === STREET && after.place === OUTSIDE && after.headWon < 0)
-    return after;
-
-  const isRiding = before.tailWon >= 0 || after.headWon >= 0;
-  const rideWon = isRiding
-    ? Math.max(0, before.tailWon) + Math.max(0, after.headWon)
-    : NO_RIDE;
-  const endsRide =
-    isRiding && before.place === OUTSIDE && after.place === OUTSIDE;
-  return new Passage(
-    Math.max(before.place, after.place),
-    before.place === OUTSIDE ? before.headWon : rideWon,
-    after.place === OUTSIDE ? after.tailWon : rideWon,
-    before.charges + after.charges + (endsRide ? 1 : 0),
-    before.publicWon +
-      after.publicWon +
-      (endsRide ? toHundreds(entryWon + rideWon) : 0),
-    before.privateWon + after.privateWon,
-    before.localWon + after.localWon,
-  );
+/** One passage after another. */
+export function join(before, after) {
+  if (before.length === 0) return after;
+  if (after.length === 0) return before;
+  const joined = before.slice();
+  for (let at = 0; at < after.length; at++) {
+    const last = joined[joined.length - 1];
+    const next = after[at];
+    if (continues(last, next))
+      joined[joined.length - 1] = new Stretch(
+        last.kind,
+        last.seconds + next.seconds,
+        last.publicWon + next.publicWon,
+        last.privateWon + next.privateWon,
+        last.localWon + next.localWon,
+      );
+    else joined.push(next);
+  }
+  return joined;
 }
+
+/** Whether it is tolled by more than an estimate: it passes a gate, or drives in the closed system. */
+export const meetsGate = passage =>
+  passage.some(({ kind }) => kind === GATE || kind === CLOSED);

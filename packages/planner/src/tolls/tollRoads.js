@@ -12,6 +12,8 @@ const tollPiece = piece => ({
   piece,
   /** The toll piece itself, or the one that a ramp hangs on. */
   mainLine: null,
+  /** Of a national expressway, public or private, as against a city's or a province's own toll road. */
+  isNational: false,
   /** 'closed', 'open' or 'free' */
   system: 'free',
   lanes: piece.lanes,
@@ -39,8 +41,8 @@ export class TollRoads {
     for (const { piece, road, ref, mainLine, isNational } of expressways) {
       const each = this.byEdge.get(piece.edge);
       each.mainLine = mainLine && this.byEdge.get(mainLine.piece.edge);
-      if (piece.isMainLine && piece.isExpressway)
-        this.#list(each, road, ref, isNational);
+      each.isNational = isNational;
+      if (piece.isMainLine && piece.isExpressway) this.#list(each, road, ref);
     }
     for (const section of sections) this.#apply(section);
     for (const each of this.byEdge.values()) {
@@ -51,10 +53,10 @@ export class TollRoads {
     }
   }
 
-  #list(each, road, refs, isNational) {
+  #list(each, road, refs) {
     addToList(this.#byRoad, road, each);
     // A city numbers its own roads.
-    if (!isNational) return;
+    if (!each.isNational) return;
     each.system = 'closed';
     for (const ref of refs.split(';')) addToList(this.#byRoad, ref, each);
   }
@@ -66,14 +68,17 @@ export class TollRoads {
     if (this.#byRoad.has(key)) return this.#byRoad.get(key);
     return piecesOfRoad(this.#graph, key)
       .filter(piece => !piece.isExpressway)
-      .map(piece => {
-        if (!this.byEdge.has(piece.edge)) {
-          const added = tollPiece(piece);
-          added.mainLine = added;
-          this.byEdge.set(piece.edge, added);
-        }
-        return this.byEdge.get(piece.edge);
-      });
+      .map(piece => this.add(piece));
+  }
+
+  /** The toll piece for a main line off the expressways. It is free until it is given a fare. */
+  add(piece) {
+    if (!this.byEdge.has(piece.edge)) {
+      const added = tollPiece(piece);
+      added.mainLine = added;
+      this.byEdge.set(piece.edge, added);
+    }
+    return this.byEdge.get(piece.edge);
   }
 
   #apply(section) {

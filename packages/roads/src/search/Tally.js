@@ -1,4 +1,4 @@
-import { metresOf } from '../costs.js';
+import { metresOf, secondsOf } from '../costs.js';
 import {
   findLink,
   LINK_DOUBLES,
@@ -9,6 +9,7 @@ import {
 } from '../hierarchyLayout.js';
 import {
   ARC_MASK,
+  CENTISECONDS,
   EDGE_SIZE,
   ENTRY,
   EXIT,
@@ -67,7 +68,7 @@ class LinkSums {
   /** The sum of the link from `tail` to `head`, whose cost is known. */
   sumOf(tail, head, major, minor) {
     return this.#isPlainStreet(tail, head, major, minor)
-      ? this.#tally.street
+      ? this.#tally.street(secondsOf(minor))
       : this.#unpack(tail, head);
   }
 
@@ -83,7 +84,7 @@ class LinkSums {
     const { links } = hierarchy;
     const at = link * LINK_DOUBLES;
     if (this.#isPlainStreet(tail, head, links[at], links[at + 1]))
-      return this.#tally.street;
+      return this.#tally.street(secondsOf(links[at + 1]));
     const key = up >= 0 ? link : ~link;
     let sum = this.#shortcuts.get(key);
     if (!sum) {
@@ -99,9 +100,9 @@ class LinkSums {
  * it remembers the sums of the shortcuts.
  *
  * A sum is any object. `join(before, after)` must be associative, with `nothing` as its identity.
- * `ofEdge(edge, from, to, direction)` gives the sum between two shares of an edge's length, the lesser first, driven
- * along its points (0) or against them (1). It must be `street` for every edge off the expressways but `listedEdges`,
- * and two of `street` must join to one.
+ * `ofEdge(edge, from, to, direction, seconds)` gives the sum between two shares of an edge's length, the lesser first,
+ * driven along its points (0) or against them (1) in that time. It is asked only of the expressways and `listedEdges`.
+ * Any run of other edges sums to `street(seconds)`.
  */
 export class Tally {
   #graph;
@@ -128,10 +129,19 @@ export class Tally {
     const edge = arc >> 1;
     const isListed =
       this.#isOnExpressway(edge) || this.#listedStreets.has(edge);
-    if (!isListed) return this.street;
+    const seconds =
+      (this.#graph.edges[edge * EDGE_SIZE + CENTISECONDS + (arc & 1)] / 100) *
+      ((toStep - fromStep) / WHOLE_EDGE);
+    if (!isListed) return this.street(seconds);
     return fromStep === toStep
       ? this.nothing
-      : this.#ofEdge(edge, fromStep / WHOLE_EDGE, toStep / WHOLE_EDGE, arc & 1);
+      : this.#ofEdge(
+          edge,
+          fromStep / WHOLE_EDGE,
+          toStep / WHOLE_EDGE,
+          arc & 1,
+          seconds,
+        );
   }
 
   #isOnExpressway(edge) {

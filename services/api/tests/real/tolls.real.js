@@ -4,8 +4,9 @@ import { join } from 'node:path';
 import { parse } from 'csv-parse/sync';
 import { readTolls } from '#api/features/tolls/index.js';
 import { runImport } from '#api/importing/runImport.js';
-import { TollNetwork, TripTolls } from '#planner';
+import { TollNetwork } from '#planner';
 import { attachEnd, createQuery, describeSpot } from '#roads';
+import { priceDrive } from '../../../../packages/planner/tests/support/sectionTolls.js';
 import { startTestService } from '../support/testService.js';
 
 const FOLDER = join(process.env.REAL_DATA_DIR, 'tolls');
@@ -53,10 +54,10 @@ beforeAll(async () => {
 afterAll(() => api.close());
 
 const tollWon = (weighting, originSpot, destinationSpot, on = network) =>
-  new TripTolls(
-    { query, tolls: on },
-    { vehicle: {}, departAt: WEEKDAY, originSpot, destinationSpot },
-  ).along(weighting, [originSpot, destinationSpot]);
+  priceDrive({ query, tolls: on }, [originSpot, destinationSpot], {
+    departAt: WEEKDAY,
+    weighting,
+  }).tollWon;
 
 /** The lanes of the expressway around a gate, in each direction. Its listed position is beside them. */
 function lanesAt({ lat, lng }) {
