@@ -38,6 +38,10 @@ test('a model’s subsidy is national plus local, and the 161 regions can be ran
 
   await press(/^서울특별시/);
   await press(/^Choose a model/);
+  // Only the backend's search knows that "electric" is 전기.
+  await fill({ 'Search models': '해태 electric' });
+  await expectGone(MODEL);
+  await screen.findByText('해태 SUV 전기');
   await fill({ 'Search models': '롱 달토끼ev' });
   await press(new RegExp(`^${MODEL}`));
   await screen.findByText('= Total');
@@ -160,6 +164,80 @@ test('a repair does not pass to another model, and comes back if the model was o
   expect(
     await screen.findByRole('button', { name: `${title}: Repaired` }),
   ).toBeOnTheScreen();
+});
+
+test('a repair outlives marks made under another model', async () => {
+  const { title } = (
+    await app.get('/recalls', { modelCode: MODEL })
+  ).recalls.at(-1);
+  await app.launch({ vehicles: [LISTED_EV] });
+  await openFromMore('Recalls');
+  await press(`${title}: Unchecked`);
+  await press(`${title}: Affected`);
+  app.store.dispatch(vehicleSaved({ ...EV, modelName: '해태 SUV 전기' }));
+  await press(`${title}: Unchecked`);
+  app.store.dispatch(vehicleSaved(LISTED_EV));
+  await screen.findByRole('button', { name: `${title}: Repaired` });
+  await press('Restore');
+  await expectGone('Restore');
+  expect(
+    screen.getByRole('button', { name: `${title}: Repaired` }),
+  ).toBeOnTheScreen();
+});
+
+test('an alert names and opens only its own car, and its recall still opens once that car is edited or gone', async () => {
+  const hybrid = {
+    ...FUEL_CAR,
+    modelName: '니로',
+    powertrain: 'HEV',
+    year: EV.year,
+  };
+  const electric = { ...EV, modelName: '니로' };
+  await app.launch({ vehicles: [hybrid, electric] });
+  await untilBackendKnows(app);
+  const { title } = await app.control('recall', { modelName: '니로 EV' });
+  await untilHistoryHas(app, 1);
+  expect(shownTitles()).toEqual(['Recall for Commuter (니로)']);
+  const [notification] = tray.shown;
+  tray.tap(notification);
+  expect(await screen.findByRole('radio', { name: EV.nickname })).toBeChecked();
+
+  for (const change of [
+    vehicleSaved({ ...electric, year: 2019 }),
+    vehicleDeleted(EV.id),
+  ]) {
+    await press('Back');
+    app.store.dispatch(change);
+    await openFromMore('Notification Center');
+    await press(/Recall for 니로/);
+    await screen.findByText(/has been edited or deleted/);
+    await screen.findByText(title);
+    expect(screen.queryByText('Unchecked')).toBeNull();
+    await press('My vehicles');
+    await screen.findByText(`니로 · ${hybrid.year}`);
+    await press('Back');
+  }
+});
+
+test('an alert whose recall the list lacks says so', async () => {
+  await app.launch({ vehicles: [LISTED_EV] });
+  tray.tap({
+    id: '9',
+    data: { id: '9', type: 'recall', targetId: 'withdrawn' },
+  });
+  expect(await screen.findByText(/is not in this list/)).toBeOnTheScreen();
+});
+
+test('a recall published while a guest’s session had ended alerts the next one', async () => {
+  await app.launch({ vehicles: [LISTED_EV] });
+  await untilBackendKnows(app);
+  await app.close();
+  await app.control('revoke-sessions');
+  await app.control('recall', { modelName: MODEL });
+  await app.open();
+  await press('Continue as a guest');
+  await untilHistoryHas(app, 1);
+  expect(shownTitles()).toEqual([`Recall for Commuter (${MODEL})`]);
 });
 
 test('a status recorded for a recall that was listed twice stays with the one that is left', async () => {

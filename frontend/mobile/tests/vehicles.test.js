@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { expectGone, fill, press } from './support/gestures';
 import { EV, FUEL_CAR, setUpApp } from './support/harness';
 
@@ -48,6 +48,9 @@ test('typed numbers mean what the driver meant, a listed model keeps its code, a
   } = await app.get('/models', { q: '달토끼' });
   await app.launch({ vehicles: [] });
   await press('Add vehicle');
+  await fill({ Model: '달토끼' });
+  await press(listed.modelName);
+  expect(screen.getByRole('radio', { name: 'Electric' })).toBeChecked();
   await press('Plug-in hybrid');
   await fill({
     Nickname: ' Mine ',
@@ -56,9 +59,7 @@ test('typed numbers mean what the driver meant, a listed model keeps its code, a
     'Economy (km/L)': '12,5',
     'Battery (kWh)': ' 77 ',
     'Efficiency (km/kWh)': '5.',
-    Model: '달토끼',
   });
-  await press(listed.modelName);
   await press('Save');
   await screen.findByLabelText('Vehicle: Mine. Switch');
 
@@ -82,7 +83,7 @@ test('a class fills the form in one tap, and what the driver then types is no lo
   await app.launch({ vehicles: [] });
   await press('Add vehicle');
   await press('800 V EV');
-  expect(screen.getAllByText('Typical for the class')).toHaveLength(3);
+  expect(screen.getAllByText('Typical for the class')).toHaveLength(4);
   await press('Light car');
   await fill({ 'Economy (km/L)': '11', Model: 'Tiny', Year: '2099' });
   expect(screen.getAllByText('Typical for the class')).toHaveLength(1);
@@ -139,6 +140,89 @@ test('a listed model fills in its official figures, asks before replacing a type
       sources: { batteryKWh: 'official', maxDcKw: 'typical' },
     },
   ]);
+});
+
+test('a class keeps the fuel and the light-car tolls that the driver chose', async () => {
+  await app.launch({ vehicles: [] });
+  await press('Add vehicle');
+  await press('Diesel');
+  await press('Light-car tolls');
+  await press('SUV');
+  await fill({ Model: 'Boxy', Year: '2020' });
+  await press('Save');
+  await screen.findByLabelText('Vehicle: SUV. Switch');
+  expect(savedVehicles()).toMatchObject([
+    { fuelType: 'diesel', isLightCar: true, tankL: 65 },
+  ]);
+});
+
+test('suggestions follow the powertrain, and a Tesla brings its charging figures, NACS and one question', async () => {
+  for (const modelName of ['코나 EV', '코나(OS)', 'Model 3'])
+    await app.control('recall', { modelName });
+  await app.launch({ vehicles: [] });
+  await press('Add vehicle');
+  await fill({ Model: '코나' });
+  const suggested = () =>
+    screen.getAllByText(/^코나/).map(({ props }) => props.children);
+  await waitFor(() => expect(suggested()).toEqual(['코나(OS)', '코나 EV']));
+  await press('Electric');
+  await waitFor(() => expect(suggested()).toEqual(['코나 EV', '코나(OS)']));
+
+  await fill({ Model: '모델3' });
+  await press('Model 3');
+  await press('No adapter');
+  expect(['10 to 80% (min)', 'Fast limit (kW)'].map(valueOf)).toEqual([
+    '30',
+    '169',
+  ]);
+  const plugs = () =>
+    screen
+      .getAllByRole('checkbox', { checked: true })
+      .map(({ props }) => props.accessibilityLabel);
+  expect(plugs()).toEqual(['AC slow', 'NACS']);
+
+  await fill({ Model: '코나' });
+  await press('코나 EV');
+  expect(plugs()).toEqual(['DC combo', 'AC slow']);
+  await fill({ Model: '모델3' });
+  await press('Model 3');
+  await press('I have it');
+  await press('400 V EV');
+  await fill({ Year: '2024', 'Battery (kWh)': '79' });
+  await press('Save');
+  // The battery tells the Long Range from the first guess.
+  await waitFor(() =>
+    expect(savedVehicles()).toMatchObject([
+      {
+        connectors: ['dcCombo', 'acSlow', 'nacs'],
+        maxDcKw: 250,
+        fastChargeMin: 31,
+      },
+    ]),
+  );
+});
+
+test('a saved EV gets its model’s charging figures, over a class’s but never over its driver’s', async () => {
+  const { maxDcKw, fastChargeMin, ...bare } = EV;
+  await app.launch({
+    vehicles: [
+      { ...bare, id: 'unknown', modelName: 'Home-built' },
+      { ...bare, id: 'typed', maxDcKw: 120 },
+      { ...bare, maxDcKw: 100, sources: { maxDcKw: 'typical' } },
+    ],
+  });
+  await waitFor(() => expect(savedVehicles()[2].maxDcKw).toBe(234));
+  app.setAirplaneMode(true);
+  await app.relaunch();
+  expect(
+    savedVehicles().map(each => [each.maxDcKw, each.fastChargeMin]),
+  ).toEqual([
+    [undefined, undefined],
+    [120, 15],
+    [234, 15],
+  ]);
+  await edit({ nickname: EV.nickname });
+  expect(await screen.findAllByText('Published for the model')).toHaveLength(2);
 });
 
 test('an edit drops what no longer applies: a retyped model’s code, and the old powertrain’s figures', async () => {

@@ -8,7 +8,7 @@ import { roughPosition } from '@/utils/roughPosition';
 import { useDebounced } from './useDebounced';
 import { useServerData } from './useServerData';
 
-function useSearch(query, text, toArg = q => q) {
+function useSearch(query, text, toArg) {
   const settled = useDebounced(text.trim());
   return useServerData(query, toArg(settled), {
     skip: !settled || !text.trim(),
@@ -20,7 +20,8 @@ function useSearch(query, text, toArg = q => q) {
 export const usePlaceSearch = (text, near) =>
   useSearch(placesQuery, text, q => ({ q, ...(near && roughPosition(near)) }));
 
-export const useModelSearch = text => useSearch(modelsQuery, text);
+export const useModelSearch = (text, params) =>
+  useSearch(modelsQuery, text, q => ({ q, ...params }));
 
 export const useFees = options => useServerData(feesQuery, undefined, options);
 

@@ -16,7 +16,9 @@ export function useRecalls(vehicle) {
   const { byVehicle, setAside } = useSelector(state => state.recallRecords);
   const query = useServerData(recallsQuery, carOf(vehicle));
   const recalls = query.data?.recalls ?? [];
-  const earlier = setAside[vehicle.id];
+  const earlier = setAside[vehicle.id]?.find(({ statuses }) =>
+    recalls.some(recall => statusIn(statuses, recall)),
+  );
   return {
     query,
     recalls: recalls.map(recall => ({
@@ -24,11 +26,24 @@ export function useRecalls(vehicle) {
       status: statusIn(byVehicle[vehicle.id], recall) ?? 'unchecked',
     })),
     /** The vehicle's earlier model, if statuses were recorded under it for some of these recalls. */
-    earlierModel:
-      recalls.some(recall => statusIn(earlier?.statuses, recall)) &&
-      earlier.modelName,
-    restore: () => dispatch(recordsRestored(vehicle.id)),
+    earlierModel: earlier?.modelName,
+    restore: () =>
+      dispatch(
+        recordsRestored({
+          vehicleId: vehicle.id,
+          modelName: earlier.modelName,
+        }),
+      ),
     mark: (recallId, status) =>
       dispatch(recallMarked({ vehicleId: vehicle.id, recallId, status })),
+  };
+}
+
+/** One recall of the car that an alert names. */
+export function useAlertedRecall(car, recallId) {
+  const query = useServerData(recallsQuery, carOf(car));
+  return {
+    query,
+    recall: query.data?.recalls.find(({ id }) => id === recallId),
   };
 }

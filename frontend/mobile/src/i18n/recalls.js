@@ -4,6 +4,13 @@ export const en = {
   howTo:
     'Compare your car’s production date with each table, then tap the status to record it.',
   fromAlert: 'From your alert',
+  otherCar:
+    'This alert is for a vehicle that is on another phone, or has been edited or deleted.',
+  ownVehicles: 'My vehicles',
+  alertNotListed:
+    'The recall in your alert is not in this list. It was withdrawn, or is for another vehicle.',
+  alertNotSaved:
+    'The recall in your alert is not in the saved list. Connect to load it.',
   model: 'Model',
   from: 'Made from',
   to: 'Made until',
@@ -37,6 +44,12 @@ export const ko = {
   free: '리콜 수리는 제조사 서비스센터에서 무상으로 받을 수 있어요.',
   howTo: '내 차의 생산일을 표와 비교한 뒤, 상태를 눌러 기록하세요.',
   fromAlert: '알림으로 받은 리콜',
+  otherCar: '다른 휴대폰에 등록했거나, 수정 또는 삭제한 차량의 알림이에요.',
+  ownVehicles: '내 차량',
+  alertNotListed:
+    '알림으로 받은 리콜이 이 목록에 없어요. 철회되었거나 다른 차량의 리콜이에요.',
+  alertNotSaved:
+    '알림으로 받은 리콜이 저장된 목록에 없어요. 인터넷에 연결하면 불러와요.',
   model: '차명',
   from: '생산 시작',
   to: '생산 종료',

@@ -42,7 +42,14 @@ export const en = {
   sources: {
     official: 'Official figure',
     worked: 'From official figures',
+    published: 'Published for the model',
     typical: 'Typical for the class',
+  },
+  adapter: {
+    title: 'Do you have the DC combo adapter?',
+    text: 'A Tesla’s own plug is NACS. Most public fast chargers are DC combo, which it can use only with the adapter.',
+    yes: 'I have it',
+    no: 'No adapter',
   },
   officialDiffers: 'Your figures differ from this model’s official ones.',
   useOfficial: 'Use official',
@@ -97,7 +104,14 @@ export const ko = {
   sources: {
     official: '공인 수치',
     worked: '공인 수치 기준',
+    published: '모델의 공개 수치',
     typical: '차급의 일반적인 값',
+  },
+  adapter: {
+    title: 'DC콤보 어댑터가 있나요?',
+    text: '테슬라의 충전구는 NACS예요. 공용 급속 충전기는 대부분 DC콤보여서 어댑터가 있어야 쓸 수 있어요.',
+    yes: '있어요',
+    no: '없어요',
   },
   officialDiffers: '입력한 값이 이 모델의 공인 수치와 달라요.',
   useOfficial: '공인 수치 쓰기',

@@ -6,9 +6,9 @@ export const placesQuery = defineQuery('places', params => [
   { params },
 ]);
 
-export const modelsQuery = defineQuery('models', q => [
+export const modelsQuery = defineQuery('models', params => [
   ENDPOINTS.models,
-  { params: { q } },
+  { params },
 ]);
 
 export const feesQuery = defineQuery('fees', () => [ENDPOINTS.fees], {

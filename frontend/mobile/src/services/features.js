@@ -1,11 +1,13 @@
 import { connection } from './connection';
 import { language } from './language';
+import { missedRecalls } from './missedRecalls';
 import { outbox } from './outbox';
 import { alerts } from './alerts';
 import { subscriptions } from './alerts/subscriptions';
 import { pushConnection } from './pushConnection';
 import { recallRecords } from './recallRecords';
 import { followVehicle } from './stations/followVehicle';
+import { vehicleCharging } from './vehicles/charging';
 import { widgets } from './widgets';
 import { guidance } from './guidance';
 
@@ -22,6 +24,8 @@ export const FEATURES = [
   subscriptions,
   alerts,
   recallRecords,
+  missedRecalls,
+  vehicleCharging,
   widgets,
   guidance,
 ];

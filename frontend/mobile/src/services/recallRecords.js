@@ -1,4 +1,4 @@
-import { recordsSetAside } from '@/store/slices/recallRecordsSlice';
+import { modelChanged } from '@/store/slices/recallRecordsSlice';
 import { selectVehicles, vehicleSaved } from '@/store/slices/vehiclesSlice';
 
 /** One recall can name several models, so a repair recorded for one must not pass to the next. */
@@ -11,7 +11,13 @@ export const recallRecords = {
           vehicle => vehicle.id === id,
         );
         if (before && before.modelName !== modelName)
-          dispatch(recordsSetAside(before));
+          dispatch(
+            modelChanged({
+              vehicleId: id,
+              from: before.modelName,
+              to: modelName,
+            }),
+          );
       },
     }),
 };

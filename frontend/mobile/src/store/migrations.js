@@ -36,6 +36,13 @@ export const MIGRATIONS = [
     `DELETE FROM cached_replies
      WHERE key LIKE 'nearby[%' OR key LIKE 'station%' OR key = 'widgetStations'`,
   ],
+  // A vehicle had recall statuses set aside for one earlier model, and now has a list of them.
+  [
+    `UPDATE saved_slices SET json = json_replace(json, '$.setAside', json((
+       SELECT json_group_object(earlier.key, json_array(json(earlier.value)))
+       FROM json_each(saved_slices.json, '$.setAside') AS earlier)))
+     WHERE name = 'recallRecords'`,
+  ],
 ];
 
 /** Brings a database to the last version. Each step is all or nothing. */

@@ -19,6 +19,9 @@ export const EV = {
   year: 2024,
   batteryKWh: 77,
   kmPerKWh: 5,
+  // As if typed, so that its model's figures do not arrive in the middle of a test.
+  maxDcKw: 150,
+  fastChargeMin: 30,
   connectors: ['dcCombo', 'acSlow'],
 };
 

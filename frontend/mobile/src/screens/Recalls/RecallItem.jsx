@@ -90,6 +90,29 @@ function StatusChip({ title, status, onPress }) {
   );
 }
 
+function StatusControls({ title, status, onMark }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.statuses}>
+      <StatusChip
+        title={title}
+        status={status}
+        onPress={() => onMark(NEXT_STATUS[status])}
+      />
+      {(status === 'unchecked' || status === 'affected') && (
+        <ActionButton
+          mode="text"
+          accessibilityLabel={`${title}: ${t('recalls.markNotAffected')}`}
+          onPress={() => onMark('notAffected')}
+        >
+          {t('recalls.markNotAffected')}
+        </ActionButton>
+      )}
+    </View>
+  );
+}
+
+/** With no `onMark`, it has no status. */
 export function RecallItem({
   recall: { maker, title, defect, publishedAt, periods, status },
   alerted,
@@ -110,22 +133,9 @@ export function RecallItem({
       {hasOwnTitle && <SectionTitle>{title}</SectionTitle>}
       <Text variant={hasOwnTitle ? 'bodyMedium' : 'bodyLarge'}>{defect}</Text>
       <ProductionDates periods={periods} />
-      <View style={styles.statuses}>
-        <StatusChip
-          title={title}
-          status={status}
-          onPress={() => onMark(NEXT_STATUS[status])}
-        />
-        {(status === 'unchecked' || status === 'affected') && (
-          <ActionButton
-            mode="text"
-            accessibilityLabel={`${title}: ${t('recalls.markNotAffected')}`}
-            onPress={() => onMark('notAffected')}
-          >
-            {t('recalls.markNotAffected')}
-          </ActionButton>
-        )}
-      </View>
+      {onMark && (
+        <StatusControls title={title} status={status} onMark={onMark} />
+      )}
     </View>
   );
 }

@@ -13,6 +13,7 @@ import { StateMessage } from '@/components/common/StateMessage';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { useRecalls } from '@/hooks/useRecalls';
 import { useVehicles } from '@/hooks/useVehicles';
+import { AlertedRecall, MissingRecallNotice } from './AlertedRecall';
 import { RecallItem } from './RecallItem';
 import { styles } from './styles';
 
@@ -40,7 +41,13 @@ function NoRecalls({ vehicle: { id, modelCode, modelName }, navigation }) {
   );
 }
 
-function VehicleRecalls({ vehicle, vehicles, alertedId, navigation }) {
+function VehicleRecalls({
+  vehicle,
+  vehicles,
+  alertedId,
+  isBrowsing,
+  navigation,
+}) {
   const { t } = useTranslation();
   const { query, recalls, earlierModel, restore, mark } = useRecalls(vehicle);
   const [unfolded, setUnfolded] = useState(false);
@@ -81,10 +88,17 @@ function VehicleRecalls({ vehicle, vehicles, alertedId, navigation }) {
             label: nickname,
           }))}
           value={vehicle.id}
-          onChange={vehicleId => navigation.setParams({ vehicleId })}
+          onChange={vehicleId =>
+            navigation.setParams({ vehicleId, isBrowsing: true })
+          }
         />
       )}
       <SectionTitle>{`${vehicle.modelName} · ${vehicle.year}`}</SectionTitle>
+      {alertedId &&
+        !isBrowsing &&
+        !recalls.some(({ id }) => id === alertedId) && (
+          <MissingRecallNotice query={query} />
+        )}
       <Notice icon="wrench-outline" text={t('recalls.free')} />
       <NotSubscribedNotice />
       {earlierModel && (
@@ -128,10 +142,26 @@ function VehicleRecalls({ vehicle, vehicles, alertedId, navigation }) {
   );
 }
 
+/** An alert gives its `recallId`, the `car` that it names, and that car's `vehicleId` if it is on this phone. */
 export function RecallsScreen({ navigation, route: { params = {} } }) {
   const { t } = useTranslation();
   const { vehicles, active } = useVehicles();
-  const vehicle = vehicles.find(({ id }) => id === params.vehicleId) ?? active;
+  const named = vehicles.find(({ id }) => id === params.vehicleId);
+  if (params.car && !named && !params.isBrowsing) {
+    const namesake = vehicles.find(
+      ({ modelName }) => modelName === params.car.modelName,
+    );
+    return (
+      <AlertedRecall
+        car={params.car}
+        recallId={params.recallId}
+        onShowOwn={() =>
+          navigation.setParams({ vehicleId: namesake?.id, isBrowsing: true })
+        }
+      />
+    );
+  }
+  const vehicle = named ?? active;
   if (vehicle)
     return (
       <VehicleRecalls
@@ -139,6 +169,7 @@ export function RecallsScreen({ navigation, route: { params = {} } }) {
         vehicle={vehicle}
         vehicles={vehicles}
         alertedId={params.recallId}
+        isBrowsing={params.isBrowsing}
         navigation={navigation}
       />
     );

@@ -5,6 +5,7 @@ import { LinkRow } from '@/components/common/LinkRow';
 import { SearchField } from '@/components/common/SearchField';
 import { ServerData } from '@/components/common/ServerData';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
+import { useModelSearch } from '@/hooks/useCatalog';
 import { useSubsidy } from '@/hooks/useSubsidy';
 import { matchesSearch } from './regionList';
 import { SearchResults } from './SearchResults';
@@ -14,6 +15,13 @@ export function SubsidyModelScreen({ navigation }) {
   const { t } = useTranslation();
   const { lists, chooseModel } = useSubsidy();
   const [search, setSearch] = useState('');
+  const { data: found } = useModelSearch(search, { subsidised: true });
+  // Until the backend answers, and offline, the saved list is searched by its own spelling.
+  const matching = models =>
+    (search.trim() && found?.models) ||
+    models.filter(({ maker, modelName }) =>
+      matchesSearch(search, maker, modelName),
+    );
 
   function choose(modelCode) {
     chooseModel(modelCode);
@@ -31,9 +39,7 @@ export function SubsidyModelScreen({ navigation }) {
       <ServerData query={lists}>
         {({ models }) => (
           <SearchResults
-            data={models.filter(({ maker, modelName }) =>
-              matchesSearch(search, maker, modelName),
-            )}
+            data={matching(models)}
             keyExtractor={({ modelCode }) => modelCode}
             renderItem={({ item }) => (
               <LinkRow

@@ -27,7 +27,7 @@ export function ModelField({ form: { control, setValue, watch }, onPick }) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const [showsAll, setShowsAll] = useState(false);
-  const { data } = useModelSearch(typed);
+  const { data } = useModelSearch(typed, { powertrain: watch('powertrain') });
   const found = (typed.trim() && data?.models) || [];
   const shown = showsAll ? found : found.slice(0, FIRST_SUGGESTIONS);
 

@@ -38,6 +38,10 @@ import { ModelField } from './ModelField';
 
 const USUAL_CONNECTORS = { EV: ['dcCombo', 'acSlow'], PHEV: ['acSlow'] };
 
+const usualConnectors = ({ powertrain }) => ({
+  connectors: USUAL_CONNECTORS[powertrain] ?? [],
+});
+
 function DeleteVehicle({ vehicle, onDelete }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -79,9 +83,13 @@ export function VehicleFormScreen({ navigation, route }) {
   const values = form.watch();
   const [model, setModel] = useState(null);
   const [className, setClassName] = useState(null);
-  const [chosenPowertrain, setChosenPowertrain] = useState(
-    existing?.powertrain,
-  );
+  // What the driver or their model has settled, as against the form's defaults and a class's guesses.
+  const [chosen, setChosen] = useState({
+    powertrain: existing?.powertrain,
+    fuelType: existing?.fuelType,
+    isLightCar: existing?.isLightCar,
+  });
+  const [asksForAdapter, setAsksForAdapter] = useState(false);
   const finished = useRef(false);
   const connectorsChosen = useRef(defaults.connectors.length > 0);
 
@@ -106,21 +114,40 @@ export function VehicleFormScreen({ navigation, route }) {
   }
 
   function fill(changes) {
-    for (const [name, value] of Object.entries(changes))
+    const isNewDrive =
+      changes.powertrain && changes.powertrain !== values.powertrain;
+    const usual =
+      isNewDrive && !connectorsChosen.current && usualConnectors(changes);
+    for (const [name, value] of Object.entries({ ...usual, ...changes }))
       form.setValue(name, value, { shouldDirty: true });
-    if (changes.powertrain && !connectorsChosen.current)
-      form.setValue('connectors', USUAL_CONNECTORS[changes.powertrain] ?? []);
     if (form.formState.isSubmitted) form.trigger();
   }
-  function choosePowertrain(powertrain) {
-    setChosenPowertrain(powertrain);
-    fill({ powertrain });
+  function choose(choice) {
+    setChosen({ ...chosen, ...choice });
+    fill(choice);
   }
   function pickModel(picked, options) {
     const changes = filledFromModel(values, picked, options);
+    const { powertrain, fuelType, isLightCar, connectors } =
+      picked.figures ?? {};
     setModel(picked);
-    if (changes.powertrain) setChosenPowertrain(changes.powertrain);
-    fill(changes);
+    if (powertrain)
+      setChosen({
+        powertrain,
+        fuelType: fuelType ? changes.fuelType : chosen.fuelType,
+        isLightCar,
+      });
+    const hasNacs = values.connectors.includes('nacs');
+    if (connectors && !hasNacs) {
+      fill({ ...changes, connectors });
+      setAsksForAdapter(true);
+    } else if (!connectors && hasNacs && !connectorsChosen.current)
+      fill({ ...changes, ...usualConnectors({ ...values, ...changes }) });
+    else fill(changes);
+  }
+  function addAdapter() {
+    setAsksForAdapter(false);
+    fill({ connectors: ['dcCombo', ...values.connectors] });
   }
   const classLabel = name => t(`vehicles.classes.${name}`);
   function chooseClass(name) {
@@ -128,7 +155,7 @@ export function VehicleFormScreen({ navigation, route }) {
       values.nickname && values.nickname !== classLabel(className);
     setClassName(name);
     fill({
-      ...filledFromClass(values, name, chosenPowertrain),
+      ...filledFromClass(values, name, chosen),
       ...(!isNamed && { nickname: classLabel(name) }),
     });
   }
@@ -152,7 +179,7 @@ export function VehicleFormScreen({ navigation, route }) {
         name="powertrain"
         label={t('vehicles.powertrain')}
         options={termOptions('powertrain', POWERTRAINS)}
-        onChange={choosePowertrain}
+        onChange={powertrain => choose({ powertrain })}
       />
       <FormField
         control={control}
@@ -168,7 +195,7 @@ export function VehicleFormScreen({ navigation, route }) {
       />
       <ChoiceChips
         label={t('vehicles.class')}
-        options={classesFor(chosenPowertrain).map(value => ({
+        options={classesFor(chosen.powertrain).map(value => ({
           value,
           label: classLabel(value),
         }))}
@@ -182,6 +209,7 @@ export function VehicleFormScreen({ navigation, route }) {
             name="fuelType"
             label={t('vehicles.fuelType')}
             options={termOptions('fuelType', FUEL_TYPES)}
+            onChange={fuelType => choose({ fuelType })}
           />
           {figures('tankL', 'kmPerL')}
         </>
@@ -219,11 +247,20 @@ export function VehicleFormScreen({ navigation, route }) {
         label={t('vehicles.isLightCar')}
         description={t('vehicles.lightCarHint')}
         value={values.isLightCar}
-        onChange={isLightCar => fill({ isLightCar })}
+        onChange={isLightCar => choose({ isLightCar })}
       />
       {existing && (
         <DeleteVehicle vehicle={existing} onDelete={deleteVehicle} />
       )}
+      <ConfirmDialog
+        visible={asksForAdapter}
+        title={t('vehicles.adapter.title')}
+        text={t('vehicles.adapter.text')}
+        confirmLabel={t('vehicles.adapter.yes')}
+        cancelLabel={t('vehicles.adapter.no')}
+        onConfirm={addAdapter}
+        onDismiss={() => setAsksForAdapter(false)}
+      />
       <DiscardGuard unsaved={isDirty} finished={finished} />
     </ScreenFrame>
   );

@@ -11,10 +11,12 @@ const ABOUT_A_STATION = {
   changes: [nearbyQuery, stationQuery, stationsByIdQuery],
 };
 
-const vehiclesNamedBy = ({ modelName, year } = {}, vehicles) =>
-  vehicles.filter(
-    vehicle =>
-      vehicle.modelName === modelName && (!year || vehicle.year === year),
+/** An alert from an older backend states less of its car. */
+const vehiclesNamedBy = (car, vehicles) =>
+  vehicles.filter(vehicle =>
+    ['modelName', 'year', 'powertrain', 'fuelType'].every(
+      field => !car[field] || car[field] === vehicle[field],
+    ),
   );
 
 /**
@@ -74,7 +76,8 @@ export const PRESENTATION = {
       'Recalls',
       {
         recallId: targetId,
-        vehicleId: vehiclesNamedBy(data, state.vehicles.all)[0]?.id,
+        car: data,
+        vehicleId: data && vehiclesNamedBy(data, state.vehicles.all)[0]?.id,
       },
     ],
     changes: [recallsQuery],

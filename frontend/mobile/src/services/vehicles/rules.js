@@ -10,11 +10,12 @@ const burning = (fuelType, tankL, kmPerL, powertrain = 'ICE') => ({
   kmPerL,
 });
 
-const electric = (batteryKWh, kmPerKWh, maxDcKw) => ({
+const electric = (batteryKWh, kmPerKWh, maxDcKw, fastChargeMin) => ({
   powertrain: 'EV',
   batteryKWh,
   kmPerKWh,
   maxDcKw,
+  fastChargeMin,
 });
 
 /** Round figures for the cars that sell in each class in Korea. They are estimates, and marked as typical. */
@@ -25,9 +26,9 @@ const VEHICLE_CLASSES = {
   suv: burning('gasoline', 65, 11),
   van: burning('diesel', 72, 11.5),
   hybrid: burning('gasoline', 50, 17, 'HEV'),
-  smallEv: electric(42, 5.5, 70),
-  ev400: electric(65, 5.2, 100),
-  ev800: electric(80, 4.8, 230),
+  smallEv: electric(42, 5.5, 70, 35),
+  ev400: electric(65, 5.2, 100, 38),
+  ev800: electric(80, 4.8, 230, 20),
 };
 
 /** The classes that fit a powertrain, or all of them while none is chosen. */
@@ -42,44 +43,54 @@ export const classesFor = powertrain =>
 export const sourceOf = ({ sources, modelCode }, name) =>
   sources[name] === 'official' && !modelCode ? undefined : sources[name];
 
+const isModelsOwn = source => source === 'official' || source === 'published';
+
 const isTyped = (values, name) =>
   values[name].trim() !== '' && !values.sources[name];
 
 /** Each of `names` takes its value from `figures`, or is emptied if that has none. */
-function withFigures(values, figures, names, source) {
+function withFigures(values, figures, names, sourceFor) {
   const changes = { sources: { ...values.sources } };
   for (const name of names) {
     changes[name] = String(figures[name] ?? '');
-    changes.sources[name] = name in figures ? source : undefined;
+    changes.sources[name] = name in figures ? sourceFor(name) : undefined;
   }
   return changes;
 }
 
-/** The changes that a class makes. It replaces no figure that is typed or official, and a `chosen` hybrid stays one. */
+/**
+ * The changes that a class makes. It replaces no figure that is typed or the model's own, and none of the
+ * `powertrain`, `fuelType` and `isLightCar` that are `chosen`, though it may make a combustion car a hybrid.
+ */
 export function filledFromClass(values, name, chosen) {
   const typical = VEHICLE_CLASSES[name];
   const open = FIGURES.filter(
     figure =>
-      !isTyped(values, figure) && sourceOf(values, figure) !== 'official',
+      !isTyped(values, figure) && !isModelsOwn(sourceOf(values, figure)),
   );
   const isKnown = FIGURES.some(each => sourceOf(values, each) === 'official');
   return {
-    ...withFigures(values, typical, open, 'typical'),
+    ...withFigures(values, typical, open, () => 'typical'),
     ...(!isKnown && {
-      powertrain: chosen && chosen !== 'ICE' ? chosen : typical.powertrain,
-      fuelType: typical.fuelType ?? values.fuelType,
-      isLightCar: Boolean(typical.isLightCar),
+      powertrain:
+        (chosen.powertrain !== 'ICE' && chosen.powertrain) ||
+        typical.powertrain,
+      fuelType: chosen.fuelType ?? typical.fuelType ?? values.fuelType,
+      isLightCar: chosen.isLightCar ?? Boolean(typical.isLightCar),
     }),
   };
 }
 
-/** The changes that picking a listed model makes. Figures that the driver typed stay, unless `overTyped`. */
+const sourceIn = (model, name) => model.sources?.[name] ?? 'official';
+
+/** The changes that picking a listed model makes. Figures that the driver typed stay, unless official ones go `overTyped`. */
 export function filledFromModel(values, model, { overTyped } = {}) {
   const { modelCode, modelName, maker, figures = {} } = model;
   const names = FIGURES.filter(name =>
     name in figures
-      ? overTyped || !isTyped(values, name)
-      : values.sources[name] === 'official',
+      ? !isTyped(values, name) ||
+        (overTyped && sourceIn(model, name) === 'official')
+      : isModelsOwn(values.sources[name]),
   );
   const takesPremium =
     values.fuelType === 'premium' && figures.fuelType === 'gasoline';
@@ -87,7 +98,7 @@ export function filledFromModel(values, model, { overTyped } = {}) {
     modelCode,
     modelName,
     maker: maker ?? '',
-    ...withFigures(values, figures, names, 'official'),
+    ...withFigures(values, figures, names, name => sourceIn(model, name)),
     ...(figures.powertrain && {
       powertrain: figures.powertrain,
       fuelType: (!takesPremium && figures.fuelType) || values.fuelType,
@@ -96,12 +107,30 @@ export function filledFromModel(values, model, { overTyped } = {}) {
   };
 }
 
-/** Whether the form holds a figure of the driver's in place of one that `model` gives. */
-export const differsFromModel = (values, { modelCode, figures = {} }) =>
-  modelCode === values.modelCode &&
+/** Whether the form holds a figure of the driver's in place of an official one that `model` gives. */
+export const differsFromModel = (values, model) =>
+  model.modelCode === values.modelCode &&
   FIGURES.some(
-    name => name in figures && values[name] !== String(figures[name]),
+    name =>
+      model.figures?.[name] &&
+      sourceIn(model, name) === 'official' &&
+      values[name] !== String(model.figures[name]),
   );
+
+/** What a saved vehicle takes of its model's charging figures, or null. A figure with no source was typed. */
+export function chargingChanges(vehicle, { figures, sources }) {
+  const names = Object.keys(figures).filter(name => {
+    const source = vehicle.sources?.[name];
+    return source
+      ? source !== sources[name] || vehicle[name] !== figures[name]
+      : !vehicle[name];
+  });
+  const taken = from =>
+    Object.fromEntries(names.map(name => [name, from[name]]));
+  return names.length > 0
+    ? { ...taken(figures), sources: { ...vehicle.sources, ...taken(sources) } }
+    : null;
+}
 
 export const formValuesOf = vehicle => ({
   id: vehicle.id,

@@ -8,8 +8,10 @@ const MAX_SEEN = 500;
 export function eventKey({ id, type, targetId, createdAt, data }) {
   if (!createdAt) return id;
   // A recall alerts once for each car.
-  const car = data.year ? ` ${data.modelName} ${data.year}` : '';
-  return `${type} ${targetId} ${createdAt}${car}`;
+  const car = data.year
+    ? [data.modelName, data.year, data.powertrain, data.fuelType]
+    : [];
+  return [type, targetId, createdAt, ...car.filter(Boolean)].join(' ');
 }
 
 const isKept = ({ type, read }, index) =>

@@ -19,6 +19,12 @@ export const vehiclesSlice = createSlice({
         activate(state, vehicle.id);
       }
     },
+    chargingFound({ all }, { payload: { id, changes } }) {
+      Object.assign(
+        all.find(vehicle => vehicle.id === id),
+        changes,
+      );
+    },
     vehicleActivated: (state, { payload: id }) => activate(state, id),
     vehicleDeleted(state, { payload: id }) {
       state.all = state.all.filter(vehicle => vehicle.id !== id);
@@ -32,6 +38,6 @@ export const vehiclesSlice = createSlice({
   },
 });
 
-export const { vehicleSaved, vehicleActivated, vehicleDeleted } =
+export const { chargingFound, vehicleSaved, vehicleActivated, vehicleDeleted } =
   vehiclesSlice.actions;
 export const { selectVehicles, selectActiveVehicle } = vehiclesSlice.selectors;
