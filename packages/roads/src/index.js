@@ -6,7 +6,14 @@ export { expresswaysOf } from './expressways.js';
 export { readGraph, writeGraph } from './graphFile.js';
 export { GRAPH_VERSION, openGraph } from './graphFormat.js';
 export { addToList } from './groups.js';
-export { drawTile, heightAt, packHeights } from './heights/grid.js';
+export {
+  drawTile,
+  heightAt,
+  isInHeightsArea,
+  packHeights,
+  TILE_SIDE,
+  TILE_STEPS,
+} from './heights/grid.js';
 export { profileOf } from './heights/profile.js';
 export { namedPlaces } from './names.js';
 export { crossingsAt, nearestPiece, pieceOf, piecesOfRoad } from './pieces.js';

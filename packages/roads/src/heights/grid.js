@@ -4,11 +4,10 @@
 /** 6 arc-seconds, or about 170 m. That is finer than a battery can tell, and keeps a tile to 0.7 MB. */
 export const TILE_STEPS = 600;
 export const TILE_SIDE = TILE_STEPS + 1;
-export const TILE_SAMPLES = TILE_SIDE * TILE_SIDE;
+const TILE_SAMPLES = TILE_SIDE * TILE_SIDE;
 
 /** Tiles are named by their south-west corner. These reach from 마라도 to 독도. */
-export const HEIGHTS_AREA = { south: 33, west: 124, north: 39, east: 132 };
-const { south: SOUTH, west: WEST, north: NORTH, east: EAST } = HEIGHTS_AREA;
+const [SOUTH, WEST, NORTH, EAST] = [33, 124, 39, 132];
 
 export const isInHeightsArea = (lat, lng) =>
   lat >= SOUTH && lat < NORTH && lng >= WEST && lng < EAST;

@@ -4,6 +4,7 @@ import { chargersFeature } from './chargers/index.js';
 import { favoritesFeature } from './favorites/index.js';
 import { feesFeature } from './fees/index.js';
 import { fuelFeature } from './fuel/index.js';
+import { heightsFeature } from './heights/index.js';
 import { inboxFeature } from './inbox/index.js';
 import { modelsFeature } from './models/index.js';
 import { operatorFeature } from './operator/index.js';
@@ -19,6 +20,7 @@ import { tollsFeature } from './tolls/index.js';
 const FEATURES = [
   stationsFeature,
   planningFeature,
+  heightsFeature,
   placesFeature,
   fuelFeature,
   chargersFeature,

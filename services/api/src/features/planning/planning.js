@@ -3,6 +3,7 @@ import { statSync, unwatchFile, watchFile } from 'node:fs';
 import { Mutex } from 'async-mutex';
 import { readGraph, RoadFileError } from '#roads';
 import { ApiError } from '../../platform/http/ApiError.js';
+import { readHeights } from '../heights/index.js';
 import { readCongestion } from './congestion.js';
 import { createSharedTolls } from './sharedTolls.js';
 import { createSharedWorld } from './sharedWorld.js';
@@ -74,6 +75,8 @@ export function openPlanning({ settings, log, db, mirror, changes }) {
       return (await run('plan', task)) ?? run('plan', { ...task, shared });
     });
 
+  const loadHeights = async () => world.useHeights(await readHeights(db));
+
   const onMirror = {
     fuel: () => exclusively(() => world.packStations('fuel')),
     chargers: () => exclusively(() => world.packStations('charge')),
@@ -92,6 +95,8 @@ export function openPlanning({ settings, log, db, mirror, changes }) {
     onMirror.fuel(),
     onMirror.chargers(),
     tolls.load(),
+    // Only a battery feels the hills.
+    !settings.defersChargers && loadHeights(),
     exclusively(loadGraph),
   ]);
   mirror.subscribe(event => onMirror[event.what]?.(event));
@@ -100,6 +105,7 @@ export function openPlanning({ settings, log, db, mirror, changes }) {
       type === 'reload' && what === 'roads' && exclusively(loadGraph),
   );
   changes.subscribe(({ what }) => what === 'tolls' && tolls.load());
+  changes.subscribe(({ what }) => what === 'heights' && loadHeights());
   // A graph may also be copied in from another machine, with no change recorded.
   watchFile(
     graphFile,

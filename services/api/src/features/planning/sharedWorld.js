@@ -22,7 +22,7 @@ const PACKERS = {
 };
 
 /**
- * The roads, stations and fees in the memory that workers share. A new part is made beside the one
+ * The roads, heights, stations and fees in the memory that workers share. A new part is made beside the one
  * in use and then swapped in, so plans go on meanwhile and never see half of one. Calls that
  * return a promise must not overlap.
  */
@@ -82,6 +82,8 @@ export function createSharedWorld(mirror, pool) {
       swapIn({}, { rates: versioned(sharedJson(mirror.fees.rates)) }),
 
     packTolls: tolls => swapIn({}, { tolls: versioned(sharedJson(tolls)) }),
+
+    useHeights: heights => swapIn({}, { heights }),
 
     writeStatuses(stations) {
       for (const station of stations) writeStatuses(tables.charge, station);

@@ -43,6 +43,7 @@ function worldOf(shared) {
   return {
     graph,
     query: queryOf({ version: shared.roads.version, value: graph }),
+    heights: shared.heights ?? null,
     fuel: fuelOf(shared.fuel),
     charge: chargeOf(shared.charge),
     ratesByOperator: ratesOf(shared.rates),

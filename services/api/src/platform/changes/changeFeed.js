@@ -21,6 +21,7 @@ export const RELOAD_EVERYTHING = [
   'tolls',
   'places',
   'roads',
+  'heights',
   'models',
 ].map(what => ({ type: 'reload', what }));
 

@@ -1,0 +1,12 @@
+import { importHeights } from './importer.js';
+
+export { readHeights, saveHeightTiles } from './repository.js';
+
+export const heightsFeature = {
+  importKinds: {
+    heights: {
+      reader: new URL('reader.js', import.meta.url),
+      save: importHeights,
+    },
+  },
+};

@@ -1,0 +1,138 @@
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
+import { readHeights } from '#api/features/heights/index.js';
+import { importHeights } from '#api/features/heights/importer.js';
+import { read } from '#api/features/heights/reader.js';
+import { emptyReport, reportIn } from '#api/importing/report.js';
+import { heightAt } from '#roads';
+import { setUpFiles } from './support/importing.js';
+import { runCommand } from './support/serverProcess.js';
+import { worldOf } from './support/smallWorld.js';
+import { startTestService } from './support/testService.js';
+
+const ground = (lat, lng) => 300 * (lat - 36) + 600 * (lng - 127);
+
+/** The bytes of an SRTM tile. */
+function hgt(south, west, { seconds = 3, metresAt = ground } = {}) {
+  const steps = 3600 / seconds;
+  const samples = new Int16Array((steps + 1) ** 2);
+  for (let row = 0, at = 0; row <= steps; row++)
+    for (let column = 0; column <= steps; column++)
+      samples[at++] =
+        metresAt(south + 1 - row / steps, west + column / steps) + 0.5;
+  return Buffer.from(samples.buffer).swap16();
+}
+
+const { folder } = setUpFiles();
+function file(name, bytes) {
+  writeFileSync(join(folder, name), bytes);
+  return { name, path: join(folder, name) };
+}
+
+let api;
+beforeAll(async () => {
+  api = await startTestService();
+});
+afterAll(() => api.close());
+
+async function importTiles(files, { replace } = {}) {
+  const report = emptyReport('heights');
+  const data = await read(files, { report, progress() {} });
+  await api.service.changes.commit(trx =>
+    importHeights(trx, data, { replace, report }),
+  );
+  return reportIn(report, 'en');
+}
+
+async function storedAt(...points) {
+  const heights = await readHeights(api.service.db);
+  return points.map(point => Math.round(heightAt(heights, ...point)));
+}
+
+const WEST = hgt(36, 127);
+
+test('the command takes tiles before any roads, gzipped or not, of either spacing, and adds to those stored', async () => {
+  expect(await readHeights(api.service.db)).toBeNull();
+  const { path } = file('N36E127.hgt.gz', gzipSync(WEST, { level: 1 }));
+  expect(await runCommand(api.env, 'import', 'heights', path)).toMatchObject({
+    code: 0,
+    stdout: expect.stringContaining('tiles: 1'),
+  });
+  const fine = file('n36e128.SRTMGL1.hgt', hgt(36, 128, { seconds: 1 }));
+  expect((await importTiles([fine])).counts).toEqual({
+    tiles: 1,
+    'tiles stored in all': 2,
+  });
+  expect(await storedAt([36.1, 127.2], [36.9, 128.5], [37.5, 127.5])).toEqual([
+    150, 1170, 0,
+  ]);
+});
+
+test('voids are filled from the ground around them, and the sea has no depth', async () => {
+  const metresAt = (lat, lng) => {
+    if (Math.hypot(lat - 36.5, lng - 127.5) < 0.02) return -32768.6;
+    return lat < 36.1 ? -80 : ground(lat, lng);
+  };
+  await importTiles([file('N36E127.hgt', hgt(36, 127, { metresAt }))], {
+    replace: true,
+  });
+  const [inVoid, atSea, dropped] = await storedAt(
+    [36.5, 127.5],
+    [36.05, 127.5],
+    [36.5, 128.5],
+  );
+  expect(Math.abs(inVoid - 450)).toBeLessThan(10);
+  expect([atSea, dropped]).toEqual([0, 0]);
+});
+
+describe('a bad tile', () => {
+  const EAST = hgt(36, 128);
+  beforeAll(() => importTiles([file('N36E127.hgt', WEST)], { replace: true }));
+
+  test.each([
+    ['N37E127.hgt', 'is cut off', WEST.subarray(0, -2)],
+    [
+      'N37E127.hgt.gz',
+      'is cut off or damaged',
+      gzipSync(WEST, { level: 1 }).subarray(0, -100),
+    ],
+    [
+      'N37E127.hgt.gz',
+      'is not an SRTM tile',
+      gzipSync(Buffer.alloc(27e6), { level: 1 }),
+    ],
+    ['N37E127.hgt', 'is empty', ''],
+    ['N37E127.hgt.zip', 'is a zip archive', 'PK\x03\x04'],
+    ['N37E127.hgt', 'holds no heights', Buffer.from(WEST).swap16()],
+    [
+      'N37E127.hgt',
+      'holds no heights',
+      Buffer.alloc(WEST.length, '8000', 'hex'),
+    ],
+    ['korea.hgt', 'is misnamed', WEST],
+    ['N37W127.hgt', 'is misnamed, or lies outside Korea', WEST],
+    [
+      'N37E127.hgt',
+      'seems misnamed: its edges do not meet those of N36E127',
+      WEST,
+    ],
+  ])(
+    '%s that %s is refused, with the good one beside it',
+    async (name, cause, bytes) => {
+      await expect(
+        importTiles([file('N36E128.hgt', EAST), file(name, bytes)]),
+      ).rejects.toThrow(`${name} ${cause}`);
+      expect(await storedAt([36.5, 127.5], [36.5, 128.5])).toEqual([450, 0]);
+    },
+  );
+});
+
+test('the report names the tiles that stations still lack', async () => {
+  await worldOf(api.service).addFuel([
+    { id: 'F1', lat: 36.5, lng: 127.5 },
+    { id: 'F2', lat: 35.2, lng: 129.1 },
+  ]);
+  const { notes } = await importTiles([file('N36E127.hgt', WEST)]);
+  expect(notes).toEqual([expect.stringMatching(/import them: N35E129$/)]);
+});
