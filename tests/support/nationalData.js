@@ -69,7 +69,7 @@ async function importInto(dataDir, ...args) {
   if (code !== 0) throw new Error(`evfuel import ${args[0]} failed: ${stderr}`);
 }
 
-/** Imports the real places, fuel stations and chargers of a real-data folder, as of now. With a `graphFile`, stations are placed by address too. */
+/** Imports the real heights, places, fuel stations and chargers of a real-data folder, as of now. With a `graphFile`, stations are placed by address too. */
 export async function importRealData(dataDir, folder, graphFile) {
   const filesIn = part =>
     readdirSync(join(folder, part)).map(name => join(folder, part, name));
@@ -77,6 +77,7 @@ export async function importRealData(dataDir, folder, graphFile) {
   const chargers = filesIn('chargers').filter(file =>
     /getChargerInfo.*\.csv$/.test(file),
   );
+  await importInto(dataDir, 'heights', ...filesIn('heights'));
   await importInto(dataDir, 'places', ...filesIn('places'));
   await importInto(dataDir, 'addresses', ...filesIn('addresses'));
   await importInto(dataDir, 'rest-areas', ...filesIn('rest-areas'));

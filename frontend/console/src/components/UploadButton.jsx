@@ -11,6 +11,7 @@ import { ImportReport } from './ImportReport.jsx';
 const DATED_KINDS = ['fuel', 'chargers', 'subsidies'];
 const REPLACEABLE_KINDS = [
   'roads',
+  'heights',
   'fuel',
   'chargers',
   'sanctions',

@@ -206,6 +206,7 @@ export const en = {
   feedKind: {
     tolls: 'Tolls',
     roads: 'Roads',
+    heights: 'Heights',
     places: 'Places',
     addresses: 'Addresses',
     'rest-areas': 'Rest areas',

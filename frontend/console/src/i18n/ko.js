@@ -201,6 +201,7 @@ export const ko = {
   feedKind: {
     tolls: '통행료',
     roads: '도로',
+    heights: '고도',
     places: '장소',
     addresses: '주소',
     'rest-areas': '휴게소',
