@@ -10,6 +10,7 @@ import {
   saveFuelStations,
   saveSanctions,
 } from '#api/features/fuel/index.js';
+import { saveHeightTiles } from '#api/features/heights/index.js';
 import { publishInboxItem } from '#api/features/inbox/index.js';
 import { saveModelFigures } from '#api/features/models/index.js';
 import { savePlaces } from '#api/features/places/index.js';
@@ -30,6 +31,7 @@ import { INBOX_ITEMS, sampleRecalls } from './world/announcements.js';
 import { MODEL_FIGURES } from './world/carModels.js';
 import { placeChargeStations } from './world/chargeStations.js';
 import { placeFuelStations } from './world/fuelStations.js';
+import { sampleHeightTiles } from './world/mountain.js';
 import { FEE_RATES, ROAMING_NAMES, ROAMING_RATES } from './world/operators.js';
 import { samplePlaces } from './world/places.js';
 import { drawRoadNetwork } from './world/roadNetwork.js';
@@ -120,6 +122,7 @@ async function buildWorld({ dataDir, key }) {
         pinnedStatus: {},
       });
       await savePlaces(trx, samplePlaces());
+      await saveHeightTiles(trx, sampleHeightTiles());
       await storeFuel(trx, stations.fuel, asOf);
       await storeChargers(trx, stations.charge, asOf);
       await saveTolls(trx, sampleTolls(network.osm));

@@ -10,7 +10,7 @@ const KEPT_TABLES = [
   'operator_sessions',
 ];
 // Nothing but the build writes these.
-const FIXED_TABLES = /migration|^places$|^subsidy_amounts$/;
+const FIXED_TABLES = /migration|^places$|^height_tiles$|^subsidy_amounts$/;
 // What the service holds in memory, and the tables that each is read from.
 const IN_MEMORY = {
   tolls: /^toll_/,

@@ -1,20 +1,26 @@
 import fc from 'fast-check';
+import { TollNetwork } from '#planner';
 import {
   attachEnd,
   attachStop,
   buildGraph,
   createQuery,
   describeSpot,
+  packHeights,
+  profileOf,
 } from '#roads';
 import { straightKm } from '#rules';
 import { sampleRecalls } from '#stand-in/world/announcements.js';
 import { placeChargeStations } from '#stand-in/world/chargeStations.js';
 import { placeFuelStations } from '#stand-in/world/fuelStations.js';
 import { isOnLand } from '#stand-in/world/land.js';
+import { sampleHeightTiles } from '#stand-in/world/mountain.js';
 import { samplePlaces } from '#stand-in/world/places.js';
 import { drawRoadNetwork } from '#stand-in/world/roadNetwork.js';
 import { chargerStatus, dailyPrices } from '#stand-in/world/simulation.js';
-import { SUBSIDY_REGIONS } from '#stand-in/world/towns.js';
+import { sampleTolls } from '#stand-in/world/tolls.js';
+import { SUBSIDY_REGIONS, TOWNS } from '#stand-in/world/towns.js';
+import { priceDrive } from '../../../packages/planner/tests/support/sectionTolls.js';
 
 const SEOUL = { lat: 37.5663, lng: 126.9779 };
 const JEJU = { lat: 33.49, lng: 126.531 };
@@ -74,6 +80,57 @@ test('a rest area is on the expressway, and its twin across the road is a long w
       query.route('fastest', spot, attachStop(graph, twin)).metres,
     ).toBeGreaterThan(5000);
   }
+});
+
+describe('the trips that the manual names', () => {
+  const world = {
+    query: createQuery(graph),
+    tolls: new TollNetwork(graph, sampleTolls(network.osm)),
+  };
+  function drive(weighting, ...towns) {
+    const ends = towns.map(name =>
+      attachEnd(
+        graph,
+        TOWNS.find(({ label }) => label === name),
+      ),
+    );
+    const route = world.query.route(weighting, ...ends);
+    const departAt = Date.parse('2027-01-06T12:00+09:00');
+    const { tollWon } = priceDrive(world, ends, { weighting, departAt });
+    return {
+      route,
+      tollWon,
+      km: route.metres / 1000,
+      minutes: route.seconds / 60,
+    };
+  }
+
+  test('공주 to 대구 has a shorter, cheaper road that is hardly slower', () => {
+    const [fastest, thrifty] = ['fastest', 'thrifty'].map(way =>
+      drive(way, '공주', '대구'),
+    );
+    expect(fastest.km - thrifty.km).toBeGreaterThan(15);
+    expect(fastest.tollWon - thrifty.tollWon).toBeGreaterThanOrEqual(2000);
+    expect(thrifty.minutes - fastest.minutes).toBeLessThan(7);
+  });
+
+  test('부산 to 통영 saves its whole toll for under twenty minutes', () => {
+    const [thrifty, tollFree] = ['thrifty', 'tollFree'].map(way =>
+      drive(way, '부산', '통영'),
+    );
+    expect(thrifty.tollWon).toBeGreaterThan(3000);
+    expect(tollFree.tollWon).toBe(0);
+    expect(tollFree.minutes - thrifty.minutes).toBeLessThan(20);
+  });
+
+  test('서울 to 강릉 crosses the mountain, and 서울 to 부산 is flat', () => {
+    const heights = packHeights(sampleHeightTiles());
+    const heightsTo = town =>
+      profileOf(graph, heights, drive('fastest', '서울', town).route).heightM;
+    expect(Math.max(...heightsTo('강릉'))).toBeGreaterThan(750);
+    expect(heightsTo('강릉').at(-1)).toBe(0);
+    expect(Math.max(...heightsTo('부산'))).toBe(0);
+  });
 });
 
 test('names and addresses tell stations apart, and say that they are samples', () => {
