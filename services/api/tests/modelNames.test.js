@@ -86,3 +86,13 @@ test('no spelling of one Ioniq finds the other', () => {
     { seed: 5, numRuns: 300 },
   );
 });
+
+test('any run of a name’s pieces is read without an error', () => {
+  const piece = fc.constantFrom('lf', '뉴', '기아', '레이', '밴', 'e', '300', 'ev', ' ', '!', '(', '/');
+  fc.assert(
+    fc.property(fc.array(piece, { maxLength: 5 }), pieces => {
+      expect(LISTED).toEqual(expect.arrayContaining(match(pieces.join(''))));
+    }),
+    { seed: 6, numRuns: 500, examples: [[['lf', '뉴', '!']]] },
+  );
+});

@@ -6,7 +6,7 @@ export const FUELS = ['diesel', 'gasoline', 'lpg'];
 /** Words that are no part of the family's name. Each is taken out before the next is looked for. */
 const DRIVE_WORDS = Object.entries({
   plugIn:
-    /플러그 ?인( ?하이브리드)?|plug-?in( hybrid)?|phev|\bphv\b|\be[ -](하이브리드|hybrid)/g,
+    /플러그 ?인( ?하이브리드)?|plug-?in( hybrid)?|phev|\bphv\b/g,
   hybrid: /하이브리드|\bhybrid|f?hev\b|\bhv\b/g,
   electric:
     /일렉트릭|일렉트리파이드|전기차|전동화|수소(연료전지|전기)?|electri(c|fied)|\b(fcev|evx|euv|z\.e)\b|\bev\b(?![ -]?\d\b)/g,
@@ -25,6 +25,7 @@ const BADGES = Object.entries({
     /\b(m|bmw)?[2357]\d[05] ?l?e\b|(\bx[1-7] ?|xdrive ?)\d[05]e\b/,
     /\bp\d{3}e\b/, // Land Rover
     /\d{3}h\+/, // Lexus
+    /\be[ -](하이브리드|hybrid)/, // Porsche
     /tfsi e\b|\ba3 (sportback )?e-tron/, // Audi
     /(?<![a-z])t8\b|\b4xe\b|\bvolt\b/, // Volvo, Jeep, Chevrolet
   ],

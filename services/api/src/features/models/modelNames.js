@@ -100,6 +100,7 @@ function guessFamilies(text) {
   const words = wordsOf(
     withoutLeadingWords(text.replace(LEADING_CODE, '')).text,
   );
+  if (!words) return [];
   const { families } = readFamily(words);
   const [first] = words;
   const starts = [];
