@@ -88,7 +88,20 @@ test('no spelling of one Ioniq finds the other', () => {
 });
 
 test('any run of a name’s pieces is read without an error', () => {
-  const piece = fc.constantFrom('lf', '뉴', '기아', '레이', '밴', 'e', '300', 'ev', ' ', '!', '(', '/');
+  const piece = fc.constantFrom(
+    'lf',
+    '뉴',
+    '기아',
+    '레이',
+    '밴',
+    'e',
+    '300',
+    'ev',
+    ' ',
+    '!',
+    '(',
+    '/',
+  );
   fc.assert(
     fc.property(fc.array(piece, { maxLength: 5 }), pieces => {
       expect(LISTED).toEqual(expect.arrayContaining(match(pieces.join(''))));

@@ -5,8 +5,7 @@ export const FUELS = ['diesel', 'gasoline', 'lpg'];
 
 /** Words that are no part of the family's name. Each is taken out before the next is looked for. */
 const DRIVE_WORDS = Object.entries({
-  plugIn:
-    /플러그 ?인( ?하이브리드)?|plug-?in( hybrid)?|phev|\bphv\b/g,
+  plugIn: /플러그 ?인( ?하이브리드)?|plug-?in( hybrid)?|phev|\bphv\b/g,
   hybrid: /하이브리드|\bhybrid|f?hev\b|\bhv\b/g,
   electric:
     /일렉트릭|일렉트리파이드|전기차|전동화|수소(연료전지|전기)?|electri(c|fied)|\b(fcev|evx|euv|z\.e)\b|\bev\b(?![ -]?\d\b)/g,
