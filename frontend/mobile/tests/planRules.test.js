@@ -8,7 +8,8 @@ import {
 } from '@/services/planning/comparisonWording';
 import { noticesFor } from '@/services/planning/noticeWording';
 import { reasonsFor } from '@/services/planning/reasonWording';
-import { betterStopThan, planRequest } from '@/services/planning/rules';
+import { planRequest } from '@/services/planning/requestRules';
+import { betterStopThan } from '@/services/planning/rules';
 import { planSlice } from '@/store/slices/planSlice';
 import { EV, PHEV, SEOUL } from './support/samples';
 
@@ -131,9 +132,6 @@ test('an option gets its own notices, the gravest first, also about its later st
     furtherStops: [
       { stop: { name: '외딴곳' }, unitPriceWon: null, backup: null },
     ],
-    alternatives: [
-      { tags: ['fewerStops'], stop: { name: '쉼터' }, stopCount: 1 },
-    ],
   };
   const notes = [
     { code: 'lowCoverage', placed: 412, total: 10_773 },
@@ -151,7 +149,6 @@ test('an option gets its own notices, the gravest first, also about its later st
   expect(textsWith({})).toEqual(
     [
       'below your 10% reserve',
-      'takes 2 stops. From 쉼터 it takes 1',
       '6 h 40 min',
       'If 외딴곳 is out of order',
       'rate is not known',
@@ -159,7 +156,7 @@ test('an option gets its own notices, the gravest first, also about its later st
       'Only 412 of 10,773',
     ].map(part => expect.stringContaining(part)),
   );
-  expect(textsWith({ card: {} })[4]).toContain('may not work');
+  expect(textsWith({ card: {} })[3]).toContain('may not work');
 });
 
 test('a departure that has passed means now, and a car gets only the settings that are its own', () => {
@@ -169,11 +166,11 @@ test('a departure that has passed means now, and a car gets only the settings th
       planRequest(
         {
           vehicle,
-          origin: SEOUL,
           levels: { levelPct: 50 },
           preferences: { ...preferences, homeWonPerKWh: 200 },
           draft: {
             ...draft,
+            origin: SEOUL,
             destination: SEOUL,
             departAt: Date.UTC(2027, 1, 20),
             rangePctByVehicle: { [EV.id]: 70 },

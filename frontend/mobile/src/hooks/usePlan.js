@@ -1,16 +1,11 @@
 import { useDispatch, useSelector } from 'react-redux';
-import {
-  draftChanged,
-  NO_LIMITS,
-  planTrip,
-  preferencesChanged,
-} from '@/store/slices/planSlice';
-import { askedLevels, requestLimits } from '@/services/planning/rules';
+import { NO_LIMITS, planTrip } from '@/store/slices/planSlice';
+import { requestLimits } from '@/services/planning/requestRules';
 
-/** Returns the function that asks for a new plan. */
+/** Returns the function that asks for a new plan, and remembers the form's `route` as the last trip. */
 export function usePlanTrip() {
   const dispatch = useDispatch();
-  return request => dispatch(planTrip({ request }));
+  return (request, route) => dispatch(planTrip({ request, route }));
 }
 
 /** The newest plan with its request, and the ways to ask for it differently. */
@@ -21,28 +16,27 @@ export function usePlan() {
   );
   const draft = useSelector(state => state.plan.draft);
 
-  const refine = (patch, chargingKinds) =>
+  const refine = (patch, more) =>
     dispatch(
-      planTrip({
-        request: { ...request, ...patch },
-        refines: true,
-        chargingKinds,
-      }),
+      planTrip({ request: { ...request, ...patch }, refines: true, ...more }),
     );
 
   /** Chooses the stops afresh on other terms. A plug-in hybrid that was to charge still charges. */
-  const chooseAgain = patch =>
+  const chooseAgain = (patch, formChanges) =>
     refine(
       { ...patch, pick: undefined },
-      plan.options
-        .filter(({ stopKind }) => stopKind === 'charge')
-        .map(({ kind }) => kind),
+      {
+        ...formChanges,
+        chargingKinds: plan.options
+          .filter(({ stopKind }) => stopKind === 'charge')
+          .map(({ kind }) => kind),
+      },
     );
 
-  function redraft(patch) {
-    dispatch(draftChanged(patch));
-    return chooseAgain(requestLimits(request.vehicle, { ...draft, ...patch }));
-  }
+  const redraft = patch =>
+    chooseAgain(requestLimits(request.vehicle, { ...draft, ...patch }), {
+      draft: patch,
+    });
 
   return {
     request,
@@ -54,18 +48,12 @@ export function usePlan() {
     pick: (kind, stationId) =>
       refine({ pick: { ...request.pick, [kind]: stationId } }),
     setSpeed: speed => redraft({ speed }),
-    setPrefer(prefer) {
-      dispatch(preferencesChanged({ prefer }));
-      return chooseAgain({ prefer });
-    },
+    setPreferences: preferences => chooseAgain(preferences, { preferences }),
     clearLimits: () => redraft({ limits: NO_LIMITS }),
     dropTarget: () =>
       refine({
-        ...askedLevels(request, {
-          onlyNeeded: true,
-          ownBattery: request.battery,
-        }),
         targetPct: undefined,
+        battery: request.battery && { levelPct: request.battery.levelPct },
         pick: undefined,
       }),
   };

@@ -18,6 +18,16 @@ export const en = {
     'About {{km}} km left on arrival, below your {{reserve}} reserve',
   hoursUnknown: 'Opening hours not known',
   outOfReach: 'Out of reach',
+  stay: 'Stay {{time}}',
+  fillsHere: 'You top up here. It is not in the trip’s cost',
+  remarks: {
+    stays: 'Your stays are not in the trip’s time.',
+    filledAtVia: 'What you top up at a via is not in the total.',
+    hiPassAssumed: 'The EV discount on tolls needs a registered Hi-Pass unit.',
+    holidaysUnknown:
+      'Public holidays are not known for that date, so it counts as an ordinary day.',
+    noHeights: 'Hills are not counted, so leave extra for a climb.',
+  },
   bought: { fuel: 'Fuel, {{amount}}', charge: 'Charging, {{amount}}' },
   tolls: 'Tolls (estimate)',
   distance: '{{km}}, of which {{expressway}} expressway',
@@ -44,9 +54,20 @@ export const ko = {
   belowReserve: '약 {{km}} km 남기고 도착 (예비량 {{reserve}} 미만)',
   hoursUnknown: '영업시간 정보 없음',
   outOfReach: '도착 불가',
+  stay: '{{time}} 머묾',
+  fillsHere: '여기서 직접 채워요. 총 비용에는 빠져 있어요',
+  remarks: {
+    stays: '머무는 시간은 소요 시간에 넣지 않았어요.',
+    filledAtVia: '경유지에서 채우는 비용은 총 비용에 넣지 않았어요.',
+    hiPassAssumed:
+      '전기차 통행료 할인은 등록된 하이패스 단말기가 있어야 받아요.',
+    holidaysUnknown: '그 날짜의 공휴일 정보가 없어 보통 날로 계산했어요.',
+    noHeights: '오르막은 반영하지 않았으니 산길에서는 여유를 더 두세요.',
+  },
   bought: { fuel: '주유 {{amount}}', charge: '충전 {{amount}}' },
   tolls: '통행료 (예상)',
   distance: '총 {{km}} (고속도로 {{expressway}})',
   driving: '주행 {{time}}',
-  leftOut: '경유지마다 몇 분의 여유를 두었고, 실시간 교통은 반영하지 않았어요.',
+  leftOut:
+    '정차할 때마다 몇 분의 여유를 두었고, 실시간 교통은 반영하지 않았어요.',
 };

@@ -8,21 +8,26 @@ export const en = {
   runsOut: 'This plan does not safely reach the destination.',
   start: 'Start',
   options: 'Route options',
-  kinds: { recommended: 'Recommended', highway: 'Highway-first' },
+  kinds: {
+    recommended: 'Recommended',
+    highway: 'Highway-first',
+    both: 'Recommended and Highway-first',
+  },
+  oldLevel: 'Planned on {{level}}, your level last time.',
+  changeLevel: 'Change',
+  lowArrival: 'Gets down to {{level}}',
   omitted: 'No usable stop',
   figures: {
     cost: 'Est. cost',
-    part: 'First {{amount}}',
     detour: 'Detour',
     added: 'Added time',
-    charging: 'Charging',
-    stops: 'Stops in all',
     distance: 'Distance',
     left: 'Arrive with',
   },
   wholeTrip: 'Whole trip',
   inAll: 'whole\u00a0trip',
-  withTolls: 'Total, with est. tolls',
+  withTolls: 'With est. tolls {{won}}',
+  tollsAlone: 'Est. tolls {{won}}',
   tollsOnly: 'Estimated tolls',
   tollFree: 'Total, no tolls',
   nothingToPay: 'Nothing to pay on the way',
@@ -35,6 +40,7 @@ export const en = {
   detour: 'Detour +{{km}} · +{{time}}',
   chargeTime: 'About {{time}} charging',
   freeChargers: '{{count}}\u00a0free',
+  inOrder: '{{count}}\u00a0working',
   freeNow: '{{free}}/{{total}} free now',
   workingChargers_one: '{{count}} working charger',
   workingChargers_other: '{{count}} working chargers',
@@ -48,7 +54,6 @@ export const en = {
   tags: {
     bestValue: 'Best value',
     restArea: 'Rest area',
-    fewerStops: 'Fewer stops',
   },
   map: {
     label: 'Map of the routes and their stops',
@@ -91,13 +96,13 @@ export const en = {
   notices: {
     gap: 'This trip can’t be finished: no usable station between {{from}} and {{to}}. Loosen the filters, or try another route.',
     needsOtherStop:
-      'From this stop the car can’t finish the trip. Pick the stop marked “Fewer stops” below.',
+      'From this stop the car can’t finish the trip. Pick another stop below.',
     belowReserve:
       'Part of this trip runs below your {{reserve}} reserve. Drive gently, and check the levels below.',
     belowArriveLevel:
       'There is no station near enough to the destination to arrive with {{level}}.',
-    moreStops:
-      'From this stop the trip takes {{total}} stops. From {{name}} it takes {{fewest}}.',
+    tollsUnavoidable:
+      'No toll-free road goes all the way, so part of this route is tolled.',
     slowFallback:
       'No fast charger can be used for a stop, so the plan takes a slow one. Charging takes about {{time}} in all.',
     noBackup:
@@ -116,7 +121,14 @@ export const en = {
     lowCoverage:
       'Only {{placed}} of {{total}} stations have a known position, so a nearer or cheaper one may be missing.',
   },
+  factors: {
+    speedCutsRange: '{{speed}}: {{share}} less range',
+    climbCutsRange: '{{metres}} m climb uses {{share}}',
+    tollFreeHoliday: 'Toll-free holiday',
+  },
   hybrid: {
+    chargingIsSlow:
+      'Charging would take {{time}} longer, so the plan stops for fuel.',
     title: 'Fuel or charge?',
     fuel: 'Fuel',
     charge: 'Charge',
@@ -128,7 +140,7 @@ export const en = {
       '“Better” has the lower cost for each km that it buys, detour included. Tap either to make it the stop.',
   },
   others: {
-    title: 'Price against detour',
+    title: 'Other stops',
     chart:
       'Chart of unit price against detour. The list below holds the numbered stops.',
     list: 'Stops to choose from',
@@ -138,9 +150,9 @@ export const en = {
     breakEven: 'One below the dotted line costs less than yours, before tolls.',
     above: '▲ is dearer than the scale shows.',
     tap: 'Tap any to make it the stop.',
-    compared: 'Differences are for the whole trip, tolls included.',
+    compared:
+      'Tap one to stop there instead. Differences are for the whole trip, tolls included.',
     yours: 'Your stop',
-    unbeaten: 'No other stop is cheaper or quicker.',
     reset: 'Back to the suggested stop',
   },
 };
@@ -154,25 +166,30 @@ export const ko = {
   runsOut: '이 계획으로는 목적지까지 안전하게 갈 수 없어요.',
   start: '안내 시작',
   options: '경로 선택',
-  kinds: { recommended: '추천 경로', highway: '고속도로 우선' },
+  kinds: {
+    recommended: '추천 경로',
+    highway: '고속도로 우선',
+    both: '추천 경로 · 고속도로 우선',
+  },
+  oldLevel: '지난번 잔량 {{level}} 기준이에요.',
+  changeLevel: '수정',
+  lowArrival: '잔량 {{level}}까지 떨어져요',
   omitted: '들를 곳이 없어요',
   figures: {
     cost: '예상 비용',
-    part: '처음 {{amount}}',
     detour: '우회',
     added: '추가 시간',
-    charging: '충전',
-    stops: '총 정차',
     distance: '거리',
     left: '도착 잔량',
   },
   wholeTrip: '총 비용',
   inAll: '총\u00a0비용',
-  withTolls: '예상 통행료 포함 총액',
+  withTolls: '통행료 약 {{won}} 포함',
+  tollsAlone: '통행료 약 {{won}}',
   tollsOnly: '예상 통행료',
   tollFree: '총액, 통행료 없음',
   nothingToPay: '가는 길에 낼 돈 없음',
-  stops: '{{count}}곳\u00a0경유',
+  stops: '{{count}}회\u00a0정차',
   nonstop: '직행',
   noStopNeeded: '들르지 않아도 돼요',
   unknown: '미확인',
@@ -180,6 +197,7 @@ export const ko = {
   detour: '우회 +{{km}} · +{{time}}',
   chargeTime: '충전 약 {{time}}',
   freeChargers: '{{count}}대\u00a0가능',
+  inOrder: '{{count}}대\u00a0운영',
   freeNow: '지금 {{total}}대 중 {{free}}대 가능',
   workingChargers: '{{count}}대 운영 중',
   staysOnHighway: '고속도로 안',
@@ -192,17 +210,16 @@ export const ko = {
   tags: {
     bestValue: '가장 유리',
     restArea: '휴게소',
-    fewerStops: '정차 적음',
   },
   map: {
-    label: '경로와 경유지 지도',
-    stop: '{{option}} 경유지: {{name}}',
-    close: '경유지 확대',
+    label: '경로와 들를 곳 지도',
+    stop: '{{option}}에서 들를 곳: {{name}}',
+    close: '들를 곳 확대',
     whole: '전체 경로 보기',
   },
   compare: {
     subjects: { recommended: '추천 경로가', highway: '고속도로 우선이' },
-    same: '두 경로의 길과 경유지가 같아요.',
+    same: '두 경로의 길과 들를 곳이 같아요.',
     sameRoads: '두 경로의 길이 같아요.',
     even: '두 경로의 비용과 시간이 비슷해요.',
     sameTime: '두 경로의 시간이 비슷해요.',
@@ -233,19 +250,18 @@ export const ko = {
   notices: {
     gap: '{{from}}~{{to}} 구간에 들를 곳이 없어 이대로는 도착할 수 없어요. 필터를 줄이거나 다른 경로를 고르세요.',
     needsOtherStop:
-      '이곳에 들르면 목적지까지 갈 수 없어요. 아래에서 ‘정차 적음’ 표시가 있는 곳을 고르세요.',
+      '이곳에 들르면 목적지까지 갈 수 없어요. 아래에서 다른 곳을 고르세요.',
     belowReserve:
       '예비량 {{reserve}} 아래로 내려가는 구간이 있어요. 아래 잔량을 확인하고 아껴서 운전하세요.',
     belowArriveLevel:
       '목적지 가까이에 채울 곳이 없어 {{level}}를 남기고 도착할 수 없어요.',
-    moreStops:
-      '이곳에 들르면 모두 {{total}}번 서야 해요. {{name}}에 들르면 {{fewest}}번이면 돼요.',
+    tollsUnavoidable: '무료 도로만으로는 갈 수 없어 유료 도로를 일부 지나요.',
     slowFallback:
       '쓸 수 있는 급속 충전기가 없어 완속 충전기를 넣었어요. 충전에 모두 약 {{time}} 걸려요.',
     noBackup:
       '{{name}}의 충전기가 고장이면 대신 갈 곳이 없어요. 잔량을 넉넉히 두세요.',
     noBackups:
-      '경유지 {{total}}곳은 고장일 때 대신 갈 충전소가 없어요. 잔량을 넉넉히 두세요.',
+      '들를 곳 중 {{total}}곳은 고장일 때 대신 갈 충전소가 없어요. 잔량을 넉넉히 두세요.',
     priceUnknown: '요금 정보가 없는 충전소가 있어요. 충전 전에 확인하세요.',
     night: '밤에 도착하는데, 이 주유소의 영업시간 정보가 없어요.',
     hoursUnknown: '이 충전소의 운영 시간 정보가 없어요.',
@@ -257,7 +273,13 @@ export const ko = {
     lowCoverage:
       '{{total}}곳 중 {{placed}}곳만 위치가 확인되어, 더 가깝거나 싼 곳이 빠졌을 수 있어요.',
   },
+  factors: {
+    speedCutsRange: '{{speed}}: 주행거리 {{share}} 감소',
+    climbCutsRange: '오르막 {{metres}} m에 {{share}} 소모',
+    tollFreeHoliday: '명절 통행료 면제',
+  },
   hybrid: {
+    chargingIsSlow: '충전은 {{time}} 더 걸려서 주유로 계획했어요.',
     title: '주유할까, 충전할까?',
     fuel: '주유',
     charge: '충전',
@@ -265,21 +287,21 @@ export const ko = {
     fuelRequired: 'km당 비용은 충전이 싸지만, 이 경로는 주유도 필요해요.',
     home: '집에서 충전하면 km당 {{won}}이에요.',
     explained:
-      '우회까지 포함해 1 km 가는 비용이 낮은 쪽이 ‘유리’예요. 눌러서 경유지를 바꿀 수 있어요.',
+      '우회까지 포함해 1 km 가는 비용이 낮은 쪽이 ‘유리’예요. 눌러서 들를 곳을 바꿀 수 있어요.',
   },
   others: {
-    title: '가격과 우회 거리',
+    title: '들를 만한 다른 곳',
     chart: '단가와 우회 거리 그래프. 번호가 붙은 곳은 아래 목록에 있어요.',
-    list: '고를 수 있는 경유지',
+    list: '고를 수 있는 곳',
     priceAxis: '원/{{unit}}',
     detourAxis: '우회 거리(km)',
     shown: '들를 수 있는 {{total}}곳 중 {{shown}}곳이에요.',
-    breakEven: '점선 아래는 통행료를 빼면 지금 경유지보다 싸요.',
+    breakEven: '점선 아래는 통행료를 빼면 지금 고른 곳보다 싸요.',
     above: '▲는 눈금보다 비싼 곳이에요.',
-    tap: '점을 누르면 경유지가 바뀌어요.',
-    compared: '차이는 통행료를 포함한 전체 여정 기준이에요.',
-    yours: '지금 경유지',
-    unbeaten: '이보다 싸거나 빠른 곳은 없어요.',
+    tap: '점을 누르면 들를 곳이 바뀌어요.',
+    compared:
+      '누르면 들를 곳이 바뀌어요. 차이는 통행료를 포함한 전체 여정 기준이에요.',
+    yours: '지금 고른 곳',
     reset: '처음 추천한 곳으로 되돌리기',
   },
 };

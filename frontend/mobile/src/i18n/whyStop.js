@@ -8,8 +8,23 @@ export const en = {
   },
   detour: { fuel: 'Fuel for the detour', charge: 'Energy for the detour' },
   total: 'Estimated cost',
+  totalForTarget: 'For your target’s amount',
   buysMore:
-    'Stops are compared on the {{amount}} that your target asks for. The trip needs more, so you buy {{bought}} here.',
+    'Your target asks for {{amount}}. The plan buys {{bought}} here, which comes to {{won}} with the detour.',
+  chart: 'Price against detour',
+  picked: 'You picked this stop.',
+  unfinished:
+    'No stop finishes this trip. This one starts the way that gets farthest.',
+  byTotal: {
+    cheapest:
+      'It gives the cheapest trip from door to door, with tolls and every stop counted.',
+    balanced:
+      'It gives the best balance of money and time over the whole trip.',
+    quickest:
+      'It gives the quickest trip that is worth its price, with every stop counted.',
+  },
+  cheapestSuitable:
+    'The lowest cost, detour included, of the stops that suit this trip.',
   cheapest:
     'The lowest cost of the {{total}} usable stops on this route, detour included.',
   onlyStop: 'This is the only stop that suits this trip.',
@@ -33,8 +48,10 @@ export const en = {
       '{{name}} is cheaper at {{price}}, but it is closed when you would arrive.',
     maxAddedMin:
       '{{name}} is cheaper at {{price}}, but it adds more time than your limit.',
-    moreStops:
-      '{{name}} is cheaper at {{price}}, but the trip would need more stops from there.',
+    slower:
+      '{{name}} is cheaper at {{price}}, but stopping there takes much longer.',
+    reserve:
+      '{{name}} is cheaper at {{price}}, but you would reach it with too little left.',
     wholeTrip:
       '{{name}} is cheaper at {{price}}, but it does worse over the whole trip, with time and reserve counted.',
     leavesHighway:
@@ -45,7 +62,7 @@ export const en = {
 
 export const ko = {
   title: '이곳을 고른 이유',
-  titleFirst: '첫 경유지를 고른 이유',
+  titleFirst: '처음 들를 곳을 고른 이유',
   buy: {
     fuel: '{{capacity}} 탱크 {{from}} → {{to}}',
     charge: '{{capacity}} 배터리 {{from}} → {{to}}',
@@ -53,8 +70,18 @@ export const ko = {
   },
   detour: { fuel: '우회에 드는 연료', charge: '우회에 드는 전기' },
   total: '예상 비용',
+  totalForTarget: '목표 잔량 기준 비용',
   buysMore:
-    '비교는 목표 잔량까지의 {{amount}} 기준이에요. 목적지까지 가려면 더 필요해서 여기서는 {{bought}}를 채워요.',
+    '목표 잔량까지는 {{amount}}지만 여기서는 {{bought}}를 채워요. 우회까지 더하면 {{won}}이에요.',
+  chart: '가격과 우회 거리',
+  picked: '직접 고른 곳이에요.',
+  unfinished: '목적지까지 갈 수 있는 곳이 없어, 가장 멀리 가는 쪽을 골랐어요.',
+  byTotal: {
+    cheapest: '통행료와 모든 정차를 더했을 때 전체 비용이 가장 적어요.',
+    balanced: '전체 여정의 비용과 시간을 함께 따지면 가장 유리해요.',
+    quickest: '모든 정차를 더했을 때, 비용에 비해 가장 빨리 도착해요.',
+  },
+  cheapestSuitable: '이 여정에 맞는 곳 중 우회까지 포함해 가장 싸요.',
   cheapest: '우회까지 포함해, 이 경로의 {{total}}곳 중 가장 싸요.',
   onlyStop: '이 경로에 맞는 유일한 곳이에요.',
   saves: '가는 길에서 가장 싼 {{name}}({{price}})보다 {{won}} 아껴요.',
@@ -74,8 +101,9 @@ export const ko = {
     closed: '{{name}}의 단가({{price}})가 더 낮지만, 도착할 때는 문을 닫아요.',
     maxAddedMin:
       '{{name}}의 단가({{price}})가 더 낮지만, 정해 둔 추가 시간을 넘어요.',
-    moreStops:
-      '{{name}}의 단가({{price}})가 더 낮지만, 거기에 들르면 더 자주 서야 해요.',
+    slower: '{{name}}의 단가({{price}})가 더 낮지만, 시간이 훨씬 오래 걸려요.',
+    reserve:
+      '{{name}}의 단가({{price}})가 더 낮지만, 도착할 때 잔량이 너무 적어요.',
     wholeTrip:
       '{{name}}의 단가({{price}})가 더 낮지만, 시간과 예비량까지 따지면 전체로는 불리해요.',
     leavesHighway:

@@ -24,6 +24,7 @@ import { MapPointScreen } from '@/screens/RoutePlan/MapPointScreen';
 import { PlacePickerScreen } from '@/screens/RoutePlan/PlacePickerScreen';
 import { PlanLimitsScreen } from '@/screens/RoutePlan/PlanLimitsScreen';
 import { RoutePlanScreen } from '@/screens/RoutePlan/RoutePlanScreen';
+import { StayScreen } from '@/screens/RoutePlan/StayScreen';
 import { TripOptionsScreen } from '@/screens/RoutePlan/TripOptionsScreen';
 
 /** `title` is an i18n key. A tab has a header only if it asks for one; a stack screen unless it declines. */
@@ -101,6 +102,7 @@ export const STACK_SCREENS = [
   },
   { name: 'PlacePicker', component: PlacePickerScreen },
   { name: 'MapPoint', component: MapPointScreen, title: 'plan.picker.onMap' },
+  { name: 'Stay', component: StayScreen },
   { name: 'PlanResult', component: PlanResultScreen },
   {
     name: 'GuidanceWatch',

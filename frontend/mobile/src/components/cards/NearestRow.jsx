@@ -21,28 +21,31 @@ function describeStation(t, station) {
   );
 }
 
-/** A station of a plan's `nearest` list: how far it is by road, and whether the car can get there and use it. */
-export function NearestRow({ station }) {
+/**
+ * A station of a plan's `nearest` list: how far it is by road, and whether the car can get there and use it.
+ * It opens the station unless given `onPress`, and `aside` takes the chevron's place.
+ */
+export function NearestRow({ station, aside, onPress }) {
   const navigation = useNavigation();
   const { t } = useTranslation();
   const { id, kind, name, inReach } = station;
   const description = describeStation(t, station);
   const warning = inReach === false && t('noStop.outOfReach');
+  const mark = warning ? <Badge tone="bad" label={warning} /> : aside;
   return (
     <LinkRow
       icon={kind === 'fuel' ? 'gas-station' : 'ev-station'}
       title={name}
       description={description}
       descriptionNumberOfLines={4}
-      {...(warning && {
-        accessibilityLabel: [name, warning, description].join(', '),
-        right: () => (
-          <View style={styles.centred}>
-            <Badge tone="bad" label={warning} />
-          </View>
-        ),
-      })}
-      onPress={() => navigation.navigate('StationDetail', { stationId: id })}
+      accessibilityLabel={[name, warning, description]
+        .filter(Boolean)
+        .join(', ')}
+      {...(mark && { right: () => <View style={styles.centred}>{mark}</View> })}
+      onPress={
+        onPress ??
+        (() => navigation.navigate('StationDetail', { stationId: id }))
+      }
     />
   );
 }

@@ -4,6 +4,7 @@ import { Text, TouchableRipple, useTheme } from 'react-native-paper';
 import { Caption } from '@/components/common/Caption';
 import { Badge } from '@/components/common/Badge';
 import { SPACE } from '@/config/theme';
+import { stopWonOf } from '@/services/planning/rules';
 import { joinFacts } from '@/utils/format';
 import {
   describeChargers,
@@ -17,7 +18,7 @@ import {
 import { ApproximateMark } from './ApproximateMark';
 
 // A stop that is the cheapest or the quickest may start a trip that is neither, so those go unsaid.
-const SHOWN_TAGS = ['bestValue', 'fewerStops', 'restArea'];
+const SHOWN_TAGS = ['bestValue', 'restArea'];
 
 /** A stop that a plan offers. `lead` goes before it, `headline` under its name and `aside` under its cost. */
 export function StopRow({
@@ -30,7 +31,8 @@ export function StopRow({
 }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { stop, stopKind, unitPriceWon, costWon, amount } = choice;
+  const { stop, stopKind, unitPriceWon, buyAmount } = choice;
+  const costWon = stopWonOf(choice);
   const tags = SHOWN_TAGS.filter(tag => choice.tags.includes(tag));
   const facts = [
     joinFacts(
@@ -75,7 +77,7 @@ export function StopRow({
             {describeCost(t, costWon)}
           </Text>
           <Caption variant="bodySmall">
-            {formatAmount(stopKind, amount)}
+            {formatAmount(stopKind, buyAmount)}
           </Caption>
           {aside}
         </View>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { FAST_CHARGER_KW } from '#rules';
 import { SPACE } from '@/config/theme';
-import { chargesFast } from '@/services/planning/rules';
+import { chargesFast } from '@/services/planning/requestRules';
 import { Segments } from './Segments';
 
 /** A plan's Fast / Any choice, for a car that can charge fast. */

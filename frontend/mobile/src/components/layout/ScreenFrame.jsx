@@ -24,6 +24,7 @@ export function ScreenFrame({
   savedAt,
   footer,
   scrollRef,
+  scrollEnabled,
   children,
 }) {
   const { colors } = useTheme();
@@ -54,6 +55,7 @@ export function ScreenFrame({
         {scroll ? (
           <ScrollView
             ref={scrollRef}
+            scrollEnabled={scrollEnabled}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.growing, padding]}
           >

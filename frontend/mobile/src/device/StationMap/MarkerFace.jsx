@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
+import { ViaMark } from '@/components/common/ViaMark';
 import { isPin, toneColors } from './appearance';
 
 const ICONS = {
@@ -99,6 +100,7 @@ export function MarkerFace({ marker }) {
   if (isPin(marker)) return <Pin marker={marker} />;
   if (marker.kind === 'cluster') return <Cluster count={marker.count} />;
   if (marker.kind === 'visit') return <Visit marker={marker} />;
+  if (marker.kind === 'via') return <ViaMark letter={marker.label} />;
   return <Dot kind={marker.kind} />;
 }
 

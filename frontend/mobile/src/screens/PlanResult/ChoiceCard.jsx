@@ -23,12 +23,27 @@ export function CardPair({ label, children }) {
   );
 }
 
-/** One of a CardPair, led by its `figure`. With no `onPress` it cannot be chosen. */
+/** A card's leading figure, or the words that stand in for it. */
+export function LeadFigure({ isWords, isAlarming, children }) {
+  const { colors } = useTheme();
+  const isTight = useIsTight();
+  return (
+    <Text
+      variant={isWords ? 'titleMedium' : 'headlineSmall'}
+      maxFontSizeMultiplier={1.3}
+      style={[
+        isTight && !isWords && styles.tightCost,
+        isAlarming && { color: colors.error },
+      ]}
+    >
+      {children}
+    </Text>
+  );
+}
+
+/** One of a CardPair. With no `onPress` it cannot be chosen. */
 export function ChoiceCard({
   title,
-  figure,
-  figureIsWords,
-  isAlarming,
   color,
   chosen,
   onPress,
@@ -67,19 +82,6 @@ export function ChoiceCard({
           </Text>
           {mark}
         </View>
-        {figure ? (
-          <Text
-            variant={figureIsWords ? 'titleMedium' : 'headlineSmall'}
-            maxFontSizeMultiplier={1.3}
-            style={[
-              styles.cost,
-              isTight && !figureIsWords && styles.tightCost,
-              isAlarming && { color: colors.error },
-            ]}
-          >
-            {figure}
-          </Text>
-        ) : null}
         {children}
       </View>
     </TouchableRipple>

@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Divider, Icon, Text, useTheme } from 'react-native-paper';
+import { Divider } from 'react-native-paper';
 import { energyStore } from '#rules';
 import { Caption } from '@/components/common/Caption';
-import { reasonsFor } from '@/services/planning/reasonWording';
-import { buysBeyondTarget, levelsFor } from '@/services/planning/rules';
+import {
+  buysBeyondTarget,
+  levelsFor,
+  stopWonOf,
+} from '@/services/planning/rules';
 import {
   describeUnitPrice,
   formatAmount,
@@ -13,22 +15,9 @@ import {
 } from '@/services/planning/wording';
 import { formatNumber, formatWon } from '@/utils/format';
 import { CostLine } from './CostLine';
-import { Section } from './Section';
-import { styles } from './styles';
 
-function Reason({ icon, text }) {
-  const { colors } = useTheme();
-  return (
-    <View style={styles.insight}>
-      <Icon source={icon} size={20} color={colors.primary} />
-      <Text variant="bodyMedium" style={styles.fill}>
-        {text}
-      </Text>
-    </View>
-  );
-}
-
-function Working({ request, option }) {
+/** The first stop's cost by the formula that ranks stops, in the driver's own numbers. */
+export function CostWorking({ request, option }) {
   const { t } = useTranslation();
   const { stopKind, amount, unitPriceWon } = option;
   const { capacity, economy } = energyStore(request.vehicle, stopKind);
@@ -56,7 +45,11 @@ function Working({ request, option }) {
       <Divider />
       <CostLine
         isTotal
-        title={t('whyStop.total')}
+        title={
+          buysBeyondTarget(option)
+            ? t('whyStop.totalForTarget')
+            : t('whyStop.total')
+        }
         cost={formatWon(option.costWon)}
       />
       {buysBeyondTarget(option) && (
@@ -64,25 +57,10 @@ function Working({ request, option }) {
           {t('whyStop.buysMore', {
             amount: formatAmount(stopKind, amount),
             bought: formatAmount(stopKind, option.buyAmount),
+            won: formatWon(stopWonOf(option)),
           })}
         </Caption>
       )}
     </>
-  );
-}
-
-/** The first stop's cost worked out in the driver's own numbers, and why it won. */
-export function CostWorking({ request, option }) {
-  const { t } = useTranslation();
-  if (option.costWon === null) return null;
-  return (
-    <Section
-      title={t(option.stopCount > 1 ? 'whyStop.titleFirst' : 'whyStop.title')}
-    >
-      {reasonsFor(t, option).map(reason => (
-        <Reason key={reason.icon} {...reason} />
-      ))}
-      <Working request={request} option={option} />
-    </Section>
   );
 }

@@ -7,8 +7,10 @@ import { Caption } from '@/components/common/Caption';
 import { useWidth } from '@/hooks/useWidth';
 import { layOutChart, stopNear } from './detourLayout';
 import { formatNumber } from '@/utils/format';
+import { choicesOf } from '@/services/planning/rules';
 import { UNITS } from '@/services/planning/wording';
 import { AxisText } from '@/components/common/AxisText';
+import { OPTION_LOOK } from './optionLook';
 import { styles } from './styles';
 
 const HEIGHT = 220;
@@ -61,13 +63,15 @@ function Axes({ layout: { kmTicks, wonTicks, x, y }, box, unit }) {
   );
 }
 
-/** Unit price against detour. The numbered stops are `choices`; a tap on any mark makes it the stop. */
-export function DetourChart({ option, choices, economy, chosenPaint, onPick }) {
+/** Unit price against detour. The numbered stops are those of the list; a tap on any mark makes it the stop. */
+export function DetourChart({ option, economy, onPick }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [width, onLayout] = useWidth();
   const touch = useRef(null);
-  const ids = choices.map(choice => choice.stopStationId);
+  const look = OPTION_LOOK[option.kind];
+  const chosenPaint = { fill: colors[look.color], ink: colors[look.ink] };
+  const ids = choicesOf(option).map(choice => choice.stopStationId);
   const chosenId = option.stopStationId;
   const box = {
     left: MARGIN.left,

@@ -1,14 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { Divider, Text, useTheme } from 'react-native-paper';
+import { Text, useTheme } from 'react-native-paper';
 import { STATION_KINDS } from '#rules';
 import { Caption } from '@/components/common/Caption';
 import { Badge } from '@/components/common/Badge';
-import { formatKm, formatMinutes, formatWon } from '@/utils/format';
-import { formatAmount } from '@/services/planning/wording';
+import { addedMinOf, stopWonOf } from '@/services/planning/rules';
+import { formatKm, formatMinutes, formatWon, joinFacts } from '@/utils/format';
 import { CardPair, ChoiceCard } from './ChoiceCard';
 import { Figure } from './Figure';
-import { Section } from './Section';
-import { styles } from './styles';
 
 function Side({ kind, option, onPick }) {
   const { t } = useTranslation();
@@ -23,21 +21,11 @@ function Side({ kind, option, onPick }) {
         </Caption>
       </ChoiceCard>
     );
-  const rate =
-    choice.wonPerKm === null ? (
-      t('result.priceUnknown')
-    ) : (
-      <>
-        {formatWon(choice.wonPerKm, 1)}
-        <Caption variant="bodySmall">/km</Caption>
-      </>
-    );
+  const won = stopWonOf(choice);
   return (
     <ChoiceCard
       testID={`hybrid-${kind}`}
       title={title}
-      figure={rate}
-      figureIsWords={choice.wonPerKm === null}
       color={colors.onSurface}
       chosen={option.stopKind === kind}
       onPress={onPick && (() => onPick(choice.stopStationId))}
@@ -47,61 +35,58 @@ function Side({ kind, option, onPick }) {
         )
       }
     >
-      <Text variant="labelLarge" numberOfLines={2} style={styles.stopFacts}>
-        {choice.stop.name}
-      </Text>
-      <Divider style={styles.cardRule} />
       <Figure
-        label={formatAmount(kind, choice.amount)}
-        value={
-          choice.costWon === null
-            ? t('result.unknown')
-            : formatWon(choice.costWon)
+        label={
+          <Text variant="titleSmall">
+            {choice.wonPerKm === null
+              ? t('result.priceUnknown')
+              : `${formatWon(choice.wonPerKm, 1)}/km`}
+          </Text>
         }
+        value={`+${formatMinutes(addedMinOf(choice))}`}
       />
-      <Figure
-        label={t('result.figures.detour')}
-        value={`+${formatKm(choice.detourKm)}`}
-      />
-      <Figure
-        label={t('result.figures.added')}
-        value={`+${formatMinutes(choice.addedMin)}`}
-      />
-      <Figure
-        label={t('result.figures.charging')}
-        value={kind === 'charge' ? formatMinutes(choice.chargeMin) : '–'}
-      />
-      <Figure
-        label={t('result.figures.stops')}
-        value={choice.canFinish ? choice.stopCount : '–'}
-      />
+      <Caption variant="bodySmall" numberOfLines={1}>
+        {choice.stop.name}
+      </Caption>
+      <Caption variant="bodySmall">
+        {joinFacts(
+          won !== null && formatWon(won),
+          `+${formatKm(choice.detourKm)}`,
+        )}
+      </Caption>
     </ChoiceCard>
   );
 }
 
 /** A plug-in hybrid's best fuel stop beside its best charging stop. Either can be made the stop. */
-export function HybridChoice({ plan, option, onPick }) {
+export function HybridChoice({ option, onPick }) {
   const { t } = useTranslation();
-  const { better, fuelRequired } = option.hybrid;
+  return (
+    <CardPair label={t('result.hybrid.title')}>
+      {STATION_KINDS.map(kind => (
+        <Side key={kind} kind={kind} option={option} onPick={onPick} />
+      ))}
+    </CardPair>
+  );
+}
+
+/** What "Better" means, and why the trip may stop at the other kind. */
+export function HybridRemarks({ plan, option }) {
+  const { t } = useTranslation();
+  const { better, fuelRequired, fuel, charge } = option.hybrid;
+  const isPassedOver =
+    better === 'charge' && option.stopKind === 'fuel' && !option.picked;
+  const longerMin =
+    isPassedOver && fuel && addedMinOf(charge) - addedMinOf(fuel);
   const remarks = [
+    t('result.hybrid.explained'),
+    longerMin >= 1 &&
+      t('result.hybrid.chargingIsSlow', { time: formatMinutes(longerMin) }),
     better === 'charge' && fuelRequired && t('result.hybrid.fuelRequired'),
     plan.homeWonPerKm &&
       t('result.hybrid.home', { won: formatWon(plan.homeWonPerKm, 1) }),
   ];
-  const title = t('result.hybrid.title');
   return (
-    <Section title={title}>
-      <CardPair label={title}>
-        {STATION_KINDS.map(kind => (
-          <Side key={kind} kind={kind} option={option} onPick={onPick} />
-        ))}
-      </CardPair>
-      {remarks.filter(Boolean).map(remark => (
-        <Text key={remark} variant="bodyMedium">
-          {remark}
-        </Text>
-      ))}
-      <Caption variant="bodySmall">{t('result.hybrid.explained')}</Caption>
-    </Section>
+    <Caption variant="bodySmall">{remarks.filter(Boolean).join(' ')}</Caption>
   );
 }

@@ -6,7 +6,7 @@ import Svg, { Circle, Line, Polygon, Polyline, Rect } from 'react-native-svg';
 import { Caption } from '@/components/common/Caption';
 import { useWidth } from '@/hooks/useWidth';
 import { formatKm } from '@/utils/format';
-import { stopsOf } from '@/services/planning/rules';
+import { callsOf } from '@/services/planning/rules';
 import { formatPct } from '@/services/planning/wording';
 import { AxisText } from '@/components/common/AxisText';
 import { OPTION_LOOK } from './optionLook';
@@ -31,7 +31,9 @@ export function LevelStrip({ option, reservePct }) {
   const trace = (corners, figure = 'pct') =>
     corners.map(corner => `${x(corner.km)},${y(corner[figure])}`).join(' ');
   const lastKm = levels.at(-1).km;
-  const stops = stopsOf(option);
+  const calls = callsOf(option);
+  const stops = calls.filter(({ isVia }) => !isVia);
+  const vias = calls.filter(({ isVia }) => isVia);
   const levelOnLeaving = stop =>
     levels.findLast(({ km }) => km <= stop.atKm).pct;
   // A hybrid's reserve lies in the tank.
@@ -107,8 +109,34 @@ export function LevelStrip({ option, reservePct }) {
               strokeWidth={2.5}
               strokeLinejoin="round"
             />
-            {stops.map((stop, index) => (
-              <Fragment key={stop.stopStationId}>
+            {vias.map(({ letter, atKm }) => (
+              <Fragment key={letter}>
+                <Line
+                  x1={x(atKm)}
+                  x2={x(atKm)}
+                  y1={y(100)}
+                  y2={y(0)}
+                  stroke={colors.outline}
+                />
+                <Rect
+                  x={x(atKm) - 8}
+                  y={y(0) - 8}
+                  width={16}
+                  height={16}
+                  rx={4}
+                  fill={colors.inverseSurface}
+                />
+                <AxisText
+                  x={x(atKm)}
+                  y={y(0) + 4}
+                  fill={colors.inverseOnSurface}
+                >
+                  {letter}
+                </AxisText>
+              </Fragment>
+            ))}
+            {stops.map(stop => (
+              <Fragment key={stop.number}>
                 <Circle
                   cx={x(stop.atKm)}
                   cy={y(levelOnLeaving(stop))}
@@ -120,7 +148,7 @@ export function LevelStrip({ option, reservePct }) {
                   y={y(levelOnLeaving(stop)) + 4}
                   fill={colors[look.ink]}
                 >
-                  {index + 1}
+                  {stop.number}
                 </AxisText>
               </Fragment>
             ))}

@@ -9,6 +9,7 @@ import { Notice } from '@/components/common/Notice';
 import { StateMessage } from '@/components/common/StateMessage';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { coverageNotice } from '@/services/planning/noticeWording';
+import { hasTarget } from '@/services/planning/requestRules';
 import { kmLeft, levelsFor } from '@/services/planning/rules';
 import { Section } from './Section';
 import { styles } from './styles';
@@ -27,17 +28,22 @@ const REASONS = {
   noRoad: OFF_ROAD,
   originOffRoad: OFF_ROAD,
   destinationOffRoad: OFF_ROAD,
+  viaOffRoad: OFF_ROAD,
 };
 
 /** Whether it is worth asking again with no target. The road is no shorter than the straight line. */
 function mayNeedNoStop(request) {
-  const { vehicle, origin, destination, targetPct, rangePct } = request;
+  const { vehicle, origin, via = [], destination, rangePct } = request;
+  const places = [origin, ...via, destination];
+  const tripKm = places
+    .slice(1)
+    .reduce((sum, place, at) => sum + straightKm(places[at], place), 0);
   const km = stopKindsOf(vehicle).reduce(
     (sum, kind) =>
       sum + kmLeft(vehicle, kind, levelsFor(request, kind).levelPct, rangePct),
     0,
   );
-  return Boolean(targetPct) && km > straightKm(origin, destination);
+  return hasTarget(request) && km > tripKm;
 }
 
 /** A list that filters have narrowed may lack the nearest station, so it is no proof of being stranded. */
@@ -64,11 +70,12 @@ function Nearest({ stations, isFiltered }) {
 }
 
 /** A plan with no option: why, what to do next, and the nearest stations whatever the route. */
-export function NoStop({ planning }) {
+export function NoStop({ planning, caution }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { plan, request, retry, clearLimits, dropTarget } = planning;
-  const { reason, nearest = [] } = plan;
+  const { reason, unreachableVia, nearest = [] } = plan;
+  const isAtVia = reason === 'noRoad' && unreachableVia;
   const { icon, isAboutRoads, step = 'editTrip' } = REASONS[reason];
   const actions = {
     retry,
@@ -83,10 +90,13 @@ export function NoStop({ planning }) {
   const coverage = !isAboutRoads && coverageNotice(t, plan);
   return (
     <ScreenFrame padded={false}>
+      {caution}
       {coverage && <Notice flush {...coverage} />}
       <StateMessage
         icon={icon}
-        title={t(`noStop.reasons.${reason}`)}
+        title={t(`noStop.reasons.${isAtVia ? 'noRoadToVia' : reason}`, {
+          name: unreachableVia?.name,
+        })}
         text={t(`noStop.advice.${reason}`)}
         action={{ label: t(`noStop.steps.${step}`), onPress: actions[step] }}
       />

@@ -1,18 +1,26 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Divider, Text, useTheme } from 'react-native-paper';
+import { Divider, Icon, Text, useTheme } from 'react-native-paper';
 import { Caption } from '@/components/common/Caption';
-import { buysBeyondTarget } from '@/services/planning/rules';
+import {
+  addedMinOf,
+  followsStay,
+  lowArrivalPct,
+  stopWonOf,
+} from '@/services/planning/rules';
 import {
   describeExit,
+  describeLevels,
+  describeRoads,
   describeStopCount,
   describeTripCost,
   describeUnitPrice,
   formatAmount,
+  formatKw,
   formatPct,
 } from '@/services/planning/wording';
 import { formatKm, formatMinutes, formatWon, joinFacts } from '@/utils/format';
-import { ChoiceCard, useIsTight } from './ChoiceCard';
+import { ChoiceCard, LeadFigure, useIsTight } from './ChoiceCard';
 import { Figure } from './Figure';
 import { OPTION_LOOK } from './optionLook';
 import { styles } from './styles';
@@ -28,16 +36,38 @@ function LineKey({ color, dashed }) {
   );
 }
 
+function LowArrival({ option, reservePct }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const pct = lowArrivalPct(option, reservePct);
+  if (pct === null) return null;
+  return (
+    <View style={styles.warning}>
+      <Icon source="alert" size={14} color={colors.error} />
+      <Text variant="labelLarge" style={[styles.fill, { color: colors.error }]}>
+        {t('result.lowArrival', { level: formatPct(pct) })}
+      </Text>
+    </View>
+  );
+}
+
 function FirstStop({ option }) {
   const { t } = useTranslation();
-  const { stop, stopKind, amount, costWon } = option;
+  const { stop, stopKind, chargerKw, freeChargers, workingChargers } = option;
+  const won = stopWonOf(option);
   const facts = [
     joinFacts(
+      formatAmount(stopKind, option.buyAmount),
       describeUnitPrice(stopKind, option.unitPriceWon),
-      stopKind === 'charge' &&
-        t('result.freeChargers', { count: option.freeChargers }),
     ),
-    describeExit(t, option),
+    stopKind === 'charge' &&
+      joinFacts(
+        chargerKw && formatKw(chargerKw),
+        followsStay(option)
+          ? t('result.inOrder', { count: workingChargers })
+          : t('result.freeChargers', { count: freeChargers }),
+      ),
+    !option.staysOnHighway && describeExit(t, option),
     stop.approximate && t('places.approximate'),
   ];
   return (
@@ -53,14 +83,12 @@ function FirstStop({ option }) {
         ))}
       </View>
       <Figure
-        label={
-          buysBeyondTarget(option)
-            ? t('result.figures.part', {
-                amount: formatAmount(stopKind, amount),
-              })
-            : t('result.figures.cost')
-        }
-        value={costWon === null ? t('result.unknown') : formatWon(costWon)}
+        label={t(`plan.stores.${stopKind}`)}
+        value={describeLevels(option)}
+      />
+      <Figure
+        label={t('result.figures.cost')}
+        value={won === null ? t('result.unknown') : formatWon(won)}
       />
       <Figure
         label={t('result.figures.detour')}
@@ -68,7 +96,7 @@ function FirstStop({ option }) {
       />
       <Figure
         label={t('result.figures.added')}
-        value={`+${formatMinutes(option.addedMin)}`}
+        value={`+${formatMinutes(addedMinOf(option))}`}
       />
     </>
   );
@@ -93,44 +121,80 @@ function whatTotalHolds({ stopCount, tollWon }) {
   return tollWon > 0 ? 'withTolls' : 'tollFree';
 }
 
-/** The whole trip first, then its first stop. */
-export function OptionCard({ option, chosen, onPress }) {
+function Trip({ plan, option }) {
+  const { t } = useTranslation();
+  const { canFinish, tripWon, tollWon, tripMin, stopCount } = option;
+  const other = plan.options.find(each => each !== option);
+  const roads = describeRoads(option, other);
+  return (
+    <>
+      <LeadFigure isWords={tripWon === null} isAlarming={!canFinish}>
+        {describeTripCost(t, option)}
+      </LeadFigure>
+      {canFinish && (
+        <>
+          <Caption variant="bodySmall">
+            {t(
+              `result.${tripWon === null ? 'tollsAlone' : whatTotalHolds(option)}`,
+              {
+                won: formatWon(tollWon),
+              },
+            )}
+          </Caption>
+          <Text variant="labelLarge">
+            {joinFacts(formatMinutes(tripMin), describeStopCount(t, stopCount))}
+          </Text>
+        </>
+      )}
+      {roads ? (
+        <Caption
+          variant="bodySmall"
+          numberOfLines={plan.sameOptions ? 3 : 2}
+          style={styles.roads}
+        >
+          {roads}
+        </Caption>
+      ) : null}
+      <LowArrival option={option} reservePct={plan.reservePct} />
+    </>
+  );
+}
+
+/** The whole trip first, then its first stop. Where both options are the same, one wide card stands for them. */
+export function OptionCard({ plan, option, chosen, onPress }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isTight = useIsTight();
-  const { kind, canFinish, tripWon, stopCount } = option;
+  const { kind } = option;
   const look = OPTION_LOOK[kind];
   const color = colors[look.color];
+  const trip = <Trip plan={plan} option={option} />;
+  const stop = option.stop ? (
+    <FirstStop option={option} />
+  ) : (
+    <Nonstop option={option} />
+  );
   return (
     <ChoiceCard
       testID={`option-${kind}`}
-      title={t(`result.kinds.${kind}`)}
-      figure={describeTripCost(t, option)}
-      figureIsWords={tripWon === null}
-      isAlarming={!canFinish}
+      title={t(`result.kinds.${plan.sameOptions ? 'both' : kind}`)}
       color={color}
       chosen={chosen}
       onPress={onPress}
       mark={!isTight && <LineKey color={color} dashed={look.dashed} />}
     >
-      {tripWon !== null && (
-        <Caption variant="bodySmall">
-          {t(`result.${whatTotalHolds(option)}`)}
-        </Caption>
-      )}
-      {canFinish && (
-        <Text variant="labelLarge">
-          {joinFacts(
-            formatMinutes(option.tripMin),
-            describeStopCount(t, stopCount),
-          )}
-        </Text>
-      )}
-      <Divider style={styles.cardRule} />
-      {option.stop ? (
-        <FirstStop option={option} />
+      {plan.sameOptions ? (
+        <View style={styles.halves}>
+          <View style={styles.fill}>{trip}</View>
+          <Divider style={styles.halfRule} />
+          <View style={styles.fill}>{stop}</View>
+        </View>
       ) : (
-        <Nonstop option={option} />
+        <>
+          {trip}
+          <Divider style={styles.cardRule} />
+          {stop}
+        </>
       )}
     </ChoiceCard>
   );
@@ -143,11 +207,10 @@ export function OmittedCard({ kind, reason }) {
   return (
     <ChoiceCard
       title={t(`result.kinds.${kind}`)}
-      figure={t('result.omitted')}
-      figureIsWords
       color={colors.onSurfaceVariant}
       chosen={false}
     >
+      <LeadFigure isWords>{t('result.omitted')}</LeadFigure>
       <Caption variant="bodySmall">{t(`noStop.reasons.${reason}`)}</Caption>
     </ChoiceCard>
   );

@@ -5,15 +5,17 @@ import { useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { KM_PER_DEGREE } from '#rules';
 import { IconAction } from '@/components/common/IconAction';
-import { RangeBadge } from '@/components/common/RangeBadge';
 import { StationMap } from '@/device/StationMap';
+import { isReturnTrip, viaLetter } from '@/services/planning/routeRules';
 import { stopsOf } from '@/services/planning/rules';
 import { describeUnitPrice } from '@/services/planning/wording';
+import { withLabelSides } from './labelSides';
 import { OPTION_LOOK } from './optionLook';
 import { styles } from './styles';
 
-// The share of the screen's height that leaves room for both options and Start.
-const HEIGHT_SHARE = 0.24;
+// The share of the screen's height that leaves room for the cards and Start.
+const HEIGHT_SHARE = { oneCard: 0.34, twoCards: 0.23, lessForHybrid: 0.08 };
+const LEAST_HEIGHT = 124;
 const LEAST_CLOSE_UP_KM = 0.6;
 
 const pointsOf = path => decode(path).map(([lat, lng]) => ({ lat, lng }));
@@ -27,18 +29,8 @@ function closeUpOf({ stop: { lat, lng }, detourKm }) {
   }));
 }
 
-/** Labels stand off the route on either side of it, so that they hide neither it nor each other. */
-function labelSides({ origin, destination }) {
-  const runsNorthSouth =
-    Math.abs(origin.lat - destination.lat) >
-    Math.abs(origin.lng - destination.lng) / 2;
-  return runsNorthSouth
-    ? { across: 'lng', sides: ['right', 'left'] }
-    : { across: 'lat', sides: ['above', 'below'] };
-}
-
 /** Every stop of the chosen option, and the other's first. A lone stop shows its price, and several their order. */
-function stopMarkers(t, request, options, chosen) {
+function stopMarkers(t, options, chosen) {
   const visits = stopsOf(chosen);
   const other = options.find(
     option =>
@@ -47,20 +39,15 @@ function stopMarkers(t, request, options, chosen) {
         ({ stopStationId }) => stopStationId !== option.stopStationId,
       ),
   );
-  const { across, sides } = labelSides(request);
-  if (other && chosen.stop && other.stop[across] > chosen.stop[across])
-    sides.reverse();
-
   const markerOf = (option, visit, number) => ({
     ...visit.stop,
-    id: visit.stopStationId,
+    id: `${option.kind}-${number}`,
     option: option.kind,
     tone: OPTION_LOOK[option.kind].tone,
     ...(option.stopCount > 1
       ? { kind: 'visit', label: String(number) }
       : {
           kind: visit.stopKind,
-          side: sides[option === chosen ? 0 : 1],
           label: describeUnitPrice(visit.stopKind, visit.unitPriceWon),
         }),
     accessibilityLabel: t('result.map.stop', {
@@ -74,12 +61,42 @@ function stopMarkers(t, request, options, chosen) {
   ];
 }
 
+/** The start, the vias, and the destination unless that is the start. */
+function placeMarkers(request) {
+  const { origin, via = [], destination } = request;
+  const markerOf = ({ lat, lng, name }, kind, label) => ({
+    id: label ?? kind,
+    kind,
+    label,
+    lat,
+    lng,
+    tone: 'muted',
+    accessibilityLabel: name,
+  });
+  return [
+    markerOf(origin, 'origin'),
+    ...via.map((place, at) => markerOf(place, 'via', viaLetter(at))),
+    ...(isReturnTrip(request) ? [] : [markerOf(destination, 'destination')]),
+  ];
+}
+
 /** Both routes with their stops, never clustered. */
 export function RouteMap({ request, plan, chosen, onChoose }) {
-  const { options } = plan;
+  const { sameOptions } = plan;
+  const options = useMemo(
+    () =>
+      plan.options.filter(
+        ({ kind }) => !plan.sameOptions || kind === chosen.kind,
+      ),
+    [plan, chosen.kind],
+  );
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { height } = useWindowDimensions();
+  const screen = useWindowDimensions();
+  const share =
+    HEIGHT_SHARE[sameOptions ? 'oneCard' : 'twoCards'] -
+    (chosen.hybrid ? HEIGHT_SHARE.lessForHybrid : 0);
+  const height = Math.max(LEAST_HEIGHT, Math.round(screen.height * share));
   const [isClose, setClose] = useState(false);
   const routes = useMemo(
     () =>
@@ -106,35 +123,21 @@ export function RouteMap({ request, plan, chosen, onChoose }) {
           ],
     [focus, routes, request],
   );
-  const end = kind => ({
-    ...request[kind],
-    id: kind,
-    kind,
-    tone: 'muted',
-    accessibilityLabel: request[kind].name,
-  });
+  const markers = withLabelSides(
+    [...placeMarkers(request), ...stopMarkers(t, options, chosen)],
+    { fitTo, width: screen.width, height },
+  );
 
   return (
     <View>
       <StationMap
-        style={{ height: Math.round(height * HEIGHT_SHARE) }}
+        style={{ height }}
         accessibilityLabel={t('result.map.label')}
         fitTo={fitTo}
         lines={lines}
-        markers={[
-          end('origin'),
-          end('destination'),
-          ...stopMarkers(t, request, options, chosen),
-        ]}
+        markers={markers}
         onMarkerPress={({ option }) => option && onChoose(option)}
       />
-      <View style={styles.mapBadge}>
-        <RangeBadge
-          vehicle={request.vehicle}
-          rangePct={plan.rangePct}
-          time={Date.parse(plan.departAt)}
-        />
-      </View>
       {chosen.stop && (
         <IconAction
           mode="outlined"

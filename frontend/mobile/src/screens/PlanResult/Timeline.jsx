@@ -6,16 +6,24 @@ import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper';
 import { stopKindsOf } from '#rules';
 import { ApproximateMark } from '@/components/cards/ApproximateMark';
 import { Caption } from '@/components/common/Caption';
-import { stopsOf } from '@/services/planning/rules';
+import { ViaMark } from '@/components/common/ViaMark';
+import { callsOf, followsStay } from '@/services/planning/rules';
 import {
+  factsOfVia,
   factsOfVisit,
   formatTimeAfter,
 } from '@/services/planning/visitWording';
-import { describeCost, formatPct } from '@/services/planning/wording';
+import {
+  describeCost,
+  describeLevels,
+  formatPct,
+} from '@/services/planning/wording';
 import { formatKm, formatTime, joinFacts } from '@/utils/format';
 import { NumberMark } from './NumberMark';
 import { OPTION_LOOK } from './optionLook';
 import { styles } from './styles';
+
+const SAME_PLACE_KM = 0.1;
 
 function Step({ mark, isLast, children }) {
   const { colors } = useTheme();
@@ -97,9 +105,7 @@ function Visit({ visit, time, mark, store, facts }) {
       <Step mark={mark}>
         <Heading name={`${stop.name}\u00a0›`} time={time} />
         <View style={styles.purchase}>
-          <Text variant="titleMedium">
-            {`${store}${formatPct(visit.arriveLevelPct)} → ${formatPct(visit.leaveLevelPct)}`}
-          </Text>
+          <Text variant="titleMedium">{store + describeLevels(visit)}</Text>
           <Text variant={buyWon === null ? 'labelLarge' : 'titleMedium'}>
             {describeCost(t, buyWon)}
           </Text>
@@ -113,11 +119,31 @@ function Visit({ visit, time, mark, store, facts }) {
   );
 }
 
+function Via({ via, time, level }) {
+  const { t } = useTranslation();
+  const mark = (
+    <View style={styles.endMark}>
+      <ViaMark letter={via.letter} />
+    </View>
+  );
+  return (
+    <View testID="via">
+      <Step mark={mark}>
+        <Heading name={via.name} time={time} />
+        <Text variant="labelLarge">{level}</Text>
+        {factsOfVia(t, via).map(fact => (
+          <Fact key={fact.text} {...fact} />
+        ))}
+      </Step>
+    </View>
+  );
+}
+
 /** The trip in order: where, when, from and to what level, what is paid, and the backup. */
 export function Timeline({ plan, request, option }) {
   const { t } = useTranslation();
   const { levels, totalKm, canFinish, gap } = option;
-  const visits = stopsOf(option);
+  const calls = callsOf(option);
   const kinds = stopKindsOf(request.vehicle);
   const isHybrid = kinds.length > 1;
   const levelOf = (kind, pct) =>
@@ -129,9 +155,38 @@ export function Timeline({ plan, request, option }) {
   // A hybrid has two levels, so each stop says which it raises.
   const storeOf = kind => (isHybrid ? `${t(`plan.stores.${kind}`)} ` : '');
   const timeAfter = (time, from) =>
-    formatTimeAfter(time, from?.arriveAt ?? plan.departAt);
-  const driveTo = (atKm, from) =>
-    t('journey.drive', { km: formatKm(atKm - (from?.atKm ?? 0)) });
+    formatTimeAfter(time, from?.leaveAt ?? from?.arriveAt ?? plan.departAt);
+  function driveTo(atKm, from) {
+    const fromKm = from?.atKm ?? 0;
+    const holdsGap =
+      gap &&
+      Math.round(fromKm) <= Math.round(gap.fromKm) &&
+      gap.fromKm < atKm - 1;
+    return holdsGap ? (
+      <Drive
+        isAlarming
+        text={t('journey.gap', {
+          km: formatKm(Math.round(gap.toKm) - Math.round(gap.fromKm)),
+        })}
+      />
+    ) : (
+      <Drive text={t('journey.drive', { km: formatKm(atKm - fromKm) })} />
+    );
+  }
+  function levelAtVia({ atKm, arriveLevelPct, leaveLevelPct }) {
+    if (arriveLevelPct === null) return t('journey.outOfReach');
+    const there = levels.filter(
+      ({ km }) => Math.abs(km - atKm) < SAME_PLACE_KM,
+    );
+    if (isHybrid)
+      return [
+        ...new Set([there[0], there.at(-1)].filter(Boolean).map(levelAt)),
+      ].join(' → ');
+    const arrival = levelAt({ pct: arriveLevelPct });
+    return leaveLevelPct > arriveLevelPct
+      ? `${arrival} → ${formatPct(leaveLevelPct)}`
+      : arrival;
+  }
 
   return (
     <View>
@@ -141,39 +196,44 @@ export function Timeline({ plan, request, option }) {
         time={formatTime(plan.departAt)}
         level={levelAt(levels[0])}
       />
-      {visits.map((visit, at) => (
-        <Fragment key={visit.stopStationId}>
-          <Drive text={driveTo(visit.atKm, visits[at - 1])} />
-          <Visit
-            visit={visit}
-            time={timeAfter(visit.arriveAt, visits[at - 1])}
-            mark={
-              <NumberMark number={at + 1} look={OPTION_LOOK[option.kind]} />
-            }
-            store={storeOf(visit.stopKind)}
-            facts={factsOfVisit(t, visit, {
-              request,
-              isHybrid,
-              isLater: at > 0,
-            })}
-          />
-        </Fragment>
-      ))}
-      <Drive
-        isAlarming={!canFinish}
-        text={
-          gap
-            ? t('journey.gap', {
-                km: formatKm(Math.round(gap.toKm) - Math.round(gap.fromKm)),
-              })
-            : driveTo(totalKm, visits.at(-1))
-        }
-      />
+      {calls.map((call, at) => {
+        const time = timeAfter(call.arriveAt, calls[at - 1]);
+        return (
+          <Fragment key={at}>
+            {driveTo(call.atKm, calls[at - 1])}
+            {call.isVia ? (
+              <Via
+                via={call}
+                time={call.arriveLevelPct !== null && time}
+                level={levelAtVia(call)}
+              />
+            ) : (
+              <Visit
+                visit={call}
+                time={time}
+                mark={
+                  <NumberMark
+                    number={call.number}
+                    look={OPTION_LOOK[option.kind]}
+                  />
+                }
+                store={storeOf(call.stopKind)}
+                facts={factsOfVisit(t, call, {
+                  request,
+                  isHybrid,
+                  isLater: call.number > 1 || followsStay(option),
+                })}
+              />
+            )}
+          </Fragment>
+        );
+      })}
+      {driveTo(totalKm, calls.at(-1))}
       <End
         isLast
         icon="flag-checkered"
         name={request.destination.name}
-        time={canFinish && timeAfter(option.destinationAt, visits.at(-1))}
+        time={canFinish && timeAfter(option.destinationAt, calls.at(-1))}
         level={
           option.destinationLevelPct === null
             ? t('journey.outOfReach')

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
 import { STATION_KINDS } from '#rules';
 import { Caption } from '@/components/common/Caption';
+import { remarksOn } from '@/services/planning/noticeWording';
 import { stopsOf } from '@/services/planning/rules';
 import { describeCost, formatAmount } from '@/services/planning/wording';
 import { formatKm, formatMinutes, formatWon, joinFacts } from '@/utils/format';
@@ -15,7 +16,7 @@ const sumOf = (stops, figure) =>
     ? null
     : stops.reduce((sum, stop) => sum + stop[figure], 0);
 
-function Totals({ option }) {
+function Totals({ plan, option }) {
   const { t } = useTranslation();
   const { totalKm, expresswayKm, totalMin, totalChargeMin } = option;
   const purchaseOf = kind => {
@@ -50,7 +51,12 @@ function Totals({ option }) {
           totalChargeMin > 0 &&
             t('result.chargeTime', { time: formatMinutes(totalChargeMin) }),
         )}
-        {`\n${t('journey.leftOut')}`}
+      </Caption>
+      {option.roads?.length > 0 && (
+        <Caption variant="bodySmall">{option.roads.join(' → ')}</Caption>
+      )}
+      <Caption variant="bodySmall">
+        {remarksOn(t, plan, option).join(' ')}
       </Caption>
     </>
   );
@@ -63,7 +69,7 @@ export function WholeTrip({ plan, request, option }) {
     <Section title={t('journey.title')}>
       <Timeline plan={plan} request={request} option={option} />
       <LevelStrip option={option} reservePct={plan.reservePct} />
-      {option.canFinish && <Totals option={option} />}
+      {option.canFinish && <Totals plan={plan} option={option} />}
     </Section>
   );
 }

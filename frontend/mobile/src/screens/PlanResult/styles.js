@@ -14,23 +14,22 @@ export const styles = StyleSheet.create({
   waiting: { ...centre, flexGrow: 1, gap: SPACE.md },
 
   mapButton: { position: 'absolute', bottom: SPACE.lg, right: SPACE.sm },
-  mapBadge: {
-    position: 'absolute',
-    top: SPACE.sm,
-    left: SPACE.sm,
-    pointerEvents: 'none',
-  },
-  answer: { padding: SPACE.md, paddingTop: 10, gap: 10 },
+  answer: { padding: SPACE.md, paddingTop: SPACE.sm, gap: SPACE.sm },
+  factors: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
   section: { padding: SPACE.md, gap: 12, borderTopWidth: SPACE.sm },
 
   card: { flex: 1, borderRadius: 12, borderWidth: 2 },
   // The thinner border is made up in padding, so that choosing a card moves nothing.
   unchosenCard: { borderWidth: 1, padding: 1 },
-  cardBody: { flexGrow: 1, paddingHorizontal: 10, paddingVertical: SPACE.sm },
+  cardBody: { flexGrow: 1, paddingHorizontal: 10, paddingVertical: 6 },
   cardHead: { ...row, gap: SPACE.xs, minHeight: 22 },
-  cardRule: { marginVertical: 6 },
-  stopFacts: { flexGrow: 1, marginBottom: SPACE.xs },
-  cost: { marginTop: 2 },
+  cardRule: { marginVertical: SPACE.xs },
+  stopFacts: { flexGrow: 1, marginBottom: 2 },
+  // Two lines' room keeps the rules of both cards level.
+  roads: { minHeight: 32 },
+  halves: { flexDirection: 'row', gap: 10, marginTop: 2 },
+  halfRule: { width: StyleSheet.hairlineWidth, height: '100%' },
+  warning: { ...row, gap: SPACE.xs },
   widePair: { marginHorizontal: -SPACE.sm },
   tightCardBody: { paddingHorizontal: 7 },
   tightTitle: { fontSize: 12 },
@@ -59,6 +58,10 @@ export const styles = StyleSheet.create({
     marginTop: -SPACE.md,
     marginBottom: SPACE.sm,
   },
+
+  foldHead: { ...row, gap: SPACE.sm, padding: SPACE.md },
+  foldBody: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.md, gap: 12 },
+  fold: { borderTopWidth: SPACE.sm },
 
   line: { flexDirection: 'row', gap: SPACE.md },
   insight: { flexDirection: 'row', gap: SPACE.sm },

@@ -37,7 +37,12 @@ function Gauge({ levelPct = 0, targetPct = levelPct }) {
 }
 
 /** What the typed levels mean for this car, so that a slip shows before the plan does. */
-function meaningOf(t, { vehicle, kinds, rangePct }, { levelPct, targetPct }) {
+function meaningOf(
+  t,
+  { vehicle, kinds, rangePct },
+  { levelPct, targetPct },
+  hasLapsed,
+) {
   const km = kinds.reduce(
     (sum, kind) => sum + kmLeft(vehicle, kind, levelPct, rangePct),
     0,
@@ -49,19 +54,23 @@ function meaningOf(t, { vehicle, kinds, rangePct }, { levelPct, targetPct }) {
     );
   return joinFacts(
     t('plan.range', { km: formatNumber(km) }),
+    hasLapsed && t('plan.targetLapsed'),
     targetPct &&
       t('plan.buying', { amount: kinds.map(amountOf).join(t('plan.or')) }),
   );
 }
 
-/** A level and its target, for the tank, the battery or both `kinds`. `group` nests them in the form. */
+/**
+ * A level and its target, for the tank, the battery or both `kinds`. `group` nests them in the form.
+ * `hasLapsed` says that the level has passed a remembered target, which the plan then leaves out.
+ */
 export function LevelFields({
-  form: { control, formState, getFieldState, trigger },
+  form: { control, formState, getFieldState, setValue, trigger },
   hasTarget,
+  hasLapsed,
   group,
   aside,
   onSubmit,
-  onDropTarget,
   ...car
 }) {
   const { t } = useTranslation();
@@ -74,8 +83,15 @@ export function LevelFields({
   });
   const levels = validPartOf({ levelPct, ...(hasTarget && { targetPct }) });
   const { error } = getFieldState(nameOf('targetPct'), formState);
-  // The target's error depends on the level too.
-  const recheck = () => formState.isSubmitted && trigger(nameOf('targetPct'));
+  function noteTyping(field) {
+    if (field === 'targetPct') setValue(nameOf('isTargetTyped'), true);
+    // The target's error depends on the level too.
+    if (formState.isSubmitted) trigger(nameOf('targetPct'));
+  }
+  function submitWithoutTarget() {
+    setValue(nameOf('isTargetTyped'), false);
+    return onSubmit();
+  }
   return (
     <View style={styles.group}>
       <View style={styles.levelHeading}>
@@ -96,20 +112,20 @@ export function LevelFields({
             maxLength={5}
             selectTextOnFocus
             returnKeyType="done"
-            onChangeText={recheck}
+            onChangeText={() => noteTyping(field)}
             onSubmitEditing={onSubmit}
             style={styles.fill}
           />
         ))}
       </View>
       {error?.message.code === 'aboveLevel' && (
-        <ActionButton mode="contained-tonal" onPress={onDropTarget}>
+        <ActionButton mode="contained-tonal" onPress={submitWithoutTarget}>
           {t('plan.onlyNeededOffer')}
         </ActionButton>
       )}
       <Gauge {...levels} />
       <Caption>
-        {levels ? meaningOf(t, car, levels) : t('plan.levelHint')}
+        {levels ? meaningOf(t, car, levels, hasLapsed) : t('plan.levelHint')}
       </Caption>
     </View>
   );

@@ -6,31 +6,26 @@ import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { StationMap } from '@/device/StationMap';
 import { useOrigin } from '@/hooks/useOrigin';
 import { usePlanDraft } from '@/hooks/usePlanDraft';
+import { describePoint } from '@/services/planning/wording';
 import { styles } from './styles';
 
 const OPENING_SPAN = { latSpan: 0.5, lngSpan: 0.5 };
 
-/** Chooses one `end` of the trip by a tap on the map. */
-export function MapPointScreen({
-  navigation,
-  route: {
-    params: { end },
-  },
-}) {
+/** Fills the place picker's slot by a tap on the map. */
+export function MapPointScreen({ navigation, route: { params: slot } }) {
   const { t } = useTranslation();
   const { origin: here } = useOrigin();
-  const { draft, change } = usePlanDraft();
-  const [centre] = useState(draft[end] ?? here);
+  const { placeIn, setPlace } = usePlanDraft();
+  const [centre] = useState(placeIn(slot) ?? here);
   const [point, setPoint] = useState(null);
-  const name =
-    point &&
-    t('plan.picker.point', {
-      position: `${point.lat.toFixed(3)}, ${point.lng.toFixed(3)}`,
-    });
+  const name = point && describePoint(t, point);
+  const { end } = slot;
+  const kind = end === 'origin' ? end : 'destination';
 
   function confirm() {
-    change({ [end]: { name, ...point } });
-    navigation.popTo('Tabs');
+    setPlace(slot, { name, ...point });
+    // Past the picker too.
+    navigation.pop(2);
   }
 
   const footer = (
@@ -50,9 +45,7 @@ export function MapPointScreen({
         accessibilityLabel={t('plan.picker.tapMap')}
         region={centre ? { ...centre, ...OPENING_SPAN } : undefined}
         markers={
-          point
-            ? [{ id: end, kind: end, ...point, accessibilityLabel: name }]
-            : []
+          point ? [{ id: end, kind, ...point, accessibilityLabel: name }] : []
         }
         onPress={setPoint}
       />

@@ -1,8 +1,6 @@
 import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { ActivityIndicator, Divider, List } from 'react-native-paper';
-import { straightKm } from '#rules';
 import { IconAction } from '@/components/common/IconAction';
 import { LinkRow } from '@/components/common/LinkRow';
 import { Notice } from '@/components/common/Notice';
@@ -15,52 +13,11 @@ import { usePlaceSearch } from '@/hooks/useCatalog';
 import { useOrigin } from '@/hooks/useOrigin';
 import { usePlanDraft } from '@/hooks/usePlanDraft';
 import { useToast } from '@/hooks/useToast';
-import { formatKm, joinFacts } from '@/utils/format';
-import { placeKey } from '@/services/planning/rules';
+import { callsIn, placeKey, viaLetter } from '@/services/planning/routeRules';
+import { describePoint } from '@/services/planning/wording';
+import { PlaceRow } from './PlaceRow';
+import { SAVED_ICONS } from './savedIcons';
 import { styles } from './styles';
-
-const KIND_ICONS = {
-  station: 'train',
-  airport: 'airplane',
-  road: 'road-variant',
-  restArea: 'coffee-outline',
-  address: 'home-outline',
-  fuel: 'gas-station-outline',
-  charge: 'ev-station',
-  interchange: 'highway',
-  toll_booth: 'boom-gate-outline',
-};
-
-/** An estimate keeps its address, which a navigation app can look up. The distance and the match were only for this search. */
-function asTripEnd({ distanceKm, match, ...place }) {
-  const { kind, name, region, accuracy = 'exact' } = place;
-  if (accuracy === 'exact' || !['address', 'fuel'].includes(kind)) return place;
-  // A station's region is its address.
-  const address = kind === 'fuel' ? region : `${region} ${name}`.trim();
-  return { ...place, address, approximate: true };
-}
-
-function PlaceRow({ place, icon, from, onChoose, children }) {
-  const { t } = useTranslation();
-  const away =
-    from && t('plan.straight', { distance: formatKm(straightKm(from, place)) });
-  const facts = joinFacts(place.region, away);
-  const accuracy = place.accuracy && t(`places.accuracy.${place.accuracy}`);
-  return (
-    <View style={styles.placeRow}>
-      <LinkRow
-        icon={icon ?? KIND_ICONS[place.kind] ?? 'map-marker-outline'}
-        title={place.name}
-        description={[facts, accuracy].filter(Boolean).join('\n')}
-        descriptionNumberOfLines={4}
-        right={undefined}
-        style={styles.fill}
-        onPress={() => onChoose(asTripEnd(place))}
-      />
-      {children}
-    </View>
-  );
-}
 
 const isGuess = ({ match }) => match === 'partial' || match === 'corrected';
 
@@ -124,31 +81,65 @@ function MainCities(rowProps) {
   );
 }
 
-/** Chooses one `end` of the trip: by search, from the recent ones, on the map, or where the driver is. */
-export function PlacePickerScreen({
-  navigation,
-  route: {
-    params: { end },
-  },
-}) {
+/** Home and Work. One that is not saved yet asks for itself. */
+function SavedPlaces({ onEdit, ...rowProps }) {
+  const { t } = useTranslation();
+  const { savedPlaces } = usePlanDraft();
+  return Object.entries(savedPlaces).map(([end, place]) =>
+    place ? (
+      <PlaceRow
+        key={end}
+        place={place}
+        title={t(`plan.ends.${end}`)}
+        icon={SAVED_ICONS[end]}
+        {...rowProps}
+      >
+        <IconAction
+          icon="pencil-outline"
+          size={20}
+          label={t(`plan.saved.change.${end}`)}
+          onPress={() => onEdit(end)}
+        />
+      </PlaceRow>
+    ) : (
+      <LinkRow
+        key={end}
+        icon={SAVED_ICONS[end]}
+        title={t(`plan.saved.set.${end}`)}
+        onPress={() => onEdit(end)}
+      />
+    ),
+  );
+}
+
+/** Fills a slot of `usePlanDraft`: by search, from the saved and recent places, on the map, or where the driver is. */
+export function PlacePickerScreen({ navigation, route: { params: slot } }) {
   const { t } = useTranslation();
   const toast = useToast();
   const [text, setText] = useState('');
 
   const { origin: here, locating, refresh } = useOrigin();
-  const { draft, recents, change, forget } = usePlanDraft();
-  const from = end === 'destination' ? (draft.origin ?? here) : here;
+  const { draft, savedPlaces, recents, setPlace, forget } = usePlanDraft();
+  const { end } = slot;
+  const [index] = useState(slot.index ?? draft.via.length);
+  const isSaving = end in savedPlaces;
+  const isCall = !isSaving && end !== 'origin';
+  // A search leans towards the place that the driver would come from.
+  const from = (isCall && (callsIn(draft)[index - 1] ?? draft.origin)) || here;
   const search = usePlaceSearch(text, from);
+  const title = t(isSaving ? `plan.saved.set.${end}` : `plan.ends.${end}`, {
+    letter: viaLetter(index),
+  });
   useLayoutEffect(() => {
-    navigation.setOptions({ title: t(`plan.ends.${end}`) });
-  }, [navigation, t, end]);
+    navigation.setOptions({ title });
+  }, [navigation, title]);
 
   function choose(place) {
-    change({ [end]: place });
+    setPlace(slot, place);
     navigation.goBack();
   }
 
-  async function startHere() {
+  async function chooseHere() {
     const { position, permission } = await refresh({ ask: true });
     if (!position)
       toast(
@@ -158,10 +149,19 @@ export function PlacePickerScreen({
             : 'plan.picker.noPosition',
         ),
       );
-    else if (navigation.isFocused()) choose(null);
+    else if (navigation.isFocused())
+      choose(
+        isSaving
+          ? {
+              name: describePoint(t, position),
+              lat: position.lat,
+              lng: position.lng,
+            }
+          : null,
+      );
   }
 
-  const pointOnMap = () => navigation.navigate('MapPoint', { end });
+  const pointOnMap = () => navigation.navigate('MapPoint', slot);
   const rowProps = { from, onChoose: choose };
 
   return (
@@ -182,7 +182,13 @@ export function PlacePickerScreen({
         </ServerData>
       ) : (
         <>
-          {end === 'origin' && (
+          {!isSaving && (
+            <SavedPlaces
+              onEdit={saved => navigation.push('PlacePicker', { end: saved })}
+              {...rowProps}
+            />
+          )}
+          {!isCall && (
             <LinkRow
               icon="crosshairs-gps"
               title={t('plan.here')}
@@ -190,7 +196,7 @@ export function PlacePickerScreen({
                 description: t('plan.locating'),
                 right: props => <ActivityIndicator {...props} />,
               })}
-              onPress={startHere}
+              onPress={chooseHere}
             />
           )}
           <LinkRow
@@ -198,14 +204,21 @@ export function PlacePickerScreen({
             title={t('plan.picker.onMap')}
             onPress={pointOnMap}
           />
+          {savedPlaces[end] && (
+            <LinkRow
+              icon="delete-outline"
+              title={t('plan.saved.remove', { name: savedPlaces[end].name })}
+              right={undefined}
+              onPress={() => choose(null)}
+            />
+          )}
           <Divider />
           {recents.length > 0 ? (
             <List.Subheader>{t('plan.picker.recent')}</List.Subheader>
           ) : (
-            <MainCities
-              {...rowProps}
-              from={end === 'destination' ? from : null}
-            />
+            !isSaving && (
+              <MainCities {...rowProps} from={isCall ? from : null} />
+            )
           )}
           {recents.map(place => (
             <PlaceRow

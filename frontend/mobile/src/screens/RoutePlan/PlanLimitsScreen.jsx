@@ -10,7 +10,7 @@ import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { usePlanDraft } from '@/hooks/usePlanDraft';
 import { useVehicles } from '@/hooks/useVehicles';
 import { formatMinutes } from '@/utils/format';
-import { chargesFast } from '@/services/planning/rules';
+import { chargesFast } from '@/services/planning/requestRules';
 import { styles } from './styles';
 
 const LIMITS_MIN = [null, 3, 5, 10, 20];

@@ -12,7 +12,11 @@ import {
   describeLimits,
   describeTripOptions,
 } from '@/services/planning/wording';
-import { departureOf, filtersFor, speedFor } from '@/services/planning/rules';
+import {
+  departureOf,
+  filtersFor,
+  speedFor,
+} from '@/services/planning/requestRules';
 import { styles } from './styles';
 
 function CardRow() {
@@ -55,6 +59,7 @@ export function StopPreferences({ vehicle, now }) {
             departAt: departureOf(draft, now),
             arrivePct: draft.arrivePct,
             reservePct: preferences.reservePct,
+            cruiseKmh: preferences.cruiseKmh,
           })}
           onPress={() => navigation.navigate('TripOptions')}
         />

@@ -1,13 +1,10 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
-import { Text, TouchableRipple } from 'react-native-paper';
-import { stopKindsOf } from '#rules';
+import { Text } from 'react-native-paper';
 import { ActionButton } from '@/components/common/ActionButton';
 import { Caption } from '@/components/common/Caption';
-import { RangeBadge } from '@/components/common/RangeBadge';
-import { SwitchRow } from '@/components/common/SwitchRow';
 import { VehicleSwitcher } from '@/components/common/VehicleSwitcher';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { useNow } from '@/hooks/useNow';
@@ -16,16 +13,15 @@ import { useOrigin } from '@/hooks/useOrigin';
 import { usePlanTrip } from '@/hooks/usePlan';
 import { usePlanDraft } from '@/hooks/usePlanDraft';
 import { useSettings } from '@/hooks/useSettings';
-import {
-  departureOf,
-  planRequest,
-  tripRangePct,
-} from '@/services/planning/rules';
-import { LevelFields } from './LevelFields';
-import { RecentChips } from './RecentChips';
+import { hasTarget, planRequest } from '@/services/planning/requestRules';
+import { isSamePlace, reversed } from '@/services/planning/routeRules';
+import { describePoint } from '@/services/planning/wording';
+import { LastTrip } from './LastTrip';
+import { PlaceChips } from './PlaceChips';
 import { StopPreferences } from './StopPreferences';
 import { styles } from './styles';
-import { TripEnds } from './TripEnds';
+import { TripLevels } from './TripLevels';
+import { TripPlaces } from './TripPlaces';
 import { useLevelsForm } from './useLevelsForm';
 
 export function TripForm({ vehicle }) {
@@ -34,88 +30,91 @@ export function TripForm({ vehicle }) {
   const offline = useOffline();
   const { card } = useSettings();
   const now = useNow();
-  const { draft, recents, targets, preferences, change, setPreferences } =
-    usePlanDraft();
+  const { draft, lastTrip, targets, preferences, change } = usePlanDraft();
   const { onlyNeeded } = preferences;
   const planTrip = usePlanTrip();
-  const { origin: here, source, regionName, locating, refresh } = useOrigin();
-  const [ownBattery, setOwnBattery] = useState(false);
+  const {
+    origin: position,
+    source,
+    regionName,
+    locating,
+    refresh,
+  } = useOrigin();
   const [wasSubmitted, setSubmitted] = useState(false);
-  const plansOnceSwitched = useRef(false);
-  const form = useLevelsForm({ vehicle, targets, onlyNeeded, ownBattery });
+  const [isDragging, setDragging] = useState(false);
+  const { form, asked } = useLevelsForm({ vehicle, targets, onlyNeeded });
   useFocusEffect(
     useCallback(() => {
       refresh();
     }, [refresh]),
   );
 
-  const hereName = source === 'gps' ? t('plan.here') : regionName;
-  const origin = draft.origin ?? (here && { ...here, name: hereName });
-  const kinds = stopKindsOf(vehicle);
-  const rangePct = tripRangePct(vehicle, draft, now);
+  const isLocated = source === 'gps';
+  const here = position && {
+    ...position,
+    name: isLocated ? t('plan.here') : regionName,
+  };
+  const hasLevel = form.getValues('levelPct') !== '';
 
-  function chooseRecent(destination) {
+  function chooseDestination(destination) {
     change({ destination });
-    if (!form.getValues('levelPct')) form.setFocus('levelPct');
+    if (!hasLevel) form.setFocus('levelPct');
   }
 
-  function plan(levels) {
-    if (offline || !origin || !draft.destination) return;
-    Keyboard.dismiss();
-    const trip = { vehicle, origin, levels, card, draft, preferences };
-    planTrip(planRequest(trip, Date.now()));
-    navigation.navigate('PlanResult');
+  // As a destination, the current location is a fixed point, and stays behind when the driver moves.
+  function reverse() {
+    const fixed = isLocated ? { ...here, name: describePoint(t, here) } : here;
+    const route = reversed({ ...draft, origin: draft.origin ?? fixed });
+    change({
+      ...route,
+      ...(isSamePlace(route.origin, here) && { origin: null }),
+    });
   }
-  function submit() {
+
+  function submit({ origin, via, destination, returns }, resultParams) {
     setSubmitted(true);
-    return form.handleSubmit(plan)();
+    const route = { origin, via, destination, returns };
+    return form.handleSubmit(levels => {
+      if (offline || !(origin ?? here) || !destination) return;
+      Keyboard.dismiss();
+      const trip = {
+        vehicle,
+        levels,
+        card,
+        preferences,
+        draft: { ...draft, ...route, origin: origin ?? here },
+        returnName: !origin && isLocated ? t('plan.startPoint') : undefined,
+      };
+      planTrip(planRequest(trip, Date.now()), route);
+      // Next time, these targets are only remembered.
+      form.setValue('isTargetTyped', false);
+      form.setValue('battery.isTargetTyped', false);
+      navigation.navigate('PlanResult', resultParams);
+    })();
   }
-  function setOnlyNeeded(on) {
-    setPreferences({ onlyNeeded: on });
-    form.clearErrors(['targetPct', 'battery.targetPct']);
+
+  function planAgain() {
+    const { route, levelPct, batteryPct } = lastTrip;
+    change(route);
+    if (!hasLevel) {
+      form.setValue('levelPct', levelPct);
+      form.setValue('ownBattery', batteryPct !== undefined);
+      form.setValue('battery.levelPct', batteryPct ?? '');
+    }
+    return submit(route, { isLevelOld: !hasLevel });
   }
-  function submitWithoutTarget() {
-    setOnlyNeeded(true);
-    plansOnceSwitched.current = true;
-  }
-  // The form checks by the mode of its last render, so the offer submits after the next one.
-  useEffect(() => {
-    if (!plansOnceSwitched.current || !onlyNeeded) return;
-    plansOnceSwitched.current = false;
-    submit();
-  });
 
   const footer = (
     <>
       {offline && <Caption style={styles.centred}>{t('plan.offline')}</Caption>}
-      <ActionButton disabled={offline} onPress={submit}>
-        {t(onlyNeeded ? 'plan.submitOnlyNeeded' : 'plan.submit')}
+      <ActionButton disabled={offline} onPress={() => submit(draft)}>
+        {t(hasTarget(asked) ? 'plan.submit' : 'plan.submitOnlyNeeded')}
       </ActionButton>
     </>
   );
-  const rangeBadge = rangePct !== 100 && (
-    <TouchableRipple
-      role="button"
-      style={styles.badgeTarget}
-      onPress={() => navigation.navigate('TripOptions')}
-    >
-      <RangeBadge
-        vehicle={vehicle}
-        rangePct={rangePct}
-        time={departureOf(draft, now) ?? now}
-      />
-    </TouchableRipple>
-  );
-  const levelProps = {
-    form,
-    vehicle,
-    rangePct,
-    hasTarget: !onlyNeeded,
-    onSubmit: submit,
-    onDropTarget: submitWithoutTarget,
-  };
+  const isUntouched = !draft.destination && draft.via.length === 0;
   return (
-    <ScreenFrame topInset footer={footer}>
+    <ScreenFrame topInset footer={footer} scrollEnabled={!isDragging}>
       <View style={styles.heading}>
         <Text variant="titleLarge" role="heading" style={styles.title}>
           {t('plan.title')}
@@ -123,46 +122,26 @@ export function TripForm({ vehicle }) {
         <VehicleSwitcher />
       </View>
       <View style={styles.group}>
-        <TripEnds
-          origin={origin}
-          destination={draft.destination}
+        <TripPlaces
+          vehicle={vehicle}
+          origin={draft.origin ?? here}
           locating={locating && !draft.origin}
           showMissing={wasSubmitted}
-          onEdit={end => navigation.navigate('PlacePicker', { end })}
+          onReverse={reverse}
+          onDragChange={setDragging}
         />
-        <RecentChips
-          places={recents}
-          chosen={draft.destination}
-          onChoose={chooseRecent}
-        />
-      </View>
-      {ownBattery ? (
-        <>
-          <LevelFields {...levelProps} kinds={['fuel']} />
-          <LevelFields
-            {...levelProps}
-            kinds={['charge']}
-            group="battery"
-            aside={rangeBadge}
-          />
-        </>
-      ) : (
-        <LevelFields {...levelProps} kinds={kinds} aside={rangeBadge} />
-      )}
-      <View style={styles.switches}>
-        <SwitchRow
-          label={t('plan.onlyNeeded')}
-          value={onlyNeeded}
-          onChange={setOnlyNeeded}
-        />
-        {kinds.length > 1 && (
-          <SwitchRow
-            label={t('plan.ownBattery')}
-            value={ownBattery}
-            onChange={setOwnBattery}
-          />
+        <PlaceChips onChoose={chooseDestination} />
+        {isUntouched && !offline && lastTrip?.vehicleId === vehicle.id && (
+          <LastTrip trip={lastTrip} isTyped={hasLevel} onPress={planAgain} />
         )}
       </View>
+      <TripLevels
+        vehicle={vehicle}
+        form={form}
+        asked={asked}
+        now={now}
+        onSubmit={() => submit(draft)}
+      />
       <StopPreferences vehicle={vehicle} now={now} />
     </ScreenFrame>
   );

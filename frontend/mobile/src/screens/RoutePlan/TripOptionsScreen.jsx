@@ -4,38 +4,25 @@ import { View } from 'react-native';
 import { ActionButton } from '@/components/common/ActionButton';
 import { Caption } from '@/components/common/Caption';
 import { ChoiceChips } from '@/components/common/ChoiceChips';
+import { UsualSpeedChoice } from '@/components/common/UsualSpeedChoice';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { DateTimeField } from '@/device/DateTimeField';
 import { useNow } from '@/hooks/useNow';
 import { usePlanDraft } from '@/hooks/usePlanDraft';
 import { useVehicles } from '@/hooks/useVehicles';
-import { departureOf, seasonalRangePct } from '@/services/planning/rules';
+import {
+  departureOf,
+  seasonalRangePct,
+} from '@/services/planning/requestRules';
 import { formatPct } from '@/services/planning/wording';
 import { formatWon } from '@/utils/format';
+import { FigureChoice } from './FigureChoice';
 import { styles } from './styles';
 
 const ARRIVE_PCTS = [null, 20, 30, 40, 50, 70];
 const RESERVE_PCTS = [5, 10, 15, 20];
 const RANGE_PCTS = [null, 60, 70, 80, 90, 100, 110];
 const HOME_WON_PER_KWH = [null, 100, 150, 200, 250, 300];
-
-/** A choice among `figures`, in which null reads as `unset`. */
-function FigureChoice({ name, figures, unset, format = formatPct, ...props }) {
-  const { t } = useTranslation();
-  return (
-    <View style={styles.group}>
-      <ChoiceChips
-        label={t(`plan.options.${name}`)}
-        options={figures.map(value => ({
-          value,
-          label: value === null ? unset : format(value),
-        }))}
-        {...props}
-      />
-      <Caption variant="bodySmall">{t(`plan.options.hints.${name}`)}</Caption>
-    </View>
-  );
-}
 
 function Departure({ draft, now, onChange }) {
   const { t } = useTranslation();
@@ -86,6 +73,7 @@ export function TripOptionsScreen({ navigation }) {
         now={now}
         onChange={departAt => change({ departAt })}
       />
+      <UsualSpeedChoice />
       <FigureChoice
         name="range"
         figures={RANGE_PCTS}

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { SPACE, TOUCH_TARGET } from '@/config/theme';
 
 const row = { flexDirection: 'row', alignItems: 'center' };
+const centre = { alignItems: 'center', justifyContent: 'center' };
 
 export const styles = StyleSheet.create({
   fill: { flex: 1 },
@@ -29,9 +30,31 @@ export const styles = StyleSheet.create({
   badgeTarget: { ...row, minHeight: TOUCH_TARGET, marginVertical: -10 },
   switches: { marginVertical: -SPACE.sm },
 
-  ends: { borderWidth: 1, borderRadius: 12, overflow: 'hidden' },
-  endRow: { ...row, gap: 12, paddingHorizontal: SPACE.md, paddingVertical: 10 },
-  endDivider: { marginLeft: 48 },
+  places: { borderWidth: 1, borderRadius: 12, overflow: 'hidden' },
+  placeLine: { ...row, paddingRight: SPACE.xs },
+  lifted: { zIndex: 1 },
+  lead: { width: TOUCH_TARGET, alignSelf: 'stretch', ...centre },
+  // The browser must leave a drag to the handle, and not scroll or select.
+  handle: { touchAction: 'none', userSelect: 'none' },
+  placeWords: { paddingVertical: SPACE.sm, paddingRight: SPACE.xs },
+  placeDivider: { marginLeft: TOUCH_TARGET },
+  stayTarget: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, ...centre },
+  placesFoot: {
+    ...row,
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    paddingLeft: SPACE.xs,
+  },
+  returnSwitch: { paddingHorizontal: 12, minWidth: 168, gap: SPACE.sm },
+  limit: { marginTop: SPACE.xs },
+
+  again: { borderRadius: 12 },
+  againBody: {
+    ...row,
+    gap: 12,
+    paddingHorizontal: 12,
+    paddingVertical: SPACE.sm,
+  },
 
   chips: { gap: SPACE.sm, paddingHorizontal: SPACE.md },
   chip: { borderRadius: TOUCH_TARGET / 2, maxWidth: 200 },

@@ -1,7 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { planRequestSchema } from '#rules';
-import { askedLevels } from '@/services/planning/rules';
+import { askedLevels } from '@/services/planning/requestRules';
 
 const levelsSchema = planRequestSchema.pick([
   'levelPct',
@@ -10,19 +10,23 @@ const levelsSchema = planRequestSchema.pick([
 ]);
 const checkLevels = yupResolver(levelsSchema);
 
-/** The form of a trip's levels, checked by the server's own rule, which also reads the `vehicle`. */
-export const useLevelsForm = ({ vehicle, targets, ...modes }) =>
-  useForm({
+const pairAt = targetPct => ({ levelPct: '', targetPct, isTargetTyped: false });
+
+/**
+ * The `form` of a trip's levels, checked by the server's own rule, which also reads the `vehicle`.
+ * `asked` is what it would send as it stands.
+ */
+export function useLevelsForm({ vehicle, targets, onlyNeeded }) {
+  const askedBy = typed =>
+    askedLevels(levelsSchema.cast(typed, { assert: false }), onlyNeeded);
+  const form = useForm({
     defaultValues: {
-      levelPct: '',
-      targetPct: targets.targetPct,
-      battery: { levelPct: '', targetPct: targets.batteryTargetPct },
+      ...pairAt(targets.targetPct),
+      ownBattery: false,
+      battery: pairAt(targets.batteryTargetPct),
     },
-    resolver(typed, ...settings) {
-      const figures = levelsSchema.cast(typed, { assert: false });
-      return checkLevels(
-        { ...askedLevels(figures, modes), vehicle },
-        ...settings,
-      );
-    },
+    resolver: (typed, ...settings) =>
+      checkLevels({ ...askedBy(typed), vehicle }, ...settings),
   });
+  return { form, asked: askedBy(useWatch({ control: form.control })) };
+}

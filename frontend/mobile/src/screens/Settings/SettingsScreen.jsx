@@ -5,6 +5,7 @@ import { Caption } from '@/components/common/Caption';
 import { ChoiceChips } from '@/components/common/ChoiceChips';
 import { LinkRow } from '@/components/common/LinkRow';
 import { SectionTitle } from '@/components/common/SectionTitle';
+import { UsualSpeedChoice } from '@/components/common/UsualSpeedChoice';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { SPACE } from '@/config/theme';
 import { appVersion } from '@/device/appInfo';
@@ -104,6 +105,7 @@ export function SettingsScreen({ navigation }) {
         </View>
       </View>
       <Preferences />
+      <UsualSpeedChoice />
       <Caption variant="bodySmall">
         {t('settings.version', { version: appVersion() })}
       </Caption>

@@ -1,6 +1,6 @@
 import { formatKm, formatMinutes, formatNumber } from '@/utils/format';
-import { betterStopThan, stopsOf } from './rules';
-import { formatPct } from './wording';
+import { stopsOf } from './rules';
+import { formatKmh, formatPct } from './wording';
 
 /** The server's note with this code, if it is about this option. */
 export const noteOn = ({ notes }, { kind }, code) =>
@@ -30,9 +30,6 @@ export function noticesFor(t, plan, option, { card, arrivePct }) {
     text: t(`result.notices.${code}`, values),
   });
   const noted = code => noteOn(plan, option, code);
-  const shorter = option.alternatives.find(({ tags }) =>
-    tags.includes('fewerStops'),
-  );
   const unbacked = stops.filter(each => !each.backup);
   const hours = stop?.hoursText ? 'hoursAsWritten' : 'hoursUnknown';
   return [
@@ -50,14 +47,6 @@ export function noticesFor(t, plan, option, { card, arrivePct }) {
     noted('belowArriveLevel') &&
       notice('belowArriveLevel', 'flag-checkered', {
         level: formatPct(arrivePct),
-      }),
-    canFinish &&
-      shorter &&
-      shorter !== betterStopThan(option, plan.prefer) &&
-      notice('moreStops', 'map-marker-plus-outline', {
-        total: option.stopCount,
-        name: shorter.stop.name,
-        fewest: shorter.stopCount,
       }),
     noted('slowFallback') &&
       option.totalChargeMin > 0 &&
@@ -86,6 +75,9 @@ export function noticesFor(t, plan, option, { card, arrivePct }) {
           hours: stop.hoursText,
         },
       ),
+    noted('tollsUnavoidable') &&
+      option.kind === 'recommended' &&
+      notice('tollsUnavoidable', 'boom-gate-outline'),
     stop &&
       option.noStopNeeded &&
       notice('noStopNeeded', 'check-circle-outline'),
@@ -93,5 +85,41 @@ export function noticesFor(t, plan, option, { card, arrivePct }) {
       noted('highwayTooSlow') &&
       notice('highwayTooSlow', 'highway'),
     stop && coverageNotice(t, plan),
+  ].filter(Boolean);
+}
+
+/** What changes an option's range or tolls from the usual, in a few words each, as `{ icon, label }`. */
+export function factorsOf(t, plan, option) {
+  const factor = (code, icon, valuesOf) => {
+    const note = noteOn(plan, option, code);
+    return (
+      note && { icon, label: t(`result.factors.${code}`, valuesOf?.(note)) }
+    );
+  };
+  return [
+    factor('speedCutsRange', 'speedometer', ({ cruiseKmh, pct }) => ({
+      speed: formatKmh(cruiseKmh),
+      share: formatPct(pct),
+    })),
+    factor('climbCutsRange', 'image-filter-hdr', ({ climbM, pct }) => ({
+      metres: formatNumber(climbM),
+      share: formatPct(pct),
+    })),
+    factor('tollFreeHoliday', 'boom-gate-up-outline'),
+  ].filter(Boolean);
+}
+
+/** The small print of an option's totals: what they assume and what they leave out. */
+export function remarksOn(t, plan, option) {
+  const { via = [] } = option;
+  return [
+    t('journey.leftOut'),
+    via.some(({ stayMin }) => stayMin > 0) && t('journey.remarks.stays'),
+    via.some(
+      ({ arriveLevelPct, leaveLevelPct }) => leaveLevelPct > arriveLevelPct,
+    ) && t('journey.remarks.filledAtVia'),
+    ...['hiPassAssumed', 'holidaysUnknown', 'noHeights'].map(
+      code => noteOn(plan, option, code) && t(`journey.remarks.${code}`),
+    ),
   ].filter(Boolean);
 }

@@ -11,10 +11,23 @@ const nameAndPrice = (kind, { name, unitPriceWon }) => ({
   price: describeUnitPrice(kind, unitPriceWon),
 });
 
-function standingText(t, { eligibleCount, chart, costWon }) {
-  if (chart.some(stop => stop.costWon < costWon)) return null;
-  return eligibleCount === 1
-    ? t('whyStop.onlyStop')
+/** Whether any other stop is on offer or was passed over. */
+const hasRival = ({ eligibleCount, alternatives, lowerPriceLost, saving }) =>
+  eligibleCount > 1 || alternatives.length > 0 || lowerPriceLost || saving?.won;
+
+/** The rule that chose the first stop. */
+export function standingText(t, option, prefer) {
+  const { picked, chosenBy, eligibleCount, chart, costWon } = option;
+  if (picked) return t('whyStop.picked');
+  if (!hasRival(option)) return t('whyStop.onlyStop');
+  if (!option.canFinish) return t('whyStop.unfinished');
+  if (chosenBy === 'total' || costWon === null)
+    return t(`whyStop.byTotal.${prefer}`);
+  const isUndercut = [...chart, ...option.alternatives].some(
+    stop => stop.costWon !== null && stop.costWon < costWon,
+  );
+  return isUndercut || eligibleCount < 2
+    ? t('whyStop.cheapestSuitable')
     : t('whyStop.cheapest', { total: formatNumber(eligibleCount) });
 }
 
@@ -54,10 +67,9 @@ function lostText(t, { lowerPriceLost: lost, stopKind, costWon }) {
   });
 }
 
-/** How an option's first stop stands among the others, as `{ icon, text }`. */
+/** How an option's first stop compares with its nearest rivals, as `{ icon, text }`. */
 export const reasonsFor = (t, option) =>
   [
-    { icon: 'podium-gold', text: standingText(t, option) },
     { icon: 'cash-multiple', text: savingText(t, option) },
     { icon: 'scale-balance', text: lostText(t, option) },
   ].filter(({ text }) => text);

@@ -15,6 +15,7 @@ import {
   describeUnitPrice,
   formatAmount,
   formatPct,
+  formatStay,
 } from './wording';
 
 // Less than these is lost in the other estimates.
@@ -105,4 +106,28 @@ export function factsOfVisit(t, visit, { request, isHybrid, isLater }) {
     isCharger && countsOnIt && backupFact(t, visit),
   ];
   return facts.filter(fact => fact.text);
+}
+
+/** What happens at a via, as `{ icon, text }`. */
+export function factsOfVia(t, via) {
+  const { stayMin, arriveAt, leaveAt, arriveLevelPct, leaveLevelPct } = via;
+  const isReached = arriveLevelPct !== null;
+  return [
+    {
+      icon: 'clock-outline',
+      text:
+        stayMin > 0 &&
+        joinFacts(
+          t('journey.stay', { time: formatStay(t, stayMin) }),
+          isReached &&
+            t('plan.options.leavingAt', {
+              time: formatTimeAfter(leaveAt, arriveAt),
+            }),
+        ),
+    },
+    {
+      icon: 'cash-remove',
+      text: leaveLevelPct > arriveLevelPct && t('journey.fillsHere'),
+    },
+  ].filter(fact => fact.text);
 }

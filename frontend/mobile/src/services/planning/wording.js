@@ -1,3 +1,4 @@
+import { DEFAULT_CRUISE_KMH } from '#rules';
 import {
   formatKm,
   formatMinutes,
@@ -6,6 +7,8 @@ import {
   formatWon,
   joinFacts,
 } from '@/utils/format';
+import { isReturnTrip, nightsOf } from './routeRules';
+import { addedMinOf } from './rules';
 
 export const UNITS = { fuel: 'L', charge: 'kWh' };
 
@@ -14,14 +17,19 @@ export const formatAmount = (kind, amount, digits = 1) =>
 
 export const formatPct = pct => `${formatNumber(pct)}%`;
 
+export const formatKw = kw => `${formatNumber(kw)}\u00a0kW`;
+
 export const describeCost = (t, won) =>
   won === null ? t('result.priceUnknown') : formatWon(won);
 
 export const describeUnitPrice = (kind, won) =>
   won === null ? null : `${formatWon(won, 1)}/${UNITS[kind]}`;
 
-export const describeDetour = (t, { detourKm, addedMin }) =>
-  t('result.detour', { km: formatKm(detourKm), time: formatMinutes(addedMin) });
+export const describeDetour = (t, stop) =>
+  t('result.detour', {
+    km: formatKm(stop.detourKm),
+    time: formatMinutes(addedMinOf(stop)),
+  });
 
 export const describeChargeTime = (t, { stopKind, chargeMin }) =>
   stopKind === 'charge' &&
@@ -33,7 +41,7 @@ export function describeChargers(t, stop, { isLater } = {}) {
   return (
     stopKind === 'charge' &&
     joinFacts(
-      chargerKw && `${formatNumber(chargerKw)}\u00a0kW`,
+      chargerKw && formatKw(chargerKw),
       isLater
         ? t('result.workingChargers', { count: workingChargers })
         : t('result.freeNow', { free: freeChargers, total: workingChargers }),
@@ -66,11 +74,55 @@ export function describeLimits(t, { minKw, ...filters }, maxAddedMin) {
   );
 }
 
-export const describeTripOptions = (t, { departAt, arrivePct, reservePct }) =>
+export const formatKmh = kmh => `${kmh ?? DEFAULT_CRUISE_KMH}\u00a0km/h`;
+
+export function formatStay(t, stayMin) {
+  const count = nightsOf(stayMin);
+  return count > 0 ? t('plan.stay.nights', { count }) : formatMinutes(stayMin);
+}
+
+export const describeDestination = (t, request) =>
+  isReturnTrip(request)
+    ? t('plan.andBack', { name: request.via.at(-1).name })
+    : t('result.title', { name: request.destination.name });
+
+const ROADS_ON_A_CARD = 3;
+
+/** A few of an option's roads, in order, with those first chosen that tell it from the `other`. */
+export function describeRoads({ roads = [] }, other) {
+  const names = [...new Set(roads)];
+  const isShared = name => Number(other?.roads?.includes(name) ?? false);
+  const telling = [...names]
+    .sort((a, b) => isShared(a) - isShared(b))
+    .slice(0, ROADS_ON_A_CARD);
+  return joinFacts(
+    ...names
+      .filter(name => telling.includes(name))
+      .map(name => name.replace(/고속도로$/, '고속').replaceAll(' ', '\u00a0')),
+  );
+}
+
+export const describeLevels = ({ arriveLevelPct, leaveLevelPct }) =>
+  `${formatPct(arriveLevelPct)} → ${formatPct(leaveLevelPct)}`;
+
+export const describePoint = (t, { lat, lng }) =>
+  t('plan.picker.point', { position: `${lat.toFixed(3)}, ${lng.toFixed(3)}` });
+
+/** The places of a trip after its start, in a line. */
+export function describeRoute(t, { via, destination, returns }) {
+  const names = [...via, destination].map(({ name }) => name).join(' → ');
+  return returns ? t('plan.andBack', { name: names }) : names;
+}
+
+export const describeTripOptions = (
+  t,
+  { departAt, arrivePct, reservePct, cruiseKmh },
+) =>
   joinFacts(
     departAt
       ? t('plan.options.leavingAt', { time: formatTime(departAt) })
       : t('plan.options.leavingNow'),
+    formatKmh(cruiseKmh),
     t('plan.options.arrivingWith', {
       level: formatPct(Math.max(arrivePct, reservePct)),
     }),

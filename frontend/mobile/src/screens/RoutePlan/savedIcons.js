@@ -1,0 +1,1 @@
+export const SAVED_ICONS = { home: 'home', work: 'office-building' };
