@@ -19,7 +19,7 @@ describe('the roaming workbook', () => {
     [NAMES[3], OLD_TARIFF, '0 ~ 49kW 300원\n50 ~ 999kW 430원'],
   ];
   const importTable = async (table = TABLE, options) =>
-    api.import('fees', await workbook({ 요금: table }), options);
+    api.import('fees', workbook({ 요금: table }), options);
   const importChargers = () =>
     api.import(
       'chargers',
@@ -132,7 +132,7 @@ describe('the roaming workbook', () => {
     await importChargers();
     await importTable();
     const before = api.service.mirror.fees.rates;
-    const whole = await workbook({ 요금: TABLE });
+    const whole = workbook({ 요금: TABLE });
     const filledWith = cell =>
       TABLE.map((row, at) => (at ? [row[0], cell, cell] : row));
     await expect(api.import('fees', whole.subarray(0, -500))).rejects.toThrow(

@@ -251,7 +251,7 @@ describe('a workbook', () => {
     const wrapped = header.map(cell => cell.replace('셀프여부', '셀프\n여부'));
     const { report, ...data } = await files.read(
       'fuel',
-      await workbook({
+      workbook({
         표지: [['주유소 가격']],
         서울: [['가격, 2025'], [], wrapped, rows[0]],
         부산: [header, [], rows[1]],
@@ -264,7 +264,7 @@ describe('a workbook', () => {
   test('keeps a date’s day, and names the row of a bad cell', async () => {
     const { rates, report } = await files.read(
       'fees',
-      await workbook({
+      workbook({
         요금: [
           [],
           ['operator', 'card_type', 'won_per_kwh', 'valid_from'],
@@ -280,7 +280,7 @@ describe('a workbook', () => {
   });
 
   test('is refused wherever it is cut off, and when it holds another table', async () => {
-    const whole = await workbook({ 가격: [header, ...rows] });
+    const whole = workbook({ 가격: [header, ...rows] });
     for (const share of [0.1, 0.4, 0.7, 0.99])
       await expect(
         files.read('fuel', whole.subarray(0, whole.length * share)),

@@ -7,6 +7,9 @@ import { numbersMeantBy } from './numbers.js';
 const LONGEST_TEXT = 500;
 const PLAIN_ID = /^[A-Z\d]+$/;
 const BLANK = /^(null|-)?$/i;
+// What a formula that has failed leaves, in a workbook or in a file saved from one.
+const FORMULA_ERROR =
+  /^#(N\/A|(VALUE|REF|DIV\/0|NUM|NULL|SPILL|CALC)!|NAME\?)$/;
 // Excel's ="007" keeps zeros, and an apostrophe keeps a cell from running as a formula.
 const EXCEL_GUARD = /^="(.*)"$|^'(?=[-=+@\d])(.*)$/s;
 const NEEDS_TIDYING = /[\p{Cc}\p{Cf}\u00a0\u1100-\u11ff]|^[=']/u;
@@ -102,6 +105,14 @@ export class Row {
   cell(key, longest = LONGEST_TEXT) {
     const raw = String(this.cells[this.table.columns.get(key)?.at] ?? '');
     const text = NEEDS_TIDYING.test(raw) ? tidy(raw) : raw.trim();
+    if (text[0] === '#' && FORMULA_ERROR.test(text))
+      this.skip(
+        {
+          en: `${this.heading(key)} holds a formula's error`,
+          ko: `${this.heading(key)} 값이 수식 오류임`,
+        },
+        { value: text },
+      );
     if (text.length > longest) return text.slice(0, longest + 1);
     return text.length <= 4 && BLANK.test(text) ? undefined : text;
   }

@@ -16,6 +16,7 @@ const MONTH_NAME = /([a-z])([a-z]{2})[a-z]*/i;
 
 // Excel counts days from 1899-12-30, and shows that count once a cell loses its date format.
 const EXCEL_DAY_ZERO = dayjs('1899-12-30');
+const EXCEL_1904_DAY_ZERO = dayjs('1904-01-01');
 const EXCEL_DAY = /^[2-6]\d{4}(\.\d+)?$/;
 
 const ORDERS = { ymd: [0, 1, 2], mdy: [2, 0, 1], dmy: [2, 1, 0] };
@@ -30,14 +31,13 @@ function dayFrom([year, month, day]) {
 }
 
 /** A date as YYYY-MM-DD, undefined for none, or a Map from each possible order of its parts to one. */
-function readingsOf(cell) {
+function readingsOf(cell, dayZero) {
   const text = cell
     .normalize('NFKC')
     .replace(TIME_OF_DAY, '')
     .replace(WEEKDAY, '')
     .trim();
-  if (EXCEL_DAY.test(text))
-    return isoDay(EXCEL_DAY_ZERO.add(Math.floor(text), 'day'));
+  if (EXCEL_DAY.test(text)) return isoDay(dayZero.add(Math.floor(text), 'day'));
   const compact = /^(\d{4})(\d\d)(\d\d)(\.0+)?$/.exec(
     text.replace(/(?<=\d)[,. ](?=\d{3}\b)/g, ''),
   );
@@ -66,13 +66,14 @@ function readingsOf(cell) {
 
 /**
  * Gives the dates that a cell of one file may mean. 01/02/2024 has two, until another cell, such
- * as 25/02/2024, shows the file's order.
+ * as 25/02/2024, shows the file's order. A workbook may count its days from 1904.
  */
-export function createDateReader() {
+export function createDateReader({ date1904 } = {}) {
+  const dayZero = date1904 ? EXCEL_1904_DAY_ZERO : EXCEL_DAY_ZERO;
   const known = new Map();
   let orders = Object.keys(ORDERS);
   return cell => {
-    if (!known.has(cell)) known.set(cell, readingsOf(cell));
+    if (!known.has(cell)) known.set(cell, readingsOf(cell, dayZero));
     const readings = known.get(cell);
     if (!readings) return [];
     if (typeof readings === 'string') return [readings];

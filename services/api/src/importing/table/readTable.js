@@ -49,10 +49,14 @@ function explain(error, file, line) {
 const isFilled = cell => cell.trim() !== '';
 
 /** Hands the records from `header` on to its format. `take` says whether one is shorter than any before it. */
-function createRecordTaker(file, header, context, unit) {
+function createRecordTaker(file, header, context, { unit, date1904 }) {
   const { format, columns } = header;
   const headings = header.cells;
-  const table = { columns, headings, datesMeantBy: createDateReader() };
+  const table = {
+    columns,
+    headings,
+    datesMeantBy: createDateReader({ date1904 }),
+  };
   const taker = createRowTaker(file, format, context, unit);
   const width = headings.findLastIndex(cell => cell.trim()) + 1;
   const [{ at: firstAt, heading: firstHeading }] = columns.values();
@@ -84,7 +88,7 @@ function createRecordTaker(file, header, context, unit) {
 
 async function readDelimited(file, text, formats, context) {
   const header = findHeader(file.name, text.start, formats);
-  const records = createRecordTaker(file, header, context, 'line');
+  const records = createRecordTaker(file, header, context, { unit: 'line' });
   let line = header.linesBefore;
   let lastIsShort = false;
   const seen = {};
@@ -111,10 +115,13 @@ async function readDelimited(file, text, formats, context) {
   return header.format;
 }
 
-function headerOfSheet(file, { rows }, formats) {
+const HIDDEN = { en: 'It is hidden.', ko: '숨긴 시트입니다.' };
+
+function headerOfSheet(file, { rows, isHidden }, formats) {
+  if (isHidden) return { refusal: new ImportError(HIDDEN) };
   const start = rows
     .slice(0, MOST_TITLE_LINES + 1)
-    .map(cells => cells.map(plainText).join('\t'))
+    .map(({ cells }) => cells.map(plainText).join('\t'))
     .join('\n');
   try {
     return { header: findHeader(file.name, start, formats) };
@@ -123,16 +130,28 @@ function headerOfSheet(file, { rows }, formats) {
   }
 }
 
-/** Every sheet with a header is read. The others, such as a cover, are reported. */
+/** A cell that is merged sideways gives its text to each heading above it, unless it is a note on its own. */
+function spread({ cells, spans }, headings) {
+  if (!spans.length || cells.filter(isFilled).length < 2) return cells;
+  const all = Array.from(
+    { length: Math.max(cells.length, headings.length) },
+    (_, at) => cells[at] ?? '',
+  );
+  for (const [first, last] of spans)
+    all.fill(cells[first], first, Math.min(last + 1, headings.length));
+  return all;
+}
+
+/** Every visible sheet with a header is read. The others, such as a cover, are reported. */
 function readWorkbook(file, sheets, formats, context) {
   const found = sheets.map(sheet => ({
     ...sheet,
     ...headerOfSheet(file, sheet, formats),
   }));
   const first = found.find(({ header }) => header);
-  if (!first) throw found[0].refusal;
+  if (!first) throw found.find(({ isHidden }) => !isHidden).refusal;
 
-  for (const { name, rows, header, refusal } of found) {
+  for (const { name, rows, date1904, header, refusal } of found) {
     if (refusal) {
       context.report.notes.push({
         en: `Sheet ${name} is left out. ${refusal.message}`,
@@ -142,9 +161,12 @@ function readWorkbook(file, sheets, formats, context) {
     }
     const sheet =
       found.length > 1 ? { ...file, name: `${file.name} (${name})` } : file;
-    const records = createRecordTaker(sheet, header, context, 'row');
-    for (let at = header.linesBefore + 1; at < rows.length; at++)
-      records.take(rows[at], at + 1);
+    const records = createRecordTaker(sheet, header, context, {
+      unit: 'row',
+      date1904,
+    });
+    for (const row of rows.slice(header.linesBefore + 1))
+      records.take(spread(row, header.cells), row.number);
     records.finish();
   }
   return first.header.format;
