@@ -169,6 +169,13 @@ test('refusals under HTTP 200 confirm nothing, back off, and never show the key'
   expect(first).toBeLessThanOrEqual(30_000);
   expect(second).toBeGreaterThan(30_000);
   expect(await failWith(gatewayError(30, KEY))).toBeGreaterThan(HOUR_MS / 2);
+  for (const [code, cause] of [
+    [20, 'no permission'],
+    [29, 'is blocked'],
+  ]) {
+    expect(await failWith(gatewayError(code))).toBeGreaterThan(HOUR_MS / 2);
+    expect(errors.pop()).toContain(cause);
+  }
   await failWith(gatewayError(22));
   expect(koreanHour((await feed()).nextRunAt)).toBe(0);
   await failWith('API token quota exceeded', 429);
@@ -274,6 +281,12 @@ describe('fetching', () => {
     [200, gatewayError('05')],
     [503, gatewayError('05')],
     [429, 'API rate limit exceeded'],
+    [200, gatewayError(23)],
+    [429, gatewayError(23)],
+    [200, gatewayError(99)],
+    [200, ''],
+    [200, chargerReply([], 10)],
+    [200, chargerReply(many(4, chargerRow)).slice(0, 99)],
   ])(
     'a passing fault costs one call, and no page: %d %s',
     async (status, body) => {

@@ -77,7 +77,9 @@ test('a failing source holds up no other, shows its error with no key, and recov
       .write(priced(1500), () => response.destroy());
   };
   await run();
-  expect((await fuelFeed()).lastError).toContain('cannot be fetched');
+  expect((await fuelFeed()).lastError).toContain(
+    'cannot be fetched (the connection broke off)',
+  );
   expect((await shown())[0]).toBe(1700);
 
   source.answer = (_url, response) => response.end(priced(1700));

@@ -22,6 +22,17 @@ const REFUSALS = {
     en: 'the daily call quota is used up',
     ko: '하루 호출 한도 소진',
   },
+  20: {
+    reason: 'key',
+    en: 'the service key has no permission for this service',
+    ko: '이 서비스에 권한이 없는 서비스 키',
+  },
+  23: {
+    reason: 'transient',
+    en: 'too many calls in a second',
+    ko: '초당 호출 한도 초과',
+  },
+  29: { reason: 'key', en: 'this address is blocked', ko: '차단된 접속 주소' },
   30: {
     reason: 'key',
     en: 'the service key is not registered',
@@ -37,6 +48,7 @@ const REFUSALS = {
     en: 'this address is not registered for the key',
     ko: '키에 등록되지 않은 접속 주소',
   },
+  99: { reason: 'garbled', en: 'an unknown error', ko: '알 수 없는 오류' },
 };
 
 export const looksLikeReply = text => /^\s*[{[<]/.test(text);
@@ -52,10 +64,13 @@ async function parseDocument(name, text) {
     return /^\s*</.test(text) ? await parseXml(text) : JSON.parse(text);
   } catch {
     // The parser's own message quotes the text, which may repeat the service key.
-    throw new ImportError({
-      en: `${name} is cut off, or is neither JSON nor XML.`,
-      ko: `${name}: 중간에 잘렸거나 JSON도 XML도 아닙니다.`,
-    });
+    throw new ImportError(
+      {
+        en: `${name} is cut off, or is neither JSON nor XML.`,
+        ko: `${name}: 중간에 잘렸거나 JSON도 XML도 아닙니다.`,
+      },
+      { reason: 'garbled' },
+    );
   }
 }
 
@@ -82,10 +97,13 @@ export async function parseReply(name, text) {
   const code = Number(reply.resultCode ?? 0);
   if (code !== 0 && code !== NO_DATA) throw refusal(name, code);
   if (reply.items === undefined && reply.resultCode === undefined)
-    throw new ImportError({
-      en: `${name} is not a reply of getChargerInfo or getChargerStatus: it has no items.`,
-      ko: `${name}: items가 없어 getChargerInfo나 getChargerStatus의 응답이 아닙니다.`,
-    });
+    throw new ImportError(
+      {
+        en: `${name} is not a reply of getChargerInfo or getChargerStatus: it has no items.`,
+        ko: `${name}: items가 없어 getChargerInfo나 getChargerStatus의 응답이 아닙니다.`,
+      },
+      { reason: 'garbled' },
+    );
   // No rows come as "", and one row may come without its array.
   const items = Array.isArray(reply.items)
     ? reply.items

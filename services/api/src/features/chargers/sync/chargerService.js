@@ -65,8 +65,11 @@ export function openChargerService(connection, onCall) {
     const retrying = {
       minTimeout: pauseMs,
       maxTimeout: LONGEST_PAUSE_MS,
+      // On a first page, a garbled reply is more likely a wrong address, and giving up loses nothing.
       shouldRetry: ({ reason }) =>
-        reason === 'timeout' || reason === 'transient',
+        reason === 'timeout' ||
+        reason === 'transient' ||
+        (reason === 'garbled' && received > 0),
       onFailedAttempt({ reason }) {
         // Smaller pages double the calls that remain, so one timeout is not reason enough.
         if (reason !== 'timeout' || ++timeouts % 2) return;
@@ -75,22 +78,36 @@ export function openChargerService(connection, onCall) {
         received = (pageNo - 1) * pageRows;
       },
     };
+    async function nextPage() {
+      const page = await call(operation, {
+        ...queryNow(),
+        pageNo,
+        numOfRows: pageRows,
+      });
+      if (page.items.length || !(page.totalCount > received)) return page;
+      const failure = new ImportError(
+        {
+          en: `${page.name} is empty, though it announces ${page.totalCount} rows.`,
+          ko: `${page.name}: ${page.totalCount}행이 있다고 하지만 비어 있습니다.`,
+        },
+        { reason: 'garbled' },
+      );
+      throw Object.assign(failure, { page });
+    }
+    // A list that has been counted too long ends on such a page for good. The pages in hand are then kept.
+    const endEarly = error => {
+      if (!received || !error.page) throw error;
+      return error.page;
+    };
     for (; ; pageNo++) {
       timeouts = 0;
       const retries = received ? LATER_PAGE_RETRIES : FIRST_PAGE_RETRIES;
-      const page = await pRetry(
-        () => call(operation, { ...queryNow(), pageNo, numOfRows: pageRows }),
-        { ...retrying, retries },
+      const page = await pRetry(nextPage, { ...retrying, retries }).catch(
+        endEarly,
       );
       received += page.items.length;
-      const expected = page.totalCount ?? 0;
-      if (!page.items.length && pageNo === 1 && expected > 0)
-        throw new ImportError({
-          en: `${page.name} is empty, though it announces ${expected} rows.`,
-          ko: `${page.name}: ${expected}행이 있다고 하지만 비어 있습니다.`,
-        });
       yield page;
-      if (!page.items.length || received >= expected) return;
+      if (!page.items.length || received >= (page.totalCount ?? 0)) return;
     }
   }
 
