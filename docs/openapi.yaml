@@ -23,7 +23,13 @@ paths:
               schema:
                 type: object
                 required: [status, sample]
-                properties: { status: { const: ok }, sample: { type: boolean } }
+                properties:
+                  status: { const: ok }
+                  sample: { type: boolean }
+                  warnings:
+                    description: Present while imported data is held back, or no fuel price is fresh enough for a plan
+                    type: array
+                    items: { type: string }
         default: { $ref: '#/components/responses/Error' }
 
   /auth/session:

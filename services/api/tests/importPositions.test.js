@@ -76,6 +76,10 @@ describe('a charging station that is published far from its address', () => {
   test('is off the map until that position is confirmed, or the list corrects it', async () => {
     expect((await list(36.5)).held.count).toBe(1);
     expect(isShown()).toBe(false);
+    expect((await api.anonymous.get('/health')).body).toMatchObject({
+      status: 'ok',
+      warnings: [expect.stringContaining('Held back page: 1')],
+    });
     await api.settle((await api.held())[0], true);
     expect(isShown()).toBe(true);
     expect([(await list(36.5)).held.count, isShown()]).toEqual([0, true]);

@@ -28,5 +28,10 @@ export const healthRoutes = service =>
   Router().get('/health', (_request, response) => {
     const reason = service.whyNotReady();
     if (reason) throw new ApiError(503, 'notReady', reason);
-    response.json({ status: 'ok', sample: service.settings.sample });
+    const warnings = service.dataHealth.warnings();
+    response.json({
+      status: 'ok',
+      sample: service.settings.sample,
+      ...(warnings.length > 0 && { warnings }),
+    });
   });

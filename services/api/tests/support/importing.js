@@ -12,7 +12,8 @@ import { startTestService } from './testService.js';
 
 const IMPORTED_TABLES = `fuel_stations, fuel_prices, fuel_price_months, fuel_positions,
   fuel_keyed_positions, fuel_estimates, sanctions, listed_parts, charge_stations, chargers, charge_usage,
-  subsidy_regions, subsidy_statuses, subsidy_models, model_figures, roaming_names, recalls, feeds, data_ages, held_rows`;
+  subsidy_regions, subsidy_statuses, subsidy_models, model_figures, roaming_names, recalls, feeds, data_ages, held_rows,
+  fuel_price_files`;
 
 export const csv = rows =>
   stringify(rows, {

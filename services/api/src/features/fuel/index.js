@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { sanctionStationsSchema, stationPositionSchema } from '#rules';
 import { openPriceTargets, priceAlerts } from './alerts.js';
 import { placeStations } from './estimates.js';
+import { PRUNE_PRICE_FILES } from './fileChecks.js';
 import { importPositions } from './positionImporter.js';
 import { listFuelStations, placeStation } from './positionTable.js';
 import { importFuel } from './priceImporter.js';
@@ -13,7 +14,7 @@ import { listSanctions, saveSanctionStations } from './sanctionTable.js';
 export { unplacedExport } from './coverage.js';
 export { saveFuelPositions } from './positions.js';
 export { saveFuelPrices } from './prices.js';
-export { saveSanctions, settleSanction } from './sanctions.js';
+export { reloadFuel, saveSanctions, settleSanction } from './sanctions.js';
 export { NEEDS_SETTLING } from './sanctionTable.js';
 export { saveFuelStations } from './stations.js';
 
@@ -54,6 +55,7 @@ export const fuelFeature = {
     },
   },
   pruning: [
+    PRUNE_PRICE_FILES,
     sql`DELETE FROM reached_targets r WHERE NOT EXISTS (SELECT FROM favorites WHERE target_id = r.target_id)`,
   ],
   chores: [

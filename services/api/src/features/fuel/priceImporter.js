@@ -3,10 +3,15 @@ import { partHasShrunk } from '../../importing/delisting.js';
 import { hold, holdWhole, releaseHeld } from '../../importing/held.js';
 import { ImportError } from '../../importing/ImportError.js';
 import { grouped, noteCount, noteOutcome } from '../../importing/report.js';
+import { doubtFile, fileKeyOf, notePriceFile } from './fileChecks.js';
 import { FUEL_NAMES } from './fuelNames.js';
 import { holdFarPositions } from './positionImporter.js';
-import { comparePrices, doubtFile, priceKey } from './priceChecks.js';
-import { createPriceScreen, readStoredPrices } from './priceScreen.js';
+import { priceKey } from './priceChecks.js';
+import {
+  createPriceScreen,
+  readStoredPrices,
+  readWaitingPrices,
+} from './priceScreen.js';
 import { saveFuelPrices } from './prices.js';
 import { saveFuelStations } from './stations.js';
 
@@ -38,57 +43,74 @@ const NOTHING = {
   lpgStations: [],
   prices: [],
   history: [],
-  medians: {},
   listings: {},
   unread: [],
 };
 
-function holdSlips(trx, slips, stations, options) {
+function holdSlips(trx, slips, { stations, source }, options) {
   const names = new Map(stations.map(({ id, name }) => [id, name]));
   const named = slips.map(slip => ({
     ...slip,
+    source,
     subject: `${names.get(slip.stationId)} (${slip.stationId})`,
   }));
   return hold(trx, named, options);
 }
 
+function* chained(...lists) {
+  for (const list of lists) yield* list;
+}
+
+/** The screen of an import's prices, and the `doubt` about its file, if there is one. */
+async function judge(trx, file, { asOf, confirm }) {
+  if (confirm && !file.wasHeld)
+    return { screen: row => row, slips: [], repeated: [] };
+  const asOfMs = Date.parse(asOf);
+  const stored = await readStoredPrices(trx);
+  const waiting = await readWaitingPrices(trx, file.source);
+  return {
+    ...createPriceScreen(chained(file.history, file.rows), {
+      stored,
+      waiting,
+      asOfMs,
+    }),
+    doubt: !confirm && (await doubtFile(trx, file, stored, asOfMs)),
+  };
+}
+
 /** What was held back comes here again with `confirm`, and may have only some of a reader's lists. */
 export async function importFuel(trx, given, options) {
-  const { history, medians, listings, ...data } = { ...NOTHING, ...given };
-  const { asOf, replace, confirm, report } = options;
-  const asOfMs = Date.parse(asOf);
+  const { history, listings, source, wasHeld, ...data } = {
+    ...NOTHING,
+    ...given,
+  };
+  const { asOf, replace, report } = options;
   const [fuelStations, lpgStations, current] = [
     data.fuelStations,
     data.lpgStations,
     data.prices,
   ].map(rows => [...rows]);
   const stations = [...lpgStations, ...fuelStations];
+  const file = { rows: current, history, listings, source, stations, wasHeld };
 
-  const stored = await readStoredPrices(trx);
-  const compared = comparePrices(current, stored, asOfMs);
-  const { screen, slips } = confirm
-    ? { screen: row => row, slips: [] }
-    : createPriceScreen(medians, stored, compared, asOfMs);
+  const { screen, slips, repeated, doubt } = await judge(trx, file, options);
+  if (doubt) {
+    // Confirming the file does not vouch for each of its prices.
+    const whole = {
+      ...given,
+      wasHeld: true,
+      fuelStations,
+      lpgStations,
+      prices: current,
+      history: [...history],
+      unread: [...data.unread],
+    };
+    await holdWhole(trx, { ...doubt, source, data: whole }, options);
+    return;
+  }
   const prices = current.map(screen);
   // A station whose price is held back has not gone.
   const spared = [...data.unread, ...slips.map(({ stationId }) => stationId)];
-  const fileKey = `file ${Object.keys(listings)}`;
-
-  const reason = !confirm && doubtFile(current, compared, stored, asOfMs);
-  if (reason) {
-    // Confirming it screens no further, so the slips in it are held on their own.
-    const file = {
-      fuelStations,
-      lpgStations,
-      prices,
-      history: [...history],
-      listings,
-      unread: spared,
-    };
-    await holdSlips(trx, slips, stations, options);
-    await holdWhole(trx, { key: fileKey, reason, data: file }, options);
-    return;
-  }
 
   for (const some of [fuelStations, lpgStations])
     if (some.length) await saveFuelStations(trx, some, { asOf });
@@ -118,14 +140,18 @@ export async function importFuel(trx, given, options) {
     { ...outcome, outdated },
   );
 
-  const taken = new Set(
-    prices.flatMap(row =>
+  const taken = new Set([
+    ...repeated,
+    ...prices.flatMap(row =>
       Object.keys(row.prices).map(fuel => priceKey(row.stationId, fuel)),
     ),
-  );
-  if (current.length) taken.add(fileKey);
-  await releaseHeld(trx, key => taken.has(key), options);
-  await holdSlips(trx, slips, stations, options);
+  ]);
+  const isList = current.length > 0 && report.lists.length > 0;
+  const isEarlierFile = key =>
+    isList && `${key} `.startsWith(`${fileKeyOf(listings)} `);
+  await releaseHeld(trx, key => taken.has(key) || isEarlierFile(key), options);
+  await holdSlips(trx, slips, file, options);
+  if (source && current.length) await notePriceFile(trx, source, asOf);
 
   const after = await countSellers(trx);
   if (!replace) refuseWipe(before, after, outcome.gone);

@@ -1,9 +1,9 @@
+import { createHash } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { compactText, FUEL_TYPES, koreanDate } from '#rules';
 import { ImportError, needAsOf } from '../../importing/ImportError.js';
 import { NOTE, noteCount } from '../../importing/report.js';
 import { readTable } from '../../importing/table/readTable.js';
-import { medianKey, medianOf } from './priceChecks.js';
 
 const WON_PER_LITRE = { min: 300, max: 9999, whole: true, orZero: true };
 
@@ -78,15 +78,12 @@ const listsIn = row => [
   ...(row.has('lpg') ? ['lpg'] : []),
 ];
 
-/** The median price under `medianKey`, for each fuel on each day that has enough prices. */
-function mediansOf(entries) {
-  const groups = {};
-  for (const { at, prices } of entries)
-    for (const [fuel, won] of Object.entries(prices))
-      if (won) (groups[medianKey(fuel, at)] ??= []).push(won);
-  return Object.fromEntries(
-    Object.entries(groups).map(([key, prices]) => [key, medianOf(prices)]),
-  );
+/** The same for the same prices, however their file was saved. */
+function digestOf(entries) {
+  const hash = createHash('sha1');
+  for (const { stationId, at, prices } of entries)
+    hash.update(`${stationId} ${at} ${Object.values(prices)}\n`);
+  return hash.digest('hex');
 }
 
 /** Opinet's downloads: current prices, price history and business details, for fuel and LPG. */
@@ -221,7 +218,7 @@ export async function read(files, context) {
     lpgStations: [...stations.lpg.values()],
     prices,
     history: dated,
-    medians: mediansOf(entries),
+    source: digestOf(entries),
     listings,
     unread: [...unread].filter(Boolean),
   };

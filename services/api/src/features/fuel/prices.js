@@ -149,9 +149,7 @@ function saveCurrent(trx, prices) {
       insert into fuel_prices select station_id, fuel_type, won, confirmed_at from compared where place is null
     ), updated as (
       update fuel_prices old set
-        won = compared.won,
-        confirmed_at = compared.confirmed_at,
-        previous_won = case when old.won = compared.won then previous_won else old.won end
+        won = compared.won, confirmed_at = compared.confirmed_at
       from compared where old.ctid = place and not outdated
     )
     ${selectAsJson(['stationId', 'fuelType', 'fromWon', 'toWon', 'outdated'], noted)}

@@ -6,6 +6,7 @@ import { composed, inLanguage } from '../../importing/wording.js';
 import { mustExist } from '../../platform/database/mustExist.js';
 import { holdsWords, pageOf } from '../../platform/database/paging.js';
 import { ApiError } from '../../platform/http/ApiError.js';
+import { reloadFuel } from '../fuel/index.js';
 
 export async function listHeld(db, { page, q, all, language }) {
   const query = db
@@ -44,11 +45,14 @@ export async function settleHeld(trx, id, { confirmed }, _operator, service) {
   await mustExist(trx, 'heldRows', id);
   await reloadHeld(trx);
   if (!confirmed) {
-    await trx
+    const { kind } = await trx
       .updateTable('heldRows')
       .set({ discarded: true })
       .where('id', '=', id)
-      .execute();
+      .returning('kind')
+      .executeTakeFirst();
+    // The stored price is no longer in doubt.
+    if (kind === 'fuel') await reloadFuel(trx);
     return;
   }
   const { kind, data, ...held } = await trx

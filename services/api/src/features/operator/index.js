@@ -1,6 +1,7 @@
 import { flagField, groupField, REQUIRED } from '#rules';
 import { accessRoutes } from './accessRoutes.js';
 import { consoleFileRoutes } from './consoleFileRoutes.js';
+import { openDataHealth } from './dataHealth.js';
 import { PRUNE_EDITS } from './edits.js';
 import { listHeld, PRUNE_HELD, settleHeld } from './heldTable.js';
 import { importRoutes } from './importRoutes.js';
@@ -14,6 +15,7 @@ export {
 } from './operators.js';
 
 export const operatorFeature = {
+  parts: { dataHealth: openDataHealth },
   selfGuardedRoutes: [
     accessRoutes,
     importRoutes,
