@@ -1,15 +1,38 @@
 import fc from 'fast-check';
-import { planRequestSchema } from '#rules';
+import { MOST_VIAS, planRequestSchema } from '#rules';
 import { i18n } from '@/i18n';
 import { layOutChart, stopNear } from '@/screens/PlanResult/detourLayout';
+import {
+  overlaps,
+  plateOf,
+  projectionOf,
+  withLabelSides,
+} from '@/screens/PlanResult/labelSides';
 import {
   compareOptions,
   compareTrips,
 } from '@/services/planning/comparisonWording';
-import { noticesFor } from '@/services/planning/noticeWording';
-import { reasonsFor } from '@/services/planning/reasonWording';
+import {
+  factorsOf,
+  noticesFor,
+  remarksOn,
+} from '@/services/planning/noticeWording';
+import { reasonsFor, standingText } from '@/services/planning/reasonWording';
 import { planRequest } from '@/services/planning/requestRules';
-import { betterStopThan } from '@/services/planning/rules';
+import {
+  callMoved,
+  callRemoved,
+  callsIn,
+  hasRoomForVia,
+  placesToPlan,
+  reversed,
+} from '@/services/planning/routeRules';
+import {
+  betterStopThan,
+  callsOf,
+  lowArrivalPct,
+} from '@/services/planning/rules';
+import { describeRoads } from '@/services/planning/wording';
 import { planSlice } from '@/store/slices/planSlice';
 import { EV, PHEV, SEOUL } from './support/samples';
 
@@ -105,17 +128,162 @@ test('a better stop is pointed out only when its gain is worth a tap', () => {
   expect(betterStopThan(option, 'quickest')).toBe(better);
 });
 
-test('a saving is stated net of the toll, and a stop is the cheapest only if no other on the chart is', () => {
+test('a saving is stated net of the toll', () => {
   const option = {
     ...trip(60_000, 240, { extraTollWon: 900 }),
-    eligibleCount: 1,
     alternatives: [],
-    chart: [{ costWon: 39_000 }, { costWon: 40_000 }],
     saving: { won: -709, stopStationId: 'A', name: '쉼터', unitPriceWon: 1644 },
   };
   expect(reasonsFor(t, option).map(({ text }) => text)).toEqual([
     'With the extra toll, costs ₩709 more than 쉼터 (₩1,644/L), the cheapest stop with no detour.',
   ]);
+});
+
+test.each([
+  [{}, /^This is the only stop/],
+  [{ lowerPriceLost: { reason: 'slower' } }, /of the stops that suit/],
+  [{ eligibleCount: 9 }, /^The lowest cost of the 9/],
+  [
+    { eligibleCount: 9, chart: [{ costWon: 39_000 }] },
+    /of the stops that suit/,
+  ],
+  [{ eligibleCount: 9, chosenBy: 'total' }, /^It gives the best balance/],
+  [{ picked: true }, /^You picked/],
+])(
+  'a stop is called the only or the cheapest one only if it is: %j',
+  (facts, words) => {
+    const alone = {
+      chosenBy: 'cost',
+      eligibleCount: 1,
+      alternatives: [],
+      chart: [],
+    };
+    expect(
+      standingText(t, trip(0, 0, { ...alone, ...facts }), 'balanced'),
+    ).toMatch(words);
+  },
+);
+
+test('speed, a climb and a holiday get a few words, and the assumptions the small print', () => {
+  const notes = [
+    { code: 'speedCutsRange', cruiseKmh: 120, pct: 21.3 },
+    { code: 'climbCutsRange', climbM: 1210, pct: 9, kinds: ['recommended'] },
+    { code: 'tollFreeHoliday', kinds: ['highway'] },
+    { code: 'hiPassAssumed' },
+    { code: 'noHeights' },
+  ];
+  const via = [{ stayMin: 0, arriveLevelPct: 20, leaveLevelPct: 80 }];
+  const option = { kind: 'recommended', via };
+  expect(factorsOf(t, { notes }, option).map(({ label }) => label)).toEqual([
+    '120\u00a0km/h: 21% less range',
+    '1,210 m climb uses 9%',
+  ]);
+  expect(remarksOn(t, { notes }, option)).toEqual(
+    ['live traffic', 'top up at a via', 'Hi-Pass', 'Hills'].map(part =>
+      expect.stringContaining(part),
+    ),
+  );
+});
+
+test('a card names the roads that tell it from the other, in driving order', () => {
+  const shared = ['올림픽대로', '경부고속도로', '영동고속도로'];
+  const roads = [...shared, '국도 3호선', '경부고속도로'];
+  expect(describeRoads({ roads }, { roads: shared })).toBe(
+    '올림픽대로 · 경부고속 · 국도\u00a03호선',
+  );
+});
+
+test('stops and vias come in driving order, and a low arrival at any of them is found', () => {
+  const option = {
+    stop: {},
+    section: 1,
+    arriveLevelPct: 12,
+    furtherStops: [{ section: 2, arriveLevelPct: 9.6 }],
+    via: [{ arriveLevelPct: 40 }, { arriveLevelPct: 4.2 }],
+    destinationLevelPct: null,
+    levels: [{ pct: 60 }],
+  };
+  expect(callsOf(option).map(call => call.letter ?? call.number)).toEqual([
+    'A',
+    1,
+    'B',
+    2,
+  ]);
+  expect([10, 4].map(reserve => lowArrivalPct(option, reserve))).toEqual([
+    4,
+    null,
+  ]);
+});
+
+test('however a route is edited, each stay goes with its place and the request is valid', () => {
+  const placeAt = at => ({
+    name: `P${at}`,
+    lat: 35 + at / 10,
+    lng: 127,
+    stayMin: at,
+  });
+  const edit = fc.tuple(
+    fc.constantFrom(callMoved, callRemoved, reversed),
+    fc.nat(),
+    fc.nat(),
+  );
+  fc.assert(
+    fc.property(fc.boolean(), fc.array(edit), (returns, edits) => {
+      let route = { origin: SEOUL, via: [], destination: placeAt(0), returns };
+      while (hasRoomForVia(route))
+        route.via.push(placeAt(route.via.length + 1));
+      expect(placesToPlan(route).via).toHaveLength(MOST_VIAS);
+      for (const [change, from, to] of edits) {
+        const { length } = callsIn(route);
+        if (change === callRemoved && length === 1) continue;
+        route = { ...route, ...change(route, from % length, to % length) };
+        expect(new Set(callsIn(route)).size).toBe(
+          length - Number(change === callRemoved),
+        );
+      }
+      const { via = [], destination } = planRequestSchema.validateSync({
+        ...placesToPlan(route),
+        levelPct: 50,
+        vehicle: EV,
+      });
+      for (const { name, stayMin } of via)
+        if (stayMin) expect(name).toBe(`P${stayMin}`);
+      expect(destination.lat).toBe(
+        (returns ? route.origin : route.destination).lat,
+      );
+    }),
+    { seed: 2 },
+  );
+});
+
+test('no price label covers the start of the route, in any direction and however near the stop', () => {
+  const offset = fc.integer({ min: -200, max: 200 }).map(steps => steps / 100);
+  const early = fc.integer({ min: 0, max: 20 });
+  fc.assert(
+    fc.property(offset, offset, early, early, (north, east, ...stopsAt) => {
+      const fitTo = Array.from({ length: 101 }, (_, at) => ({
+        lat: SEOUL.lat + (north * at) / 100,
+        lng: SEOUL.lng + east * Math.sqrt(at / 100),
+      }));
+      const map = { fitTo, width: 390, height: 190 };
+      const project = projectionOf(map);
+      const [, ...pins] = withLabelSides(
+        [
+          { ...SEOUL, kind: 'origin' },
+          ...stopsAt.map(at => ({
+            ...fitTo[at],
+            kind: 'charge',
+            label: '₩348.4/kWh',
+          })),
+        ],
+        map,
+      );
+      const start = { ...project(SEOUL), width: 16, height: 16 };
+      for (const pin of pins)
+        expect(overlaps(plateOf(project(pin), pin), start)).toBe(false);
+    }),
+    { seed: 3, numRuns: 300 },
+  );
 });
 
 test('an option gets its own notices, the gravest first, also about its later stops', () => {

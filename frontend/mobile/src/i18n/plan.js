@@ -43,6 +43,7 @@ export const en = {
   again: {
     title: 'Plan again: {{route}}',
     from: 'From {{name}}',
+    fromHere: 'From here',
     level: '{{level}}, as last time',
   },
   avoidTolls: 'Avoid tolls',
@@ -191,6 +192,7 @@ export const ko = {
   again: {
     title: '다시 찾기: {{route}}',
     from: '{{name}} 출발',
+    fromHere: '현재 위치 출발',
     level: '지난번 잔량 {{level}}',
   },
   avoidTolls: '무료 도로 우선',

@@ -15,7 +15,10 @@ export const en = {
   },
   oldLevel: 'Planned on {{level}}, your level last time.',
   changeLevel: 'Change',
-  lowArrival: 'Gets down to {{level}}',
+  lowArrival: {
+    fuel: 'Fuel falls to {{level}}',
+    charge: 'Battery falls to {{level}}',
+  },
   omitted: 'No usable stop',
   figures: {
     cost: 'Est. cost',
@@ -173,7 +176,10 @@ export const ko = {
   },
   oldLevel: '지난번 잔량 {{level}} 기준이에요.',
   changeLevel: '수정',
-  lowArrival: '잔량 {{level}}까지 떨어져요',
+  lowArrival: {
+    fuel: '연료 {{level}}까지 내려가요',
+    charge: '배터리 {{level}}까지 내려가요',
+  },
   omitted: '들를 곳이 없어요',
   figures: {
     cost: '예상 비용',

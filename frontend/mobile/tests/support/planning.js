@@ -39,11 +39,16 @@ export const leaveInMay = app =>
 
 export const openRoutePlan = () => press('Route Plan');
 
-export async function choosePlace(end, name) {
-  await press(new RegExp(`^${end}:`));
+/** Takes the best result for a name, in the open place picker. */
+export async function searchFor(name) {
   await fill({ 'Place or address': name });
   const [best] = await screen.findAllByLabelText(new RegExp(`^${name}(,|$)`));
   await fireEventAsync.press(best);
+}
+
+export async function choosePlace(end, name) {
+  await press(new RegExp(`^${end}:`));
+  await searchFor(name);
 }
 
 /** Submits the form, and gives the plan that the app then holds. */

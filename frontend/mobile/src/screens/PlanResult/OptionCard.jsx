@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Divider, Icon, Text, useTheme } from 'react-native-paper';
+import { stopKindsOf } from '#rules';
 import { Caption } from '@/components/common/Caption';
 import {
   addedMinOf,
@@ -36,22 +37,27 @@ function LineKey({ color, dashed }) {
   );
 }
 
-function LowArrival({ option, reservePct }) {
+/** Warns of an arrival under the reserve. */
+function LowArrival({ plan, request, option }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const pct = lowArrivalPct(option, reservePct);
+  const pct = lowArrivalPct(option, plan.reservePct);
   if (pct === null) return null;
+  const [kind] = stopKindsOf(request.vehicle);
   return (
     <View style={styles.warning}>
       <Icon source="alert" size={14} color={colors.error} />
-      <Text variant="labelLarge" style={[styles.fill, { color: colors.error }]}>
-        {t('result.lowArrival', { level: formatPct(pct) })}
+      <Text
+        variant="labelMedium"
+        style={[styles.fill, { color: colors.error }]}
+      >
+        {t(`result.lowArrival.${kind}`, { level: formatPct(pct) })}
       </Text>
     </View>
   );
 }
 
-function FirstStop({ option }) {
+function FirstStop({ option, warning }) {
   const { t } = useTranslation();
   const { stop, stopKind, chargerKw, freeChargers, workingChargers } = option;
   const won = stopWonOf(option);
@@ -82,6 +88,7 @@ function FirstStop({ option }) {
           </Caption>
         ))}
       </View>
+      {warning}
       <Figure
         label={t(`plan.stores.${stopKind}`)}
         value={describeLevels(option)}
@@ -102,7 +109,7 @@ function FirstStop({ option }) {
   );
 }
 
-function Nonstop({ option: { totalKm, levels } }) {
+function Nonstop({ option: { totalKm, levels }, warning }) {
   const { t } = useTranslation();
   const { pct, fuelPct = pct } = levels.at(-1);
   return (
@@ -110,6 +117,7 @@ function Nonstop({ option: { totalKm, levels } }) {
       <Text variant="titleSmall" style={styles.stopFacts}>
         {t('result.noStopNeeded')}
       </Text>
+      {warning}
       <Figure label={t('result.figures.distance')} value={formatKm(totalKm)} />
       <Figure label={t('result.figures.left')} value={formatPct(fuelPct)} />
     </>
@@ -155,13 +163,12 @@ function Trip({ plan, option }) {
           {roads}
         </Caption>
       ) : null}
-      <LowArrival option={option} reservePct={plan.reservePct} />
     </>
   );
 }
 
 /** The whole trip first, then its first stop. Where both options are the same, one wide card stands for them. */
-export function OptionCard({ plan, option, chosen, onPress }) {
+export function OptionCard({ plan, request, option, chosen, onPress }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isTight = useIsTight();
@@ -169,11 +176,8 @@ export function OptionCard({ plan, option, chosen, onPress }) {
   const look = OPTION_LOOK[kind];
   const color = colors[look.color];
   const trip = <Trip plan={plan} option={option} />;
-  const stop = option.stop ? (
-    <FirstStop option={option} />
-  ) : (
-    <Nonstop option={option} />
-  );
+  const Stop = option.stop ? FirstStop : Nonstop;
+  const warning = <LowArrival plan={plan} request={request} option={option} />;
   return (
     <ChoiceCard
       testID={`option-${kind}`}
@@ -185,15 +189,20 @@ export function OptionCard({ plan, option, chosen, onPress }) {
     >
       {plan.sameOptions ? (
         <View style={styles.halves}>
-          <View style={styles.fill}>{trip}</View>
+          <View style={styles.fill}>
+            {trip}
+            {warning}
+          </View>
           <Divider style={styles.halfRule} />
-          <View style={styles.fill}>{stop}</View>
+          <View style={styles.fill}>
+            <Stop option={option} />
+          </View>
         </View>
       ) : (
         <>
           {trip}
           <Divider style={styles.cardRule} />
-          {stop}
+          <Stop option={option} warning={warning} />
         </>
       )}
     </ChoiceCard>

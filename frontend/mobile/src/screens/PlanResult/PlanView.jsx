@@ -24,7 +24,7 @@ import { styles } from './styles';
 import { WholeTrip } from './WholeTrip';
 import { WhyStop } from './WhyStop';
 
-function OptionCards({ plan, chosen, onChoose }) {
+function OptionCards({ plan, request, option: chosen, onChoose }) {
   const { t } = useTranslation();
   const cardFor = kind => {
     const isOwn = each => each.kind === kind;
@@ -35,6 +35,7 @@ function OptionCards({ plan, chosen, onChoose }) {
       <OptionCard
         key={kind}
         plan={plan}
+        request={request}
         option={option}
         chosen={option === chosen}
         onPress={() => onChoose(kind)}
@@ -127,7 +128,7 @@ export function PlanView({ planning, option, onChoose, caution }) {
         onChoose={onChoose}
       />
       <View style={styles.answer}>
-        <OptionCards plan={plan} chosen={option} onChoose={onChoose} />
+        <OptionCards {...shown} onChoose={onChoose} />
         {option.hybrid && <HybridChoice option={option} onPick={pick} />}
         {difference && (
           <Text

@@ -3,11 +3,11 @@ import { FIT_PADDING } from '@/device/StationMap/viewport';
 
 const SIDES = ['above', 'right', 'left', 'below'];
 // A pin's plate and the line that leads to it, in dp, with room for large text.
-const PLATE = { height: 26, bare: 30, perLetter: 8, stem: 8, arm: 16 };
+const PLATE = { height: 26, bare: 32, perLetter: 8, stem: 8, arm: 16 };
 const MARK_DP = 24;
 const ROUTE_SAMPLES = 100;
 // What it costs to cover each, against 1 for a sample of the route.
-const COST = { mark: 1000, plate: 500, edge: 200 };
+const COST = { mark: 1000, plate: 200, edge: 100 };
 
 /** Where a map that is fitted to `fitTo` draws a position, in dp. */
 export function projectionOf({ fitTo, width, height }) {
@@ -55,27 +55,31 @@ export function withLabelSides(markers, map) {
   const marks = markers
     .filter(marker => !isPin(marker))
     .map(marker => ({ ...project(marker), width: MARK_DP, height: MARK_DP }));
-  const plates = [];
+  const covered = (plate, boxes) =>
+    boxes.filter(box => overlaps(plate, box)).length;
+  const isCut = plate =>
+    2 * Math.min(plate.x, map.width - plate.x) < plate.width ||
+    2 * Math.min(plate.y, map.height - plate.y) < plate.height;
 
-  function costOf(plate) {
-    const covered = boxes => boxes.filter(box => overlaps(plate, box)).length;
-    const isCut =
-      2 * Math.min(plate.x, map.width - plate.x) < plate.width ||
-      2 * Math.min(plate.y, map.height - plate.y) < plate.height;
-    return (
-      COST.mark * covered(marks) +
-      COST.plate * covered(plates) +
-      COST.edge * isCut +
-      covered(route)
-    );
-  }
-  return markers.map(marker => {
-    if (!isPin(marker)) return marker;
-    const [best] = SIDES.map(side => {
-      const plate = plateOf(project(marker), { ...marker, side });
-      return { side, plate, cost: costOf(plate) };
-    }).sort((a, b) => a.cost - b.cost);
-    plates.push(best.plate);
-    return { ...marker, side: best.side };
-  });
+  // A plan has three pins at most, so every layout is tried.
+  const pins = markers.filter(isPin);
+  let layouts = [{ plates: [], cost: 0 }];
+  for (const pin of pins)
+    layouts = SIDES.flatMap(side => {
+      const plate = { ...plateOf(project(pin), { ...pin, side }), side };
+      const own =
+        COST.mark * covered(plate, marks) +
+        COST.edge * isCut(plate) +
+        covered(plate, route);
+      return layouts.map(({ plates, cost }) => ({
+        plates: [...plates, plate],
+        cost: cost + own + COST.plate * covered(plate, plates),
+      }));
+    });
+  const { plates } = layouts.reduce((a, b) => (b.cost < a.cost ? b : a));
+  return markers.map(marker =>
+    isPin(marker)
+      ? { ...marker, side: plates[pins.indexOf(marker)].side }
+      : marker,
+  );
 }

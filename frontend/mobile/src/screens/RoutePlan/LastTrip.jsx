@@ -13,7 +13,9 @@ export function LastTrip({ trip: { route, levelPct }, isTyped, onPress }) {
   const ink = { color: colors.onPrimaryContainer };
   const title = t('plan.again.title', { route: describeRoute(t, route) });
   const facts = joinFacts(
-    t('plan.again.from', { name: route.origin?.name ?? t('plan.here') }),
+    route.origin
+      ? t('plan.again.from', { name: route.origin.name })
+      : t('plan.again.fromHere'),
     !isTyped && t('plan.again.level', { level: formatPct(levelPct) }),
   );
   return (
