@@ -9,6 +9,7 @@ import {
   roadsInBox,
   tollBooths,
 } from '#roads';
+import { namedPlace } from '../src/osm/placeRules.js';
 import { asciiMap } from './support/asciiMap.js';
 
 test('names hold places, outlines, and one point for each road of a name', () => {
@@ -44,6 +45,33 @@ test('names hold places, outlines, and one point for each road of a name', () =>
   ]);
   expect(places[2].lat).toBeCloseTo((at('p').lat + at('r').lat) / 2, 5);
   expect(places[2].lng).toBeCloseTo((at('p').lng + at('r').lng) / 2, 5);
+});
+
+test('homes, hotels, schools, large shops, campsites and car parks are places, if their names tell which', () => {
+  const kindOf = (name, tags) => namedPlace({ name, ...tags })?.kind;
+  expect([
+    kindOf('달빛아파트', { landuse: 'residential' }),
+    kindOf('달빛타워', { building: 'apartments' }),
+    kindOf('달빛호텔', { tourism: 'hotel' }),
+    kindOf('달빛초등학교', { amenity: 'school' }),
+    kindOf('달빛마트', { shop: 'supermarket' }),
+    kindOf('달빛야영장', { tourism: 'camp_site' }),
+    kindOf('달빛공영주차장', { amenity: 'parking' }),
+    kindOf('달빛2동', { place: 'quarter' }),
+  ]).toEqual([
+    'apartments',
+    'apartments',
+    'hotel',
+    'school',
+    'shop',
+    'camp_site',
+    'parking',
+    'quarter',
+  ]);
+  for (const name of ['101동', '달빛아파트 102동', '가동', '103', '주차장'])
+    expect(
+      kindOf(name, { building: 'apartments', amenity: 'parking' }),
+    ).toBeUndefined();
 });
 
 describe('streets', () => {

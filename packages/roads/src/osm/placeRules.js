@@ -40,10 +40,20 @@ const KINDS = [
   ['historic', ['castle', 'palace', 'monument'], 'landmark'],
   ['natural', ['beach', 'peak'], 'landmark'],
   ['shop', ['mall', 'department_store'], 'landmark'],
+  ['shop', ['supermarket', 'wholesale', 'doityourself', 'furniture'], 'shop'],
+  ['tourism', ['hotel'], 'hotel'],
+  ['tourism', ['camp_site', 'caravan_site'], 'camp_site'],
+  ['amenity', ['school'], 'school'],
+  ['amenity', ['parking'], 'parking'],
+  ['landuse', ['residential'], 'apartments'],
+  ['building', ['apartments'], 'apartments'],
 ];
 
 /** OpenStreetMap's own limit, which a file made elsewhere need not keep. */
 const LONGEST_NAME = 255;
+
+/** One block of a complex, or a car park called so, is no destination, and an extract has a hundred thousand. */
+const SAYS_NO_PLACE = /^(.*\d ?동|.동|[\d-]+|(공영|지하)? ?주차장)$/;
 
 export const nameOf = tags =>
   (tags['name:ko'] ?? tags.name)?.slice(0, LONGEST_NAME);
@@ -53,7 +63,11 @@ export function namedPlace(tags) {
   const name = nameOf(tags);
   const match =
     name && KINDS.find(([key, values]) => values.includes(tags[key]));
-  return match ? { name, kind: match[2] ?? tags.place } : undefined;
+  if (!match) return undefined;
+  const [key, , kind = tags.place] = match;
+  return key !== 'place' && SAYS_NO_PLACE.test(name)
+    ? undefined
+    : { name, kind };
 }
 
 /** `{ street, number }` for a node or building with a street address; else undefined. */
