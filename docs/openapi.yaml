@@ -424,10 +424,13 @@ paths:
                     items:
                       type: object
                       allOf: [$ref: '#/components/schemas/NamedPoint']
-                      required: [kind]
+                      required: [kind, match]
                       properties:
                         kind: { type: string }
                         region: { type: string }
+                        match:
+                          description: Whole matches come first, and the rest are guesses. `partial` fits only part of the text or of the name, and `corrected` changes a letter
+                          enum: [whole, partial, corrected]
                         distanceKm:
                           {
                             type: number,

@@ -7,15 +7,28 @@ const BRACKETS = /\(([^)]*)\)?/g;
 const PROVINCE_ENDING =
   /^(\S+?(?:특별자치[시도]|특별시|광역시|[남북]도))(?=\S)/;
 const ROAD_AND_NUMBER =
-  /(?:^| )([^ ]+?(?:로|길|거리)(?: ?\d+[가-힣]{0,3}길)?) ?(?:지하 ?)?(\d+)(?:-(\d+))?(?![\d-]|[가-힣]{0,3}길|(?<=로\d)[가동])/;
+  /(?:^| )([^ ]+?(?:로|길|거리)(?: ?\d+[가-힣]{0,3}길)?) ?(?:지하 ?)?(\d{1,5})(?:-(\d{1,5})|-(?!\d))?(?![\d-]|[가-힣]{0,3}길|(?<=로\d)[가동])/;
 const LOT_AND_NUMBER =
-  /(?:^| )((?:\S+[읍면] )?\S+?[동리가]) ?(산)? ?(\d+)(?:-(\d+))?(?![\d-])/;
+  /(?:^| )((?:\S+[읍면] )?\S+?[동리가]) ?(산)? ?(\d{1,5})(?:-(\d{1,5})|-(?!\d))?(?![\d-])/;
+/** As in English: a flat, the number, the road, and then ever wider areas. */
+const NUMBER_FIRST =
+  /(?:^|, )(\d{1,5}(?:-\d{1,5})?),? ([^ ,]+(?:로|길|거리)(?: \d+[가-힣]{0,3}길)?|[^ ,]+ \d+길)(?=[ ,]|$)(.*)/;
+const POSITION = /^\(?(\d{2,3}\.\d+)[°N ]*[, ] *(\d{2,3}\.\d+)[°E ]*\)?$/;
 const COMPANY_MARKS = /\((주|유|합|자|사)\)|주식회사|유한회사/g;
 
 /** More than any real address, and it bounds the work of the patterns above. */
 const LONGEST_ADDRESS = 200;
 
 const wordsOf = text => text.split(/[ ,]+/).filter(Boolean);
+
+/** 4·19로 is written with any of several dots. */
+export const withPlainDots = text => text.replace(/[·ㆍᆞ・･‧∙⋅•]/g, '.');
+
+function inKoreanOrder(address) {
+  const [, number, road, areas] =
+    NUMBER_FIRST.exec(plainText(address.slice(0, LONGEST_ADDRESS))) ?? [];
+  return number && `${wordsOf(areas).reverse().join(' ')} ${road} ${number}`;
+}
 
 function splitAddress(address) {
   const text = plainText(address.slice(0, LONGEST_ADDRESS));
@@ -54,6 +67,11 @@ function findBuilding(text) {
  * names no building or lot. `number` is text such as `152-3`. `areas` are the words that say where, widest first.
  */
 export function parseAddress(address) {
+  const text = withPlainDots(address);
+  return readAddress(text) ?? readAddress(inKoreanOrder(text) ?? '');
+}
+
+function readAddress(address) {
   const { words, remarks } = splitAddress(address);
   const found = findBuilding(words.join(' '));
   if (!found) return null;
@@ -66,6 +84,15 @@ export function parseAddress(address) {
   if (areas.length > 0 && !/^(제주|광주)시$/.test(areas[0]))
     areas[0] = provinceCalled(areas[0]) ?? areas[0];
   return { ...building, areas };
+}
+
+/** Pasted coordinates in Korea, such as `37.5663, 126.9779`, in either order; null for any other text. */
+export function parsePosition(text) {
+  const [, ...degrees] = POSITION.exec(plainText(text)) ?? [];
+  const [lat, lng] = degrees.map(Number).sort((one, other) => one - other);
+  return lat >= 32 && lat <= 39 && lng >= 124 && lng <= 132
+    ? { lat, lng }
+    : null;
 }
 
 /**

@@ -3,81 +3,21 @@ import { join } from 'node:path';
 import { disassemble, assemble, getChoseong } from 'es-hangul';
 import fc from 'fast-check';
 import { buildGraph, writeGraph } from '#roads';
-import { straightKm } from '#rules';
 import {
   saveFuelPositions,
   saveFuelPrices,
   saveFuelStations,
 } from '#api/features/fuel/index.js';
 import { savePlaces } from '#api/features/places/index.js';
+import { addAsTyped, loosened } from '#api/features/places/nameSearch.js';
+import { buildPlaceIndex } from '#api/features/places/placeIndex.js';
+import { Ranking } from '#api/features/places/Ranking.js';
 import { saveRecalls } from '#api/features/recalls/index.js';
 import { saveModelSubsidies } from '#api/features/subsidies/index.js';
 import { runImport } from '#api/importing/runImport.js';
 import { recordChange } from '#api/platform/changes/recordChange.js';
+import { metresFrom, PLACES, ROADS } from './support/searchWorld.js';
 import { startTestService } from './support/testService.js';
-
-const PLACES = [
-  ['부산광역시', 'metropolis', 35.17, 129.04, ''],
-  ['부산', 'city', 35.18, 129.07],
-  ['중구', 'borough', 35.1, 129.03, '부산광역시'],
-  ['중구', 'borough', 35.86, 128.6, '대구광역시'],
-  ['부산면', 'town', 34.72, 126.9, '전라남도 장흥군'],
-  ['보성군', 'county', 34.77, 127.08, '전라남도'],
-  ['충청북도', 'province', 36.8, 127.7, ''],
-  ['고성군', 'county', 38.38, 128.47, '강원도'],
-  ['고성군', 'county', 38.38, 128.47001, '강원특별자치도'],
-  ['고성군', 'county', 34.97, 128.32, '경상남도'],
-  ['순천시', 'city', 34.95, 127.48, '전라남도'],
-  ['조곡동', 'neighbourhood', 34.95, 127.5, '전라남도 순천시'],
-  ['순천', 'station', 34.946, 127.503],
-  ['순천역앞 정류장', 'bus_station', 34.945, 127.5],
-  ['인천광역시', 'metropolis', 37.9, 126.1, ''],
-  ['인천국제공항', 'airport', 37.46, 126.44],
-  ['나루 TG', 'toll_booth', 36.4, 127.2],
-  ['달걀마을 (Egg Village)', 'attraction', 36.5, 127.5],
-  ['달걀마을 (Egg Village)', 'attraction', 36.501, 127.5],
-].map(([name, kind, lat, lng, region]) => ({ name, kind, lat, lng, region }));
-
-/** Metres east and north of the west end of 노을로 in 순천, whose numbers start at its east end. */
-const onSunsetRoad = (east, north = 0) => ({
-  lat: 34.94 + north / 111_195,
-  lon: 127.48 + east / 91_153,
-});
-const metresFrom = (place, east, north) => {
-  const { lat, lon } = onSunsetRoad(east, north);
-  return 1000 * straightKm(place, { lat, lng: lon });
-};
-
-const ROADS = {
-  nodes: [
-    { id: 1, lat: 34.95, lon: 127.5 },
-    { id: 2, lat: 34.96, lon: 127.5 },
-    ...[0, 1000, 3000].map((east, at) => ({
-      id: 3 + at,
-      ...onSunsetRoad(east),
-    })),
-    { id: 9, ...onSunsetRoad(2500) },
-    { id: 10, ...onSunsetRoad(2500, -200) },
-    { id: 6, ...onSunsetRoad(1000, 400) },
-    { id: 7, lat: 35.86, lon: 128.6 },
-    { id: 8, lat: 35.87, lon: 128.6 },
-  ],
-  ways: [
-    { id: 1, refs: [1, 2], tags: { highway: 'primary', name: '갈대밭로' } },
-    { id: 2, refs: [3, 4, 9, 5], tags: { highway: 'primary', name: '노을로' } },
-    {
-      id: 5,
-      refs: [9, 10],
-      tags: { highway: 'residential', name: '노을로51번길' },
-    },
-    {
-      id: 3,
-      refs: [4, 6],
-      tags: { highway: 'residential', name: '노을로200번길' },
-    },
-    { id: 4, refs: [7, 8], tags: { highway: 'primary', name: '노을로' } },
-  ],
-};
 
 let api;
 let driver;
@@ -129,6 +69,7 @@ test("until areas are imported, the stations' districts stand in for them", asyn
     region: '전남',
     lat: 34.955,
     lng: 127.5,
+    match: 'whole',
   });
 });
 
@@ -179,6 +120,51 @@ describe('GET /places', () => {
     expect((await search(typed))[0]?.name).toBe(name);
   });
 
+  test.each([
+    ['부산', '부산광역시', 'whole'],
+    ['충북', '충청북도', 'whole'],
+    ['인천공항', '인천국제공항', 'whole'],
+    ['Suncheon Station', '순천역', 'whole'],
+    ['새봄대병원', '새봄대학교병원', 'whole'],
+    ['조곡동 새봄대병원', '새봄대학교병원', 'whole'],
+    ['(주)한빛셀프주유소', '㈜한빛 셀프주유소', 'whole'],
+    ['부사', '부산광역시', 'partial'],
+    ['샛골', '샛골면', 'partial'],
+    ['조곡새봄대', '새봄대학교병원', 'partial'],
+    ['샛골리조트', '샛골면', 'partial'],
+    ['달빛원리조트', '달빛원 스키장', 'partial'],
+    ['순천역 2번 출구', '순천역', 'partial'],
+    ['순쳔역', '순천역', 'corrected'],
+    ['인천공황', '인천국제공항', 'corrected'],
+  ])('from 순천, %j finds %s, as a %s match', async (q, name, match) => {
+    const { body } = await driver.get('/places', { q, lat: 34.95, lng: 127.5 });
+    expect(body.places[0]).toMatchObject({ name, match });
+  });
+
+  test('a whole match outranks a guess that is nearer and more important', async () => {
+    const from = async q =>
+      (await driver.get('/places', { q, lat: 34.95, lng: 127.5 })).body.places;
+    expect(await from('순천새봄의원')).toMatchObject([
+      { name: '순천새봄의원', match: 'whole' },
+      { name: '새봄의원', match: 'partial' },
+    ]);
+  });
+
+  test.each(['34.95, 127.5', '34.95 127.5', '(127.5,34.95)'])(
+    'the coordinates %j are a place',
+    async typed => {
+      expect(await search(typed)).toMatchObject([
+        {
+          kind: 'point',
+          lat: 34.95,
+          lng: 127.5,
+          region: '전라남도 순천시',
+          match: 'whole',
+        },
+      ]);
+    },
+  );
+
   test('a city is placed at its town centre, not the middle of its area', async () => {
     expect((await search('부산'))[0]).toEqual({
       name: '부산광역시',
@@ -186,6 +172,7 @@ describe('GET /places', () => {
       lat: 35.18,
       lng: 129.07,
       region: '',
+      match: 'whole',
     });
   });
 
@@ -258,11 +245,12 @@ describe('GET /places', () => {
   });
 });
 
-const importText = (kind, text) => {
-  const path = join(api.service.settings.dataDir, `${kind}.csv`);
+const importText = (kind, text, { name = `${kind}.csv`, replace } = {}) => {
+  const path = join(api.service.settings.dataDir, name);
   writeFileSync(path, text);
-  return runImport(api.service, kind, [{ name: `${kind}.csv`, path }], {
+  return runImport(api.service, kind, [{ name, path }], {
     asOf: 'now',
+    replace,
   });
 };
 
@@ -274,6 +262,11 @@ describe('addresses', () => {
     ['순천시노을로100', 2000, 0],
     ['순천 노을로 200번길 30', 1000, 300],
     ['순천 노을로250번길 3', 500, 0],
+    ['순천 노을로 100-', 2000, 0],
+    ['조곡구 노을로 100', 2000, 0],
+    ['100 노을로, 순천시', 2000, 0],
+    ['100 Noeul-ro, Suncheon-si, Jeollanam-do, Republic of Korea', 2000, 0],
+    ['30, Noeul-ro 200beon-gil, Suncheon', 1000, 300],
   ])(
     '%j is found from where a branch leaves the road',
     async (typed, east, north) => {
@@ -312,6 +305,21 @@ describe('addresses', () => {
     ['전남 순천시 없는로 5 (조곡동)', '조곡동', 'area'],
   ])('%j says how exact it is', async (typed, name, accuracy) => {
     expect((await search(typed))[0]).toMatchObject({ name, accuracy });
+  });
+
+  test.each([
+    ['노을로 50', '노을로 50', 'whole'],
+    ...[...'.·ㆍ・‧'].map(dot => [
+      `5${dot}7만세로 17`,
+      '5.7만세로 17',
+      'whole',
+    ]),
+    ['순천 노울로 100', '노을로 100', 'corrected'],
+    ['없는시 노을로 100', '노을로 100', 'partial'],
+    ['전남 순천시 없는로 5 (조곡동)', '조곡동', 'partial'],
+    ['노을로 2147483648', '노을로', 'partial'],
+  ])('%j gives %s, as a %s match', async (typed, name, match) => {
+    expect((await search(typed))[0]).toMatchObject({ name, match });
   });
 
   test('a station is found by its address too', async () => {
@@ -382,11 +390,20 @@ describe('stations with no given position', () => {
     '솔바람휴게소 목포방향',
     '솔바람(목포)휴게소',
     '솔바람휴게소 하행',
+    '솔바람휴게소 하행선',
+    '솔바람휴게소(하)',
   ])('%j finds that side', async typed => {
     expect((await search(typed))[0]).toMatchObject({
       name: '솔바람휴게소 (목포방향)',
+      match: 'whole',
       lng: 127.297,
     });
+  });
+
+  test('the other side of a rest area is only ever a guess', async () => {
+    expect(await search('남솔바람휴게소 하행')).not.toContainEqual(
+      expect.objectContaining({ match: 'whole' }),
+    );
   });
 
   test('a new id at a known address keeps its position', async () => {
@@ -418,11 +435,12 @@ describe('stations with no given position', () => {
       전라남도 순천시 노을로 181;전라남도 순천시 조곡동 7-1;34.9411;127.4931
       전라남도 순천시 노을로 5;;37.5;127.0
       노을로 7;;34.94;127.5
+      전남 순천시 노을로 2147483648;;34.94;127.5
       전남 순천시 노을로 9;;34.94;127.5
       전남 순천시 노을로 9;;34.99;127.5`,
     );
     expect(counts).toEqual({ addresses: 2 });
-    expect(skipped.map(({ count }) => count)).toEqual([1, 1, 1]);
+    expect(skipped.map(({ count }) => count)).toEqual([1, 2, 1]);
     const position = { lat: 34.9411, lng: 127.4931 };
     for (const typed of ['순천 노을로 181', '조곡동 7-1'])
       expect((await search(typed))[0]).toMatchObject({
@@ -433,6 +451,31 @@ describe('stations with no given position', () => {
       ...position,
       approximate: false,
     });
+  });
+
+  test('an imported address is found while an import holds the database', async () => {
+    await api.service.changes.commit(async () => {
+      expect((await search('조곡동 7-1'))[0].accuracy).toBe('exact');
+    });
+  });
+
+  test('`replace` removes the addresses and rest areas that a file lacks', async () => {
+    const replace = true;
+    await importText(
+      'addresses',
+      '주소,위도,경도\n전남 순천시 조곡동 9,34.95,127.5',
+      { replace },
+    );
+    await importText(
+      'rest-areas',
+      'name,direction,lat,lng\n솔바람(목포),하행,35.1,127.297',
+      { replace },
+    );
+    expect((await search('조곡동 9'))[0].accuracy).toBe('exact');
+    expect((await search('순천 조곡동 7-1'))[0].accuracy).toBe('area');
+    expect(
+      (await search('솔바람휴게소')).filter(({ kind }) => kind === 'restArea'),
+    ).toHaveLength(1);
   });
 
   test('a given position replaces an estimate', async () => {
@@ -479,6 +522,80 @@ test('an imported list of areas or of places can be searched at once', async () 
     { name: '두레면', kind: 'town', region: '경상북도 새별군' },
     { name: '두레 나루', kind: 'landmark', lat: 36.21 },
   ]);
+});
+
+describe('published lists', () => {
+  const METRO = `역번호,역사명,노선명,역위도,역경도,역사도로명주소
+    1,별 빛,1호선,35.2,129.05,부산광역시 부산진구 가상로 지하 1
+    2,물결역(2호선),2호선,35.21,129.05,부산광역시 부산진구 가상로 2
+    3,역전(가상대)역,2호선,35.22,129.05,부산광역시 연제구 가상로 3`;
+  const isListed = async name => (await search(name))[0]?.match === 'whole';
+
+  test('their headings say what they list, and a row far from its address is skipped', async () => {
+    const reports = [
+      await importText(
+        'places',
+        `${METRO}\n4,오타,2호선,35.23,129.05,부산광역시 연제구 가상로 4`,
+        { name: 'metro.csv' },
+      ),
+      await importText(
+        'places',
+        `관광지명,소재지도로명주소,소재지지번주소,위도,경도
+        노을정원,,전라남도 순천시 조곡동 1,34.95,127.5
+        길잃은정원,,전라남도 순천시 조곡동 2,37.5,127`,
+      ),
+    ];
+    expect(reports).toMatchObject([
+      { counts: { places: 4 }, skipped: [] },
+      { counts: { places: 1 }, skipped: [{ count: 1 }] },
+    ]);
+    for (const name of ['별빛역', '물결역', '역전역'])
+      expect((await search(name))[0]).toMatchObject({
+        name,
+        kind: 'station',
+        match: 'whole',
+      });
+    expect(await best('부산 역전역')).toBe('부산광역시 연제구 역전역');
+    expect(await isListed('길잃은정원')).toBe(false);
+  });
+
+  test('`replace` replaces the list of that name, or the one that it repeats, and no other', async () => {
+    await importText('places', METRO, { name: 'metro-2.csv', replace: true });
+    expect(await isListed('오타역')).toBe(false);
+    expect(await isListed('별빛역')).toBe(true);
+
+    const { counts } = await importText(
+      'places',
+      '역명,위도,경도\n새물결,35.2,129',
+      { name: 'metro-2.csv', replace: true },
+    );
+    expect(counts).toEqual({ replaced: 3, places: 1 });
+    expect(await isListed('별빛역')).toBe(false);
+    for (const kept of ['새물결역', '노을정원', '순천역'])
+      expect(await isListed(kept)).toBe(true);
+  });
+});
+
+test('however common its words, a search compares a bounded number of places', async () => {
+  const index = await buildPlaceIndex(
+    Array.from({ length: 20_000 }, (_, at) => ({
+      place: { name: `서울${at}`, lat: 37.5, lng: 127 },
+      importance: 30,
+      spelling: `서울${at}`,
+      within: '서울특별시 중구',
+    })),
+  );
+  let compared = 0;
+  for (const entry of index.entries) {
+    const { address } = entry;
+    Object.defineProperty(entry, 'address', {
+      get: () => (compared++, address),
+    });
+  }
+  const text = '서울 '.repeat(33);
+  loosened(addAsTyped(new Ranking([index], 10), text), text);
+  expect(compared).toBeGreaterThan(0);
+  expect(compared).toBeLessThan(20_000);
 });
 
 test('GET /models offers the models of both lists, in any spelling', async () => {

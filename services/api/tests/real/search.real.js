@@ -1,6 +1,7 @@
-import { copyFileSync, readdirSync } from 'node:fs';
+import { copyFileSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { straightKm } from '#rules';
+import { parse } from 'csv-parse/sync';
+import { compactText, straightKm } from '#rules';
 import { isWithinReach } from '#api/features/places/placeKinds.js';
 import { readPlaces } from '#api/features/places/repository.js';
 import { runImport } from '#api/importing/runImport.js';
@@ -11,6 +12,10 @@ import { startTestService } from '../support/testService.js';
 const { REAL_DATA_DIR, REAL_GRAPH_FILE } = process.env;
 let api;
 let driver;
+
+const SEOUL = { lat: 37.5663, lng: 126.9779 };
+const fromSeoul = async q =>
+  (await driver.get('/places', { q, ...SEOUL })).body.places;
 
 const importFolder = (kind, folder) =>
   runImport(
@@ -30,6 +35,7 @@ beforeAll(async () => {
   const { files } = await importFolder('places', 'places');
   expect(files.map(({ rows }) => rows)).toEqual([5139, 50496]);
   await importFolder('rest-areas', 'rest-areas');
+  await importFolder('addresses', 'addresses');
   await importFolder('recalls', 'recalls');
 });
 afterAll(() => api.close());
@@ -59,6 +65,46 @@ test.each([
 ])('%s is found where it is', async (q, lat, lng) => {
   const [place] = (await driver.get('/places', { q })).body.places;
   expect(straightKm(place, { lat, lng })).toBeLessThan(3);
+});
+
+test.each([
+  ['하이원리조트', 'partial', 37.2, 128.83],
+  ['용평리조트', 'partial', 37.645, 128.68, 25],
+  ['수서역', 'partial', 37.487, 127.102],
+  ['인천공황', 'corrected', 37.46, 126.44],
+  ['신촌세브란스', 'partial', 37.562, 126.94],
+  ['37.5663, 126.9779', 'whole', 37.5663, 126.9779],
+  ['4·19로 17', 'whole', 37.647, 127.012],
+  ['종로 6', 'whole', 37.57, 126.978],
+  ['영종구 공항로 272', 'whole', 37.45, 126.45, 10],
+  ['110 Sejong-daero, Jung-gu, Seoul', 'whole', 37.5663, 126.9779],
+  ['20 Pangyo-ro 256beon-gil, Bundang-gu, Seongnam-si', 'whole', 37.4, 127.1],
+  ['춘천 백령로 156-', 'whole', 37.875, 127.745],
+])('from Seoul, %s is a %s match, and is found where it is', async (...row) => {
+  const [q, match, lat, lng, withinKm = 3] = row;
+  const [place] = await fromSeoul(q);
+  expect(place.match).toBe(match);
+  expect(straightKm(place, { lat, lng })).toBeLessThan(withinKm);
+});
+
+const rowsOf = file =>
+  parse(readFileSync(join(REAL_DATA_DIR, file)), { columns: true, bom: true });
+
+test('상행 and 하행 each find their own side of every rest area that has one', async () => {
+  const sides = rowsOf('rest-areas/rest-areas-2026-01.csv')
+    .filter(({ direction }) => /^[상하]행$/.test(direction))
+    .map(row => ({
+      ...row,
+      q: `${row.name.replace(/\(.*|휴게소/g, '')}휴게소 ${row.direction}`,
+    }));
+  const wrong = [];
+  for (const { q } of sides) {
+    const [{ lat, lng, match }] = await fromSeoul(q);
+    const isIt = side => side.q === q && +side.lat === lat && +side.lng === lng;
+    if (match !== 'whole' || !sides.some(isIt)) wrong.push(q);
+  }
+  expect(sides.length).toBeGreaterThan(190);
+  expect(wrong).toEqual([]);
 });
 
 test.each([
@@ -92,6 +138,106 @@ test.each([
     expect(found).toBeGreaterThanOrEqual(270);
   },
 );
+
+/** A list's places, each with the query `q`: its name, after its city where it has a namesake. */
+function published(file, read) {
+  const places = rowsOf(`place-lists/${file}`)
+    .map(read)
+    .map(([name, address, lat, lng]) => ({
+      name,
+      address,
+      lat: +lat,
+      lng: +lng,
+    }))
+    .filter(({ lat }) => lat > 0);
+  return places.map(place => {
+    const isNamesake = other =>
+      other.name === place.name && straightKm(other, place) > 3;
+    const [province, city] = place.address.split(' ');
+    const where = /[시군]$/.test(city) ? city : province;
+    return {
+      ...place,
+      q: places.some(isNamesake) ? `${where} ${place.name}` : place.name,
+    };
+  });
+}
+
+const LISTS = Object.entries({
+  'metro stations': () =>
+    published('전국도시철도역사정보표준데이터.csv', row => [
+      row.역사명.replace(/\(.*\)|\s/g, '').replace(/역?$/, '역'),
+      row.역사도로명주소,
+      row.역위도,
+      row.역경도,
+    ]),
+  'tourist sites': () =>
+    published('전국관광지정보표준데이터.csv', row => [
+      row.관광지명,
+      row.소재지도로명주소 || row.소재지지번주소,
+      row.위도,
+      row.경도,
+    ]),
+  hospitals: () =>
+    published('hospitals-2021.csv', row => [
+      row.name,
+      row.주소,
+      row.lat,
+      row.lon,
+    ]),
+});
+
+/** Speed is the benchmark's to judge. This only reports it. */
+async function askEach(places) {
+  const [replies, times] = [[], []];
+  for (const place of places) {
+    const start = performance.now();
+    replies.push({ place, found: await fromSeoul(place.q) });
+    times.push(performance.now() - start);
+  }
+  const p95 = times.sort((one, other) => one - other)[
+    Math.floor(0.95 * times.length)
+  ];
+  return { replies, speed: `p95 ${p95.toFixed(1)} ms` };
+}
+
+describe('with the published lists left out', () => {
+  /** A name less any remark in brackets, branch or owner. */
+  const bare = name =>
+    compactText(name.replace(/\(.*\)$| \S+점$|^.*재단/g, ''));
+
+  test.each(LISTS)(
+    'no far place of another name is a whole match for %s',
+    async (label, read) => {
+      const { replies, speed } = await askEach(read());
+      const passedOff = replies.flatMap(({ place, found }) =>
+        found
+          .filter(one => one.match === 'whole' && straightKm(one, place) > 30)
+          .filter(one => bare(one.name) !== bare(place.name))
+          .map(one => `${place.q}: ${one.name}`),
+      );
+      process.stdout.write(
+        `${replies.length} ${label}, not imported: ${speed}\n`,
+      );
+      expect(passedOff).toEqual([]);
+    },
+  );
+});
+
+describe('with the published lists imported as they are', () => {
+  beforeAll(() => importFolder('places', 'place-lists'));
+
+  test.each(LISTS)('95%% of %s come first', async (label, read) => {
+    const { replies, speed } = await askEach(read());
+    const first = replies.filter(
+      ({ place, found: [best] }) =>
+        best?.match === 'whole' && straightKm(best, place) < 1.5,
+    );
+    process.stdout.write(
+      `Of ${replies.length} ${label}, ${first.length} come first: ${speed}\n`,
+    );
+    expect(first.length / replies.length).toBeGreaterThanOrEqual(0.95);
+  });
+});
 
 test('the five spellings of the Ioniq 5 are one model, and the Ioniq 6 another', async () => {
   const names = async modelName =>

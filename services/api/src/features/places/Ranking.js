@@ -3,10 +3,12 @@ import {
   INSIDE_NAME,
   matchQuality,
   qualityCeiling,
+  UNDER_WHOLE,
   WHOLE_NAME,
+  WHOLE_STEM,
 } from './matchQuality.js';
 import { candidates } from './placeIndex.js';
-import { isSamePlace } from './placeKinds.js';
+import { isSamePlace, levelOf } from './placeKinds.js';
 
 /** For a place beside the driver. It decides between alike kinds, and never puts a village above a city. */
 const NEAR_POINTS = 12;
@@ -14,25 +16,28 @@ const NEAR_KM = 3;
 const ACROSS_COUNTRY = Math.log1p(500 / NEAR_KM);
 const EAST_SCALE = 0.81; // at 36° north
 
+/** What one search may spend, in entries looked at. Each typed character costs some for each pattern, and for each entry that it is compared with. */
+const WORK = { most: 1_500_000, pattern: 500, character: 12 };
+
 function nearPoints(near, lat, lng) {
   const [north, east] = [lat - near.lat, (lng - near.lng) * EAST_SCALE];
   const km = KM_PER_DEGREE * Math.sqrt(north * north + east * east);
-  return (
-    NEAR_POINTS * Math.max(0, 1 - Math.log1p(km / NEAR_KM) / ACROSS_COUNTRY)
-  );
+  const share = 1 - Math.log1p(km / NEAR_KM) / ACROSS_COUNTRY;
+  return NEAR_POINTS * Math.max(0, share);
 }
 
 /** The best `limit` places of several indexes, over all the patterns tried. `near` is a position, or undefined. */
 export class Ranking {
-  /** `{ place, score, quality }`, best first. */
+  /** `{ place, match, score, quality }`, best first. */
   best = [];
+  #budget = { left: WORK.most };
 
   constructor(indexes, limit, near) {
     Object.assign(this, { indexes, limit, near });
   }
 
   get places() {
-    return this.best.map(({ place }) => place);
+    return this.best.map(({ place, match }) => ({ ...place, match }));
   }
 
   hasQualityOver(floor) {
@@ -53,52 +58,41 @@ export class Ranking {
   }
 
   /** Ranks what fits the slots with a quality over `floor`, less `penalty`. Importance counts by `weight`. */
-  add({ slots, penalty = 0, floor = 0, weight = 1 }) {
-    const most = WHOLE_NAME - penalty + (this.near ? NEAR_POINTS : 0);
-    const pattern = {
-      slots,
-      penalty,
-      floor,
-      weight,
-      most,
-      ceilingOf: qualityCeiling(slots),
-    };
-    for (const index of this.indexes) {
-      if (weight * index.importances[0] + most <= this.#toBeat()) continue;
-      const alsoInside = () =>
-        floor < INSIDE_NAME &&
-        weight * index.importances[0] + most - WHOLE_NAME + INSIDE_NAME >
-          this.#toBeat();
-      for (const ids of candidates(index, slots, alsoInside))
-        this.#rank(index, ids, pattern);
-    }
-    return this;
-  }
-
-  #rank(index, ids, { slots, penalty, floor, weight, most, ceilingOf }) {
-    const { entries, importances, lats, lngs, firstCodes, initials } = index;
-    const { near } = this;
+  add(slots, { match = 'partial', penalty = 0, floor = 0, weight = 1 } = {}) {
+    const [near, budget] = [this.near, this.#budget];
+    if ((budget.left -= WORK.pattern * slots.length) <= 0) return;
+    const extra = (near ? NEAR_POINTS : 0) - penalty;
+    const longest = floor < UNDER_WHOLE ? Infinity : slots.length;
+    const ceilingOf = qualityCeiling(slots);
     let toBeat = this.#toBeat();
-    for (let at = 0; at < ids.length; at++) {
-      const id = ids[at];
-      const importance = weight * importances[id];
-      if (importance + most <= toBeat) break;
-      const ceiling = ceilingOf(firstCodes[id], initials[id]);
-      if (
-        ceiling <= floor ||
-        importance + most - WHOLE_NAME + ceiling <= toBeat
-      )
-        continue;
-      const base =
-        importance -
-        penalty +
-        (near ? nearPoints(near, lats[id], lngs[id]) : 0);
-      const needed = Math.max(floor, toBeat - base);
-      if (ceiling <= needed) continue;
-      const quality = matchQuality(slots, entries[id]);
-      if (quality <= needed) continue;
-      this.#offer({ place: entries[id].place, score: base + quality, quality });
-      toBeat = this.#toBeat();
+    for (const index of this.indexes) {
+      const { importances, lats, lngs, firstCodes, initials, shortest } = index;
+      const mayBeat = (id, quality) =>
+        weight * importances[id] + extra + quality > toBeat;
+      if (!mayBeat(0, WHOLE_NAME)) continue;
+      const alsoInside = () => floor < INSIDE_NAME && mayBeat(0, INSIDE_NAME);
+      for (const ids of candidates(index, slots, alsoInside, budget)) {
+        for (let at = 0; at < ids.length && --budget.left > 0; at++) {
+          const id = ids[at];
+          if (!mayBeat(id, WHOLE_NAME)) break;
+          if (shortest[id] > longest) continue;
+          const ceiling = ceilingOf(firstCodes[id], initials[id]);
+          if (ceiling <= floor || !mayBeat(id, ceiling)) continue;
+          const nearness = near ? nearPoints(near, lats[id], lngs[id]) : 0;
+          const base = weight * importances[id] - penalty + nearness;
+          if (base + ceiling <= toBeat) continue;
+          budget.left -= WORK.character * slots.length;
+          const { place } = index.entries[id];
+          const quality = matchQuality(slots, index.entries[id]);
+          if (quality <= floor || base + quality <= toBeat) continue;
+          // A town less its 동 or 리 is only a guess: 용평 is seldom 용평리.
+          const isStem =
+            quality === WHOLE_STEM && levelOf(place).name === 'town';
+          if (isStem && match === 'whole') continue;
+          this.#offer({ place, match, score: base + quality, quality });
+          toBeat = this.#toBeat();
+        }
+      }
     }
   }
 }

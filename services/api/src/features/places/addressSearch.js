@@ -1,9 +1,7 @@
 import { parseAddress, straightKm } from '#rules';
 import { flatMapAt } from './addresses/flatMap.js';
-import { mainNumberOf, streetOf } from './addresses/knownAddresses.js';
+import { streetOf } from './addresses/knownAddresses.js';
 import { CONFIDENT, streetsFor } from './addresses/Locator.js';
-import { levelOf } from './placeKinds.js';
-import { fits, mistypedSlot, slotsOf } from './typedPattern.js';
 
 /** A road that suits the named area less than this is a namesake elsewhere. */
 const LEAST_AREA_FIT = 0.002;
@@ -19,23 +17,11 @@ function liesIn(areas, area, position) {
 }
 
 /** The region is that of the nearest town in the district that was typed, since a town across the border may be nearer. */
-function regionOf(position, { district }, { regionAt }) {
-  const towns =
-    district?.centres.filter(
-      centre => centre.region && levelOf(centre).name === 'town',
-    ) ?? [];
-  const kmTo = town => straightKm(town, position);
-  const nearest = towns.reduce(
-    (best, town) => (kmTo(town) < kmTo(best) ? town : best),
-    towns[0],
-  );
-  return nearest?.region ?? regionAt(position);
+function regionOf(position, { district }, { regionAt, townsNear }) {
+  const isIn = town =>
+    district?.centres.some(({ region }) => region === town.region);
+  return townsNear(position).find(isIn)?.region ?? regionAt(position);
 }
-
-const rounded = ({ lat, lng }) => ({
-  lat: Number(lat.toFixed(6)),
-  lng: Number(lng.toFixed(6)),
-});
 
 /** Each is `{ lat, lng, accuracy }`. */
 function onRoads(address, known, locator, near) {
@@ -50,47 +36,27 @@ function onRoads(address, known, locator, near) {
     });
 }
 
-async function positionsOf(address, area, { gazetteer, knownOn }, near) {
+function positionsOf(address, area, { areas, locator, knownOn }, near) {
   const street = streetOf(address);
-  const known = await knownOn(
-    address.road
-      ? streetsFor(address)
-      : [{ street, number: mainNumberOf(address) }],
-  );
-  const located = address.road
-    ? onRoads(address, known, gazetteer.locator, near)
-    : [];
+  const known = knownOn(streetsFor(address));
+  const located = address.road ? onRoads(address, known, locator, near) : [];
   // An address that is known needs no road. Imported ones come first.
   const exact = known
     .filter(same => same.street === street && same.number === address.number)
-    .filter(same => liesIn(gazetteer.areas, area, same))
+    .filter(same => liesIn(areas, area, same))
     .map(({ lat, lng }) => ({ lat, lng, accuracy: 'exact' }));
-  const all = [
-    ...exact,
-    ...located.filter(guess =>
-      exact.every(same => straightKm(same, guess) > SAME_ROAD_KM),
-    ),
-  ];
+  const isOther = guess =>
+    exact.every(same => straightKm(same, guess) > SAME_ROAD_KM);
+  const all = [...exact, ...located.filter(isOther)];
   return near && !area.box
     ? all.sort((one, other) => straightKm(near, one) - straightKm(near, other))
     : all;
 }
 
-/** Whether the text ends with a road's name, but for one letter. */
-function isMeant({ kind, name }, typed) {
-  const slots = slotsOf(typed).slice(-name.length);
-  const wrong = [...slots.entries()].filter(
-    ([at, slot]) => !fits(slot, name.charCodeAt(at)),
-  );
-  const isSlip = ([at, slot]) =>
-    mistypedSlot(slot)?.only.has(name.charCodeAt(at));
-  return (
-    kind === 'road' &&
-    slots.length === name.length &&
-    wrong.length <= 1 &&
-    wrong.every(isSlip)
-  );
-}
+/** Whether a result is the road that was typed, misspelt or run together with its city's name. */
+const isMeant = ({ kind, name, match }, typed) =>
+  kind === 'road' &&
+  (match === 'corrected' ? name.length === typed.length : typed.endsWith(name));
 
 /** A 동 that a list divides is put at the map's point for it, or else at the middle of its parts. */
 function centreOf({ centres }) {
@@ -100,51 +66,48 @@ function centreOf({ centres }) {
     : centres.filter(part => straightKm(part, centres[0]) < 5);
   const mean = axis =>
     parts.reduce((sum, part) => sum + part[axis], 0) / parts.length;
-  return { kind: parts[0].kind, lat: mean('lat'), lng: mean('lng') };
+  const [{ kind }] = parts;
+  return { kind, lat: mean('lat'), lng: mean('lng'), accuracy: 'area' };
 }
 
 /**
- * Destinations for an address that `parseAddress` has read, each with its `accuracy`. `knownOn(streets)` gives the
+ * Destinations for an address that `parseAddress` has read, each with its `accuracy` and `match`. `knownOn(streets)` gives the
  * known addresses there, and `namesLike(text)` what a search by name finds.
  */
-export async function searchAddress(address, sources, near) {
-  const { gazetteer, namesLike } = sources;
-  const area = gazetteer.areas.find(address.areas);
-  const placeAt = (name, { kind = 'address', accuracy, ...position }) => ({
-    name,
-    kind,
-    ...rounded(position),
-    region: regionOf(position, area, gazetteer),
-    accuracy,
-  });
-  const placesOf = async (meant, within) =>
-    (await positionsOf(meant, within, sources, near)).map(position =>
-      placeAt(`${streetOf(meant)} ${meant.number}`, position),
+export function searchAddress(address, sources, near, namesLike) {
+  const { areas } = sources;
+  const area = areas.find(address.areas);
+  const placeAt = (name, { kind = 'address', accuracy, ...at }, match) => {
+    const [lat, lng] = [at.lat, at.lng].map(axis => Number(axis.toFixed(6)));
+    const place = { name, kind, lat, lng, region: regionOf(at, area, sources) };
+    return {
+      ...place,
+      accuracy,
+      match: accuracy === 'area' ? 'partial' : match,
+    };
+  };
+  const placesOf = (meant, match) =>
+    positionsOf(meant, areas.find(meant.areas), sources, near).map(position =>
+      placeAt(`${streetOf(meant)} ${meant.number}`, position, match),
     );
 
-  const places = await placesOf(address, area);
+  const isAreaDropped = address.areas.length > 0 && !area.box;
+  const places = placesOf(address, isAreaDropped ? 'partial' : 'whole');
   if (places.length > 0) return places;
 
   const roads = (address.road ? namesLike(address.road) : []).filter(
-    road => isMeant(road, address.road) && liesIn(gazetteer.areas, area, road),
+    road => isMeant(road, address.road) && liesIn(areas, area, road),
   );
-  // The road's name was misspelt, or run together with its city's.
-  if (roads.length > 0 && roads[0].name !== address.road) {
-    const [{ name, region }] = roads;
-    const { areas } = area.box
-      ? address
-      : (parseAddress(`${region} ${name} 1`) ?? address);
-    const meant = await placesOf(
-      { ...address, road: name, areas },
-      gazetteer.areas.find(areas),
-    );
-    if (meant.length > 0) return meant;
+  if (roads.length > 0) {
+    const [{ name, region, match }] = roads;
+    const around =
+      (!area.box && parseAddress(`${region} ${name} 1`)) || address;
+    const meant = { ...address, road: name, areas: around.areas };
+    const found = name === address.road ? [] : placesOf(meant, match);
+    if (found.length > 0) return found;
+    return roads.map(road => ({ ...road, accuracy: 'road', match: 'partial' }));
   }
-  if (roads.length > 0)
-    return roads.map(road => ({ ...road, accuracy: 'road' }));
   // With no district, a 동 could be any of its namesakes, which the search by name lists.
   if (!area.local || !area.district) return [];
-  return [
-    placeAt(area.local.name, { ...centreOf(area.local), accuracy: 'area' }),
-  ];
+  return [placeAt(area.local.name, centreOf(area.local))];
 }

@@ -8,20 +8,19 @@ export { locateAll } from './addresses/locateAll.js';
 export { savePlaces } from './repository.js';
 export { readRestAreas, restAreaOf } from './restAreas.js';
 
+const readerAt = path => new URL(path, import.meta.url);
+
 export const placesFeature = {
   parts: { places: openPlaceSearch },
   routes: [placeRoutes],
   importKinds: {
-    places: {
-      reader: new URL('reader.js', import.meta.url),
-      save: importPlaces,
-    },
+    places: { reader: readerAt('reader.js'), save: importPlaces },
     addresses: {
-      reader: new URL('addresses/reader.js', import.meta.url),
+      reader: readerAt('addresses/reader.js'),
       save: importAddresses,
     },
     'rest-areas': {
-      reader: new URL('restAreaReader.js', import.meta.url),
+      reader: readerAt('restAreaReader.js'),
       save: importRestAreas,
     },
   },

@@ -1,5 +1,5 @@
 import { romanize } from 'es-hangul';
-import { straightKm, withoutCompanyMarks } from '#rules';
+import { provinceCalled, straightKm } from '#rules';
 import { nearestFinder } from './nearest.js';
 import {
   importanceOf,
@@ -10,32 +10,35 @@ import {
   stemOf,
 } from './placeKinds.js';
 
-const ROMANIZED_FROM_IMPORTANCE = 58;
-const RELISTED_WITHIN_KM = 2;
+const ROMANIZED_FROM = importanceOf({ kind: 'station' });
+const RELISTED_KM = 2;
 const BUSTLE_CELLS_PER_DEGREE = 5;
+/** What drivers leave out of a name: 서울대(학교)병원, 인천(국제)공항, 한빛초(등학교), and a hospital's owner. */
+const UNSAID =
+  /(?<=대|중)학교|(?<=초|고)등학교|국제(?=공항)|^.*(재단|법인)(?=.{3})/g;
 
-/** What drivers call an interchange and a toll gate. In Korea a gate stands at its interchange, and shares its name. */
-const INTERCHANGE_WORDS = ['IC', '나들목', '인터체인지'];
-const GATE_WORDS = ['요금소', '톨게이트', 'TG', '영업소'];
-const JUNCTION_WORDS = ['JC', 'JCT', '분기점'];
-const EXIT_WORDS = [JUNCTION_WORDS, INTERCHANGE_WORDS, GATE_WORDS];
-const EXIT_NAME = new RegExp(`^(.*?) ?(${EXIT_WORDS.flat().join('|')})?$`, 'i');
+/** What drivers call each kind of exit, its own word first. In Korea a gate stands at its interchange, and shares its name. */
+const INTERCHANGE = ['IC', '나들목', '인터체인지'];
+const GATE = ['요금소', '톨게이트', 'TG', '영업소', ...INTERCHANGE];
+const JUNCTION = ['JC', 'JCT', '분기점'];
+const EXIT_WORD = new RegExp(` ?(${[...GATE, ...JUNCTION].join('|')})$`, 'i');
+const STATION = /^([가-힣\d·. -]+?)역? ?(\(.*\))?역?$/;
 
-const isExit = ({ kind }) => kind === 'toll_booth' || kind === 'interchange';
-
-/** The words that may follow an exit's stem, its own first. */
-function exitWords(kind, word = '') {
-  if (kind === 'toll_booth') return [...GATE_WORDS, ...INTERCHANGE_WORDS];
-  return JUNCTION_WORDS.includes(word.toUpperCase())
-    ? JUNCTION_WORDS
-    : INTERCHANGE_WORDS;
+function asExit(place) {
+  const name = place.name.replace(/\s*\(.*/, '');
+  const own = /(JCT?|분기점)$/i.test(name) ? JUNCTION : INTERCHANGE;
+  const words = place.kind === 'toll_booth' ? GATE : own;
+  const stem = name.replace(EXIT_WORD, '');
+  const [first, ...spellings] = words.map(word => stem + word);
+  return stem ? { ...place, name: first, spellings } : [];
 }
 
-/** Mends what maps get wrong: rail stations often lack 역, a 구 may be tagged a county, and a city's 동 a village. */
+/** Mends what sources get wrong: rail stations often lack 역 or name their line, a 구 may be tagged a county, and a city's 동 a village. */
 export function tidied(place) {
   const { name, kind } = place;
-  if (isRailStation(place) && /^[가-힣\d·]+(?<!역)$/.test(name))
-    return { ...place, name: `${name}역` };
+  if (kind === 'toll_booth' || kind === 'interchange') return asExit(place);
+  const station = isRailStation(place) && STATION.exec(name)?.[1];
+  if (station) return { ...place, name: `${station.replaceAll(' ', '')}역` };
   if (kind === 'county' && name.endsWith('구'))
     return { ...place, kind: 'borough' };
   if (kind === 'village' && /^\D.*[동가]$/.test(name))
@@ -43,32 +46,22 @@ export function tidied(place) {
   return place;
 }
 
-function* exitListings(listing) {
-  const [, stem, word] =
-    EXIT_NAME.exec(listing.place.name.replace(/\s*\(.*/, '')) ?? [];
-  if (!stem) return;
-  const words = exitWords(listing.place.kind, word);
-  const place = { ...listing.place, name: stem + words[0] };
-  for (const ending of words)
-    yield { place, importance: listing.importance, spelling: stem + ending };
-}
-
-/** Names a position's region after a nearby town whose region is known, or else a nearby city. */
+/** A position's region is that of a nearby town whose region is known, or else a nearby city. Borders are not known, so it is in any of three towns. */
 export function regionFinder(areas) {
   const atLevel = name => areas.filter(area => levelOf(area).name === name);
-  const townNear = nearestFinder(
-    atLevel('town').filter(({ region }) => region),
-  );
+  const towns = atLevel('town').filter(({ region }) => region);
+  const townsNear = nearestFinder(towns, 3);
   const cityNear = nearestFinder(atLevel('city'));
-  return place => townNear(place)?.region ?? cityNear(place)?.name ?? '';
+  const regionAt = (place, [town] = townsNear(place)) =>
+    town?.region ?? cityNear(place)[0]?.name ?? '';
+  return { townsNear, regionAt };
 }
 
-function regionOf(place, regionAt) {
-  if (place.region != null) return place.region;
+function regionOf(place, around) {
   const level = levelOf(place).name;
   if (level === 'province') return '';
-  if (level !== 'city') return regionAt(place);
-  const [province] = regionAt(place).split(' ');
+  const [province] = around.split(' ');
+  if (level !== 'city') return around;
   return province.startsWith(stemOf(place)) ? '' : province;
 }
 
@@ -88,24 +81,16 @@ export function mergeAreas(areas) {
     .filter(({ region }) => region != null)
     .sort((one, other) => other.region.length - one.region.length);
   for (const area of listed) {
-    const namesakes = namesakesOf(area);
-    if (
-      !namesakes.some(
-        other =>
-          other.name === area.name &&
-          straightKm(other, area) < RELISTED_WITHIN_KM,
-      )
-    )
-      namesakes.push({ ...area });
+    const isRelisted = other =>
+      other.name === area.name && straightKm(other, area) < RELISTED_KM;
+    if (!namesakesOf(area).some(isRelisted))
+      namesakesOf(area).push({ ...area });
   }
   const mappedOnly = areas.filter(area => {
     if (area.region != null) return false;
     // 낭산리 is a village of 낭산면, and not that town under another name.
-    if (
-      /..리$/.test(area.name) &&
-      namesakesOf(area).every(({ name }) => name !== area.name)
-    )
-      return true;
+    const isListed = namesakesOf(area).some(({ name }) => name === area.name);
+    if (/..리$/.test(area.name) && !isListed) return true;
     const twins = namesakesOf(area).filter(other => isWithinReach(area, other));
     const [nearest] = twins.sort(
       (one, other) => straightKm(one, area) - straightKm(other, area),
@@ -127,34 +112,31 @@ function bustleMeter(places) {
   return place => Math.log10(counts.get(cellOf(place)));
 }
 
-function inLatinLetters(listing) {
-  const stem = romanize(listing.stem);
-  const suffix = isRailStation(listing.place)
-    ? 'station'
-    : romanize(listing.place.name.slice(listing.stem.length));
-  return { ...listing, spelling: stem + suffix, stem };
+/** A name as drivers shorten it, and a major place's in Latin letters. */
+function* otherNames(place) {
+  const { name, kind, spellings = [] } = place;
+  yield* spellings;
+  yield kind === 'province' ? provinceCalled(name) : name.replace(UNSAID, '');
+  if (importanceOf(place) >= ROMANIZED_FROM && /^[가-힣]+$/.test(name))
+    yield romanize(stemOf(place));
 }
 
-/** What to index for named places and roads. Major places can be typed in Latin letters too. */
-export function* placeListings({ places, mergedAreas: areas, regionAt }) {
+/** What to index for named places and roads. A spot is found by its neighbourhood too. */
+export function* placeListings(places, areas, { regionAt, townsNear }) {
   const bustleAt = bustleMeter(places);
-  for (const listed of areas.concat(places.filter(place => !isArea(place)))) {
+  const spots = places.filter(place => !isArea(place));
+  for (const listed of areas.concat(spots)) {
     const { name, kind, lat, lng } = listed;
-    const place = { name, kind, lat, lng, region: regionOf(listed, regionAt) };
-    const listing = {
-      place,
-      importance: importanceOf(place) + bustleAt(place),
-      stem: stemOf(place),
-    };
-    if (isExit(place)) yield* exitListings(listing);
-    else yield listing;
-    for (const spelling of listed.spellings ?? [])
-      yield { ...listing, spelling };
-    if (
-      importanceOf(place) >= ROMANIZED_FROM_IMPORTANCE &&
-      /^[가-힣]+$/.test(name)
-    )
-      yield inLatinLetters(listing);
+    const towns = townsNear(listed);
+    const region = listed.region ?? regionOf(listed, regionAt(listed, towns));
+    const place = { name, kind, lat, lng, region };
+    const importance = importanceOf(place) + bustleAt(place);
+    const around = isArea(place) ? [] : towns.map(town => town.name);
+    const within = [region, ...around].join(' ');
+    yield { place, importance, within, spelling: name, stem: stemOf(place) };
+    for (const spelling of otherNames(listed))
+      if (spelling && spelling !== name)
+        yield { place, importance, within, spelling };
   }
 }
 
@@ -163,11 +145,6 @@ export function* stationListings(stations) {
   for (const { name, kind, lat, lng, address, approximate } of stations) {
     const place = { name, kind, lat, lng, region: address ?? '' };
     if (approximate) place.accuracy = 'estimated';
-    yield {
-      place,
-      importance: importanceOf(place),
-      spelling: withoutCompanyMarks(name),
-      foundByAddress: true,
-    };
+    yield { place, importance: importanceOf(place), spelling: name };
   }
 }

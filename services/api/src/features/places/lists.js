@@ -9,6 +9,12 @@ export function addToList(lists, key, item) {
   else lists.set(key, [item]);
 }
 
+/** `compute`, run once for each key. */
+export function remembering(compute) {
+  const known = new Map();
+  return key => known.get(key) ?? known.set(key, compute(key)).get(key);
+}
+
 /** Visits a long iterable a little at a time, so that requests are answered meanwhile. */
 export async function visitInTurns(items, visit, signal) {
   let count = 0;

@@ -2,16 +2,16 @@ import { fits, initialsOf } from './typedPattern.js';
 
 // Points for how well typed slots fit an entry. They add to the entry's importance, 0 to 100.
 export const WHOLE_NAME = 100;
-const WHOLE_STEM = 96; // the name less 시, 군 or 역
-const SHORT_FORM = 76;
+export const WHOLE_STEM = 96; // the name less 시, 군 or 역
 const FIRST_WORD = 70;
 const NAME_START = 62;
+const SHORT_FORM = 56;
 const OPEN_SHORT_FORM = 42;
 export const INSIDE_NAME = 40;
 const ADDRESS_ONLY = 25;
 const REGION_PENALTY = 6;
 const REGION_AND_PART_PENALTY = 26; // 서울대 is rarely 서울 and the start of 대림
-const PENALTY_PER_UNTYPED_CHARACTER = 2;
+const PER_UNTYPED = 2; // for each character of the name
 const MAX_LENGTH_PENALTY = 14;
 
 /** A quality above the first is that of a whole name, and above the second at least a name's start or short form. */
@@ -65,11 +65,8 @@ function nameQuality(slots, from, to, entry) {
     : shortFormQuality(slots, from, to, entry) ||
       insideQuality(slots, from, to, entry);
   const untyped = Math.max(0, entry.nameLength - typed);
-  return (
-    quality &&
-    quality -
-      Math.min(MAX_LENGTH_PENALTY, untyped * PENALTY_PER_UNTYPED_CHARACTER)
-  );
+  const forLength = Math.min(MAX_LENGTH_PENALTY, untyped * PER_UNTYPED);
+  return quality && quality - forLength;
 }
 
 /**
@@ -78,11 +75,8 @@ function nameQuality(slots, from, to, entry) {
  */
 function slotsInAddress(slots, from, to, address) {
   let slot = from;
-  for (
-    let start = 0, end;
-    start < address.length && slot < to;
-    start = end + 1
-  ) {
+  for (let start = 0, end; start < address.length; start = end + 1) {
+    if (slot === to) break;
     end = address.indexOf(' ', start);
     if (end < 0) end = address.length;
     if (!fits(slots[slot], address.charCodeAt(start))) continue;
@@ -99,14 +93,6 @@ function slotsInAddress(slots, from, to, address) {
   return slot - from;
 }
 
-/** A house number that was typed in full comes before the longer ones that start with it. */
-function addressQuality(slots, address) {
-  const last = slots.at(-1).low;
-  const isLonger =
-    isDigit(last) && !`${address} `.includes(`${String.fromCharCode(last)} `);
-  return ADDRESS_ONLY - (isLonger ? 1 : 0);
-}
-
 const besideRegion = quality =>
   quality -
   (quality >= WHOLE_STEM || quality === FIRST_WORD
@@ -114,7 +100,7 @@ const besideRegion = quality =>
     : REGION_AND_PART_PENALTY);
 
 // A region is read only from whole syllables: initials alone would fit most addresses.
-const mayHoldRegion = slots =>
+export const mayHoldRegion = slots =>
   slots.length >= 3 &&
   (slots[0].low === slots[0].high || slots[0].only !== null);
 
@@ -126,25 +112,19 @@ export function matchQuality(slots, entry) {
   if (best >= NAME_START || !mayHoldRegion(slots)) return best;
 
   const leading = slotsInAddress(slots, 0, length, address);
-  if (leading === length && entry.foundByAddress) {
-    best = Math.max(best, addressQuality(slots, address));
-  }
+  if (leading === length && entry.foundByAddress)
+    best = Math.max(best, ADDRESS_ONLY);
   for (let split = 2; split <= Math.min(leading, length - 1); split++) {
-    best = Math.max(
-      best,
-      besideRegion(nameQuality(slots, split, length, entry)),
-    );
+    const quality = besideRegion(nameQuality(slots, split, length, entry));
+    best = Math.max(best, quality);
   }
   for (let split = 2; split <= length - 2; split++) {
     const quality =
       besideRegion(nameQuality(slots, 0, split, entry)) - REGION_PENALTY;
     if (quality <= 0) break;
-    if (
-      quality > best &&
-      slotsInAddress(slots, split, length, address) === length - split
-    ) {
+    if (quality <= best) continue;
+    if (slotsInAddress(slots, split, length, address) === length - split)
       best = quality;
-    }
   }
   return best;
 }
@@ -165,11 +145,8 @@ export function qualityCeiling(slots) {
   return (firstCode, initials) => {
     if (fits(slots[0], firstCode) && (initials & opening) === opening)
       return WHOLE_NAME;
-    for (
-      let at = slots.length - 1;
-      at >= 2 && (initials & fromSlot[at]) === fromSlot[at];
-      at--
-    ) {
+    for (let at = slots.length - 1; at >= 2; at--) {
+      if ((initials & fromSlot[at]) !== fromSlot[at]) break;
       if (fits(slots[at], firstCode)) return WHOLE_NAME - REGION_PENALTY;
     }
     return (initials & whole) === whole ? INSIDE_NAME : ADDRESS_ONLY;

@@ -1,9 +1,6 @@
 // Text is read as it stands first, and then ever more loosely, until something fits well.
-import { convertQwertyToHangul } from 'es-hangul';
-import { foldedText, provinceCalled } from '#rules';
-import { UNDER_START, UNDER_WHOLE } from './matchQuality.js';
-import { stemOf } from './placeKinds.js';
-import { Ranking } from './Ranking.js';
+import { compactText } from '#rules';
+import { UNDER_START, UNDER_WHOLE, WHOLE_STEM } from './matchQuality.js';
 import {
   ANY_SYLLABLE,
   finishedSlots,
@@ -12,216 +9,130 @@ import {
   slotsOf,
 } from './typedPattern.js';
 
+/** More than importance and nearness can add, so that no guess outranks a whole match. */
+export const WHOLE_BONUS = 200;
 // Penalties, on the scale of a match's quality.
 const HALF_TYPED = 45;
 const WRONG_LETTER = 50;
-const PER_DROPPED_CHARACTER = 16;
+const WRONG_SYLLABLE = 70;
+/** For each character that is dropped. Words such as 리조트 and 공원 say little of which place is meant. */
+const [DISTINCTIVE, COMMON] = [16, 5];
 const CUT_WORD = 35;
 /** A place's name mostly comes first, and words such as 주차장 after it. */
 const DROPPED_START = 20;
+/** A part that loses this much more than one that fits could not score as well. */
+const PART_MARGIN = 60;
 /** In part of a query, a city's name is more often where the place is than the place itself. */
 const PART_WEIGHT = 0.2;
 
-/** Only the start of longer text is read loosely, which bounds the work. */
+/** Only the start of longer text is read loosely. */
 const MOST_LOOSE_CHARACTERS = 30;
 const MOST_LOOSE_WORDS = 8;
 
-/** Longer phrases come first. */
-const ENGLISH_KINDS = Object.entries({
-  'rest area': '휴게소',
-  'service area': '휴게소',
-  'toll gate': '요금소',
-  'city hall': '시청',
-  airport: '공항',
-  station: '역',
-  terminal: '터미널',
-  university: '대학교',
-  hospital: '병원',
-  beach: '해수욕장',
-  market: '시장',
-  museum: '박물관',
-  stadium: '경기장',
-  park: '공원',
-  port: '항',
-  island: '도',
-});
-
-/** An address may spell its province in full where a station's own has the short form. */
-function withShortProvince(text) {
-  const [, province, rest] = text.match(/^(.{2,6}?[시도])\s*(\S.{3,})/) ?? [];
-  const short = province && provinceCalled(province);
-  return short ? [`${short} ${rest}`] : [];
+/** Adds the slots with each in turn changed to `changed(slot)`, where that gives one. */
+function addCorrected(ranking, slots, changed, pattern) {
+  for (const [at, slot] of slots.map(changed).entries())
+    if (slot && slots.toSpliced(at, 1).some(isExact))
+      ranking.add(slots.with(at, slot), { match: 'corrected', ...pattern });
 }
 
-/** Korean typed on the English layout. Shift makes another letter, but a phone capitalises the first unasked. */
-function onKoreanLayout(text) {
-  if (!/^[a-z\d -]+$/i.test(text)) return [];
-  const keys = new Set([
-    text,
-    text[0].toLowerCase() + text.slice(1),
-    text.toLowerCase(),
-  ]);
-  return [...keys].flatMap(pressed => {
-    const korean = pressed.replace(/[a-z]+/gi, word =>
-      convertQwertyToHangul(
-        word.replace(/[^QWERTOP]/g, key => key.toLowerCase()),
-      ),
-    );
-    return /^[가-힣][가-힣\d -]+[ㄱ-ㅎ]?$/.test(korean) ? [korean] : [];
+/** The words of a text as `{ slots, cost }`. An ending that many names share is a word of its own, and costs less to drop. */
+function wordsOf(text, [{ commonEndings }]) {
+  return text.split(/[\s,]+/, MOST_LOOSE_WORDS).flatMap(typed => {
+    const word = compactText(typed);
+    const isEnding = at => at !== 1 && commonEndings.has(word.slice(at));
+    let split = 0;
+    while (split < word.length && !isEnding(split)) split += 1;
+    return [
+      { slots: slotsOf(word.slice(0, split)), cost: DISTINCTIVE },
+      { slots: slotsOf(word.slice(split)), cost: COMMON },
+    ].filter(({ slots }) => slots.length > 0);
   });
 }
 
-/** `Incheon Airport` is 인천공항: a place whose name is romanized, and a kind. */
-function fromEnglish(text, indexes) {
-  const folded = ` ${foldedText(text)} `;
-  const [english, korean] =
-    ENGLISH_KINDS.find(([kind]) => folded.includes(` ${kind} `)) ?? [];
-  if (!english) return [];
-  const words = folded
-    .replace(` ${english} `, ' ')
-    .trim()
-    .split(' ', MOST_LOOSE_WORDS);
-  for (; words[0]; words.pop()) {
-    const slots = slotsOf(words.join(''));
-    const [place] = new Ranking(indexes, 1).add({
-      slots,
-      floor: UNDER_WHOLE,
-    }).places;
-    if (place) return [stemOf(place) + korean];
-  }
-  return [];
-}
-
-/** A short name with one letter changed is too often the start of another, so it must be whole. */
-const floorFor = slots => (slots.length < 3 ? UNDER_WHOLE : UNDER_START);
-
-function* misspellings(slots) {
-  if (slots.length < 2 || slots.length > MOST_LOOSE_CHARACTERS) return;
-  for (const [at, slot] of slots.entries()) {
-    const mistyped = mistypedSlot(slot);
-    const others = slots.toSpliced(at, 1);
-    if (mistyped && others.some(isExact))
-      yield {
-        slots: slots.with(at, mistyped),
-        penalty: WRONG_LETTER,
-        floor: floorFor(slots),
-      };
-  }
-}
-
-/** One syllable that is all wrong, or one too many. */
-function* slips(slots) {
-  if (slots.length < 4 || slots.length > MOST_LOOSE_CHARACTERS) return;
-  if (!slots.every(isExact)) return;
-  const loose = {
-    penalty: PER_DROPPED_CHARACTER,
-    floor: UNDER_WHOLE,
-    weight: PART_WEIGHT,
-  };
-  for (const at of slots.keys()) {
-    yield { slots: slots.with(at, ANY_SYLLABLE), ...loose };
-    yield { slots: slots.toSpliced(at, 1), ...loose };
-  }
-}
+const costOf = words =>
+  words.reduce((sum, { slots, cost }) => sum + slots.length * cost, 0);
 
 /**
- * What is left of the text without one of its words, or without some at its start and any of its end, as
- * `{ slots, penalty }`. A word keeps at least half its length, or three characters. Longest first.
+ * What is left of the words without one of them, or without some at their start and any of their end, each with
+ * its penalty. A distinctive word may be cut, to half its length or three characters.
  */
-function partsOf(text) {
-  const words = text
-    .slice(0, MOST_LOOSE_CHARACTERS)
-    .split(/[\s,]+/, MOST_LOOSE_WORDS)
-    .map(slotsOf)
-    .filter(({ length }) => length > 0);
-  const parts = [];
+function* partsOf(words) {
   for (const first of words.keys()) {
+    const forStart = first > 0 ? DROPPED_START : 0;
     if (first > 0 && first < words.length - 1)
-      parts.push({ slots: words.toSpliced(first, 1).flat(), penalty: 0 });
+      yield [words.toSpliced(first, 1), 0];
     for (let last = first; last < words.length; last++) {
-      const [before, word] = [words.slice(first, last).flat(), words[last]];
-      for (let kept = word.length; kept >= Math.min(3, word.length / 2); kept--)
-        parts.push({
-          slots: [...before, ...word.slice(0, kept)],
-          penalty:
-            (kept < word.length ? CUT_WORD : 0) +
-            (first > 0 ? DROPPED_START : 0),
-        });
+      const [before, { slots, cost }] = [words.slice(first, last), words[last]];
+      const least =
+        cost === COMMON ? slots.length : Math.min(3, slots.length / 2);
+      for (let kept = slots.length; kept >= least; kept--) {
+        const forCut = kept < slots.length ? CUT_WORD : 0;
+        yield [
+          [...before, { slots: slots.slice(0, kept), cost }],
+          forStart + forCut,
+        ];
+      }
     }
   }
-  const isDigit = ({ low }) => low <= '9'.charCodeAt(0);
-  return parts
-    .filter(
-      ({ slots }) =>
-        slots.length >= 2 && slots.every(isExact) && !slots.every(isDigit),
-    )
-    .sort((one, other) => other.slots.length - one.slots.length);
 }
 
-function addParts(ranking, text) {
-  const { length } = slotsOf(text);
-  let shortest = 0;
-  for (const { slots, penalty: forCut } of partsOf(text)) {
-    if (slots.length < shortest) break;
+function addParts(ranking, words) {
+  const parts = Array.from(partsOf(words), ([kept, extra]) => ({
+    slots: kept.flatMap(({ slots }) => slots),
+    penalty: costOf(words) - costOf(kept) + extra,
+  })).sort((one, other) => one.penalty - other.penalty);
+  const isLetter = ({ low }) => low > '9'.charCodeAt(0);
+  let most = Infinity;
+  for (const { slots, penalty } of parts) {
+    if (penalty > most || slots.length < 2 || !slots.every(isExact)) continue;
     const [first] = ranking.best;
-    const penalty = PER_DROPPED_CHARACTER * (length - slots.length) + forCut;
-    ranking.add({
-      slots,
-      penalty,
-      floor: floorFor(slots),
-      weight: PART_WEIGHT,
-    });
-    // A part that is much shorter than one that fits could not score as well.
-    if (ranking.best[0] !== first) shortest ||= slots.length - 3;
+    const floor = slots.length < 3 ? UNDER_WHOLE : UNDER_START;
+    if (slots.some(isLetter))
+      ranking.add(slots, { penalty, floor, weight: PART_WEIGHT });
+    if (ranking.best[0] !== first) most = Math.min(most, penalty + PART_MARGIN);
   }
 }
 
-/** The ways to spell a text in Korean that was not typed so. */
-export const inKorean = (text, indexes) => [
-  ...fromEnglish(text, indexes),
-  ...onKoreanLayout(text),
-];
-
-/** The places that the text names or starts, as it stands. */
-export function rankAsTyped(indexes, text, limit, near) {
-  const ranking = new Ranking(indexes, limit, near);
-  for (const spelling of [text, ...withShortProvince(text)])
-    addAsTyped(ranking, spelling);
-  return ranking;
-}
-
-function addAsTyped(ranking, text) {
+/** Adds the places that the text names or starts, as it stands. */
+export function addAsTyped(ranking, text) {
   const slots = slotsOf(text);
-  if (slots.length === 0) return;
-  ranking.add({ slots });
+  if (slots.length === 0) return ranking;
+  // A region must be a word of its own: 서울아동병원 is a name in 순천, not an 아동병원 in 서울.
+  const floor = /\s/.test(text) ? UNDER_WHOLE : WHOLE_STEM - 1;
+  if (slots.every(isExact))
+    ranking.add(slots, { match: 'whole', penalty: -WHOLE_BONUS, floor });
+  ranking.add(slots);
   for (const finished of finishedSlots(slots))
-    ranking.add({ slots: finished, penalty: HALF_TYPED });
+    ranking.add(finished, { penalty: HALF_TYPED });
+  return ranking;
 }
 
 export const hasWholeName = ranking => ranking.hasQualityOver(UNDER_WHOLE);
 
-/** The places of a ranking of the text as typed, with those that a looser reading finds where it has no good one. */
-export function loosened(ranking, text) {
-  if (hasWholeName(ranking)) return ranking.places;
-  const spellings = inKorean(text, ranking.indexes);
-  for (const spelling of spellings) addAsTyped(ranking, spelling);
-  if (hasWholeName(ranking)) return ranking.places;
-
+/** The places of a ranking of the text as typed, with those that its other `spellings` or a looser reading find where it has no good one. */
+export function loosened(ranking, text, spellings = []) {
+  for (const spelling of spellings)
+    if (!hasWholeName(ranking)) addAsTyped(ranking, spelling);
   const asTyped = ranking.places;
+  if (hasWholeName(ranking)) return asTyped;
+
   const startsName = ranking.hasQualityOver(UNDER_START);
-  const [korean = text] = spellings;
+  const texts = [...spellings.slice(0, 1), text].map(one =>
+    one.slice(0, MOST_LOOSE_CHARACTERS),
+  );
+  const slots = slotsOf(texts[0]);
   // Ten names that start with so many characters were not found by a slip.
-  if (
-    startsName &&
-    asTyped.length === ranking.limit &&
-    slotsOf(korean).length > 3
-  )
+  if (startsName && asTyped.length === ranking.limit && slots.length > 3)
     return asTyped;
-  for (const pattern of misspellings(slotsOf(korean))) ranking.add(pattern);
+  // A short name with one letter changed is too often the start of another, so it must be whole.
+  const floor = slots.length < 4 ? UNDER_WHOLE : UNDER_START;
+  addCorrected(ranking, slots, mistypedSlot, { penalty: WRONG_LETTER, floor });
   if (startsName || hasWholeName(ranking)) return ranking.places;
 
-  for (const pattern of slips(slotsOf(korean))) ranking.add(pattern);
-  for (const spelling of new Set([korean, text])) addParts(ranking, spelling);
+  for (const one of texts) addParts(ranking, wordsOf(one, ranking.indexes));
+  const slip = { penalty: WRONG_SYLLABLE, floor: UNDER_WHOLE };
+  if (slots.length > 4) addCorrected(ranking, slots, () => ANY_SYLLABLE, slip);
   // However weakly, these match every word.
-  return [...new Set([...asTyped, ...ranking.places])];
+  return [...asTyped, ...ranking.places];
 }

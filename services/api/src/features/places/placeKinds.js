@@ -21,18 +21,16 @@ const KINDS = [
   [52, TOWN, 'town'],
   [46, SPOT, 'theme_park'],
   [44, TOWN, 'suburb neighbourhood quarter'],
-  [
-    42,
-    SPOT,
-    'island stadium department_store mall attraction castle zoo landmark',
-  ],
+  [42, SPOT, 'island stadium department_store mall attraction castle zoo'],
+  [42, SPOT, 'landmark'],
   [40, SPOT, 'halt bus_station aquarium water_park townhall college restArea'],
   [38, SPOT, 'interchange'],
   [36, SPOT, 'museum ferry_terminal marketplace golf_course toll_booth'],
   [32, ROAD, 'road'],
+  [30, SPOT, 'apartments hotel school camp_site shop'],
   [26, SPOT, 'park hospital'],
   [22, TOWN, 'village hamlet'],
-  [20, SPOT, 'fuel charge'],
+  [20, SPOT, 'fuel charge parking'],
 ];
 const BY_KIND = new Map(
   KINDS.flatMap(([importance, level, kinds]) =>
@@ -42,6 +40,15 @@ const BY_KIND = new Map(
 const OTHER_KIND = { importance: 30, level: SPOT };
 
 const AREA_SUFFIX = /(?<=..)(특별자치[시도]|특별시|광역시|[시군구읍면동리도])$/;
+
+const AREA_KINDS = {
+  시: 'city',
+  군: 'county',
+  구: 'borough',
+  읍: 'town',
+  면: 'town',
+  리: 'village',
+};
 
 export const PLACE_KINDS = [...BY_KIND.keys()];
 
@@ -65,15 +72,7 @@ export function stemOf(place) {
 export function areaKind(name, hasParent) {
   if (/(특별|광역|특별자치)시$/.test(name)) return 'metropolis';
   if (!hasParent && name.endsWith('도')) return 'province';
-  const kinds = {
-    시: 'city',
-    군: 'county',
-    구: 'borough',
-    읍: 'town',
-    면: 'town',
-    리: 'village',
-  };
-  return kinds[name.at(-1)] ?? 'neighbourhood';
+  return AREA_KINDS[name.at(-1)] ?? 'neighbourhood';
 }
 
 export const isWithinReach = (one, other) =>

@@ -1,167 +1,133 @@
-import { parseAddress, straightKm } from '#rules';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { parseAddress } from '#rules';
 import { lazily } from '../../platform/lazily.js';
 import { fileAddress } from './addresses/knownAddresses.js';
 import { streetsFor } from './addresses/Locator.js';
 import { readKnownAddresses } from './addresses/repository.js';
-import { searchAddress } from './addressSearch.js';
-import { loadGazetteer } from './gazetteer.js';
-import { placeListings, stationListings } from './listings.js';
+import { findPlaces } from './findPlaces.js';
+import { buildGazetteer, readLists } from './gazetteer.js';
+import { stationListings } from './listings.js';
 import { visitInTurns } from './lists.js';
-import { UNDER_START, WHOLE_NAME } from './matchQuality.js';
-import { hasWholeName, inKorean, loosened, rankAsTyped } from './nameSearch.js';
+import { WHOLE_NAME } from './matchQuality.js';
+import { addAsTyped, WHOLE_BONUS } from './nameSearch.js';
 import { buildPlaceIndex } from './placeIndex.js';
-import { importanceOf, isArea, isSamePlace, levelOf } from './placeKinds.js';
+import { importanceOf, isArea, levelOf } from './placeKinds.js';
+import { Ranking } from './Ranking.js';
 
-const MAX_RESULTS = 10;
 const MAX_MAP_LABELS = 60;
-const BEST_STATION_SCORE = importanceOf({ kind: 'charge' }) + WHOLE_NAME;
-const SOURCES = ['places', 'tolls'];
-
-const listedAlike = (one, other) =>
-  one.name === other.name &&
-  one.address === other.address &&
-  one.lat === other.lat &&
-  one.lng === other.lng &&
-  one.approximate === other.approximate;
-
-const withoutRepeats = places =>
-  places.filter(
-    (place, at) => places.findIndex(other => isSamePlace(other, place)) === at,
-  );
+const BEST_STATION_SCORE =
+  importanceOf({ kind: 'charge' }) + WHOLE_NAME + WHOLE_BONUS;
+/** A national list of addresses takes a minute to read. After this long, search goes on with the last one. */
+const ADDRESS_WAIT_MS = 1000;
+const LISTED = ['name', 'address', 'lat', 'lng', 'approximate'];
 
 /** Destination search over named places, stations and addresses. It builds nothing until it is asked, or told to `prepare`. */
 export function openPlaceSearch(service) {
   const { db, changes, mirror, log } = service;
   const closing = new AbortController();
   const { signal } = closing;
-  const used = { fuel: [], charge: [] };
+  const used = { imported: () => [] };
   let keepsReady = false;
 
-  const gazetteer = lazily(async () => {
-    used.graph = service.planning.graph;
-    const loaded = await loadGazetteer(db, used.graph, mirror.fuel.stations);
-    used.lacksAreas = loaded.lacksAreas;
-    return loaded;
+  const lists = lazily(() => readLists(db));
+  const imported = lazily(async () => {
+    const reading = (used.reading = readKnownAddresses(db));
+    const read = await reading;
+    if (used.reading === reading) used.imported = read;
   });
-  const indexes = {
-    places: lazily(async () =>
-      buildPlaceIndex(placeListings(await gazetteer()), signal),
-    ),
-  };
-  const addresses = {};
-  for (const part of ['fuel', 'charge']) {
-    indexes[part] = lazily(() =>
-      buildPlaceIndex(stationListings(mirror[part].stations), signal),
-    );
-    addresses[part] = lazily(async () => {
-      const byStreet = new Map();
-      const file = station =>
-        station.approximate || fileAddress(byStreet, station);
-      await visitInTurns(mirror[part].stations, file, signal);
-      return byStreet;
-    });
+  const gazetteer = lazily(async () => {
+    const graph = (used.graph = service.planning.graph);
+    const { stations } = mirror.fuel;
+    const built = await buildGazetteer(await lists(), graph, stations, signal);
+    used.lacksAreas = built.lacksAreas;
+    return built;
+  });
+  const stationsOf = part => {
     used[part] = mirror[part].stations;
-  }
-  const all = builds => Promise.all(Object.values(builds).map(get => get()));
+    return lazily(async () => {
+      const [{ stations }, byStreet] = [mirror[part], new Map()];
+      const file = site => site.approximate || fileAddress(byStreet, site);
+      await visitInTurns(stations, file, signal);
+      const index = await buildPlaceIndex(stationListings(stations), signal);
+      return { index, byStreet };
+    });
+  };
+  const listed = { fuel: stationsOf('fuel'), charge: stationsOf('charge') };
 
   function forget(...builds) {
     for (const build of builds) build.forget();
     if (!keepsReady) return;
-    all(indexes)
-      .then(() => all(addresses))
-      .catch(({ stack }) => {
-        if (!signal.aborted)
-          log.error('The place index could not be built', { stack });
-      });
+    if (builds.includes(imported))
+      used.patience = sleep(ADDRESS_WAIT_MS, null, { ref: false });
+    Promise.all([sourcesWith(), imported()]).catch(({ stack }) => {
+      if (!signal.aborted)
+        log.error('The place index could not be built', { stack });
+    });
   }
-  const forgetPlaces = () => forget(gazetteer, indexes.places);
 
   // Most reloads only move prices.
   function onStations(part) {
     const [before, { stations }] = [used[part], mirror[part]];
     used[part] = stations;
-    const unchanged =
-      before.length === stations.length &&
-      stations.every((station, at) => listedAlike(station, before[at]));
-    if (unchanged) return;
-    if (part === 'fuel' && used.lacksAreas !== false) forgetPlaces();
-    forget(indexes[part], addresses[part]);
+    const isAlike = (station, at) =>
+      LISTED.every(key => station[key] === before[at][key]);
+    if (before.length === stations.length && stations.every(isAlike)) return;
+    if (part === 'fuel' && used.lacksAreas !== false) gazetteer.forget();
+    forget(listed[part]);
   }
 
-  changes.subscribe(({ what }) => SOURCES.includes(what) && forgetPlaces());
+  changes.subscribe(({ what }) => {
+    if (what === 'places') forget(gazetteer, lists, imported);
+    if (what === 'tolls') forget(gazetteer, lists);
+  });
   mirror.subscribe(({ what }) => {
     if (what === 'fuel') onStations('fuel');
     if (what === 'chargers') onStations('charge');
   });
 
-  function followGraph() {
-    if (service.planning.graph !== used.graph) forgetPlaces();
+  function current() {
+    if (service.planning.graph !== used.graph) gazetteer.forget();
+    return gazetteer();
   }
 
-  async function knownOn(streets) {
-    const [imported, filed] = await Promise.all([
-      readKnownAddresses(db, streets),
-      all(addresses),
+  /** What `findPlaces` takes. The stations' addresses join those that `importedOn` gives. */
+  async function sourcesWith(importedOn) {
+    const parts = await Promise.all([
+      current(),
+      listed.fuel(),
+      listed.charge(),
     ]);
-    return imported.concat(
-      ...streets.flatMap(({ street }) =>
-        filed.map(byStreet => byStreet.get(street) ?? []),
-      ),
-    );
-  }
-
-  async function find(text, near) {
-    followGraph();
-    const built = await all(indexes);
-    const typed = rankAsTyped(built, text, MAX_RESULTS, near);
-
-    if (hasWholeName(typed)) return typed.places;
-    const address = [text, ...inKorean(text, built)]
-      .map(parseAddress)
-      .find(Boolean);
-    if (!address) return loosened(typed, text);
-
-    const namesLike = name =>
-      loosened(rankAsTyped([built[0]], name, 3 * MAX_RESULTS, near), name);
-    const sources = { gazetteer: await gazetteer(), knownOn, namesLike };
-    const found = await searchAddress(address, sources, near);
-    if (found.length === 0) return loosened(typed, text);
-    // While 테헤란로7길 is being typed, it is no address.
-    const isName = typed.hasQualityOver(UNDER_START) && !/\s\d/.test(text);
-    return isName
-      ? [...typed.places.slice(0, 3), ...found]
-      : [...found, ...typed.places];
+    const [places, ...stations] = parts;
+    const filedOn = ({ street }) =>
+      stations.flatMap(({ byStreet }) => byStreet.get(street) ?? []);
+    const knownOn = streets =>
+      importedOn(streets).concat(streets.flatMap(filedOn));
+    return { ...places, indexes: parts.map(({ index }) => index), knownOn };
   }
 
   return {
-    /** The best places for a text. With a position `near`, nearer namesakes come first and each has its `distanceKm`. */
-    async search(text, near) {
-      const places = withoutRepeats(await find(text, near)).slice(
-        0,
-        MAX_RESULTS,
-      );
-      if (!near) return places;
-      return places.map(place => ({
-        ...place,
-        distanceKm: Math.round(straightKm(near, place) * 10) / 10,
-      }));
+    /** Gives `findPlaces` as `(text, near)`, on what is in memory. */
+    async searcher() {
+      await Promise.race([imported().catch(() => {}), used.patience]);
+      const sources = await sourcesWith(used.imported);
+      return (text, near) => findPlaces(sources, text, near);
     },
 
-    /** The first result of `search`. Stations are loaded and indexed only if one of them could be it. */
+    /** The first result of one search. Stations are loaded and indexed only if one of them could be it. */
     async best(text) {
-      followGraph();
-      const typed = rankAsTyped([await indexes.places()], text, MAX_RESULTS);
-      if (hasWholeName(typed) && typed.best[0].score > BEST_STATION_SCORE)
+      const typed = addAsTyped(new Ranking([(await current()).index], 1), text);
+      const address = parseAddress(text);
+      if (!address && typed.best[0]?.score > BEST_STATION_SCORE)
         return typed.places[0];
       await mirror.loadChargers();
-      return (await find(text))[0];
+      const read = readKnownAddresses(db, address ? streetsFor(address) : []);
+      return findPlaces(await sourcesWith(await read), text)[0];
     },
 
     /** The most important cities, districts and towns in a box, as labels for a map. */
     async inBox({ west, south, east, north }) {
-      followGraph();
       const areas = new Set();
-      for (const { place } of (await indexes.places()).entries) {
+      for (const { place } of (await current()).index.entries) {
         const { lat, lng } = place;
         const inside =
           lat >= south && lat <= north && lng >= west && lng <= east;
@@ -174,17 +140,17 @@ export function openPlaceSearch(service) {
 
     /** What the Locator makes of a parsed road-name address. */
     async locate(address) {
-      followGraph();
-      const { locator } = await gazetteer();
-      return locator.locate(address, await knownOn(streetsFor(address)));
+      const streets = streetsFor(address);
+      const sources = await sourcesWith(await readKnownAddresses(db, streets));
+      return sources.locator.locate(address, sources.knownOn(streets));
     },
 
-    areas: async () => (await gazetteer()).areas,
+    areas: async () => (await current()).areas,
 
     /** From now on, builds the indexes in the background and after each change, so that no driver waits for one. */
     prepare() {
       keepsReady = true;
-      forget();
+      forget(imported);
     },
 
     close: () => closing.abort(),

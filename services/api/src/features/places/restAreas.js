@@ -12,7 +12,8 @@ const COLUMNS = {
 };
 const BOUND = { up: '상행', down: '하행' };
 
-export async function importRestAreas(trx, { restAreas }, { report }) {
+export async function importRestAreas(trx, { restAreas }, { report, replace }) {
+  if (replace) await trx.deleteFrom('restAreas').execute();
   await writeRows(trx, 'restAreas', COLUMNS, [...restAreas], {
     key: ['name', 'towards', 'direction'],
   });
@@ -25,19 +26,25 @@ export const readRestAreas = db =>
 
 /** A rest area as a destination, with the other ways in which drivers write its direction. */
 export function restAreaPlace({ name, towards, direction, lat, lng }) {
-  const sides = [towards && `${towards}방향`, BOUND[direction]].filter(Boolean);
-  const spellings = sides.flatMap(side => [
+  const own = [towards && `${towards}방향`, BOUND[direction]].filter(Boolean);
+  const bounds =
+    direction === 'both'
+      ? Object.values(BOUND)
+      : [BOUND[direction] ?? []].flat();
+  const sides = [
+    ...own,
+    towards,
+    ...bounds.flatMap(side => [side, `${side}선`]),
+  ];
+  const spellings = [...new Set(sides.filter(Boolean))].flatMap(side => [
     `${name}휴게소 (${side})`,
     `${name} ${side} 휴게소`,
     `${side} ${name}휴게소`,
+    `${name} ${side}`,
   ]);
-  return {
-    name: spellings[0] ?? `${name}휴게소`,
-    kind: 'restArea',
-    lat,
-    lng,
-    spellings: spellings.slice(1),
-  };
+  for (const [short] of bounds) spellings.push(`${name}휴게소 (${short})`);
+  const shown = own.length > 0 ? spellings.shift() : `${name}휴게소`;
+  return { name: shown, kind: 'restArea', lat, lng, spellings };
 }
 
 const KIND_WORDS = /^(?:휴게소?|주유소?|충전소?|lpg)+/;

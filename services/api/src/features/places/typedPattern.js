@@ -1,5 +1,5 @@
 import { disassemble } from 'es-hangul';
-import { compactText } from '#rules';
+import { foldedText, withoutCompanyMarks, withPlainDots } from '#rules';
 
 /** The initial consonants, as normalised text has them, follow this in the order of their syllables. */
 const FIRST_INITIAL = 0x1100;
@@ -87,9 +87,14 @@ function carriedOverSlots(code) {
   return null;
 }
 
+/** A name or a query, as the two are compared. */
+export const folded = text =>
+  foldedText(withPlainDots(withoutCompanyMarks(text)));
+
 /** Spaces are dropped, and a keyboard's ㅄ is read as the two initials that were pressed. */
 export const slotsOf = text =>
-  compactText(text.replace(/[ㄱ-ㅎ]/g, consonant => disassemble(consonant)))
+  folded(text.replace(/[ㄱ-ㅎ]/g, consonant => disassemble(consonant)))
+    .replaceAll(' ', '')
     .split('')
     .map(slotFor);
 

@@ -2,6 +2,7 @@ import { addressesOn, linesOfRoad, roadNamesStartingWith } from '#roads';
 import { straightKm } from '#rules';
 import { estimateOnRoad, METRES_PER_NUMBER } from './estimate.js';
 import { areWithin, boxAt, boxOf, splitNamesakes } from './namesakes.js';
+import { mainNumberOf, streetOf } from './knownAddresses.js';
 import { asBranch, splitNumber, surveyRoad } from './survey.js';
 
 /** At this confidence, fewer than one estimate in a hundred is a kilometre off. */
@@ -57,19 +58,22 @@ export class Locator {
     const graph = this.#graph;
     const road = { lines: [], branches: [], known: [] };
     if (!graph) return road;
-    for (const line of linesOfRoad(graph, name))
-      road.lines.push({ ...line, box: boxOf(line) });
-    for (const other of roadNamesStartingWith(graph, name)) {
-      const branch = asBranch(other);
-      if (branch?.trunk !== name) continue;
-      const ends = linesOfRoad(graph, other).flatMap(({ lat, lng }) =>
-        [0, lat.length - 1].map(at => ({ lat: lat[at], lng: lng[at] })),
-      );
-      road.branches.push({ ...branch, ends });
+    // An address has 4.19로 for what a map may spell 4·19로.
+    for (const spelling of new Set([name, name.replace('.', '·')])) {
+      for (const line of linesOfRoad(graph, spelling))
+        road.lines.push({ ...line, box: boxOf(line) });
+      for (const other of roadNamesStartingWith(graph, spelling)) {
+        const branch = asBranch(other);
+        if (branch?.trunk !== spelling) continue;
+        const ends = linesOfRoad(graph, other).flatMap(({ lat, lng }) =>
+          [0, lat.length - 1].map(at => ({ lat: lat[at], lng: lng[at] })),
+        );
+        road.branches.push({ ...branch, ends });
+      }
+      for (const address of addressesOn(graph, spelling))
+        if (NUMBER.test(address.number))
+          road.known.push({ ...address, street: name, isSurveyed: true });
     }
-    for (const address of addressesOn(graph, name))
-      if (NUMBER.test(address.number))
-        road.known.push({ ...address, street: name, isSurveyed: true });
     if (this.#roads.size === ROADS_KEPT) this.#roads.clear();
     this.#roads.set(name, road);
     return road;
@@ -134,7 +138,9 @@ export class Locator {
       const chanceAt = this.#areas.membership(area[level], map, sites);
       return point => OUTSIDE[level] + chanceAt(point);
     });
-    const city = cityIn(address.areas);
+    const city = cityIn(
+      address.areas.filter(word => !area.box || this.#areas.lists(word)),
+    );
     const isOwn = anchor => {
       const its = cityIn(anchor.address?.areas);
       return city && its
@@ -237,15 +243,11 @@ export class Locator {
   }
 }
 
-/** The roads whose known addresses help to locate one: its own, and the trunk of a branch, as `{ street, number }`. */
-export function streetsFor({ road, number }) {
-  const branch = asBranch(road);
-  return [
-    { street: road, number: splitNumber(number).number },
-    ...(branch?.isCounted
-      ? [{ street: branch.trunk, number: branch.number }]
-      : []),
-  ];
+/** The streets whose known addresses help to locate one: its own, and the trunk of a branch, as `{ street, number }`. */
+export function streetsFor(address) {
+  const own = { street: streetOf(address), number: mainNumberOf(address) };
+  const { isCounted, trunk, number } = asBranch(own.street) ?? {};
+  return isCounted ? [own, { street: trunk, number }] : [own];
 }
 
 /** A list of the `{ id, lat, lng }` for an address with an id, which is empty unless `locate` was confident. */

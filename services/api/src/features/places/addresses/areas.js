@@ -1,5 +1,5 @@
 import { KM_PER_DEGREE, provinceCalled, straightKm } from '#rules';
-import { addToList } from '../lists.js';
+import { addToList, remembering } from '../lists.js';
 import { nearestFinder } from '../nearest.js';
 import { isArea, levelOf } from '../placeKinds.js';
 import { metresBetween } from './flatMap.js';
@@ -15,6 +15,8 @@ const FAR_METRES = 25_000;
 const CELLS_PER_DEGREE = KM_PER_DEGREE * 3;
 
 const isListed = ({ region }) => region != null;
+
+const isTown = area => isListed(area) && levelOf(area).name === 'town';
 
 function wordsFor({ name, region }) {
   const [top, ...rest] = `${region} ${name}`.trim().split(' ');
@@ -39,30 +41,42 @@ const within = (metres, reach) => 1 / (1 + (metres / reach) ** 4);
 export class Areas {
   #listed = new Map();
   #byStem = new Map();
+  #byRegion = new Map();
   #mapped = new Map();
-  #townNear;
-  #metresToTown = new Map();
+  #toAnyTown;
 
   constructor(places) {
     const areas = places.filter(isArea);
     for (const area of areas) {
       if (!isListed(area)) addToList(this.#mapped, area.name, area);
-      else
-        for (const word of wordsFor(area)) {
-          addToList(this.#listed, word, area);
-          addToList(this.#byStem, word.replace(SUFFIX, ''), area);
-        }
+      else addToList(this.#byRegion, area.region, area);
+      for (const word of isListed(area) ? wordsFor(area) : []) {
+        addToList(this.#listed, word, area);
+        addToList(this.#byStem, word.replace(SUFFIX, ''), area);
+      }
     }
-    this.#townNear = nearestFinder(
-      areas.filter(area => isListed(area) && levelOf(area).name === 'town'),
-    );
+    const townNear = nearestFinder(areas.filter(isTown));
+    const fromCell = remembering(cell => {
+      const middle = {
+        lat: (cell >> 16) / CELLS_PER_DEGREE,
+        lng: (cell & 0xffff) / CELLS_PER_DEGREE,
+      };
+      const [town] = townNear(middle);
+      return town ? 1000 * straightKm(middle, town) : FAR_METRES;
+    });
+    const step = degrees => Math.round(degrees * CELLS_PER_DEGREE);
+    this.#toAnyTown = ({ lat, lng }) => fromCell((step(lat) << 16) + step(lng));
   }
 
+  lists = word => this.#listed.has(word);
+
   #centresOf(word, outer) {
+    const alike = this.#byStem.get(word.replace(SUFFIX, '')) ?? [];
+    // A borough that is newer than the list, such as 영종구, lies in the district of the town that it is named after.
+    const around = () =>
+      new Set(alike.flatMap(({ region }) => this.#byRegion.get(region)));
     const named =
-      this.#listed.get(word) ??
-      this.#byStem.get(word.replace(SUFFIX, '')) ??
-      [];
+      this.#listed.get(word) ?? (word.endsWith('구') ? [...around()] : alike);
     const inside = outer && new Set(outer);
     const listed = named.filter(centre => !outer || inside.has(centre));
     if (listed.length > 0 && !LOCAL.test(word)) return listed;
@@ -89,32 +103,9 @@ export class Areas {
         area[LOCAL.test(name) ? 'local' : 'district'] = { name, centres };
     }
     const { centres } = area.district ?? area.local ?? {};
-    area.box =
-      centres &&
-      boxOf({
-        lat: centres.map(({ lat }) => lat),
-        lng: centres.map(({ lng }) => lng),
-      });
+    const [lat, lng] = ['lat', 'lng'].map(axis => centres?.map(at => at[axis]));
+    area.box = centres && boxOf({ lat, lng });
     return area;
-  }
-
-  #toAnyTown(position) {
-    const [north, east] = [position.lat, position.lng].map(degrees =>
-      Math.round(degrees * CELLS_PER_DEGREE),
-    );
-    const cell = north * 2 ** 17 + east;
-    if (!this.#metresToTown.has(cell)) {
-      const middle = {
-        lat: north / CELLS_PER_DEGREE,
-        lng: east / CELLS_PER_DEGREE,
-      };
-      const town = this.#townNear(middle);
-      this.#metresToTown.set(
-        cell,
-        town ? 1000 * straightKm(middle, town) : FAR_METRES,
-      );
-    }
-    return this.#metresToTown.get(cell);
   }
 
   /**
@@ -124,16 +115,9 @@ export class Areas {
    */
   membership({ name, centres }, map, sites) {
     const points = [...centres.map(map.toPoint), ...sites];
-    const hasBorders =
-      !/[동가]$/.test(name) &&
-      centres.some(
-        centre => isListed(centre) && levelOf(centre).name === 'town',
-      );
-    const reach = /[읍면]$/.test(name)
-      ? 6000
-      : LOCAL.test(name)
-        ? 2000
-        : FAR_METRES;
+    const hasBorders = !/[동가]$/.test(name) && centres.some(isTown);
+    const localReach = /[읍면]$/.test(name) ? 6000 : 2000;
+    const reach = LOCAL.test(name) ? localReach : FAR_METRES;
     return point => {
       let metres = Infinity;
       for (const centre of points)

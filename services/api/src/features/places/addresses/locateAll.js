@@ -33,12 +33,13 @@ export async function locateAll(
   }
   const asText = async (keys, source) =>
     (await selectAsJson(keys, source).execute(db)).rows[0].json;
+  const streets = addresses.flatMap(streetsFor);
   const input = {
     graphFile: settings.graphFile,
     addresses,
     places: await asText(['name', 'kind', 'lat', 'lng', 'region'], sql`places`),
     sites: await asText(['address', 'lat', 'lng'], sites),
-    imported: await readKnownAddresses(db, addresses.flatMap(streetsFor)),
+    imported: (await readKnownAddresses(db, streets))(streets),
   };
   const { positions } = await runInReader(JOB, input, { readers, signal });
   return [...positions];
