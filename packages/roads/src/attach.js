@@ -9,13 +9,18 @@ import {
 } from './geometry.js';
 import {
   EDGE_SIZE,
+  CLASS_MASK,
   ENDS_ONLY,
   EXPRESSWAY,
   FLAGS,
   isCarriageway,
+  isWide,
+  LINK,
   OFF_GROUND,
   REST_AREA,
   SCRAP,
+  SECONDARY,
+  TRUNK,
   TWO_WAY,
 } from './layout.js';
 import {
@@ -31,6 +36,9 @@ const END_REACH_METRES = 5000;
 const STOP_REACH_METRES = 1000;
 const FIRST_RADIUS_METRES = 50;
 const HEADING_TOLERANCE_DEGREES = 60;
+/** A stop's side of the road is in doubt when it is nearer to the centre line than this, and its way in when it is further than that. */
+const LEAST_SIDE_METRES = 4;
+const MOST_FRONTAGE_METRES = 80;
 
 // A point attaches to the road with the least distance plus handicaps. All are in metres.
 const SCRAP_HANDICAP = 1000;
@@ -38,6 +46,9 @@ const PRIVATE_HANDICAP = 40;
 const HANDICAP_PER_DEGREE = 0.8;
 /** Traffic keeps right, so a rest area lies on the right of its own carriageway, and so do its roads. */
 const FAR_SIDE_HANDICAP = 200;
+/** For a moving car, by road class. A fix strays by some 10 m, and far more cars are on a main road than on the lane beside it. */
+const TRAFFIC_HANDICAPS = [0, 2, 6, 7, 9, 14, 16];
+const MOVING_RAMP_HANDICAP = 6;
 const HANDICAPS = {
   standing: {
     street: 0,
@@ -46,7 +57,7 @@ const HANDICAPS = {
     carriageway: 60,
     offGround: 150,
   },
-  moving: { street: 0, restArea: 0, ramp: 0, carriageway: 0, offGround: 5 },
+  moving: { street: 0, restArea: 0, ramp: 0, carriageway: 0, offGround: 2 },
   stop: {
     street: 0,
     restArea: 40,
@@ -164,21 +175,27 @@ function bestPlace(graph, point, reach, handicaps, placeHandicap) {
   }
 }
 
-/** `facing` is the one direction that the car must have, or 0 for any that the road allows. */
+/** `facing` is the one direction that the car must have, or 0 for any that the road allows. `farSide` is as in `makeSpot`. */
 function spotAt(
   { points, pointStart, edges },
   { edge, segment, share },
   facing,
+  farSide = 0,
 ) {
   const before =
     lineMetres(points, pointStart[edge], segment) +
     share * segmentMetres(points, segment);
   const whole = lineMetres(points, pointStart[edge], pointStart[edge + 1] - 1);
   const along = whole > 0 ? Math.round((before / whole) * WHOLE_EDGE) : 0;
+  const directions = facing || directionsOn(edges[edge * EDGE_SIZE + FLAGS]);
   // A spot at the very end of an edge is on the junction, where a car could face any way.
-  if (facing)
-    return makeSpot(edge, facing, Math.max(1, Math.min(WHOLE_EDGE - 1, along)));
-  return makeSpot(edge, directionsOn(edges[edge * EDGE_SIZE + FLAGS]), along);
+  const inside = Math.max(1, Math.min(WHOLE_EDGE - 1, along));
+  return makeSpot(
+    edge,
+    directions,
+    facing || farSide ? inside : along,
+    farSide,
+  );
 }
 
 /** The spot for the start or the end of a trip. A `heading` (degrees from north) picks the road and the direction. */
@@ -209,8 +226,10 @@ export function attachEnd(graph, point) {
     point,
     END_REACH_METRES,
     HANDICAPS.moving,
-    candidate =>
-      Math.min(90, alignmentOf(candidate).degrees) * HANDICAP_PER_DEGREE,
+    (candidate, flags) =>
+      Math.min(90, alignmentOf(candidate).degrees) * HANDICAP_PER_DEGREE +
+      TRAFFIC_HANDICAPS[flags & CLASS_MASK] +
+      (flags & LINK ? MOVING_RAMP_HANDICAP : 0),
   );
   if (!place) return NO_SPOT;
   const { facing, degrees } = alignmentOf(place);
@@ -226,7 +245,33 @@ const liesBeyond = (place, road) =>
   place.north * road.north + place.east * road.east >
   road.north ** 2 + road.east ** 2;
 
-/** The spot for a stop beside the road. One with `isHighway` is in a rest area, and belongs to one carriageway. */
+/**
+ * A stop on a two-way main road is no free place to turn round. On an expressway, a trunk road or a wide one it is
+ * reached from its own side alone. On other main roads, and where its position leaves doubt, crossing to it takes time.
+ */
+function spotBeside(graph, place, isApproximate) {
+  const flags = graph.edges[place.edge * EDGE_SIZE + FLAGS];
+  const [ownSide, farSide] = place.onRight
+    ? [FORWARD, BACKWARD]
+    : [BACKWARD, FORWARD];
+  if (!(flags & TWO_WAY)) return spotAt(graph, place, 0);
+  if (isCarriageway(flags)) return spotAt(graph, place, ownSide);
+  const roadClass = flags & CLASS_MASK;
+  if (
+    place.metres < LEAST_SIDE_METRES ||
+    (roadClass > SECONDARY && !isWide(flags))
+  )
+    return spotAt(graph, place, 0);
+  const isOneSided = (flags & (CLASS_MASK | LINK)) === TRUNK || isWide(flags);
+  return isOneSided && !isApproximate && place.metres <= MOST_FRONTAGE_METRES
+    ? spotAt(graph, place, ownSide)
+    : spotAt(graph, place, 0, farSide);
+}
+
+/**
+ * The spot for a stop beside the road. One with `isHighway` is in a rest area, and belongs to one carriageway.
+ * One that is `approximate` has an estimated position.
+ */
 export function attachStop(graph, point) {
   const handicaps = point.isHighway ? HANDICAPS.restAreaStop : HANDICAPS.stop;
   const mainLine =
@@ -244,13 +289,5 @@ export function attachStop(graph, point) {
       return isFarSide ? FAR_SIDE_HANDICAP : 0;
     },
   );
-  if (!place) return NO_SPOT;
-  // On an expressway drawn as one two-way line, a stop must not become a place to turn round.
-  const flags = graph.edges[place.edge * EDGE_SIZE + FLAGS];
-  const ownSide = place.onRight ? FORWARD : BACKWARD;
-  return spotAt(
-    graph,
-    place,
-    isCarriageway(flags) && flags & TWO_WAY ? ownSide : 0,
-  );
+  return place ? spotBeside(graph, place, point.approximate) : NO_SPOT;
 }

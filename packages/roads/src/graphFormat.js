@@ -78,6 +78,7 @@ export function openGraph(buffer) {
     buffer,
     summary,
     junctionCount: summary.junctions,
+    plainVertexCount: summary.plainVertices,
     vertexCount: summary.vertices,
     /** The weightings that it was built for. Any other is answered as 'fastest'. */
     weightings: summary.weightings,

@@ -1,4 +1,4 @@
-import { NO_ARC } from './layout.js';
+import { hasArc } from './layout.js';
 import { WEIGHTING_BY_NAME, WEIGHTINGS } from './weightings.js';
 
 // A hierarchy lists, for each vertex, its links with higher vertices, in three runs: those that only lead up,
@@ -15,7 +15,7 @@ export const OTHER = 4;
 export const VIA = 5;
 
 /** The `via` of the same link driven the other way. */
-export const oppositeVia = via => (via >= 0 || via === ~NO_ARC ? via : via ^ 1);
+export const oppositeVia = via => (via >= 0 || !hasArc(~via) ? via : via ^ 1);
 
 export const intsOf = links =>
   new Int32Array(links.buffer, links.byteOffset, 2 * links.length);

@@ -24,6 +24,10 @@ export const ROAD_CLASSES = [
 ];
 export const CLASS_MASK = 7;
 export const MOTORWAY = ROAD_CLASSES.indexOf('motorway');
+export const TRUNK = ROAD_CLASSES.indexOf('trunk');
+export const PRIMARY = ROAD_CLASSES.indexOf('primary');
+export const SECONDARY = ROAD_CLASSES.indexOf('secondary');
+export const TERTIARY = ROAD_CLASSES.indexOf('tertiary');
 export const MINOR = ROAD_CLASSES.indexOf('minor');
 export const SERVICE = ROAD_CLASSES.indexOf('service');
 
@@ -53,6 +57,10 @@ export const FREE_AGAINST = 1 << 19;
 /** For the weightings: tolled by its tag or as a national expressway, and a place where a fare is taken. */
 export const CHARGED = 1 << 20;
 export const TOLL_GATE = 1 << 21;
+/** The junction at which an arc starts is a turn onto it, and off its opposite: `TURN_AT_FIRST << (arc & 1)`. */
+export const TURN_AT_FIRST = 1 << 22;
+/** A parking aisle, a driveway or a drive-through. The bit before it is the turn at the edge's last point. */
+export const AISLE = 1 << 24;
 
 /** The main line of an expressway, as against its ramps and rest areas. */
 export const isCarriageway = flags =>
@@ -61,7 +69,19 @@ export const isCarriageway = flags =>
 export const isDrivable = (flags, arc) =>
   (arc & 1) === 0 || (flags & TWO_WAY) !== 0;
 
-/** A link joins two vertices of the search graph. Its label is an arc, with or without U_TURN, or NO_ARC. */
-export const U_TURN = 1 << 29;
-export const NO_ARC = (1 << 30) - 1;
-export const ARC_MASK = U_TURN - 1;
+export const lanesOf = flags => (flags >> LANES_SHIFT) & MOST_LANES;
+
+/** Undivided, with at least two lanes each way. */
+export const isWide = flags => (flags & TWO_WAY) !== 0 && lanesOf(flags) >= 4;
+
+// A link joins two vertices of the search graph. Its label is an arc, or ARC_MASK for none, plus the kind of turn that it starts with.
+export const ARC_MASK = (1 << 27) - 1;
+/** From one road of a crossroads onto the other. */
+export const CROSS_TURN = 1 << 27;
+/** A hairpin that no car is meant to make. */
+export const LAST_RESORT = 2 << 27;
+/** A hairpin that a car can make, though the roads are not laid out for it. */
+export const AWKWARD_TURN = 3 << 27;
+export const U_TURN = 4 << 27;
+
+export const hasArc = label => (label & ARC_MASK) !== ARC_MASK;

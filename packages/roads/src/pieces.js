@@ -10,6 +10,7 @@ import {
   UNITS_PER_DEGREE,
 } from './geometry.js';
 import { addToList } from './groups.js';
+import { junctionAt } from './junctions.js';
 import {
   CLASS_MASK,
   DECIMETRES,
@@ -21,10 +22,8 @@ import {
   FREE_AGAINST,
   FREE_ALONG,
   isDrivable,
-  LANES_SHIFT,
+  lanesOf,
   LINK,
-  MOST_LANES,
-  NO_ARC,
   SERVICE,
   TOLL_FREE,
   TOLLED,
@@ -64,7 +63,7 @@ function describeEdge(graph, edge, titles) {
         ? Number(!(flags & FREE_ALONG))
         : null,
     /** Of both directions together; 0 if untagged. */
-    lanes: ((flags >> LANES_SHIFT) & MOST_LANES) * (isOneWay ? 2 : 1),
+    lanes: lanesOf(flags) * (isOneWay ? 2 : 1),
     /** These are known only from `expresswayPieces`. */
     from: -1,
     to: -1,
@@ -80,23 +79,6 @@ export function piecesOfRoad(graph, name) {
   return arcsOfRoad(graph, name).flatMap(arcs =>
     Array.from(arcs, arc => describeEdge(graph, arc >> 1, titles)),
   );
-}
-
-/** Gives the junction of a vertex. The further vertices of a junction all lead to the same gathering vertices as it does. */
-function junctionFinder({ turnLinks, junctionCount, vertexCount }) {
-  const junctions = new Int32Array(vertexCount - junctionCount).fill(-1);
-  for (let at = 0; at < turnLinks.length; at += 3) {
-    if (turnLinks[at + 2] !== NO_ARC) continue;
-    const tail = turnLinks[at] - junctionCount;
-    const gatherer = turnLinks[at + 1] - junctionCount;
-    // The junction's own vertex is listed first.
-    if (tail < 0) junctions[gatherer] = turnLinks[at];
-    else junctions[tail] = junctions[gatherer];
-  }
-  return vertex =>
-    vertex < junctionCount || junctions[vertex - junctionCount] < 0
-      ? vertex
-      : junctions[vertex - junctionCount];
 }
 
 /** Whether a car can drive straight on from one of the arcs that start at a junction to another. */
@@ -120,7 +102,7 @@ function runsThrough(graph, arcs) {
  */
 export function expresswayPieces(graph) {
   const { edges } = graph;
-  const junctionOf = junctionFinder(graph);
+  const junctionOf = end => junctionAt(graph, end);
   const hasStreet = new Uint8Array(graph.vertexCount);
   const listed = [];
   for (let record = 0; record < edges.length; record += EDGE_SIZE) {

@@ -12,11 +12,13 @@ const STEPS = 2 ** 20;
 /** `along` runs from 0 at the edge's first point to this at its last. */
 export const WHOLE_EDGE = STEPS - 1;
 
-export const makeSpot = (edge, directions, along) =>
-  (edge * 4 + directions) * STEPS + along;
-export const edgeOf = spot => (spot / (4 * STEPS)) | 0;
+/** In the direction `farSide`, if any, a car has to cross the oncoming traffic to stop or to drive off. */
+export const makeSpot = (edge, directions, along, farSide = 0) =>
+  (edge * 16 + farSide * 4 + directions) * STEPS + along;
+export const edgeOf = spot => (spot / (16 * STEPS)) | 0;
+export const farSideOf = spot => (spot / (4 * STEPS)) & 3;
 export const directionsOf = spot => (spot / STEPS) & 3;
-export const alongOf = spot => (spot - ((spot / STEPS) | 0) * STEPS) | 0;
+export const alongOf = spot => spot & WHOLE_EDGE;
 
 /** The directions in which a road with these flags may be driven. */
 export const directionsOn = flags =>

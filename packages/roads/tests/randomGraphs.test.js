@@ -38,6 +38,8 @@ const tagsOf = highways =>
     highway: fc.constantFrom(...highways),
     oneway: fc.constantFrom('no', 'no', 'no', 'no', 'yes', '-1'),
     access: fc.constantFrom(...Array(15).fill('yes'), 'private', 'no'),
+    toll: fc.constantFrom(undefined, undefined, undefined, 'yes', 'no'),
+    'toll:forward': fc.constantFrom(...Array(7).fill(undefined), 'yes'),
     'maxspeed:backward': fc.constantFrom(undefined, undefined, '30'),
   });
 
@@ -109,6 +111,7 @@ const streets = mapOf(['residential']);
 const mixedRoads = mapOf([
   'motorway',
   'motorway_link',
+  'trunk',
   'primary',
   'primary',
   'residential',

@@ -52,6 +52,7 @@ function buildRoads(extract) {
       edges: network.edgeCount,
       scrapEdges: markScraps(network, searchGraph),
       junctions: junctionCount,
+      plainVertices: searchGraph.plainVertexCount,
       vertices: vertexCount,
       restrictions: extract.restrictions.length - skipped,
       skippedRestrictions: skipped,
@@ -63,6 +64,8 @@ function buildRoads(extract) {
     sections: {
       edges,
       turnLinks,
+      junctionOf: searchGraph.junctionOf,
+      approaches: searchGraph.approaches,
       points,
       pointStart,
       edgeIndex: new Uint8Array(edgeIndex.data),

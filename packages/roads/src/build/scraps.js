@@ -1,5 +1,5 @@
 import { DisjointSets, groupByKey } from '../groups.js';
-import { ARC_MASK, EDGE_SIZE, FLAGS, NO_ARC, SCRAP } from '../layout.js';
+import { ARC_MASK, EDGE_SIZE, FLAGS, hasArc, SCRAP } from '../layout.js';
 import { allLinks } from '../links.js';
 
 /** Roads joined to nothing else are a scrap when shorter in all than both of these; otherwise an island. */
@@ -73,7 +73,7 @@ export function markScraps(network, searchGraph) {
   const coreSize = new Int32Array(network.junctionCount);
   links.labels.forEach((label, link) => {
     const own = component[links.tails[link]];
-    if (label === NO_ARC || own !== component[links.heads[link]]) return;
+    if (!hasArc(label) || own !== component[links.heads[link]]) return;
     const edge = (label & ARC_MASK) >> 1;
     edgeReach[edge] = Math.max(edgeReach[edge], sizes[own]);
     coreSize[islandOf(edge)] = Math.max(coreSize[islandOf(edge)], sizes[own]);

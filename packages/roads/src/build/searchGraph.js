@@ -1,43 +1,44 @@
 import { addToList } from '../groups.js';
 import {
+  ARC_MASK,
   CENTISECONDS,
+  CROSS_TURN,
   DECIMETRES,
   EDGE_SIZE,
   ENTRY,
   EXIT,
   FLAGS,
-  NO_ARC,
   NO_VERTEX,
+  TURN_AT_FIRST,
   TWO_WAY,
   U_TURN,
 } from '../layout.js';
+import { cornersAt } from './corners.js';
+import { listHairpins } from './hairpins.js';
 import { townSlowdowns } from './towns.js';
 
-// An ordinary junction is one vertex. Where the way that a car came in decides where it may go, the junction
-// has a further vertex for each such history. That keeps the graph far smaller than one with a vertex for each arc.
+// An ordinary junction is one plain vertex, and a crossroads of equals is two (see corners.js). Where the way that a car came
+// in decides where it may go, the junction has a further vertex for each such history. That keeps the graph far smaller
+// than one with a vertex for each arc.
 
 /** This far from a banned turn, and one junction further, a U-turn costs time. Else it would be the quick way round every ban. */
 const U_TURN_ZONE_METRES = 50;
 
-/** The histories that matter: every start of a ban, and the arrivals at which a U-turn costs time. */
-function listHistories(network, bans) {
+/** The histories that matter, as lists of arcs by key: every start of a ban, and the arrivals at which turning back costs time. */
+function listHistories(network, bans, hairpins) {
   const histories = new Map();
-  const add = arcs => {
-    const key = arcs.join();
-    if (!histories.has(key))
-      histories.set(key, {
-        arcs,
-        vertex: network.junctionCount + histories.size,
-      });
-  };
+  const add = arcs => histories.set(arcs.join(), arcs);
   for (const ban of bans) {
     for (let length = 1; length < ban.length; length++)
       add(ban.slice(0, length));
   }
+  for (const { from } of hairpins) add([from]);
+  const bannedArcs = [
+    ...bans.flatMap(ban => ban.slice(1)),
+    ...hairpins.filter(({ kind }) => kind !== U_TURN).map(({ to }) => to),
+  ];
   const banned = [
-    ...new Set(
-      bans.flatMap(ban => ban.slice(1)).map(arc => network.startJunction[arc]),
-    ),
+    ...new Set(bannedArcs.map(arc => network.startJunction[arc])),
   ];
   const isTwoWay = arc => network.flagsOf(arc) & TWO_WAY;
   const zone = network.metresFrom(banned, U_TURN_ZONE_METRES, isTwoWay);
@@ -75,68 +76,101 @@ function edgeRecords(network) {
   return edges;
 }
 
-/** The edge records and `turnLinks` of a graph in which no path breaks a ban. See `allLinks`. */
+const field = (arc, name) => (arc >> 1) * EDGE_SIZE + name + (arc & 1);
+
+/** Puts the cost of ordinary turns into `edges` and `turnLinks`, and returns the junction of each second vertex. */
+function addCorners(network, edges, turnLinks, hasHistories) {
+  const crossroads = [];
+  for (let junction = 0; junction < network.junctionCount; junction++) {
+    const { turning, across } = cornersAt(network, junction);
+    const parted = hasHistories(junction) ? [] : across;
+    const second = network.junctionCount + crossroads.length;
+    for (const arm of turning) {
+      if (parted.includes(arm))
+        edges[field(arm, ENTRY)] = edges[field(arm ^ 1, EXIT)] = second;
+      else edges[(arm >> 1) * EDGE_SIZE + FLAGS] |= TURN_AT_FIRST << (arm & 1);
+    }
+    if (parted.length === 0) continue;
+    const label = CROSS_TURN | ARC_MASK;
+    turnLinks.push(junction, second, label, second, junction, label);
+    crossroads.push(junction);
+  }
+  return crossroads;
+}
+
+/** The edge records and `turnLinks` of a graph in which no path breaks a ban, and turns take time. See `allLinks` and ../junctions.js. */
 export function buildSearchGraph(network, bans) {
   const banned = new Set(bans.map(ban => ban.join()));
-  const histories = listHistories(network, bans);
+  const hairpins = listHairpins(network);
+  const hairpinKinds = new Map(
+    hairpins.map(({ from, to, kind }) => [[from, to].join(), kind]),
+  );
+  const histories = listHistories(network, bans, hairpins);
+  const byJunction = new Map();
+  for (const arcs of histories.values())
+    addToList(byJunction, network.endJunction(arcs.at(-1)), arcs);
+
   const edges = edgeRecords(network);
-  const field = (arc, name) => (arc >> 1) * EDGE_SIZE + name + (arc & 1);
+  const turnLinks = [];
+  const crossroads = addCorners(network, edges, turnLinks, junction =>
+    byJunction.has(junction),
+  );
+  const plainVertexCount = network.junctionCount + crossroads.length;
+  const vertexCount = plainVertexCount + histories.size;
+  const historyVertices = new Map(
+    Array.from(histories.keys(), (key, index) => [
+      key,
+      plainVertexCount + index,
+    ]),
+  );
+  const approaches = [];
 
   /** The vertex that a car is at after these arcs, or NO_VERTEX if they end in a ban. */
   const vertexAfter = arcs => {
     const endings = arcs.map((_, first) => arcs.slice(first).join());
     if (endings.some(ending => banned.has(ending))) return NO_VERTEX;
-    const longest = endings.find(ending => histories.has(ending));
-    return longest
-      ? histories.get(longest).vertex
-      : network.endJunction(arcs.at(-1));
+    const longest = endings.find(ending => historyVertices.has(ending));
+    if (longest) return historyVertices.get(longest);
+    const junction = network.endJunction(arcs.at(-1));
+    return byJunction.has(junction)
+      ? junction
+      : edges[field(arcs.at(-1), EXIT)];
   };
+  const kindOfTurn = (from, to) =>
+    hairpinKinds.get([from, to].join()) ?? (from === (to ^ 1) ? U_TURN : 0);
 
-  const byJunction = new Map();
-  for (const history of histories.values())
-    addToList(byJunction, network.endJunction(history.arcs.at(-1)), history);
-
-  const turnLinks = [];
-  let vertexCount = network.junctionCount + histories.size;
   for (const [junction, arrivals] of byJunction) {
-    const starts = [{ arcs: [], vertex: junction }, ...arrivals];
-    // Points on an arc are reached from one dead-end vertex, which gathers all the vertices that may take the arc.
-    const gatherers = new Map();
-    const gathererOf = tails => {
-      const key = tails.join();
-      if (!gatherers.has(key)) {
-        for (const tail of tails) turnLinks.push(tail, vertexCount, NO_ARC);
-        gatherers.set(key, vertexCount++);
-      }
-      return gatherers.get(key);
-    };
-    const linkUp = arc => {
-      const tails = [];
+    const starts = [
+      { arcs: [], vertex: junction },
+      ...arrivals.map(arcs => ({
+        arcs,
+        vertex: historyVertices.get(arcs.join()),
+      })),
+    ];
+    for (const arc of network.arcsAt(junction)) {
+      const turns = [];
       for (const { arcs, vertex } of starts) {
         const head = vertexAfter([...arcs, arc]);
         if (head === NO_VERTEX) continue;
-        turnLinks.push(
-          vertex,
-          head,
-          arcs.at(-1) === (arc ^ 1) ? arc | U_TURN : arc,
-        );
-        tails.push(vertex);
+        const kind = kindOfTurn(arcs.at(-1), arc);
+        if (network.isDrivable(arc)) turnLinks.push(vertex, head, kind | arc);
+        turns.push(vertex, kind);
       }
-      return gathererOf(tails);
-    };
-    for (const arc of network.arcsAt(junction)) {
-      edges[field(arc, ENTRY)] = network.isDrivable(arc)
-        ? linkUp(arc)
-        : NO_VERTEX;
-      edges[field(arc ^ 1, EXIT)] = network.isDrivable(arc ^ 1)
-        ? vertexAfter([arc ^ 1])
-        : NO_VERTEX;
+      edges[field(arc, ENTRY)] = vertexCount + approaches.length;
+      approaches.push(turns.length / 2, ...turns);
+      edges[field(arc ^ 1, EXIT)] = vertexAfter([arc ^ 1]);
     }
   }
+  const junctionOf = crossroads.concat(
+    Array.from(histories.values(), arcs => network.endJunction(arcs.at(-1))),
+  );
   return {
     edges,
     turnLinks: new Int32Array(turnLinks),
+    junctionOf: new Int32Array(junctionOf),
+    approaches: new Int32Array(approaches),
     junctionCount: network.junctionCount,
+    plainVertexCount,
     vertexCount,
   };
 }

@@ -1,5 +1,5 @@
 import { UNITS_PER_DEGREE } from '../geometry.js';
-import { CLASS_MASK, ROAD_CLASSES, SERVICE } from '../layout.js';
+import { CLASS_MASK, PRIMARY, SERVICE } from '../layout.js';
 
 /** About a square kilometre. */
 const CELL_UNITS = 0.01 * UNITS_PER_DEGREE;
@@ -9,7 +9,7 @@ const RURAL_JUNCTIONS = 30;
 const CITY_JUNCTIONS = 150;
 const CITY_SLOWDOWN = 1.6;
 /** Motorways and trunk roads pass through towns with no lights to wait at. */
-const FIRST_SLOWED_CLASS = ROAD_CLASSES.indexOf('primary');
+const FIRST_SLOWED_CLASS = PRIMARY;
 
 /** For each edge, how many times longer it takes than in open country, judged by the junctions around it. */
 export function townSlowdowns(network) {

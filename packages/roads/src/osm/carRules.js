@@ -1,4 +1,5 @@
 import {
+  AISLE,
   ENDS_ONLY,
   EXPRESSWAY,
   FREE_AGAINST,
@@ -108,6 +109,7 @@ const SOLID_BARRIERS = new Set([
   'wall',
   'yes',
 ]);
+const AISLES = new Set(['parking_aisle', 'driveway', 'drive-through']);
 const UNPAVED = new Set([
   'unpaved',
   'gravel',
@@ -233,6 +235,7 @@ export function carRoad(tags) {
   if (tags.highway === 'motorway' && !tags.oneway) flags |= IMPLIED_FLOW;
   if (isSet(tags.bridge) || isSet(tags.tunnel)) flags |= OFF_GROUND;
   if (access === PRIVATE) flags |= ENDS_ONLY;
+  if (AISLES.has(tags.service)) flags |= AISLE;
   const tolled = tolledDirections(tags).filter((_, direction) =>
     direction ? against : along,
   );

@@ -1,8 +1,7 @@
 // What a Korean driver calls a road.
-import { CLASS_MASK, MOTORWAY, ROAD_CLASSES } from '../layout.js';
+import { CLASS_MASK, MOTORWAY, PRIMARY, ROAD_CLASSES } from '../layout.js';
 import { isRoadName, readTitle, roadKey } from '../streets.js';
 
-const PRIMARY = ROAD_CLASSES.indexOf('primary');
 /** The numbers of 국도. The short 56, 58, 67, 79, 82 and 88 are left out: most roads that bear them are a province's or a city's. */
 const NATIONAL_NUMBER = /^([1-7]|1[3-57-9]|[23]\d|4[02-8]|59|75|77|87)$/;
 const PROVINCIAL_NUMBER = /^\d{3,4}$/;

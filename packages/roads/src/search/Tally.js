@@ -15,13 +15,13 @@ import {
   EXIT,
   EXPRESSWAY,
   FLAGS,
-  NO_ARC,
+  hasArc,
   NO_VERTEX,
 } from '../layout.js';
 import { WHOLE_EDGE } from '../spots.js';
 
 /** The ends of every link that drives one of a Set of edges. */
-function verticesOn({ edges, turnLinks }, listed) {
+function verticesOn({ edges, turnLinks, vertexCount }, listed) {
   const vertices = [...listed].flatMap(edge =>
     [ENTRY, ENTRY + 1, EXIT, EXIT + 1].map(
       field => edges[edge * EDGE_SIZE + field],
@@ -31,7 +31,9 @@ function verticesOn({ edges, turnLinks }, listed) {
     if (listed.has((turnLinks[at + 2] & ARC_MASK) >> 1))
       vertices.push(turnLinks[at], turnLinks[at + 1]);
   }
-  return vertices.filter(vertex => vertex !== NO_VERTEX);
+  return vertices.filter(
+    vertex => vertex !== NO_VERTEX && vertex < vertexCount,
+  );
 }
 
 /** The sums of one hierarchy's links. A shortcut is unpacked once, and one that holds only plain streets never. */
@@ -149,9 +151,9 @@ export class Tally {
   }
 
   ofLabel(label) {
-    return label === NO_ARC
-      ? this.nothing
-      : this.ofPart(label & ARC_MASK, 0, WHOLE_EDGE);
+    return hasArc(label)
+      ? this.ofPart(label & ARC_MASK, 0, WHOLE_EDGE)
+      : this.nothing;
   }
 
   linksOf(hierarchy) {

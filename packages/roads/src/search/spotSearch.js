@@ -1,20 +1,49 @@
-import { arcMajor, arcMinor, isCheaper } from '../costs.js';
+import {
+  arcMajor,
+  arcMinor,
+  CROSSING_CENTISECONDS,
+  isCheaper,
+  SHIFT,
+  turnOf,
+  turnOnto,
+} from '../costs.js';
+import { junctionAt } from '../junctions.js';
 import {
   ARC_MASK,
   EDGE_SIZE,
   ENTRY,
   EXIT,
-  NO_ARC,
+  hasArc,
   NO_VERTEX,
 } from '../layout.js';
 import {
   alongOf,
   directionsOf,
   edgeOf,
+  farSideOf,
   NO_SPOT,
   stepsBefore,
   WHOLE_EDGE,
 } from '../spots.js';
+
+const crossingAt = (spot, arc) =>
+  farSideOf(spot) & (1 << (arc & 1)) ? CROSSING_CENTISECONDS : 0;
+
+/** The time of the turns in driving an arc between two of its steps: one at each junction that is touched. */
+function turningOn(edges, arc, first, last) {
+  if (first === last) return 0;
+  return (
+    (first === 0 ? turnOnto(edges, arc) : 0) +
+    (last === WHOLE_EDGE ? turnOnto(edges, arc ^ 1) : 0)
+  );
+}
+
+/** The same for the `steps` of its own arc that are driven to reach a spot, or to leave it. */
+const turningAtEnd = (edges, spot, arc, steps, leaving) =>
+  crossingAt(spot, arc) +
+  (leaving
+    ? turningOn(edges, arc, WHOLE_EDGE - steps, WHOLE_EDGE)
+    : turningOn(edges, arc, 0, steps));
 
 /** The sum for the part of its own edge that is driven to reach a spot by an arc, or to leave it. */
 const sumOfEnd = (tally, spot, arc, leaving) =>
@@ -43,17 +72,52 @@ export class SpotSearch {
 
   constructor(graph, vertexSearch, weighting, backward) {
     this.edges = graph.edges;
+    this.graph = graph;
     this.search = vertexSearch;
     this.weighting = weighting;
     this.backward = backward;
     this.seeds = [];
   }
 
-  /** The vertex through which a spot is left or arrived at in one direction, or NO_VERTEX. */
-  #vertexOf(edge, directions, direction, steps, leaving) {
-    // On the junction itself there is nothing to drive, so a one-way is no obstacle.
-    if (steps > 0 && !(directions & (1 << direction))) return NO_VERTEX;
-    return this.edges[edge * EDGE_SIZE + (leaving ? EXIT : ENTRY) + direction];
+  /** Calls `visit(spot, arc, steps, vertex, turn)` for each vertex through which a spot is left or arrived at. */
+  #forEachEnd(spot, leaving, visit) {
+    const { edges, graph } = this;
+    const edge = edgeOf(spot);
+    const along = alongOf(spot);
+    const directions = directionsOf(spot);
+    for (let direction = 0; direction < 2; direction++) {
+      const arc = 2 * edge + direction;
+      const steps = stepsBefore(along, leaving ? 1 - direction : direction);
+      // On the junction itself there is nothing to drive, so neither a one-way nor a turn is an obstacle.
+      const isOnJunction = steps === 0;
+      if (!isOnJunction && !(directions & (1 << direction))) continue;
+      const end =
+        edges[edge * EDGE_SIZE + (leaving ? EXIT : ENTRY) + direction];
+      if (end >= graph.vertexCount) {
+        const { approaches } = graph;
+        const list = end - graph.vertexCount;
+        for (let at = list + 1; at <= list + 2 * approaches[list]; at += 2)
+          visit.call(
+            this,
+            spot,
+            arc,
+            steps,
+            approaches[at],
+            turnOf(isOnJunction ? 0 : approaches[at + 1]),
+          );
+      } else if (end !== NO_VERTEX) {
+        const forgetsWayIn =
+          isOnJunction && leaving && end >= graph.plainVertexCount;
+        visit.call(
+          this,
+          spot,
+          arc,
+          steps,
+          forgetsWayIn ? junctionAt(graph, end) : end,
+          turnOf(0),
+        );
+      }
+    }
   }
 
   setRoot(root) {
@@ -61,83 +125,63 @@ export class SpotSearch {
     this.root = root;
     this.seeds = [];
     this.#tally = null;
-    const leaving = !this.backward;
-    for (let direction = 0; direction < 2 && root !== NO_SPOT; direction++) {
-      const steps = stepsBefore(alongOf(root), direction ^ leaving);
-      const vertex = this.#vertexOf(
-        edgeOf(root),
-        directionsOf(root),
-        direction,
-        steps,
-        leaving,
-      );
-      if (vertex === NO_VERTEX) continue;
-      const arc = 2 * edgeOf(root) + direction;
-      const share = steps / WHOLE_EDGE;
-      this.seeds.push({
-        arc,
-        vertex,
-        major: arcMajor(this.edges, arc, share, this.weighting),
-        minor: arcMinor(this.edges, arc, share),
-      });
-    }
+    if (root !== NO_SPOT) this.#forEachEnd(root, !this.backward, this.#seed);
     this.search.reset(this.seeds);
+  }
+
+  #seed(root, arc, steps, vertex, turn) {
+    const { edges, weighting } = this;
+    const share = steps / WHOLE_EDGE;
+    const turning =
+      turn.time + turningAtEnd(edges, root, arc, steps, !this.backward);
+    this.seeds.push({
+      arc,
+      vertex,
+      major:
+        arcMajor(edges, arc, share, turning, weighting) + turn.against * SHIFT,
+      minor: arcMinor(edges, arc, share, turning),
+    });
   }
 
   measure(spot) {
     this.major = this.minor = Infinity;
     if (spot === NO_SPOT || this.root === NO_SPOT) return;
-    const { search, backward: leaving } = this;
-    const edge = edgeOf(spot);
-    const along = alongOf(spot);
-    const directions = directionsOf(spot);
-    if (edge === edgeOf(this.root)) this.#measureOnRootEdge(spot);
-    for (let direction = 0; direction < 2; direction++) {
-      const steps = stepsBefore(along, leaving ? 1 - direction : direction);
-      const vertex = this.#vertexOf(
-        edge,
-        directions,
-        direction,
-        steps,
-        leaving,
-      );
-      if (vertex === NO_VERTEX) continue;
-      const slot = search.settle(vertex);
-      const major = search.major[slot];
-      if (major <= this.major && major < Infinity)
-        this.#offer(
-          2 * edge + direction,
-          steps,
-          vertex,
-          major,
-          search.minor[slot],
-        );
-    }
+    if (edgeOf(spot) === edgeOf(this.root)) this.#measureOnRootEdge(spot);
+    this.#forEachEnd(spot, this.backward, this.#measureThrough);
+  }
+
+  #measureThrough(spot, arc, steps, vertex, turn) {
+    const { edges, search } = this;
+    const slot = search.settle(vertex);
+    const major = search.major[slot] + turn.against * SHIFT;
+    if (major > this.major || major === Infinity) return;
+    const turning =
+      turn.time + turningAtEnd(edges, spot, arc, steps, this.backward);
+    this.#offer(arc, steps, turning, vertex, major, search.minor[slot]);
   }
 
   #measureOnRootEdge(spot) {
-    const ahead = this.backward
-      ? alongOf(this.root) - alongOf(spot)
-      : alongOf(spot) - alongOf(this.root);
-    const direction = ahead < 0 ? 1 : 0;
-    if (
-      ahead === 0 ||
-      directionsOf(spot) & directionsOf(this.root) & (1 << direction)
-    ) {
-      this.#offer(
-        2 * edgeOf(spot) + direction,
-        Math.abs(ahead),
-        NO_VERTEX,
-        0,
-        0,
-      );
+    const [from, to] = this.backward ? [spot, this.root] : [this.root, spot];
+    const direction = alongOf(to) < alongOf(from) ? 1 : 0;
+    const arc = 2 * edgeOf(spot) + direction;
+    const first = stepsBefore(alongOf(from), direction);
+    const last = stepsBefore(alongOf(to), direction);
+    if (first === last) {
+      this.#offer(arc, 0, 0, NO_VERTEX, 0, 0);
+    } else if (directionsOf(from) & directionsOf(to) & (1 << direction)) {
+      const turning =
+        crossingAt(from, arc) +
+        turningOn(this.edges, arc, first, last) +
+        crossingAt(to, arc);
+      this.#offer(arc, last - first, turning, NO_VERTEX, 0, 0);
     }
   }
 
-  #offer(arc, steps, vertex, majorSoFar, minorSoFar) {
+  #offer(arc, steps, turning, vertex, majorSoFar, minorSoFar) {
     const share = steps / WHOLE_EDGE;
-    const major = majorSoFar + arcMajor(this.edges, arc, share, this.weighting);
-    const minor = minorSoFar + arcMinor(this.edges, arc, share);
+    const major =
+      majorSoFar + arcMajor(this.edges, arc, share, turning, this.weighting);
+    const minor = minorSoFar + arcMinor(this.edges, arc, share, turning);
     if (!isCheaper(major, minor, this.major, this.minor)) return;
     this.major = major;
     this.minor = minor;
@@ -176,7 +220,7 @@ export class SpotSearch {
     const seed = this.search.trace(this.#vertex, labels);
     const arcs = [this.#arc];
     for (const label of labels) {
-      if (label !== NO_ARC) arcs.push(label & ARC_MASK);
+      if (hasArc(label)) arcs.push(label & ARC_MASK);
     }
     arcs.push(this.seeds[seed].arc);
     return this.backward ? arcs : arcs.reverse();

@@ -21,16 +21,10 @@ function readPoints(drawing, cellMetres) {
 }
 
 /**
- * A road graph from a drawing in which each letter or digit is a point, north is up, and rows and columns are
- * both `cellMetres` apart. `ways` maps a run of points to its OSM tags, or to its highway tag alone. `nodes` gives
- * points tags. A restriction is `{ from, via, to, ...tags }`, where `via` is a point or a list of ways.
+ * A road graph from a Map of positions by letter or digit. `ways` maps a run of points to its OSM tags, or to its highway
+ * tag alone. `nodes` gives points tags. A restriction is `{ from, via, to, ...tags }`, where `via` is a point or a list of ways.
  */
-export function asciiMap(
-  drawing,
-  ways,
-  { cellMetres = 100, nodes = {}, restrictions = [] } = {},
-) {
-  const points = readPoints(drawing, cellMetres);
+export function mapOfPoints(points, ways, { nodes = {}, restrictions = [] }) {
   const at = name => {
     if (!points.has(name)) throw new Error(`${name} is not on the map.`);
     return points.get(name);
@@ -65,3 +59,10 @@ export function asciiMap(
   };
   return { graph: buildGraph(osm), osm, at, points };
 }
+
+/** The same from a drawing in which north is up, and rows and columns are both `cellMetres` apart. */
+export const asciiMap = (
+  drawing,
+  ways,
+  { cellMetres = 100, ...options } = {},
+) => mapOfPoints(readPoints(drawing, cellMetres), ways, options);

@@ -39,8 +39,8 @@ export function driverOn({ graph, at, points }, weighting = 'fastest') {
     },
 
     /** What a stop adds to the direct route, in whole metres and in seconds. */
-    detour(from, stop, to, { isHighway } = {}) {
-      const spots = [attachStop(graph, { ...at(stop), isHighway })];
+    detour(from, stop, to, traits) {
+      const spots = [attachStop(graph, { ...at(stop), ...traits })];
       const [there, onward, direct] = [
         ask('from', end(from), spots),
         ask('to', end(to), spots),
