@@ -63,6 +63,19 @@ const API_ZONES = [
   })),
 ];
 
+/** Each step of the planner imports only those before it, and the files at its top. */
+const PLANNER_STEPS = [
+  'stations',
+  'tolls',
+  'trip',
+  'routes',
+  'candidates',
+  'graph',
+  'search',
+  'choice',
+  'reply',
+];
+
 export default [
   {
     ignores: [
@@ -139,6 +152,16 @@ export default [
     ban('^#planner', 'Roads know nothing of fuel.'),
   ),
   importRule(['packages/planner/src/**'], NO_IO),
+  ...PLANNER_STEPS.map((step, at) =>
+    importRule(
+      [`packages/planner/src/${step}/**`],
+      NO_IO,
+      ban(
+        `^\\.\\./(${[...PLANNER_STEPS.slice(at + 1), 'planTrip', 'index'].join('|')})[/.]`,
+        `Imports run ${PLANNER_STEPS.toReversed().join(' -> ')}.`,
+      ),
+    ),
+  ),
   importRule(
     [`${API}/**`],
     NO_STAND_IN,

@@ -1300,6 +1300,7 @@ components:
             noRoad,
             originOffRoad,
             destinationOffRoad,
+            viaOffRoad,
           ],
       }
 
@@ -1458,6 +1459,8 @@ components:
           prefer,
           reservePct,
           rangePct,
+          cruiseKmh,
+          avoidTolls,
           suggested,
           sample,
           sameOptions,
@@ -1476,11 +1479,20 @@ components:
         reservePct: { $ref: '#/components/schemas/Percent' }
         rangePct:
           { type: number, description: "The battery's, for a car that has one" }
+        cruiseKmh: { type: number }
+        avoidTolls: { type: boolean }
+        unreachableVia:
+          description: With the reason viaOffRoad or noRoad, the via point that no road reaches. Its index counts from 0
+          type: object
+          required: [index, name]
+          properties:
+            index: { type: integer }
+            name: { type: [string, 'null'] }
         homeWonPerKm: { type: number }
         suggested:
           {
             enum: [recommended, highway, null],
-            description: 'The option with the lower total, time and tolls included',
+            description: 'The option with the lower total, time and tolls included, unless only the other keeps the reserve. With avoidTolls it is recommended',
           }
         sample: { type: boolean }
         sameOptions: { type: boolean }
@@ -1565,6 +1577,7 @@ components:
           stopStationId,
           stopKind,
           stop,
+          section,
           unitPriceWon,
           costWon,
           amount,
@@ -1584,6 +1597,8 @@ components:
         stopStationId: { type: string }
         stopKind: { $ref: '#/components/schemas/StationKind' }
         stop: { $ref: '#/components/schemas/Stop' }
+        section:
+          { type: integer, description: How many via points come before it }
         unitPriceWon: { $ref: '#/components/schemas/Won' }
         costWon:
           {
@@ -1631,7 +1646,10 @@ components:
         chargerKw: { type: [number, 'null'] }
         chargerSpeed: { $ref: '#/components/schemas/Speed' }
         freeChargers:
-          { type: integer, description: Now. A further stop may have none }
+          {
+            type: integer,
+            description: 'Now, among the working chargers of its speed. A further stop may have none',
+          }
         workingChargers: { type: integer }
         need: { $ref: '#/components/schemas/Need' }
 
@@ -1671,12 +1689,12 @@ components:
         tripMin:
           {
             $ref: '#/components/schemas/Figure',
-            description: 'Driving, charging, waiting and 5 minutes a stop',
+            description: 'Driving, charging, waiting and 5 minutes a stop, but no stay',
           }
         comparedWon:
           {
             type: [number, 'null'],
-            description: tripWon as if the trip ended on the levels of the first option,
+            description: 'tripWon plus the energy that it lacks, at a typical price, to end as full as any trip of this plan',
           }
 
     Choice:
@@ -1696,13 +1714,8 @@ components:
         tags:
           {
             type: array,
-            items:
-              {
-                enum:
-                  [cheapest, quickest, bestValue, restArea, fewerStops, better],
-              },
+            items: { enum: [cheapest, quickest, bestValue, restArea, better] },
           }
-        furtherStopCount: { type: integer }
 
     BriefStop:
       description: A stop that is not eligible has no cost, detour or time
@@ -1749,6 +1762,10 @@ components:
       required:
         [
           kind,
+          chosenBy,
+          roads,
+          shapePoints,
+          via,
           directKm,
           directMin,
           totalKm,
@@ -1777,6 +1794,50 @@ components:
         ]
       properties:
         kind: { $ref: '#/components/schemas/OptionKind' }
+        chosenBy:
+          description: Whether the first stop has the lowest costWon, or starts the trip with the lowest total. Null with no stop
+          enum: [cost, total, null]
+        roads:
+          description: The names of its main roads, in order
+          type: array
+          items: { type: string }
+        shapePoints:
+          description: With the stops and via points, at most five points that make a navigation app's fastest route follow this one
+          type: array
+          maxItems: 5
+          items:
+            type: object
+            required: [lat, lng, atKm]
+            properties:
+              lat: { type: number }
+              lng: { type: number }
+              atKm: { $ref: '#/components/schemas/Figure' }
+        via:
+          description: The request's via points as the trip meets them. The levels are null once the car has run dry
+          type: array
+          items:
+            type: object
+            required:
+              [
+                lat,
+                lng,
+                stayMin,
+                atKm,
+                arriveAt,
+                arriveLevelPct,
+                leaveAt,
+                leaveLevelPct,
+              ]
+            properties:
+              name: { type: string }
+              lat: { type: number }
+              lng: { type: number }
+              stayMin: { type: number }
+              atKm: { $ref: '#/components/schemas/Figure' }
+              arriveAt: { $ref: '#/components/schemas/Time' }
+              arriveLevelPct: { type: [number, 'null'] }
+              leaveAt: { $ref: '#/components/schemas/Time' }
+              leaveLevelPct: { type: [number, 'null'] }
         directKm: { $ref: '#/components/schemas/Figure' }
         directMin: { $ref: '#/components/schemas/Figure' }
         totalKm: { $ref: '#/components/schemas/Figure' }
@@ -1797,10 +1858,14 @@ components:
             type: string,
             description: 'An encoded polyline through the stops, precision 5',
           }
-        noStopNeeded: { type: boolean }
+        noStopNeeded:
+          description: Without a stop the car would keep its reserve and end on arrivePct
+          type: boolean
         destinationAt: { $ref: '#/components/schemas/Time' }
         backup: { $ref: '#/components/schemas/Backup' }
-        leavesHighway: { type: boolean }
+        leavesHighway:
+          description: Highway-first exits the expressway for its first stop
+          type: boolean
         picked: { type: boolean }
         toTarget:
           description: What reaching the target level at the stop would take, without the detour
@@ -1824,7 +1889,9 @@ components:
             name: { type: string }
             unitPriceWon: { type: number }
         medianCostWon: { $ref: '#/components/schemas/Won' }
-        eligibleCount: { type: integer }
+        eligibleCount:
+          description: Stations that were not routed are counted by their positions, as they are for the median
+          type: integer
         alternatives:
           {
             type: array,
@@ -1856,7 +1923,8 @@ components:
                           range,
                           closed,
                           maxAddedMin,
-                          moreStops,
+                          slower,
+                          reserve,
                           wholeTrip,
                           leavesHighway,
                           picked,
@@ -1883,6 +1951,7 @@ components:
           required: [fromKm, toKm]
           properties: { fromKm: { type: number }, toKm: { type: number } }
         levels:
+          description: The corners of a line. A stop has two, and a battery's line also bends at summits and changes of speed
           type: array
           items:
             type: object

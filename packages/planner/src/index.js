@@ -1,4 +1,4 @@
-export { planTrip, tripCandidates } from './planTrip.js';
+export { planTrip } from './planTrip.js';
 export {
   attachStations,
   carryOver,
@@ -18,6 +18,5 @@ export {
 export { matchTolls } from './tolls/matchTolls.js';
 export { SectionTolls } from './tolls/SectionTolls.js';
 export { TollNetwork } from './tolls/TollNetwork.js';
-export { TripTolls } from './tolls/TripTolls.js';
 export { buildWorld } from './world.js';
 export { groupRates } from '#rules';

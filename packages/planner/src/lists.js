@@ -1,29 +1,37 @@
-const PLACES = 2 ** 22;
+/** Keeps the `count` items with the lowest figures, in order. Of equals, the earlier wins. */
+export class Lowest {
+  items = [];
+  #figures = [];
 
-/** `items` by a whole-number key under 2^31, through a native sort: many times a comparator's speed. */
-export function sortedByKey(items, keyOf) {
-  const packed = new Float64Array(items.length);
-  for (let at = 0; at < items.length; at++)
-    packed[at] = keyOf(items[at]) * PLACES + at;
-  packed.sort();
-  return items.map(
-    (_, at) => items[packed[at] - Math.floor(packed[at] / PLACES) * PLACES],
-  );
-}
-
-/** The first `count` of `items` in the order of `compare`, without sorting them all. */
-export function firstFew(items, count, compare) {
-  const first = [];
-  for (const item of items) {
-    let at = first.length;
-    for (; at > 0 && compare(item, first[at - 1]) < 0; at--)
-      if (at < count) first[at] = first[at - 1];
-    if (at < count) first[at] = item;
+  constructor(count) {
+    this.count = count;
   }
-  return first;
+
+  /** An item must be under this to be kept. */
+  get limit() {
+    return this.items.length < this.count ? Infinity : this.#figures.at(-1);
+  }
+
+  offer(item, figure) {
+    if (!(figure < this.limit)) return;
+    let at = Math.min(this.items.length, this.count - 1);
+    for (; at > 0 && figure < this.#figures[at - 1]; at--) {
+      this.items[at] = this.items[at - 1];
+      this.#figures[at] = this.#figures[at - 1];
+    }
+    this.items[at] = item;
+    this.#figures[at] = figure;
+  }
 }
 
-export const firstOf = (items, compare) => firstFew(items, 1, compare)[0];
+/** The `count` items with the lowest finite `figureOf`, in order. */
+export function lowest(items, count, figureOf) {
+  const kept = new Lowest(count);
+  for (const item of items) kept.offer(item, figureOf(item));
+  return kept.items;
+}
+
+export const leastBy = (items, figureOf) => lowest(items, 1, figureOf)[0];
 
 /** At most `count` of `items`, evenly spread from the first. */
 export const spreadOver = (items, count) =>
@@ -34,24 +42,18 @@ export const spreadOver = (items, count) =>
         (_, at) => items[Math.floor((at * items.length) / count)],
       );
 
-/** The first item with the least `figureOf`. */
-export function leastBy(items, figureOf) {
-  let [least, leastFigure] = [items[0], Infinity];
-  for (const item of items) {
-    const figure = figureOf(item);
-    if (!(figure < leastFigure)) continue;
-    least = item;
-    leastFigure = figure;
-  }
-  return least;
-}
-
-export const sumOf = (items, figure) =>
-  items.reduce((sum, item) => sum + item[figure], 0);
+export const sumOf = (items, figureOf) =>
+  items.reduce((sum, item) => sum + figureOf(item), 0);
 
 /** null for no numbers. */
 export function median(numbers) {
   if (numbers.length === 0) return null;
   const sorted = new Float64Array(numbers).sort();
   return (sorted[(sorted.length - 1) >> 1] + sorted[sorted.length >> 1]) / 2;
+}
+
+/** What `map` has for `key`, which `make` gives the first time. */
+export function remembered(map, key, make) {
+  if (!map.has(key)) map.set(key, make());
+  return map.get(key);
 }

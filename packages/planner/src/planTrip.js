@@ -1,11 +1,15 @@
 import { isoTime, OPTION_KINDS } from '#rules';
+import { nearestStations } from './candidates/nearest.js';
+import { Sources } from './candidates/Sources.js';
+import { chooseOption, suggestedOf } from './choice/chooseOption.js';
+import { compareStops } from './choice/comparison.js';
+import { stationFinder } from './choice/firstStop.js';
+import { describeNearest } from './reply/choices.js';
 import { messageFor, notesFor } from './reply/notes.js';
-import { describeOption } from './reply/option.js';
-import { toTenth } from './rounding.js';
-import { nearestStations } from './stops/nearest.js';
-import { selectOption } from './stops/selectOption.js';
+import { describeOptions } from './reply/option.js';
+import { toTenth } from './reply/rounding.js';
+import { findRoutes } from './routes/findRoutes.js';
 import { Trip } from './trip/Trip.js';
-import { Yardstick } from './trip/Yardstick.js';
 
 const areSame = ([first, second]) =>
   Boolean(second) &&
@@ -13,7 +17,14 @@ const areSame = ([first, second]) =>
   first.path === second.path;
 
 /** What was asked, with the defaults that the plan used. */
-function describeTerms({ request, car, departAt, prefer, reservePct }) {
+function describeTerms({
+  request,
+  car,
+  departAt,
+  prefer,
+  reservePct,
+  cruiseKmh,
+}) {
   const { charge } = car.stores;
   const { homeWonPerKWh } = request;
   return {
@@ -25,6 +36,8 @@ function describeTerms({ request, car, departAt, prefer, reservePct }) {
     prefer,
     reservePct,
     rangePct: (charge ?? car.mainStore).rangePct,
+    cruiseKmh,
+    avoidTolls: request.avoidTolls ?? false,
     ...(charge &&
       homeWonPerKWh !== undefined && {
         homeWonPerKm: toTenth(homeWonPerKWh / charge.economy),
@@ -33,56 +46,49 @@ function describeTerms({ request, car, departAt, prefer, reservePct }) {
 }
 
 /**
- * Plans a request that has passed `planRequestSchema`, at `now` (epoch ms). `world` is what
- * `buildWorld` gives: a road graph, a query on it (fast or plain), a StationTable of each kind
- * attached to that graph, the charging rates and the tolls.
+ * Plans a request that has passed `planRequestSchema`, at `now` (epoch ms). `world` is what `buildWorld` gives: a road
+ * graph, a query on it, the heights, a StationTable of each kind attached to that graph, the charging rates and the tolls.
  */
 export function planTrip(world, request, now) {
   const trip = new Trip(world, request, now);
-  const courses = trip.findCourses();
-  const selected = [];
-  const omitted = [];
-  for (const kind of OPTION_KINDS) {
-    const option = courses.reason
-      ? courses
-      : selectOption(trip, courses[kind], kind);
-    if (option.reason) omitted.push({ kind, reason: option.reason });
-    else selected.push(option);
-  }
+  const sources = new Sources(trip);
+  const finder = { sources, stationsAlong: stationFinder(sources) };
+  const routes = findRoutes(trip);
+  const chosen = OPTION_KINDS.map(kind =>
+    routes.reason
+      ? { kind, reason: routes.reason }
+      : chooseOption(finder, routes[kind], kind),
+  );
+  const omitted = chosen.filter(({ reason }) => reason);
+  const planned = chosen
+    .filter(({ itinerary }) => itinerary)
+    .map(option => ({
+      ...option,
+      comparison: option.choice && compareStops(option.choice),
+    }));
 
-  const yardstick = selected.length > 0 ? new Yardstick(selected) : null;
-  const options = selected.map(option => describeOption(option, yardstick));
-  const reason = options.length === 0 && omitted[0].reason;
+  const options = describeOptions(trip, planned);
+  const suggested = suggestedOf(planned, request);
+  const itineraries = Object.fromEntries(
+    planned.map(({ kind, itinerary }) => [kind, itinerary]),
+  );
+  const refusal = routes.reason ? routes : { reason: omitted[0]?.reason };
   return {
     ...describeTerms(trip),
     options,
-    suggested: yardstick?.better(selected).context.optionKind ?? null,
+    suggested,
     omitted,
     sameOptions: areSame(options),
-    notes: notesFor(trip, courses, options),
-    ...(reason && {
-      reason,
-      message: messageFor(reason),
-      nearest: nearestStations(trip),
+    notes: notesFor(trip, {
+      highwayTooSlow: routes.highwayTooSlow,
+      options,
+      itineraries,
+      suggested,
+    }),
+    ...(options.length === 0 && {
+      ...refusal,
+      message: messageFor(refusal),
+      nearest: nearestStations(trip, sources).map(describeNearest),
     }),
   };
-}
-
-/** For each option, its weighting and the usable stations of its corridor: what a plan has to route. */
-export function tripCandidates(world, request, now) {
-  const trip = new Trip(world, request, now);
-  const courses = trip.findCourses();
-  if (courses.reason) return [];
-  const [market] = trip.markets[trip.car.mainStore.kind];
-  return OPTION_KINDS.map(kind => ({
-    kind,
-    weighting: courses[kind].weighting,
-    stops: trip.survey(courses[kind], market).later.map(stop => ({
-      id: stop.id,
-      ...market.stopOf(stop.index),
-      spot: stop.spot,
-      detourKm: stop.detourM / 1000,
-      eligible: !stop.barredBy,
-    })),
-  }));
 }

@@ -75,7 +75,7 @@ describe('an expressway with a rest area, and a town beside it', () => {
     const plan = await plannerOn(map, {
       fuel: [
         fuelStation('R', map.at('R'), 1650, { isHighway: true }),
-        fuelStation('j', map.at('j'), 1550),
+        fuelStation('j', map.at('j'), 1600),
       ],
     });
     const request = { levelPct: 25, prefer: 'cheapest', ...NO_TARGET };

@@ -72,14 +72,19 @@ describe('with a target', () => {
     expect(recommended.toStopKm).toBeGreaterThan(80);
     expect(recommended).toMatchObject({
       stopCount: 2,
-      lowerPriceLost: { stopStationId: 'cheap', reason: 'moreStops' },
+      lowerPriceLost: { stopStationId: 'cheap', reason: 'wholeTrip' },
     });
   });
 
   test('the same trip has an equal amount in January and in May, and in January survives a fifth less range', async () => {
     const plan = await plannerOn(road, { charge: chargeEvery(20, 400) });
     const [january, may] = [JANUARY, MAY].map(departAt =>
-      plan('a', km(400), { vehicle: LARGE_EV, levelPct: 50, departAt }),
+      plan('a', km(400), {
+        vehicle: LARGE_EV,
+        levelPct: 50,
+        departAt,
+        rangePct: undefined,
+      }),
     );
     expect([january.rangePct, may.rangePct]).toEqual([80, 100]);
     expect(january.recommended.amount).toBe(may.recommended.amount);
@@ -88,7 +93,7 @@ describe('with a target', () => {
       let [kWh, atKm, lowest] = [38.5, 0, Infinity];
       for (const stop of [...stopsOf(option), { atKm: 400, buyAmount: 0 }]) {
         const toKm = stop.atKm ?? stop.toStopKm;
-        kWh -= (toKm - atKm) / (5 * 0.8);
+        kWh -= (0.9 * (toKm - atKm)) / (5 * 0.8);
         lowest = Math.min(lowest, kWh);
         [kWh, atKm] = [kWh + stop.buyAmount, toKm];
       }
@@ -98,7 +103,7 @@ describe('with a target', () => {
     expect(lowestKWhInTheCold(may.recommended)).toBeLessThan(0);
   });
 
-  test('a first stop that is 143 won cheaper, in a trip that is dearer, compares as dearer', async () => {
+  test('where the trip needs more than the amount, a first stop that is 143 won cheaper for the amount loses to a cheaper trip', async () => {
     // For the target's 7.7 kWh the detour to B does not pay. For the 24.4 that the trip needs, it does.
     const map = asciiMap(
       `a${' '.repeat(39)}Aj${' '.repeat(28)}z\n${' '.repeat(41)}B`,
@@ -118,22 +123,25 @@ describe('with a target', () => {
       prefer: 'cheapest',
     });
     const [other] = recommended.alternatives;
-    expect(recommended.costWon - other.costWon).toBe(-143);
-    expect(recommended.comparedWon - other.comparedWon).toBeGreaterThan(850);
-    expect(other.tags).toContain('bestValue');
+    expect(recommended).toMatchObject({
+      stopStationId: 'B',
+      chosenBy: 'total',
+    });
+    expect(recommended.costWon - other.costWon).toBe(143);
+    expect(other.comparedWon - recommended.comparedWon).toBeGreaterThan(850);
   });
 });
 
 describe('with no target', () => {
   const full = { vehicle: LARGE_EV, levelPct: 100, ...NO_TARGET };
 
-  test('a full car stops on 380 km and arrives with the reserve', async () => {
-    const plan = await planWith({ charge: chargeEvery(20, 380) }, 380, full);
+  test('a full car stops on 400 km and arrives with the reserve', async () => {
+    const plan = await planWith({ charge: chargeEvery(20, 400) }, 400, full);
     expect(plan).toMatchObject({ targetPct: null, notes: [] });
     expect(plan.recommended).toMatchObject({
       stopCount: 1,
-      amount: 6.7,
-      buyAmount: 6.7,
+      amount: 10.7,
+      buyAmount: 10.7,
       destinationLevelPct: 10,
       keepsReserve: true,
       toTarget: null,
@@ -155,15 +163,15 @@ describe('with no target', () => {
     });
   });
 
-  test('it buys a little at 1,800 won to reach 1,550', async () => {
+  test('it buys the least purchase at 1,800 won to reach 1,550', async () => {
     const fuel = [
       fuelStation('dear', km(40), 1800),
       fuelStation('cheap', km(150), 1550),
     ];
     const { recommended } = await planWith({ fuel }, 500, NO_TARGET);
     expect(stopsOf(recommended)).toMatchObject([
-      { stopStationId: 'dear', buyAmount: expect.closeTo(7.5, 0) },
-      { stopStationId: 'cheap', arriveLevelPct: 10.7 },
+      { stopStationId: 'dear', buyAmount: expect.closeTo(10, 0) },
+      { stopStationId: 'cheap', arriveLevelPct: 15.7 },
     ]);
     expect(recommended.lowerPriceLost).toBeNull();
   });
@@ -411,7 +419,7 @@ describe('levels', () => {
         departAt,
         rangePct,
       });
-      const fullKm = (vehicle === FUEL_CAR ? 6 : 3) * used;
+      const fullKm = (vehicle === FUEL_CAR ? 6 : 3 / 0.9) * used;
       expect(plan.rangePct).toBe(used);
       expect(plan.recommended.destinationLevelPct).toBeCloseTo(
         50 - 3000 / fullKm,

@@ -87,19 +87,30 @@ describe('with a server running', () => {
     const { stdout } = await plan(
       `${TRIP} ${FUEL} ${BATTERY} --battery-level 50`,
     );
-    expect(stdout).toMatch(/^Buys +18 kWh/m);
+    expect(stdout).toMatch(/^ +fuel +길가 주유소 +48,000 won/m);
     expect(stdout).toMatch(/^ +charge +C1 충전소 .* better$/m);
   });
 
   test('with no target it prints the whole trip, under the flags that shape it', async () => {
     const { stdout } = await plan(
-      `${ENDS} ${BATTERY} --level 40 --prefer quickest --reserve 15 --arrive 30 --range 80 --min-kw 50 --home-price 200 --light-car`,
+      `${ENDS} ${BATTERY} --level 40 --prefer quickest --reserve 15 --arrive 30 --range 72 --min-kw 50 --home-price 200 --light-car`,
     );
-    // 240 km of range: 40% less 100 km leaves -1.7%, so arriving with 30% takes 31.7% of 60 kWh.
+    // Ordinary roads take 0.9 of the usual, so the range is 240 km: 40% less 100 km leaves -1.7%, so arriving with 30% takes 31.7% of 60 kWh.
     expect(stdout).toMatch(/^ +10:\d\d +20 km +C1 충전소 +32% to 63% +19 kWh/m);
     expect(stdout).toMatch(/ 100 km +Destination +30%$/m);
-    expect(stdout).toContain('Range is taken as 80% of the usual.');
+    expect(stdout).toContain('Range is taken as 72% of the usual.');
     expect(stdout).toContain('Charging at home costs 40 won/km.');
+  });
+
+  test('a return trip lists the stay, and what is charged there', async () => {
+    const { stdout } = await plan(
+      `${ENDS} --to 북녘,stay=600,leave=70 --return --via ${kmNorth(60).lat},${CENTRE.lng} ${BATTERY} --level 50 --cruise 120 --fast-charge 18 --avoid-tolls`,
+    );
+    expect(stdout).toMatch(/^ +11:12 +60 km +[\d.,]+ +32%$/m);
+    expect(stdout).toMatch(
+      /^ +12:00 +100 km +북녘시 +20% to 70% +not in the cost +stay 600 min, until 22:00$/m,
+    );
+    expect(stdout).toMatch(/^ +00:00 +200 km +Destination +40%$/m);
   });
 
   test('a full car that needs no stop is told so', async () => {
@@ -131,6 +142,19 @@ test.each([
   ],
   [`${BATTERY} --connectors usb`, '--connectors: Must be one of'],
   [`${FUEL} --reserve 60`, '--reserve: Must be a number from 0 to 50'],
+  [
+    `${FUEL} --via 원주,stay=99999`,
+    '--via 원주,stay=99999: stay: Must be a number from 0 to 10080',
+  ],
+  [
+    `${FUEL} --to 북녘,leave=101 --return`,
+    '--to: leave: Must be a number from 0 to 100',
+  ],
+  [`${FUEL} --to 북녘,stay=60`, 'goes with --via, or with --to and --return'],
+  [
+    `${FUEL} --depart 9999-01-01T00:00Z`,
+    '--depart: Must be in a year from 2020 to 2099',
+  ],
   [`${FUEL} --from 127,37`, '--from: Must be a number from -90 to 90'],
 ])('%s is refused by the name of its flag', async (flags, message) => {
   expect(await plan(`${TRIP} ${flags}`)).toMatchObject({

@@ -1,9 +1,19 @@
 import { effectiveStatusAt } from '#rules';
+import { eastScaleAt, lengthOf, M_PER_DEGREE } from '../geometry.js';
+import { lowest } from '../lists.js';
 import { asBuffer, hashOfId, readSharedJson } from './columns.js';
 import { readOpeningHours } from './openingHours.js';
 
-/** Cells lie in rows from south to north, and a row's centres differ by less than half of this. */
-const CELL_ROW_SLACK_KM = 5;
+/** Stations are stored by the cells of a grid, in rows from south to north. */
+export const CELL_DEGREES = 0.02;
+const CELLS_IN_ROW = 2 ** 15;
+
+export const cellKeyAt = (lat, lng) =>
+  Math.floor((lat + 90) / CELL_DEGREES) * CELLS_IN_ROW +
+  Math.floor((lng + 180) / CELL_DEGREES);
+
+/** A search for the nearest stations widens from this. */
+const FIRST_RADIUS_M = 2000;
 
 /** In `columns.busyPct`, an hour that was never observed. */
 export const NOT_OBSERVED = 255;
@@ -60,26 +70,48 @@ export class StationTable {
     return this.#text(3 * index + 2);
   }
 
-  pointOf(index) {
-    return this.columns.points.subarray(3 * index, 3 * index + 3);
+  /** From a station to a place, in a straight line. */
+  metresTo(index, { lat, lng }, eastScale = eastScaleAt(lat)) {
+    return lengthOf(
+      (this.columns.lat[index] - lat) * M_PER_DEGREE,
+      (this.columns.lng[index] - lng) * eastScale,
+    );
   }
 
-  /** `[first, end]` of the cells that may hold a station between two heights above the equator's plane. */
-  cellsBetween(lowKm, highKm) {
-    const { cellCentres } = this.columns;
-    const firstAbove = km => {
-      let [first, end] = [0, cellCentres.length / 3];
-      while (first < end) {
-        const middle = (first + end) >> 1;
-        if (cellCentres[3 * middle + 2] < km) first = middle + 1;
+  /** Calls `visit(cell)` for each cell with stations in the square that reaches `metres` from a place. */
+  forCellsNear(lat, lng, metres, visit) {
+    const { cellKey } = this.columns;
+    const north = metres / M_PER_DEGREE;
+    const east = Math.min(90, metres / eastScaleAt(lat));
+    const first = cellKeyAt(lat - north, lng - east);
+    const width = cellKeyAt(lat - north, lng + east) - first;
+    const last = cellKeyAt(lat + north, lng - east);
+    for (let key = first, cell = 0; key <= last; key += CELLS_IN_ROW) {
+      for (let end = cellKey.length; cell < end;) {
+        const middle = (cell + end) >> 1;
+        if (cellKey[middle] < key) cell = middle + 1;
         else end = middle;
       }
-      return first;
-    };
-    return [
-      firstAbove(lowKm - CELL_ROW_SLACK_KM),
-      firstAbove(highKm + CELL_ROW_SLACK_KM),
-    ];
+      for (; cell < cellKey.length && cellKey[cell] <= key + width; cell++)
+        visit(cell);
+    }
+  }
+
+  /** The indices of the `count` stations nearest to a place that are within `withinM` and `wanted`. */
+  nearest(place, count, withinM, wanted) {
+    const { cellStart } = this.columns;
+    const eastScale = eastScaleAt(place.lat);
+    const metresOf = index => this.metresTo(index, place, eastScale);
+    for (let widened = FIRST_RADIUS_M; ; widened *= 3) {
+      const radiusM = Math.min(widened, withinM);
+      const found = [];
+      this.forCellsNear(place.lat, place.lng, radiusM, cell => {
+        for (let index = cellStart[cell]; index < cellStart[cell + 1]; index++)
+          if (metresOf(index) <= radiusM && wanted(index)) found.push(index);
+      });
+      if (found.length >= count || radiusM === withinM)
+        return lowest(found, count, metresOf);
+    }
   }
 
   /** When the status of charger `at` was last known to hold. */

@@ -1,8 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { attachStop } from '#roads';
 import { CHARGER_STATUSES, FUEL_TYPES } from '#rules';
-import { chordKm, placeOnGlobe } from '../geometry/globe.js';
-import { sortedByKey } from '../lists.js';
 import {
   asBuffer,
   Catalogue,
@@ -11,9 +9,8 @@ import {
   sharedCopy,
   sharedJson,
 } from './columns.js';
-import { NOT_OBSERVED } from './StationTable.js';
+import { CELL_DEGREES, cellKeyAt, NOT_OBSERVED } from './StationTable.js';
 
-const CELL_DEGREES = 0.02;
 const STATIONS_PER_TURN = 1000;
 
 /** Visits each item, letting the event loop run between slices. */
@@ -27,9 +24,20 @@ async function inSlices(items, visit) {
 /** NaN marks a station that has not been attached to the roads yet. */
 const noSpots = count => sharedArray(Float64Array, count).fill(NaN);
 
-const cellOf = ({ lat, lng }) =>
-  Math.floor((lat + 90) / CELL_DEGREES) * 2 ** 15 +
-  Math.floor((lng + 180) / CELL_DEGREES);
+const cellOf = ({ lat, lng }) => cellKeyAt(lat, lng);
+
+const PLACES = 2 ** 22;
+
+/** `items` by a whole-number key under 2^31, through a native sort: many times a comparator's speed. */
+function sortedByKey(items, keyOf) {
+  const packed = new Float64Array(items.length);
+  for (let at = 0; at < items.length; at++)
+    packed[at] = keyOf(items[at]) * PLACES + at;
+  packed.sort();
+  return items.map(
+    (_, at) => items[packed[at] - Math.floor(packed[at] / PLACES) * PLACES],
+  );
+}
 
 /** Along a Z-order curve, as the roads are stored, so that a sweep over stations moves steadily through memory. */
 function placeInCell({ lat, lng }) {
@@ -39,25 +47,6 @@ function placeInCell({ lat, lng }) {
   for (let bit = 5; bit >= 0; bit--)
     place = 4 * place + 2 * ((row >> bit) & 1) + ((column >> bit) & 1);
   return place;
-}
-
-/** A ball around each run of stations that share a grid cell. */
-async function packCells(points, starts) {
-  const cellStart = sharedCopy(Uint32Array, [...starts, points.length / 3]);
-  const cellCentres = sharedArray(Float64Array, 3 * starts.length);
-  const cellRadiusKm = sharedArray(Float64Array, starts.length);
-  await inSlices(starts, (start, cell) => {
-    const end = cellStart[cell + 1];
-    const centre = cellCentres.subarray(3 * cell, 3 * cell + 3);
-    for (let at = 3 * start; at < 3 * end; at++)
-      centre[at % 3] += points[at] / (end - start);
-    for (let index = start; index < end; index++)
-      cellRadiusKm[cell] = Math.max(
-        cellRadiusKm[cell],
-        chordKm(points, index, centre),
-      );
-  });
-  return { cellStart, cellCentres, cellRadiusKm };
 }
 
 const textsOf = ({ id, name, approximate, address }) => [
@@ -90,12 +79,10 @@ async function packPlaces(unordered, traitsOf) {
   await nextTurn();
   const stations = sortedByKey(byPlaceInCell, cellOf);
   await nextTurn();
-  const column = (Type, width = 1) =>
-    sharedArray(Type, width * stations.length);
+  const column = Type => sharedArray(Type, stations.length);
   const columns = {
     lat: column(Float64Array),
     lng: column(Float64Array),
-    points: column(Float64Array, 3),
     isHighway: column(Uint8Array),
     idHash: column(Uint32Array),
     traitsNumber: column(Uint32Array),
@@ -108,21 +95,20 @@ async function packPlaces(unordered, traitsOf) {
     indexById.set(station.id, index);
     columns.lat[index] = station.lat;
     columns.lng[index] = station.lng;
-    placeOnGlobe(columns.points, index, station.lat, station.lng);
     columns.isHighway[index] = Number(Boolean(station.isHighway));
     columns.idHash[index] = hashOfId(station.id);
     columns.traitsNumber[index] = traits.numberOf(traitsOf(station));
     if (index === 0 || cellOf(station) !== cellOf(stations[index - 1]))
       cellStarts.push(index);
   });
-  Object.assign(
-    columns,
-    await packCells(columns.points, cellStarts),
-    await packTexts(stations),
-    {
-      traits: sharedJson(traits.records),
-    },
-  );
+  Object.assign(columns, await packTexts(stations), {
+    cellStart: sharedCopy(Uint32Array, [...cellStarts, stations.length]),
+    cellKey: sharedCopy(
+      Int32Array,
+      cellStarts.map(index => cellOf(stations[index])),
+    ),
+    traits: sharedJson(traits.records),
+  });
   return { stations, columns, indexById };
 }
 
@@ -151,12 +137,14 @@ export async function packFuelStations(fuelStations, unplaced = []) {
   const confirmedAt = sharedArray(Float64Array, priceWon.length);
   const coverage = FUEL_TYPES.map(fuelType => ({
     placed: 0,
+    priceSumWon: 0,
     unplaced: unplaced.filter(({ prices }) => prices[fuelType]).length,
   }));
   await inSlices(stations, (station, index) =>
     FUEL_TYPES.forEach((fuelType, fuel) => {
       if (!station.prices[fuelType]) return;
       coverage[fuel].placed += 1;
+      coverage[fuel].priceSumWon += station.prices[fuelType];
       priceWon[index * FUEL_TYPES.length + fuel] = station.prices[fuelType];
       confirmedAt[index * FUEL_TYPES.length + fuel] =
         station.confirmedAtMs[fuelType];

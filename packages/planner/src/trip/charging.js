@@ -1,23 +1,28 @@
 import { hasFastConnector } from '#rules';
+import { remembered } from '../lists.js';
+import {
+  DEFAULT_AC_KW,
+  DEFAULT_FAST_CHARGE_MIN,
+  SESSION_S,
+  SLOWER_THAN_PEAK,
+  UNRATED_CHARGER_KW,
+} from '../tuning.js';
 
-/** What a car takes unless its driver says otherwise, and what an unrated charger is taken to give. */
-const DEFAULT_CAR_KW = { dc: 100, ac: 7 };
-const UNRATED_CHARGER_KW = { dc: 50, ac: 7 };
+/** The share of its top power that a battery takes at a level: the median shape of 874 cars in Open EV Data. */
+const shapeAt = pct => (pct <= 50 ? 1 : 1 - (0.8 * (pct - 50)) / 50);
 
-/** The share of its peak that a battery takes at a level: the median shape of 874 cars in Open EV Data. */
-const peakShare = pct => (pct <= 50 ? 1 : 1 - (0.8 * (pct - 50)) / 50);
-
-/** How long one car takes to charge at one power. */
+/** How long a battery takes to charge, when the usual shape starts at `topKw` and no more than `kw` flows. */
 class ChargeCurve {
   /** From empty to each whole percent, and once more so that 100 can be read like any other. */
-  #seconds = new Float64Array(102);
+  #seconds = [0];
 
-  constructor(kw, peakKw, batteryKWh) {
-    this.kw = kw;
+  constructor(batteryKWh, topKw, kw) {
+    this.kw = Math.min(kw, topKw);
     for (let pct = 0; pct <= 100; pct++)
-      this.#seconds[pct + 1] =
+      this.#seconds.push(
         this.#seconds[pct] +
-        (36 * batteryKWh) / Math.min(kw, peakKw * peakShare(pct + 0.5));
+          (36 * batteryKWh) / Math.min(kw, topKw * shapeAt(pct + 0.5)),
+      );
   }
 
   secondsTo(pct) {
@@ -27,29 +32,42 @@ class ChargeCurve {
   }
 }
 
+/** The top of the usual shape at which a car takes its own minutes from 10 to 80%, under its peak. */
+function topKwOf({ batteryKWh, maxDcKw, fastChargeMin }) {
+  if (maxDcKw && !fastChargeMin) return maxDcKw / SLOWER_THAN_PEAK;
+  const seconds = 60 * (fastChargeMin ?? DEFAULT_FAST_CHARGE_MIN);
+  let topKw = batteryKWh;
+  // One step is exact below the peak. Above it the curve flattens, and more are needed.
+  for (let step = 0; step < 8; step++) {
+    const curve = new ChargeCurve(batteryKWh, topKw, maxDcKw ?? Infinity);
+    topKw *= (curve.secondsTo(80) - curve.secondsTo(10)) / seconds;
+  }
+  return topKw;
+}
+
 /** Gives a vehicle's ChargeCurve at a charger of `kw` with the `connectors` that fit it. */
-export function chargeCurves({ batteryKWh, maxDcKw, maxAcKw }) {
-  const carKw = {
-    dc: maxDcKw ?? DEFAULT_CAR_KW.dc,
-    ac: maxAcKw ?? DEFAULT_CAR_KW.ac,
-  };
+export function chargeCurves(vehicle) {
+  const topKw = topKwOf(vehicle);
   const curves = new Map();
   return charger => {
-    const current = hasFastConnector(charger) ? 'dc' : 'ac';
-    const kw = Math.min(
-      charger.kw || UNRATED_CHARGER_KW[current],
-      carKw[current],
+    const kw = hasFastConnector(charger)
+      ? Math.min(charger.kw || UNRATED_CHARGER_KW.dc, vehicle.maxDcKw ?? topKw)
+      : Math.min(
+          charger.kw || UNRATED_CHARGER_KW.ac,
+          vehicle.maxAcKw ?? DEFAULT_AC_KW,
+        );
+    // A small battery's curve is for direct current, and must not slow its on-board charger.
+    const top = hasFastConnector(charger) ? topKw : Infinity;
+    return remembered(
+      curves,
+      `${kw} ${top}`,
+      () => new ChargeCurve(vehicle.batteryKWh, top, kw),
     );
-    if (!curves.has(kw))
-      curves.set(kw, new ChargeCurve(kw, carKw.dc, batteryKWh));
-    return curves.get(kw);
   };
 }
 
-/** The share of chargers in use at a station and hour that was never observed. */
-export const DEFAULT_BUSY_PCT = 30;
+/** The formula has no answer for a station that is always full. */
 const MOST_BUSY_PCT = 90;
-const SESSION_S = { fast: 30 * 60, slow: 4 * 60 * 60 };
 
 /** The mean wait for one of `chargers`: Erlang's C formula, halved because sessions are alike in length. */
 export function expectedWaitS(chargers, busyPct, speed) {

@@ -1,5 +1,5 @@
-import { buildWorld, planTrip, TripTolls } from '#planner';
-import { attachEnd, buildGraph, createQuery } from '#roads';
+import { buildWorld, planTrip } from '#planner';
+import { buildGraph, createQuery, packHeights } from '#roads';
 import { chargerSpeed, KM_PER_DEGREE, planRequestSchema } from '#rules';
 
 /** A Wednesday noon in Korea. */
@@ -12,8 +12,9 @@ export const FUEL_CAR = {
   tankL: 50,
   kmPerL: 12,
 };
-/** 300 km on a full battery. */
+/** 300 km on a full battery. It charges at up to 100 kW, which is its peak less the usual 15%. */
 export const ELECTRIC_CAR = {
+  maxDcKw: 115,
   powertrain: 'EV',
   batteryKWh: 60,
   kmPerKWh: 5,
@@ -102,17 +103,28 @@ export const requestFor = (origin, destination, more) =>
     ...more,
   });
 
-/** Gives `plan(from, to, more)` among these stations, whose reply also names its options by kind. */
+/** Ordinary roads take 0.9 of a battery's entered use, so with this share of its range it gets just what was entered. */
+const AS_ENTERED = { rangePct: 90 };
+
+/** Gives `plan(from, to, more)` among these stations, on flat ground unless they come with `heights`. Its reply also names its options by kind. */
 export async function plannerOn({ graph, at }, stations) {
   const world = await buildWorld(graph, createQuery(graph), {
     rates: [rate('ME', 300)],
+    heights: packHeights([]),
     ...stations,
   });
   const position = place => (typeof place === 'string' ? at(place) : place);
   return (from, to, more) => {
     const plan = planTrip(
       world,
-      requestFor(position(from), position(to), more),
+      requestFor(position(from), position(to), {
+        ...(more?.vehicle?.powertrain === 'EV' && AS_ENTERED),
+        ...more,
+        via: more?.via?.map(({ at: place, ...via }) => ({
+          ...position(place),
+          ...via,
+        })),
+      }),
       NOW,
     );
     return {
@@ -120,17 +132,6 @@ export async function plannerOn({ graph, at }, stations) {
       ...Object.fromEntries(plan.options.map(option => [option.kind, option])),
     };
   };
-}
-
-/** For the oracle, which prices no tolls of its own: what a stop at a spot adds to a request's toll. */
-export function extraTollsOf(world, request, now) {
-  const tolls = new TripTolls(world, {
-    vehicle: request.vehicle,
-    departAt: request.departAt ? Date.parse(request.departAt) : now,
-    originSpot: attachEnd(world.graph, request.origin),
-    destinationSpot: attachEnd(world.graph, request.destination),
-  });
-  return (weighting, spot) => tolls.through(weighting, [spot]).extraTollWon[0];
 }
 
 /** One two-way edge that runs south from `a` to `z`, at 50 km/h. `km(n)` is the position n km along it. */

@@ -11,6 +11,7 @@ const EXAMPLES = `
 Examples:
   evfuel plan --from 서울 --to 부산 --level 20 --target 80 --fuel gasoline --tank 50 --economy 12
   evfuel plan --from 37.5663,126.9779 --to 부산 --level 100 --battery 77 --efficiency 5
+  evfuel plan --from 서울 --to 강릉,stay=900 --return --level 80 --battery 77 --efficiency 5
 A plug-in hybrid takes the flags of both.`;
 
 const commaList = text => text.split(',').map(item => item.trim());
@@ -23,6 +24,15 @@ export function addPlanCommand(program, openSample) {
     .optionsGroup('Trip:')
     .requiredOption('--from <place>', 'a place name, or lat,lng')
     .requiredOption('--to <place>', 'a place name, or lat,lng')
+    .option(
+      '--via <place>',
+      'a place on the way, up to five in order. Add ,stay=MINUTES for a stay, and ,leave=PERCENT if you can charge or fill there',
+      (text, earlier = []) => [...earlier, text],
+    )
+    .option(
+      '--return',
+      'drive back to the start. --to may then have a stay and a level too',
+    )
     .requiredOption('--level <percent>', 'the level now')
     .option(
       '--target <percent>',
@@ -42,6 +52,11 @@ export function addPlanCommand(program, openSample) {
     .option(
       '--range <percent>',
       'the share of its economy that the car gets (default: 100; a battery 80 or 90 in winter)',
+    )
+    .option('--avoid-tolls', 'keep Recommended off toll roads')
+    .option(
+      '--cruise <km/h>',
+      'your usual speed on the expressway (default: 105)',
     )
     .option('--light-car', 'a 경차, which pays half the toll')
     .option('--heading <degrees>', 'the direction of travel at the start')
@@ -86,7 +101,11 @@ export function addPlanCommand(program, openSample) {
     .option('--operators <ids>', 'these operators only', commaList)
     .option('--min-kw <kW>', 'chargers of at least this power only')
     .option('--home-price <won per kWh>', 'to compare with charging at home')
-    .option('--max-dc <kW>', 'the most that the car takes on DC (default: 100)')
+    .option('--max-dc <kW>', 'the most that the car takes on DC')
+    .option(
+      '--fast-charge <minutes>',
+      'its time from 10 to 80% (default: by --max-dc, or else 30)',
+    )
     .option('--max-ac <kW>', 'the most that the car takes on AC (default: 7)')
     .option(
       '--battery-level <percent>',

@@ -20,7 +20,8 @@ const REASONS = {
   closed: 'it is closed on arrival',
   maxAddedMin: 'it adds too much time',
   leavesHighway: 'it is off the expressway',
-  moreStops: 'the trip would need more stops',
+  slower: 'it takes much longer',
+  reserve: 'the car would get there too low',
   wholeTrip: 'the whole trip would be worse',
   picked: 'you picked another',
 };
@@ -40,14 +41,13 @@ const NO_STOP_REASONS = {
 const STATES = { allBusy: 'all busy', stale: 'out of date', closed: 'closed' };
 const TAGS = {
   restArea: 'rest area',
-  fewerStops: 'fewer stops',
   bestValue: 'best value',
 };
 
 const added = stop =>
   joined([
     `+${km(stop.detourKm)}`,
-    `+${minutes(stop.addedMin)}`,
+    `+${minutes(stop.addedMin + stop.waitMin + (stop.chargeMin ?? 0))}`,
     stop.extraTollWon > 0 && `+${won(stop.extraTollWon)} toll`,
   ]);
 const wholeTrip = trip =>
@@ -59,12 +59,14 @@ const ofStop = cell => option => option.stop && cell(option);
 const SUMMARY = {
   Stop: option => option.stop?.name ?? 'none is needed',
   Id: option => option.stopStationId,
-  Cost: ofStop(option => won(option.costWon)),
   Buys: ofStop(
-    ({ amount, stopKind, unitPriceWon }) =>
-      `${amountOf(amount, stopKind)}, ${unitPrice(unitPriceWon, stopKind)}`,
+    ({ buyAmount, stopKind, unitPriceWon }) =>
+      `${amountOf(buyAmount, stopKind)}, ${unitPrice(unitPriceWon, stopKind)}`,
   ),
-  Detour: ofStop(added),
+  Cost: ofStop(({ chosenBy, costWon, buyWon }) =>
+    won(chosenBy === 'cost' ? costWon : buyWon),
+  ),
+  Adds: ofStop(added),
   'Whole trip': wholeTrip,
   'Of which tolls': option => won(option.tollWon),
   'Direct route': option =>
@@ -105,27 +107,54 @@ const charging = ({ chargeMin, chargerKw, waitMin, backup }) =>
     backup ? `backup ${backup.stop.name} (${km(backup.km)})` : 'no backup',
   ]);
 
+const stopRow = visit => [
+  clock(visit.arriveAt),
+  km(visit.atKm ?? visit.toStopKm),
+  visit.stop.name,
+  `${percent(visit.arriveLevelPct)} to ${percent(visit.leaveLevelPct)}`,
+  `${amountOf(visit.buyAmount, visit.stopKind)}, ${won(visit.buyWon)}`,
+  joined([
+    visit.stopKind === 'charge' && charging(visit),
+    visit.hoursUnknown && 'hours unknown',
+    visit.stop.approximate && 'approximate position',
+  ]),
+];
+
+function viaRow({
+  name,
+  atKm,
+  arriveAt,
+  leaveAt,
+  stayMin,
+  arriveLevelPct,
+  leaveLevelPct,
+}) {
+  const isFilled = leaveLevelPct > arriveLevelPct;
+  return [
+    clock(arriveAt),
+    km(atKm),
+    name,
+    `${percent(arriveLevelPct)}${isFilled ? ` to ${percent(leaveLevelPct)}` : ''}`,
+    isFilled && 'not in the cost',
+    stayMin > 0 && `stay ${minutes(stayMin)}, until ${clock(leaveAt)}`,
+  ];
+}
+
 function timeline(option) {
   const visits = option.stop ? [option, ...option.furtherStops] : [];
-  const rows = visits.map(visit => [
-    clock(visit.arriveAt),
-    km(visit.atKm ?? visit.toStopKm),
-    visit.stop.name,
-    `${percent(visit.arriveLevelPct)} to ${percent(visit.leaveLevelPct)}`,
-    `${amountOf(visit.buyAmount, visit.stopKind)}, ${won(visit.buyWon)}`,
-    joined([
-      visit.stopKind === 'charge' && charging(visit),
-      visit.hoursUnknown && 'hours unknown',
-      visit.stop.approximate && 'approximate position',
-    ]),
-  ]);
   const arrival = [
     option.canFinish && clock(option.destinationAt),
     km(option.totalKm),
     'Destination',
     percent(option.canFinish ? option.destinationLevelPct : null),
+    '',
+    '',
   ];
-  return table([...rows, arrival], '  ');
+  const rows = [...option.via.map(viaRow), arrival].flatMap((end, section) => [
+    ...visits.filter(visit => visit.section === section).map(stopRow),
+    end,
+  ]);
+  return table(rows, '  ');
 }
 
 function details(option) {
@@ -133,13 +162,14 @@ function details(option) {
   const alternatives = option.alternatives.map(stop => [
     stop.stop.name,
     stop.stopStationId,
-    won(stop.costWon),
+    won(option.chosenBy === 'cost' ? stop.costWon : stop.buyWon),
     added(stop),
     `trip ${wholeTrip(stop)}`,
     stop.tags.map(tag => TAGS[tag] ?? tag).join(', '),
   ]);
   return [
     OPTION_TITLES[option.kind],
+    option.roads.length > 0 && `  By ${option.roads.join(', ')}`,
     ...timeline(option),
     gap &&
       `  No usable station can be reached between ${km(gap.fromKm)} and ${km(gap.toKm)}.`,
@@ -202,22 +232,23 @@ function remarks(plan) {
     homeWonPerKm !== undefined &&
       `Charging at home costs ${won(homeWonPerKm)}/km.`,
     ...notes.map(note => `${note.message}.`),
-    planned &&
-      'Cost is the purchase plus what the detour burns. Tolls are estimates, and live traffic is not counted.',
+    options.some(({ chosenBy }) => chosenBy === 'cost') &&
+      'Cost is the purchase plus what the detour burns.',
+    planned && 'Tolls are estimates, and live traffic is not counted.',
   ];
 }
 
 const placeName = ({ name, region }) => (region ? `${name} (${region})` : name);
 
 /** A plan for a terminal. */
-export function planText(plan, from, to) {
+export function planText(plan, places) {
   const { options, levelPct, targetPct } = plan;
   const filling =
     targetPct === null
       ? `from ${levelPct}%, buying only what the trip needs`
       : `filling from ${levelPct}% to ${targetPct}%`;
   return [
-    [`${placeName(from)} to ${placeName(to)}, ${filling}`],
+    [`${places.map(placeName).join(' to ')}, ${filling}`],
     ...(options.length > 0
       ? [
           summary(options),

@@ -3,13 +3,17 @@ import { validated } from '../../platform/http/validated.js';
 
 const DEFAULT_CONNECTORS = ['dcCombo', 'acSlow'];
 const POSITION = /^\s*(-?\d+(?:\.\d+)?)\s*,\s*(-?\d+(?:\.\d+)?)\s*$/;
+const VISIT_TERM = /,\s*(stay|leave)\s*=([^,]*)/g;
 
 /** The flag behind each part of a request, so that a refusal names what the user typed. */
 const FLAGS = {
   'origin.heading': '--heading',
   origin: '--from',
   destination: '--to',
+  via: '--via',
   levelPct: '--level',
+  cruiseKmh: '--cruise',
+  'vehicle.fastChargeMin': '--fast-charge',
   targetPct: '--target',
   'battery.levelPct': '--battery-level',
   'battery.targetPct': '--battery-target',
@@ -61,15 +65,54 @@ export function readPosition(text) {
   return lat && { lat: Number(lat), lng: Number(lng) };
 }
 
-/** The plan request for the command's flags between two places, or an error that names the bad flag. */
-export function requestFrom(flags, origin, destination) {
+/** The places that the flags name, in the order of the trip: `{ text, stayMin, leavePct }`. */
+export function placesIn(flags) {
+  const places = [flags.from, ...(flags.via ?? []), flags.to].map(typed => {
+    const { stay, leave } = Object.fromEntries(
+      [...typed.matchAll(VISIT_TERM)].map(([, term, value]) => [term, value]),
+    );
+    return {
+      text: typed.replace(VISIT_TERM, ''),
+      stayMin: stay,
+      leavePct: leave,
+    };
+  });
+  if (flags.return) places.push(places[0]);
+  if (
+    [places[0], places.at(-1)].some(
+      end => (end.stayMin ?? end.leavePct) !== undefined,
+    )
+  )
+    throw new Error(
+      'A stay or a level to leave with goes with --via, or with --to and --return.',
+    );
+  return places;
+}
+
+/** A refusal, worded by the flag behind its field. */
+function refusalOf(cause, flags) {
+  const [, index, term] = /^via\[(\d+)]\.(stay|leave)?/.exec(cause.field) ?? [];
+  const part = Object.keys(FLAGS).find(name => cause.field?.startsWith(name));
+  const typed = flags.via?.[index];
+  const viaFlag = [typed ? `--via ${typed}` : '--to', term]
+    .filter(Boolean)
+    .join(': ');
+  return new Error(
+    cause.message.replace(cause.field, index ? viaFlag : FLAGS[part]),
+    { cause },
+  );
+}
+
+/** The plan request for the command's flags through `places`, or an error that names the bad flag. */
+export function requestFrom(flags, places) {
   const connectors = flags.connectors ?? DEFAULT_CONNECTORS;
   const speed =
     flags.speed ?? (hasFastConnector({ connectors }) ? 'fast' : 'any');
   const hasBatteryPair = flags.batteryLevel || flags.batteryTarget;
   const request = {
-    origin: { ...origin, heading: flags.heading },
-    destination,
+    origin: { ...places[0], heading: flags.heading },
+    via: places.slice(1, -1),
+    destination: places.at(-1),
     levelPct: flags.level,
     targetPct: flags.target,
     battery: hasBatteryPair && {
@@ -86,9 +129,12 @@ export function requestFrom(flags, origin, destination) {
       connectors,
       maxDcKw: flags.maxDc,
       maxAcKw: flags.maxAc,
+      fastChargeMin: flags.fastCharge,
       isLightCar: flags.lightCar,
     },
     prefer: flags.prefer,
+    avoidTolls: flags.avoidTolls,
+    cruiseKmh: flags.cruise,
     reservePct: flags.reserve,
     arrivePct: flags.arrive,
     rangePct: flags.range,
@@ -109,7 +155,6 @@ export function requestFrom(flags, origin, destination) {
   try {
     return validated(planRequestSchema, request);
   } catch (cause) {
-    const part = Object.keys(FLAGS).find(name => cause.field?.startsWith(name));
-    throw new Error(cause.message.replace(cause.field, FLAGS[part]), { cause });
+    throw refusalOf(cause, flags);
   }
 }

@@ -1,7 +1,7 @@
 import { readSettings } from '../../platform/config/settings.js';
 import { openBackend } from './backends.js';
 import { planText } from './planText.js';
-import { readPosition, requestFrom } from './request.js';
+import { placesIn, readPosition, requestFrom } from './request.js';
 
 const SAMPLE_NOTICE =
   'Sample data: nothing has been imported, so these roads, stations and prices are made up.';
@@ -19,23 +19,22 @@ async function findPlace(backend, text) {
 export async function run(flags, openSample) {
   // Loading the data takes seconds, so a bad flag is refused first.
   const anywhere = { lat: 0, lng: 0 };
+  const typed = placesIn(flags);
   const { vehicle } = requestFrom(
     flags,
-    readPosition(flags.from) ?? anywhere,
-    readPosition(flags.to) ?? anywhere,
+    typed.map(each => ({ ...each, ...(readPosition(each.text) ?? anywhere) })),
   );
 
   const backend = await openBackend(readSettings(), vehicle, openSample);
   try {
-    const [from, to] = [
-      await findPlace(backend, flags.from),
-      await findPlace(backend, flags.to),
-    ];
-    const plan = await backend.plan(requestFrom(flags, from, to));
+    const places = [];
+    for (const each of typed)
+      places.push({ ...each, ...(await findPlace(backend, each.text)) });
+    const plan = await backend.plan(requestFrom(flags, places));
     if (plan.sample)
       (flags.json ? console.error : console.log)(`${SAMPLE_NOTICE}\n`);
     console.log(
-      flags.json ? JSON.stringify(plan, null, 2) : planText(plan, from, to),
+      flags.json ? JSON.stringify(plan, null, 2) : planText(plan, places),
     );
   } finally {
     await backend.close();

@@ -2,18 +2,13 @@ import {
   CHARGER_STATUSES,
   chargerMatches,
   chargerRate,
-  koreanDate,
   koreanHour,
   passesChargeFilters,
   STATUS_LIFETIME_MS,
 } from '#rules';
-import { firstFew } from '../lists.js';
 import { isOpenAt } from '../stations/openingHours.js';
-import {
-  chargeCurves,
-  DEFAULT_BUSY_PCT,
-  expectedWaitS,
-} from '../trip/charging.js';
+import { expectedWaitS } from '../trip/charging.js';
+import { DEFAULT_BUSY_PCT } from '../tuning.js';
 import { Offer } from './Offer.js';
 
 const [AVAILABLE, CHARGING, UNKNOWN] = ['available', 'charging', 'unknown'].map(
@@ -33,24 +28,33 @@ const bySpec = (a, b) =>
   b.charger.curve.kw - a.charger.curve.kw ||
   b.charger.kw - a.charger.kw;
 
-/** Gives each of a station's offers the counts of all that could stand in for it, and sorts them. */
+/** Gives each of a station's offers the counts of all its chargers of that speed, and sorts them. */
 function countTogether(offers) {
-  let [asked, fallback, fast, slow] = [0, 0, 0, 0];
+  const [fast, slow] = [
+    { free: 0, working: 0 },
+    { free: 0, working: 0 },
+  ];
   for (const { charger, freeChargers, workingChargers } of offers) {
-    if (charger.isFallback) fallback += freeChargers;
-    else asked += freeChargers;
-    if (charger.speed === 'fast') fast += workingChargers;
-    else slow += workingChargers;
+    const counts = charger.speed === 'fast' ? fast : slow;
+    counts.free += freeChargers;
+    counts.working += workingChargers;
   }
-  for (const offer of offers) {
-    offer.freeChargers = offer.isFallback ? fallback : asked;
-    offer.workingChargers = offer.charger.speed === 'fast' ? fast : slow;
+  // An insertion sort, as the built-in one takes longer to start than this to finish.
+  for (let next = 0; next < offers.length; next++) {
+    const offer = offers[next];
+    const counts = offer.charger.speed === 'fast' ? fast : slow;
+    offer.freeChargers = counts.free;
+    offer.workingChargers = counts.working;
+    let at = next;
+    for (; at > 0 && bySpec(offer, offers[at - 1]) < 0; at--)
+      offers[at] = offers[at - 1];
+    offers[at] = offer;
   }
-  return firstFew(offers, offers.length, bySpec);
+  return offers;
 }
 
-/** The charging stations as one request sees them. `withFallback` lets slow chargers in where fast ones were asked for. */
-export class ChargeMarket {
+/** The charging stations as one request sees them, at the tariffs of a date. `withFallback` lets slow chargers in where fast ones were asked for. */
+export class ChargeOffers {
   kind = 'charge';
   #request;
   #need;
@@ -62,15 +66,12 @@ export class ChargeMarket {
   #curveAt;
   #makes;
   #avoided;
-  /** What `offersAt` has found, so that both options read a station's chargers once, and its place there by station. */
+  /** What `at` has found, so that all routes read a station's chargers once, and its place there by station. */
   #found = [undefined, 'noStations'];
   #placeOf;
 
-  constructor(
-    table,
-    request,
-    { ratesByOperator, withFallback, now, departAt },
-  ) {
+  constructor({ world, request, car, now }, date, withFallback) {
+    const { charge: table, ratesByOperator } = world;
     const { vehicle, filters = {}, avoidStationIds = [] } = request;
     this.table = table;
     this.#need = {
@@ -84,17 +85,17 @@ export class ChargeMarket {
     this.#withFallback = withFallback;
     this.#request = request;
     this.#ratesByOperator = ratesByOperator;
-    this.#date = koreanDate(departAt);
+    this.#date = date;
     this.#freshSince = now - STATUS_LIFETIME_MS;
     this.#passes = table.filter(traits => passesChargeFilters(traits, filters));
-    this.#curveAt = chargeCurves(vehicle);
+    this.#curveAt = car.curveAt;
     this.#makes = new Array(table.models.length).fill(undefined);
     this.#avoided = avoidStationIds;
   }
 
   /** Which of a station's chargers a driver who was sent to an offer can use. */
-  needAt({ isFallback }) {
-    return isFallback ? { ...this.#need, speed: null } : this.#need;
+  needAt({ charger }) {
+    return { ...this.#need, speed: charger.speed };
   }
 
   /** What a make of charger is to this car, or its shortfall. */
@@ -103,8 +104,11 @@ export class ChargeMarket {
     if (model.restricted) return RESTRICTED;
     if (!chargerMatches(model, { connectors: vehicle.connectors }))
       return CONNECTOR;
-    if (!chargerMatches(model, this.needAt({ isFallback: this.#withFallback })))
-      return FILTERS;
+    const isFallback = !chargerMatches(model, this.#need);
+    const canFallBack =
+      this.#withFallback &&
+      chargerMatches(model, { ...this.#need, speed: null });
+    if (isFallback && !canFallBack) return FILTERS;
 
     const { speed, kw = null } = model;
     const connectors = model.connectors.filter(plug =>
@@ -117,7 +121,7 @@ export class ChargeMarket {
       speed,
       kw,
       curve: this.#curveAt({ kw, connectors }),
-      isFallback: !chargerMatches(model, this.#need),
+      isFallback,
     };
   }
 
@@ -158,7 +162,7 @@ export class ChargeMarket {
   }
 
   /** An Offer for each make of a station's matching chargers that is in order, or the reason why there is none. */
-  offersAt(index) {
+  at(index) {
     if (!this.#placeOf) {
       this.#placeOf = new Int32Array(this.table.count);
       for (const id of this.#avoided) this.#placeOf[this.table.indexOf(id)] = 1;

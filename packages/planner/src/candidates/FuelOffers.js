@@ -9,7 +9,7 @@ import { Offer } from './Offer.js';
 const NIGHT = { fromHour: 22, toHour: 6 };
 
 /** The fuel stations as one request sees them. */
-export class FuelMarket {
+export class FuelOffers {
   kind = 'fuel';
   #fuel;
   #now;
@@ -24,13 +24,8 @@ export class FuelMarket {
     this.#passes = table.filter(traits => passesFuelFilters(traits, filters));
   }
 
-  /** How many of this fuel's stations are `placed` on the map, and how many `unplaced`. */
-  get coverage() {
-    return this.table.columns.coverage[this.#fuel];
-  }
-
   /** A station's one Offer in a list, or the reason why it is of no use; 'noStations' is never shown. */
-  offersAt(index) {
+  at(index) {
     const { priceWon, confirmedAt } = this.table.columns;
     const at = index * FUEL_TYPES.length + this.#fuel;
     if (
