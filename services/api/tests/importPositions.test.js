@@ -1,4 +1,5 @@
 import { writeGraph } from '#roads';
+import { readOverview } from '#api/features/operator/overview.js';
 import { doubtPosition } from '#api/importing/positions.js';
 import { asciiMap } from '../../../packages/roads/tests/support/asciiMap.js';
 import { chargerRow, csv, fuelRow, setUpImports } from './support/importing.js';
@@ -97,6 +98,22 @@ describe('a charging station that is published far from its address', () => {
     });
     await list(36.5, { confirm: true });
     expect(isShown()).toBe(true);
+  });
+});
+
+test('a station that no road reaches does not count as usable in plans', async () => {
+  await api.import(
+    'fuel',
+    csv([fuelRow(1), fuelRow(2, { 주소: '충북 가상군 달빛로 1' })]),
+  );
+  const { lat, lng } = map.at('A');
+  await api.import(
+    'fuel-positions',
+    `id,lat,lng\nA0000001,37.5,127\nA0000002,${lat},${lng}\n`,
+  );
+  expect((await readOverview(api.service)).coverage[0]).toMatchObject({
+    placed: 2,
+    usable: 1,
   });
 });
 

@@ -269,7 +269,7 @@ describe('publishing', () => {
       { ...COUPON, id, title: '무료 세차' },
     ]);
     expect((await read('/alerts', { after: cursor })).alerts).toMatchObject([
-      { type: 'inbox', targetId: id },
+      { type: 'inbox', targetId: id, data: { title: '무료 세차' } },
     ]);
     await operator.delete(`/operator/inbox/${id}`);
     expect((await read('/inbox')).items).toEqual([]);
@@ -344,6 +344,16 @@ describe('publishing', () => {
       (await read('/recalls', { modelName: '가람 EV' })).recalls,
     ).toMatchObject([
       { id, defect: '많이 밀림', periods: [{ productionTo: null }] },
+    ]);
+    const alertsAfter = async changes => {
+      await operator.put(`/operator/recalls/${id}`, { ...listed, ...changes });
+      return (await read('/alerts', { after: cursor })).alerts;
+    };
+    expect(await alertsAfter({ title: '제동 밀림' })).toMatchObject([
+      { stillTrue: true, data: { title: '제동 밀림' } },
+    ]);
+    expect(await alertsAfter({ periods: twin.periods })).toMatchObject([
+      { stillTrue: false },
     ]);
     await operator.delete(`/operator/recalls/${id}`);
     expect((await read('/recalls', { modelName: '가람 EV' })).recalls).toEqual(
@@ -451,11 +461,12 @@ describe('publishing', () => {
     };
     const ratesOfZz = async () =>
       (await read('/fees')).rates.filter(({ operator: id }) => id === 'ZZ');
-    await operator.post('/operator/fees', rate);
+    await operator.post('/operator/fees', { ...rate, confirm: true });
     await operator.post('/operator/fees', {
       ...rate,
       speed: 'slow',
       wonPerKWh: 250,
+      confirm: true,
     });
     const [fast, slow] = await rowsOf('fees', { q: 'zz' });
 
@@ -472,11 +483,13 @@ describe('publishing', () => {
     await operator.put(`/operator/fees/${fast.id}`, {
       ...fast,
       validFrom: '2026-02-01',
+      confirm: true,
     });
     await operator.delete(`/operator/fees/${slow.id}`);
     expect(await ratesOfZz()).toMatchObject([
       { ...rate, validFrom: '2026-02-01' },
     ]);
+    expect(await rowsOf('fees', { q: 'zz' })).toMatchObject([{ id: fast.id }]);
   });
 
   const FEE = {

@@ -1,6 +1,9 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { FormProvider, set, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { flagField } from '#rules';
+import { Field } from './Field.jsx';
 import { Problem } from './Problem.jsx';
 
 /** A date control that holds 31 February, or half a date, gives the same '' as an empty one. */
@@ -16,11 +19,15 @@ function withImpossibleDates(result, formElement) {
 
 /**
  * Checks its Fields by `schema`, the same one that the backend uses. If `onSubmit` fails, the reason
- * shows and the text stays. `buttons(formState)` ends the form.
+ * shows and the text stays; what the backend only doubts can then be confirmed. `buttons(formState)` ends the form.
  */
 export function Form({ schema, values, onSubmit, buttons, children }) {
+  const { t } = useTranslation();
   const element = useRef(null);
-  const bySchema = yupResolver(schema, { stripUnknown: true });
+  const [isDoubted, setDoubted] = useState(false);
+  const bySchema = yupResolver(schema.shape({ confirm: flagField() }), {
+    stripUnknown: true,
+  });
   const form = useForm({
     defaultValues: values,
     resolver: async (...given) =>
@@ -28,13 +35,19 @@ export function Form({ schema, values, onSubmit, buttons, children }) {
   });
   const { errors, isDirty, isSubmitting } = form.formState;
   const submit = form.handleSubmit(input =>
-    onSubmit(input).catch(({ message }) => form.setError('root', { message })),
+    onSubmit(input).catch(({ code, message }) => {
+      if (code === 'implausible') setDoubted(true);
+      form.setError('root', { message });
+    }),
   );
   return (
     <FormProvider {...form}>
       <form ref={element} noValidate onSubmit={submit} className="space-y-4">
         {children}
         {errors.root && <Problem>{errors.root.message}</Problem>}
+        {isDoubted && (
+          <Field name="confirm" type="checkbox" label={t('common.isRight')} />
+        )}
         {buttons({ isDirty, isSubmitting })}
       </form>
     </FormProvider>

@@ -44,7 +44,7 @@ export function Grid({ columns, rows, idOf = row => row.id, actions }) {
               ))}
               {actions && (
                 <td className="px-4 py-1.5 max-md:block">
-                  <div className="flex justify-end gap-2 max-md:flex-wrap">
+                  <div className="flex justify-end gap-2 max-xl:flex-wrap">
                     {actions(row)}
                   </div>
                 </td>

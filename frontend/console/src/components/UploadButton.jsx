@@ -12,6 +12,9 @@ const DATED_KINDS = ['fuel', 'chargers', 'subsidies'];
 const REPLACEABLE_KINDS = [
   'roads',
   'heights',
+  'places',
+  'addresses',
+  'rest-areas',
   'fuel',
   'chargers',
   'sanctions',

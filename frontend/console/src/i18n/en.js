@@ -21,6 +21,7 @@ export const en = {
     saved: 'Saved',
     cancel: 'Cancel',
     close: 'Close',
+    isRight: 'This is right all the same',
     working: 'Working…',
     discard: 'Discard what you typed?',
     confirmDelete: 'Delete "{{name}}"? Drivers will no longer see it.',
@@ -45,7 +46,7 @@ export const en = {
     failingFeeds: 'Failing feeds',
     coverage: 'Coverage by fuel',
     coverageHint:
-      'A plan can use a station that has a position, a price under 7 days old, and no sanction.',
+      'A plan can use a station that has a position on the imported roads, a price under 7 days old that is not in doubt, and no sanction.',
     chargers:
       'Public chargers: {{total}}. With no status from the last 30 minutes: {{unknown}}.',
   },
@@ -86,7 +87,7 @@ export const en = {
     any: 'Any',
     from: 'from {{kw}} kW',
     under: 'under {{kw}} kW',
-    operatorHint: 'Its code in the charger feed, such as ME.',
+    operatorHint: 'Its code, such as ME. The Roaming table page lists them.',
     validFromHint: 'For a price change, add a rate with a later date.',
     issuerHint:
       'Its code, or its name in the roaming table. Leave it empty for any other card.',
@@ -101,9 +102,11 @@ export const en = {
     matched: 'Matched by name',
     assigned: 'Set in the console',
     unmatched: 'No match',
+    codes: 'Operator codes',
+    noCodes: 'The codes come from the charger list. Import it first.',
     assign: 'Give code',
     assignHint:
-      'Its code in the charger feed, such as ME. Leave it empty to match by name.',
+      'Its code in the charger feed, from the list on this page. Leave it empty to match by name.',
   },
   tolls: tolls.en,
   subsidies: {
@@ -148,7 +151,6 @@ export const en = {
     empty: 'Every station has a given position.',
     approximate: 'Approximate: estimated from the address',
     place: 'Set position',
-    farIsRight: 'This is far from the address, and is right all the same',
     export: 'Export unplaced',
     import: 'Import positions',
     importHint:
@@ -260,6 +262,7 @@ export const en = {
     barcode: 'Barcode',
     publishedAt: 'Published',
     expiresAt: 'Last day',
+    code: 'Code',
     operator: 'Operator',
     cardType: 'Card',
     issuer: 'Card issuer',

@@ -20,6 +20,7 @@ export const ko = {
     saved: '저장했습니다',
     cancel: '취소',
     close: '닫기',
+    isRight: '그래도 맞는 값입니다',
     working: '처리 중…',
     discard: '입력한 내용을 버릴까요?',
     confirmDelete: '"{{name}}" 항목을 삭제할까요? 앱에서도 사라집니다.',
@@ -43,7 +44,7 @@ export const ko = {
     failingFeeds: '문제 있는 피드',
     coverage: '유종별 범위',
     coverageHint:
-      '위치가 있고, 가격이 7일 이내에 확인되었으며, 행정처분이 없는 주유소만 추천에 씁니다.',
+      '가져온 도로로 갈 수 있는 위치가 있고, 가격이 7일 이내에 확인되어 보류 중이 아니며, 행정처분이 없는 주유소만 추천에 씁니다.',
     chargers:
       '공용 충전기 {{total}}기 가운데 최근 30분의 상태를 모르는 충전기는 {{unknown}}기입니다.',
   },
@@ -99,9 +100,11 @@ export const ko = {
     matched: '이름으로 연결됨',
     assigned: '콘솔에서 지정함',
     unmatched: '찾지 못함',
+    codes: '사업자 코드',
+    noCodes: '코드는 충전기 목록에서 옵니다. 먼저 충전기를 가져오세요.',
     assign: '코드 지정',
     assignHint:
-      'ME처럼 충전기 데이터의 사업자 코드. 비워 두면 이름으로 찾습니다.',
+      '이 페이지의 목록에 있는 사업자 코드. 비워 두면 이름으로 찾습니다.',
   },
   tolls: tolls.ko,
   subsidies: {
@@ -145,7 +148,6 @@ export const ko = {
     empty: '모든 주유소의 위치를 받았습니다.',
     approximate: '주소로 추정한 위치',
     place: '위치 입력',
-    farIsRight: '주소에서 멀지만 맞는 위치입니다',
     export: '위치 없는 곳 내보내기',
     import: '위치 가져오기',
     importHint:
@@ -255,6 +257,7 @@ export const ko = {
     barcode: '바코드',
     publishedAt: '게시일',
     expiresAt: '마지막 날',
+    code: '코드',
     operator: '사업자',
     cardType: '카드',
     issuer: '카드 발급사',

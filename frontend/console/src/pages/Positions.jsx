@@ -1,6 +1,5 @@
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { isFarFromAddress, stationPositionSchema } from '#rules';
+import { stationPositionSchema } from '#rules';
 import { downloadExport } from '../api/files.js';
 import { ActButton } from '../components/ActButton.jsx';
 import { Field, FieldRow } from '../components/Field.jsx';
@@ -10,19 +9,6 @@ import { Titled } from '../components/Titled.jsx';
 import { UploadButton } from '../components/UploadButton.jsx';
 import { useSession } from '../hooks/useSession.js';
 import { NONE } from '../utils/format.js';
-
-function FarPositionField({ address }) {
-  const { t } = useTranslation();
-  const [lat, lng] = useWatch({ name: ['lat', 'lng'] });
-  const isFar =
-    stationPositionSchema.isValidSync({ lat, lng }) &&
-    isFarFromAddress(address, stationPositionSchema.cast({ lat, lng }));
-  return (
-    isFar && (
-      <Field name="confirm" type="checkbox" label={t('positions.farIsRight')} />
-    )
-  );
-}
 
 export function Positions() {
   const { t } = useTranslation();
@@ -56,7 +42,6 @@ export function Positions() {
         <Field name="lat" inputMode="decimal" />
         <Field name="lng" inputMode="decimal" />
       </FieldRow>
-      <FarPositionField address={address} />
     </EditButton>
   );
   const tools = !sample && (

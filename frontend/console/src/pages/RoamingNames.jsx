@@ -5,6 +5,26 @@ import { PagedGrid } from '../components/PagedGrid.jsx';
 import { EditButton } from '../components/RowTools.jsx';
 import { Tag } from '../components/Tag.jsx';
 import { Titled } from '../components/Titled.jsx';
+import { NONE } from '../utils/format.js';
+
+function OperatorCodes() {
+  const { t } = useTranslation();
+  const columns = {
+    code: row => <span className="font-medium">{row.id}</span>,
+    operator: row => row.name,
+    listedAs: row => row.roamingNames.join(', ') || NONE,
+  };
+  return (
+    <section className="space-y-3">
+      <h2 className="text-lg font-semibold">{t('roaming.codes')}</h2>
+      <PagedGrid
+        table="charger-operators"
+        columns={columns}
+        empty={t('roaming.noCodes')}
+      />
+    </section>
+  );
+}
 
 export function RoamingNames() {
   const { t } = useTranslation();
@@ -37,12 +57,15 @@ export function RoamingNames() {
     </EditButton>
   );
   return (
-    <PagedGrid
-      table="roaming-names"
-      columns={columns}
-      actions={actions}
-      allLabel={t('roaming.all')}
-      empty={t('roaming.empty')}
-    />
+    <>
+      <PagedGrid
+        table="roaming-names"
+        columns={columns}
+        actions={actions}
+        allLabel={t('roaming.all')}
+        empty={t('roaming.empty')}
+      />
+      <OperatorCodes />
+    </>
   );
 }

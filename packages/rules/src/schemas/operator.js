@@ -127,20 +127,19 @@ const recallDateField = () =>
     date => !(date > latestRecallDate()),
   );
 
+export const LONGEST_DEFECT = 10_000;
+
+/** A period may end before it starts, as some are published so. The server refuses only a new one. */
 export const recallSchema = groupField({
   maker: textField(100).required(REQUIRED),
   title: textField(200).required(REQUIRED),
-  defect: textField(4000).required(REQUIRED),
+  defect: textField(LONGEST_DEFECT).required(REQUIRED),
   publishedAt: recallDateField().required(REQUIRED),
   periods: listField(
     groupField({
       modelName: textField(200).required(REQUIRED),
       productionFrom: recallDateField(),
-      productionTo: notBefore(
-        recallDateField(),
-        'productionFrom',
-        (from, to) => from <= to,
-      ),
+      productionTo: recallDateField(),
     }),
     500,
   )
@@ -162,5 +161,4 @@ export const sanctionStationsSchema = groupField({
 export const stationPositionSchema = groupField({
   lat: requiredNumberField({ min: 33, max: 39 }),
   lng: requiredNumberField({ min: 124, max: 132 }),
-  confirm: flagField(),
 });

@@ -13,7 +13,7 @@ import { startTestService } from './testService.js';
 const IMPORTED_TABLES = `fuel_stations, fuel_prices, fuel_price_months, fuel_positions,
   fuel_keyed_positions, fuel_estimates, sanctions, listed_parts, charge_stations, chargers, charge_usage,
   subsidy_regions, subsidy_statuses, subsidy_models, model_figures, roaming_names, recalls, feeds, data_ages, held_rows,
-  fuel_price_files`;
+  fuel_price_files, list_rows, toll_rates, toll_gates, toll_fares`;
 
 export const csv = rows =>
   stringify(rows, {
@@ -145,7 +145,12 @@ export function setUpImports(options) {
     const { save } = DECLARED.importKinds[kind];
     report.asOf ??= asOf;
     await commitImport(api.service, report, trx =>
-      save(trx, data, { ...given, asOf: report.asOf, report }),
+      save(trx, data, {
+        settings: api.service.settings,
+        ...given,
+        asOf: report.asOf,
+        report,
+      }),
     );
     for (const follow of DECLARED.afterImport)
       await follow(api.service, { kind, report, onProgress() {} });

@@ -1,18 +1,36 @@
+import { MINISTRY_OPERATOR } from '#rules';
+import { holdWhole, releaseHeld } from '../../importing/held.js';
 import { ImportError } from '../../importing/ImportError.js';
-import { noteCount, noteOutcome } from '../../importing/report.js';
-import { saveFees } from './repository.js';
+import { importList } from '../../importing/lists.js';
+import { noteCount, noteOutcome, noteSkipped } from '../../importing/report.js';
+import { stableId } from '../../importing/stableId.js';
+import { doubtFee, FEE_LIST, feeRow, reloadFees } from './repository.js';
 import {
   readChargerOperators,
   readRoamingNames,
   saveRoamingTable,
 } from './roamingRepository.js';
 
-const RATES = { en: 'rates', ko: '요금' };
 const ROAMING_RATES = { en: 'roaming table rates', ko: '로밍 요금표 요금' };
 
-async function importRates(trx, rates, { asOf, report }) {
-  noteCount(report, RATES, rates.length);
-  noteOutcome(report, RATES, await saveFees(trx, rates, { asOf }));
+const HELD_TABLE = 'roaming table';
+const UNUSUAL = {
+  en: 'the rate is implausible; import with "confirm" if it is right',
+  ko: '요금이 의심스러움. 맞다면 "confirm"으로 가져오세요',
+};
+
+const isMinistrys = ({ operator }) => operator === MINISTRY_OPERATOR;
+
+async function importRates(trx, rates, options) {
+  const { report } = options;
+  // Its tariff is built in, so a list of other operators' rates does not replace it.
+  const isSpared = rates.some(isMinistrys) ? undefined : isMinistrys;
+  await importList(trx, FEE_LIST, rates, {
+    ...options,
+    name: 'rows',
+    isSpared,
+  });
+  await reloadFees(trx);
 
   const known = await readChargerOperators(trx);
   const unknown = new Set(Array.from(rates, rate => rate.operator));
@@ -26,7 +44,7 @@ async function importRates(trx, rates, { asOf, report }) {
 }
 
 async function importRoamingTable(trx, names, rates, options) {
-  const { asOf, replace, report } = options;
+  const { asOf, replace, confirm, report } = options;
   if (!rates.length)
     throw new ImportError({
       en: 'The roaming table holds no rates.',
@@ -41,8 +59,18 @@ async function importRoamingTable(trx, names, rates, options) {
       ko: `이 로밍 요금표의 사업자는 ${names.length}곳인데, 저장된 표에는 ${stored.length}곳이 있습니다. 온전한 표라면 교체를 선택해 다시 가져오세요.`,
     });
 
-  await saveRoamingTable(trx, names, rates, { asOf });
-  noteCount(report, ROAMING_RATES, rates.length);
+  const plausible = rates.filter(({ issuerName, operatorName, wonPerKWh }) => {
+    if (confirm || !doubtFee(wonPerKWh)) return true;
+    noteSkipped(
+      report,
+      UNUSUAL,
+      `${issuerName}, ${operatorName}: ${wonPerKWh}`,
+    );
+    return false;
+  });
+  await saveRoamingTable(trx, names, plausible, { asOf });
+  await releaseHeld(trx, key => key.startsWith(HELD_TABLE), options);
+  noteCount(report, ROAMING_RATES, plausible.length);
   const unmatched = (await readRoamingNames(trx))
     .filter(({ operator }) => !operator)
     .map(({ name }) => name);
@@ -53,14 +81,33 @@ async function importRoamingTable(trx, names, rates, options) {
     });
 }
 
+function doubtRoamingTable(rates) {
+  const odd = rates.map(({ wonPerKWh }) => doubtFee(wonPerKWh)).filter(Boolean);
+  return (
+    2 * odd.length > rates.length && {
+      en: `${odd.length} of the roaming table's ${rates.length} rates are implausible: ${odd[0].en}.`,
+      ko: `로밍 요금 ${rates.length}건 중 ${odd.length}건이 의심스럽습니다: ${odd[0].ko}.`,
+    }
+  );
+}
+
+/** A rate that was held back comes as `rows`, and a roaming table with the rates that were imported beside it. */
 export async function importFees(trx, data, options) {
-  const { rates, roamingNames, roamingRates } = data;
-  if (rates.length) await importRates(trx, rates, options);
+  const { rates = [], rows = Array.from(rates, feeRow) } = data;
+  const roamingNames = [...(data.roamingNames ?? [])];
+  const roamingRates = [...(data.roamingRates ?? [])];
+  const reason = !options.confirm && doubtRoamingTable(roamingRates);
+  if (reason) {
+    const key = stableId(HELD_TABLE, roamingRates);
+    const whole = { rows, roamingNames, roamingRates, wasHeld: true };
+    await holdWhole(trx, { key, reason, data: whole }, options);
+    return;
+  }
+  if (rows.length)
+    await importRates(trx, rows, {
+      ...options,
+      confirm: options.confirm && !data.wasHeld,
+    });
   if (roamingNames.length)
-    await importRoamingTable(
-      trx,
-      [...roamingNames],
-      [...roamingRates],
-      options,
-    );
+    await importRoamingTable(trx, roamingNames, roamingRates, options);
 }

@@ -1,6 +1,7 @@
 import { feeRateSchema, roamingNameSchema } from '#rules';
 import {
   listFees,
+  listOperators,
   listRoamingNames,
   removeFee,
   saveFee,
@@ -29,6 +30,7 @@ export const feesFeature = {
       save: saveFee,
       remove: removeFee,
     },
+    'charger-operators': { list: listOperators },
     'roaming-names': {
       list: listRoamingNames,
       schema: roamingNameSchema,

@@ -1,82 +1,64 @@
 import { sql } from 'kysely';
-import { isoTime } from '#rules';
+import { doubtAmount } from '../../importing/amounts.js';
+import { writeList } from '../../importing/lists.js';
 import { recordChange } from '../../platform/changes/recordChange.js';
-import {
-  batchesOf,
-  given,
-  fromExcluded,
-} from '../../platform/database/batches.js';
 
-const RATE_TYPES = {
-  operator: 'text',
-  speed: 'text',
-  minKw: 'float8',
-  maxKw: 'float8',
-  cardType: 'text',
-  issuer: 'text',
-  won: 'float8',
-  validFrom: 'date',
+/** The ministry's roaming table runs from 180 to 510 won a kWh. */
+const USUAL_WON_PER_KWH = { min: 100, max: 1000 };
+
+export const doubtFee = won => doubtAmount(won, { usual: USUAL_WON_PER_KWH });
+
+/** Dated rates, as importing/lists.js takes them. */
+export const FEE_LIST = {
+  table: 'feeRates',
+  noun: { en: 'rates', ko: '요금' },
+  columns: {
+    operator: 'text',
+    speed: 'text',
+    minKw: 'float8',
+    maxKw: 'float8',
+    cardType: 'text',
+    issuer: 'text',
+    wonPerKwh: 'float8',
+    validFrom: 'date',
+  },
+  key: [
+    'operator',
+    'cardType',
+    'issuer',
+    'validFrom',
+    'speed',
+    'minKw',
+    'maxKw',
+  ],
+  doubt: ({ wonPerKwh }) => doubtFee(wonPerKwh),
 };
 
-const feeKey = rate =>
-  [
-    rate.operator,
-    rate.cardType,
-    rate.issuer,
-    rate.validFrom,
-    rate.speed,
-    rate.minKw || null,
-    rate.maxKw,
-  ].join();
+/** A FeeRate as a row of that list, and back. */
+export const feeRow = ({ wonPerKWh, minKw, ...rate }) => ({
+  ...rate,
+  minKw: minKw || null,
+  wonPerKwh: wonPerKWh,
+});
+export const feeRate = ({ wonPerKwh, ...row }) => ({
+  ...row,
+  wonPerKWh: wonPerKwh,
+});
 
 export const reloadFees = trx =>
   recordChange(trx, { type: 'reload', what: 'fees' });
 
-/** Saves FeeRates. One for the same operator, card, issuer, start date, speed and band is replaced. */
-export async function saveFees(trx, rows, { asOf }) {
-  let outdated = 0;
-  for (const batch of batchesOf(rows, feeKey)) {
-    const rates = batch.map(rate => ({
-      ...rate,
-      minKw: rate.minKw || null,
-      won: rate.wonPerKWh,
-    }));
-    const saved = await sql`
-      insert into fee_rates as old (operator, speed, min_kw, max_kw, card_type, issuer, won_per_kwh, valid_from, given_at)
-      select *, ${isoTime(asOf)}::timestamptz from ${given(rates, RATE_TYPES)}
-      on conflict (operator, card_type, issuer, valid_from, speed, min_kw, max_kw)
-      do update set ${fromExcluded(['won_per_kwh', 'given_at'])}
-      where excluded.given_at >= old.given_at
-      returning id
-    `.execute(trx);
-    outdated += batch.length - saved.rows.length;
-  }
-  await reloadFees(trx);
-  return { outdated };
-}
-
-export async function deleteFee(trx, id) {
-  await trx.deleteFrom('feeRates').where('id', '=', id).execute();
+/** Saves FeeRates, with no checks. One for the same operator, card, issuer, start date, speed and band is replaced. */
+export async function saveFees(trx, rates) {
+  await writeList(trx, FEE_LIST, rates.map(feeRow));
   await reloadFees(trx);
 }
 
 export async function readFeeRates(db) {
   const rows = await db
     .selectFrom('feeRates')
-    .select([
-      'operator',
-      'speed',
-      'minKw',
-      'maxKw',
-      'cardType',
-      'issuer',
-      'wonPerKwh',
-      'validFrom',
-    ])
+    .select(Object.keys(FEE_LIST.columns))
     .orderBy(sql`operator, valid_from, card_type, min_kw NULLS FIRST, speed`)
     .execute();
-  return rows.map(({ wonPerKwh, ...rate }) => ({
-    ...rate,
-    wonPerKWh: wonPerKwh,
-  }));
+  return rows.map(feeRate);
 }

@@ -10,6 +10,14 @@ export const alertInboxItem = (trx, { id }) =>
     trx,
   );
 
+/** A phone that has not fetched the alert yet gets the item as it now is. */
+export const reviseInboxAlert = (trx, { id }) =>
+  sql`
+    UPDATE alerts SET data = jsonb_build_object('kind', kind, 'title', title)
+    FROM inbox_items item WHERE item.id = ${id} AND user_id IS NULL AND type = 'inbox' AND target_id = item.id`.execute(
+    trx,
+  );
+
 export const inboxAlerts = {
   inbox: {
     raisedBy: 'inbox',

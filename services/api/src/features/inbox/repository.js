@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { recordChange } from '../../platform/changes/recordChange.js';
-import { alertInboxItem } from './alerts.js';
+import { alertInboxItem, reviseInboxAlert } from './alerts.js';
 
 const MAX_ITEMS = 100;
 
@@ -22,7 +22,8 @@ export async function publishInboxItem(trx, item) {
     .where('id', '=', id)
     .returning('id')
     .executeTakeFirst();
-  if (!edited) {
+  if (edited) await reviseInboxAlert(trx, { id });
+  else {
     await trx
       .insertInto('inboxItems')
       .values({ id, ...content, publishedAt: publishedAt ?? new Date() })

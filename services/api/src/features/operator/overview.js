@@ -16,13 +16,14 @@ async function countWaiting(db) {
 }
 
 /** For each fuel: the stations that sell it, those with a position, and those that a plan can use. */
-function coverageByFuel({ stations, unplaced }, now) {
+function coverageByFuel({ stations, unplaced }, planning, now) {
   return FUEL_TYPES.map(fuelType => {
     const sells = station => fuelType in station.prices;
     const placed = stations.filter(sells);
     const usable = placed.filter(
       station =>
         !station.sanctionListed &&
+        planning.isOnRoads(station.id) &&
         isPriceFresh(station.confirmedAtMs[fuelType], now),
     );
     return {
@@ -45,14 +46,14 @@ function chargerTotals({ stations }, now) {
 }
 
 export async function readOverview(service) {
-  const { db, mirror, whyNotReady } = service;
+  const { db, mirror, planning, whyNotReady } = service;
   const feeds = await listFeeds(service);
   const now = Date.now();
   return {
     ...(await countWaiting(db)),
     failingFeeds: feeds.filter(feed => feed.lastError || feed.late).length,
     unplacedStations: mirror.fuel.unplaced.length,
-    coverage: coverageByFuel(mirror.fuel, now),
+    coverage: coverageByFuel(mirror.fuel, planning, now),
     chargers: chargerTotals(mirror.charge, now),
     notReady: whyNotReady() ?? null,
   };

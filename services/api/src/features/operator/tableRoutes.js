@@ -29,7 +29,7 @@ const listSchema = groupField({
 });
 const idSchema = groupField({ id: idField() });
 
-/** GET lists a table and PUT saves a row. A table with `remove` also takes POST and DELETE. */
+/** GET lists a table, and with `save`, PUT saves a row. A table with `remove` also takes POST and DELETE. */
 export function tableRoutes(service) {
   const { db, changes, mirror, consoleTables } = service;
   const router = Router();
@@ -50,6 +50,9 @@ export function tableRoutes(service) {
       response.json({ ...page, version });
     });
 
+    if (!save) continue;
+    const confirmable = schema.shape({ confirm: flagField() });
+
     /** Runs `change(trx, id)`. A new row that is sent again edits the one that it made. */
     function edit(request, change) {
       const given = validated(idSchema, { ...request.params });
@@ -64,7 +67,7 @@ export function tableRoutes(service) {
     }
 
     async function saveRow(request, response) {
-      const input = validated(schema, request.body);
+      const input = validated(confirmable, request.body);
       const saved = await edit(request, (trx, id) =>
         save(trx, id, input, request.operator, service),
       );

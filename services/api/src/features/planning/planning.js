@@ -134,6 +134,9 @@ export function openPlanning({ settings, log, db, mirror, changes }) {
         run('backdrop', { roads: sharedWhenReady().roads, box }),
       ),
 
+    /** Whether the roads in use reach the fuel station with this id. */
+    isOnRoads: world.isOnRoads,
+
     matchedTolls: tolls.matched,
 
     /** Gives plans the hourly congestion observed so far. They use a default until then. */

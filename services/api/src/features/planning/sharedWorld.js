@@ -8,6 +8,7 @@ import {
   writeCongestion,
   writeStatuses,
 } from '#planner';
+import { NO_SPOT } from '#roads';
 
 /** Some tens of milliseconds of work, so that plans get their turn between slices. */
 const STATIONS_PER_TASK = 2000;
@@ -92,6 +93,10 @@ export function createSharedWorld(mirror, pool) {
     writeCongestion(stations) {
       for (const station of stations) writeCongestion(tables.charge, station);
     },
+
+    isOnRoads: id =>
+      Boolean(shared.roads) &&
+      tables.fuel.columns.spot[tables.fuel.indexById.get(id)] !== NO_SPOT,
 
     confirmStatuses: at => confirmStatuses(tables.charge, at),
   };

@@ -4,6 +4,7 @@ import { inBatches, rowsAsTable } from '../../platform/database/bulk.js';
 import { judgeFor } from './applicability.js';
 import { createRecallMatcher } from './matcher.js';
 import { isAnyOf, readListedModels } from './queries.js';
+import { reviseAlerts } from './revisions.js';
 
 const CAR_AND_RECALL = {
   name: 'text',
@@ -38,6 +39,11 @@ export async function alertRecalls(trx, news) {
     ...(await readListedModels(trx)),
     ...news.flatMap(({ earlier }) => (earlier ? modelsOf(earlier) : [])),
   ]);
+  await reviseAlerts(
+    trx,
+    news.filter(({ earlier }) => earlier).map(({ recall }) => recall),
+    match,
+  );
   const recalled = new Set(
     news.flatMap(({ recall }) =>
       recall.periods.map(({ modelName }) => modelName),
@@ -91,7 +97,7 @@ export const repeatMissedAlerts = (
       INSERT INTO alerts (user_id, type, target_id, data, created_at)
       SELECT ${userId}, type, target_id, data, missed.created_at
       FROM alerts missed JOIN users guest ON guest.id = missed.user_id AND guest.email IS NULL
-      WHERE guest.id = ${guestId} AND missed.id > ${after} AND type = 'recall'
+      WHERE guest.id = ${guestId} AND missed.id > ${after} AND type = 'recall' AND NOT withdrawn
         AND EXISTS (
           SELECT FROM model_subscriptions
           WHERE user_id = ${userId} AND session_id = ${sessionId} AND model_name = missed.data ->> 'modelName')
@@ -104,7 +110,7 @@ export const repeatMissedAlerts = (
 export const recallAlerts = {
   recall: {
     raisedBy: 'recalls',
-    stands: sql`EXISTS (SELECT FROM recalls WHERE id = a.target_id)`,
+    stands: sql`NOT a.withdrawn AND EXISTS (SELECT FROM recalls WHERE id = a.target_id)`,
     // A later alert of this recall is about another of the driver's cars.
     isNeverReplaced: true,
   },

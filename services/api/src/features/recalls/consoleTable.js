@@ -2,8 +2,8 @@ import { sql } from 'kysely';
 import { mustExist } from '../../platform/database/mustExist.js';
 import { holdsWords, pageOf } from '../../platform/database/paging.js';
 import { ApiError } from '../../platform/http/ApiError.js';
-import { selectRecalls } from './queries.js';
-import { deleteRecall, saveRecalls } from './repository.js';
+import { readRecallsById, selectRecalls } from './queries.js';
+import { deleteRecall, periodKey, saveRecalls } from './repository.js';
 
 const MODEL_NAMES = sql`(select string_agg(model_name, ' ') from recall_periods where recall_id = recalls.id)`;
 
@@ -13,8 +13,29 @@ export const listRecalls = (db, { page, q }) =>
     page,
   );
 
+async function refuseNewlyReversed(trx, id, { periods }) {
+  const stored = id ? (await readRecallsById(trx, [id])).get(id).periods : [];
+  const published = new Set(stored.map(periodKey));
+  const at = periods.findIndex(
+    period =>
+      period.productionTo < period.productionFrom &&
+      !published.has(periodKey(period)),
+  );
+  if (at >= 0)
+    throw new ApiError(
+      400,
+      'invalidInput',
+      {
+        en: `The production period of ${periods[at].modelName} ends before it starts.`,
+        ko: `${periods[at].modelName}의 생산기간은 끝이 시작보다 앞섭니다.`,
+      },
+      { field: `periods[${at}].productionTo` },
+    );
+}
+
 export async function saveRecall(trx, id, recall) {
   if (id) await mustExist(trx, 'recalls', id);
+  await refuseNewlyReversed(trx, id, recall);
   const { ids, added } = await saveRecalls(trx, [{ ...recall, id }], {
     asOf: new Date(),
   });

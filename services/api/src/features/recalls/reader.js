@@ -1,7 +1,5 @@
-import { latestRecallDate } from '#rules';
+import { latestRecallDate, LONGEST_DEFECT } from '#rules';
 import { readTable } from '../../importing/table/readTable.js';
-
-const LONGEST_DEFECT = 10_000;
 
 /** 한국교통안전공단's list. It has a row for each model and no ids: maker, date and reason make a recall. */
 export async function read(files, context) {

@@ -1,5 +1,5 @@
 import { noteCount, noteOutcome, noteSkipped } from '../../importing/report.js';
-import { saveModelSubsidies, saveSubsidyStatuses } from './repository.js';
+import { importSubsidyStatuses, saveModelSubsidies } from './repository.js';
 
 const AMOUNTS = { en: 'amounts', ko: '금액' };
 const STATUSES = { en: 'statuses', ko: '접수 상태' };
@@ -25,9 +25,10 @@ async function saveAmounts(trx, amounts, { asOf, report }) {
   );
 }
 
-async function saveStatuses(trx, statuses, { asOf, report }) {
-  const outcome = await saveSubsidyStatuses(trx, statuses, { asOf });
-  noteCount(report, STATUSES, statuses.length - outcome.unknown.length);
+async function saveStatuses(trx, statuses, options) {
+  const { report } = options;
+  const outcome = await importSubsidyStatuses(trx, statuses, options);
+  noteCount(report, STATUSES, outcome.saved);
   noteOutcome(report, STATUSES, outcome);
   for (const { regionCode, regionName } of outcome.unknown)
     noteSkipped(

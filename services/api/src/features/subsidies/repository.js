@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { sql } from 'kysely';
 import { isoTime, provinceOfCode } from '#rules';
+import { findNews, noteEdited, noteFiled } from '../../importing/edits.js';
 import { recordChange } from '../../platform/changes/recordChange.js';
 import {
   batchesOf,
@@ -22,6 +23,13 @@ const STATUS_TYPES = {
   regionName: 'text',
   status: 'text',
   remaining: 'integer',
+};
+
+const STATUS_LIST = {
+  table: 'subsidyStatuses',
+  noun: { en: 'statuses', ko: '접수 상태' },
+  columns: STATUS_TYPES,
+  key: ['province', 'regionName'],
 };
 
 const placeKey = ({ province, regionName }) => `${province} ${regionName}`;
@@ -111,11 +119,7 @@ function placeOf(row, regions) {
   return named.length === 1 ? named[0] : undefined;
 }
 
-/**
- * Saves `{ status, remaining }` for a `regionCode`, or for a `regionName` and its `province`.
- * Returns the rows that name no region as `unknown`, and the names still `waiting` for theirs.
- */
-export async function saveSubsidyStatuses(trx, rows, { asOf }) {
+async function placeStatuses(trx, rows) {
   const regions = await regionsIn(trx);
   const unknown = [];
   const statuses = new Map();
@@ -125,11 +129,14 @@ export async function saveSubsidyStatuses(trx, rows, { asOf }) {
     if (place) statuses.set(placeKey(place), { ...row, ...place, status });
     else unknown.push(row);
   }
+  return { statuses: [...statuses.values()], unknown };
+}
 
+async function writeStatuses(trx, statuses, { asOf }) {
   const { rows: saved } = await sql`
     with saved as (
       insert into subsidy_statuses as old
-      select *, ${isoTime(asOf)}::timestamptz from ${given([...statuses.values()], STATUS_TYPES)}
+      select *, ${isoTime(asOf)}::timestamptz from ${given(statuses, STATUS_TYPES)}
       on conflict (province, region_name) do update set ${fromExcluded(['status', 'remaining', 'updated_at'])}
       where excluded.updated_at >= old.updated_at
       returning *
@@ -149,10 +156,25 @@ export async function saveSubsidyStatuses(trx, rows, { asOf }) {
       alertReopenedRegions,
     );
   return {
-    unknown,
-    outdated: statuses.size - saved.length,
+    saved: saved.length,
+    outdated: statuses.length - saved.length,
     waiting: saved.filter(row => !row.regionCode).map(row => row.regionName),
   };
+}
+
+/** Saves an operator's `{ status, remaining }` for a `regionCode`, or for a `regionName` and its `province`. */
+export async function saveSubsidyStatuses(trx, rows, options) {
+  const { statuses } = await placeStatuses(trx, rows);
+  await writeStatuses(trx, statuses, options);
+  await noteEdited(trx, STATUS_LIST, statuses);
+}
+
+/** The same from a file. Returns the rows that name no region as `unknown`, and the names still `waiting` for theirs. */
+export async function importSubsidyStatuses(trx, rows, options) {
+  const { statuses, unknown } = await placeStatuses(trx, rows);
+  const { news } = await findNews(trx, STATUS_LIST, statuses, options);
+  await noteFiled(trx, STATUS_LIST, { rows: news }, options);
+  return { ...(await writeStatuses(trx, news, options)), unknown };
 }
 
 export const readSubsidyRegions = db =>

@@ -5,9 +5,8 @@ import {
   tollRateSchema,
   tollSectionSchema,
 } from '#rules';
-import { mustExist } from '../../platform/database/mustExist.js';
+import { removeListRow, saveListRow } from '../../importing/lists.js';
 import { PAGE_SIZE, paged, wordsOf } from '../../platform/database/paging.js';
-import { ApiError } from '../../platform/http/ApiError.js';
 import { readTolls, reloadTolls } from './repository.js';
 import { TOLL_TABLES } from './tables.js';
 
@@ -54,42 +53,17 @@ async function listRows(kind, { page, q }, { db, planning }) {
   );
 }
 
-/** It never overwrites another row. */
-async function saveRow(trx, { table, columns, key }, id, input) {
-  if (id) await mustExist(trx, table, id);
-  const row = Object.fromEntries(
-    Object.keys(columns).map(column => [column, input[column] ?? null]),
-  );
-  const twin = await trx
-    .selectFrom(table)
-    .select('id')
-    .where(eb =>
-      eb.and(
-        key.map(column => eb(column, 'is not distinct from', row[column])),
-      ),
-    )
-    .executeTakeFirst();
-  if (twin && String(twin.id) !== id)
-    throw new ApiError(409, 'duplicate', {
-      en: 'The list already has this one. Edit that row.',
-      ko: '같은 항목이 이미 있습니다. 그 항목을 수정하세요.',
-    });
-  if (id) await trx.updateTable(table).set(row).where('id', '=', id).execute();
-  else await trx.insertInto(table).values(row).execute();
-  await reloadTolls(trx);
-}
-
-async function removeRow(trx, { table }, id) {
-  await mustExist(trx, table, id);
-  await trx.deleteFrom(table).where('id', '=', id).execute();
-  await reloadTolls(trx);
-}
-
 const consoleTable = (kind, schema) => ({
   list: (_db, query, _mirror, service) => listRows(kind, query, service),
   schema,
-  save: (trx, id, input) => saveRow(trx, TOLL_TABLES[kind], id, input),
-  remove: (trx, id) => removeRow(trx, TOLL_TABLES[kind], id),
+  async save(trx, id, input) {
+    await reloadTolls(trx);
+    return saveListRow(trx, TOLL_TABLES[kind], id, input);
+  },
+  async remove(trx, id) {
+    await reloadTolls(trx);
+    await removeListRow(trx, TOLL_TABLES[kind], id);
+  },
 });
 
 export const TOLL_CONSOLE_TABLES = {

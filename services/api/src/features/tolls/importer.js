@@ -1,8 +1,8 @@
 import { matchTolls } from '#planner';
 import { readGraph, RoadFileError } from '#roads';
-import { noteCount } from '../../importing/report.js';
+import { importList } from '../../importing/lists.js';
 import { composed } from '../../importing/wording.js';
-import { readTolls, saveTolls } from './repository.js';
+import { readTolls, reloadTolls } from './repository.js';
 import { TOLL_TABLES } from './tables.js';
 
 const MOST_NAMED = 20;
@@ -47,13 +47,13 @@ function noteProblems(report, noun, rows, matches) {
   }
 }
 
-export async function importTolls(trx, tolls, { replace, report, settings }) {
-  await saveTolls(trx, tolls, { replace });
-  const given = Object.entries(TOLL_TABLES).filter(
-    ([kind]) => tolls[kind].length > 0,
-  );
-  for (const [kind, { noun }] of given)
-    noteCount(report, noun, tolls[kind].length);
+/** What was held back comes with only its own list. */
+export async function importTolls(trx, tolls, options) {
+  const { report, settings } = options;
+  for (const [name, list] of Object.entries(TOLL_TABLES))
+    if (tolls[name]?.length)
+      await importList(trx, list, [...tolls[name]], { ...options, name });
+  await reloadTolls(trx);
 
   let graph;
   try {
@@ -70,7 +70,7 @@ export async function importTolls(trx, tolls, { replace, report, settings }) {
   const stored = await readTolls(trx);
   const matches = matchTolls(graph, stored);
   for (const kind of ['fares', 'sections', 'gates']) {
-    if (kind === 'fares' || tolls[kind].length > 0)
+    if (kind === 'fares' || tolls[kind]?.length)
       noteProblems(report, TOLL_TABLES[kind].noun, stored[kind], matches[kind]);
   }
 }

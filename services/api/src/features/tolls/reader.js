@@ -3,10 +3,7 @@ import { ImportError } from '../../importing/ImportError.js';
 import { grouped, NOTE } from '../../importing/report.js';
 import { readTable } from '../../importing/table/readTable.js';
 import { spellings } from '../../importing/table/Row.js';
-import { TOLL_TABLES } from './tables.js';
-
-/** Ten times what the country has. Every planning thread holds them all. */
-const MOST_ROWS = 5000;
+import { MOST_ROWS, TOLL_TABLES } from './tables.js';
 
 const ITEMS = spellings(
   Object.fromEntries(TOLL_RATE_ITEMS.map(item => [item, []])),
@@ -31,7 +28,16 @@ const FORMATS = {
       route: ['route', '노선명', '노선'],
       lat: ['lat', '위도', 'latitude'],
       lng: ['lng', '경도', 'longitude', 'lon'],
+      restAreaFact: [
+        'direction',
+        '도로노선방향',
+        '휴게소명',
+        'has_fuel',
+        '주유소유무',
+      ],
     },
+    // A list of rest areas has names, routes and positions too.
+    absent: ['restAreaFact'],
     required: ['name', 'route', 'lat', 'lng'],
     read(row) {
       row.need('name');

@@ -1,12 +1,11 @@
+import { readList, writeList } from '../../importing/lists.js';
 import { recordChange } from '../../platform/changes/recordChange.js';
-import { writeRows } from '../../platform/database/bulk.js';
 import { TOLL_TABLES } from './tables.js';
 
 export const reloadTolls = trx =>
   recordChange(trx, { type: 'reload', what: 'tolls' });
 
-export const readTollRows = (db, kind) =>
-  db.selectFrom(TOLL_TABLES[kind].table).selectAll().orderBy('id').execute();
+export const readTollRows = (db, kind) => readList(db, TOLL_TABLES[kind]);
 
 /** `{ rates, sections, gates, fares }`, as the planner's TollNetwork takes them. */
 export async function readTolls(db) {
@@ -16,12 +15,9 @@ export async function readTolls(db) {
   return tolls;
 }
 
-/** Saves any of the four lists. With `replace`, each list that has rows takes the place of all of its kind. */
-export async function saveTolls(trx, tolls, { replace } = {}) {
-  for (const [kind, { table, columns, key }] of Object.entries(TOLL_TABLES)) {
-    const rows = [...(tolls[kind] ?? [])];
-    if (replace && rows.length > 0) await trx.deleteFrom(table).execute();
-    await writeRows(trx, table, columns, rows, { key });
-  }
+/** Saves any of the four lists, with no checks. */
+export async function saveTolls(trx, tolls) {
+  for (const [kind, list] of Object.entries(TOLL_TABLES))
+    await writeList(trx, list, tolls[kind] ?? []);
   await reloadTolls(trx);
 }
