@@ -27,6 +27,11 @@ export const en = {
     distance: 'Distance',
     left: 'Arrive with',
   },
+  costParts: {
+    withDetour: '{{paid}} + {{detour}}\u00a0detour',
+    paid: 'All paid at the station',
+    unknown: 'Check the price there',
+  },
   wholeTrip: 'Whole trip',
   inAll: 'whole\u00a0trip',
   withTolls: 'With est. tolls {{won}}',
@@ -187,6 +192,11 @@ export const ko = {
     added: '추가 시간',
     distance: '거리',
     left: '도착 잔량',
+  },
+  costParts: {
+    withDetour: '{{paid}} + 우회\u00a0{{detour}}',
+    paid: '현장 결제 금액',
+    unknown: '현장에서 확인하세요',
   },
   wholeTrip: '총 비용',
   inAll: '총\u00a0비용',

@@ -57,6 +57,7 @@ async function expectAnswerInView(page, { options, sameOptions, suggested }) {
   for (const {
     kind,
     tripWon,
+    buyWon,
     stop,
     addedMin,
     waitMin,
@@ -65,8 +66,9 @@ async function expectAnswerInView(page, { options, sameOptions, suggested }) {
     const text = await page.getByTestId(`option-${kind}`).innerText();
     expect(text).toContain(stop.name);
     expect(text).toContain(won(tripWon));
+    expect(text).toContain(won(buyWon));
     const [, hours = 0, minutes = 0] = text.match(
-      /Est. cost\s+₩[\d,]+\s+Detour\s+\+[\d.]+ km\s+Added time\s+\+(?:(\d+) h ?)?(?:(\d+) min)?/,
+      /Detour\s+\+[\d.]+ km\s+Added time\s+\+(?:(\d+) h ?)?(?:(\d+) min)?\s+Est. cost\s+₩/,
     );
     expect(60 * hours + Number(minutes)).toBe(
       Math.round(addedMin + waitMin + chargeMin),

@@ -10,6 +10,7 @@ import {
   stopWonOf,
 } from '@/services/planning/rules';
 import {
+  describeCostParts,
   describeExit,
   describeLevels,
   describeRoads,
@@ -94,10 +95,6 @@ function FirstStop({ option, warning }) {
         value={describeLevels(option)}
       />
       <Figure
-        label={t('result.figures.cost')}
-        value={won === null ? t('result.unknown') : formatWon(won)}
-      />
-      <Figure
         label={t('result.figures.detour')}
         value={`+${formatKm(option.detourKm)}`}
       />
@@ -105,6 +102,13 @@ function FirstStop({ option, warning }) {
         label={t('result.figures.added')}
         value={`+${formatMinutes(addedMinOf(option))}`}
       />
+      <Figure
+        label={t('result.figures.cost')}
+        value={won === null ? t('result.unknown') : formatWon(won)}
+      />
+      <Caption variant="bodySmall" style={styles.costParts}>
+        {describeCostParts(t, option)}
+      </Caption>
     </>
   );
 }
@@ -158,7 +162,7 @@ function Trip({ plan, option }) {
         <Caption
           variant="bodySmall"
           numberOfLines={plan.sameOptions ? 3 : 2}
-          style={styles.roads}
+          style={!plan.sameOptions && styles.roads}
         >
           {roads}
         </Caption>
@@ -187,7 +191,7 @@ export function OptionCard({ plan, request, option, chosen, onPress }) {
       onPress={onPress}
       mark={!isTight && <LineKey color={color} dashed={look.dashed} />}
     >
-      {plan.sameOptions ? (
+      {plan.sameOptions && !isTight ? (
         <View style={styles.halves}>
           <View style={styles.fill}>
             {trip}

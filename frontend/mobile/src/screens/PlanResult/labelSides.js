@@ -1,3 +1,4 @@
+import { SPACE, TOUCH_TARGET } from '@/config/theme';
 import { isPin } from '@/device/StationMap/appearance';
 import { FIT_PADDING } from '@/device/StationMap/viewport';
 
@@ -57,7 +58,14 @@ export function withLabelSides(markers, map) {
     .map(marker => ({ ...project(marker), width: MARK_DP, height: MARK_DP }));
   const covered = (plate, boxes) =>
     boxes.filter(box => overlaps(plate, box)).length;
+  const zoomButton = {
+    x: map.width - SPACE.sm - TOUCH_TARGET / 2,
+    y: map.height - SPACE.lg - TOUCH_TARGET / 2,
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+  };
   const isCut = plate =>
+    overlaps(plate, zoomButton) ||
     2 * Math.min(plate.x, map.width - plate.x) < plate.width ||
     2 * Math.min(plate.y, map.height - plate.y) < plate.height;
 

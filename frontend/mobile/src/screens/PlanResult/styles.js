@@ -40,6 +40,7 @@ export const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACE.xs,
   },
+  costParts: { textAlign: 'right' },
   figureValue: { marginLeft: 'auto' },
   lineKey: { ...row, width: 18 },
   dashedKey: { gap: 3 },

@@ -79,23 +79,23 @@ function StayButton({ vehicle, index, call: { name, stayMin, leavePct } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const open = useSinglePress(() => navigation.navigate('Stay', { index }));
-  const stay = joinFacts(
+  const stay = [
     stayMin && formatStay(t, stayMin),
     leavePct && formatPct(leavePct),
-  );
+  ].filter(Boolean);
   const fillIcon = plugsIn(vehicle) ? 'power-plug' : 'gas-station';
   return (
     <TouchableRipple
       borderless
       role="button"
-      accessibilityLabel={joinFacts(t('plan.stay.at', { name }), stay)}
+      accessibilityLabel={joinFacts(t('plan.stay.at', { name }), ...stay)}
       onPress={open}
       style={styles.stayTarget}
     >
       <Badge
-        tone={stay ? 'good' : 'plain'}
+        tone={stay.length > 0 ? 'good' : 'plain'}
         icon={leavePct ? fillIcon : 'clock-outline'}
-        label={stay || t('plan.stay.add')}
+        label={stay[0] ?? t('plan.stay.add')}
       />
     </TouchableRipple>
   );

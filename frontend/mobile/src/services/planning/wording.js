@@ -8,7 +8,7 @@ import {
   joinFacts,
 } from '@/utils/format';
 import { isReturnTrip, nightsOf } from './routeRules';
-import { addedMinOf } from './rules';
+import { addedMinOf, stopWonOf } from './rules';
 
 export const UNITS = { fuel: 'L', charge: 'kWh' };
 
@@ -100,6 +100,18 @@ export function describeRoads({ roads = [] }, other) {
       .filter(name => telling.includes(name))
       .map(name => name.replace(/고속도로$/, '고속').replaceAll(' ', '\u00a0')),
   );
+}
+
+/** How a stop's cost divides into what is paid there and the energy of its detour. */
+export function describeCostParts(t, stop) {
+  const won = stopWonOf(stop);
+  if (won === null) return t('result.costParts.unknown');
+  return won > stop.buyWon
+    ? t('result.costParts.withDetour', {
+        paid: formatWon(stop.buyWon),
+        detour: formatWon(won - stop.buyWon),
+      })
+    : t('result.costParts.paid');
 }
 
 export const describeLevels = ({ arriveLevelPct, leaveLevelPct }) =>
