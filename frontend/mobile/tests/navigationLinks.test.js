@@ -94,6 +94,37 @@ test('with more stops than via points, guidance ends at a stop and skips none', 
   expect(link.url).not.toContain('v6');
 });
 
+describe('shape points', () => {
+  const shapes = [1, 2, 3].map(lat => ({ lat, lng: 127, isShaping: true }));
+  const latsIn = link =>
+    Object.entries(paramsOf(link))
+      .filter(([key]) => /^v\dlat$/.test(key))
+      .map(([, lat]) => Number(lat));
+
+  test('go between the stops, in the order driven', () => {
+    const stops = [shapes[0], stop, shapes[1]];
+    const link = navigationLink('naver', { stops, destination });
+    expect(latsIn(link)).toEqual([1, stop.lat, 2]);
+    expect(link).toMatchObject({ goal: destination, keepsRoads: true });
+    expect(link.url).not.toContain('undefined&');
+  });
+
+  test('give way to stops, the farthest first', () => {
+    const stops = [...shapes, ...manyStops.slice(0, 4)];
+    const link = navigationLink('naver', { stops, destination });
+    expect(latsIn(link)).toEqual([1, 30, 31, 32, 33]);
+    expect(link).toMatchObject({ goal: destination, keepsRoads: false });
+  });
+
+  test('are never where an app with no via points is sent', () => {
+    const link = navigationLink('tmap', {
+      stops: [...shapes, stop],
+      destination,
+    });
+    expect(link).toMatchObject({ goal: stop, keepsRoads: false });
+  });
+});
+
 describe('a place with no exact position', () => {
   const address = '전남 순천시 노을로 181 (조곡동)';
   const estimated = { ...stop, address, approximate: true };

@@ -8,13 +8,16 @@ export const ANDROID_PACKAGES = {
 
 const VIA_POINTS = 5;
 
+// The apps that show a via point's name are in Korean: "a point to drive through".
+const SHAPE_POINT_NAME = '통과 지점';
+
 const pair = ({ lat, lng }) => `${lat},${lng}`;
 
 const query = entries =>
   entries.map(([key, value]) => `${key}=${value}`).join('&');
 
 // The other app shows the name on arrival, when the address leads the last stretch from an estimate.
-const labelOf = ({ name, address, approximate }) =>
+const labelOf = ({ name = SHAPE_POINT_NAME, address, approximate }) =>
   approximate && !address.includes(name) ? `${name} (${address})` : name;
 
 const named = (place, [nameKey, latKey, lngKey]) => [
@@ -90,22 +93,42 @@ function linkFormat(app, osVersion) {
     : { write: oldAppleLink, viaPoints: 0 };
 }
 
+/** The next place that the driver is going to. A shape point is only driven through. */
+export const nextPlaceOf = ({ stops = [], destination }) =>
+  stops.find(({ isShaping }) => !isShaping) ?? destination;
+
+/** As much of a trip as `viaPoints` can hold. Stops come first, and the nearest shape points take the room that is left. */
+function placesWithin({ stops = [], destination }, viaPoints) {
+  const all = [...stops, destination];
+  const calls = all
+    .filter(({ isShaping }) => !isShaping)
+    .slice(0, viaPoints + 1);
+  const reached = all.slice(0, all.lastIndexOf(calls.at(-1)) + 1);
+  const dropped = reached
+    .filter(({ isShaping }) => isShaping)
+    .slice(viaPoints + 1 - calls.length);
+  return {
+    places: reached.filter(place => !dropped.includes(place)),
+    keepsRoads: dropped.length === 0,
+  };
+}
+
 /**
- * The link that opens `app` on a trip, and the place where its guidance ends.
- * A link with too few via points ends at a stop instead of skipping it. Where the next
+ * The link that opens `app` on a trip, the place where its guidance ends, and whether it holds the app to the
+ * planned roads. A link with too few via points ends at a stop instead of skipping it. Where the next
  * place's position is an estimate, `searchUrl` looks up its address; where it has none, `url` does.
  */
 export function navigationLink(app, trip, { osVersion, appId } = {}) {
   const { write, viaPoints } = linkFormat(app, osVersion);
-  const { origin, stops = [], destination } = trip;
-  const [next = destination] = stops;
+  const next = nextPlaceOf(trip);
   if (next.lat === null)
-    return { url: searchLink(app, next, appId), goal: next };
-  const via = [...stops, destination].slice(0, viaPoints + 1);
-  const goal = via.pop();
+    return { url: searchLink(app, next, appId), goal: next, keepsRoads: true };
+  const { places, keepsRoads } = placesWithin(trip, viaPoints);
+  const goal = places.at(-1);
   return {
-    url: write({ origin, via, goal, appId }),
+    url: write({ origin: trip.origin, via: places.slice(0, -1), goal, appId }),
     goal,
+    keepsRoads,
     ...(next.approximate && { searchUrl: searchLink(app, next, appId) }),
   };
 }

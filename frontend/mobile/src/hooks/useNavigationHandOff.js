@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useStore } from 'react-redux';
 import { findNavigationApps, openLink } from '@/device/navigationApps';
 import { saveState } from '@/store/persistence';
-import { selectRunningWatch } from '@/store/slices/watchSlice';
+import { selectTrip } from '@/store/slices/watchSlice';
 import { useSettings } from './useSettings';
 
 /**
- * Sends a trip, `{ stops?, destination }`, to the driver's navigation app.
+ * Sends a trip, `{ stops?, destination, isTollFree? }`, to the driver's navigation app.
  * Render `<NavigationAppChooser {...chooser} />`: it asks when no remembered app can take the trip.
  */
 export function useNavigationHandOff() {
@@ -24,22 +24,24 @@ export function useNavigationHandOff() {
     }
   }
 
-  async function navigateTo(trip) {
+  /** `isWanted` is asked last of all, in case the driver has called the trip off meanwhile. */
+  async function navigateTo(trip, isWanted = () => true) {
     // The system may close the app once another is in front. The store reports a failed write itself.
     await dispatch(saveState()).catch(() => {});
     // With no position, the other app finds the start itself.
     const start =
-      selectRunningWatch(getState())?.position ?? getState().location.position;
+      selectTrip(getState())?.position ?? getState().location.position;
     const asked = {
       trip,
       apps: await findNavigationApps({ ...trip, origin: start }),
     };
+    if (!isWanted()) return;
     const remembered = asked.apps.find(
       ({ id, installed }) => installed && id === navigationApp,
     );
     if (!remembered) setQuestion(asked);
-    // For an estimated position, the driver chooses between it and the address.
-    else if (remembered.searchUrl)
+    // For an estimated position, the driver chooses between it and the address. No link can ask for toll-free roads.
+    else if (remembered.searchUrl || trip.isTollFree)
       setQuestion({ ...asked, only: remembered.id });
     else await open(remembered, asked);
   }

@@ -9,6 +9,9 @@ export const en = {
   remembered: 'Your choice is remembered. Change it in Settings.',
   wholeTrip: 'Through the stop to your destination',
   endsAt: 'Only as far as {{name}}',
+  ownRoads: 'It picks its own roads',
+  tollFree:
+    'This plan avoids tolls. In the navigation app, choose its toll-free route (무료 우선).',
   notInstalled: 'Not installed',
   install: 'Install {{app}}',
   installShort: 'Install',
@@ -26,8 +29,11 @@ export const ko = {
   },
   title: '길안내 앱 선택',
   remembered: '다음부터 이 앱으로 바로 열려요. 설정에서 바꿀 수 있어요.',
-  wholeTrip: '경유지를 거쳐 목적지까지 안내',
+  wholeTrip: '들를 곳을 거쳐 목적지까지 안내',
   endsAt: '{{name}}까지만 안내',
+  ownRoads: '계획과 다른 길로 안내할 수 있어요',
+  tollFree:
+    '통행료를 피하는 경로예요. 길안내 앱에서 ‘무료 우선’ 경로를 고르세요.',
   notInstalled: '설치되지 않음',
   install: '{{app}} 설치',
   installShort: '설치',

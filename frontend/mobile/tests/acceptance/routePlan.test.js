@@ -15,8 +15,8 @@ import {
   startWatch,
   submitTrip,
   suggestedIn,
-  watchOf,
 } from '../support/planning';
+import { nextHalt, tripOf } from '../support/trips';
 
 const app = setUpApp();
 
@@ -104,19 +104,16 @@ test('check 6: when every target charger is taken, an alert arrives with alterna
   await waitFor(() =>
     expect(shownTitles()).toEqual([`No free charger at ${stop.name}`]),
   );
-  expect(watchOf(app).state).toBe('alerted');
+  expect(screen.getByText('None free')).toBeVisible();
   const alternatives = await screen.findAllByTestId('replacement');
   expect(alternatives).toHaveLength(3);
 
-  const [best] = app.store.getState().watch.replacements.choices;
+  const [best] = tripOf(app).offers.choices;
   expect(best.stopStationId).not.toBe(stationId);
   await fireEventAsync.press(alternatives[0]);
   await screen.findByText(/^\d+ of \d+ free$/);
-  expect(watchOf(app)).toMatchObject({
-    state: 'watching',
-    stationId: best.stopStationId,
-  });
-  expect(opened.at(-1)).toContain(
-    `v1lat=${best.stop.lat}&v1lng=${best.stop.lng}`,
+  expect(nextHalt(app).stationId).toBe(best.stopStationId);
+  await waitFor(() =>
+    expect(opened.at(-1)).toContain(encodeURIComponent(best.stop.name)),
   );
 });

@@ -25,8 +25,6 @@ export const resultOf = app => app.store.getState().plan.result;
 export const suggestedIn = ({ options, suggested }) =>
   options.find(({ kind }) => kind === suggested);
 
-export const watchOf = app => app.store.getState().watch.current;
-
 export const untilPlanned = app =>
   waitFor(() => expect(resultOf(app).awaitedId).toBeNull());
 

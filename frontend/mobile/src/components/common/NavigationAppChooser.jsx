@@ -2,7 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, List, Portal, Text, useTheme } from 'react-native-paper';
 import { SPACE } from '@/config/theme';
+import { nextPlaceOf } from '@/device/navigationLinks';
+import { joinFacts } from '@/utils/format';
 import { ActionButton } from './ActionButton';
+import { Notice } from './Notice';
 
 const COORDINATE_DIGITS = 5;
 
@@ -43,7 +46,11 @@ function AppRow({ app, trip, onChoose, onInstall }) {
       style={styles.row}
     />
   );
-  const extent = trip.stops?.length ? reach : undefined;
+  const next = nextPlaceOf(trip);
+  const hasStop = next !== trip.destination;
+  const extent =
+    joinFacts(hasStop && reach, !app.keepsRoads && t('handOff.ownRoads')) ||
+    undefined;
   if (!app.searchUrl) return row(name, extent, app.url);
   const titled = action =>
     t('places.handOff.with', {
@@ -54,7 +61,7 @@ function AppRow({ app, trip, onChoose, onInstall }) {
     <>
       {row(
         titled('lookUp'),
-        extent && t('handOff.endsAt', { name: trip.stops[0].name }),
+        hasStop ? t('handOff.endsAt', { name: next.name }) : undefined,
         app.searchUrl,
       )}
       {row(titled('estimate'), extent, app.url)}
@@ -90,7 +97,7 @@ export function NavigationAppChooser({ question, onDismiss, ...actions }) {
   if (!question) return null;
   const { trip, only, failedApp } = question;
   const apps = question.apps.filter(({ id }) => !only || id === only);
-  const next = trip.stops?.[0] ?? trip.destination;
+  const next = nextPlaceOf(trip);
   const hasApp = apps.some(app => app.installed);
   return (
     <Portal>
@@ -105,8 +112,13 @@ export function NavigationAppChooser({ question, onDismiss, ...actions }) {
                 {t('handOff.failed', { app: t(`handOff.apps.${failedApp}`) })}
               </Text>
             )}
+            {trip.isTollFree && (
+              <Notice icon="cash-off" text={t('handOff.tollFree')} />
+            )}
             {hasApp && !next.approximate ? (
-              <Text variant="bodyMedium">{t('handOff.remembered')}</Text>
+              !only && (
+                <Text variant="bodyMedium">{t('handOff.remembered')}</Text>
+              )
             ) : (
               <PlaceToEnter
                 place={next}

@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper';
 import { SPACE, TOUCH_TARGET } from '@/config/theme';
 import { useWatchSummary } from '@/hooks/useWatch';
-import { needsOtherStop } from '@/services/guidance/rules';
-import { describeStatus } from '@/services/guidance/wording';
+import { GOAL_ICONS } from '../common/goalIcons';
 
 /** The trip under way on every other screen, one tap from its own. */
 export function WatchStrip() {
@@ -15,14 +14,10 @@ export function WatchStrip() {
   const route = useRoute();
   const watch = useWatchSummary();
   if (!watch || route.name === 'GuidanceWatch') return null;
-  const { name, endedBy, reading } = watch;
-  const isAlerted = !endedBy && needsOtherStop(watch);
+  const { kind, name, status, isAlerted } = watch;
   const [backgroundColor, color] = isAlerted
     ? [colors.error, colors.onError]
     : [colors.primary, colors.onPrimary];
-  const status = endedBy
-    ? t('watch.continue')
-    : describeStatus(t, watch, reading);
   return (
     <TouchableRipple
       role="button"
@@ -34,7 +29,7 @@ export function WatchStrip() {
     >
       <View style={styles.row}>
         <Icon
-          source={isAlerted ? 'alert' : 'ev-station'}
+          source={isAlerted ? 'alert' : GOAL_ICONS[kind]}
           size={20}
           color={color}
         />

@@ -1,42 +1,25 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NavigationAppChooser } from '@/components/common/NavigationAppChooser';
 import { StateMessage } from '@/components/common/StateMessage';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
-import { useNavigationHandOff } from '@/hooks/useNavigationHandOff';
-import { useWatch } from '@/hooks/useWatch';
-import {
-  handOffOf,
-  isOnTrip,
-  isRunning,
-  itineraryLeft,
-} from '@/services/guidance/rules';
+import { ActionButton } from '@/components/common/ActionButton';
+import { useTripControls } from '@/hooks/useTripControls';
+import { OnTheRoad } from './OnTheRoad';
 import { PausedTrip } from './PausedTrip';
-import { RunningWatch } from './RunningWatch';
 
-const ICONS = {
-  arrived: 'map-marker-check-outline',
-  noStop: 'flag-checkered',
-  replaced: 'gas-station',
-};
-
-// These end the watch with the drive still ahead.
-const HANDED_OFF = ['noStop', 'replaced'];
-
-function NoWatch({ watch, onPlan, onNavigate }) {
+function NoTrip({ controls: { watch, undoStop }, onPlan }) {
   const { t } = useTranslation();
-  const reason = watch?.endedBy ?? 'none';
+  const reason = watch.endedBy ?? 'none';
   return (
-    <ScreenFrame>
+    <ScreenFrame
+      footer={<ActionButton onPress={onPlan}>{t('watch.plan')}</ActionButton>}
+    >
       <StateMessage
-        icon={ICONS[reason] ?? 'ev-station'}
+        icon={reason === 'arrived' ? 'flag-checkered' : 'map-marker-path'}
         title={t(`watch.ended.${reason}.title`)}
-        text={t(`watch.ended.${reason}.text`, { name: watch?.stop.name })}
-        action={
-          onNavigate && HANDED_OFF.includes(reason)
-            ? { label: t('watch.navigate'), onPress: onNavigate }
-            : { label: t('watch.plan'), onPress: onPlan }
-        }
+        text={t(`watch.ended.${reason}.text`)}
+        action={watch.stopped && { label: t('watch.undo'), onPress: undoStop }}
       />
     </ScreenFrame>
   );
@@ -44,44 +27,31 @@ function NoWatch({ watch, onPlan, onNavigate }) {
 
 /** With the parameter `handsOff`, it opens the navigation app as it appears. */
 export function GuidanceWatchScreen({ navigation, route: { params } }) {
-  const watching = useWatch();
-  const { navigateTo, chooser } = useNavigationHandOff();
-  const { current } = watching;
-  const [lastHandOff, setLastHandOff] = useState(null);
-  const handOff = itinerary =>
-    handOffOf(itinerary, current.request.destination);
-  function guideThrough(itinerary) {
-    setLastHandOff(handOff(itinerary));
-    return navigateTo(handOff(itinerary));
-  }
+  const controls = useTripControls();
+  const { trip } = controls.watch;
 
   const handOffOnce = useEffectEvent(() => {
     navigation.setParams({ handsOff: false });
-    navigateTo(handOff(itineraryLeft(current)));
+    controls.handOff();
   });
   const handsOff = params?.handsOff;
   useEffect(() => {
     if (handsOff) handOffOnce();
   }, [handsOff]);
 
-  const Trip = isRunning(current) ? RunningWatch : PausedTrip;
+  const Trip = trip?.phase === 'driving' ? OnTheRoad : PausedTrip;
   return (
     <>
-      {isOnTrip(current) ? (
-        // A new stop starts at the top of the screen.
-        <Trip
-          key={current.startedAt}
-          watching={watching}
-          guideThrough={guideThrough}
-        />
+      {trip ? (
+        // A new leg starts at the top of the screen.
+        <Trip key={trip.since} controls={controls} />
       ) : (
-        <NoWatch
-          watch={current}
-          onNavigate={lastHandOff && (() => navigateTo(lastHandOff))}
+        <NoTrip
+          controls={controls}
           onPlan={() => navigation.popTo('Tabs', { screen: 'RoutePlan' })}
         />
       )}
-      <NavigationAppChooser {...chooser} />
+      <NavigationAppChooser {...controls.chooser} />
     </>
   );
 }

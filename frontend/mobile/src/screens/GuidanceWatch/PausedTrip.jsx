@@ -1,177 +1,182 @@
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { NearestRow } from '@/components/cards/NearestRow';
 import { ActionButton } from '@/components/common/ActionButton';
+import { Caption } from '@/components/common/Caption';
 import { Notice } from '@/components/common/Notice';
 import { SectionTitle } from '@/components/common/SectionTitle';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
-import { levelToLeaveWith } from '@/services/guidance/levelRules';
-import { hasArrived, itineraryLeft } from '@/services/guidance/rules';
-import { describeStopNumber } from '@/services/guidance/wording';
-import { formatPct } from '@/services/planning/wording';
-import { formatTime, joinFacts } from '@/utils/format';
-import { ChargeLeft } from './ChargeLeft';
-import { LevelField, useLevelForm } from './LevelField';
-import { Replacements } from './Replacements';
-import { StatusCard } from './StatusCard';
+import {
+  forecastAtHalt,
+  forecastAtRefill,
+} from '@/services/guidance/forecastRules';
+import { haltOf, isStation, legsToStay } from '@/services/guidance/legRules';
+import { eachStore } from '@/services/guidance/levelRules';
+import { chargersNow, statusOf } from '@/services/guidance/statusRules';
+import { wantsOffers, withPlan } from '@/services/guidance/tripRules';
+import { describeLevels } from '@/services/guidance/wording';
+import { LevelFields, useLevelsForm } from './LevelFields';
+import { LevelsLeft } from './LevelsLeft';
+import { Offers } from './Offers';
 import { styles } from './styles';
 import { TripActions } from './TripActions';
 import { TripAhead } from './TripAhead';
-import { useSwitching } from './useSwitching';
+import { TripStatus } from './TripStatus';
 
 // A notice is scrolled to with this much above it, which keeps the level field in view.
 const FIELD_DP = 88;
 
-function PauseStatus({ watch, leavePct }) {
-  const { t } = useTranslation();
-  const { name } = watch.stop;
-  if (!hasArrived(watch))
-    return (
-      <StatusCard
-        tone="unknown"
-        icon="timer-sand-complete"
-        lead={t('watch.ended.expired.title')}
-        name={name}
-        headline={t('watch.notWatched')}
-        detail={t('watch.watchAgain')}
-      />
-    );
-  const chargeTo = t('watch.chargeTo', { level: formatPct(leavePct) });
-  const status = watch.alertedAt
-    ? {
-        tone: 'bad',
-        icon: 'alert',
-        headline: t('watch.counts.full'),
-        detail: t('watch.waitOrSwitch', { time: formatTime(watch.endedAt) }),
-      }
-    : {
-        tone: 'good',
-        icon: 'battery-charging-high',
-        headline: chargeTo,
-        detail:
-          leavePct > Math.ceil(watch.leaveLevelPct) &&
-          watch.rangePct < watch.plannedRangePct &&
-          t('watch.moreThanPlanned', { level: formatPct(watch.leaveLevelPct) }),
-      };
-  return (
-    <StatusCard
-      lead={joinFacts(
-        t('watch.ended.arrived.title'),
-        describeStopNumber(t, watch),
-      )}
-      name={name}
-      {...status}
-    />
+const isAtStation = trip => trip.phase === 'arrived' && isStation(haltOf(trip));
+
+/** At a station the levels to leave with are known. After a stay or an unwatched drive, only the driver knows them. */
+function suggestedLevels(trip) {
+  const leaving = isAtStation(trip) && forecastAtHalt(trip).leaving;
+  return eachStore(trip.terms.vehicle, kind =>
+    leaving ? Math.round(leaving[kind]) : '',
   );
 }
 
-/** Why Continue has not left yet. A stop that is busy now may be free on arrival, so the driver can keep it. */
-function OnwardNotice({ onward, saved, onGo }) {
+/** The form of the levels to go on with. It follows the suggestion until the driver types. */
+function useLeavingForm(trip) {
+  const suggested = suggestedLevels(trip);
+  const form = useLevelsForm(suggested);
+  const { isDirty } = form.formState;
+  const suggest = useEffectEvent(() => isDirty || form.reset(suggested));
+  const { fuel, charge } = suggested;
+  useEffect(() => {
+    suggest();
+  }, [fuel, charge]);
+  return form;
+}
+
+/** Why Continue has not left yet. A stop that is busy now may be free on arrival, so the earlier plan is always on offer. */
+function OnwardNotice({
+  found: { outcome, onward, departure, isShort },
+  controls,
+}) {
   const { t } = useTranslation();
-  const { outcome, levels, failure } = onward;
-  const canKeep =
-    ['failed', 'stopLost'].includes(outcome) &&
-    saved.canFinish !== null &&
-    saved.visits.every(visit => visit.stationId);
+  const { goal } =
+    outcome === 'short' ? forecastAtRefill(onward) : forecastAtHalt(onward);
   const text = t(`watch.onward.${outcome}`, {
-    level: formatPct(levels.chargePct),
-    name: saved.visits[0]?.stop.name,
-    reason: failure?.message,
+    level: describeLevels(t, departure.levels),
+    name: goal.place.name,
   });
+  const keepsBusyStop = !isShort && ['stopLost', 'none'].includes(outcome);
   return (
     <View aria-live="polite">
       <Notice icon="alert-outline" text={text} />
-      {canKeep && (
+      <ActionButton
+        mode="text"
+        onPress={() => controls.continueTrip({ departure, keepsBusyStop })}
+      >
+        {t(isShort ? 'watch.onward.anyway' : 'watch.onward.keep')}
+      </ActionButton>
+    </View>
+  );
+}
+
+/** The ways on for a driver who went ahead without the app. */
+function Shortcuts({ controls }) {
+  const { t } = useTranslation();
+  const { trip } = controls.watch;
+  const last = legsToStay(trip).length - 1;
+  const { place } = trip.legs[last].goal;
+  const isExpired = trip.phase === 'expired';
+  return (
+    <View style={styles.links}>
+      {isExpired && (
         <ActionButton
           mode="text"
-          onPress={() => onGo({ ...onward, itinerary: saved })}
+          icon="navigation-variant-outline"
+          onPress={controls.handOff}
         >
-          {t('watch.onward.useSaved')}
+          {t('watch.navigate')}
+        </ActionButton>
+      )}
+      {(isExpired || last > 0) && (
+        <ActionButton
+          mode="text"
+          icon="map-marker-check-outline"
+          onPress={() => controls.confirmArrival(last)}
+        >
+          {t('watch.alreadyAt', { name: place.name })}
         </ActionButton>
       )}
     </View>
   );
 }
 
-function NextLeg({ watching, guideThrough, leavePct }) {
+/** A trip that stands at a stop or a stay, or whose watch has expired, and the way on. */
+export function PausedTrip({ controls }) {
   const { t } = useTranslation();
-  const { current: watch } = watching;
-  const { control, handleSubmit, formState } = useLevelForm(leavePct);
-  // What the last Continue found, where that was not the stop on screen.
-  const [onward, setOnward] = useState(null);
-  const switching = useSwitching(watching, guideThrough);
+  const { watch, now } = controls;
+  const { trip } = watch;
+  const status = statusOf(watch, now);
+  const { control, handleSubmit, formState } = useLeavingForm(trip);
+  // What the last Continue found, where that was not the way shown on screen.
+  const [found, setFound] = useState(null);
   const scroller = useRef(null);
-  const saved = itineraryLeft(watch);
 
-  function go(leg) {
-    watching.continueTrip(leg);
-    guideThrough(leg.itinerary);
-  }
-  const submit = handleSubmit(async ({ levelPct }) => {
-    if (onward?.itinerary) return go(onward);
-    setOnward(null);
-    const found = await watching.planOnward(levelPct);
-    return found.outcome === 'asPlanned' ? go(found) : setOnward(found);
+  const submit = handleSubmit(async levels => {
+    setFound(null);
+    const next = await controls.considerGoingOn(levels);
+    if (next?.outcome !== 'asPlanned') return setFound(next);
+    const { departure, plan } = next;
+    return controls.continueTrip({ departure, plan });
   });
-
+  const main = found?.plan
+    ? {
+        label: t('watch.onward.accept'),
+        onPress: () =>
+          controls.continueTrip({
+            departure: found.departure,
+            plan: found.plan,
+          }),
+      }
+    : { label: t('watch.continue'), onPress: submit };
   const footer = (
     <TripActions
-      onStop={watching.stop}
-      mode={watch.alertedAt ? 'outlined' : 'contained'}
-      label={t(onward?.itinerary ? 'watch.onward.accept' : 'watch.continue')}
-      loading={formState.isSubmitting}
-      disabled={formState.isSubmitting}
-      onPress={submit}
+      onStop={controls.stop}
+      mode={status === 'waiting' ? 'outlined' : 'contained'}
+      isBusy={formState.isSubmitting}
+      {...main}
     />
   );
+  const offers = wantsOffers(trip) && <Offers controls={controls} />;
+  const proposed = found?.plan
+    ? withPlan(found.onward, found.plan)
+    : found?.onward;
   return (
     <ScreenFrame footer={footer} scrollRef={scroller}>
-      <PauseStatus watch={watch} leavePct={leavePct} />
-      {hasArrived(watch) && (
-        <ChargeLeft watch={watch} onCorrect={watching.correctCharge} />
-      )}
-      {watch.alertedAt ? (
-        <Replacements watching={watching} switching={switching} />
-      ) : null}
+      <TripStatus controls={controls} />
+      {trip.phase === 'arrived' && <LevelsLeft controls={controls} />}
+      {status === 'waiting' && offers}
       <View style={styles.group}>
-        <SectionTitle>
-          {t(hasArrived(watch) ? 'watch.afterCharging' : 'watch.restOfTrip')}
-        </SectionTitle>
-        <LevelField
+        <SectionTitle>{t('watch.restOfTrip')}</SectionTitle>
+        <LevelFields
+          levels={trip.levels}
+          moment={trip.phase === 'arrived' ? 'leaving' : 'now'}
           control={control}
-          label={t(`watch.level.${hasArrived(watch) ? 'leaving' : 'now'}`)}
           editable={!formState.isSubmitting}
-          onChangeText={() => setOnward(null)}
+          onChangeText={() => setFound(null)}
           onSubmitEditing={submit}
         />
       </View>
-      {onward && (
+      {found && (
         <View
           onLayout={({ nativeEvent }) =>
             scroller.current?.scrollTo({ y: nativeEvent.layout.y - FIELD_DP })
           }
         >
-          <OnwardNotice onward={onward} saved={saved} onGo={go} />
+          <OnwardNotice found={found} controls={controls} />
         </View>
       )}
-      {onward?.nearest ? (
-        <View style={styles.bleed}>
-          {onward.nearest.map(station => (
-            <NearestRow key={station.id} station={station} />
-          ))}
-        </View>
-      ) : (
-        <TripAhead watch={watch} itinerary={onward?.itinerary ?? saved} />
+      <TripAhead trip={proposed ?? trip} />
+      {status === 'filling' && chargersNow(watch, now) === 'full' && (
+        <Caption>{t('watch.filledSince')}</Caption>
       )}
+      {status !== 'waiting' && offers}
+      <Shortcuts controls={controls} />
     </ScreenFrame>
   );
-}
-
-/** A trip whose watch has ended, on arrival or by the clock, and the way on. */
-export function PausedTrip(props) {
-  const { current: watch } = props.watching;
-  // The car has been driven unwatched since the clock ended the watch, so its level is not known.
-  const leavePct = hasArrived(watch) ? levelToLeaveWith(watch) : '';
-  return <NextLeg key={leavePct} leavePct={leavePct} {...props} />;
 }

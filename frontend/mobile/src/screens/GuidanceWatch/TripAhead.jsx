@@ -2,19 +2,28 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
 import { Caption } from '@/components/common/Caption';
-import { kmToStop } from '@/services/guidance/legRules';
-import { levelsAfter, levelToLeaveWith } from '@/services/guidance/levelRules';
-import { isRunning } from '@/services/guidance/rules';
-import { formatPct } from '@/services/planning/wording';
+import { GOAL_ICONS } from '@/components/common/goalIcons';
+import {
+  forecastOf,
+  isPlaced,
+  isShort,
+} from '@/services/guidance/forecastRules';
+import { isStation } from '@/services/guidance/legRules';
+import { describeArrival } from '@/services/guidance/wording';
+import { formatPct, formatStay } from '@/services/planning/wording';
 import { formatKm, formatMinutes, joinFacts } from '@/utils/format';
 import { styles } from './styles';
 
-function Step({ icon, name, facts, isLast }) {
+function Step({ icon, name, facts, isWarning, isLast }) {
   const { colors } = useTheme();
   return (
     <View testID="step" style={styles.step}>
       <View style={styles.rail}>
-        <Icon source={icon} size={20} color={colors.primary} />
+        <Icon
+          source={isWarning ? 'alert' : icon}
+          size={20}
+          color={isWarning ? colors.error : colors.primary}
+        />
         {!isLast && (
           <View style={[styles.line, { backgroundColor: colors.secondary }]} />
         )}
@@ -29,77 +38,61 @@ function Step({ icon, name, facts, isLast }) {
   );
 }
 
-const describeLevels = (t, { kind, arriveLevelPct, leaveLevelPct }) =>
-  arriveLevelPct != null &&
-  t(`watch.visit.${kind}`, {
-    from: formatPct(arriveLevelPct),
-    to: formatPct(leaveLevelPct),
-  });
-
-const plannedFacts = (t, visit) => [
-  joinFacts(
-    describeLevels(t, visit),
-    visit.chargeMin && formatMinutes(visit.chargeMin),
-  ),
-];
-
-/** The watched stop is told from where the car is, and on what it has left. */
-function liveFacts(t, watch) {
-  const { leg, position, backup } = watch;
-  const km = kmToStop(watch);
-  return [
-    leg &&
-      joinFacts(
-        position && t('watch.toGo', { km: formatKm(km) }),
-        describeLevels(t, {
-          kind: 'charge',
-          arriveLevelPct: position
-            ? levelsAfter(watch, km).chargePct
-            : watch.arriveLevelPct,
-          leaveLevelPct: levelToLeaveWith({
-            ...watch,
-            levels: { chargePct: 0 },
-          }),
-        }),
-      ),
-    backup &&
-      t('watch.backup', { name: backup.stop.name, km: formatKm(backup.km) }),
-    backup === null && t('watch.noBackup'),
-  ];
-}
-
-function describeEnd(t, { canFinish, destinationLevelPct }) {
-  if (canFinish === null) return t('watch.end.unplanned');
-  if (!canFinish) return t('watch.end.gap');
-  return (
-    destinationLevelPct !== null &&
-    t('watch.end.level', { level: formatPct(destinationLevelPct) })
+function describeCall(t, forecast) {
+  const { goal, arrival, leaving, isRough } = forecast;
+  const { kind, chargeMin } = goal;
+  if (!isStation(goal) || isShort(forecast) || isRough)
+    return describeArrival(t, forecast);
+  return joinFacts(
+    t(`watch.visit.${kind}`, {
+      from: formatPct(arrival[kind]),
+      to: formatPct(leaving[kind]),
+    }),
+    chargeMin && formatMinutes(chargeMin),
   );
 }
 
-/** The stops that are left, then the destination. */
-export function TripAhead({ watch, itinerary }) {
+const describeStay = (t, { kind, stayMin, leavePct }) =>
+  kind === 'via' &&
+  joinFacts(
+    stayMin && formatStay(t, stayMin),
+    leavePct && t('watch.leaveWith', { level: formatPct(leavePct) }),
+  );
+
+function describeBackup(t, { kind, backup }) {
+  if (backup)
+    return t('watch.backup', {
+      name: backup.stop.name,
+      km: formatKm(backup.km),
+    });
+  return kind === 'charge' && backup === null && t('watch.noBackup');
+}
+
+/** The stops, the vias and the destination that are left, each with the level that the car should have there. */
+export function TripAhead({ trip }) {
   const { t } = useTranslation();
+  const steps = forecastOf(trip).slice(trip.phase === 'arrived' ? 1 : 0);
+  const isKnown = isPlaced(trip);
   return (
     <View>
-      {itinerary.visits.map((visit, index) => (
+      {steps.map((step, index) => (
         <Step
           key={index}
-          icon={visit.kind === 'fuel' ? 'gas-station' : 'ev-station'}
-          name={visit.stop.name}
-          facts={
-            index === 0 && isRunning(watch)
-              ? liveFacts(t, watch)
-              : plannedFacts(t, visit)
-          }
+          icon={GOAL_ICONS[step.goal.kind]}
+          name={step.goal.place.name}
+          facts={[
+            isKnown &&
+              joinFacts(
+                !step.isRough && formatKm(step.km),
+                describeCall(t, step),
+              ),
+            describeStay(t, step.goal),
+            index === 0 && describeBackup(t, step.goal),
+          ]}
+          isWarning={isKnown && isShort(step)}
+          isLast={index === steps.length - 1}
         />
       ))}
-      <Step
-        isLast
-        icon={itinerary.canFinish === false ? 'alert' : 'flag-checkered'}
-        name={watch.request.destination.name}
-        facts={[describeEnd(t, itinerary)]}
-      />
     </View>
   );
 }

@@ -1,32 +1,39 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StationMap } from '@/device/StationMap';
-import { kmToStop } from '@/services/guidance/legRules';
+import { forecastAtHalt } from '@/services/guidance/forecastRules';
+import { haltIndexOf, joinLegs } from '@/services/guidance/legRules';
 import { formatKm } from '@/utils/format';
 import { styles } from './styles';
 
-/** The car, its stop and the planned road between them. Turn-by-turn guidance is the navigation app's job. */
-export function WatchMap({ watch }) {
+/** The car, its next halt and the planned road between them. Turn-by-turn guidance is the navigation app's job. */
+export function WatchMap({ trip }) {
   const { t } = useTranslation();
-  const { stop, position, leg, request } = watch;
-  const from = position ?? request.origin;
-  const km = kmToStop(watch);
-  const firstAhead = leg?.findIndex(({ kmLeft }) => kmLeft <= km);
-  const ahead = useMemo(() => leg?.slice(firstAhead) ?? [], [leg, firstAhead]);
-  const lines = useMemo(
-    () => (leg ? [{ id: 'leg', points: leg, tone: 'best' }] : []),
-    [leg],
+  const { legs, position, atKm } = trip;
+  const { goal, road, isPlanned } = useMemo(
+    () => joinLegs(legs.slice(0, haltIndexOf({ legs }) + 1)),
+    [legs],
   );
-  const fitTo = useMemo(() => [from, ...ahead, stop], [from, ahead, stop]);
-  const distance = position && formatKm(km);
+  const lines = useMemo(
+    () => (isPlanned ? [{ id: 'leg', points: road, tone: 'best' }] : []),
+    [road, isPlanned],
+  );
+  const fitTo = useMemo(
+    () => [
+      position ?? road[0],
+      ...road.filter(({ km }) => km >= atKm),
+      goal.place,
+    ],
+    [position, road, atKm, goal],
+  );
   const markers = [
     {
-      ...stop,
-      id: 'stop',
-      kind: 'charge',
+      ...goal.place,
+      id: 'halt',
+      kind: goal.kind === 'via' ? 'destination' : goal.kind,
       tone: 'best',
-      label: distance && !leg ? t('plan.straight', { distance }) : distance,
-      accessibilityLabel: stop.name,
+      label: position && isPlanned && formatKm(forecastAtHalt(trip).km),
+      accessibilityLabel: goal.place.name,
     },
     position && {
       ...position,

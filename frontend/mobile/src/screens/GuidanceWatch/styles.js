@@ -17,8 +17,8 @@ export const styles = StyleSheet.create({
   line: { flex: 1, width: 2, borderRadius: 1 },
   card: { padding: SPACE.md, gap: SPACE.xs, borderRadius: 12 },
   map: { flexGrow: 1, minHeight: 180, borderRadius: 12, overflow: 'hidden' },
-  correction: { ...row, alignItems: 'flex-start' },
-  saveCorrection: { marginTop: 12 },
+  formActions: { ...row, justifyContent: 'flex-end' },
+  links: { alignItems: 'flex-start' },
   switch: {
     marginTop: SPACE.xs,
     paddingVertical: SPACE.sm,

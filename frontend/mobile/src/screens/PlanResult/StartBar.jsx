@@ -4,7 +4,6 @@ import { Text } from 'react-native-paper';
 import { ActionButton } from '@/components/common/ActionButton';
 import { Caption } from '@/components/common/Caption';
 import { FieldProblem } from '@/components/common/FieldProblem';
-import { NavigationAppChooser } from '@/components/common/NavigationAppChooser';
 import { useStartTrip } from '@/hooks/useStartTrip';
 import { noteOn } from '@/services/planning/noticeWording';
 import {
@@ -20,7 +19,7 @@ export function StartBar({
   option,
 }) {
   const { t } = useTranslation();
-  const { start, chooser } = useStartTrip();
+  const { start } = useStartTrip();
   const { canFinish, stop, stopCount, tripWon } = option;
   const problems = [
     failure && t('result.unchanged', { reason: failure.message }),
@@ -60,7 +59,6 @@ export function StartBar({
           {t('result.start')}
         </ActionButton>
       </View>
-      <NavigationAppChooser {...chooser} />
     </>
   );
 }

@@ -37,15 +37,16 @@ export const PRESENTATION = {
   },
   guidance: {
     icon: 'navigation-variant-outline',
-    facts: ({ alternatives, isOutOfReach }) => ({
-      context: isOutOfReach ? 'outOfReach' : undefined,
+    facts: ({ alternatives, isOutOfReach, isPassed }) => ({
+      context: (isOutOfReach && 'outOfReach') || (isPassed && 'passed'),
       advice: alternatives
         ? i18n.t('alerts.guidance.alternatives', { count: alternatives })
         : i18n.t('alerts.guidance.noAlternatives'),
     }),
     // The watch's own standing notification names no station.
     screen: (alert, state) =>
-      !alert.targetId || alert.targetId === selectTrip(state)?.stationId
+      !alert.targetId ||
+      selectTrip(state)?.legs.some(leg => leg.goal.stationId === alert.targetId)
         ? ['GuidanceWatch']
         : toStation(alert),
     changes: [],

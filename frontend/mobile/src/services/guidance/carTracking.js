@@ -3,11 +3,8 @@ import { watchPosition } from '@/device/location';
 import { startWatchService, stopWatchService } from '@/device/notifications';
 import { i18n } from '@/i18n';
 import { isInKorea } from '@/store/slices/locationSlice';
-import {
-  carMoved,
-  fixQualityChanged,
-  selectRunningWatch,
-} from '@/store/slices/watchSlice';
+import { carMoved, fixQualityChanged } from '@/store/slices/watchSlice';
+import { haltOf } from './legRules';
 import { describeStatus } from './wording';
 
 /**
@@ -30,10 +27,10 @@ export function trackCar({ dispatch, getState, subscribe }) {
   const inTurn = call => service.runExclusive(call).catch(() => {});
   let shown;
   function showStatus() {
-    const watch = selectRunningWatch(getState());
-    if (!watch) return;
-    const title = watch.stop.name;
-    const body = describeStatus(i18n.t, watch, getState().watch.reading);
+    const { watch } = getState();
+    if (watch.trip?.phase !== 'driving') return;
+    const title = haltOf(watch.trip).place.name;
+    const body = describeStatus(i18n.t, watch, Date.now());
     if (title === shown?.title && body === shown?.body) return;
     shown = { title, body };
     inTurn(() => startWatchService({ title, body }));

@@ -1,79 +1,99 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import { appOpened } from '@/store/lifecycle';
-import { cameOnline } from '@/store/slices/connectivitySlice';
+import { appOpened, outageEnded } from '@/store/lifecycle';
 import { located } from '@/store/slices/locationSlice';
 import {
-  chargeCorrected,
-  selectRunningWatch,
+  carSighted,
+  levelsCorrected,
   selectTrip,
-  tripEnded,
+  stopUndone,
+  timePassed,
+  tripContinued,
 } from '@/store/slices/watchSlice';
 import { startAlerting } from './alerting';
 import { trackCar } from './carTracking';
 import { watchChargers } from './chargerWatch';
-import { findReplacements } from './replanning';
-import { PAUSE_LIFETIME_MS } from './rules';
+import { haltOf } from './legRules';
+import { findOffers } from './offers';
+import { replan } from './replanning';
+import { needsTracking, POLL_MS, stageOf, wantsOffers } from './tripRules';
 
-const targetKey = watch => watch && `${watch.stationId}-${watch.startedAt}`;
+/** Keeps one job running for as long as its key stays the same. A job has `stop`. */
+function jobSlot() {
+  let key = null;
+  const slot = {
+    job: null,
+    hold(wanted, start) {
+      if ((wanted || null) === key) return;
+      key = wanted || null;
+      slot.job?.stop();
+      slot.job = null;
+      if (key) slot.job = start();
+    },
+  };
+  return slot;
+}
 
-/** Runs the Guidance Watch for as long as the store holds one, so it also resumes after a restart. */
+// Timers stand still while a phone sleeps, so each return to the app, which ends in `located`, counts as a tick too.
+const mayBeBehind = isAnyOf(appOpened, located, outageEnded, stopUndone);
+
+const changesTrip = isAnyOf(levelsCorrected, tripContinued);
+
+const offersKey = state => {
+  const trip = selectTrip(state);
+  return trip && wantsOffers(trip) && stageOf(trip);
+};
+
+/** Keeps the trip in the store true, for as long as there is one. So it also resumes after a restart. */
 export const guidance = {
   start(app) {
     const { dispatch, getState, listen } = app;
-    let target = null;
-    let tracking = null;
+    const [clock, car, chargers] = [jobSlot(), jobSlot(), jobSlot()];
+    const tick = () => dispatch(timePassed());
 
     function followStore() {
-      const watch = selectRunningWatch(getState());
+      const trip = selectTrip(getState());
+      const halt = trip && trip.phase !== 'expired' && haltOf(trip);
+      clock.hold(Boolean(halt), () => {
+        const timer = setInterval(tick, POLL_MS);
+        return { stop: () => clearInterval(timer) };
+      });
       // Only screens read the permission, so a headless start, where Android forbids the service, skips this.
-      const canTrack = watch && getState().location.permission === 'granted';
-      if (canTrack) tracking ??= trackCar(app);
-      else {
-        tracking?.stop();
-        tracking = null;
-      }
-      if (targetKey(watch) === (target?.key ?? null)) return;
-      target?.stop();
-      target = watch && {
-        key: targetKey(watch),
-        ...watchChargers(dispatch, watch),
-      };
-      target?.poll();
+      const canTrack = getState().location.permission === 'granted';
+      car.hold(trip && canTrack && needsTracking(trip), () => trackCar(app));
+      const isCharger = halt?.kind === 'charge' && halt.stationId;
+      chargers.hold(isCharger && `${halt.stationId} ${trip.since}`, () => {
+        const watcher = watchChargers(dispatch, halt);
+        watcher.poll();
+        return watcher;
+      });
     }
 
-    // Each return to the app ends in `located`.
     listen({
       actionCreator: located,
-      effect: () => tracking?.retry(),
-    });
-    listen({
-      matcher: isAnyOf(appOpened, located),
       effect() {
-        const endedAt = selectTrip(getState())?.endedAt;
-        if (Date.now() - endedAt > PAUSE_LIFETIME_MS)
-          dispatch(tripEnded('none'));
+        car.job?.retry();
+        const { position } = getState().location;
+        if (position) dispatch(carSighted(position));
       },
+    });
+    listen({ matcher: mayBeBehind, effect: tick });
+    listen({
+      predicate: (action, state, before) =>
+        timePassed.match(action) || selectTrip(state) !== selectTrip(before),
+      effect: followStore,
+    });
+    listen({ actionCreator: timePassed, effect: () => chargers.job?.poll() });
+    listen({
+      matcher: isAnyOf(timePassed, changesTrip),
+      effect: () => dispatch(replan()),
     });
     listen({
       predicate: (action, state, before) =>
-        appOpened.match(action) ||
-        located.match(action) ||
-        state.watch.current !== before.watch.current,
-      effect: followStore,
-    });
-    listen({
-      matcher: isAnyOf(cameOnline, located),
-      effect: () => target?.poll(),
-    });
-    listen({
-      matcher: isAnyOf(cameOnline, located, chargeCorrected),
-      effect: () => dispatch(findReplacements()),
+        timePassed.match(action) || offersKey(state) !== offersKey(before),
+      effect: () => dispatch(findOffers()),
     });
     startAlerting(app);
 
-    return () => {
-      target?.stop();
-      tracking?.stop();
-    };
+    return () => [clock, car, chargers].forEach(slot => slot.hold(null));
   },
 };

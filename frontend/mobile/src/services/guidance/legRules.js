@@ -1,103 +1,179 @@
 import { decode } from '@googlemaps/polyline-codec';
-import { KM_PER_DEGREE, SITE_KM, straightKm } from '#rules';
+import { levelAtKm, levelUsedPct, rangeKm, straightKm } from '#rules';
+import { stopsOf } from '../planning/rules';
+import {
+  eachStore,
+  mainStoreOf,
+  roughNeedKm,
+  totalRangeKm,
+} from './levelRules';
+import { ROAD_WINDING, roadsTo } from './roadRules';
 
-// A leg is the planned road to the watched stop, as `{ lat, lng, kmLeft }` points. It is saved with
-// every fix, so it is thinned: to a point each 2 km, and more closely towards the stop.
-const SPACING_KM = { least: 0.1, most: 2, shareOfLeft: 1 / 25 };
+// A leg is the drive to one `goal`, whose `kind` is charge, fuel, via or destination. It has its `km`,
+// its `road`, its `shapePoints`, and `used`: a `{ km, pct }` line of what it has taken so far, in points
+// of the main store at the entered economy. A leg that the server has not routed is not `isPlanned`.
 
-// Farther than this from its leg, the car is on roads that the navigation app chose.
-const ON_LEG_KM = 1.5;
-const SAME_ROAD_KM = 0.1;
+export const isStation = ({ kind }) => kind === 'charge' || kind === 'fuel';
 
-// Across a long gap between fixes (a tunnel, a restart) the road is longer than the straight line.
-const LONG_GAP_KM = 2;
-const ROAD_WINDING = 1.25;
+export const isStay = ({ kind, stayMin, leavePct }) =>
+  kind === 'via' && Boolean(stayMin || leavePct);
 
-const indexOfLeast = values =>
-  values.reduce((best, value, at) => (value < values[best] ? at : best), 0);
+/** Whether the car stands at this goal. It only drives through a via with no stay. */
+export const isHalt = goal => goal.kind !== 'via' || isStay(goal);
 
-/** The leg of a plan's option, from its start to its first stop. */
-export function legOf({ path, stop, toStopKm }) {
-  const route = decode(path).map(([lat, lng]) => ({ lat, lng }));
-  const end = indexOfLeast(route.map(point => straightKm(point, stop)));
-  const kept = [{ ...route[end], kmLeft: 0 }];
-  let kmLeft = 0;
-  for (let at = end - 1; at >= 0; at--) {
-    kmLeft += straightKm(route[at], route[at + 1]);
-    const { least, most, shareOfLeft } = SPACING_KM;
-    const spacing = Math.min(most, Math.max(least, kmLeft * shareOfLeft));
-    if (at === 0 || kmLeft - kept.at(-1).kmLeft >= spacing)
-      kept.push({ ...route[at], kmLeft });
-  }
-  // The drawn line cuts corners, so it is stretched to the routed distance.
-  const stretch = kmLeft && toStopKm / kmLeft;
-  return kept.reverse().map(point => ({
-    ...point,
-    kmLeft: Number((point.kmLeft * stretch).toFixed(2)),
-  }));
-}
+export const stationGoal = planned => ({
+  kind: planned.stopKind,
+  place: planned.stop,
+  stationId: planned.stopStationId,
+  need: planned.need,
+  arrivePct: planned.arriveLevelPct,
+  leavePct: planned.leaveLevelPct,
+  chargeMin: planned.chargeMin,
+  backup: planned.backup,
+});
 
-/** The km east and north from one point to a near one. */
-const offsetKm = (from, { lat, lng }) => [
-  (lng - from.lng) * Math.cos((from.lat * Math.PI) / 180) * KM_PER_DEGREE,
-  (lat - from.lat) * KM_PER_DEGREE,
+/** The goals that the driver chose: a request's vias, then its destination. */
+export const endsOf = ({ via = [], destination }) => [
+  ...via.map(({ stayMin, leavePct, ...place }) => ({
+    kind: 'via',
+    place,
+    stayMin,
+    leavePct,
+  })),
+  { kind: 'destination', place: destination },
 ];
 
-/** The point and heading at which a leg enters its stop's site, or null if it starts there. */
-export function approachOf(leg) {
-  const at = leg.findLastIndex(({ kmLeft }) => kmLeft >= SITE_KM);
-  if (at < 0) return null;
-  const [from, to] = leg.slice(at);
-  const share = (from.kmLeft - SITE_KM) / (from.kmLeft - to.kmLeft);
+const roughPct = (terms, km) =>
+  levelUsedPct(mainStoreOf(terms.vehicle), roughNeedKm(terms, km));
+
+/** What an option takes from its start, as one line. Its `levels` jump at each purchase, and end where it runs dry. */
+function usedAlong(terms, { rangePct }, { levels, totalKm }) {
+  const { vehicle } = terms;
+  const pctLeft = ({ pct, fuelPct = pct, batteryPct = pct }) =>
+    levelUsedPct(
+      mainStoreOf(vehicle),
+      totalRangeKm(
+        { terms, rangePct },
+        eachStore(vehicle, kind => (kind === 'fuel' ? fuelPct : batteryPct)),
+      ),
+    );
+  const line = [{ km: 0, pct: 0 }];
+  levels.slice(1).forEach((point, before) => {
+    const last = line.at(-1);
+    if (point.km > last.km)
+      line.push({
+        km: point.km,
+        pct: last.pct + pctLeft(levels[before]) - pctLeft(point),
+      });
+  });
+  const { km, pct } = line.at(-1);
+  return km < totalKm
+    ? [...line, { km: totalKm, pct: pct + roughPct(terms, totalKm - km) }]
+    : line;
+}
+
+function partOf(line, fromKm, toKm) {
+  const fromPct = levelAtKm(line, fromKm);
+  return [
+    { km: fromKm, pct: fromPct },
+    ...line.filter(({ km }) => km > fromKm && km < toKm),
+    { km: toKm, pct: levelAtKm(line, toKm) },
+  ].map(({ km, pct }) => ({ km: km - fromKm, pct: pct - fromPct }));
+}
+
+/** The legs of a plan's option. `ends` are the goals that it was asked to reach, in order. */
+export function legsOf(terms, plan, option, ends) {
+  const calls = ends.flatMap((end, section) => {
+    const via = option.via?.[section];
+    const arrivePct = via ? via.arriveLevelPct : option.destinationLevelPct;
+    return [
+      ...stopsOf(option)
+        .filter(stop => (stop.section ?? 0) === section)
+        .map(stop => ({ goal: stationGoal(stop), atKm: stop.atKm })),
+      { goal: { arrivePct, ...end }, atKm: via?.atKm ?? option.totalKm },
+    ];
+  });
+  const roads = roadsTo(
+    decode(option.path).map(([lat, lng]) => ({ lat, lng })),
+    calls.map(({ goal, atKm }) => ({ place: goal.place, atKm })),
+  );
+  const used = usedAlong(terms, plan, option);
+  return calls.map(({ goal, atKm }, index) => {
+    const fromKm = calls[index - 1]?.atKm ?? 0;
+    return {
+      goal,
+      isPlanned: true,
+      km: atKm - fromKm,
+      road: roads[index],
+      used: partOf(used, fromKm, atKm),
+      shapePoints: (option.shapePoints ?? [])
+        .filter(point => point.atKm > fromKm && point.atKm <= atKm)
+        .map(({ lat, lng, atKm: km }) => ({ lat, lng, km: km - fromKm })),
+    };
+  });
+}
+
+/** A leg that stands in until the server has routed it. */
+export function roughLeg(terms, { lat, lng, heading }, goal) {
+  const km = straightKm({ lat, lng }, goal.place) * ROAD_WINDING;
   return {
-    lat: from.lat + share * (to.lat - from.lat),
-    lng: from.lng + share * (to.lng - from.lng),
-    heading: ((Math.atan2(...offsetKm(from, to)) * 180) / Math.PI + 360) % 360,
+    goal,
+    isPlanned: false,
+    km,
+    road: [
+      { lat, lng, heading, km: 0 },
+      { lat: goal.place.lat, lng: goal.place.lng, km },
+    ],
+    used: [
+      { km: 0, pct: 0 },
+      { km, pct: roughPct(terms, km) },
+    ],
+    shapePoints: [],
   };
 }
 
-function placeBetween(from, to, position) {
-  const [x, y] = offsetKm(from, position);
-  const [toX, toY] = offsetKm(from, to);
-  const along = (x * toX + y * toY) / (toX ** 2 + toY ** 2) || 0;
-  const share = Math.min(1, Math.max(0, along));
+/** Consecutive legs as one, which calls at none of their goals but the last. */
+export const joinLegs = legs =>
+  legs.reduce((first, second) => {
+    const later = point => ({ ...point, km: point.km + first.km });
+    const usedPct = first.used.at(-1).pct;
+    return {
+      goal: second.goal,
+      isPlanned: first.isPlanned && second.isPlanned,
+      km: first.km + second.km,
+      road: [...first.road, ...second.road.map(later)],
+      used: [
+        ...first.used,
+        ...second.used
+          .slice(1)
+          .map(point => ({ ...later(point), pct: point.pct + usedPct })),
+      ],
+      shapePoints: [...first.shapePoints, ...second.shapePoints.map(later)],
+    };
+  });
+
+/** A stretch of a leg: its `km`, the range that it needs, and the range needed to clear its summits. */
+export function wayAlong({ vehicle }, leg, fromKm = 0, toKm = leg.km) {
+  const needs = partOf(leg.used, fromKm, toKm).map(({ pct }) =>
+    rangeKm(mainStoreOf(vehicle), pct),
+  );
   return {
-    offKm: Math.hypot(x - share * toX, y - share * toY),
-    kmLeft: from.kmLeft + share * (to.kmLeft - from.kmLeft),
+    km: toKm - fromKm,
+    needKm: needs.at(-1),
+    peakKm: Math.max(...needs),
+    isPlanned: leg.isPlanned,
   };
 }
 
-/** The leg's point nearest to `position`. Where the leg doubles back, it is on the later pass. */
-function placeOn(leg, position) {
-  const places = leg.map((from, at) =>
-    placeBetween(from, leg[at + 1] ?? from, position),
-  );
-  const { offKm } = places[indexOfLeast(places.map(place => place.offKm))];
-  return places.findLast(place => place.offKm <= offKm + SAME_ROAD_KM);
-}
+/** The index of the first leg that ends in a halt. */
+export const haltIndexOf = ({ legs }) =>
+  legs.findIndex(({ goal }) => isHalt(goal));
 
-/** The road distance left to a watch's stop. With no leg it is the straight line, which is never too long. */
-export function kmToStop({ leg, stop, position }) {
-  if (!position) return leg ? leg[0].kmLeft : null;
-  const straight = straightKm(position, stop);
-  if (!leg) return straight;
-  const { offKm, kmLeft } = placeOn(leg, position);
-  if (offKm <= ON_LEG_KM) return Math.max(straight, kmLeft);
-  // Back to the leg, or by other roads that wind no more than it does.
-  const winding = leg[0].kmLeft / straightKm(leg[0], stop) || 1;
-  const km = Math.min(
-    kmLeft + offKm * ROAD_WINDING,
-    straight * Math.min(winding, ROAD_WINDING),
-  );
-  return Math.max(straight, km);
-}
+/** The next place where the car will stand, or the one where it stands. */
+export const haltOf = trip => trip.legs[haltIndexOf(trip)].goal;
 
-/** The estimated road distance between two fixes. */
-export function drivenKm(from, to, leg) {
-  const straight = straightKm(from, to);
-  if (straight <= LONG_GAP_KM) return straight;
-  const places = leg ? [placeOn(leg, from), placeOn(leg, to)] : [];
-  return leg && places.every(({ offKm }) => offKm <= ON_LEG_KM)
-    ? Math.max(straight, places[0].kmLeft - places[1].kmLeft)
-    : straight * ROAD_WINDING;
+/** The legs up to the next stay, or else to the destination. */
+export function legsToStay({ legs }) {
+  const index = legs.findIndex(({ goal }) => isStay(goal));
+  return index < 0 ? legs : legs.slice(0, index + 1);
 }

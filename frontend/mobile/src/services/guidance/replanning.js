@@ -1,184 +1,92 @@
-import { nanoid } from '@reduxjs/toolkit';
-import { OPTION_KINDS } from '#rules';
-import { plainFailure } from '@/api/RequestFailure';
-import { fetchChargingPlan, fetchPlan } from '@/store/slices/planSlice';
+import { LEVEL_RANGE } from '#rules';
+import { selectTrip, tripReplanned } from '@/store/slices/watchSlice';
+import { forecastAtHalt } from './forecastRules';
+import { haltIndexOf, haltOf, isStation } from './legRules';
+import { eachStore } from './levelRules';
+import { fetchLegs, firstStationOf } from './requests';
 import {
-  replacementsAsked,
-  replacementsSettled,
-  selectTrip,
-  stopSwitched,
-} from '@/store/slices/watchSlice';
-import { locate } from '../locating';
-import { levelToLeaveWith } from './levelRules';
-import {
-  ARRIVAL_KM,
-  hasArrived,
-  itineraryLeft,
-  itineraryOf,
-  needsOtherStop,
-  onwardRequest,
-  replacementRequest,
-  visitOf,
-  whereabouts,
-} from './rules';
-
-// The driver is on the road, so a slow plan of the rest must not hold back the way to the new stop.
-const SWITCH_PATIENCE_MS = 5000;
-
-// Leaving this far from the planned level, another next stop may be better, or none.
-const AS_PLANNED_PCT = 3;
+  continued,
+  isOutOfDate,
+  isSameSite,
+  stageOf,
+  withPlan,
+} from './tripRules';
 
 const STATIONS_A_SITE = 6;
 
-const withOption = (plan, { optionKind }) => ({
-  plan,
-  option:
-    plan.options.find(({ kind }) => kind === optionKind) ?? plan.options[0],
-});
+export const isSameHalt = (a, b) =>
+  a.kind === b.kind && a.stationId === b.stationId;
 
-/** Plans `request`, through the station `pickedId` if that is eligible. Gives the option of the trip's kind. */
-async function replan(watch, request, pickedId) {
-  const pick = pickedId && { recommended: pickedId, highway: pickedId };
-  return withOption(await fetchPlan({ ...request, pick }), watch);
-}
-
-async function searchFor(watch) {
-  // A plug-in hybrid's driver chose to charge, so fuel is offered only when no charger is left.
-  const reply = await fetchChargingPlan(
-    replacementRequest(watch),
-    OPTION_KINDS,
-  );
-  const { plan, option } = withOption(reply.plan, watch);
-  return {
-    choices: option?.cheapest ?? [],
-    nearest: plan.nearest ?? [],
-    direct: option && !option.stop ? itineraryOf(plan, option) : null,
-  };
-}
-
-/** Asks for the three best other stops, if the watched one is full or out of reach. */
-export const findReplacements = () => async (dispatch, getState) => {
-  const watch = selectTrip(getState());
-  if (!needsOtherStop(watch)) return;
-  const id = nanoid();
-  dispatch(replacementsAsked(id));
-  const outcome = await searchFor(watch).catch(error => ({
-    failure: plainFailure(error),
-  }));
-  dispatch(replacementsSettled({ id, ...outcome }));
-};
-
-function withinPatience(promise) {
-  let timer;
-  const late = new Promise(resolve => {
-    timer = setTimeout(resolve, SWITCH_PATIENCE_MS);
-  });
-  return Promise.race([promise, late]).finally(() => clearTimeout(timer));
-}
-
-const unplannedAfter = (watch, choice) => ({
-  planId: watch.planId,
-  visits: [visitOf(choice)],
-  leg: null,
-  canFinish: choice.stopCount === 1 && choice.canFinish ? true : null,
-  destinationLevelPct: null,
-  plannedRangePct: watch.rangePct,
-});
-
-/** Follows `itinerary` in place of the watched stop, and gives it. */
-export const switchItinerary = itinerary => (dispatch, getState) => {
-  const watch = selectTrip(getState());
-  if (!watch) return null;
-  dispatch(stopSwitched({ origin: whereabouts(watch), itinerary }));
-  return itinerary;
-};
-
-/** Plans the rest of the trip through `choice` and follows it. Gives null if that stop is no longer eligible. */
-export const switchStop = choice => async (dispatch, getState) => {
-  const watch = selectTrip(getState());
-  const reply = await withinPatience(
-    replan(watch, replacementRequest(watch), choice.stopStationId),
-  ).catch(() => null);
-  if (!reply) return dispatch(switchItinerary(unplannedAfter(watch, choice)));
-  if (reply.option?.stopStationId === choice.stopStationId)
-    return dispatch(switchItinerary(itineraryOf(reply.plan, reply.option)));
-  await dispatch(findReplacements());
-  return null;
-};
-
-/** The stops that the driver accepted, on a new plan's road to the first. A new plan may choose other later stops. */
-function withFreshLeg({ visits: [next, ...later], ...saved }, { visits, leg }) {
-  const { arriveLevelPct, backup } = visits[0];
-  return {
-    ...saved,
-    leg,
-    visits: [{ ...next, arriveLevelPct, backup }, ...later],
-  };
-}
-
-/** Plans from a stop that the driver is leaving. One site can be several stations, and none is the next stop. */
-async function replanLeaving(watch, request, pickedId) {
-  const avoidStationIds = [watch.stationId];
+/** Plans the rest without the site that the car has left, which can be several stations. */
+export async function planOn(trip, pickedId) {
+  const avoidStationIds = [];
   for (;;) {
-    const reply = await replan(
-      watch,
-      { ...request, avoidStationIds },
-      pickedId,
-    );
-    const { stop, stopStationId, toStopKm } = reply.option ?? {};
-    const isHere = stop && toStopKm <= ARRIVAL_KM;
-    if (!isHere || avoidStationIds.length === STATIONS_A_SITE) return reply;
-    avoidStationIds.push(stopStationId);
+    const plan = await fetchLegs(trip, { pickedId, avoidStationIds });
+    const next = plan && haltOf(plan);
+    const isBack =
+      next?.stationId && trip.left && isSameSite(next.place, trip.left.place);
+    if (!isBack || avoidStationIds.length === STATIONS_A_SITE) return plan;
+    avoidStationIds.push(next.stationId);
   }
 }
 
-/**
- * Plans the next leg of a trip whose watch has ended, leaving with `chargePct`. Gives `origin`, `levels`
- * and an `outcome`: asPlanned, changed or stopLost with an `itinerary`; none with the `nearest`
- * stations; failed with the `failure`; chargeMore; or noPosition.
- */
-export const planOnward = chargePct => async (dispatch, getState) => {
-  const watch = selectTrip(getState());
-  const isAtStop = hasArrived(watch);
-  const origin = isAtStop
-    ? whereabouts(watch)
-    : (await dispatch(locate({ ask: true }))).position;
-  const levels = { ...watch.levels, chargePct };
-  const found = (outcome, facts) => ({ origin, levels, outcome, ...facts });
-  if (!origin) return found('noPosition');
+/** The road to the next halt, asked for as a drive there that needs no stop. */
+async function legsToHalt(trip) {
+  const legs = trip.legs.slice(0, haltIndexOf(trip) + 1);
+  if (trip.phase === 'arrived') return legs;
+  const { goal } = legs.at(-1);
+  const drive = await fetchLegs({
+    ...trip,
+    terms: { ...trip.terms, reservePct: 0, arrivePct: 0 },
+    levels: eachStore(trip.terms.vehicle, () => LEVEL_RANGE.max),
+    legs: [
+      ...legs.slice(0, -1),
+      { ...legs.at(-1), goal: { kind: 'destination', place: goal.place } },
+    ],
+  });
+  return drive?.legs.length === legs.length
+    ? drive.legs.map((leg, at) => ({ ...leg, goal: legs[at].goal }))
+    : legs;
+}
 
-  const saved = itineraryLeft(watch);
-  const [next] = saved.visits;
-  const keepsNext =
-    !isAtStop ||
-    Math.abs(chargePct - levelToLeaveWith(watch)) <= AS_PLANNED_PCT;
-  const pickedId = keepsNext ? next?.stationId : undefined;
-  try {
-    const { plan, option } = await (isAtStop ? replanLeaving : replan)(
-      watch,
-      onwardRequest(watch, origin, levels),
-      pickedId,
-    );
-    if (!option)
-      return isAtStop
-        ? found('chargeMore')
-        : found('none', { nearest: plan.nearest });
-    const itinerary = itineraryOf(plan, option);
-    // Stations of one site often share a name, and are one stop to the driver.
-    const isSame = option.stop?.name === next?.stop.name;
-    if (isSame && option.canFinish) {
-      const stands =
-        pickedId &&
-        option.stopStationId === pickedId &&
-        saved.canFinish &&
-        saved.plannedRangePct === watch.rangePct;
-      return found('asPlanned', {
-        itinerary: stands ? withFreshLeg(saved, itinerary) : itinerary,
-      });
-    }
-    const isLost = pickedId && option.stop && !isSame;
-    return found(isLost ? 'stopLost' : 'changed', { itinerary });
-  } catch (error) {
-    return found('failed', { failure: plainFailure(error) });
-  }
-};
+/** Plans through a halt that the planner would not choose, such as a full one: the road there, then the rest from there. */
+async function planInTwoParts(trip) {
+  const { planId } = trip;
+  const there = await legsToHalt(trip);
+  const later = trip.legs.slice(there.length);
+  if (later.length === 0) return { planId, legs: there };
+  const routed = withPlan(trip, { planId, legs: [...there, ...later] });
+  const { goal, leaving } = forecastAtHalt(routed);
+  const { lat, lng } = goal.place;
+  const rest = await planOn(
+    continued(
+      { ...trip, phase: 'arrived', legs: [there.at(-1), ...later] },
+      { levels: leaving, position: { lat, lng } },
+      trip.since,
+    ),
+  );
+  return {
+    planId: rest?.planId ?? planId,
+    legs: [...there, ...(rest?.legs ?? later)],
+  };
+}
+
+/** Plans the rest through the next halt. The navigation app is leading there, so only the driver may change it. */
+async function planThroughHalt(trip) {
+  const halt = haltOf(trip);
+  if (trip.phase === 'arrived' && !isStation(halt)) return planInTwoParts(trip);
+  const plan = await planOn(trip, firstStationOf(trip)?.stationId);
+  return plan && isSameHalt(haltOf(plan), halt) ? plan : planInTwoParts(trip);
+}
+
+/** Plans the rest again if it is out of date. A failure changes nothing, so the next call tries again. */
+export const replan =
+  (planRest = planThroughHalt) =>
+  async (dispatch, getState) => {
+    const trip = selectTrip(getState());
+    if (!trip || !isOutOfDate(trip)) return;
+    const plan = await planRest(trip).catch(error => {
+      if (error.name !== 'RequestFailure') throw error;
+    });
+    if (plan) dispatch(tripReplanned({ stage: stageOf(trip), plan }));
+  };

@@ -1,18 +1,49 @@
-import { availabilityOf } from './rules';
+import { formatPct } from '../planning/wording';
+import { forecastAtHalt, isShort } from './forecastRules';
+import { haltOf, isStation } from './legRules';
+import { statusOf } from './statusRules';
 
-/** The watched station's last reading in a few words. */
-export const describeCounts = (t, reading) =>
-  reading
-    ? t(`watch.counts.${availabilityOf(reading.counts)}`, { ...reading.counts })
-    : t('watch.counts.checking');
+/** "34%", or with each store named where the car has two. */
+export function describeLevels(t, levels) {
+  const kinds = Object.keys(levels);
+  return kinds.length === 1
+    ? formatPct(levels[kinds[0]])
+    : t('watch.bothLevels', {
+        charge: formatPct(levels.charge),
+        fuel: formatPct(levels.fuel),
+      });
+}
 
-/** The one thing to know about a running watch's stop. */
-export const describeStatus = (t, { outOfReachAt }, reading) =>
-  outOfReachAt ? t('watch.outOfReach') : describeCounts(t, reading);
+/** How the car gets to the goal of a forecast. A way that nobody has routed promises nothing. */
+export function describeArrival(t, forecast) {
+  if (isShort(forecast)) return t('watch.arrival.short');
+  return t(`watch.arrival.${forecast.isRough ? 'rough' : 'planned'}`, {
+    level: describeLevels(t, forecast.arrival),
+  });
+}
 
-/** "Stop 2 of 3", or nothing for a trip of one stop or of an unknown number. */
-export function describeStopNumber(t, { stopsMade, furtherStops, canFinish }) {
-  const number = stopsMade + 1;
-  const total = number + furtherStops.length;
-  return canFinish && total > 1 ? t('watch.stopNumber', { number, total }) : '';
+/** "Charge to 68%" or "Fill to 80%", for the next halt. */
+export function describeFill(t, trip) {
+  const { goal, leaving } = forecastAtHalt(trip);
+  return t(`watch.fillTo.${goal.kind}`, {
+    level: formatPct(leaving[goal.kind]),
+  });
+}
+
+/** A trip's status in a few words. */
+export function describeStatus(t, watch, now) {
+  const { trip } = watch;
+  const status = statusOf(watch, now);
+  if (status === 'filling') return describeFill(t, trip);
+  if (status === 'onTheWay') return t(`watch.heading.${haltOf(trip).kind}`);
+  return t(`watch.status.${status}`, { ...trip.chargers?.counts });
+}
+
+/** "Stop 2 of 3", or nothing where the next halt is the only stop or is no stop. */
+export function describeStopNumber(t, trip) {
+  const { stopsMade, legs } = trip;
+  const total = stopsMade + legs.filter(({ goal }) => isStation(goal)).length;
+  return isStation(haltOf(trip)) && total > 1
+    ? t('watch.stopNumber', { number: stopsMade + 1, total })
+    : '';
 }

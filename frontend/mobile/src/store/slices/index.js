@@ -38,6 +38,6 @@ export const SLICES = [
   {
     slice: watchSlice,
     savedIn: 'database',
-    unsaved: ['reading', 'fixQuality', 'replacements'],
+    unsaved: ['stopped', 'fixQuality', 'checkFailed', 'offersFailure'],
   },
 ];

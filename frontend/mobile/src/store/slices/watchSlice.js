@@ -1,270 +1,195 @@
-import { createSlice } from '@reduxjs/toolkit';
-import { straightKm } from '#rules';
-import { approachOf, drivenKm, kmToStop } from '@/services/guidance/legRules';
+import { createSlice, original } from '@reduxjs/toolkit';
+import { moved, reached } from '@/services/guidance/drivingRules';
+import { haltOf, isStation } from '@/services/guidance/legRules';
 import {
+  continued,
   corrected,
-  isOutOfReach,
-  levelsAfter,
-  startingLevels,
-} from '@/services/guidance/levelRules';
-import {
-  ARRIVAL_KM,
-  availabilityOf,
-  hasArrived,
-  isOnTrip,
-  isRunning,
-  needsOtherStop,
-} from '@/services/guidance/rules';
-import { levelsFor } from '@/services/planning/rules';
+  expired,
+  forgottenAt,
+  judged,
+  keepingBusyStop,
+  sighted,
+  skipped,
+  stageOf,
+  startedFrom,
+  switched,
+  WATCH_LIFETIME_MS,
+  withChargers,
+  withPlan,
+} from '@/services/guidance/tripRules';
+import { tripFromWatch } from '@/services/guidance/upgradeRules';
 import { appOpened } from '../lifecycle';
 import { vehicleDeleted } from './vehiclesSlice';
 
-// Fixes closer together than this are the wander of a parked car's receiver.
-const LEAST_MOVE_KM = { precise: 0.05, approximate: 5 };
-
-const NO_REPLACEMENTS = {
-  choices: null,
-  nearest: [],
-  direct: null,
-  failure: null,
-  awaitedId: null,
-};
-
-/** `current` is the saved watch with its trip; the rest is live, and read afresh after a restart. */
+/** `trip` is saved. `endedBy` says why there is none, and `stopped` is the one that Undo brings back. */
 const initialState = {
-  current: null,
-  reading: null,
+  trip: null,
+  endedBy: null,
+  stopped: null,
   fixQuality: null,
-  replacements: NO_REPLACEMENTS,
+  checkFailed: false,
+  offersFailure: null,
 };
 
-/** A reducer whose action is stamped with the time, as its third argument. */
+const ended = (endedBy, stopped = null) => ({
+  ...initialState,
+  endedBy,
+  stopped,
+});
+
+/** The state with `trip` in it, judged afresh. A failed call belongs to the halt that it was about. */
+function holding(state, trip, at) {
+  if (trip === state.trip) return state;
+  const halt = haltOf(trip);
+  if (trip.phase === 'arrived' && halt.kind === 'destination')
+    return ended('arrived');
+  const isSameStop =
+    state.trip && haltOf(state.trip).stationId === halt.stationId;
+  return {
+    ...(isSameStop ? state : initialState),
+    fixQuality: trip.phase === 'driving' ? state.fixQuality : null,
+    trip: judged(trip, at),
+  };
+}
+
+/** A reducer of plain state, whose action is stamped with the time. */
 const timed = reduce => ({
   prepare: payload => ({ payload, meta: { at: Date.now() } }),
-  reducer: (state, { payload, meta }) => reduce(state, payload, meta.at),
+  reducer: (state, { payload, meta }) =>
+    reduce(original(state), payload, meta.at),
 });
 
-const onlyIf =
-  (holds, reduce) =>
-  (state, ...rest) =>
-    holds(state.current) ? reduce(state, ...rest) : undefined;
+const ANY_PHASE = ['driving', 'arrived', 'expired'];
 
-function closed({ current: { planId, stationId, stop, startedAt } }, endedBy) {
-  const current = { planId, stationId, stop, startedAt };
-  return { ...initialState, current: { ...current, state: 'ended', endedBy } };
+/** A reducer that changes the trip, if there is one in any of `phases`. */
+const changing = (phases, change) =>
+  timed((state, payload, at) =>
+    phases.includes(state.trip?.phase)
+      ? holding(state, change(state.trip, payload, at, state), at)
+      : state,
+  );
+
+function aged(state, at) {
+  const { trip } = state;
+  if (!trip) return state;
+  if (at > forgottenAt(trip)) return initialState;
+  const isOver =
+    trip.phase === 'driving' && at >= trip.since + WATCH_LIFETIME_MS;
+  return isOver ? holding(state, expired(trip), at) : state;
 }
-
-/** Ends the watch and keeps its trip, less everything that says where the car has been. */
-function pause(state, endedBy, at) {
-  const { current } = state;
-  Object.assign(current, { state: 'ended', endedBy, endedAt: at });
-  if (endedBy === 'expired') current.alertedAt = null;
-  if (current.alertedAt && current.leg)
-    current.approach = approachOf(current.leg);
-  Object.assign(current, { leg: null, outOfReachAt: null });
-  delete current.position;
-  delete current.request.origin;
-  Object.assign(state, { fixQuality: null, replacements: NO_REPLACEMENTS });
-}
-
-const chargedTo = levels => ({
-  levels,
-  baseline: { chargePct: levels.chargePct, km: 0 },
-  position: null,
-});
-
-/** Watches an itinerary's first stop. Only a charger has anything to watch. */
-function follow(state, trip, { visits: [first, ...rest], ...itinerary }, at) {
-  if (first?.kind !== 'charge')
-    return isOnTrip(state.current)
-      ? closed(state, first ? 'replaced' : 'noStop')
-      : undefined;
-  const { request, optionKind, stopsMade, rangePct } = trip;
-  const { levels, baseline, position = null } = trip;
-  const current = {
-    ...{ request, optionKind, stopsMade, rangePct, levels, baseline, position },
-    ...itinerary,
-    ...first,
-    furtherStops: rest,
-    state: 'watching',
-    startedAt: at,
-    alertedAt: null,
-    outOfReachAt: null,
-  };
-  return { ...initialState, fixQuality: state.fixQuality, current };
-}
-
-function drive(watch, km) {
-  watch.levels = levelsAfter(watch, km);
-  watch.baseline.km += km;
-}
-
-function judgeReach(state, at) {
-  const { current } = state;
-  current.outOfReachAt = isOutOfReach(current)
-    ? (current.outOfReachAt ?? at)
-    : null;
-  if (!needsOtherStop(current)) state.replacements = NO_REPLACEMENTS;
-}
-
-/** A running watch that version 1.0 saved knew its further stops' places, and no levels but the car's. */
-const upgraded = ({ wasSwitched, furtherStops, ...watch }) => ({
-  ...watch,
-  furtherStops: furtherStops.map(stop => ({ stop })),
-  stopsMade: 0,
-  rangePct: 100,
-  plannedRangePct: 100,
-  baseline: { chargePct: watch.levels.chargePct, km: 0 },
-  leaveLevelPct: levelsFor(watch.request, 'charge').targetPct,
-  leg: null,
-  canFinish: wasSwitched ? null : true,
-  destinationLevelPct: null,
-  outOfReachAt: null,
-});
 
 export const watchSlice = createSlice({
   name: 'watch',
   initialState,
   reducers: {
-    tripStarted: timed((state, { request, optionKind, itinerary }, at) => {
-      const trip = {
-        request,
-        optionKind,
-        stopsMade: 0,
-        rangePct: itinerary.plannedRangePct,
-        ...chargedTo(startingLevels(request)),
-      };
-      return follow(state, trip, itinerary, at);
-    }),
-
-    /** Another stop in place of the watched one, planned from `origin`. */
-    stopSwitched: timed(
-      onlyIf(isOnTrip, (state, { origin, itinerary }, at) => {
-        const { current } = state;
-        const trip = { ...current, request: { ...current.request, origin } };
-        return follow(state, trip, itinerary, at);
-      }),
+    /** `{ plan, request, option }` */
+    tripStarted: timed(({ fixQuality }, start, at) =>
+      holding({ ...initialState, fixQuality }, startedFrom(start, at), at),
     ),
 
-    /** The next leg of a trip whose watch has ended, from `origin` with `levels`. */
-    tripContinued: timed(
-      onlyIf(isOnTrip, (state, { origin, levels, itinerary }, at) => {
-        const { current } = state;
-        const trip = {
-          ...current,
-          ...chargedTo(levels),
-          request: { ...current.request, origin },
-          stopsMade: current.stopsMade + Number(hasArrived(current)),
-        };
-        return follow(state, trip, itinerary, at);
-      }),
+    tripStopped: timed(state =>
+      state.trip ? ended('stopped', state.trip) : state,
+    ),
+    stopUndone: timed((state, _, at) =>
+      state.stopped ? holding(initialState, state.stopped, at) : state,
     ),
 
-    tripEnded: onlyIf(isOnTrip, (state, { payload }) => closed(state, payload)),
-
-    watchExpired: timed(
-      onlyIf(isRunning, (state, _, at) => pause(state, 'expired', at)),
-    ),
-
-    /** The driver's word for it, where no fix shows it. */
-    arrivalConfirmed: timed(
-      onlyIf(isRunning, (state, _, at) => {
-        drive(state.current, kmToStop(state.current) ?? 0);
-        pause(state, 'arrived', at);
-      }),
-    ),
-
-    /** `counts` is null when the poll failed. An unknown count leaves the state as it was. */
-    chargersRead: timed(
-      onlyIf(isRunning, (state, { stationId, counts }, at) => {
-        const { current } = state;
-        if (stationId !== current.stationId) return;
-        state.reading = { counts, at };
-        const availability = availabilityOf(counts);
-        if (availability === 'full' && current.state === 'watching')
-          Object.assign(current, { state: 'alerted', alertedAt: at });
-        if (availability === 'free')
-          Object.assign(current, { state: 'watching', alertedAt: null });
-        if (!needsOtherStop(current)) state.replacements = NO_REPLACEMENTS;
-      }),
-    ),
+    timePassed: timed((state, _, at) => aged(state, at)),
 
     /** 'precise', 'approximate' or 'off'. */
     fixQualityChanged(state, { payload }) {
       state.fixQuality = payload;
     },
 
-    carMoved: timed(
-      onlyIf(isRunning, (state, position, at) => {
-        const { current, fixQuality } = state;
-        // A driver may continue the trip some way past the last stop.
-        const from =
-          current.position ?? (current.stopsMade > 0 && current.request.origin);
-        const km = from ? drivenKm(from, position, current.leg) : 0;
-        const isThere =
-          fixQuality === 'precise' &&
-          straightKm(position, current.stop) <= ARRIVAL_KM;
-        if (current.position && km < LEAST_MOVE_KM[fixQuality] && !isThere)
-          return;
-        drive(current, km);
-        current.position = position;
-        if (isThere) pause(state, 'arrived', at);
-        else judgeReach(state, at);
-      }),
+    carMoved: changing(['driving'], (trip, position, at, { fixQuality }) =>
+      moved(trip, position, fixQuality, at),
     ),
 
-    chargeCorrected: timed(
-      onlyIf(isOnTrip, (state, chargePct, at) => {
-        Object.assign(state.current, corrected(state.current, chargePct));
-        state.replacements = NO_REPLACEMENTS;
-        judgeReach(state, at);
-      }),
+    /** The one fix that a return to the app brings. */
+    carSighted: changing(ANY_PHASE, sighted),
+
+    /** The driver's word that the car is at the goal of a leg, where no fix shows it. */
+    arrivalConfirmed: changing(ANY_PHASE, reached),
+
+    levelsCorrected: changing(['driving', 'arrived'], corrected),
+
+    stopSwitched: changing(['driving', 'arrived'], (trip, choice, at) => {
+      const onward = switched(trip, choice, at);
+      return choice.isBusy ? keepingBusyStop(onward) : onward;
+    }),
+
+    stopSkipped: changing(['driving', 'arrived'], (trip, _, at) =>
+      isStation(haltOf(trip)) ? skipped(trip, at) : trip,
     ),
 
-    replacementsAsked(state, { payload: id }) {
-      state.replacements.awaitedId = id;
-    },
-    replacementsSettled({ replacements }, { payload: { id, ...outcome } }) {
-      if (id === replacements.awaitedId)
-        Object.assign(
-          replacements,
-          { failure: null, awaitedId: null },
-          outcome,
-        );
-    },
+    /** Goes on from `departure`, by a new `plan` or else on the earlier legs. */
+    tripContinued: changing(
+      ['arrived', 'expired'],
+      (trip, { departure, plan, keepsBusyStop }, at) => {
+        const onward = continued(trip, departure, at);
+        if (plan) return withPlan(onward, plan);
+        return keepsBusyStop ? keepingBusyStop(onward) : onward;
+      },
+    ),
+
+    tripReplanned: changing(ANY_PHASE, (trip, { stage, plan }) =>
+      stage === stageOf(trip) ? withPlan(trip, plan) : trip,
+    ),
+
+    /** `counts` is null when the poll failed. `at` is when they were asked for. */
+    chargersRead: timed((state, { stationId, counts, at }, now) => {
+      if (!state.trip || haltOf(state.trip).stationId !== stationId)
+        return state;
+      const trip = counts ? withChargers(state.trip, counts, at) : state.trip;
+      return { ...holding(state, trip, now), checkFailed: !counts };
+    }),
+
+    offersFound: timed((state, offers, at) =>
+      isLatest(state, offers)
+        ? {
+            ...holding(state, { ...state.trip, offers }, at),
+            offersFailure: null,
+          }
+        : state,
+    ),
+    offersFailed: timed((state, { failure, ...asked }) =>
+      isLatest(state, asked) ? { ...state, offersFailure: failure } : state,
+    ),
   },
   extraReducers: builder =>
     builder
-      .addCase(appOpened, state => {
-        if (isRunning(state.current) && !state.current.baseline)
-          state.current = upgraded(state.current);
+      .addCase(appOpened, draft => {
+        const { current, ...state } = original(draft);
+        return { ...state, trip: state.trip ?? tripFromWatch(current) };
       })
-      .addCase(
-        vehicleDeleted,
-        onlyIf(isOnTrip, (state, { payload: id }) =>
-          id === state.current.request.vehicle.id
-            ? closed(state, 'vehicleDeleted')
-            : undefined,
-        ),
+      .addCase(vehicleDeleted, (state, { payload: id }) =>
+        (state.trip ?? state.stopped)?.terms.vehicle.id === id
+          ? ended('vehicleDeleted')
+          : undefined,
       ),
-  selectors: {
-    selectRunningWatch: ({ current }) => (isRunning(current) ? current : null),
-    selectTrip: ({ current }) => (isOnTrip(current) ? current : null),
-  },
+  selectors: { selectTrip: ({ trip }) => trip },
 });
+
+/** Whether a search for other stops was for the trip as it is, and no later one has answered. */
+const isLatest = ({ trip }, { stage, at }) =>
+  stage === stageOf(trip) && !(trip.offers?.at > at);
 
 export const {
   tripStarted,
-  stopSwitched,
-  tripContinued,
-  tripEnded,
-  watchExpired,
-  arrivalConfirmed,
-  chargersRead,
+  tripStopped,
+  stopUndone,
+  timePassed,
   fixQualityChanged,
   carMoved,
-  chargeCorrected,
-  replacementsAsked,
-  replacementsSettled,
+  carSighted,
+  arrivalConfirmed,
+  levelsCorrected,
+  stopSwitched,
+  stopSkipped,
+  tripContinued,
+  tripReplanned,
+  chargersRead,
+  offersFound,
+  offersFailed,
 } = watchSlice.actions;
-export const { selectRunningWatch, selectTrip } = watchSlice.selectors;
+export const { selectTrip } = watchSlice.selectors;
