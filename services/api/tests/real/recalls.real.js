@@ -132,7 +132,7 @@ describe('the 2025 list', () => {
 
   test.each([
     ['코나', 2021, 'gasoline', /디젤|코나N/],
-    ['포터', 2023, 'diesel', /LPG/],
+    ['포터', 2023, 'diesel', /LPG|LPDi/],
   ])(
     'a %s of %d on %s has those of other versions last',
     async (modelName, year, fuelType, other) => {
