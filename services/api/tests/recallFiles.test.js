@@ -147,3 +147,8 @@ test('a row dated decades ahead is left out, and alerts nobody', async () => {
   ]);
   expect(await alerts()).toEqual(before);
 });
+
+test('a recall whose reason a spreadsheet has spoiled is still listed', async () => {
+  await upload([row('하람', { 리콜사유: '#NAME?' })]);
+  expect(await recallsOf('하람')).toMatchObject([{ defect: '' }]);
+});

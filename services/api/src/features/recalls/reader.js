@@ -24,7 +24,10 @@ export async function read(files, context) {
       const recall = {
         maker: row.text('maker'),
         publishedAt: row.date('publishedAt'),
-        defect: row.text('defect', LONGEST_DEFECT) ?? '',
+        // Excel takes a reason that starts with a dash for a formula. The recall is real all the same.
+        defect: row.holdsFormulaError('defect')
+          ? ''
+          : (row.text('defect', LONGEST_DEFECT) ?? ''),
       };
       if (recall.publishedAt > latest)
         row.skip(

@@ -101,9 +101,18 @@ export class Row {
     kept.set(key, value);
   }
 
+  #raw(key) {
+    return String(this.cells[this.table.columns.get(key)?.at] ?? '');
+  }
+
+  /** Reading such a cell skips its row, so ask first where the row counts without it. */
+  holdsFormulaError(key) {
+    return FORMULA_ERROR.test(this.#raw(key).trim());
+  }
+
   /** Cut just past `longest`, so that no pattern meets an endless text. */
   cell(key, longest = LONGEST_TEXT) {
-    const raw = String(this.cells[this.table.columns.get(key)?.at] ?? '');
+    const raw = this.#raw(key);
     const text = NEEDS_TIDYING.test(raw) ? tidy(raw) : raw.trim();
     if (text[0] === '#' && FORMULA_ERROR.test(text))
       this.skip(
