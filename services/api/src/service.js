@@ -14,6 +14,7 @@ const OWN_PARTS = {
 /**
  * Everything behind the HTTP app. `features` are opened after the service's own parts; `only` names
  * the few parts that a command needs. The service takes over a `store` that is already open.
+ * With `returnsEarly`, the features' parts may still be loading: `service.ready` tells when they are done, or have failed and closed.
  */
 export async function openService(settings, options = {}) {
   const { features, only } = options;
@@ -41,16 +42,22 @@ export async function openService(settings, options = {}) {
       service[name].ready?.catch(() => {});
       loading.push(service[name].ready);
     }
-    await Promise.all(loading);
+    return loading;
   }
 
-  try {
-    await openParts(FEATURE_PARTS);
-    await openParts({ ...OWN_PARTS, ...features });
-    await store.changes.start();
-  } catch (error) {
+  async function closeAfter(error) {
     await service.close();
     throw error;
   }
+
+  async function finish(loading) {
+    await Promise.all(loading);
+    await Promise.all(await openParts({ ...OWN_PARTS, ...features }));
+    await store.changes.start();
+  }
+
+  const loading = await openParts(FEATURE_PARTS).catch(closeAfter);
+  service.ready = finish(loading).catch(closeAfter);
+  if (!options.returnsEarly) await service.ready;
   return service;
 }

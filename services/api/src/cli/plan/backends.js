@@ -1,5 +1,5 @@
 import { existsSync, readdirSync } from 'node:fs';
-import { plugsIn } from '#rules';
+import { plugsIn, usesFuel } from '#rules';
 import { findRunningServer } from '../../platform/runningServer.js';
 
 async function serverBackend(url) {
@@ -28,16 +28,21 @@ async function serverBackend(url) {
   };
 }
 
+/** The service may still be loading: a place is looked up meanwhile. */
 function serviceBackend(service, vehicle) {
   const { places, planning } = service;
-  const congestion = plugsIn(vehicle) && planning.loadCongestion();
+  const ready = service.ready.then(() => {
+    const problem = planning.whyNotReady();
+    if (problem) throw new Error(problem);
+    return plugsIn(vehicle) && planning.loadCongestion();
+  });
+  // It is thrown to whichever call waits for it.
+  ready.catch(() => {});
   return {
-    findPlace: places.best,
-    async plan(request) {
-      await congestion;
-      return planning.plan(request);
-    },
-    close: () => service.close(),
+    findPlace: async text =>
+      (await places.best(text)) ?? ready.then(() => null),
+    plan: request => ready.then(() => planning.plan(request)),
+    close: () => service.ready.then(service.close, () => {}),
   };
 }
 
@@ -48,26 +53,25 @@ async function openImported(settings, vehicle) {
     return null;
 
   const { startService } = await import('../startService.js');
-  const defersChargers = !plugsIn(vehicle);
+  const oneTripNeeds = { fuel: usesFuel(vehicle), chargers: plugsIn(vehicle) };
   const service = await startService(
     {
       ...settings,
       logLevel: 'silent',
-      defersChargers,
-      ...(defersChargers && { planWorkers: 1 }),
+      oneTripNeeds,
+      // More workers pay only for attaching the chargers to the roads.
+      ...(!oneTripNeeds.chargers && { planWorkers: 1 }),
     },
-    { only: ['mirror', 'planning', 'places'] },
+    { only: ['mirror', 'planning', 'places'], returnsEarly: true },
   );
-  const problem = service.planning.whyNotReady();
-  if (!problem) return service;
+  if (existsSync(settings.graphFile)) return service;
 
-  await service.mirror.loadChargers();
+  await service.ready;
+  await service.mirror.loadRest();
   const { fuel, charge } = service.mirror;
-  const stationCount =
-    fuel.stations.length + fuel.unplaced.length + charge.stations.length;
+  if (fuel.stations.length + fuel.unplaced.length + charge.stations.length > 0)
+    return service;
   await service.close();
-  if (stationCount > 0 || existsSync(settings.graphFile))
-    throw new Error(problem);
   return null;
 }
 

@@ -21,22 +21,31 @@ export async function readLists(db) {
   return places.concat(restAreas.map(restAreaPlace), booths);
 }
 
-/** Every named place, from the lists and the road graph, and what turns addresses and positions into each other. */
-export async function buildGazetteer(listed, graph, fuelStations, signal) {
-  const inTurn = work => nextTurn().then(work);
+const inTurn = work => nextTurn().then(work);
+
+/** Every named place, from the lists and the road graph. `indexOf(isWanted)` indexes some of them. */
+export async function gatherPlaces(listed, graph, fuelStations, signal) {
   const mapped = await inTurn(() => (graph ? namedPlaces(graph) : []));
   const places = await inTurn(() => listed.concat(mapped).flatMap(tidied));
   // With no list of areas, 부산 would find a bridge called 부산교.
   const lacksAreas = !places.some(isArea);
   if (lacksAreas) places.push(...areasOfStations(fuelStations));
 
-  const given = places.filter(isArea);
-  const areas = await inTurn(() => new Areas(given));
-  const mergedAreas = await inTurn(() => mergeAreas(given));
+  const merged = await inTurn(() => mergeAreas(places.filter(isArea)));
+  const regions = regionFinder(merged);
+  const indexOf = isWanted =>
+    buildPlaceIndex(placeListings(places, merged, regions, isWanted), signal);
+  return { places, lacksAreas, regions, indexOf };
+}
+
+/** The index of all that was gathered, and what turns addresses and positions into each other. */
+export async function buildGazetteer(
+  { places, lacksAreas, regions, indexOf },
+  graph,
+) {
+  const areas = await inTurn(() => new Areas(places.filter(isArea)));
   const koreanFor = await inTurn(() => koreanFinder(places));
-  const regions = regionFinder(mergedAreas);
-  const listings = placeListings(places, mergedAreas, regions);
-  const index = await buildPlaceIndex(listings, signal);
+  const index = await indexOf(() => true);
   const locator = new Locator(graph, areas);
   return { index, lacksAreas, areas, koreanFor, locator, ...regions };
 }

@@ -122,10 +122,16 @@ function* otherNames(place) {
 }
 
 /** What to index for named places and roads. A spot is found by its neighbourhood too. */
-export function* placeListings(places, areas, { regionAt, townsNear }) {
+export function* placeListings(
+  places,
+  areas,
+  { regionAt, townsNear },
+  isWanted,
+) {
   const bustleAt = bustleMeter(places);
   const spots = places.filter(place => !isArea(place));
   for (const listed of areas.concat(spots)) {
+    if (!isWanted(listed)) continue;
     const { name, kind, lat, lng } = listed;
     const towns = townsNear(listed);
     const region = listed.region ?? regionOf(listed, regionAt(listed, towns));

@@ -5,7 +5,7 @@ import { fileAddress } from './addresses/knownAddresses.js';
 import { streetsFor } from './addresses/Locator.js';
 import { readKnownAddresses } from './addresses/repository.js';
 import { findPlaces } from './findPlaces.js';
-import { buildGazetteer, readLists } from './gazetteer.js';
+import { buildGazetteer, gatherPlaces, readLists } from './gazetteer.js';
 import { stationListings } from './listings.js';
 import { visitInTurns } from './lists.js';
 import { WHOLE_NAME } from './matchQuality.js';
@@ -21,6 +21,11 @@ const BEST_STATION_SCORE =
 const ADDRESS_WAIT_MS = 1000;
 const LISTED = ['name', 'address', 'lat', 'lng', 'approximate'];
 
+function aboveStations(index, text) {
+  const ranking = addAsTyped(new Ranking([index], 1), text);
+  return ranking.best[0]?.score > BEST_STATION_SCORE ? ranking.places[0] : null;
+}
+
 /** Destination search over named places, stations and addresses. It builds nothing until it is asked, or told to `prepare`. */
 export function openPlaceSearch(service) {
   const { db, changes, mirror, log } = service;
@@ -35,10 +40,15 @@ export function openPlaceSearch(service) {
     const read = await reading;
     if (used.reading === reading) used.imported = read;
   });
+  async function gather() {
+    const [listed] = await Promise.all([lists(), service.planning.ready]);
+    const { graph } = service.planning;
+    return gatherPlaces(listed, graph, mirror.fuel.stations, signal);
+  }
+  const gatheredOnce = lazily(gather);
   const gazetteer = lazily(async () => {
     const graph = (used.graph = service.planning.graph);
-    const { stations } = mirror.fuel;
-    const built = await buildGazetteer(await lists(), graph, stations, signal);
+    const built = await buildGazetteer(await gather(), graph);
     used.lacksAreas = built.lacksAreas;
     return built;
   });
@@ -105,6 +115,20 @@ export function openPlaceSearch(service) {
     return { ...places, indexes: parts.map(({ index }) => index), knownOn };
   }
 
+  /** A name that is typed whole shares two syllables with the text, so only the few that do need indexing. */
+  async function namedWhole(text) {
+    const { lacksAreas, indexOf } = await gatheredOnce();
+    if (lacksAreas) return null;
+    const syllable = /^[가-힣 ]+$/.test(text)
+      ? `[${text.replaceAll(' ', '')}]`
+      : '';
+    const sharesTwo = new RegExp(`${syllable}.*${syllable}`);
+    return aboveStations(
+      await indexOf(({ name }) => sharesTwo.test(name)),
+      text,
+    );
+  }
+
   return {
     /** Gives `findPlaces` as `(text, near)`, on what is in memory. */
     async searcher() {
@@ -113,13 +137,12 @@ export function openPlaceSearch(service) {
       return (text, near) => findPlaces(sources, text, near);
     },
 
-    /** The first result of one search. Stations are loaded and indexed only if one of them could be it. */
+    /** The first result of a search, for a command, which may ask before the service is ready. Stations are loaded and indexed only if one could be it. */
     async best(text) {
-      const typed = addAsTyped(new Ranking([(await current()).index], 1), text);
       const address = parseAddress(text);
-      if (!address && typed.best[0]?.score > BEST_STATION_SCORE)
-        return typed.places[0];
-      await mirror.loadChargers();
+      const named = !address && (await namedWhole(text));
+      if (named) return named;
+      await Promise.all([service.planning.ready, mirror.loadRest()]);
       const read = readKnownAddresses(db, address ? streetsFor(address) : []);
       return findPlaces(await sourcesWith(await read), text)[0];
     },

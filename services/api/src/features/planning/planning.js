@@ -96,7 +96,7 @@ export function openPlanning({ settings, log, db, mirror, changes }) {
     onMirror.chargers(),
     tolls.load(),
     // Only a battery feels the hills.
-    !settings.defersChargers && loadHeights(),
+    (settings.oneTripNeeds?.chargers ?? true) && loadHeights(),
     exclusively(loadGraph),
   ]);
   mirror.subscribe(event => onMirror[event.what]?.(event));

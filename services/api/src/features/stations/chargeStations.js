@@ -137,7 +137,8 @@ export const noChargeStations = () => ({
   operatorNames: new Map(),
 });
 
-export async function loadChargeStations(db) {
+/** A process that plans one trip answers no nearby query, and so builds no indexes. */
+export async function loadChargeStations(db, { oneTripNeeds } = {}) {
   const mirrored = noChargeStations();
   mirrored.confirmedAt = await readChargersConfirmedAt(db);
   const makeStations = stationMaker(mirrored);
@@ -148,6 +149,7 @@ export async function loadChargeStations(db) {
       stations.push(station);
     }
   });
+  if (oneTripNeeds) return Object.assign(mirrored, { stations });
 
   Object.assign(mirrored, indexStations(stations));
   for (const batch of inBatches(mirrored.stations)) {

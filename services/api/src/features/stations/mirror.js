@@ -21,7 +21,8 @@ const PARTS = {
 /**
  * Stations, prices, statuses and fees in memory, kept current by the change feed. `fuel`, `charge`
  * and `fees` are each replaced whole by a reload, so a reader never sees half of one. They are empty
- * until `ready`, and with `settings.defersChargers`, `charge` is until `loadChargers()`.
+ * until `ready`. With `settings.oneTripNeeds`, `{ fuel, chargers }`, the stations that are not needed stay empty
+ * until `loadRest()`.
  */
 export function openMirror({ db, changes, settings }) {
   const listeners = new Set();
@@ -45,7 +46,7 @@ export function openMirror({ db, changes, settings }) {
   const loadedUpTo = { fuel: -1, chargers: -1, fees: -1 };
   async function load(what) {
     const upTo = await lastChangeId(db);
-    mirror[PARTS[what].key] = await PARTS[what].read(db);
+    mirror[PARTS[what].key] = await PARTS[what].read(db, settings);
     loadedUpTo[what] = upTo;
   }
 
@@ -96,13 +97,21 @@ export function openMirror({ db, changes, settings }) {
 
   // The database reads fuel and fees while listeners take in the chargers.
   async function loadAll() {
-    if (!settings.defersChargers) await load('chargers');
-    await Promise.all([announce({ what: 'chargers' }), loadOnce('fuel')]);
+    const needs = settings.oneTripNeeds ?? { fuel: true, chargers: true };
+    if (needs.chargers) await load('chargers');
+    await Promise.all([
+      announce({ what: 'chargers' }),
+      loadOnce(needs.fuel ? 'fuel' : 'fees'),
+    ]);
   }
 
   changes.subscribe(apply);
   return Object.assign(mirror, {
     ready: loadAll(),
-    loadChargers: () => loadedUpTo.chargers < 0 && loadOnce('chargers'),
+    async loadRest() {
+      await mirror.ready;
+      for (const what of ['chargers', 'fuel'])
+        if (loadedUpTo[what] < 0) await loadOnce(what);
+    },
   });
 }

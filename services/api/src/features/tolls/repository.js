@@ -9,10 +9,10 @@ export const readTollRows = (db, kind) => readList(db, TOLL_TABLES[kind]);
 
 /** `{ rates, sections, gates, fares }`, as the planner's TollNetwork takes them. */
 export async function readTolls(db) {
-  const tolls = {};
-  for (const kind of Object.keys(TOLL_TABLES))
-    tolls[kind] = await readTollRows(db, kind);
-  return tolls;
+  const read = async kind => [kind, await readTollRows(db, kind)];
+  return Object.fromEntries(
+    await Promise.all(Object.keys(TOLL_TABLES).map(read)),
+  );
 }
 
 /** Saves any of the four lists, with no checks. */
