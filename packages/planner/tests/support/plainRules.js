@@ -141,15 +141,14 @@ export function chargeOffers(station, request, { now, departAt, rates }) {
         unitPriceWon: rateWon(rates, station, charger, card, departAt),
         speed: charger.speed,
         ratedKw: charger.kw,
+        isDc,
         kw: isDc
-          ? Math.min(charger.kw || 50, vehicle.maxDcKw ?? 100)
+          ? Math.min(charger.kw || 50, vehicle.maxDcKw ?? Infinity)
           : Math.min(charger.kw || 7, vehicle.maxAcKw ?? 7),
         isFallback: isFallback(charger),
         isFree: charger.status === 'available',
         free: working.filter(
-          each =>
-            each.status === 'available' &&
-            isFallback(each) === isFallback(charger),
+          each => each.status === 'available' && each.speed === charger.speed,
         ).length,
         working: working.filter(({ speed }) => speed === charger.speed).length,
       };
@@ -164,19 +163,26 @@ export function chargeOffers(station, request, { now, departAt, rates }) {
     );
 }
 
+const shapeAt = pct => Math.min(1, 1.8 - 0.016 * (pct + 0.5));
+
+/** The kW at which the usual shape starts. The oracle's cars give their peak or their minutes, but not both. */
+function topKwOf({ batteryKWh, maxDcKw, fastChargeMin = 30 }) {
+  if (maxDcKw) return maxDcKw / 1.15;
+  let hoursAtOneKw = 0;
+  for (let pct = 10; pct < 80; pct++)
+    hoursAtOneKw += batteryKWh / 100 / shapeAt(pct);
+  return (60 * hoursAtOneKw) / fastChargeMin;
+}
+
 /** A percent at a time, at the power of its middle. */
-export function chargeMinutes(
-  { batteryKWh, maxDcKw = 100 },
-  { kw },
-  fromPct,
-  toPct,
-) {
+export function chargeMinutes(vehicle, { kw, isDc }, fromPct, toPct) {
+  const { batteryKWh } = vehicle;
+  const topKw = isDc ? topKwOf(vehicle) : Infinity;
   let minutes = 0;
   for (let pct = Math.floor(fromPct); kw && pct < toPct; pct++) {
-    const peakShare = Math.min(1, 1.8 - 0.016 * (pct + 0.5));
     const kWh =
       ((Math.min(toPct, pct + 1) - Math.max(fromPct, pct)) * batteryKWh) / 100;
-    minutes += (60 * kWh) / Math.min(kw, maxDcKw * peakShare);
+    minutes += (60 * kWh) / Math.min(kw, topKw * shapeAt(pct));
   }
   return minutes;
 }

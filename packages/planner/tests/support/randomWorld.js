@@ -1,4 +1,4 @@
-import { buildGraph } from '#roads';
+import { buildGraph, drawTile, packHeights } from '#roads';
 import { DAY_MS, MINUTE_MS } from '#rules';
 import {
   charger,
@@ -15,12 +15,12 @@ import {
 const COLUMNS = 12;
 const CORNER = { lat: 36, lng: 127 };
 
-/** Many stations on a map 44 km wide, and few on one so long that a trip takes several stops. */
+/** A map 44 km wide, and one so long that a trip takes several stops. Each has 50 to 200 stations of a kind. */
 export const TOWN = {
   rows: 6,
   eastM: 4000,
   northM: 4000,
-  sites: [4, 40, 150],
+  sites: [50, 100, 180],
   twins: 12,
   limitedHours: '09:00~12:20',
 };
@@ -28,10 +28,23 @@ export const COUNTRY = {
   rows: 4,
   eastM: 16_000,
   northM: 2500,
-  sites: [5],
-  twins: 1,
+  sites: [50, 90, 180],
+  twins: 4,
   limitedHours: '주말 24시간',
 };
+
+/** Ridges of 400 m every 90 km, whose slopes stay under 1.5%. */
+export const HILLS = packHeights(
+  [126, 127, 128, 129].flatMap(west =>
+    [35, 36].map(south =>
+      drawTile(
+        south,
+        west,
+        (_, lng) => 200 * (1 + Math.sin(2 * Math.PI * lng)),
+      ),
+    ),
+  ),
+);
 
 /** A ragged grid of roads, some one-way or missing, crossed by an expressway with ramps and rest areas. */
 export function randomRoads(random, size) {
@@ -109,7 +122,11 @@ export function randomStations(random, size, { restAreas, junctions }) {
     ...Array.from({ length: random.oneOf(size.sites) }, () =>
       size === TOWN
         ? anywhere(random, size)
-        : moved(random.oneOf(junctions), 50, 400),
+        : moved(
+            random.oneOf(junctions),
+            random.between(-300, 300),
+            random.between(-size.eastM, size.eastM) / 2,
+          ),
     ),
   ];
   // Stations that share a site and a price put the tie-breaks to work.
@@ -160,6 +177,7 @@ export function randomStations(random, size, { restAreas, junctions }) {
         ),
       }),
     ),
+    heights: HILLS,
     rates: [
       rate('ME', 295, { maxKw: 30 }),
       rate('ME', 325.6, { minKw: 30, maxKw: 200 }),
@@ -170,7 +188,8 @@ export function randomStations(random, size, { restAreas, junctions }) {
   };
 }
 
-export function randomRequest(random, size) {
+/** `viaCount` via points lie anywhere, and the last is as often the far end of a return trip. */
+export function randomRequest(random, size, viaCount = 0) {
   // Small stores, so that range and further stops matter.
   const tank = {
     fuelType: 'gasoline',
@@ -179,7 +198,7 @@ export function randomRequest(random, size) {
   };
   const battery = {
     batteryKWh: random.oneOf(size === TOWN ? [10, 30] : [30, 50]),
-    maxDcKw: random.oneOf([undefined, 230]),
+    ...random.oneOf([{}, { maxDcKw: 230 }, { fastChargeMin: 18 }]),
     kmPerKWh: 3,
     connectors: random.oneOf([
       ['dcCombo', 'acSlow'],
@@ -209,12 +228,21 @@ export function randomRequest(random, size) {
           ],
         ])
   ).map(band => anywhere(random, size, band));
+  const isReturn = viaCount > 0 && random.chance(0.5);
+  const via = Array.from({ length: viaCount }, (_, at) => ({
+    ...(isReturn && at === viaCount - 1 ? to : anywhere(random, size)),
+    stayMin: random.oneOf([0, 0, 90, 600]),
+    leavePct: random.oneOf([undefined, undefined, undefined, 60, 100]),
+  }));
   return requestFor(
     { ...from, heading: random.oneOf([undefined, 90, 200]) },
-    to,
+    isReturn ? from : to,
     {
+      via,
+      cruiseKmh: random.oneOf([undefined, 85, 125]),
+      avoidTolls: random.chance(0.15),
       vehicle: {
-        powertrain: random.oneOf(['ICE', 'EV', 'PHEV']),
+        powertrain: random.oneOf(['ICE', 'ICE', 'EV', 'EV', 'PHEV']),
         ...tank,
         ...battery,
       },
@@ -222,7 +250,7 @@ export function randomRequest(random, size) {
       targetPct: hasTarget
         ? Math.min(100, levelPct + random.oneOf([10, 30, 60]))
         : undefined,
-      prefer: random.oneOf(['cheapest', 'balanced', 'quickest']),
+      prefer: random.oneOf(['cheapest', 'balanced', 'balanced', 'quickest']),
       reservePct: random.oneOf([undefined, undefined, 0, 20, 40]),
       arrivePct: random.oneOf([undefined, undefined, undefined, 50]),
       rangePct: random.oneOf([undefined, undefined, 80]),
