@@ -210,3 +210,26 @@ test('a recall that was published with a reversed period can be edited', async (
   await api.save('recalls', recall.id, input);
   expect(await api.rowsOf('recalls')).toMatchObject([{ title: '풀림' }]);
 });
+
+test.each([
+  ['addresses', 'knownAddresses', 'address', '천안시 가상로 1'],
+  ['rest-areas', 'restAreas', 'name,direction', '가,상행'],
+])(
+  'an older file of %s overwrites no newer row',
+  async (kind, table, header, cells) => {
+    const upload = (lat, options) =>
+      api.import(
+        kind,
+        lines(`${header},lat,lng`, `${cells},${lat},127.1`),
+        options,
+      );
+    await upload(36.8);
+    const report = await upload(36.7, { ...LONG_AGO, replace: true });
+    expect(report.skipped).toMatchObject([
+      { reason: 'newer data is stored', count: 1 },
+    ]);
+    expect(await api.db.selectFrom(table).select('lat').execute()).toEqual([
+      { lat: 36.8 },
+    ]);
+  },
+);

@@ -1,7 +1,6 @@
 import { compactText, isFarFromAddress } from '#rules';
-import { noteCount } from '../../importing/report.js';
+import { importDatedRows } from '../../importing/datedRows.js';
 import { recordChange } from '../../platform/changes/recordChange.js';
-import { writeRows } from '../../platform/database/bulk.js';
 
 const COLUMNS = {
   name: 'text',
@@ -10,15 +9,17 @@ const COLUMNS = {
   lat: 'float8',
   lng: 'float8',
 };
+const TABLE = {
+  table: 'restAreas',
+  columns: COLUMNS,
+  key: ['name', 'towards', 'direction'],
+  noun: { en: 'rest areas', ko: '휴게소' },
+};
 const BOUND = { up: '상행', down: '하행' };
 
-export async function importRestAreas(trx, { restAreas }, { report, replace }) {
-  if (replace) await trx.deleteFrom('restAreas').execute();
-  await writeRows(trx, 'restAreas', COLUMNS, [...restAreas], {
-    key: ['name', 'towards', 'direction'],
-  });
+export async function importRestAreas(trx, { restAreas }, options) {
+  await importDatedRows(trx, TABLE, restAreas, options);
   await recordChange(trx, { type: 'reload', what: 'places' });
-  noteCount(report, { en: 'rest areas', ko: '휴게소' }, restAreas.length);
 }
 
 export const readRestAreas = db =>

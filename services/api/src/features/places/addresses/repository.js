@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
-import { noteCount } from '../../../importing/report.js';
+import { importDatedRows } from '../../../importing/datedRows.js';
 import { recordChange } from '../../../platform/changes/recordChange.js';
-import { writeRows } from '../../../platform/database/bulk.js';
 import { remembering } from '../lists.js';
 
 const COLUMNS = {
@@ -13,24 +12,21 @@ const COLUMNS = {
   lat: 'float8',
   lng: 'float8',
 };
+const TABLE = {
+  table: 'knownAddresses',
+  columns: COLUMNS,
+  key: ['key'],
+  noun: { en: 'addresses', ko: '주소' },
+};
 /** On each side of a number. Every city's 중앙로 has the same numbers, so there must be many. */
 const NEIGHBOURS = 150;
-const ROWS_PER_WRITE = 20_000;
 const STREETS_PER_READ = 200;
 const FIELDS = 5;
 
-/** A national list has millions of rows, so they are never all unpacked. */
-export async function importAddresses(trx, { addresses }, { report, replace }) {
-  if (replace) await trx.deleteFrom('knownAddresses').execute();
-  const write = rows =>
-    writeRows(trx, 'knownAddresses', COLUMNS, rows, { key: ['key'] });
-  const rows = [];
-  for (const address of addresses)
-    if (rows.push(address) === ROWS_PER_WRITE) await write(rows.splice(0));
-  await write(rows);
+export async function importAddresses(trx, { addresses }, options) {
+  await importDatedRows(trx, TABLE, addresses, options);
   for (const what of ['fuel', 'places'])
     await recordChange(trx, { type: 'reload', what });
-  noteCount(report, { en: 'addresses', ko: '주소' }, addresses.length);
 }
 
 /**
