@@ -82,6 +82,12 @@ test.each([
     trip(9010, 240),
     'Both cost about the same and take as long.',
   ],
+  [
+    trip(9500, 300),
+    trip(9000, 240),
+    'Recommended is about ₩500 cheaper and 1 h quicker.',
+  ],
+  [trip(null, 250), trip(null, 240), 'Recommended is 10 min quicker.'],
   [trip(null, 240), trip(null, 250), 'Highway-first is 10 min quicker.'],
   [
     trip(9000, 250),
@@ -362,7 +368,7 @@ test('every numbered stop is on the chart and can be tapped, however the stops c
   const box = { left: 52, right: 274, top: 28, bottom: 180 };
   const crowded = fc.record({
     detourKm: fc.constantFrom(0, 0.05, 1, 12),
-    unitPriceWon: fc.constantFrom(324.4, 1620, 1621, 2400),
+    unitPriceWon: fc.constantFrom(324.4, 393.1, 1620, 1621, 2400),
   });
   fc.assert(
     fc.property(

@@ -109,6 +109,8 @@ export const en = {
       'Part of this trip runs below your {{reserve}} reserve. Drive gently, and check the levels below.',
     belowArriveLevel:
       'There is no station near enough to the destination to arrive with {{level}}.',
+    roadsOutdated:
+      'Tolls can’t be avoided yet, because the service’s road map needs an update.',
     tollsUnavoidable:
       'No toll-free road goes all the way, so part of this route is tolled.',
     slowFallback:
@@ -125,7 +127,7 @@ export const en = {
     noStopNeeded:
       'You can arrive without stopping. This is where to go if you want to top up.',
     highwayTooSlow:
-      'The expressway would take much longer here, so this uses the recommended roads.',
+      'The expressway would take much longer here, so this takes the fastest roads.',
     lowCoverage:
       'Only {{placed}} of {{total}} stations have a known position, so a nearer or cheaper one may be missing.',
   },
@@ -144,8 +146,7 @@ export const en = {
     fuelRequired:
       'Charging is cheaper per km, but this trip needs fuel as well.',
     home: 'Charging at home would cost {{won}}/km.',
-    explained:
-      '“Better” has the lower cost for each km that it buys, detour included. Tap either to make it the stop.',
+    explained: '“Better” costs less per km, detour included.',
   },
   others: {
     title: 'Other stops',
@@ -271,6 +272,8 @@ export const ko = {
       '예비량 {{reserve}} 아래로 내려가는 구간이 있어요. 아래 잔량을 확인하고 아껴서 운전하세요.',
     belowArriveLevel:
       '목적지 가까이에 채울 곳이 없어 {{level}}를 남기고 도착할 수 없어요.',
+    roadsOutdated:
+      '서비스의 도로 정보가 오래되어 아직 유료 도로를 피할 수 없어요.',
     tollsUnavoidable: '무료 도로만으로는 갈 수 없어 유료 도로를 일부 지나요.',
     slowFallback:
       '쓸 수 있는 급속 충전기가 없어 완속 충전기를 넣었어요. 충전에 모두 약 {{time}} 걸려요.',
@@ -284,8 +287,7 @@ export const ko = {
     hoursAsWritten: '운영 시간을 확인하세요: {{hours}}',
     noStopNeeded:
       '들르지 않아도 도착할 수 있어요. 미리 채우고 싶을 때 이용하세요.',
-    highwayTooSlow:
-      '고속도로로 가면 훨씬 오래 걸려 추천 경로와 같은 길로 가요.',
+    highwayTooSlow: '고속도로로 가면 훨씬 오래 걸려 가장 빠른 길로 가요.',
     lowCoverage:
       '{{total}}곳 중 {{placed}}곳만 위치가 확인되어, 더 가깝거나 싼 곳이 빠졌을 수 있어요.',
   },
@@ -302,8 +304,7 @@ export const ko = {
     better: '유리',
     fuelRequired: 'km당 비용은 충전이 싸지만, 이 경로는 주유도 필요해요.',
     home: '집에서 충전하면 km당 {{won}}이에요.',
-    explained:
-      '우회까지 포함해 1 km 가는 비용이 낮은 쪽이 ‘유리’예요. 눌러서 들를 곳을 바꿀 수 있어요.',
+    explained: '우회까지 포함해 km당 비용이 낮은 쪽이 ‘유리’예요.',
   },
   others: {
     title: '들를 만한 다른 곳',

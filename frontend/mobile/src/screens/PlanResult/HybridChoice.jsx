@@ -58,20 +58,8 @@ function Side({ kind, option, onPick }) {
   );
 }
 
-/** A plug-in hybrid's best fuel stop beside its best charging stop. Either can be made the stop. */
-export function HybridChoice({ option, onPick }) {
-  const { t } = useTranslation();
-  return (
-    <CardPair label={t('result.hybrid.title')}>
-      {STATION_KINDS.map(kind => (
-        <Side key={kind} kind={kind} option={option} onPick={onPick} />
-      ))}
-    </CardPair>
-  );
-}
-
 /** What "Better" means, and why the trip may stop at the other kind. */
-export function HybridRemarks({ plan, option }) {
+function Remarks({ plan, option }) {
   const { t } = useTranslation();
   const { better, fuelRequired, fuel, charge } = option.hybrid;
   const isPassedOver =
@@ -79,7 +67,7 @@ export function HybridRemarks({ plan, option }) {
   const longerMin =
     isPassedOver && fuel && addedMinOf(charge) - addedMinOf(fuel);
   const remarks = [
-    t('result.hybrid.explained'),
+    better && t('result.hybrid.explained'),
     longerMin >= 1 &&
       t('result.hybrid.chargingIsSlow', { time: formatMinutes(longerMin) }),
     better === 'charge' && fuelRequired && t('result.hybrid.fuelRequired'),
@@ -88,5 +76,20 @@ export function HybridRemarks({ plan, option }) {
   ];
   return (
     <Caption variant="bodySmall">{remarks.filter(Boolean).join(' ')}</Caption>
+  );
+}
+
+/** A plug-in hybrid's best fuel stop beside its best charging stop. Either can be made the stop. */
+export function HybridChoice({ plan, option, onPick }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <CardPair label={t('result.hybrid.title')}>
+        {STATION_KINDS.map(kind => (
+          <Side key={kind} kind={kind} option={option} onPick={onPick} />
+        ))}
+      </CardPair>
+      <Remarks plan={plan} option={option} />
+    </>
   );
 }

@@ -14,7 +14,7 @@ import { factorsOf, noticesFor } from '@/services/planning/noticeWording';
 import { compareOptions } from '@/services/planning/comparisonWording';
 import { BetterStop } from './BetterStop';
 import { CardPair } from './ChoiceCard';
-import { HybridChoice, HybridRemarks } from './HybridChoice';
+import { HybridChoice } from './HybridChoice';
 import { OmittedCard, OptionCard } from './OptionCard';
 import { OtherStops } from './OtherStops';
 import { RouteMap } from './RouteMap';
@@ -129,7 +129,9 @@ export function PlanView({ planning, option, onChoose, caution }) {
       />
       <View style={styles.answer}>
         <OptionCards {...shown} onChoose={onChoose} />
-        {option.hybrid && <HybridChoice option={option} onPick={pick} />}
+        {option.hybrid && (
+          <HybridChoice plan={plan} option={option} onPick={pick} />
+        )}
         {difference && (
           <Text
             testID="difference"
@@ -145,7 +147,6 @@ export function PlanView({ planning, option, onChoose, caution }) {
         {noticesFor(t, plan, option, request).map(notice => (
           <Notice key={notice.text} {...notice} />
         ))}
-        {option.hybrid && <HybridRemarks plan={plan} option={option} />}
       </View>
       <WholeTrip {...shown} />
       {option.stop && (

@@ -29,7 +29,7 @@ function closeUpOf({ stop: { lat, lng }, detourKm }) {
   }));
 }
 
-/** Every stop of the chosen option, and the other's first. A lone stop shows its price, and several their order. */
+/** Every stop of the chosen option, and the other's first. Several stops show their order, and the chosen lone one its price. */
 function stopMarkers(t, options, chosen) {
   const visits = stopsOf(chosen);
   const other = options.find(
@@ -48,7 +48,10 @@ function stopMarkers(t, options, chosen) {
       ? { kind: 'visit', label: String(number) }
       : {
           kind: visit.stopKind,
-          label: describeUnitPrice(visit.stopKind, visit.unitPriceWon),
+          label:
+            option === chosen
+              ? describeUnitPrice(visit.stopKind, visit.unitPriceWon)
+              : null,
         }),
     accessibilityLabel: t('result.map.stop', {
       option: t(`result.kinds.${option.kind}`),

@@ -52,7 +52,7 @@ function Totals({ plan, option }) {
             t('result.chargeTime', { time: formatMinutes(totalChargeMin) }),
         )}
       </Caption>
-      {option.roads?.length > 0 && (
+      {option.roads.length > 0 && (
         <Caption variant="bodySmall">{option.roads.join(' → ')}</Caption>
       )}
       <Caption variant="bodySmall">

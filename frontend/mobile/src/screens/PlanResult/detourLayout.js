@@ -10,10 +10,15 @@ const BADGE_SEATS = [
   [2.3, 0],
   [2.3, -1],
   [0, -1.2],
+  [1.2, 1],
+  [0, 1.2],
+  [2.3, 1],
   [-1.2, 0],
   [3.4, 0],
   [-1.2, -1],
   [-2.3, 0],
+  [-1.2, 1],
+  [-2.3, 1],
 ];
 // A few far or dear stations would squeeze the ones that matter into a corner.
 const SHOWN_SHARE = 0.85;
@@ -40,6 +45,7 @@ function seatBadges(points, box) {
         place.x >= box.left &&
         place.x <= box.right &&
         place.y >= box.top &&
+        place.y <= box.bottom &&
         seated.every(other => apart(place, other) >= BADGE_DP),
     );
     seated.push({ ...point, ...seat, anchor: point });

@@ -41,13 +41,25 @@ function basisOf(best, other) {
   return hasToll ? 'tollAndLeft' : 'left';
 }
 
-/** One sentence on why the suggested option is. */
+/** Whether a trip is no better than another in money or time, and worse in one. */
+function losesTo(other, trip) {
+  if (trip.canFinish !== other.canFinish) return other.canFinish;
+  const { won, minutes } = savingOn(other, trip);
+  return Math.max(won, minutes) <= 0 && Math.min(won, minutes) < 0;
+}
+
+/** One sentence on why the suggested option is. One that is suggested only to avoid tolls may lose, and the sentence is then the winner's. */
 export function compareOptions(t, { options, sameOptions, suggested }) {
   if (options.length < 2) return null;
   if (sameOptions)
     return t(`result.compare.${options[0].stop ? 'same' : 'sameRoads'}`);
-  const best = options.find(({ kind }) => kind === suggested);
-  const other = options.find(option => option !== best);
+  const ranked =
+    options[0].kind === suggested ? options : [options[1], options[0]];
+  const [first, second] = ranked;
+  const isOnlyPriced =
+    first.comparedWon !== null && second.comparedWon === null;
+  const [best, other] =
+    !isOnlyPriced && losesTo(second, first) ? [second, first] : ranked;
   const subject = t(`result.compare.subjects.${best.kind}`);
   if (!best.canFinish) return null;
   if (!other.canFinish) return t('result.compare.onlyFinishes', { subject });

@@ -75,9 +75,9 @@ export function noticesFor(t, plan, option, { card, arrivePct }) {
           hours: stop.hoursText,
         },
       ),
-    noted('tollsUnavoidable') &&
-      option.kind === 'recommended' &&
-      notice('tollsUnavoidable', 'boom-gate-outline'),
+    ...['tollsUnavoidable', 'roadsOutdated'].map(
+      code => noted(code) && notice(code, 'boom-gate-outline'),
+    ),
     stop &&
       option.noStopNeeded &&
       notice('noStopNeeded', 'check-circle-outline'),
@@ -111,7 +111,7 @@ export function factorsOf(t, plan, option) {
 
 /** The small print of an option's totals: what they assume and what they leave out. */
 export function remarksOn(t, plan, option) {
-  const { via = [] } = option;
+  const { via } = option;
   return [
     t('journey.leftOut'),
     via.some(({ stayMin }) => stayMin > 0) && t('journey.remarks.stays'),

@@ -23,9 +23,8 @@ export function callsOf(option) {
     ...stop,
     number: at + 1,
   }));
-  const stopsIn = wanted =>
-    stops.filter(({ section = 0 }) => section === wanted);
-  const { via = [] } = option;
+  const stopsIn = wanted => stops.filter(({ section }) => section === wanted);
+  const { via } = option;
   return [
     ...via.flatMap((place, at) => [
       ...stopsIn(at),
@@ -36,7 +35,7 @@ export function callsOf(option) {
 }
 
 /** Whether an option's first stop comes after a stay, by when the chargers that are free now say nothing. */
-export const followsStay = ({ via = [], section }) =>
+export const followsStay = ({ via, section }) =>
   via.slice(0, section).some(({ stayMin }) => stayMin > 0);
 
 /** All that a stop adds: the detour, the wait and the charging. */
@@ -75,8 +74,10 @@ const byWholeTrip = (a, b) =>
   a.tripMin - b.tripMin;
 
 /** An option's first stop and its alternatives, in the order that numbers them. */
-export const choicesOf = option =>
-  [option, ...option.alternatives].sort(byWholeTrip);
+export const choicesOf = option => [
+  option,
+  ...[...option.alternatives].sort(byWholeTrip),
+];
 
 // About two minutes under Balanced. A smaller gain is within the error of the estimates.
 const NOTABLE_GAIN_WON = 300;

@@ -89,9 +89,9 @@ export const describeDestination = (t, request) =>
 const ROADS_ON_A_CARD = 3;
 
 /** A few of an option's roads, in order, with those first chosen that tell it from the `other`. */
-export function describeRoads({ roads = [] }, other) {
+export function describeRoads({ roads }, other) {
   const names = [...new Set(roads)];
-  const isShared = name => Number(other?.roads?.includes(name) ?? false);
+  const isShared = name => Number(other?.roads.includes(name) ?? false);
   const telling = [...names]
     .sort((a, b) => isShared(a) - isShared(b))
     .slice(0, ROADS_ON_A_CARD);
