@@ -253,7 +253,7 @@ describe('the result', () => {
     ).toBeVisible();
   });
 
-  test('a trip that needs more than the target says what it really costs, and offers the better stop', async () => {
+  test('a trip that needs more than the target says what it really costs, and a worse pick is offered the better stop', async () => {
     await app.launch({ vehicles: [EV] });
     leaveInMay(app);
     const [option] = (await planTrip(app, { level: 70 })).options;
@@ -279,7 +279,11 @@ describe('the result', () => {
       { exact: false },
     );
 
-    const better = option.alternatives.find(({ tags }) =>
+    await chooseOption('recommended');
+    await pickStop(
+      option.alternatives.reduce((a, b) => (b.tripMin > a.tripMin ? b : a)),
+    );
+    const better = resultOf(app).plan.options[0].alternatives.find(({ tags }) =>
       tags.includes('bestValue'),
     );
     await press(`Better value: ${better.stop.name}`);

@@ -202,3 +202,27 @@ test('a plug-in hybrid weighs fuel against charge, and can take either', async (
     .getByText(hybrid.charge.stop.name)
     .waitFor();
 });
+
+test('vias are dragged into order, and a return trip shows them on the map and the timeline', async () => {
+  const { page, shot } = await journeys.openPhone({ vehicle: EV });
+  await fillTripToBusan(page, 70);
+  for (const name of ['대구광역시', '대전광역시']) {
+    await button(page, /Add a via$/).click();
+    await searchFor(page, name);
+  }
+  const handles = page.getByTestId('drag-handle');
+  await handles.nth(1).dragTo(handles.first());
+  await button(page, 'Via A: 대전광역시').waitFor();
+  await page.getByRole('switch', { name: 'Return trip' }).click();
+  await shot('route-plan-form');
+
+  const plan = await submit(page);
+  await expectAnswerInView(page, plan);
+  const names = ['대전광역시', '대구광역시', '부산광역시'];
+  expect(await page.getByTestId('via').allInnerTexts()).toEqual(
+    names.map(name => expect.stringContaining(name)),
+  );
+  const map = page.getByRole('group', { name: /^Map of the routes/ });
+  for (const [at, name] of names.entries())
+    expect(await button(map, name).innerText()).toBe('ABC'[at]);
+});
