@@ -42,6 +42,9 @@ const MOST_FRONTAGE_METRES = 80;
 
 // A point attaches to the road with the least distance plus handicaps. All are in metres.
 const SCRAP_HANDICAP = 1000;
+const FENCE_HANDICAP = 900;
+const ON_EXPRESSWAY_METRES = 40;
+const IN_REST_AREA_METRES = 120;
 const PRIVATE_HANDICAP = 40;
 const HANDICAP_PER_DEGREE = 0.8;
 /** Traffic keeps right, so a rest area lies on the right of its own carriageway, and so do its roads. */
@@ -198,6 +201,13 @@ function spotAt(
   );
 }
 
+/** An expressway is fenced, so a place that is merely beside one is reached by the streets. */
+const besideExpresswayHandicap = ({ metres }, flags) =>
+  flags & EXPRESSWAY &&
+  metres > (flags & REST_AREA ? IN_REST_AREA_METRES : ON_EXPRESSWAY_METRES)
+    ? FENCE_HANDICAP
+    : 0;
+
 /** The spot for the start or the end of a trip. A `heading` (degrees from north) picks the road and the direction. */
 export function attachEnd(graph, point) {
   if (!Number.isFinite(point.heading)) {
@@ -206,7 +216,7 @@ export function attachEnd(graph, point) {
       point,
       END_REACH_METRES,
       HANDICAPS.standing,
-      () => 0,
+      besideExpresswayHandicap,
     );
     return place ? spotAt(graph, place, 0) : NO_SPOT;
   }

@@ -62,8 +62,11 @@ function weightOf(edges, arc, weighting) {
         : weighting.onSideStreet;
   let secondsPerKm = weighting.secondsPerKm;
   if (!(flags & (FREE_ALONG << (arc & 1)))) {
-    if (flags & CHARGED) secondsPerKm += weighting.secondsPerTolledKm;
-    if (flags & TOLL_GATE) weight += 100 * weighting.secondsPerTollGate;
+    if (flags & CHARGED) {
+      secondsPerKm += weighting.secondsPerTolledKm;
+      weight += SECOND * weighting.secondsPerTolledEdge;
+    }
+    if (flags & TOLL_GATE) weight += SECOND * weighting.secondsPerTollGate;
   }
   if (flags & GATEWAY) weight += GATEWAY_CENTISECONDS;
   if (flags & AISLE) weight += AISLE_CENTISECONDS;

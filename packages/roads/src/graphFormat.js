@@ -1,4 +1,3 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { crc32 } from 'node:zlib';
 import Flatbush from 'flatbush';
 import { RoadFileError } from './errors.js';
@@ -19,9 +18,6 @@ const CONTENTS_LENGTH_AT = 20;
 export const HEADER_BYTES = 24;
 /** Sections start on a cache line. */
 const BLOCK_BYTES = 64;
-
-/** A few milliseconds of checksum, so that a server goes on answering while it loads new roads. */
-const CHECKED_PER_TURN = 8 * 1024 * 1024;
 
 const ARRAY_TYPES = { Uint8Array, Int32Array, Float64Array };
 const REMEDY = 'Import the roads again.';
@@ -125,11 +121,13 @@ export function checkHeader(file, header, fileBytes) {
   }
 }
 
-export async function checkContent(file, bytes) {
+/** Checks `bytes` while they are being read. `ends` gives how many have arrived, as that grows. */
+export async function checkContent(file, bytes, ends) {
   let checksum = 0;
-  for (let at = CHECKED_FROM; at < bytes.length; at += CHECKED_PER_TURN) {
-    checksum = crc32(bytes.subarray(at, at + CHECKED_PER_TURN), checksum);
-    await nextTurn();
+  let checked = CHECKED_FROM;
+  for await (const end of ends) {
+    checksum = crc32(bytes.subarray(checked, end), checksum);
+    checked = end;
   }
   if (checksum !== bytes.readUInt32LE(CHECKSUM_AT)) {
     throw new RoadFileError(

@@ -12,6 +12,7 @@ const fastest = {
   secondsPerKm: 0,
   /** On top of `secondsPerKm`. */
   secondsPerTolledKm: 0,
+  secondsPerTolledEdge: 0,
   secondsPerTollGate: 0,
 };
 
@@ -29,7 +30,9 @@ const thrifty = {
 /** Toll roads stay open at a great weight, for a trip that starts on one or has no other way. */
 const tollFree = {
   ...thrifty,
-  secondsPerTolledKm: 20 * 60,
+  secondsPerTolledKm: 10 * 60,
+  // A few metres of toll road can cost a whole entry fare.
+  secondsPerTolledEdge: 10 * 60,
   secondsPerTollGate: 2 * 60 * 60,
 };
 

@@ -8,6 +8,7 @@ import {
 } from '#roads';
 import { asciiMap } from './support/asciiMap.js';
 import { driverOn, oneWay } from './support/driving.js';
+import { metreMap } from './support/metreMap.js';
 
 describe.each([
   ['stop', attachStop],
@@ -81,6 +82,23 @@ test('a car with a heading stays on the flyover that it is driving along, though
     driver.passes('X', 'd', 70),
     driver.passes('X', 'd'),
   ]).toEqual(['Xbd', 'Xd', 'Xd']);
+});
+
+test('a trip ends on an expressway only if its end is on it', () => {
+  const { graph, at } = metreMap(
+    {
+      a: [-900, 0],
+      b: [900, 0],
+      c: [-900, -500],
+      d: [900, -500],
+      M: [0, -20],
+      H: [0, -100],
+    },
+    { ab: oneWay('motorway'), cd: 'unclassified' },
+  );
+  const isOnExpressway = name =>
+    describeSpot(graph, attachEnd(graph, at(name))).onExpressway;
+  expect([...'MH'].map(isOnExpressway)).toEqual([true, false]);
 });
 
 test('a point passes over a one-way dead end, which a car could not leave', () => {

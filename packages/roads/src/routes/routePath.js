@@ -7,7 +7,8 @@ export function routePath(graph, from, to, arcs) {
   let most = 2;
   for (let at = 0; at < arcs.length; at++)
     most += pointStart[(arcs[at] >> 1) + 1] - pointStart[arcs[at] >> 1] - 1;
-  const [lat, lng] = [new Float64Array(most), new Float64Array(most)];
+  const degrees = new Float64Array(2 * most);
+  const [lat, lng] = [degrees.subarray(0, most), degrees.subarray(most)];
   const [start, end] = [locate(graph, from), locate(graph, to)];
 
   lat[0] = start.lat / UNITS_PER_DEGREE;

@@ -21,7 +21,7 @@ const LEAST_EDGE_METRES = 80;
 /** How many places are tried for one that no neighbouring road could be taken for. */
 const TRIES = 8;
 /** With too few points, each is the best of these shares of an even step. A change of length upsets the plan's levels, so it counts most. */
-const STEP_SHARES = [0.6, 0.7, 0.8, 0.9, 1, 1.1, 1.2, 1.3, 1.4, 1.5];
+const STEP_SHARES = [0.3, 0.45, 0.6, 0.75, 0.9, 1.05, 1.2, 1.35, 1.5, 1.65];
 const LENGTH_WEIGHT = 10;
 
 /** `{ spot, metres, offMetres }` for a route's start, each place where a point may lie, and its end. */

@@ -102,13 +102,6 @@ export class HierarchySearch {
   #descendTo(vertex) {
     const { slotOf, runs, links, ints, major, minor } = this;
     const run = 3 * vertex + this.descentRun;
-    const first = runs[run];
-    const end = runs[run + 2];
-    for (let link = first; link < end; link++) {
-      const higher = ints[link * LINK_INTS + OTHER];
-      if (slotOf[higher] <= 0) this.#descendTo(higher);
-    }
-
     let slot = -slotOf[vertex] | 0;
     let bestMajor = Infinity;
     let bestMinor = 0;
@@ -121,9 +114,10 @@ export class HierarchySearch {
       slot = this.slotCount++;
       this.vertexAt[slot] = vertex;
     }
-    for (let link = first; link < end; link++) {
+    for (let link = runs[run], end = runs[run + 2]; link < end; link++) {
       const higher = ints[link * LINK_INTS + OTHER];
-      const from = slotOf[higher];
+      let from = slotOf[higher];
+      if (from <= 0) from = this.#descendTo(higher);
       const totalMajor = major[from] + links[link * LINK_DOUBLES];
       if (totalMajor > bestMajor) continue;
       const totalMinor = minor[from] + links[link * LINK_DOUBLES + 1];
