@@ -1,13 +1,14 @@
+import { readHeights } from '#api/features/heights/index.js';
 import { openMirror } from '#api/features/stations/index.js';
 import { readTolls } from '#api/features/tolls/index.js';
 import { openStore } from '#api/platform/store.js';
 
-/** The stations, fees and tolls of a DATA_DIR that no server holds, as the planner's `buildWorld` takes them. */
+/** The stations, fees, tolls and heights of a DATA_DIR that no server holds, as the planner's `buildWorld` takes them. */
 export async function readStations(settings) {
   const store = await openStore(settings);
   const mirror = openMirror(store);
-  const tolls = await mirror.ready
-    .then(() => readTolls(store.db))
+  const [tolls, heights] = await mirror.ready
+    .then(() => Promise.all([readTolls(store.db), readHeights(store.db)]))
     .finally(store.close);
   const { fuel, charge, fees } = mirror;
   return {
@@ -16,5 +17,6 @@ export async function readStations(settings) {
     charge: charge.stations,
     rates: fees.rates,
     tolls,
+    heights,
   };
 }
