@@ -22,7 +22,7 @@ const INTERCHANGE = ['IC', '나들목', '인터체인지'];
 const GATE = ['요금소', '톨게이트', 'TG', '영업소', ...INTERCHANGE];
 const JUNCTION = ['JC', 'JCT', '분기점'];
 const EXIT_WORD = new RegExp(` ?(${[...GATE, ...JUNCTION].join('|')})$`, 'i');
-const STATION = /^([가-힣\d·. -]+?)역? ?(\(.*\))?역?$/;
+const STATION = /^([가-힣] [가-힣]|[가-힣\d·.-]+?)역? ?(\(.*\))?역?$/;
 
 function asExit(place) {
   const name = place.name.replace(/\s*\(.*/, '');
@@ -38,7 +38,7 @@ export function tidied(place) {
   const { name, kind } = place;
   if (kind === 'toll_booth' || kind === 'interchange') return asExit(place);
   const station = isRailStation(place) && STATION.exec(name)?.[1];
-  if (station) return { ...place, name: `${station.replaceAll(' ', '')}역` };
+  if (station) return { ...place, name: `${station.replace(' ', '')}역` };
   if (kind === 'county' && name.endsWith('구'))
     return { ...place, kind: 'borough' };
   if (kind === 'village' && /^\D.*[동가]$/.test(name))
