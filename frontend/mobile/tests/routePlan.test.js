@@ -106,11 +106,17 @@ describe('the form', () => {
     expect(options[0].directKm).toBeGreaterThan(325);
   });
 
-  test('takes any place as the start and a point on the map as the destination', async () => {
+  test('takes any place as the start and a point on the map as the destination, rather than a guess', async () => {
     await app.launch();
     await openRoutePlan();
     await choosePlace('From', BUSAN);
     await press(/^To:/);
+    await fill({ 'Place or address': BUSAN });
+    await screen.findByLabelText(new RegExp(`^${BUSAN},`));
+    expect(screen.queryByText(/^No exact match/)).toBeNull();
+    await fill({ 'Place or address': '부샨광역시' });
+    await screen.findByText(/^No exact match/);
+    await screen.findByLabelText(new RegExp(`^${BUSAN},`));
     await press('Choose on the map');
     await fireEventAsync.press(await screen.findByTestId('map'), {
       nativeEvent: { coordinate: { latitude: 35.8714, longitude: 128.6014 } },
