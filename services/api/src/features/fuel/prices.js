@@ -13,8 +13,6 @@ import { jsonRows, selectAsJson } from '../../platform/database/bulk.js';
 import { alertPriceMoves } from './alerts.js';
 
 const PRICES_PER_MERGE = 50_000;
-/** With more, the planner reads the whole history rather than look each one up. */
-const PRICES_PER_LOOKUP = 1000;
 
 const FUELS_OF_LIST = {
   fuel: ['gasoline', 'premium', 'diesel'],
@@ -31,16 +29,18 @@ function koreanClock(time) {
   };
 }
 
+const PRICE_TYPES = { stationId: 'text', fuelType: 'text', won: 'smallint' };
+
 /**
  * Prices as a table called `given`. Splitting a text for each column takes the database a third of
  * the time that JSON does, and tells its planner how many rows there are.
  */
-function priceTable(prices) {
+function priceTable(prices, types) {
   const column = key =>
     sql`string_to_array(${Buffer.from(prices.map(price => price[key]).join('\n'))}::text, E'\\n')`;
-  return sql`unnest(
-    ${column('stationId')}, ${column('fuelType')}, ${column('won')}::smallint[], ${column('confirmedAt')}::timestamptz[]
-  ) as given (station_id, fuel_type, won, confirmed_at)`;
+  const columns = Object.entries(types);
+  return sql`unnest(${sql.join(columns.map(([key, type]) => sql`${column(key)}::${sql.raw(type)}[]`))})
+    as given (${sql.join(columns.map(([key]) => sql.id(key)))})`;
 }
 
 const MONTH_TYPES = {
@@ -69,23 +69,19 @@ const mergeMonths = (trx, months) =>
   `.execute(trx);
 
 /** The same merge for prices of one moment, as in the daily file, without unpacking any array. */
-function mergeMoment(trx, prices, { month, dayIndex, minute }) {
+async function mergeMoment(trx, prices, { month, dayIndex, minute }) {
   const day = sql.lit(dayIndex + 1);
   const daysBefore = sql`${Array(dayIndex).fill(null)}::smallint[]`;
-  return sql`
-    with compared as (
-      select given.*, old.ctid as place
-      from ${priceTable(prices)}
-      left join fuel_price_months old
-        on (old.station_id, old.fuel_type, old.month) = (given.station_id, given.fuel_type, ${month}::date)
-    ), added as (
+  const table = priceTable(prices, PRICE_TYPES);
+  const isTheirs = sql`(old.station_id, old.fuel_type, old.month) = (given.station_id, given.fuel_type, ${month}::date)`;
+  await sql`
+    with given as materialized (select * from ${table}), added as (
       insert into fuel_price_months
       select station_id, fuel_type, ${month}::date, ${daysBefore} || won, ${daysBefore} || ${minute}::smallint
-      from compared where place is null
+      from given where not exists (select from fuel_price_months old where ${isTheirs})
     )
-    update fuel_price_months old set won[${day}] = compared.won, minute_of_day[${day}] = ${minute}::smallint
-    from compared
-    where old.ctid = place and ${minute}::smallint >= coalesce(old.minute_of_day[${day}], 0)
+    update fuel_price_months old set won[${day}] = given.won, minute_of_day[${day}] = ${minute}::smallint
+    from given where ${isTheirs} and ${minute}::smallint >= coalesce(old.minute_of_day[${day}], 0)
   `.execute(trx);
 }
 
@@ -113,7 +109,7 @@ async function saveHistory(trx, prices) {
   const sold = prices.filter(({ won }) => won > 0);
   const clock = sold[0]?.clock;
   if (sold.every(price => price.clock === clock))
-    for (const batch of batchesOf(sold, ({ key }) => key, PRICES_PER_LOOKUP))
+    for (const batch of batchesOf(sold, ({ key }) => key, PRICES_PER_MERGE))
       await mergeMoment(trx, batch, clock);
   else
     for (const batch of batchesOf(monthsOf(sold)))
@@ -135,6 +131,15 @@ function* pricesIn(rows, asOf) {
 }
 
 function saveCurrent(trx, prices) {
+  // Reading a time takes the database longer than the rest of a row, and most rows share theirs.
+  const times = [...new Set(prices.map(({ confirmedAt }) => confirmedAt))];
+  const numbers = new Map(times.map((time, at) => [time, at + 1]));
+  const numbered = prices.map(({ stationId, fuelType, won, confirmedAt }) => ({
+    stationId,
+    fuelType,
+    won,
+    time: numbers.get(confirmedAt),
+  }));
   const noted = sql`(
     select station_id, fuel_type, nullif(from_won, 0) as from_won, won as to_won, outdated
     from compared where won > 0 and (outdated or won <> from_won)
@@ -143,7 +148,10 @@ function saveCurrent(trx, prices) {
     with compared as (
       select given.*, old.ctid as place, old.won as from_won,
         coalesce(old.confirmed_at > given.confirmed_at, false) as outdated
-      from ${priceTable(prices)}
+      from (
+        select station_id, fuel_type, won, (${times}::timestamptz[])[time] as confirmed_at
+        from ${priceTable(numbered, { ...PRICE_TYPES, time: 'integer' })}
+      ) given
       left join fuel_prices old using (station_id, fuel_type)
     ), added as (
       insert into fuel_prices select station_id, fuel_type, won, confirmed_at from compared where place is null
@@ -176,6 +184,10 @@ async function withdrawDelisted(trx, list, { spared, ...listing }) {
       from fuel_stations station
       join ${given(delisted, { part: 'text', listedAt: 'timestamptz' })} on given.part = station.district
       where station.id = station_id and ${sold} and confirmed_at < given.listed_at
+        and confirmed_at < ${delisted
+          .map(({ listedAt }) => listedAt)
+          .sort()
+          .at(-1)}
     `.execute(trx);
   return { gone, kept };
 }
