@@ -13,6 +13,16 @@ import {
 } from './platform/http/limits.js';
 import { backupRoutes, healthRoutes } from './platform/routes.js';
 
+/**
+ * Several routers' routes in one. Express waits a turn of the event loop after each router that has no match, and on a
+ * busy server every such turn lets another call's work in first.
+ */
+function merged(service, routeLists) {
+  const router = express.Router();
+  for (const routes of routeLists) router.stack.push(...routes(service).stack);
+  return router;
+}
+
 /** The Express app. `extraRoutes`, a router, comes before every other and is not guarded. */
 export function createApp(service, { extraRoutes } = {}) {
   const { settings, log } = service;
@@ -28,11 +38,12 @@ export function createApp(service, { extraRoutes } = {}) {
   app.use(compression({ level: 3, chunkSize: 64 * 1024 }));
   if (extraRoutes) app.use(extraRoutes);
   app.use(limitEachAddress(settings));
-  for (const routes of [backupRoutes, healthRoutes, ...SELF_GUARDED_ROUTES])
-    app.use(routes(service));
+  app.use(
+    merged(service, [backupRoutes, healthRoutes, ...SELF_GUARDED_ROUTES]),
+  );
 
   app.use(requireDriver(service), limitEachDriver(settings), jsonBody);
-  for (const routes of DRIVER_ROUTES) app.use(routes(service));
+  app.use(merged(service, DRIVER_ROUTES));
 
   app.use(unknownRoute, errorHandler(log));
   return app;

@@ -41,12 +41,14 @@ export const modelYears = (now = Date.now()) => ({
 /** Where a figure came from, if its driver did not type it. */
 export const FIGURE_SOURCES = ['official', 'published', 'typical'];
 
+const DROPPED = mixed().transform(() => undefined);
+
 /** A field that counts only for some powertrains, and is dropped for the others. */
 const onlyIf = (applies, field) =>
   mixed().when('powertrain', ([powertrain]) =>
     POWERTRAINS.includes(powertrain) && applies({ powertrain })
       ? field
-      : mixed().transform(() => undefined),
+      : DROPPED,
   );
 
 const PICK_ONE = { code: 'pickOne' };

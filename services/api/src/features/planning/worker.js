@@ -13,6 +13,9 @@ import {
 import { createQuery, openGraph, roadsInBox } from '#roads';
 import { koreanDate } from '#rules';
 
+/** Half the time of the default, for a reply that is a tenth larger. */
+const GZIP_LEVEL = 3;
+
 /** Opens a piece of shared data once for each of its versions. */
 function latest(open) {
   let held;
@@ -64,7 +67,7 @@ export function plan({ version, shared, request, now, heading, gzip }) {
     ...heading,
     ...planTrip(held.world, request, now),
   });
-  return gzip ? gzipSync(json) : json;
+  return gzip ? gzipSync(json, { level: GZIP_LEVEL }) : json;
 }
 
 export function prepareTolls({ shared, now }) {
