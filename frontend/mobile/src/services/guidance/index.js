@@ -77,7 +77,7 @@ export const guidance = {
       },
     });
     listen({ matcher: mayBeBehind, effect: tick });
-    listen({
+    const stopFollowing = listen({
       predicate: (action, state, before) =>
         timePassed.match(action) || selectTrip(state) !== selectTrip(before),
       effect: followStore,
@@ -94,6 +94,9 @@ export const guidance = {
     });
     startAlerting(app);
 
-    return () => [clock, car, chargers].forEach(slot => slot.hold(null));
+    return () => {
+      stopFollowing();
+      for (const slot of [clock, car, chargers]) slot.hold(null);
+    };
   },
 };
