@@ -5,7 +5,9 @@ import { readHeights } from '#api/features/heights/index.js';
 import { importHeights } from '#api/features/heights/importer.js';
 import { read } from '#api/features/heights/reader.js';
 import { emptyReport, reportIn } from '#api/importing/report.js';
-import { heightAt } from '#roads';
+import { heightAt, writeGraph } from '#roads';
+import { asciiMap } from '../../../packages/roads/tests/support/asciiMap.js';
+import { ELECTRIC_CAR } from '../../../tests/support/trips.js';
 import { setUpFiles } from './support/importing.js';
 import { runCommand } from './support/serverProcess.js';
 import { worldOf } from './support/smallWorld.js';
@@ -30,9 +32,14 @@ function file(name, bytes) {
   return { name, path: join(folder, name) };
 }
 
+/** 30 km eastward, which climbs 200 m. */
+const uphill = asciiMap('a  b', { ab: 'primary' }, { cellMetres: 10_000 });
+
 let api;
 beforeAll(async () => {
-  api = await startTestService();
+  api = await startTestService({
+    prepare: ({ graphFile }) => writeGraph(graphFile, uphill.graph),
+  });
 });
 afterAll(() => api.close());
 
@@ -52,13 +59,32 @@ async function storedAt(...points) {
 
 const WEST = hgt(36, 127);
 
-test('the command takes tiles before any roads, gzipped or not, of either spacing, and adds to those stored', async () => {
-  expect(await readHeights(api.service.db)).toBeNull();
+async function planUphill() {
+  const { notes, options } = await api.service.planning.plan({
+    origin: uphill.at('a'),
+    destination: uphill.at('b'),
+    levelPct: 80,
+    vehicle: ELECTRIC_CAR,
+  });
+  return {
+    isFlat: [...notes, ...(options[0].notes ?? [])].some(
+      ({ code }) => code === 'noHeights',
+    ),
+    arrivePct: options[0].levels.at(-1).pct,
+  };
+}
+
+test('the command gives a running server its heights, and a further tile of the finer spacing adds to them', async () => {
+  const flat = await planUphill();
   const { path } = file('N36E127.hgt.gz', gzipSync(WEST, { level: 1 }));
   expect(await runCommand(api.env, 'import', 'heights', path)).toMatchObject({
     code: 0,
     stdout: expect.stringContaining('tiles: 1'),
   });
+  const hilly = await planUphill();
+  expect([flat.isFlat, hilly.isFlat]).toEqual([true, false]);
+  expect(flat.arrivePct - hilly.arrivePct).toBeGreaterThan(1);
+
   const fine = file('n36e128.SRTMGL1.hgt', hgt(36, 128, { seconds: 1 }));
   expect((await importTiles([fine])).counts).toEqual({
     tiles: 1,
