@@ -15,6 +15,7 @@ export {
   TILE_STEPS,
 } from './heights/grid.js';
 export { profileOf } from './heights/profile.js';
+export { roadHeightAt } from './heights/roadHeight.js';
 export { namedPlaces } from './names.js';
 export { crossingsAt, nearestPiece, pieceOf, piecesOfRoad } from './pieces.js';
 export { mainRoads } from './routes/mainRoads.js';

@@ -34,7 +34,8 @@ describe("a route's profile", () => {
       {
         Asa: 'primary',
         ab: { highway: 'motorway', oneway: 'no' },
-        bmc: { highway: 'motorway', oneway: 'no', ...tags },
+        bm: { highway: 'motorway', oneway: 'no', ...tags },
+        mc: { highway: 'motorway', oneway: 'no', ...tags },
         cd: { highway: 'motorway', oneway: 'no' },
         deZ: 'primary',
       },
@@ -71,7 +72,7 @@ describe("a route's profile", () => {
     expect(inTens(overTheTop('e', 's').heightM)).toEqual(OVER.toReversed());
   });
 
-  test('runs straight through a tunnel, also from a start inside it', () => {
+  test('runs straight through a tunnel that the map cuts in two, also from a start inside it', () => {
     const through = ridgeRoad({ tunnel: 'yes' });
     expect(inTens(through('s', 'e').heightM)).toEqual(
       OVER.map((_, km) => 12 + km),

@@ -1,4 +1,4 @@
-import { attachEnd, heightAt, NO_SPOT } from '#roads';
+import { attachEnd, NO_SPOT, roadHeightAt } from '#roads';
 import { leastBy } from '../lists.js';
 import { IN_REST_AREA_M, REST_AREA_LENGTH_M } from '../tuning.js';
 
@@ -35,12 +35,16 @@ function spotOf(world, place, isOrigin) {
 
 /** The origin, each via point and the destination, with their spots on the roads. */
 export const endsOf = (world, { origin, via = [], destination }) =>
-  [origin, ...via, destination].map((place, at) => ({
-    name: place.name,
-    lat: place.lat,
-    lng: place.lng,
-    stayMin: place.stayMin ?? 0,
-    leavePct: place.leavePct,
-    spot: spotOf(world, place, at === 0),
-    heightM: heightAt(world.heights, place.lat, place.lng),
-  }));
+  [origin, ...via, destination].map((place, at) => {
+    const spot = spotOf(world, place, at === 0);
+    return {
+      name: place.name,
+      lat: place.lat,
+      lng: place.lng,
+      stayMin: place.stayMin ?? 0,
+      leavePct: place.leavePct,
+      spot,
+      // The place itself may be a peak above its road, or a car may start in a tunnel.
+      heightM: roadHeightAt(world.graph, world.heights, spot),
+    };
+  });

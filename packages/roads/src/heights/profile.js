@@ -1,47 +1,8 @@
-import { METRES_PER_UNIT, narrowingAt, UNITS_PER_DEGREE } from '../geometry.js';
-import {
-  DECIMETRES,
-  EDGE_SIZE,
-  EXPRESSWAY,
-  FLAGS,
-  OFF_GROUND,
-} from '../layout.js';
+import { EDGE_SIZE, EXPRESSWAY, FLAGS, OFF_GROUND } from '../layout.js';
 import { alongOf, WHOLE_EDGE } from '../spots.js';
-import { heightAt } from './grid.js';
+import { groundOn, metresOfEdge, roadHeightAt } from './roadHeight.js';
 
 const SAMPLE_METRES = 1000;
-
-const groundAt = (heights, lat, lng) =>
-  heightAt(heights, lat / UNITS_PER_DEGREE, lng / UNITS_PER_DEGREE);
-
-/** The ground's height some metres along an edge's points. */
-function groundOn({ points, pointStart }, heights, edge, metres) {
-  let at = 2 * pointStart[edge];
-  const lastSegment = 2 * pointStart[edge + 1] - 4;
-  const narrowing = narrowingAt(points[at]);
-  for (let left = metres / METRES_PER_UNIT; ; at += 2) {
-    const north = points[at + 2] - points[at];
-    const east = points[at + 3] - points[at + 1];
-    const length = Math.sqrt(north * north + (east * narrowing) ** 2);
-    if (left < length || at === lastSegment) {
-      const share = left < length ? left / length : 1;
-      return groundAt(
-        heights,
-        points[at] + share * north,
-        points[at + 1] + share * east,
-      );
-    }
-    left -= length;
-  }
-}
-
-/** The road's height at a share of a bridge or a tunnel, which runs straight between its ends. */
-function levelOn({ points, pointStart }, heights, edge, share) {
-  const [first, last] = [pointStart[edge], pointStart[edge + 1] - 1].map(at =>
-    groundAt(heights, points[2 * at], points[2 * at + 1]),
-  );
-  return first + share * (last - first);
-}
 
 /** Draws a straight line through each run of NaN. */
 function bridgeGaps(heightM) {
@@ -78,7 +39,7 @@ export function profileOf(graph, heights, route) {
     const edge = arcs[at] >> 1;
     const against = arcs[at] & 1;
     const flags = edges[edge * EDGE_SIZE + FLAGS];
-    const edgeM = edges[edge * EDGE_SIZE + DECIMETRES] / 10;
+    const edgeM = metresOfEdge(graph, edge);
     const skippedM =
       at > 0 ? 0 : edgeM * (against ? 1 - startShare : startShare);
     const endM = at + 1 < arcs.length ? drivenM + edgeM - skippedM : Infinity;
@@ -88,14 +49,14 @@ export function profileOf(graph, heights, route) {
         onExpresswayM + (flags & EXPRESSWAY ? onArcM : 0);
       if (!heights) continue;
       const alongM = against ? edgeM - skippedM - onArcM : skippedM + onArcM;
-      if (!(flags & OFF_GROUND))
-        heightM[step] = groundOn(graph, heights, edge, alongM);
-      else if (step > 0 && step < steps) heightM[step] = NaN;
-      else heightM[step] = levelOn(graph, heights, edge, alongM / edgeM || 0);
+      heightM[step] =
+        flags & OFF_GROUND ? NaN : groundOn(graph, heights, edge, alongM);
     }
     if (flags & EXPRESSWAY) onExpresswayM += endM - drivenM;
     drivenM = endM;
   }
+  heightM[0] = roadHeightAt(graph, heights, route.from);
+  heightM[steps] = roadHeightAt(graph, heights, route.to);
   bridgeGaps(heightM);
   return { metres, expresswayMetres, heightM };
 }
