@@ -1,4 +1,4 @@
-import { fireEventAsync, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { formatPct } from '@/services/planning/wording';
 import { fill, press } from './support/gestures';
 import { EV, setUpApp } from './support/harness';
@@ -103,7 +103,7 @@ test('a saved home, the usual speed and Avoid tolls outlive a restart, and a cha
   expect(await screen.findByLabelText('Save your home')).toBeOnTheScreen();
 });
 
-test('a via that no road reaches is named, a typed target under the level is an error, and the ends can be swapped', async () => {
+test('an island is named as a via and as a destination, a typed target under the level is an error, and the ends can be swapped', async () => {
   await app.launch();
   await fillTrip({ level: 60, target: 50 });
   await addVia('서귀포시');
@@ -111,7 +111,7 @@ test('a via that no road reaches is named, a typed target under the level is an 
   await press('Swap the start and the destination');
   await press('Find the cheapest stop');
   await screen.findByText('Must be above the current level and at most 100');
-  await fireEventAsync.press(screen.getByText('Plan only what the trip needs'));
+  await press('Plan only what the trip needs');
 
   await screen.findByText(/^(No road leads to 서귀포시|서귀포시 is too far)/);
   const { request } = resultOf(app);
@@ -121,4 +121,11 @@ test('a via that no road reaches is named, a typed target under the level is an 
     SUWON,
   ]);
   expect(request.targetPct).toBeUndefined();
+
+  await press('Change the trip');
+  await press(`Remove ${SUWON} from the trip`);
+  await submitTrip(app);
+  expect(
+    await screen.findByText('No road joins the start and the destination'),
+  ).toBeVisible();
 });
