@@ -39,7 +39,7 @@ const TURN_CENTISECONDS = 8 * SECOND;
 const TURNS = new Map([
   [CROSS_TURN, { time: TURN_CENTISECONDS, against: 0 }],
   [U_TURN, { time: MINUTE, against: 0 }],
-  [AWKWARD_TURN, { time: 30 * SECOND, against: 150 * SECOND }],
+  [AWKWARD_TURN, { time: 45 * SECOND, against: 135 * SECOND }],
   [LAST_RESORT, { time: MINUTE, against: 20 * MINUTE }],
 ]);
 const NO_TURN = { time: 0, against: 0 };
@@ -106,13 +106,12 @@ export function linkCosts(edges, labels, weighting) {
     if (hasArc(label)) {
       const arc = label & ARC_MASK;
       const turning = time + turnOnto(edges, arc) + turnOnto(edges, arc ^ 1);
-      major[link] = arcMajor(edges, arc, 1, turning, weighting);
+      major[link] = arcMajor(edges, arc, 1, turning + against, weighting);
       minor[link] = arcMinor(edges, arc, 1, turning);
     } else {
-      major[link] = turnMajor(time, weighting) || SHIFT;
+      major[link] = turnMajor(time + against, weighting) || SHIFT;
       minor[link] = time * SHIFT;
     }
-    major[link] += against * SHIFT;
   });
   return { major, minor };
 }

@@ -10,6 +10,9 @@ const WITNESS_LIMIT = 300;
 const LEVEL_WEIGHT = 0.7;
 /** A vertex this close to the front is taken at once, which saves weighing it again. */
 const PRIORITY_SLACK = 0.3;
+/** This share of the vertices, the last to go, is in nearly every search, so it is ordered with no slack. */
+const TOP_SHARE = 0.1;
+const SHORTCUT_WEIGHT = 3;
 const PROGRESS_EVERY = 10_000;
 
 /** Takes vertices out of the graph one by one, adding the shortcuts that keep all remaining costs the same. */
@@ -129,7 +132,7 @@ class Contractor {
     }
     return (
       LEVEL_WEIGHT * this.level[vertex] +
-      needed.length / 2 / removed +
+      (SHORTCUT_WEIGHT * needed.length) / 2 / removed +
       addedHops / removedHops
     );
   }
@@ -181,7 +184,8 @@ export function buildHierarchy(searchGraph, weighting, onShare = () => {}) {
   while (queue.length > 0) {
     const vertex = queue.pop();
     const priority = contractor.weigh(vertex);
-    if (queue.length > 0 && priority > queue.peekValue() + PRIORITY_SLACK) {
+    const slack = queue.length > TOP_SHARE * vertexCount ? PRIORITY_SLACK : 0;
+    if (queue.length > 0 && priority > queue.peekValue() + slack) {
       queue.push(vertex, priority);
       continue;
     }

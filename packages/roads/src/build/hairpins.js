@@ -29,7 +29,7 @@ function kindOfTurn(network, from, to, arms) {
   if (to === (from ^ 1)) {
     // Two arms of one road are only a place where the map starts another way, such as a bridge.
     if (arms.length <= 2 && arms.every(hasNoWayAcross)) return LAST_RESORT;
-    if (isAtFastRoad && arms.some(flags => flags & LINK)) return AWKWARD_TURN;
+    if (isAtFastRoad && arms.length > 2) return AWKWARD_TURN;
     return hasNoWayAcross(before) ? U_TURN : 0;
   }
   if (arms.length <= 2 || turnAngle(network, from, to) <= HAIRPIN_DEGREES)

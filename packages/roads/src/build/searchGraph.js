@@ -21,7 +21,7 @@ import { townSlowdowns } from './towns.js';
 // in decides where it may go, the junction has a further vertex for each such history. That keeps the graph far smaller
 // than one with a vertex for each arc.
 
-/** This far from a banned turn, and one junction further, a U-turn costs time. Else it would be the quick way round every ban. */
+/** This far from a banned turn or a hairpin at a fast road, and one junction further, a U-turn costs time. Else it would be the quick way round every ban. */
 const U_TURN_ZONE_METRES = 50;
 
 /** The histories that matter, as lists of arcs by key: every start of a ban, and the arrivals at which turning back costs time. */
@@ -35,7 +35,9 @@ function listHistories(network, bans, hairpins) {
   for (const { from } of hairpins) add([from]);
   const bannedArcs = [
     ...bans.flatMap(ban => ban.slice(1)),
-    ...hairpins.filter(({ kind }) => kind !== U_TURN).map(({ to }) => to),
+    ...hairpins
+      .filter(({ from, to, kind }) => kind !== U_TURN && to !== (from ^ 1))
+      .map(({ to }) => to),
   ];
   const banned = [
     ...new Set(bannedArcs.map(arc => network.startJunction[arc])),

@@ -3,7 +3,6 @@ import {
   arcMinor,
   CROSSING_CENTISECONDS,
   isCheaper,
-  SHIFT,
   turnOf,
   turnOnto,
 } from '../costs.js';
@@ -137,8 +136,7 @@ export class SpotSearch {
     this.seeds.push({
       arc,
       vertex,
-      major:
-        arcMajor(edges, arc, share, turning, weighting) + turn.against * SHIFT,
+      major: arcMajor(edges, arc, share, turning + turn.against, weighting),
       minor: arcMinor(edges, arc, share, turning),
     });
   }
@@ -153,11 +151,19 @@ export class SpotSearch {
   #measureThrough(spot, arc, steps, vertex, turn) {
     const { edges, search } = this;
     const slot = search.settle(vertex);
-    const major = search.major[slot] + turn.against * SHIFT;
+    const major = search.major[slot];
     if (major > this.major || major === Infinity) return;
     const turning =
       turn.time + turningAtEnd(edges, spot, arc, steps, this.backward);
-    this.#offer(arc, steps, turning, vertex, major, search.minor[slot]);
+    this.#offer(
+      arc,
+      steps,
+      turning,
+      turn.against,
+      vertex,
+      major,
+      search.minor[slot],
+    );
   }
 
   #measureOnRootEdge(spot) {
@@ -167,20 +173,21 @@ export class SpotSearch {
     const first = stepsBefore(alongOf(from), direction);
     const last = stepsBefore(alongOf(to), direction);
     if (first === last) {
-      this.#offer(arc, 0, 0, NO_VERTEX, 0, 0);
+      this.#offer(arc, 0, 0, 0, NO_VERTEX, 0, 0);
     } else if (directionsOf(from) & directionsOf(to) & (1 << direction)) {
       const turning =
         crossingAt(from, arc) +
         turningOn(this.edges, arc, first, last) +
         crossingAt(to, arc);
-      this.#offer(arc, last - first, turning, NO_VERTEX, 0, 0);
+      this.#offer(arc, last - first, turning, 0, NO_VERTEX, 0, 0);
     }
   }
 
-  #offer(arc, steps, turning, vertex, majorSoFar, minorSoFar) {
+  #offer(arc, steps, turning, against, vertex, majorSoFar, minorSoFar) {
     const share = steps / WHOLE_EDGE;
     const major =
-      majorSoFar + arcMajor(this.edges, arc, share, turning, this.weighting);
+      majorSoFar +
+      arcMajor(this.edges, arc, share, turning + against, this.weighting);
     const minor = minorSoFar + arcMinor(this.edges, arc, share, turning);
     if (!isCheaper(major, minor, this.major, this.minor)) return;
     this.major = major;
