@@ -11,6 +11,7 @@ import { savePlaces } from '#api/features/places/index.js';
 import { WAITING_PER_WORKER } from '#api/features/planning/workerPool.js';
 import { buildGraph, writeGraph } from '#roads';
 import { HOUR_MS } from '#rules';
+import { holdToDescription } from './support/described.js';
 import { eventually } from './support/serverProcess.js';
 import {
   CENTRE,
@@ -240,10 +241,52 @@ test.each([
     'from 10 to 200',
   ],
   [{ origin: { lat: 127, lng: 37 } }, 'origin.lat', 'from -90 to 90'],
+  [
+    { via: [kmNorth(10), { lat: 127, lng: 37 }] },
+    'via[1].lat',
+    'from -90 to 90',
+  ],
+  [{ via: [{ lat: 37.7 }] }, 'via[0].lng', 'from -180 to 180'],
+  [
+    { via: [{ ...kmNorth(10), stayMin: 10_081 }] },
+    'via[0].stayMin',
+    'from 0 to 10080',
+  ],
+  [
+    { via: [{ ...kmNorth(10), leavePct: 101 }] },
+    'via[0].leavePct',
+    'from 0 to 100',
+  ],
+  [{ via: Array(6).fill(kmNorth(10)) }, 'via', '5'],
+  [{ via: [null] }, 'via[0]', 'via[0]'],
+  [{ cruiseKmh: 140 }, 'cruiseKmh', 'from 80 to 130'],
+  [{ departAt: '9999-12-31T23:00:00Z' }, 'departAt', '2020 to 2099'],
 ])('%j is refused with its field and range', async (more, field, range) => {
   expect(await plan(more)).toMatchObject({
     status: 400,
     body: { error: { field, message: expect.stringContaining(range) } },
+  });
+});
+
+test('a plan with via points, and one with a via point that no road reaches, are as the API describes them', async () => {
+  const returning = async via => {
+    const reply = await plan({ ...EV, levelPct: 40, destination: CENTRE, via });
+    holdToDescription('POST', '/routes/plan', reply);
+    return reply.body;
+  };
+  const stay = { name: '펜션', ...kmNorth(100), stayMin: 900, leavePct: 90 };
+  const { options } = await returning([stay, kmNorth(50)]);
+  expect(options[0]).toMatchObject({
+    section: 0,
+    totalKm: 200,
+    via: [
+      { name: '펜션', atKm: 100, leaveLevelPct: 90 },
+      { atKm: 150, stayMin: 0 },
+    ],
+  });
+  expect(await returning([stay, { lat: 35, lng: 125 }])).toMatchObject({
+    reason: 'viaOffRoad',
+    unreachableVia: { index: 1, name: null },
   });
 });
 
