@@ -75,7 +75,10 @@ function PlaceToEnter({ place, text }) {
   return (
     <>
       <Text variant="bodyMedium">{text}</Text>
-      <View style={[styles.place, { backgroundColor: colors.highlight }]}>
+      <View
+        testID="place-to-enter"
+        style={[styles.place, { backgroundColor: colors.highlight }]}
+      >
         <Text selectable variant="titleMedium" style={ink}>
           {place.name}
         </Text>

@@ -242,7 +242,9 @@ const isAhead = trip => trip.phase === 'driving';
 export function wantsOffers(trip) {
   if (trip.fullSince || troubleOf(trip)) return true;
   const forecast = isAhead(trip) && isPlaced(trip) && forecastAtRefill(trip);
-  return forecast && !isStation(forecast.goal) && isLow(trip, forecast);
+  return (
+    Boolean(forecast) && !isStation(forecast.goal) && isLow(trip, forecast)
+  );
 }
 
 /** The gravest of the troubles that the driver is alerted to: passed, outOfReach or full. */
@@ -286,9 +288,10 @@ export const stageOf = trip =>
 export const endsLeft = ({ legs }) =>
   legs.map(({ goal }) => goal).filter(goal => !isStation(goal));
 
-/** Whether following the car could tell the driver anything. On a tank's last leg it could not. */
+/** Whether following the car could tell the driver anything. On a tank's last leg, with enough in it, it could not. */
 export const needsTracking = trip =>
-  isAhead(trip) && (trip.legs.length > 1 || !('fuel' in trip.levels));
+  isAhead(trip) &&
+  (trip.legs.length > 1 || !('fuel' in trip.levels) || wantsOffers(trip));
 
 /** The time after which a trip that has not been continued is forgotten. */
 export function forgottenAt(trip) {
