@@ -87,7 +87,7 @@ function Schedule({ feed }) {
   return (
     <div className="space-y-2">
       <Titled title={`${pace} · ${next}`} detail={sources.join(', ')} />
-      <div className="flex gap-2">
+      <div className="flex flex-wrap gap-2">
         <ActButton act={() => http.post(`/feeds/${kind}/run`)}>
           {t('feeds.runNow')}
         </ActButton>

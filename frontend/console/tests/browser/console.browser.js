@@ -52,6 +52,18 @@ async function submit(name) {
   await page.getByRole('dialog').waitFor({ state: 'detached' });
 }
 
+const controlsOffScreen = () =>
+  page.locator('nav a, main a, main button').evaluateAll(
+    (controls, width) =>
+      controls
+        .filter(control => {
+          const { left, right } = control.getBoundingClientRect();
+          return left < 0 || right > width;
+        })
+        .map(control => control.textContent),
+    page.viewportSize().width,
+  );
+
 beforeAll(async () => {
   await promisify(execFile)(process.execPath, [VITE, 'build'], {
     cwd: CONSOLE,
@@ -280,6 +292,12 @@ test('a report that holds HTML shows as text, and is resolved', async () => {
 test('a fee is edited, and a recall is published and deleted', async () => {
   await open('Charging fees');
   await button('Edit', row('393.1').first()).click();
+  await field('Won per kWh').fill('39.9');
+  await button('Save').click();
+  await see('39.9 is outside the usual 100 to 1,000');
+  await field('This is right all the same').check();
+  await submit('Save');
+  await button('Edit', row('39.9')).click();
   await field('Won per kWh').fill('399.9');
   await submit('Save');
   expect((await read('/fees')).rates).toContainEqual(
@@ -315,6 +333,8 @@ test("a feed's last error shows beside it, until it is stopped", async () => {
   expect(await row('Recalls').textContent()).toMatch(
     /Failed.*missing\.csv.*Every 60 min/,
   );
+  await page.setViewportSize({ width: 1024, height: 740 });
+  expect(await controlsOffScreen()).toEqual([]);
   await button('Stop', row('Recalls')).click();
   await row('Recalls').getByText('By upload').waitFor();
 });
@@ -351,27 +371,20 @@ test('a subsidy region that is Unknown stays so when its units are edited', asyn
   ]);
 });
 
-test('on a phone, every link and button is within the screen', async () => {
-  await page.setViewportSize({ width: 360, height: 740 });
-  for (const link of await page
-    .getByRole('navigation')
-    .getByRole('link')
-    .all()) {
-    await link.click();
-    await page.getByText('Loading…').waitFor({ state: 'detached' });
-    const offScreen = await page
-      .locator('nav a, main a, main button')
-      .evaluateAll(controls =>
-        controls
-          .filter(control => {
-            const { left, right } = control.getBoundingClientRect();
-            return left < 0 || right > 360;
-          })
-          .map(control => control.textContent),
-      );
-    expect(offScreen).toEqual([]);
-  }
-});
+test.each([1024, 360])(
+  'at %d px, every link and button is within the screen',
+  async width => {
+    await page.setViewportSize({ width, height: 740 });
+    for (const link of await page
+      .getByRole('navigation')
+      .getByRole('link')
+      .all()) {
+      await link.click();
+      await page.getByText('Loading…').first().waitFor({ state: 'detached' });
+      expect(await controlsOffScreen()).toEqual([]);
+    }
+  },
+);
 
 test('it speaks Korean too, and signs out', async () => {
   const keysOf = wording =>
