@@ -132,6 +132,8 @@ test('a better stop is pointed out only when its gain is worth a tap', () => {
   const option = trip(60_000, 240, { alternatives: [better] });
   expect(betterStopThan(option, 'balanced')).toBeUndefined();
   expect(betterStopThan(option, 'quickest')).toBe(better);
+  better.canFinish = false;
+  expect(betterStopThan(option, 'quickest')).toBeUndefined();
 });
 
 test('a saving is stated net of the toll', () => {
@@ -178,8 +180,11 @@ test('speed, a climb and a holiday get a few words, and the assumptions the smal
     { code: 'hiPassAssumed' },
     { code: 'noHeights' },
   ];
-  const via = [{ stayMin: 0, arriveLevelPct: 20, leaveLevelPct: 80 }];
-  const option = { kind: 'recommended', via };
+  const option = {
+    kind: 'recommended',
+    via: [{ stayMin: 0, atKm: 90, arriveLevelPct: 40, leaveLevelPct: 40 }],
+    levels: [0, 80].map(batteryPct => ({ km: 90, fuelPct: 40, batteryPct })),
+  };
   expect(factorsOf(t, { notes }, option).map(({ label }) => label)).toEqual([
     '120\u00a0km/h: 21% less range',
     '1,210 m climb uses 9%',

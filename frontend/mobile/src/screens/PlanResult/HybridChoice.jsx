@@ -68,9 +68,9 @@ function Remarks({ plan, option }) {
     isPassedOver && fuel && addedMinOf(charge) - addedMinOf(fuel);
   const remarks = [
     better && t('result.hybrid.explained'),
-    longerMin >= 1 &&
-      t('result.hybrid.chargingIsSlow', { time: formatMinutes(longerMin) }),
-    better === 'charge' && fuelRequired && t('result.hybrid.fuelRequired'),
+    longerMin >= 1
+      ? t('result.hybrid.chargingIsSlow', { time: formatMinutes(longerMin) })
+      : better === 'charge' && fuelRequired && t('result.hybrid.fuelRequired'),
     plan.homeWonPerKm &&
       t('result.hybrid.home', { won: formatWon(plan.homeWonPerKm, 1) }),
   ];

@@ -143,10 +143,10 @@ export function PlanView({ planning, option, onChoose, caution }) {
           </Text>
         )}
         <BetterStop option={option} prefer={plan.prefer} onPick={pick} />
-        <Factors {...shown} />
         {noticesFor(t, plan, option, request).map(notice => (
           <Notice key={notice.text} {...notice} />
         ))}
+        <Factors {...shown} />
       </View>
       <WholeTrip {...shown} />
       {option.stop && (

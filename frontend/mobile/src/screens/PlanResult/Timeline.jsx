@@ -7,7 +7,7 @@ import { stopKindsOf } from '#rules';
 import { ApproximateMark } from '@/components/cards/ApproximateMark';
 import { Caption } from '@/components/common/Caption';
 import { ViaMark } from '@/components/common/ViaMark';
-import { callsOf, followsStay } from '@/services/planning/rules';
+import { callsOf, followsStay, levelsAtVia } from '@/services/planning/rules';
 import {
   factsOfVia,
   factsOfVisit,
@@ -22,8 +22,6 @@ import { formatKm, formatTime, joinFacts } from '@/utils/format';
 import { NumberMark } from './NumberMark';
 import { OPTION_LOOK } from './optionLook';
 import { styles } from './styles';
-
-const SAME_PLACE_KM = 0.1;
 
 function Step({ mark, isLast, children }) {
   const { colors } = useTheme();
@@ -119,8 +117,14 @@ function Visit({ visit, time, mark, store, facts }) {
   );
 }
 
-function Via({ via, time, level }) {
+function Via({ option, via, time, levelAt }) {
   const { t } = useTranslation();
+  const { arrival, filledPct } = levelsAtVia(option, via);
+  const level = arrival
+    ? [levelAt(arrival), filledPct && formatPct(filledPct)]
+        .filter(Boolean)
+        .join(' → ')
+    : t('journey.outOfReach');
   const mark = (
     <View style={styles.endMark}>
       <ViaMark letter={via.letter} />
@@ -129,9 +133,9 @@ function Via({ via, time, level }) {
   return (
     <View testID="via">
       <Step mark={mark}>
-        <Heading name={via.name} time={time} />
+        <Heading name={via.name} time={arrival && time} />
         <Text variant="labelLarge">{level}</Text>
-        {factsOfVia(t, via).map(fact => (
+        {factsOfVia(t, option, via).map(fact => (
           <Fact key={fact.text} {...fact} />
         ))}
       </Step>
@@ -173,20 +177,6 @@ export function Timeline({ plan, request, option }) {
       <Drive text={t('journey.drive', { km: formatKm(atKm - fromKm) })} />
     );
   }
-  function levelAtVia({ atKm, arriveLevelPct, leaveLevelPct }) {
-    if (arriveLevelPct === null) return t('journey.outOfReach');
-    const there = levels.filter(
-      ({ km }) => Math.abs(km - atKm) < SAME_PLACE_KM,
-    );
-    if (isHybrid)
-      return [
-        ...new Set([there[0], there.at(-1)].filter(Boolean).map(levelAt)),
-      ].join(' → ');
-    const arrival = levelAt({ pct: arriveLevelPct });
-    return leaveLevelPct > arriveLevelPct
-      ? `${arrival} → ${formatPct(leaveLevelPct)}`
-      : arrival;
-  }
 
   return (
     <View>
@@ -202,11 +192,7 @@ export function Timeline({ plan, request, option }) {
           <Fragment key={at}>
             {driveTo(call.atKm, calls[at - 1])}
             {call.isVia ? (
-              <Via
-                via={call}
-                time={call.arriveLevelPct !== null && time}
-                level={levelAtVia(call)}
-              />
+              <Via option={option} via={call} time={time} levelAt={levelAt} />
             ) : (
               <Visit
                 visit={call}

@@ -1,5 +1,5 @@
 import { formatKm, formatMinutes, formatNumber } from '@/utils/format';
-import { stopsOf } from './rules';
+import { levelsAtVia, stopsOf } from './rules';
 import { formatKmh, formatPct } from './wording';
 
 /** The server's note with this code, if it is about this option. */
@@ -115,9 +115,8 @@ export function remarksOn(t, plan, option) {
   return [
     t('journey.leftOut'),
     via.some(({ stayMin }) => stayMin > 0) && t('journey.remarks.stays'),
-    via.some(
-      ({ arriveLevelPct, leaveLevelPct }) => leaveLevelPct > arriveLevelPct,
-    ) && t('journey.remarks.filledAtVia'),
+    via.some(place => levelsAtVia(option, place).filledPct) &&
+      t('journey.remarks.filledAtVia'),
     ...['hiPassAssumed', 'holidaysUnknown', 'noHeights'].map(
       code => noteOn(plan, option, code) && t(`journey.remarks.${code}`),
     ),

@@ -34,6 +34,26 @@ export function callsOf(option) {
   ];
 }
 
+const SAME_PLACE_KM = 0.01;
+
+/**
+ * The levels on reaching a via, null past a gap, and the level that the car is filled to there, if it is.
+ * A via's own figures are of one store, so a hybrid's two are read from the level line.
+ */
+export function levelsAtVia({ levels }, via) {
+  const { atKm, arriveLevelPct, leaveLevelPct } = via;
+  if (arriveLevelPct === null) return { arrival: null, filledPct: null };
+  const there = levels.filter(({ km }) => Math.abs(km - atKm) < SAME_PLACE_KM);
+  const isHybrid = 'fuelPct' in levels[0];
+  const [from, to] = isHybrid
+    ? [there[0].batteryPct, there.at(-1).batteryPct]
+    : [arriveLevelPct, leaveLevelPct];
+  return {
+    arrival: isHybrid ? there[0] : { pct: arriveLevelPct },
+    filledPct: to > from ? to : null,
+  };
+}
+
 /** Whether an option's first stop comes after a stay, by when the chargers that are free now say nothing. */
 export const followsStay = ({ via, section }) =>
   via.slice(0, section).some(({ stayMin }) => stayMin > 0);
@@ -84,8 +104,8 @@ const NOTABLE_GAIN_WON = 300;
 
 /** The alternative whose whole trip beats the option's by enough to point it out. */
 export function betterStopThan(option, prefer) {
-  const best = option.alternatives.find(({ tags }) =>
-    tags.includes('bestValue'),
+  const best = option.alternatives.find(
+    ({ tags, canFinish }) => canFinish && tags.includes('bestValue'),
   );
   if (!best || option.comparedWon === null) return best;
   const totalOf = trip =>

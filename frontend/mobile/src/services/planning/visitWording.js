@@ -7,7 +7,7 @@ import {
   formatWon,
   joinFacts,
 } from '@/utils/format';
-import { kmLeft, levelsFor } from './rules';
+import { kmLeft, levelsAtVia, levelsFor } from './rules';
 import {
   describeChargers,
   describeChargeTime,
@@ -109,9 +109,9 @@ export function factsOfVisit(t, visit, { request, isHybrid, isLater }) {
 }
 
 /** What happens at a via, as `{ icon, text }`. */
-export function factsOfVia(t, via) {
-  const { stayMin, arriveAt, leaveAt, arriveLevelPct, leaveLevelPct } = via;
-  const isReached = arriveLevelPct !== null;
+export function factsOfVia(t, option, via) {
+  const { stayMin, arriveAt, leaveAt } = via;
+  const { arrival, filledPct } = levelsAtVia(option, via);
   return [
     {
       icon: 'clock-outline',
@@ -119,7 +119,7 @@ export function factsOfVia(t, via) {
         stayMin > 0 &&
         joinFacts(
           t('journey.stay', { time: formatStay(t, stayMin) }),
-          isReached &&
+          arrival &&
             t('plan.options.leavingAt', {
               time: formatTimeAfter(leaveAt, arriveAt),
             }),
@@ -127,7 +127,7 @@ export function factsOfVia(t, via) {
     },
     {
       icon: 'cash-remove',
-      text: leaveLevelPct > arriveLevelPct && t('journey.fillsHere'),
+      text: filledPct && t('journey.fillsHere'),
     },
   ].filter(fact => fact.text);
 }
