@@ -33,6 +33,11 @@ paths:
         default: { $ref: '#/components/responses/Error' }
 
   /auth/session:
+    get:
+      summary: This session and its user, who may have become an account in a call whose reply was lost
+      responses:
+        '200': { $ref: '#/components/responses/Session' }
+        default: { $ref: '#/components/responses/Error' }
     post:
       summary: Start a guest session with {}, or sign in to an account
       security: []
@@ -42,7 +47,12 @@ paths:
             schema:
               oneOf:
                 - { type: object, maxProperties: 0 }
-                - $ref: '#/components/schemas/Credentials'
+                - allOf: [$ref: '#/components/schemas/Credentials']
+                  type: object
+                  properties:
+                    guestToken:
+                      type: string
+                      description: The guest that this phone was. It is deleted with its favorites, and its reports go to the account
       responses:
         '200': { $ref: '#/components/responses/Session' }
         default: { $ref: '#/components/responses/Error' }
@@ -212,7 +222,7 @@ paths:
                       type: object
                       allOf: [$ref: '#/components/schemas/ChargeSite']
                       required:
-                        [distanceKm, counts, statusAt, speeds, wonPerKWh]
+                        [distanceKm, counts, statusAt, speeds, maxKw, wonPerKWh]
                       properties:
                         distanceKm: { type: number }
                         counts:
@@ -227,6 +237,9 @@ paths:
                             type: array,
                             items: { $ref: '#/components/schemas/Speed' },
                           }
+                        maxKw:
+                          type: [number, 'null']
+                          description: Of the strongest matching charger; null when unknown
                         wonPerKWh:
                           {
                             type: [number, 'null'],
@@ -650,7 +663,7 @@ paths:
 
   /inbox:
     get:
-      summary: The newest 100 notices, events and coupons that have not expired
+      summary: What has not expired. Past the newest 100, only coupons and items with an end date
       responses:
         '200':
           description: Newest first
@@ -771,6 +784,9 @@ paths:
                 changes:
                   type: object
                   description: Any of a favorite's nickname, fuelType, targetPrice and notifyFreeSlot. Null clears one
+                onlyIfPresent:
+                  type: boolean
+                  description: Do nothing if the station is not a favorite, so that an edit brings back none that was removed
                 editId: { type: string, maxLength: 64 }
       responses:
         '200': { $ref: '#/components/responses/Favorites' }
@@ -941,6 +957,9 @@ components:
                   code: { type: string }
                   message: { type: string }
                   field: { type: string }
+                  why:
+                    enum: [userDeleted]
+                    description: With signInRequired, when signing in again cannot help
     Session:
       description: A session
       content:
@@ -1228,6 +1247,10 @@ components:
             type: boolean,
             description: 'False when it no longer holds, or a later alert replaces it',
           }
+        current:
+          type: object
+          description: While it is still true, those fields of `data` that can move, as they are now
+          additionalProperties: true
         data:
           type: object
           oneOf:

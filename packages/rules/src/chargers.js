@@ -38,3 +38,7 @@ export function countChargers(chargers, need, now) {
   }
   return counts;
 }
+
+/** The output of the strongest of these chargers, or null if none states one. */
+export const highestKw = chargers =>
+  chargers.reduce((most, { kw }) => (kw > most ? kw : most), null);

@@ -64,6 +64,14 @@ async function watchedCharge(chargers, notifyFreeSlot = true) {
   };
 }
 
+async function expectTrueUntilUnwanted({ driver, stationId }, kind, figures) {
+  const [{ id, stillTrue, current }] = await driver.news();
+  expect([stillTrue, current]).toEqual([true, figures]);
+  await driver.put('/favorites', { favorites: [{ kind, stationId }] });
+  const { body } = await driver.get('/alerts/outdated', { ids: id });
+  expect(body.ids).toEqual([id]);
+}
+
 test('every type that the backend raises is declared by a feature', () => {
   const raised = Object.keys(ALERT_TYPES).filter(
     type => !ALERT_TYPES[type].raisedByApp,
@@ -87,6 +95,12 @@ describe('prices', () => {
     await api.service.db.deleteFrom('reachedTargets').execute();
     expect(await typesAfter(1629)).toEqual(['priceChange']);
     expect(await typesAfter(1610)).toEqual(['targetPrice']);
+  });
+
+  test('a reached target is read with the price of now, and ends with the target', async () => {
+    const watched = await watchedFuel({ targetPrice: 1600 });
+    for (const won of [1550, 1598]) await watched.move(won);
+    await expectTrueUntilUnwanted(watched, 'fuel', { toWon: 1598 });
   });
 
   test('a driver can ask which of their own alerts no longer hold', async () => {
@@ -220,6 +234,14 @@ describe('free slots', () => {
     ]);
   });
 
+  test('a slot is read with the count of now, and ends with its switch', async () => {
+    const busy = ['01', '02'].map(id => charger(id, 'charging'));
+    const watched = await watchedCharge(busy);
+    await watched.set({ '01': 'available', '02': 'available' });
+    await watched.set({ '02': 'charging' });
+    await expectTrueUntilUnwanted(watched, 'charge', { available: 1 });
+  });
+
   test('a restricted charger neither alerts nor hides a public one', async () => {
     const { driver, set } = await watchedCharge([
       busy('A'),
@@ -304,6 +326,7 @@ describe('news', () => {
         targetId: '1100',
         stillTrue: true,
         data: { remaining: 300 },
+        current: { remaining: 290 },
       },
     ]);
     for (const status of ['closed', 'open', 'closed']) await set(status, 7);

@@ -75,6 +75,34 @@ describe('accounts', () => {
     expect(stationIds(await otherPhone.get('/favorites'))).toEqual(['F1']);
   });
 
+  test('signing in deletes the guest but keeps their reports, and never deletes an account', async () => {
+    const [owner, guest] = [await api.guest(), await api.guest()];
+    await owner.post('/auth/account', account('mover'));
+    await guest.put('/favorites', { favorites: [fuel('F1')] });
+    await guest.post('/reports', {
+      id: 'kept',
+      stationId: 'F1',
+      type: 'other',
+      text: '',
+    });
+    const signIn = ({ token }, more) =>
+      api.anonymous.post('/auth/session', {
+        ...account('mover'),
+        guestToken: token,
+        ...more,
+      });
+
+    await signIn(guest, { password: 'a wrong password' });
+    expect(await tablesHolding(guest.user)).toContain('favorites');
+    for (const phone of [guest, guest, owner])
+      expect((await signIn(phone)).status).toBe(200);
+    expect(await tablesHolding(guest.user)).toEqual([]);
+    expect(await tablesHolding(owner.user)).toEqual(['users', 'reports']);
+    expect((await owner.get('/auth/session')).body.user.email).toBe(
+      'mover@example.com',
+    );
+  });
+
   test('of two guests who race for one email, one gets it', async () => {
     const guests = [await api.guest(), await api.guest()];
     const replies = await Promise.all(
@@ -451,7 +479,7 @@ describe('news', () => {
     expect((await driver.get('/recalls')).status).toBe(400);
   });
 
-  test('the inbox is newest first, without what has expired, and an edit keeps its date', async () => {
+  test('the inbox is newest first, without what has expired; an edit keeps its date, and no flood hides a coupon', async () => {
     const publish = item =>
       api.write(publishInboxItem, {
         kind: 'notice',
@@ -471,6 +499,21 @@ describe('news', () => {
     expect((await driver.get('/inbox')).body.items).toMatchObject([
       { id: 'coupon', barcode: '8801234', popup: true },
       { title: 'edited', receivedAt: '2026-01-01T00:00:00.000Z' },
+    ]);
+
+    await api.write(async trx => {
+      for (let number = 0; number < 100; number++)
+        await publishInboxItem(trx, {
+          kind: 'notice',
+          title: 'Newer',
+          body: '',
+          publishedAt: new Date(Date.now() + 1000),
+        });
+    });
+    const { items } = (await driver.get('/inbox')).body;
+    expect(items.slice(99)).toMatchObject([
+      { title: 'Newer' },
+      { id: 'coupon' },
     ]);
   });
 });

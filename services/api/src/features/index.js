@@ -73,9 +73,10 @@ export const DECLARED = {
   syncs: named('syncs'),
 
   /**
-   * `{ raisedBy, stands, holds?, isNeverReplaced? }` for each of ALERT_TYPES. `raisedBy` is the type, or types, of the
-   * change that is recorded with it. It is still true while the SQL condition `stands` on the row `a`, and
-   * `holds(mirror, alert)`, both are, and no later alert has its type and target.
+   * `{ raisedBy, stands, liveFigures?, storedFigures?, isNeverReplaced? }` for each of ALERT_TYPES. `raisedBy` is the type, or
+   * types, of the change that is recorded with it. It is still true while the SQL condition `stands` on the row `a` is, and no
+   * later alert has its type and target. Its figures as they are now come from the SQL `storedFigures`, or from
+   * `liveFigures(mirror, alert)`, which gives nothing once the alert has ceased to hold.
    */
   alertTypes: named('alertTypes'),
 

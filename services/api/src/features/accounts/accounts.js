@@ -7,6 +7,7 @@ import {
   deleteSubscriptions,
   deleteUser,
   findUser,
+  moveReports,
   setCredentials,
 } from './repository.js';
 import { revoke } from './sessions.js';
@@ -34,14 +35,39 @@ export function startSession(
   return { token, user: { id: userId, email }, sample: settings.sample };
 }
 
-export async function signIn(service, { email, password }, caller) {
+async function erase(trx, { id, email }) {
+  const keptUntil = email ? null : new Date(Date.now() + GUEST_REVOKED_MS);
+  await revoke(trx, id, { id, keptUntil });
+  await deleteUser(trx, id);
+}
+
+/** Erases the guest that a phone was until it signed in. Their reports stay, as the account's. */
+async function retireGuest({ changes, sessions }, token, accountId) {
+  const session = sessions.check(token);
+  if (!session) return;
+  await changes.commit(async trx => {
+    const user = await claimUser(trx, session);
+    if (!user || user.email) return;
+    await moveReports(trx, user.id, accountId);
+    await erase(trx, user);
+  });
+}
+
+export async function signIn(service, { email, password, guestToken }, caller) {
   const user = await findUser(service.db, 'email', email);
   if (!(await passwordMatches(password, user?.passwordHash, caller)))
     throw new ApiError(401, 'wrongCredentials', {
       en: 'The email or password is wrong.',
       ko: '이메일 또는 비밀번호가 올바르지 않습니다.',
     });
+  await retireGuest(service, guestToken, user.id);
   return startSession(service, { userId: user.id, email });
+}
+
+/** Whose session this is now. A guest may have become an account in a call whose reply was lost. */
+export async function describeSession(service, session) {
+  const user = await findUser(service.db, 'id', session.userId);
+  return startSession(service, { ...session, email: user?.email });
 }
 
 /** The guest becomes the account, in the same session. Repeating it after a lost reply is harmless. */
@@ -77,12 +103,6 @@ export async function createAccount(
       });
   }
   return startSession(service, { ...session, email });
-}
-
-async function erase(trx, { id, email }) {
-  const keptUntil = email ? null : new Date(Date.now() + GUEST_REVOKED_MS);
-  await revoke(trx, id, { id, keptUntil });
-  await deleteUser(trx, id);
 }
 
 export const deleteAccount = ({ changes }, session) =>

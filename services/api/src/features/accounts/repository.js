@@ -36,6 +36,14 @@ export const findUser = (db, column, value) =>
 export const setCredentials = (trx, id, credentials) =>
   trx.updateTable('users').set(credentials).where('id', '=', id).execute();
 
+/** One that `toId` has too was sent twice, and is left behind. */
+export const moveReports = (trx, fromId, toId) =>
+  sql`
+    UPDATE reports SET user_id = ${toId}
+    WHERE user_id = ${fromId} AND client_id NOT IN (SELECT client_id FROM reports WHERE user_id = ${toId})`.execute(
+    trx,
+  );
+
 /** Favorites, subscriptions, reports and alerts go with the row. */
 export const deleteUser = (trx, id) =>
   trx.deleteFrom('users').where('id', '=', id).execute();

@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import { accountSchema, MINUTE_MS } from '#rules';
+import { accountSchema, MINUTE_MS, textField } from '#rules';
 import {
   addressOf,
   callerOf,
@@ -10,10 +10,13 @@ import { validated } from '../../platform/http/validated.js';
 import {
   createAccount,
   deleteAccount,
+  describeSession,
   signIn,
   signOut,
   startSession,
 } from './accounts.js';
+
+const signInSchema = accountSchema.shape({ guestToken: textField(1000) });
 
 const asksForGuest = ({ body }) =>
   body?.email === undefined && body?.password === undefined;
@@ -43,7 +46,7 @@ export const signInRoutes = service =>
           ? startSession(service)
           : await signIn(
               service,
-              validated(accountSchema, request.body),
+              validated(signInSchema, request.body),
               callerOf(request),
             ),
       );
@@ -66,6 +69,9 @@ export const accountRoutes = service =>
     .delete('/auth/account', async ({ session }, response) => {
       await deleteAccount(service, session);
       response.status(204).end();
+    })
+    .get('/auth/session', async ({ session }, response) => {
+      response.json(await describeSession(service, session));
     })
     .delete('/auth/session', async ({ session }, response) => {
       await signOut(service, session);

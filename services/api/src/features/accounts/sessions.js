@@ -28,6 +28,14 @@ export async function openSessions({ db, changes }) {
     revoked = new Set(rows.map(row => row.id));
   }
 
+  function claimsOf(token) {
+    try {
+      return jwt.verify(token, key, { algorithms: ['HS256'] });
+    } catch {
+      return {};
+    }
+  }
+
   await load();
   changes.subscribe(async change => {
     if (change.type === 'revoked') revoked.add(change.id);
@@ -42,15 +50,13 @@ export async function openSessions({ db, changes }) {
 
     /** `{ userId, sessionId }`, or null for a token that is not or no longer good. */
     check(token) {
-      try {
-        const { sub, jti } = jwt.verify(token, key, { algorithms: ['HS256'] });
-        if (revoked.has(sub) || revoked.has(jti)) return null;
-        seen.add(sub);
-        return { userId: sub, sessionId: jti };
-      } catch {
-        return null;
-      }
+      const { sub, jti } = claimsOf(token);
+      if (!sub || revoked.has(sub) || revoked.has(jti)) return null;
+      seen.add(sub);
+      return { userId: sub, sessionId: jti };
     },
+
+    isOfDeletedUser: token => revoked.has(claimsOf(token).sub),
 
     /** Stores who has called this process since the last time. */
     async saveSeen() {

@@ -3,16 +3,21 @@ import { lastAlertId, readAlertsAfter, readAlertsById } from './repository.js';
 
 const PAGE = 100;
 
-/** Adds `stillTrue`, from what the database and the live figures say. */
+/** Adds `stillTrue` and, to those that are, `current`: the figures of `data` as they are now. */
 async function judged({ changes, mirror, alertTypes }, rows) {
   // Judged against a mirror that lacked its own change, a new alert would read as no longer true.
-  if (rows.some(({ type }) => alertTypes[type].holds)) await changes.caughtUp();
-  return rows.map(({ stands, ...alert }) => ({
-    ...alert,
-    id: String(alert.id),
-    stillTrue:
-      stands && (alertTypes[alert.type].holds?.(mirror, alert) ?? true),
-  }));
+  if (rows.some(({ type }) => alertTypes[type].liveFigures))
+    await changes.caughtUp();
+  return rows.map(({ stands, storedFigures, ...alert }) => {
+    const { liveFigures = () => storedFigures ?? {} } = alertTypes[alert.type];
+    const current = stands && liveFigures(mirror, alert);
+    return {
+      ...alert,
+      id: String(alert.id),
+      stillTrue: Boolean(current),
+      ...(current && { current }),
+    };
+  });
 }
 
 /**

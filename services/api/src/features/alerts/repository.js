@@ -38,13 +38,18 @@ async function readAlerts({ db, alertTypes }, sessions, condition, limit) {
     ([type, { stands, isNeverReplaced }]) =>
       sql`WHEN ${sql.lit(type)} THEN ${isNeverReplaced ? stands : sql`${stands} AND ${isLatest}`}`,
   );
+  const figures = Object.entries(alertTypes).map(
+    ([type, { storedFigures = sql`NULL::jsonb` }]) =>
+      sql`WHEN ${sql.lit(type)} THEN ${storedFigures}`,
+  );
   const page = owner => sql`(
     SELECT * FROM alerts
     WHERE ${owner} AND ${condition} AND asker.session_id <> ALL (hidden_from) ORDER BY id LIMIT ${limit})`;
   const askers = sessions.map((session, number) => ({ ...session, number }));
   const { rows } = await sql`
     SELECT asker.number, a.id, a.type, a.target_id, a.data, a.created_at,
-      CASE a.type ${sql.join(cases, sql` `)} END AS stands
+      CASE a.type ${sql.join(cases, sql` `)} END AS stands,
+      CASE a.type ${sql.join(figures, sql` `)} END AS stored_figures
     FROM ${rowsAsTable(askers, ASKER, 'asker')}, LATERAL (
       ${page(sql`user_id = asker.user_id`)} UNION ALL ${page(sql`user_id IS NULL`)} ORDER BY id LIMIT ${limit}) a
     ORDER BY a.id`.execute(db);

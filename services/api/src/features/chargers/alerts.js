@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { countChargers, STATUS_LIFETIME_MS } from '#rules';
 import { inBatches, rowsAsTable } from '../../platform/database/bulk.js';
-import { IS_STILL_FAVORITE } from '../favorites/index.js';
+import { isStillWanted } from '../favorites/index.js';
 import { effectiveStatusAtSql } from './statusTime.js';
 
 const TALLY = { stationId: 'text', freed: 'text[]', taken: 'text[]' };
@@ -55,11 +55,12 @@ export async function alertFreeSlots(trx, { moves }) {
 export const chargerAlerts = {
   freeSlot: {
     raisedBy: 'chargerStatuses',
-    stands: IS_STILL_FAVORITE,
-    holds(mirror, { targetId, data: { connectors } }) {
+    stands: isStillWanted(sql`notify_free_slot`),
+    liveFigures(mirror, { targetId, data: { connectors } }) {
       const chargers = mirror.charge.get(targetId)?.chargers ?? [];
       const need = connectors?.length > 0 ? { connectors } : {};
-      return countChargers(chargers, need, Date.now()).available > 0;
+      const { available } = countChargers(chargers, need, Date.now());
+      return available > 0 && { available };
     },
   },
 };

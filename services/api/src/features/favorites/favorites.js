@@ -89,17 +89,19 @@ function withBlanksFilled(kept, defaults) {
 
 /**
  * Adds `defaults`, or fills a present favorite's blanks from it, then sets the fields in `changes`.
- * The rest stay, so two phones on one account do not undo each other.
+ * The rest stay, so two phones on one account do not undo each other. With `onlyIfPresent`,
+ * a favorite that the other has removed stays removed.
  */
 export const changeFavorite = (
   service,
   session,
-  { editId, defaults, changes },
+  { editId, defaults, changes, onlyIfPresent },
 ) =>
   editFavorites(service, session, {
     editId,
     toSave(kept) {
       const present = kept.get(defaults.stationId);
+      if (onlyIfPresent && !present) return [];
       const base = present ? withBlanksFilled(present, defaults) : defaults;
       return [{ ...base, ...changes }];
     },

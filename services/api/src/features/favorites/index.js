@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { favoriteRoutes } from './routes.js';
 
-export { IS_STILL_FAVORITE } from './repository.js';
+export { isStillWanted } from './repository.js';
 
 export const favoritesFeature = {
   routes: [favoriteRoutes],

@@ -62,5 +62,6 @@ export async function isNewEdit(trx, userId, editId) {
   return numInsertedOrUpdatedRows > 0n;
 }
 
-/** For a station's alert `a`: its driver still keeps that station. */
-export const IS_STILL_FAVORITE = sql`EXISTS (SELECT FROM favorites WHERE (user_id, station_id) = (a.user_id, a.target_id))`;
+/** For a station's alert `a`: its driver still keeps that station, as a favorite that meets `condition`. */
+export const isStillWanted = condition =>
+  sql`EXISTS (SELECT FROM favorites WHERE (user_id, station_id) = (a.user_id, a.target_id) AND ${condition})`;

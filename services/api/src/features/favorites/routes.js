@@ -1,6 +1,7 @@
 import { Router } from 'express';
 import {
   favoriteSchema,
+  flagField,
   groupField,
   idField,
   listField,
@@ -21,6 +22,7 @@ const CHANGEABLE = ['nickname', 'fuelType', 'targetPrice', 'notifyFreeSlot'];
 const changeSchema = groupField({
   defaults: favoriteSchema.required(REQUIRED),
   changes: favoriteSchema.pick(CHANGEABLE),
+  onlyIfPresent: flagField(),
   editId: idField(),
 });
 

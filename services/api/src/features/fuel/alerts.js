@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { FUEL_PRICE_LIFETIME_MS } from '#rules';
 import { recordChange } from '../../platform/changes/recordChange.js';
 import { inBatches, rowsAsTable } from '../../platform/database/bulk.js';
-import { IS_STILL_FAVORITE } from '../favorites/index.js';
+import { isStillWanted } from '../favorites/index.js';
 
 const MOVE = {
   stationId: 'text',
@@ -74,18 +74,27 @@ export const openPriceTargets = ({ db, changes }) => ({
   },
 });
 
-const priceNow = (mirror, { targetId, data }) =>
-  mirror.fuel.get(targetId)?.prices[data.fuelType];
+/** The price now, while `holds(won, data)`. */
+const priceWhile =
+  holds =>
+  (mirror, { targetId, data }) => {
+    const toWon = mirror.fuel.get(targetId)?.prices[data.fuelType];
+    return holds(toWon, data) && { toWon };
+  };
+
+const IS_SAME_FUEL = sql`fuel_type = a.data ->> 'fuelType'`;
 
 export const priceAlerts = {
   priceChange: {
     raisedBy: 'fuelPrices',
-    stands: IS_STILL_FAVORITE,
-    holds: (mirror, alert) => priceNow(mirror, alert) === alert.data.toWon,
+    stands: isStillWanted(IS_SAME_FUEL),
+    liveFigures: priceWhile((won, { toWon }) => won === toWon),
   },
   targetPrice: {
     raisedBy: ['fuelPrices', 'targetsMet'],
-    stands: IS_STILL_FAVORITE,
-    holds: (mirror, alert) => priceNow(mirror, alert) <= alert.data.targetWon,
+    stands: isStillWanted(
+      sql`${IS_SAME_FUEL} AND target_price::text = a.data ->> 'targetWon'`,
+    ),
+    liveFigures: priceWhile((won, { targetWon }) => won <= targetWon),
   },
 };

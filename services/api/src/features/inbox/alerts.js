@@ -22,5 +22,6 @@ export const inboxAlerts = {
   inbox: {
     raisedBy: 'inbox',
     stands: sql`EXISTS (SELECT FROM inbox_items WHERE id = a.target_id AND coalesce(expires_at > now(), true))`,
+    storedFigures: sql`(SELECT jsonb_build_object('kind', kind, 'title', title) FROM inbox_items WHERE id = a.target_id)`,
   },
 };

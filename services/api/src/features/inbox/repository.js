@@ -3,7 +3,8 @@ import { sql } from 'kysely';
 import { recordChange } from '../../platform/changes/recordChange.js';
 import { alertInboxItem, reviseInboxAlert } from './alerts.js';
 
-const MAX_ITEMS = 100;
+const NEWEST_KEPT = 100;
+const IS_VALID = sql`coalesce(expires_at > now(), true)`;
 
 /** Adds an item to every driver's inbox, or edits the one that has its id. Only a new item alerts. */
 export async function publishInboxItem(trx, item) {
@@ -33,7 +34,7 @@ export async function publishInboxItem(trx, item) {
   return { id };
 }
 
-/** The items that have not expired, newest first. */
+/** The newest items that have not expired, and older ones that can still be used: coupons, and whatever has an end date. */
 export const readInbox = db =>
   db
     .selectFrom('inboxItems')
@@ -47,8 +48,11 @@ export const readInbox = db =>
       'publishedAt as receivedAt',
       'expiresAt',
     ])
-    .where(sql`coalesce(expires_at > now(), true)`)
+    .where(IS_VALID)
+    .where(
+      sql`(kind = 'coupon' OR expires_at IS NOT NULL OR id IN (
+        SELECT id FROM inbox_items WHERE ${IS_VALID} ORDER BY published_at DESC, id LIMIT ${NEWEST_KEPT}))`,
+    )
     .orderBy('publishedAt', 'desc')
     .orderBy('id')
-    .limit(MAX_ITEMS)
     .execute();

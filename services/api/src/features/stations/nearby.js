@@ -4,6 +4,7 @@ import {
   chargerRate,
   countChargers,
   FUEL_TYPES,
+  highestKw,
   isoTime,
   koreanDate,
   passesChargeFilters,
@@ -77,6 +78,7 @@ function chargeSummary(station, won, need, now) {
     counts: countChargers(matching, need, now),
     statusAt: isoTime(Math.max(...matching.map(charger => charger.statusAt))),
     speeds: [...new Set(matching.map(charger => charger.speed))].sort(),
+    maxKw: highestKw(matching),
     wonPerKWh: won < Infinity ? won : null,
   };
 }

@@ -23,5 +23,8 @@ export const subsidyAlerts = {
     stands: sql`EXISTS (
       SELECT FROM subsidy_region_statuses
       WHERE region_code = a.target_id AND status <> 'closed' AND remaining IS DISTINCT FROM 0)`,
+    storedFigures: sql`(
+      SELECT jsonb_build_object('status', status, 'remaining', remaining)
+      FROM subsidy_region_statuses WHERE region_code = a.target_id AND status IN ('open', 'reallocated'))`,
   },
 };

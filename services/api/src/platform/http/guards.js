@@ -4,16 +4,24 @@ import { ApiError } from './ApiError.js';
 export const bearerToken = request =>
   /^Bearer (\S+)$/i.exec(request.get('Authorization') ?? '')?.[1];
 
-export const signInRequired = () =>
-  new ApiError(401, 'signInRequired', {
-    en: 'Sign in again.',
-    ko: '다시 로그인하세요.',
-  });
+export const signInRequired = why =>
+  new ApiError(
+    401,
+    'signInRequired',
+    {
+      en: 'Sign in again.',
+      ko: '다시 로그인하세요.',
+    },
+    { why },
+  );
 
 /** Lets a driver's token through, and sets `request.session` to `{ userId, sessionId }`. */
 export const requireDriver = service => (request, _response, next) => {
-  request.session = service.sessions.check(bearerToken(request));
-  if (!request.session) throw signInRequired();
+  const { check, isOfDeletedUser } = service.sessions;
+  const token = bearerToken(request);
+  request.session = check(token);
+  if (!request.session)
+    throw signInRequired(isOfDeletedUser(token) ? 'userDeleted' : undefined);
   next();
 };
 
