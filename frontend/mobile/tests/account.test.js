@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
+import { sessionToken } from '@/api/client';
 import { THEMES } from '@/config/theme';
 import {
   setGasoline,
@@ -52,7 +53,16 @@ test('an account keeps a guest’s favorites through signing out and in, until i
   await openSettings();
   await press('Account, Guest');
   await fill(CREDENTIALS);
-  await press('Create account');
+  let finishSaving;
+  phone.storageBusy = new Promise(resolve => (finishSaving = resolve));
+  fireEvent.press(screen.getByText('Create account'));
+  await waitFor(() =>
+    expect(app.store.getState().session.user.email).toBe(CREDENTIALS.Email),
+  );
+  // Until it leaves, the screen offers nothing new for a thumb to land on.
+  const offersDeletion = Boolean(screen.queryByText('Delete account'));
+  finishSaving();
+  expect(offersDeletion).toBe(false);
 
   await press(`Account, ${CREDENTIALS.Email}`);
   await press('Sign out');
@@ -103,7 +113,7 @@ async function signInFromGuest(account) {
   await signInAs(account);
 }
 
-test('two phones on one account keep each other’s nickname, target and alert', async () => {
+test('two phones on one account keep each other’s nickname, target and removal, and hear of its deletion', async () => {
   const [first, second, third] = await fuelStationsByPrice(app);
   const otherPhone = await app.createAccount(ACCOUNT);
   const saved = {
@@ -133,7 +143,11 @@ test('two phones on one account keep each other’s nickname, target and alert',
   await press('Remove from favorites');
   await press('Back');
   await openSettings();
+  const guestToken = await sessionToken();
   await signInFromGuest(ACCOUNT);
+  await expect(app.callWith(guestToken, 'GET', '/inbox')).rejects.toThrow(
+    'userDeleted',
+  );
   await app.control('fail', { path: '/favorites', status: 429, times: 0 });
   await press('Back');
   await press('Favorites');
@@ -157,6 +171,37 @@ test('two phones on one account keep each other’s nickname, target and alert',
   });
   await press('Back');
   expect(await screen.findByText('Once more')).toBeOnTheScreen();
+
+  await openStation(first.id);
+  await press(/^Nickname/);
+  await otherPhone('PUT', '/favorites', { favorites: [], removed: [first.id] });
+  await fill({ Nickname: 'Too late' });
+  await press('Save');
+  await screen.findByLabelText('Add to favorites');
+  await expectSaved([{ stationId: second.id }, { stationId: third.id }]);
+
+  await otherPhone('DELETE', '/auth/account');
+  phone.setAppState('active');
+  await screen.findByText(/^This account has been deleted/);
+  await press('Continue as a guest');
+  await expectGone('Continue as a guest');
+  expect(favoriteIds()).toEqual([]);
+});
+
+test('an account whose creation was not answered is noticed once the backend can be reached', async () => {
+  await app.launch();
+  await openSettings();
+  await press('Account, Guest');
+  await fill(CREDENTIALS);
+  app.airwaves.loseReplyTo('POST /auth/account');
+  const mend = app.airwaves.answerInstead(/^GET \/auth\/session/, { body: '' });
+  await press('Create account');
+  await screen.findByText(/^The server cannot be reached/);
+
+  mend();
+  phone.setAppState('active');
+  await screen.findByText('Signed in as');
+  expect(screen.queryByText(/^You are a guest/)).toBeNull();
 });
 
 test('an account’s favorites and unsent edits never reach another, and wait for its return', async () => {
@@ -218,7 +263,8 @@ test('a 401 leads to sign-in, and favorites and an unsent report go on to the ne
   await press('Continue as a guest');
   await expectGone('Continue as a guest');
   await expectOnServer([first.id]);
-  expect(await app.reports()).toHaveLength(1);
+  // Reports have a queue of their own, which may be behind.
+  await waitFor(async () => expect(await app.reports()).toHaveLength(1));
   await screen.findByText(/^\d+ stations/);
   await expectGone(/as of /);
 });

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { ALERT_TYPES, chargerMatches, DAY_MS } from '#rules';
+import { ALERT_TYPES, chargerMatches, DAY_MS, MINUTE_MS } from '#rules';
 import { request } from '@/api/client';
 import { ENDPOINTS } from '@/api/endpoints';
 import { i18n, LANGUAGES } from '@/i18n';
@@ -128,7 +128,32 @@ test('the Notification Center marks what is no longer true, and remembers it off
   expect(screen.getByLabelText(/^Price change at Corner/)).toBeOnTheScreen();
 });
 
-test('reading a coupon reads its alert, and no flood pushes out an unread recall', async () => {
+test('an alert that is delivered late has the figures of now, and counts as current until they age or it is unwanted', async () => {
+  const stationId = 'SC0181';
+  await app.control('fill-station', { stationId });
+  await launchWithFavorite({ targetPrice: 1600 });
+  saveFavorite(app, stationId, { notifyFreeSlot: true });
+  await untilBackendKnows(app);
+  await app.close();
+  for (const won of [1550, 1598]) await setGasoline(app, STATION, won);
+  await app.control('free-station', { stationId });
+
+  // The phone is opened an hour later, by its own clock.
+  phone.setClockAhead(60 * MINUTE_MS);
+  await app.open();
+  await untilHistoryHas(app, 3);
+  expect(shownBodies()).toEqual([
+    'Gasoline ₩1,598 ▼₩52 · Your target is ₩1,600',
+    'Gasoline ₩1,598 ▲₩48',
+    expect.stringMatching(/ available\.$/),
+  ]);
+  saveFavorite(app, STATION, { targetPrice: null });
+  await openFromMore('Notification Center');
+  await screen.findByLabelText(/^No longer current, Target price reached/);
+  expect(screen.getByLabelText(/^Charger free at/)).toBeOnTheScreen();
+});
+
+test('reading a coupon, a popup or a recall reads its alert, and no flood pushes out an unread recall', async () => {
   await app.launch({ vehicles: [EV] });
   await untilBackendKnows(app);
   await app.control('recall', { modelName: '아이오닉5' });
@@ -138,11 +163,18 @@ test('reading a coupon reads its alert, and no flood pushes out an unread recall
     body: 'Text',
     barcode: '1234',
   });
-  await untilHistoryHas(app, 2);
+  await app.control('inbox', {
+    kind: 'notice',
+    title: 'Hello',
+    body: 'Text',
+    popup: true,
+  });
+  await untilHistoryHas(app, 3);
+  await press('Close');
   await openFromMore('Inbox');
   await press(/^Free wash/);
   await waitFor(() =>
-    expect(historyOf(app).map(({ read }) => read)).toEqual([true, false]),
+    expect(historyOf(app).map(({ read }) => read)).toEqual([true, true, false]),
   );
 
   const alerts = Array.from({ length: 200 }, (_, index) => ({
@@ -158,6 +190,8 @@ test('reading a coupon reads its alert, and no flood pushes out an unread recall
   await press('More');
   await screen.findByLabelText('Notification Center, 201 unread');
   expect(historyOf(app).at(-1).type).toBe('recall');
+  await press(/^Recalls/);
+  await waitFor(() => expect(historyOf(app).at(-1).read).toBe(true));
 });
 
 test('every type of alert can be shown, and one from a newer backend is kept', async () => {

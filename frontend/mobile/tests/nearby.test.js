@@ -1,5 +1,9 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { MINUTE_MS } from '#rules';
 import { REGIONS } from '@/config/regions';
+import { refreshQueries } from '@/services/queries';
+import { filtersChosen } from '@/store/slices/nearbySlice';
+import { settingsChanged } from '@/store/slices/settingsSlice';
 import { formatWon } from '@/utils/format';
 import { setGasoline } from './support/alerting';
 import {
@@ -145,6 +149,107 @@ test('with location denied, the picked region is searched and there is no order 
   await press('Busan');
   await doubleTap('Seoul');
   await expectListed(await fuelStationsByPrice(app));
+
+  await panTo(BUSAN, 0.1);
+  await press('Search this area');
+  await screen.findByText(/Map area$/);
+  await press('Seoul');
+  await screen.findByText('Busan');
+  await press('Seoul');
+  await expectGone(/Map area$/);
+  await expectListed(await fuelStationsByPrice(app));
+});
+
+test('Refresh follows the car, another fuel starts from the top of the list, and Home leads to a destination', async () => {
+  await app.launch();
+  await expectListed(await fuelStationsByPrice(app));
+  phone.moveTo(BUSAN_CENTRE);
+  await press('Refresh');
+  await expectListed(await fuelStationsByPrice(app, BUSAN_CENTRE));
+
+  // A list that is mounted anew is at its top. The second time, the reply is already in memory.
+  for (const fuel of ['Diesel', 'Gasoline']) {
+    const scrolled = await screen.findByTestId('nearby-list');
+    await press(/^Filters/);
+    await press(fuel);
+    await press('Show stations');
+    expect((await screen.findByTestId('nearby-list')) === scrolled).toBe(false);
+  }
+
+  await press('Where to?');
+  await fill({ 'Place or address': '강릉' });
+  await fireEventAsync.press((await screen.findAllByLabelText(/^강릉/))[0]);
+  expect(await screen.findByLabelText(/^To: 강릉/)).toBeOnTheScreen();
+});
+
+test('a station with no position and the trend’s pin have the latest price, also offline', async () => {
+  const [first, second] = await fuelStationsByPrice(app);
+  for (const { id } of [first, second])
+    await app.control('lose-position', { stationId: id });
+  const unplacedIds = () =>
+    listedStationIds().filter(id => [first.id, second.id].includes(id));
+  await app.launch();
+  await openStation(second.id);
+  await screen.findByLabelText(/^Price chart/);
+
+  await setGasoline(app, second.id, 1001);
+  // As the screen's own poll does.
+  app.store.dispatch(refreshQueries('station'));
+  await screen.findByLabelText(/^Price chart. Today ₩1,001/);
+  await press('Back');
+  expect(screen.getByTestId(`station-${second.id}`)).toHaveTextContent(
+    /₩1,001/,
+  );
+
+  app.setAirplaneMode(true);
+  await app.relaunch();
+  expect(await screen.findByTestId(`station-${second.id}`)).toHaveTextContent(
+    /₩1,001/,
+  );
+  expect(unplacedIds()).toHaveLength(2);
+});
+
+test('a charger’s row has its kW, and doubts a card only at other operators; offline it has saved fees and ages', async () => {
+  // S4 has no known price.
+  const card = { type: 'member', operator: 'S4' };
+  const [own] = await chargeStationsByPrice(app, { operators: 'S4' });
+  const mixed = (await chargeStationsByPrice(app)).find(
+    ({ speeds, wonPerKWh }) => speeds.length > 1 && wonPerKWh,
+  );
+  const fast = (await chargeStationsByPrice(app, { speed: 'fast' })).find(
+    ({ id }) => id === mixed.id,
+  );
+  const rowOf = ({ id }) => screen.findByTestId(`station-${id}`);
+  const choose = filters =>
+    app.store.dispatch(filtersChosen({ kind: 'charge', filters }));
+  await app.launch({ vehicles: [EV], settings: { card } });
+  choose({ operators: ['S4'] });
+  expect(await rowOf(own)).toHaveTextContent(
+    new RegExp(`${own.maxKw} kW.*No price`),
+  );
+
+  app.store.dispatch(settingsChanged({ card: null }));
+  const only = { operators: [mixed.operator] };
+  choose(only);
+  expect(await rowOf(mixed)).toHaveTextContent(
+    new RegExp(`Fast/Slow up to ${fast.maxKw} kW`),
+  );
+  await openStation(mixed.id);
+  await screen.findAllByTestId('fee-row');
+  await press('Back');
+  app.setAirplaneMode(true);
+  choose({ ...only, speed: 'fast' });
+  await waitFor(async () =>
+    expect(await rowOf(mixed)).toHaveTextContent(
+      new RegExp(`Fast ${fast.maxKw} kW.*${formatWon(fast.wonPerKWh, 1)}`),
+    ),
+  );
+
+  choose({ ...only, availableOnly: true });
+  await screen.findAllByText(/^[1-9]\d* of \d+ free/);
+  phone.setClockAhead(31 * MINUTE_MS);
+  await app.relaunch();
+  await screen.findByText('No station matches here');
 });
 
 test('a position abroad asks for a region, which can be searched for by name', async () => {
@@ -312,7 +417,7 @@ test('offline, a filter neither hides what was saved nor fails, and a detail is 
     const { wonPerKWh } = slow.find(station => station.id === id);
     expect(screen.getByTestId(`station-${id}`)).toHaveTextContent(
       new RegExp(
-        wonPerKWh ? `${formatWon(wonPerKWh, 1)}|No price` : 'No price',
+        `${wonPerKWh ? formatWon(wonPerKWh, 1) : 'No price'}|needs a connection`,
       ),
     );
   }

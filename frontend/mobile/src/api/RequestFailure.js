@@ -3,9 +3,16 @@ import { i18n } from '@/i18n';
 /** A call that gave no usable reply. `message` is worded for the driver. */
 export class RequestFailure extends Error {
   /** `kind` is unreachable, signedOut, refused, server or insecure. */
-  constructor(kind, { status, code, field, message } = {}) {
+  constructor(kind, { message, status, code, field, why } = {}) {
     super(message ?? i18n.t(`common.failure.${kind}`));
-    Object.assign(this, { name: 'RequestFailure', kind, status, code, field });
+    Object.assign(this, {
+      name: 'RequestFailure',
+      kind,
+      status,
+      code,
+      field,
+      why,
+    });
   }
 }
 

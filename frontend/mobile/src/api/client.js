@@ -30,7 +30,7 @@ axiosRetry(http, {
 
 let owner;
 
-/** Gives the client its `token()`, and what to tell: `onSignedOut(token)` and `onReachable(bool)`. */
+/** Gives the client its `token()`, and what to tell: `onSignedOut(token, why)` and `onReachable(bool)`. */
 export function connectClient(callbacks) {
   owner = callbacks;
 }
@@ -56,7 +56,7 @@ function failureOf(response, hadToken) {
   if (status < 500 && !isFromBackend(response))
     return new RequestFailure('unreachable');
   if (status === 401 && hadToken)
-    return new RequestFailure('signedOut', { status });
+    return new RequestFailure('signedOut', { status, why: data.error.why });
   return new RequestFailure(status >= 500 ? 'server' : 'refused', {
     ...data?.error,
     status,
@@ -95,7 +95,7 @@ export async function request(
     if (axios.isCancel(error)) throw error;
     const failure = failureOf(error.response, Boolean(token));
     onReachable(failure.kind !== 'unreachable');
-    if (failure.kind === 'signedOut') onSignedOut(token);
+    if (failure.kind === 'signedOut') onSignedOut(token, failure.why);
     throw failure;
   }
 }

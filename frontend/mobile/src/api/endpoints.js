@@ -2,6 +2,7 @@
 export const ENDPOINTS = {
   health: ['GET', '/health'],
   openSession: ['POST', '/auth/session'],
+  session: ['GET', '/auth/session'],
   closeSession: ['DELETE', '/auth/session'],
   createAccount: ['POST', '/auth/account'],
   deleteAccount: ['DELETE', '/auth/account'],

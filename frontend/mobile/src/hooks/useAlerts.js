@@ -1,6 +1,6 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { checkHistory, isOutdated, openAlert } from '@/services/alerts/history';
 import { describeAlert } from '@/services/alerts/presentation';
 import { subscribe } from '@/services/alerts/subscriptions';
@@ -9,7 +9,7 @@ import {
   alertTypeSwitched,
 } from '@/store/slices/alertPrefsSlice';
 import {
-  alertRead,
+  alertsRead,
   allAlertsRead,
   selectAlertHistory,
   selectUnreadCount,
@@ -42,16 +42,23 @@ export function useAlertHistory() {
   };
 }
 
-/** Marks the alert about an inbox item as read while the item is on screen. */
-export function useReadInboxAlert(itemId) {
+/** Marks the alerts about an inbox item, recall or region as read while it is on the screen in front. */
+export function useReadAlerts(type, targetId) {
   const dispatch = useDispatch();
-  const unread = useSelector(selectAlertHistory).find(
-    ({ type, targetId, read }) =>
-      type === 'inbox' && targetId === itemId && !read,
+  const isFocused = useIsFocused();
+  const unreadIds = useSelector(
+    state =>
+      selectAlertHistory(state)
+        .filter(
+          alert =>
+            !alert.read && alert.type === type && alert.targetId === targetId,
+        )
+        .map(({ id }) => id),
+    shallowEqual,
   );
   useEffect(() => {
-    if (unread) dispatch(alertRead(unread.id));
-  }, [dispatch, unread]);
+    if (isFocused && unreadIds.length > 0) dispatch(alertsRead(unreadIds));
+  }, [dispatch, isFocused, unreadIds]);
 }
 
 export function useSubscriptionRefusal() {

@@ -45,6 +45,8 @@ export function useFavorite(station) {
         editId: newId(),
         favorite: fresh,
         changes,
+        // Another phone may have removed it meanwhile.
+        onlyIfPresent: Boolean(favorite),
       }),
     );
     return dispatch(saveState()).then(

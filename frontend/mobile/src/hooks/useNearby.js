@@ -12,11 +12,14 @@ import {
 } from '@/store/slices/nearbySlice';
 import { isSet } from '@/utils/isSet';
 import { orderStations } from '@/services/stations/rules';
+import { availabilityOf } from '@/services/stations/wording';
 import { useOrigin } from './useOrigin';
-import { useServerData } from './useServerData';
+import { useReload, useServerData } from './useServerData';
 import { useSettings } from './useSettings';
 
-const REFRESH_MS = { charge: MINUTE_MS, fuel: 10 * MINUTE_MS };
+// Coarse, so that not every render makes a new list for the map to cluster.
+const AGEING_STEP_MS = 10_000;
+export const REFRESH_MS = { charge: MINUTE_MS, fuel: 10 * MINUTE_MS };
 
 /** Home's kind, order and filters, with the ways to change them. */
 export function useNearbyChoices() {
@@ -52,7 +55,7 @@ export function useNearbyChoices() {
 const rounded = degrees => Number(degrees.toFixed(4));
 
 /** The stations around `centre` under Home's choices, in order. */
-export function useNearbyStations(centre) {
+export function useNearbyStations(centre, now) {
   const { kind, sort, fuelType, filters } = useNearbyChoices();
   const { origin, source } = useOrigin();
   const { card } = useSettings();
@@ -79,9 +82,22 @@ export function useNearbyStations(centre) {
   const found = query.data?.stations;
   const position = source === 'gps' ? origin : null;
 
+  // A status ages on the phone too, so what was free when it was saved may be unknown by now.
+  const agedAt =
+    filters.availableOnly && Math.ceil(now / AGEING_STEP_MS) * AGEING_STEP_MS;
   const stations = useMemo(
-    () => orderStations(found ?? [], { sort, fuelType, position }),
-    [found, sort, fuelType, position],
+    () =>
+      orderStations(found ?? [], { sort, fuelType, position }).filter(
+        station => !agedAt || availabilityOf(station, agedAt).available > 0,
+      ),
+    [found, sort, fuelType, position, agedAt],
   );
   return { query, stations };
+}
+
+/** Returns the function that reads the position and the stations again. */
+export function useRefreshNearby() {
+  const { refresh: locate } = useOrigin();
+  const reload = useReload();
+  return () => Promise.all([locate(), reload()]);
 }

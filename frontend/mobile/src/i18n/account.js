@@ -19,6 +19,10 @@ export const en = {
     'Your session has ended. Sign in again, or go on as a guest. Your vehicles, favorites and unsent reports are still on this phone.',
   expiredAccount:
     'Your session has ended. Sign in again to keep everything. If you go on as a guest or in another account, your favorites stay in this account and leave the phone, as do your alerts.',
+  deleted:
+    'This account has been deleted, with its favorites. Go on as a guest, or sign in to another account. Your vehicles are still on this phone.',
+  madeEarlier:
+    'Your earlier try went through. The account has the email and password of that try.',
   unreadErased_one: '{{count}} unread alert would be erased.',
   unreadErased_other: '{{count}} unread alerts would be erased.',
   continueAsGuest: 'Continue as a guest',
@@ -67,6 +71,10 @@ export const ko = {
   expiredAccount:
     '로그인이 만료되었어요. 다시 로그인하면 모두 그대로예요. 게스트나 다른 계정으로 계속하면 즐겨찾기는 이 계정에만 남고, 알림 내역은 휴대폰에서 지워져요.',
   unreadErased_other: '읽지 않은 알림 {{count}}개가 지워져요.',
+  deleted:
+    '이 계정은 즐겨찾기와 함께 삭제되었어요. 게스트로 계속하거나 다른 계정으로 로그인하세요. 차량 정보는 이 휴대폰에 남아 있어요.',
+  madeEarlier:
+    '앞서 시도한 가입이 완료되어 있어요. 그때 입력한 이메일과 비밀번호를 쓰세요.',
   continueAsGuest: '게스트로 계속하기',
   confirm: {
     signOut: {

@@ -40,7 +40,7 @@ export const connection = {
     }
     connectClient({
       token: () => dispatch(readToken()),
-      onSignedOut: token => dispatch(tokenRefused(token)),
+      onSignedOut: (token, why) => dispatch(tokenRefused(token, why)),
       onReachable: setReachable,
     });
 

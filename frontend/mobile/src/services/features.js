@@ -6,6 +6,7 @@ import { alerts } from './alerts';
 import { subscriptions } from './alerts/subscriptions';
 import { pushConnection } from './pushConnection';
 import { recallRecords } from './recallRecords';
+import { account } from './session';
 import { followVehicle } from './stations/followVehicle';
 import { vehicleCharging } from './vehicles/charging';
 import { widgets } from './widgets';
@@ -18,6 +19,7 @@ import { guidance } from './guidance';
 export const FEATURES = [
   language,
   connection,
+  account,
   outbox,
   followVehicle,
   pushConnection,

@@ -36,20 +36,30 @@ const sending = (queue, isInQueue) =>
 const sendReports = sending('reports', isReport);
 export const sendFavoriteEdits = sending('favoriteEdits', isFavoriteEdit);
 
-/** Sends the waiting edits, then takes the backend's favorites, which another phone may have changed. */
-export async function syncFavorites(dispatch, getState) {
-  await dispatch(sendFavoriteEdits);
-  const before = getState();
-  if (selectOutbox(before).some(isFavoriteEdit)) return;
-  const { favorites } = await request(ENDPOINTS.favorites);
-  const after = getState();
-  // An edit or a sign-in since the request left makes the reply out of date.
-  if (
-    after.favorites === before.favorites &&
-    after.session.user === before.session.user
-  )
-    dispatch(favoritesReceived(favorites));
-}
+/** Lets the backend know what the driver wants by now, before it is asked to judge by that. What fails waits. */
+export const trySendingFavoriteEdits = dispatch =>
+  dispatch(sendFavoriteEdits).catch(() => {});
+
+/**
+ * Sends the waiting edits, then takes the backend's favorites, which another phone may have changed.
+ * One at a time, or an older reply would make a newer one look out of date.
+ */
+export const syncFavorites = serialized(
+  'syncingFavorites',
+  async (dispatch, getState) => {
+    await dispatch(sendFavoriteEdits);
+    const before = getState();
+    if (selectOutbox(before).some(isFavoriteEdit)) return;
+    const { favorites } = await request(ENDPOINTS.favorites);
+    const after = getState();
+    // An edit or a sign-in since the request left makes the reply out of date.
+    if (
+      after.favorites === before.favorites &&
+      after.session.user === before.session.user
+    )
+      dispatch(favoritesReceived(favorites));
+  },
+);
 
 /** Resolves to 'sent' or 'queued'. Rejects, leaving nothing queued, if it is refused or cannot be kept. */
 export const submitReport = fields => async (dispatch, getState) => {

@@ -12,7 +12,7 @@ export const queries = createApi({
 });
 
 /** Keeps a query's whole reply for each argument. */
-function wholeReplies(name) {
+export function wholeReplies(name) {
   const keyOf = arg => `${name}(${JSON.stringify(arg)})`;
   return {
     write: ({ db }, arg, reply) => cacheReply(db, keyOf(arg), reply),

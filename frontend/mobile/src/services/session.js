@@ -11,14 +11,15 @@ import {
   signedOut,
 } from '@/store/slices/sessionSlice';
 import { newId } from '@/utils/newId';
-import { sendFavoriteEdits } from './outbox';
+import { trySendingFavoriteEdits } from './outbox';
+import { syncWithRetry } from './sync';
 
 const TOKEN_SECRET = 'com.evfuel.session';
 
 /** A guest's favorites go on to the next user. An account's stay in that account. */
 const handOver = (state, { id, email }) =>
   email
-    ? signedOut(id)
+    ? signedOut(state.session.userDeleted ? undefined : id)
     : favoritesCarriedOver(
         selectFavorites(state).map(favorite => ({ editId: newId(), favorite })),
       );
@@ -36,13 +37,15 @@ const adopt =
     return token;
   };
 
-/** Signs in to an account, or with no credentials as a new guest. */
+/** Signs in to an account, which ends the guest that this phone was, or with no credentials as a new guest. */
 export const signIn =
-  (credentials = {}) =>
-  async dispatch =>
-    dispatch(
-      adopt(await request(ENDPOINTS.openSession, { body: credentials })),
-    );
+  credentials =>
+  async (dispatch, getState, { keyring }) => {
+    const isGuest = !getState().session.user?.email;
+    const guestToken = (isGuest && keyring.token) || undefined;
+    const body = credentials ? { ...credentials, guestToken } : {};
+    return dispatch(adopt(await request(ENDPOINTS.openSession, { body })));
+  };
 
 const restoreSession =
   () =>
@@ -68,16 +71,33 @@ export const readToken =
 
 /** A late refusal of an earlier token says nothing about the present one. */
 export const tokenRefused =
-  token =>
+  (token, why) =>
   (dispatch, getState, { keyring }) => {
     if (token === keyring.token && !getState().session.expired)
-      dispatch(sessionExpired());
+      dispatch(sessionExpired(why));
   };
 
-export const createAccount = credentials => async dispatch =>
-  dispatch(
-    adopt(await request(ENDPOINTS.createAccount, { body: credentials })),
-  );
+/** A guest is an account from the moment that the backend makes it one, also if the reply is lost. */
+async function noticeAccount(dispatch, getState) {
+  const { user } = getState().session;
+  if (!user || user.email) return;
+  const session = await request(ENDPOINTS.session);
+  if (session.user.email && getState().session.user === user)
+    await dispatch(adopt(session));
+}
+
+export const account = { start: app => syncWithRetry(app, noticeAccount) };
+
+export const createAccount = body => async (dispatch, getState) => {
+  try {
+    await dispatch(adopt(await request(ENDPOINTS.createAccount, { body })));
+  } catch (failure) {
+    await dispatch(noticeAccount).catch(() => {});
+    const isMade = getState().session.user?.email === body.email;
+    // Under hasAccount, the password is that of an earlier try.
+    if (!isMade || failure.code === 'hasAccount') throw failure;
+  }
+};
 
 const leave =
   (endpoint, accountId) =>
@@ -91,7 +111,7 @@ const leave =
 
 export const signOut = () => async (dispatch, getState) => {
   // An edit that does not get through waits on the phone for this account's return.
-  await Promise.allSettled([dispatch(sendFavoriteEdits)]);
+  await dispatch(trySendingFavoriteEdits);
   await dispatch(leave(ENDPOINTS.closeSession, getState().session.user.id));
 };
 

@@ -112,9 +112,12 @@ export function setUpApp() {
       return call;
     },
 
+    callWith: (token, method, route, data) =>
+      standIn.call(method, route, { token, data }),
+
     /** Calls the backend directly with the app's own session. */
-    callAsDriver: async (method, route, data) =>
-      standIn.call(method, route, { token: await sessionToken(), data }),
+    callAsDriver: async (...call) =>
+      app.callWith(await sessionToken(), ...call),
   };
 
   beforeAll(async () => {

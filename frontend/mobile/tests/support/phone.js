@@ -11,11 +11,14 @@ const factoryState = () => ({
   preciseLocation: true,
   locationOn: true,
   storageFull: false,
+  // A promise that writes of settings wait for.
+  storageBusy: null,
   keychain: new Map(),
   settings: new Map(),
 });
 
 const wipers = [];
+const realNow = Date.now;
 
 /** The state behind the faked device packages. It outlives a relaunch, and is wiped between tests. */
 export const phone = {
@@ -27,8 +30,13 @@ export const phone = {
   onWipe: wipe => wipers.push(wipe),
   wipe() {
     Object.assign(phone, factoryState());
+    Date.now = realNow;
     AppState.currentState = 'active';
     for (const wipe of wipers) wipe();
+  },
+  /** Moves `Date.now()`, and not the backend's clock or any timer. */
+  setClockAhead(ms) {
+    Date.now = () => realNow() + ms;
   },
   moveTo(position) {
     phone.position = position;

@@ -20,14 +20,21 @@ function useWithUnreadWarning(text) {
   return count > 0 ? `${text} ${t('account.unreadErased', { count })}` : text;
 }
 
-function ExpiredAccountNotice() {
+function ExpiredNotice({ isAccount, isDeleted }) {
   const { t } = useTranslation();
-  const text = useWithUnreadWarning(t('account.expiredAccount'));
-  return <Notice icon="account-alert-outline" text={text} />;
+  const ofAccount = useWithUnreadWarning(
+    t(isDeleted ? 'account.deleted' : 'account.expiredAccount'),
+  );
+  return (
+    <Notice
+      icon="account-alert-outline"
+      text={isAccount ? ofAccount : t('account.expired')}
+    />
+  );
 }
 
 /** A button that asks first. `name` is signOut, deleteAccount or deleteGuest. */
-function Departure({ name, destructive, onConfirm }) {
+function Departure({ name, destructive, busy, onConfirm }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [asking, setAsking] = useState(false);
@@ -37,6 +44,7 @@ function Departure({ name, destructive, onConfirm }) {
       <ActionButton
         mode={destructive ? 'text' : 'outlined'}
         textColor={destructive ? colors.error : undefined}
+        disabled={busy}
         onPress={() => setAsking(true)}
       >
         {t(`account.${name}`)}
@@ -60,33 +68,46 @@ function Departure({ name, destructive, onConfirm }) {
 export function AccountScreen({ navigation }) {
   const { t } = useTranslation();
   const toast = useToast();
-  const { user, expired } = useSession();
+  const session = useSession();
+  // The session changes some time before the screen leaves. The next one's buttons must not show meanwhile.
+  const [leftFrom, setLeftFrom] = useState(null);
+  const { user, expired, userDeleted } = leftFrom ?? session;
   const account = useAccount();
   const [purpose, setPurpose] = useState('createAccount');
 
   async function perform(action, credentials) {
-    await account[action](credentials);
+    setLeftFrom(session);
+    try {
+      await account[action](credentials);
+    } catch (failure) {
+      setLeftFrom(null);
+      if (failure.code !== 'hasAccount') throw failure;
+      toast(t('account.madeEarlier'));
+      return;
+    }
     toast(
       t(
         `account.done.${credentials || action !== 'signIn' ? action : 'asGuest'}`,
       ),
     );
     if (navigation.isFocused()) navigation.goBack();
+    else setLeftFrom(null);
   }
   const attempt = action => () =>
     perform(action).catch(({ message }) => toast(message));
 
+  const busy = Boolean(leftFrom);
+
   if (expired)
     return (
       <ScreenFrame>
-        {user.email ? (
-          <ExpiredAccountNotice />
-        ) : (
-          <Notice icon="account-alert-outline" text={t('account.expired')} />
-        )}
+        <ExpiredNotice
+          isAccount={Boolean(user.email)}
+          isDeleted={userDeleted}
+        />
         <CredentialsForm
           purpose="signIn"
-          email={user.email ?? ''}
+          email={(!userDeleted && user.email) || ''}
           onSubmit={credentials => perform('signIn', credentials)}
         />
         <ActionButton mode="outlined" onPress={attempt('signIn')}>
@@ -99,8 +120,9 @@ export function AccountScreen({ navigation }) {
       <ScreenFrame>
         <Caption>{t('account.signedInAs')}</Caption>
         <Text variant="titleLarge">{user.email}</Text>
-        <Departure name="signOut" onConfirm={attempt('signOut')} />
+        <Departure busy={busy} name="signOut" onConfirm={attempt('signOut')} />
         <Departure
+          busy={busy}
           destructive
           name="deleteAccount"
           onConfirm={attempt('deleteAccount')}
@@ -124,6 +146,7 @@ export function AccountScreen({ navigation }) {
       />
       <Divider />
       <Departure
+        busy={busy}
         destructive
         name="deleteGuest"
         onConfirm={attempt('deleteAccount')}

@@ -16,7 +16,11 @@ import { Segments } from '@/components/common/Segments';
 import { StateMessage } from '@/components/common/StateMessage';
 import { VehicleSwitcher } from '@/components/common/VehicleSwitcher';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
-import { useNearbyChoices, useNearbyStations } from '@/hooks/useNearby';
+import {
+  useNearbyChoices,
+  useNearbyStations,
+  useRefreshNearby,
+} from '@/hooks/useNearby';
 import { useNow } from '@/hooks/useNow';
 import { useOrigin } from '@/hooks/useOrigin';
 import { useSettings } from '@/hooks/useSettings';
@@ -77,9 +81,10 @@ function Nearby({ home, homeName }) {
   const [spot, setSpot] = useState([]);
   const [expanded, setExpanded] = useState(false);
   const centre = searched ?? home;
-  const { query, stations } = useNearbyStations(centre);
-  const { card } = useSettings();
   const now = useNow();
+  const { query, stations } = useNearbyStations(centre, now);
+  const { card } = useSettings();
+  const refresh = useRefreshNearby();
   const summaryOf = station =>
     summarize(station, { fuelType: filters.fuelType, card, now });
   const atSpot = stations.filter(({ id }) => spot.includes(id));
@@ -98,7 +103,7 @@ function Nearby({ home, homeName }) {
           centre={centre}
           radiusKm={filters.radius}
           onSearch={setSearched}
-          onRefresh={query.retry}
+          onRefresh={refresh}
           onSpot={members => setSpot(members.map(({ id }) => id))}
         />
       </Animated.View>
@@ -124,6 +129,7 @@ function Nearby({ home, homeName }) {
           query={query}
           stations={atSpot.length > 0 ? atSpot : stations}
           summarize={summaryOf}
+          onRefresh={refresh}
         />
       </View>
       <InboxPopup />
@@ -131,15 +137,23 @@ function Nearby({ home, homeName }) {
   );
 }
 
+/** A number that moves on with each pick of a region, also of the same one again. */
+function usePickCount(region) {
+  const [last, setLast] = useState({ region, count: 0 });
+  if (last.region !== region) setLast({ region, count: last.count + 1 });
+  return last.count;
+}
+
 export function HomeScreen({ navigation }) {
   const { t } = useTranslation();
-  const { origin, regionName, locating } = useOrigin();
+  const { origin, source, locating } = useOrigin();
+  const pickCount = usePickCount(source === 'region' ? origin : null);
   const { lastCentre } = useNearbyChoices();
   // With no fix yet, or none indoors and offline, the last search still has its saved stations.
   if (origin ?? lastCentre)
     return (
       <Nearby
-        key={regionName}
+        key={pickCount}
         home={origin ?? lastCentre}
         homeName={origin ? null : t('home.lastSearch')}
       />

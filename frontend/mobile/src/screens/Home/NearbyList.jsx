@@ -13,7 +13,7 @@ import { useNearbyChoices } from '@/hooks/useNearby';
 import { useOrigin } from '@/hooks/useOrigin';
 import { useUnplacedStations } from '@/hooks/useUnplacedStations';
 import { formatKm, formatNumber, joinFacts } from '@/utils/format';
-import { brandOf } from '@/services/stations/wording';
+import { brandOf, describeSpeeds } from '@/services/stations/wording';
 import { styles } from './styles';
 import { UnplacedStations } from './UnplacedStations';
 
@@ -73,16 +73,17 @@ function NoStations({ isCached }) {
   );
 }
 
-export function NearbyList({ query, stations, summarize }) {
+export function NearbyList({ query, stations, summarize, onRefresh }) {
   const { t } = useTranslation();
-  const { kind, sort, canSortByDistance } = useNearbyChoices();
+  const { kind, sort, filters, lastCentre, canSortByDistance } =
+    useNearbyChoices();
   const { data } = query;
   const districts = useUnplacedStations();
   // Only a pull shows the spinner: the list also reloads by itself.
   const [isPulled, setIsPulled] = useState(false);
   async function refresh() {
     setIsPulled(true);
-    await query.retry();
+    await onRefresh();
     setIsPulled(false);
   }
 
@@ -91,7 +92,7 @@ export function NearbyList({ query, stations, summarize }) {
       canSortByDistance && formatKm(station.distanceKm),
       brandOf(station),
       station.isSelf && t('station.self'),
-      station.speeds?.map(speed => t(`terms.speed.${speed}`)).join('/'),
+      station.speeds && describeSpeeds(station),
     );
   const shortened = data?.total > data?.stations.length && (
     <Caption style={styles.listFoot}>
@@ -112,8 +113,8 @@ export function NearbyList({ query, stations, summarize }) {
       <Divider />
       {data ? (
         <FlatList
-          // A new order starts from its top.
-          key={`${kind}-${sort}`}
+          // Another search or order starts from its top.
+          key={JSON.stringify([kind, sort, filters, lastCentre])}
           testID="nearby-list"
           data={stations}
           extraData={summarize}

@@ -11,6 +11,7 @@ import { useOrigin } from '@/hooks/useOrigin';
 import { i18n } from '@/i18n';
 import { indexStations } from './clusters.mjs';
 import { joinFacts } from '@/utils/format';
+import { DestinationSearch } from './DestinationSearch';
 import { styles } from './styles';
 
 // The map is panned this share of the radius before it offers a new search.
@@ -138,16 +139,18 @@ export function NearbyMap({
         onRegionChange={follow}
         onMarkerPress={open}
       />
-      {isAway && (
-        <View style={[styles.overMap, styles.mapTop]}>
+      <View style={[styles.overMap, styles.mapTop]}>
+        <DestinationSearch />
+        {isAway && (
           <ActionButton
             icon="refresh"
+            style={styles.centred}
             onPress={() => onSearch({ lat: viewport.lat, lng: viewport.lng })}
           >
             {t('home.searchHere')}
           </ActionButton>
-        </View>
-      )}
+        )}
+      </View>
       <View style={[styles.overMap, styles.mapBottom]}>
         <IconAction
           mode="outlined"

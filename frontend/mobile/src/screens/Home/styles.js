@@ -28,7 +28,9 @@ export const styles = StyleSheet.create({
     flexDirection: 'row',
     pointerEvents: 'box-none',
   },
-  mapTop: { top: SPACE.sm, justifyContent: 'center' },
+  mapTop: { top: SPACE.sm, flexDirection: 'column', gap: SPACE.sm },
+  centred: { alignSelf: 'center' },
+  fromStart: { justifyContent: 'flex-start' },
   mapBottom: { bottom: SPACE.lg, justifyContent: 'flex-end', gap: SPACE.sm },
   listArea: { flexGrow: 1.25, flexBasis: 0 },
   heading: {

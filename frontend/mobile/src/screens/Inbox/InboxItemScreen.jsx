@@ -7,7 +7,7 @@ import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { ServerData } from '@/components/common/ServerData';
 import { StateMessage } from '@/components/common/StateMessage';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
-import { useReadInboxAlert } from '@/hooks/useAlerts';
+import { useReadAlerts } from '@/hooks/useAlerts';
 import { useInbox } from '@/hooks/useInbox';
 import { formatTime } from '@/utils/format';
 import { CouponBarcode } from './CouponBarcode';
@@ -16,7 +16,7 @@ import { itemFacts } from './itemFacts';
 function Item({ item, onRemove }) {
   const { t } = useTranslation();
   const [confirming, setConfirming] = useState(false);
-  useReadInboxAlert(item.id);
+  useReadAlerts('inbox', item.id);
   return (
     <>
       <Caption>{itemFacts(item)}</Caption>

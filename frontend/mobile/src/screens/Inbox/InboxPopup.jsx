@@ -5,6 +5,7 @@ import Modal from 'react-native-modal';
 import { Text, useTheme } from 'react-native-paper';
 import { ActionButton } from '@/components/common/ActionButton';
 import { Caption } from '@/components/common/Caption';
+import { useReadAlerts } from '@/hooks/useAlerts';
 import { useInbox } from '@/hooks/useInbox';
 import { useSinglePress } from '@/hooks/useSinglePress';
 import { itemFacts } from './itemFacts';
@@ -17,6 +18,7 @@ export function InboxPopup() {
   const navigation = useNavigation();
   const focused = useIsFocused();
   const { popup, closePopup } = useInbox();
+  useReadAlerts('inbox', popup?.id);
   const close = () => closePopup(popup.id);
   const closeOnce = useSinglePress(close);
   if (!popup || !focused) return null;

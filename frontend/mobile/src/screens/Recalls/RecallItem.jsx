@@ -4,6 +4,7 @@ import { Divider, Text, useTheme } from 'react-native-paper';
 import { ActionButton } from '@/components/common/ActionButton';
 import { Caption } from '@/components/common/Caption';
 import { SectionTitle } from '@/components/common/SectionTitle';
+import { useReadAlerts } from '@/hooks/useAlerts';
 import { formatDate, joinFacts } from '@/utils/format';
 import { styles } from './styles';
 
@@ -114,11 +115,12 @@ function StatusControls({ title, status, onMark }) {
 
 /** With no `onMark`, it has no status. */
 export function RecallItem({
-  recall: { maker, title, defect, publishedAt, periods, status },
+  recall: { id, maker, title, defect, publishedAt, periods, status },
   alerted,
   onMark,
 }) {
   const { t } = useTranslation();
+  useReadAlerts('recall', id);
   // The published list has no titles, so an imported recall's is only the start of its defect.
   const hasOwnTitle = !defect.startsWith(title.replace(/…$/, ''));
   return (

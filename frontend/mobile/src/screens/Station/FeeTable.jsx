@@ -7,7 +7,7 @@ import { Caption } from '@/components/common/Caption';
 import { Notice } from '@/components/common/Notice';
 import { useRoamingFees } from '@/hooks/useCatalog';
 import { useSettings } from '@/hooks/useSettings';
-import { ratesByCardType } from '@/services/fees/rules';
+import { isOwnOperator, ratesByCardType } from '@/services/fees/rules';
 import { describePower } from '@/services/stations/wording';
 import { formatDate, formatWon } from '@/utils/format';
 import { styles } from './styles';
@@ -23,7 +23,7 @@ function feeRowsOf(station, roaming, now) {
     .map(([power, charger]) => ({ power, rates: ratesAt(charger) }));
 }
 
-function CardNotice({ card, ownType, rows, roaming }) {
+function CardNotice({ station, card, ownType, rows, roaming }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const chooseCard = {
@@ -43,8 +43,7 @@ function CardNotice({ card, ownType, rows, roaming }) {
     );
 
   const unpriced = rows.filter(({ rates }) => !rates[ownType]).length;
-  // An operator's own card works at its chargers, whether or not we know the rate.
-  if (!unpriced || ownType === 'member') return null;
+  if (!unpriced || isOwnOperator(card, station)) return null;
   return (
     <Notice
       icon="credit-card-off-outline"
@@ -65,7 +64,7 @@ export function FeeTable({ station, now }) {
     station.operator,
     card && { ...card, operator: roaming.data?.issuer ?? card.operator },
   );
-  const notice = <CardNotice {...{ card, ownType, rows, roaming }} />;
+  const notice = <CardNotice {...{ station, card, ownType, rows, roaming }} />;
   const known = rows
     .flatMap(({ rates }) => Object.values(rates))
     .filter(Boolean);

@@ -12,6 +12,7 @@ import { StateMessage } from '@/components/common/StateMessage';
 import { useNearbyChoices } from '@/hooks/useNearby';
 import { usePriceTrend } from '@/hooks/useStation';
 import { formatTime, formatWon } from '@/utils/format';
+import { trendUpToNow } from '@/services/stations/rules';
 import { fuelsSoldAt, fuelToShow } from '@/services/stations/wording';
 import { termOptions } from '@/utils/termOptions';
 import { Section } from './Section';
@@ -83,7 +84,10 @@ function Trend({ station }) {
         <ServerData query={trend}>
           {({ series }) =>
             series[fuelType]?.length > 0 ? (
-              <TrendChart points={series[fuelType]} days={TREND_DAYS[range]} />
+              <TrendChart
+                points={trendUpToNow(series[fuelType], station, fuelType)}
+                days={TREND_DAYS[range]}
+              />
             ) : (
               <StateMessage
                 title={t('station.noTrend')}

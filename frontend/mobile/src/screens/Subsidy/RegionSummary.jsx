@@ -7,6 +7,7 @@ import { Caption } from '@/components/common/Caption';
 import { NotificationsOffNotice } from '@/components/common/NotificationsOffNotice';
 import { NotSubscribedNotice } from '@/components/common/NotSubscribedNotice';
 import { SwitchRow } from '@/components/common/SwitchRow';
+import { useReadAlerts } from '@/hooks/useAlerts';
 import { formatRemaining } from '@/services/alerts/wording';
 import { formatTime, joinFacts } from '@/utils/format';
 import { provinceOf } from './regionList';
@@ -17,6 +18,7 @@ export function RegionSummary({ region, subsidy, onShowMine }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { regionCode, regionName, status, remaining, updatedAt } = region;
+  useReadAlerts('subsidy', regionCode);
   const isMine = regionCode === subsidy.myRegionCode;
   const watched = subsidy.isWatched(regionCode);
   const isOpen = takesApplications(region);

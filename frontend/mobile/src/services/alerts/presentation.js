@@ -1,14 +1,19 @@
 import { i18n } from '@/i18n';
 import { selectTrip } from '@/store/slices/watchSlice';
 import { inboxQuery, recallsQuery, subsidiesQuery } from '../announcements';
-import { nearbyQuery, stationQuery, stationsByIdQuery } from '../stations';
+import {
+  nearbyQuery,
+  stationQuery,
+  stationsByIdQuery,
+  unplacedQuery,
+} from '../stations';
 import { formatRemaining, priceFacts } from './wording';
 
 const toStation = ({ targetId }) => ['StationDetail', { stationId: targetId }];
 
 const ABOUT_A_STATION = {
   screen: toStation,
-  changes: [nearbyQuery, stationQuery, stationsByIdQuery],
+  changes: [nearbyQuery, stationQuery, stationsByIdQuery, unplacedQuery],
 };
 
 /** An alert from an older backend states less of its car. */

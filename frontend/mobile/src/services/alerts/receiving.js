@@ -1,9 +1,11 @@
+import { isoTime } from '#rules';
 import { request, sessionToken } from '@/api/client';
 import { ENDPOINTS } from '@/api/endpoints';
 import { showNotification } from '@/device/notifications';
 import { saveState } from '@/store/persistence';
 import { alertsReceived, eventKey } from '@/store/slices/alertsSlice';
 import { describeAlert } from './presentation';
+import { trySendingFavoriteEdits } from '../outbox';
 import { serialized } from '../sync';
 
 const FROM_THE_START = '0';
@@ -52,7 +54,7 @@ const receive = (alerts, position) => async (dispatch, getState) => {
   dispatch(
     alertsReceived({
       alerts: fresh,
-      receivedAt: new Date().toISOString(),
+      receivedAt: isoTime(Date.now()),
       ...position,
     }),
   );
@@ -63,6 +65,11 @@ const receive = (alerts, position) => async (dispatch, getState) => {
 export const recordAlert = alert =>
   serialized('notifying', receive([{ ...alert, stillTrue: true }]));
 
+const asItIsNow = ({ current, ...alert }) => ({
+  ...alert,
+  data: { ...alert.data, ...current },
+});
+
 async function readAlertsAfter(start) {
   const alerts = [];
   let page = { cursor: start };
@@ -70,7 +77,7 @@ async function readAlertsAfter(start) {
     page = await request(ENDPOINTS.alerts, { params: { after: page.cursor } });
     alerts.push(...page.alerts);
   } while (page.more);
-  return { alerts, cursor: page.cursor };
+  return { alerts: alerts.map(asItIsNow), cursor: page.cursor };
 }
 
 /**
@@ -85,6 +92,7 @@ const asBacklog = (alerts, user) =>
 /** Reads and handles every alert since this account's cursor. */
 export const catchUp = serialized('catchingUp', async (dispatch, getState) => {
   await sessionToken();
+  await dispatch(trySendingFavoriteEdits);
   const { user } = getState().session;
   const start = getState().alerts.cursors[user.id];
   const { alerts, cursor } = await readAlertsAfter(start ?? FROM_THE_START);

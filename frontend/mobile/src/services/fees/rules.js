@@ -8,6 +8,32 @@ export const cardsIn = ({ cards, operators }) =>
 export const isIssuedBy = (card, { id, name }) =>
   [id, name].includes(card?.operator);
 
+/** An operator's own card works at its chargers, whether or not we know the rate. */
+export const isOwnOperator = (card, { operator, operatorName }) =>
+  card.type === 'ministry'
+    ? operator === MINISTRY_OPERATOR
+    : isIssuedBy(card, { id: operator, name: operatorName });
+
+/**
+ * What `card` pays at the cheapest of these chargers of a station, by the station's own `fees`: null with
+ * no rate, and undefined if it takes the card's `roaming` reply and there is none.
+ */
+export function lowestRate(station, chargers, { card, roaming, date }) {
+  if (card?.operator && !roaming && !isOwnOperator(card, station))
+    return undefined;
+  const grouped = groupRates([...station.fees, ...(roaming?.rates ?? [])]);
+  const prices = chargers.flatMap(
+    ({ speed, kw }) =>
+      chargerRate(
+        grouped,
+        { operator: station.operator, speed, kw },
+        card,
+        date,
+      )?.wonPerKWh ?? [],
+  );
+  return prices.length > 0 ? Math.min(...prices) : null;
+}
+
 // No rate names this issuer, so it pays the general roaming rate.
 const ANY_OTHER_CARD = { type: 'member', operator: '' };
 

@@ -1,7 +1,7 @@
 // The station queries share one cache, so that a station has one latest known state wherever it shows.
 import { DAY_MS, isoTime, straightKm } from '#rules';
 import { isSet } from '@/utils/isSet';
-import { queries } from '../queries';
+import { queries, wholeReplies } from '../queries';
 import { latestRow, latestState, scopeOf } from './sightingRules';
 import {
   forgetStations,
@@ -33,11 +33,12 @@ function writeNearby({ db }, search, { stations, total }) {
   );
 }
 
-async function readNearby({ db }, search) {
-  const { kind, centre, filters } = search;
-  const known = await readSightingsNear(db, kind, centre, filters.radius);
+async function readNearby(app, search) {
+  const { kind, centre, filters, card } = search;
+  const roaming = await wholeReplies('roamingFees').read(app, card?.operator);
+  const known = await readSightingsNear(app.db, kind, centre, filters.radius);
   const found = known.flatMap(sightings => {
-    const row = latestRow(sightings, search);
+    const row = latestRow(sightings, search, roaming);
     const distanceKm = row && straightKm(centre, row);
     return distanceKm <= filters.radius
       ? [{ row: { ...row, distanceKm }, sightings }]
@@ -54,41 +55,52 @@ async function readStations({ db }, ids) {
   return keptReply(known.map(latestState), known);
 }
 
-/** The row in each kind of list for a station whose newer state has come, or undefined to drop it. */
-const NEWER_ROW = {
-  stationsById: station => station,
-  nearby(station, row, search) {
-    const sightings = [
-      { station: row, scope: scopeOf(search) },
-      { station, seenAt: Date.now() },
-    ];
-    const newer = latestRow(sightings, search);
-    return newer && { ...newer, distanceKm: row.distanceKm };
-  },
+/** A list with each row passed through `newer`, which gives undefined to drop one. */
+function withNewerRows(list, newer) {
+  const stations = list.stations.map(newer).filter(Boolean);
+  const dropped = list.stations.length - stations.length;
+  return { ...list, stations, total: list.total && list.total - dropped };
+}
+
+const inEachDistrict = (reply, newer) => ({
+  ...reply,
+  districts: reply.districts.map(list => withNewerRows(list, newer)),
+});
+
+function newerNearbyRow(station, row, search) {
+  const sightings = [
+    { station: row, scope: scopeOf(search) },
+    { station, seenAt: Date.now() },
+  ];
+  const newer = latestRow(sightings, search);
+  return newer && { ...newer, distanceKm: row.distanceKm };
+}
+
+/** For each query that lists stations: where its reply has them, and a station's row once its newer state has come. */
+const LISTS = {
+  stationsById: {},
+  nearby: { rowOf: newerNearbyRow },
+  unplaced: { renew: inEachDistrict },
 };
 
 /** `news` maps a station's id to its state, or to undefined if it is delisted. */
 function updateLists({ dispatch, getState }, news) {
-  for (const [name, newerRow] of Object.entries(NEWER_ROW))
+  for (const [
+    name,
+    { renew = withNewerRows, rowOf = station => station },
+  ] of Object.entries(LISTS))
     for (const arg of queries.util.selectCachedArgsForQuery(getState(), name)) {
       const { data } = queries.endpoints[name].select(arg)(getState());
-      if (!data?.stations.some(({ id }) => news.has(id))) continue;
-      const stations = data.stations
-        .map(row =>
-          news.has(row.id)
-            ? news.get(row.id) && newerRow(news.get(row.id), row, arg)
-            : row,
-        )
-        .filter(Boolean);
-      const total =
-        data.total && data.total - (data.stations.length - stations.length);
-      dispatch(
-        queries.util.updateQueryData(name, arg, () => ({
-          ...data,
-          stations,
-          total,
-        })),
-      );
+      let hasNews = false;
+      const renewed =
+        data &&
+        renew(data, row => {
+          if (!news.has(row.id)) return row;
+          hasNews = true;
+          return news.get(row.id) && rowOf(news.get(row.id), row, arg);
+        });
+      if (hasNews)
+        dispatch(queries.util.updateQueryData(name, arg, () => renewed));
     }
 }
 
@@ -103,6 +115,30 @@ async function writeStations(app, ids, stations, view) {
 }
 
 export const nearbyCache = { write: writeNearby, read: readNearby };
+
+const unplacedReplies = wholeReplies('unplaced');
+const unplacedIn = ({ districts }) =>
+  districts.flatMap(({ stations }) => stations);
+
+/** A position cannot find these again, so the reply is kept for who is in it, and the sightings for their states. */
+export const unplacedCache = {
+  async write(app, search, reply) {
+    await unplacedReplies.write(app, search, reply);
+    await saveSightings(app.db, unplacedIn(reply), VIEWS.fuel);
+  },
+  async read(app, search) {
+    const reply = await unplacedReplies.read(app, search);
+    if (!reply) return undefined;
+    const known = await readSightingsOf(
+      app.db,
+      unplacedIn(reply).map(({ id }) => id),
+    );
+    const states = new Map(
+      known.map(latestState).map(state => [state.id, state]),
+    );
+    return inEachDistrict(reply, row => states.get(row.id) ?? row);
+  },
+};
 
 export const stationsByIdCache = {
   write: (app, ids, { stations }) =>

@@ -1,6 +1,11 @@
 import { ENDPOINTS } from '@/api/endpoints';
 import { defineQuery } from '../queries';
-import { nearbyCache, stationCache, stationsByIdCache } from './cache';
+import {
+  nearbyCache,
+  stationCache,
+  stationsByIdCache,
+  unplacedCache,
+} from './cache';
 
 /** Lists as a,b; a switch that is off and an empty list are left out. */
 const asParams = values =>
@@ -37,7 +42,7 @@ export const unplacedQuery = defineQuery(
     ENDPOINTS.unplacedStations,
     { params: { ...centre, ...asParams(filters) } },
   ],
-  { keepOffline: true },
+  { cache: unplacedCache },
 );
 
 export const stationQuery = defineQuery(

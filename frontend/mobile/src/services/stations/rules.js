@@ -1,4 +1,4 @@
-import { straightKm } from '#rules';
+import { koreanDate, straightKm } from '#rules';
 import { unitPriceOf } from './wording';
 
 const byDistance = (a, b) => a.distanceKm - b.distanceKm;
@@ -20,4 +20,15 @@ export function orderStations(stations, { sort, fuelType, position }) {
   return measured
     .filter(station => station.kind === 'charge' || station.prices[fuelType])
     .sort((a, b) => won(a) - won(b) || byDistance(a, b));
+}
+
+/** A price history that ends on the station's own price, which is renewed more often than the history is. */
+export function trendUpToNow(points, { prices, updatedAt }, fuelType) {
+  const now = {
+    date: koreanDate(Date.parse(updatedAt)),
+    won: prices[fuelType],
+  };
+  const last = points.at(-1);
+  if (!now.won || now.won === last.won || now.date < last.date) return points;
+  return [...points.filter(({ date }) => date < now.date), now];
 }

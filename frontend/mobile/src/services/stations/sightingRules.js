@@ -4,9 +4,12 @@
 import {
   chargerMatches,
   countChargers,
+  highestKw,
+  koreanDate,
   passesChargeFilters,
   passesFuelFilters,
 } from '#rules';
+import { lowestRate } from '../fees/rules';
 
 export const scopeOf = ({ filters: { connectors, speed }, card }) => ({
   connectors,
@@ -38,8 +41,14 @@ const summarizesAll = (sighting, need) =>
 
 const isSameCard = (a, b) => a?.type === b?.type && a?.operator === b?.operator;
 
-const withoutSummary = ({ counts, statusAt, speeds, wonPerKWh, ...rest }) =>
-  rest;
+const withoutSummary = ({
+  counts,
+  statusAt,
+  speeds,
+  maxKw,
+  wonPerKWh,
+  ...rest
+}) => rest;
 
 function summaryOfChargers({ station, seenAt }, need) {
   const fitting = station.chargers.filter(each => chargerMatches(each, need));
@@ -51,11 +60,26 @@ function summaryOfChargers({ station, seenAt }, need) {
         .sort()
         .at(-1),
       speeds: [...new Set(fitting.map(({ speed }) => speed))].sort(),
+      maxKw: highestKw(fitting),
     }
   );
 }
 
-/** What cannot be worked out for this scope is left out: `counts`, `wonPerKWh` or both. */
+/** The price by a detail that was saved, for a search whose own row was not. */
+function priceByFees(sightings, { card, roaming, ...scope }) {
+  const { station } = sightings.findLast(each => each.station.fees) ?? {};
+  if (!station) return undefined;
+  const fitting = station.chargers.filter(each =>
+    chargerMatches(each, needOf(scope)),
+  );
+  return lowestRate(station, fitting, {
+    card,
+    roaming,
+    date: koreanDate(Date.now()),
+  });
+}
+
+/** What cannot be worked out for this scope is left out: `counts`, `maxKw` or `wonPerKWh`. */
 function chargeRow(sightings, scope) {
   const need = needOf(scope);
   const exact = sightings.filter(each => summarizesAll(each, need));
@@ -69,8 +93,8 @@ function chargeRow(sightings, scope) {
   if (newest)
     summary = newest.scope ? newest.station : summaryOfChargers(newest, need);
   if (!summary) return undefined;
-  const { chargers, ...facts } = withoutSummary(sightings.at(-1).station);
-  const { counts, statusAt, speeds } = summary;
+  const { chargers, fees, ...facts } = withoutSummary(sightings.at(-1).station);
+  const { counts, statusAt, speeds, maxKw } = summary;
   const priced = exact.findLast(each =>
     isSameCard(each.scope.card, scope.card),
   );
@@ -79,21 +103,24 @@ function chargeRow(sightings, scope) {
     counts,
     statusAt,
     speeds,
-    wonPerKWh: priced?.station.wonPerKWh,
+    maxKw,
+    wonPerKWh: priced
+      ? priced.station.wonPerKWh
+      : priceByFees(sightings, scope),
   };
 }
 
-/** A station's latest known row in a nearby search, or undefined if it is not known to pass the filters. */
-export function latestRow(sightings, search) {
+/**
+ * A station's latest known row in a nearby search, or undefined if it is not known to pass the filters.
+ * `roaming` is the saved reply of /fees/roaming for the search's card, if there is one.
+ */
+export function latestRow(sightings, search, roaming) {
   const { filters } = search;
   const { station } = sightings.at(-1);
   if (station.kind === 'fuel')
     return passesFuelFilters(station, filters) ? station : undefined;
-  const row =
-    passesChargeFilters(station, filters) &&
-    chargeRow(sightings, scopeOf(search));
-  return row && (!filters.availableOnly || row.counts?.available > 0)
-    ? row
+  return passesChargeFilters(station, filters)
+    ? chargeRow(sightings, { ...scopeOf(search), roaming })
     : undefined;
 }
 

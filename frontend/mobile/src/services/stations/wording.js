@@ -7,6 +7,7 @@ import {
 } from '#rules';
 import { i18n } from '@/i18n';
 import { formatDay, formatNumber, formatWon } from '@/utils/format';
+import { isOwnOperator } from '../fees/rules';
 
 export const brandOf = station =>
   station.kind === 'charge'
@@ -42,6 +43,14 @@ export function describeAvailability({ total, available }) {
     : i18n.t('station.freeOf', { available, total });
 }
 
+/** A null price is the backend's answer that there is no rate. Offline, it may not have been asked. */
+function whyUnpriced(station, card) {
+  if (station.wonPerKWh === undefined) return 'station.priceNotSaved';
+  return card && !isOwnOperator(card, station)
+    ? 'fees.mayNotWorkShort'
+    : 'station.noPrice';
+}
+
 /** What a list row and a map marker say of a station. */
 export function summarize(station, { fuelType, need, card, now }) {
   const won = unitPriceOf(station, fuelType);
@@ -57,13 +66,9 @@ export function summarize(station, { fuelType, need, card, now }) {
       isUsable: won !== null && !station.sanctionListed,
     };
   const availability = availabilityOf(station, now, need);
-  // Null is the backend's answer that there is no rate. Offline, it may not have been asked.
-  const noPrice =
-    card && station.wonPerKWh === null
-      ? 'fees.mayNotWorkShort'
-      : 'station.noPrice';
   return {
-    price: won === null ? i18n.t(noPrice) : formatWon(won, 1),
+    price:
+      won === null ? i18n.t(whyUnpriced(station, card)) : formatWon(won, 1),
     hasPrice: won !== null,
     // A station is priced by its cheapest charger, which is seldom its fastest.
     pricePrefix: station.speeds?.length > 1 && i18n.t('station.from'),
@@ -85,5 +90,15 @@ export const fuelToShow = (station, preferred) =>
     ? preferred
     : (fuelsSoldAt(station)[0] ?? preferred);
 
+const formatKw = kw => `${formatNumber(kw, 1)} kW`;
+
 export const describePower = ({ speed, kw }) =>
-  `${i18n.t(`terms.speed.${speed}`)}${kw ? ` ${formatNumber(kw, 1)} kW` : ''}`;
+  `${i18n.t(`terms.speed.${speed}`)}${kw ? ` ${formatKw(kw)}` : ''}`;
+
+/** A list row's chargers, as "Fast 100 kW" or "Fast/Slow up to 200 kW". */
+export function describeSpeeds({ speeds, maxKw }) {
+  const names = speeds.map(speed => i18n.t(`terms.speed.${speed}`)).join('/');
+  if (!maxKw) return names;
+  const power = formatKw(maxKw);
+  return `${names} ${speeds.length > 1 ? i18n.t('station.upTo', { power }) : power}`;
+}

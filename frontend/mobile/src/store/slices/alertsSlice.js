@@ -43,6 +43,8 @@ export const alertsSlice = createSlice({
           targetId,
           data,
           receivedAt: createdAt ?? receivedAt,
+          // An alert that is delivered late has the figures of its delivery.
+          figuresAt: receivedAt,
           read: false,
           outdated: !stillTrue,
         }),
@@ -50,9 +52,8 @@ export const alertsSlice = createSlice({
       state.history = [...items.reverse(), ...state.history].filter(isKept);
       state.seen = [...state.seen, ...alerts.map(eventKey)].slice(-MAX_SEEN);
     },
-    alertRead({ history }, { payload: id }) {
-      const item = history.find(each => each.id === id);
-      if (item) item.read = true;
+    alertsRead({ history }, { payload: ids }) {
+      for (const item of history) if (ids.includes(item.id)) item.read = true;
     },
     alertsOutdated({ history }, { payload: ids }) {
       for (const item of history)
@@ -86,7 +87,7 @@ export const alertsSlice = createSlice({
 
 export const {
   alertsReceived,
-  alertRead,
+  alertsRead,
   alertsOutdated,
   allAlertsRead,
   subscriptionsRefused,

@@ -9,10 +9,11 @@ const favoriteChange = ({
   editId,
   favorite: { name, ...defaults },
   changes,
+  onlyIfPresent,
 }) => ({
   id: editId,
   endpoint: 'changeFavorite',
-  body: { editId, defaults, changes },
+  body: { editId, defaults, changes, onlyIfPresent },
 });
 
 /** Writes that wait for the backend, oldest first. It applies each id once, so a resend is harmless. */

@@ -10,8 +10,9 @@ export const sessionSlice = createSlice({
       sample,
       expired: false,
     }),
-    sessionExpired(state) {
+    sessionExpired(state, { payload: why }) {
       state.expired = true;
+      state.userDeleted = why === 'userDeleted';
     },
     /** The payload is the id of the account that was left, unless it is gone for good. */
     signedOut: ({ sample }) => ({ user: null, sample, expired: false }),
