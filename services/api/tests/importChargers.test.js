@@ -138,7 +138,11 @@ describe('forms of a file', () => {
   ])('%s reads as the JSON reply does', async (_form, content) => {
     const { stations } = await api.read('chargers', content);
     expect(stations[0].chargers).toMatchObject([
-      { id: '01', sessionMinutes: 40, endedAt: '2025-03-01T00:40:00.000Z' },
+      {
+        id: '01',
+        sessionMinutes: 40,
+        endedAt: Date.parse('2025-03-01T00:40Z'),
+      },
     ]);
     expect(stations).toEqual(
       (await api.read('chargers', chargerReply([row]))).stations,

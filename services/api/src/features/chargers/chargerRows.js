@@ -11,6 +11,7 @@ import {
 } from './chargerCodes.js';
 
 const LONGEST_SESSION_MS = 48 * HOUR_MS;
+const ZERO_CODE = '0'.charCodeAt(0);
 const CODE = { min: 0, max: 99, whole: true };
 const KW = { min: 0, max: 2000 };
 
@@ -18,6 +19,23 @@ const KW = { min: 0, max: 2000 };
 const CLOSED_TO_THE_PUBLIC =
   /(거주자|입주[민자]|관계자|직원|임직원|버스|택시|관용차량?)\s*(전용|만|외|이외|에\s*한)|외부(인|차량)\s*([은의]\s*)?((이용|사용|출입|충전)\s*)?(제한|불가|금지)|비개방/;
 const NEVER_OPEN = /^(이용|사용)\s*불가$/;
+
+/** Remembers its last answer, since a station's chargers follow one another. */
+function createClosedTest() {
+  let last = {};
+  return (limitDetail = '', useTime = '') => {
+    if (limitDetail !== last.limitDetail || useTime !== last.useTime)
+      last = {
+        limitDetail,
+        useTime,
+        isClosed:
+          NEVER_OPEN.test(useTime) ||
+          CLOSED_TO_THE_PUBLIC.test(`${limitDetail}|${useTime}`),
+      };
+    return last.isClosed;
+  };
+}
+const saysClosed = createClosedTest();
 
 const columns = (...names) => Object.fromEntries(names.map(name => [name, []]));
 
@@ -40,11 +58,17 @@ const INFO_COLUMNS = {
 function feedTime(cell = '') {
   const digits = cell.length === 14 ? cell : cell.replace(/\.0$|\D/g, '');
   if (!/^\d{14}$/.test(digits)) return NaN;
-  const part = at => Number(digits.slice(at, at + 2));
-  const year = Number(digits.slice(0, 4));
+  const part = at =>
+    digits.charCodeAt(at) * 10 + digits.charCodeAt(at + 1) - 11 * ZERO_CODE;
   return (
-    Date.UTC(year, part(4) - 1, part(6), part(8), part(10), part(12)) -
-    KOREAN_OFFSET_MS
+    Date.UTC(
+      part(0) * 100 + part(2),
+      part(4) - 1,
+      part(6),
+      part(8),
+      part(10),
+      part(12),
+    ) - KOREAN_OFFSET_MS
   );
 }
 
@@ -56,7 +80,7 @@ function lastSession(row, now) {
     length <= LONGEST_SESSION_MS &&
     end <= now + HOUR_MS
     ? {
-        endedAt: new Date(end).toISOString(),
+        endedAt: end,
         sessionMinutes: length / MINUTE_MS,
       }
     : undefined;
@@ -87,7 +111,6 @@ function chargerIn(row) {
       },
       { value: String(type) },
     );
-  const useTime = row.cell('useTime') ?? '';
   return {
     id: chargerId,
     kw: row.number('output', KW) || null,
@@ -96,8 +119,7 @@ function chargerIn(row) {
     restricted:
       type === BUS_TYPE ||
       row.flag('limitYn') ||
-      NEVER_OPEN.test(useTime) ||
-      CLOSED_TO_THE_PUBLIC.test(`${row.cell('limitDetail') ?? ''}|${useTime}`),
+      saysClosed(row.cell('limitDetail'), row.cell('useTime')),
     removed: row.flag('delYn') ?? false,
     status,
     endedAt,

@@ -7,12 +7,16 @@ import { orListedAt } from './statusTime.js';
 const [FIELD, ROW] = ['\x1f', '\x1e'];
 
 /** A row as PostgreSQL's concat_ws gives it. If the two ever differ, that only costs a write. */
-const asText = (row, keys) =>
-  keys
-    .map(key => row[key])
-    .filter(value => value != null)
-    .map(value => (typeof value === 'boolean' ? String(value)[0] : value))
-    .join(FIELD);
+function asText(row, keys) {
+  let text = '';
+  for (const key of keys) {
+    const value = row[key];
+    if (value == null) continue;
+    text +=
+      (text && FIELD) + (value === true ? 't' : value === false ? 'f' : value);
+  }
+  return text;
+}
 
 const textOf = keys =>
   sql`concat_ws(${FIELD}::text, ${sql.join(keys.map(key => sql.id(key)))})`;
@@ -57,23 +61,23 @@ export function openFullList(trx, keys, { asOf, synced }) {
 
   async function readStored(ids) {
     const { rows } = await sql`
-      select id, case when listed then ${textOf(keys.station)} end as station, (
+      select (
+        select string_agg(${textOf(keys.station)}, ${ROW}::text)
+        from charge_stations where id = any (${ids}::text[]) and listed
+      ) as stations, (
         select string_agg(${textOf(keys.charger)} || case when synced or not ${synced}::boolean then '' else '!' end, ${ROW}::text)
-        from chargers where station_id = charge_stations.id and listed
+        from chargers where station_id = any (${ids}::text[]) and listed
       ) as chargers
-      from charge_stations where id = any (${ids}::text[])
     `.execute(trx);
-    return rows;
+    return [rows[0].stations, rows[0].chargers].map(
+      text => new Set(text?.split(ROW)),
+    );
   }
 
   async function changed({ stations, chargers }) {
     const ids = stations.map(({ id }) => id);
     stationIds.push(...ids);
-    const stored = await readStored(ids);
-    const storedStations = new Set(stored.map(({ station }) => station));
-    const unmatched = new Set(
-      stored.flatMap(row => row.chargers?.split(ROW) ?? []),
-    );
+    const [storedStations, unmatched] = await readStored(ids);
     const changedChargers = chargers.filter(
       row => !unmatched.delete(asText(row, keys.charger)),
     );

@@ -15,7 +15,7 @@ import {
 import { isFullList, openFullList } from './fullList.js';
 import { withStatusMoves } from './statuses.js';
 import { effectiveStatusAtSql, orListedAt } from './statusTime.js';
-import { COUNT_SESSION } from './usage.js';
+import { COUNT_SESSION, withSessionTime } from './usage.js';
 
 const STATIONS_PER_BATCH = 1000;
 
@@ -109,7 +109,7 @@ function saveChargerRows(trx, chargers, { asOf, synced, listed }) {
       select given.*, old.ctid as place, old.status as was,
         coalesce(${orListedAt('old', 'described_at')} > ${at}, false) as outdated,
         coalesce(${effectiveStatusAtSql('old')} > ${at}, false) as status_outdated
-      from ${given(chargers, CHARGER_TYPES)}
+      from ${given(chargers.map(withSessionTime), CHARGER_TYPES)}
       left join chargers old on (old.station_id, old.id) = (given.station_id, given.id)
     ), added as (
       insert into chargers

@@ -5,7 +5,7 @@ import { batchesOf, given } from '../../platform/database/batches.js';
 import { prefetched } from '../../platform/database/bulk.js';
 import { alertFreeSlots } from './alerts.js';
 import { effectiveStatusAtSql } from './statusTime.js';
-import { COUNT_SESSION } from './usage.js';
+import { COUNT_SESSION, withSessionTime } from './usage.js';
 
 const STATUS_TYPES = {
   number: 'integer',
@@ -38,7 +38,9 @@ export async function withStatusMoves(trx, save) {
 function* tablesOf(rows) {
   const keyOf = row => `${row.stationId} ${row.chargerId}`;
   for (const batch of batchesOf(rows, keyOf)) {
-    const numbered = batch.map((row, number) => ({ ...row, number }));
+    const numbered = batch.map((row, number) =>
+      Object.assign(withSessionTime(row), { number }),
+    );
     yield { batch, statuses: given(numbered, STATUS_TYPES) };
   }
 }

@@ -11,6 +11,12 @@ const withSession = (total, added) =>
   sql.raw(`${total} = case when given.ended_at > coalesce(chargers.session_ended_at, '-infinity')
     then chargers.${total} * ${SESSION_FADE} + ${added} else chargers.${total} end`);
 
+/** A row with its session's end as the database takes it. Readers leave it in epoch ms, since most rows are never written. */
+export const withSessionTime = row => ({
+  ...row,
+  endedAt: row.endedAt && isoTime(row.endedAt),
+});
+
 /** Part of a SET list for `chargers`: it counts the last session of the row `given`, if that is new. */
 export const COUNT_SESSION = sql`
   ${withSession('sessions', '1')},

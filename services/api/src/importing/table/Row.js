@@ -48,6 +48,10 @@ const tidy = text =>
     .trim()
     .replace(EXCEL_GUARD, '$1$2');
 
+// Most cells of a long list are bare numbers and codes, which need no tidying.
+const isDigits = text => /^\d{1,15}$/.test(text);
+const isPlain = text => PLAIN_ID.test(text) && text !== 'NULL';
+
 /** One row's cells, by the keys of its format's columns. A blank or absent cell reads as undefined. */
 export class Row {
   /** `table` is `{ columns, headings, datesMeantBy }`; `cells` are indexed by each column's `at`. */
@@ -102,7 +106,9 @@ export class Row {
   }
 
   #raw(key) {
-    return String(this.cells[this.table.columns.get(key)?.at] ?? '');
+    const column = this.table.columns.get(key);
+    const cell = column && this.cells[column.at];
+    return typeof cell === 'string' ? cell : String(cell ?? '');
   }
 
   /** Reading such a cell skips its row, so ask first where the row counts without it. */
@@ -113,6 +119,19 @@ export class Row {
   /** Cut just past `longest`, so that no pattern meets an endless text. */
   cell(key, longest = LONGEST_TEXT) {
     const raw = this.#raw(key);
+    if (raw === '') return undefined;
+    const column = this.table.columns.get(key);
+    // A cell often repeats the one above, and is often read twice.
+    if (raw === column.lastRaw && raw.length <= longest) return column.lastText;
+    const text = this.#tidied(key, raw, longest);
+    if (raw.length <= longest) {
+      column.lastRaw = raw;
+      column.lastText = text;
+    }
+    return text;
+  }
+
+  #tidied(key, raw, longest) {
     const text = NEEDS_TIDYING.test(raw) ? tidy(raw) : raw.trim();
     if (text[0] === '#' && FORMULA_ERROR.test(text))
       this.skip(
@@ -138,9 +157,9 @@ export class Row {
 
   /** An identifier. Publishers' ids are in capitals. */
   code(key) {
-    const given = this.text(key, 64);
-    if (PLAIN_ID.test(given ?? '')) return given;
-    const text = given
+    const raw = this.#raw(key);
+    if (raw.length <= 64 && isPlain(raw)) return raw;
+    const text = this.text(key, 64)
       ?.normalize('NFKC')
       .toUpperCase()
       .replace(/(?<=^\d+)\.0+$/, '');
@@ -177,6 +196,8 @@ export class Row {
     const fits = number =>
       ((number >= min && number <= max) || (orZero && number === 0)) &&
       (!whole || Number.isInteger(number));
+    const raw = this.#raw(key);
+    if (isDigits(raw) && fits(Number(raw))) return Number(raw);
     return this.read(
       key,
       () => ({
@@ -226,6 +247,8 @@ export class Row {
   }
 
   flag(key) {
+    const raw = this.#raw(key);
+    if (raw === 'Y' || raw === 'N') return raw === 'Y';
     const answer = this.choice(key, YES_OR_NO);
     return answer && answer === 'yes';
   }
