@@ -3,7 +3,7 @@ import { nearestStations } from './candidates/nearest.js';
 import { Sources } from './candidates/Sources.js';
 import { chooseOption, suggestedOf } from './choice/chooseOption.js';
 import { compareStops } from './choice/comparison.js';
-import { stationFinder } from './choice/firstStop.js';
+import { choosersFor } from './choice/firstStop.js';
 import { describeNearest } from './reply/choices.js';
 import { messageFor, notesFor } from './reply/notes.js';
 import { describeOptions } from './reply/option.js';
@@ -52,12 +52,12 @@ function describeTerms({
 export function planTrip(world, request, now) {
   const trip = new Trip(world, request, now);
   const sources = new Sources(trip);
-  const finder = { sources, stationsAlong: stationFinder(sources) };
+  const choosersOf = choosersFor(sources);
   const routes = findRoutes(trip);
   const chosen = OPTION_KINDS.map(kind =>
     routes.reason
       ? { kind, reason: routes.reason }
-      : chooseOption(finder, routes[kind], kind),
+      : chooseOption(choosersOf, routes[kind], kind),
   );
   const omitted = chosen.filter(({ reason }) => reason);
   const planned = chosen

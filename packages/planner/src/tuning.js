@@ -57,11 +57,9 @@ export const DETOUR_KMH = 40;
 export const STRETCHES = { inRoute: 20, inLeg: 6, inFirstLeg: 4 };
 export const SHORTEST_STRETCH_M = 5000;
 /** The stations of a stretch that are routed, besides its rest areas. */
-export const ROUTED_IN_STRETCH = 12;
+export const ROUTED_IN_STRETCH = { least: 3, most: 10 };
 /** When cost alone chooses: the stations routed for each other claim, such as being the quickest. */
-export const ROUTED_FOR_CLAIM = 10;
-/** The stops whose legs are routed in the hope of a side road that is shorter than their positions say. */
-export const HOPEFUL_STOPS = 8;
+export const ROUTED_FOR_CLAIM = 5;
 /** The nearest few in a straight line nearly always hold the nearest backup by road. More are tried if none is close. */
 export const BACKUP_TRIES = [
   { count: 8, metres: 12_000 },

@@ -174,9 +174,9 @@ describe('a station 200 m from the expressway, with the exit 6 km on', () => {
     const { recommended } = (
       await plannerOn(map, { fuel: [fuelStation('S', map.at('S'), 1600)] })
     )('a', 'd');
-    // 12.4 km of town road at 35 km/h and 0.57 km of ramps at 50, for 0.4 km of expressway at 95.
+    // 12.4 km of town road at 35 km/h and 0.57 km of ramps at 50, for 0.4 km of expressway at 95, and half a minute of turns.
     expect(recommended.addedMin).toBeCloseTo(
-      60 * (12.4 / 35 + 0.566 / 50 - 0.4 / 95),
+      60 * (12.4 / 35 + 0.566 / 50 - 0.4 / 95) + 0.5,
       0.5,
     );
     expect(recommended.totalMin - recommended.directMin).toBeCloseTo(

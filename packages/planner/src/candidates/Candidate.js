@@ -12,7 +12,8 @@ export class Candidate {
     this.likelyM = 0;
     this.offsetM = 0;
     this.isSurelyInCorridor = false;
-    /** False where even a straight line, or the lack of a free charger, rules it out as the first stop. */
+    /** False where even a straight line is too long for a first stop, and where the lack of a free charger rules it out too. */
+    this.mayBeInRange = false;
     this.mayBeFirst = false;
     /** undefined until it is routed, and null if it turns out to be outside the corridor or off the roads. */
     this.detour = undefined;
@@ -31,6 +32,10 @@ export class Candidate {
     return this.source.table.columns.isHighway[this.index] === 1;
   }
 
+  get isOnExpressway() {
+    return this.source.table.columns.isOnExpressway[this.index] === 1;
+  }
+
   get likelyDetourM() {
     return 2 * this.offsetM;
   }
@@ -39,7 +44,7 @@ export class Candidate {
     return (3.6 * this.likelyDetourM) / DETOUR_KMH;
   }
 
-  metresTo(position) {
-    return this.source.table.metresTo(this.index, position);
+  metresTo(position, eastScale) {
+    return this.source.table.metresTo(this.index, position, eastScale);
   }
 }

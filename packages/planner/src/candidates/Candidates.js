@@ -33,12 +33,12 @@ export class Candidates {
     this.trip = route.trip;
     this.store = route.trip.car.stores[kind];
     this.#sourceOf = sourceOf;
-    this.all = this.#find(offers => typeof offers !== 'string' && offers);
+    this.all = this.#find(false);
     this.possibleFirsts = this.all.filter(candidate => candidate.mayBeFirst);
   }
 
-  /** A Candidate for each station of which `offersIn(what its source says)` gives a list. */
-  #find(offersIn) {
+  /** A Candidate for each usable station, or with `isUnusable` one with no offers for each of the others. */
+  #find(isUnusable) {
     const found = [];
     for (const section of this.route.sections) {
       const source = this.#sourceOf(section);
@@ -52,19 +52,32 @@ export class Candidates {
         approach.floorPct > -Infinity
           ? Infinity
           : this.trip.car.firstLegM - approach.metres + ATTACHMENT_SLACK_M;
+      const isWanted = index => isUnusable || source.mayServe(index);
       forStationsAlong(
         table,
         path,
+        isWanted,
         (index, alongM, offsetM, isSurelyInside) => {
-          const offers = offersIn(source.at(index));
-          if (!offers || table.columns.spot[index] === NO_SPOT) return;
-          const candidate = new Candidate(source, index, offers, section);
+          const said = source.at(index);
+          if (
+            (typeof said === 'string') !== isUnusable ||
+            table.columns.spot[index] === NO_SPOT
+          )
+            return;
+          const candidate = new Candidate(
+            source,
+            index,
+            isUnusable ? [] : said,
+            section,
+          );
           candidate.likelyM = (approach.metres + alongM + offsetM) | 0;
           candidate.offsetM = offsetM | 0;
           candidate.isSurelyInCorridor = isSurelyInside;
+          candidate.mayBeInRange =
+            table.metresTo(index, start, eastScale) <= leftM;
           candidate.mayBeFirst =
-            table.metresTo(index, start, eastScale) <= leftM &&
-            (approach.stayS > 0 || offers.some(isFree));
+            candidate.mayBeInRange &&
+            (approach.stayS > 0 || candidate.offers.some(isFree));
           found.push(candidate);
         },
       );
@@ -123,24 +136,20 @@ export class Candidates {
 
   /** With no first stop: what stopped the stations in range, or else that none is in range. */
   reasonForNone() {
-    // Each is given a stand-in offer, so that only its distance decides whether it is routed.
-    const near = this.#find(
-      offers => offers !== 'noStations' && [{ isFree: true, offers }],
-    );
-    const shortfallOf = ({ offers: [{ offers }] }) => offers;
-    const inRange = this.#detoursOf(near.filter(({ mayBeFirst }) => mayBeFirst))
-      .filter(detour => detour.isInRange)
-      .map(({ candidate, barredBy }) => {
-        const offers = shortfallOf(candidate);
-        if (typeof offers === 'string') return offers;
-        return offers.some(offer => candidate.detour.isOnOffer(offer))
-          ? barredBy
-          : 'allBusy';
-      });
-    if (inRange.length > 0) return mostTelling(inRange);
+    const unusable = this.#find(true);
+    const shortfallOf = ({ source, index, offers, detour }) =>
+      offers.length > 0 ? detour.barredBy : source.at(index);
+    const near = [...this.all, ...unusable].filter(each => each.mayBeInRange);
+    this.measure(this.all.filter(each => each.mayBeInRange));
+    this.#detoursOf(near);
+    const inRange = near
+      .filter(({ detour }) => detour?.isInRange)
+      .map(shortfallOf);
+    if (inRange.some(reason => reason !== 'noStations'))
+      return mostTelling(inRange);
     const isInside = ({ offsetM }) => offsetM <= CORRIDOR_M;
     return this.all.some(isInside)
       ? 'range'
-      : mostTelling(near.filter(isInside).map(shortfallOf));
+      : mostTelling(unusable.filter(isInside).map(shortfallOf));
   }
 }

@@ -7,6 +7,7 @@ import {
   STATUS_LIFETIME_MS,
 } from '#rules';
 import { isOpenAt } from '../stations/openingHours.js';
+import { TOP_SPEED } from '../stations/StationTable.js';
 import { expectedWaitS } from '../trip/charging.js';
 import { DEFAULT_BUSY_PCT } from '../tuning.js';
 import { Offer } from './Offer.js';
@@ -59,6 +60,7 @@ export class ChargeOffers {
   #request;
   #need;
   #withFallback;
+  #leastSpeed;
   #ratesByOperator;
   #date;
   #freshSince;
@@ -83,6 +85,8 @@ export class ChargeOffers {
       ...(filters.minKw && { minKw: filters.minKw }),
     };
     this.#withFallback = withFallback;
+    this.#leastSpeed =
+      TOP_SPEED[filters.speed === 'fast' && !withFallback ? 'fast' : 'slow'];
     this.#request = request;
     this.#ratesByOperator = ratesByOperator;
     this.#date = date;
@@ -159,6 +163,11 @@ export class ChargeOffers {
     }
     if (offers === null) return SHORTFALLS[shortfall];
     return offers.length > 1 ? countTogether(offers) : offers;
+  }
+
+  /** False where `at` is sure to give no offer. It is much the quicker. */
+  mayServe(index) {
+    return this.table.columns.topSpeed[index] >= this.#leastSpeed;
   }
 
   /** An Offer for each make of a station's matching chargers that is in order, or the reason why there is none. */

@@ -1,4 +1,4 @@
-import { describeSpot, heightAt } from '#roads';
+import { heightAt } from '#roads';
 import { SLACK_PCT } from '../routes/Leg.js';
 import { ON_THE_WAY_M, STREET_SLACK_M } from '../tuning.js';
 
@@ -32,7 +32,7 @@ export class Detour {
       direct.expresswayM > 0 &&
       this.#addedStreetM <=
         STREET_SLACK_M[candidate.isRestArea ? 'restArea' : 'other'] &&
-      describeSpot(trip.world.graph, this.spot).onExpressway;
+      candidate.isOnExpressway;
 
     this.firstLeg = route.leg(route.origin, this);
     this.firstAt = trip.timeAfter(this.firstLeg.seconds + this.firstLeg.stayS);
@@ -86,6 +86,11 @@ export class Detour {
       this.addedExpresswayM < -ON_THE_WAY_M ||
       (isBetweenRides && this.section.isExpresswayAt(this.alongM))
     );
+  }
+
+  /** Whether it takes a driver who avoids tolls onto a toll road. */
+  get isTolledAgainstWish() {
+    return this.section.weighting === 'tollFree' && this.tolls.addedWon > 0;
   }
 
   /** As its section's only stop: `addedWon` to the direct toll, which may be below 0, and the `extraWon` for entering again. */

@@ -24,6 +24,13 @@ export class FuelOffers {
     this.#passes = table.filter(traits => passesFuelFilters(traits, filters));
   }
 
+  /** False where `at` is sure to give no offer. It is much the quicker. */
+  mayServe(index) {
+    return (
+      this.table.columns.priceWon[index * FUEL_TYPES.length + this.#fuel] > 0
+    );
+  }
+
   /** A station's one Offer in a list, or the reason why it is of no use; 'noStations' is never shown. */
   at(index) {
     const { priceWon, confirmedAt } = this.table.columns;

@@ -3,7 +3,7 @@ import { eastScaleAt, lengthOf, M_PER_DEGREE } from '../geometry.js';
 
 export const CORRIDOR_M = 1000 * CORRIDOR_KM;
 
-const SAMPLE_M = 1500;
+const SAMPLE_M = 2000;
 /** A station of the corridor is at most this far from the nearest sample. */
 const REACH_M = CORRIDOR_M + SAMPLE_M / 2 + 50;
 
@@ -29,10 +29,10 @@ function samplesOf(path) {
 }
 
 /**
- * Calls `visit(index, alongM, offsetM, isSurelyInside)` for every station of a path's corridor and a few just outside it,
+ * Calls `visit(index, alongM, offsetM, isSurelyInside)` for every wanted station of a path's corridor and a few just outside it,
  * with about how far along the path and how far from it the station lies.
  */
-export function forStationsAlong(table, path, visit) {
+export function forStationsAlong(table, path, isWanted, visit) {
   const { lat, lng } = samplesOf(path);
   const { columns } = table;
   // For each cell, the samples from the first that is near it to the last.
@@ -52,6 +52,7 @@ export function forStationsAlong(table, path, visit) {
     const [start, end] = [columns.cellStart[cell], columns.cellStart[cell + 1]];
     const eastScale = eastScaleAt(columns.lat[start]);
     for (let index = start; index < end; index++) {
+      if (!isWanted(index)) continue;
       let nearest = -1;
       let leastSquare = REACH_M * REACH_M;
       for (let at = firstNear[cell]; at < endNear[cell]; at++) {

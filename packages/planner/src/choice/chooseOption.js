@@ -35,7 +35,7 @@ function weighHybrid(trip, fuel, charge, needsNoStop) {
   };
 }
 
-function planOn(finder, route, kind) {
+function planOn(choosersOf, route, kind) {
   const { trip } = route;
   const { car } = trip;
   const directWeight = lastLegWeight(trip, route.direct, car.startPct);
@@ -45,7 +45,7 @@ function planOn(finder, route, kind) {
   if (direct && needsNoStop && !trip.request.pick?.[kind]) return noStop;
 
   const sides = car.kinds.map(each =>
-    chooseFirstStop(finder, route, each, kind),
+    chooseFirstStop(choosersOf, route, each, kind),
   );
   const { choice, hybrid } = car.isHybrid
     ? weighHybrid(trip, ...sides, needsNoStop)
@@ -73,8 +73,8 @@ const byMerit = (a, b) =>
  * An option's trip on the best of its routes: `{ kind, itinerary, needsNoStop, choice, hybrid }`, or `{ kind, reason }` when no
  * stop is eligible. `choice` is missing when it makes no stop. `hybrid` has a plug-in's choice of each kind and the verdict.
  */
-export const chooseOption = (finder, routes, kind) =>
-  routes.map(route => planOn(finder, route, kind)).sort(byMerit)[0];
+export const chooseOption = (choosersOf, routes, kind) =>
+  routes.map(route => planOn(choosersOf, route, kind)).sort(byMerit)[0];
 
 /** The kind of the option with the lower total. A driver who avoids tolls has chosen already. */
 export function suggestedOf(options, { avoidTolls }) {

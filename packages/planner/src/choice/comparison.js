@@ -1,8 +1,8 @@
-import { SITE_KM, stopCostWon } from '#rules';
+import { SITE_KM, stopCostWon, WON_PER_MINUTE } from '#rules';
 import { CORRIDOR_M } from '../candidates/corridor.js';
 import { leastBy, median, spreadOver } from '../lists.js';
 import { ON_THE_WAY_M, ON_THE_WAY_S } from '../tuning.js';
-import { REPLACEMENTS } from './byCost.js';
+import { REPLACEMENTS } from './CostRanking.js';
 
 const MOST_ALTERNATIVES = 5;
 const CHART = { best: 20, others: 30 };
@@ -33,7 +33,7 @@ function unbeatenOf(field, moneyOf) {
 }
 
 /** How many stations could be the first stop, and their median cost. One that was never routed is judged by its position. */
-function crowdOf({ candidates, field, quotes }, amount) {
+function crowdOf({ candidates, field, ranking }, amount) {
   const { route, store } = candidates;
   const reachM = route.likelyReachM(field[0].first.asFirst.reservePct);
   const known = new Map(
@@ -41,13 +41,13 @@ function crowdOf({ candidates, field, quotes }, amount) {
   );
   const offerOf = candidate => {
     const { detour, offers } = candidate;
-    if (known.has(candidate) || (quotes && detour !== undefined))
+    if (known.has(candidate) || (ranking && detour !== undefined))
       return known.get(candidate);
     const isIn =
       detour === undefined
         ? candidate.likelyM <= reachM && candidate.offsetM <= CORRIDOR_M
         : detour?.barredBy === null;
-    return isIn && (quotes ? offers.find(quotes.isLikely) : offers[0]);
+    return isIn && (ranking ? ranking.likelyOffer(candidate) : offers[0]);
   };
   const eligible = candidates.possibleFirsts.filter(offerOf);
   const costs = spreadOver(eligible, MEDIAN_SAMPLE).flatMap(candidate => {
@@ -66,7 +66,7 @@ function crowdOf({ candidates, field, quotes }, amount) {
 
 /** The station with the lowest unit price below the chosen stop's that the trip does not use, and why it lost: `{ candidate, offer, stop, reason }`. */
 function lowerPriceLost(
-  { chosen, best, chosenBy, field, others, quotes, candidates },
+  { chosen, best, chosenBy, field, others, ranking, candidates },
   amount,
 ) {
   const limitWon = chosen.first.offer.unitPriceWon ?? 0;
@@ -75,7 +75,7 @@ function lowerPriceLost(
     unitPriceWon < limitWon &&
     chosen.visits.every(({ stop }) => stop.candidate.index !== candidate.index);
   const weighed =
-    quotes?.quotes ??
+    ranking?.quotes ??
     [...field, ...others].map(({ first }) => ({ stop: first }));
   const lost = leastBy(
     weighed.filter(({ stop }) => isLower(stop.candidate, stop.offer)),
@@ -133,6 +133,13 @@ export function compareStops(choice) {
   const { amount, arriveAt } = chosen.visits[0];
   const moneyOf = trip =>
     chosenBy === 'cost' ? (trip.costWon ?? Infinity) : trip.moneyWon;
+  // A minute saved for 20,000 won is no choice for any driver.
+  const isWorthAThought = trip =>
+    [WON_PER_MINUTE.cheapest, WON_PER_MINUTE.quickest].some(
+      won =>
+        trip.moneyWon - chosen.moneyWon <=
+        (won * (chosen.seconds - trip.seconds)) / 60 + LEAST_GAIN_WON,
+    );
   const unbeaten = unbeatenOf(field, moneyOf);
   const priced = field.filter(({ costWon }) => costWon !== null);
   const [quickest, cheapest] = [unbeaten[0], leastBy(priced, moneyOf)];
@@ -163,10 +170,13 @@ export function compareStops(choice) {
     bestValue,
     best,
     restArea,
-    quickest,
+    isWorthAThought(quickest) && quickest,
     cheapest,
   ]);
-  const between = onePerStation([...kept, ...unbeaten]).slice(kept.length);
+  const between = onePerStation([
+    ...kept,
+    ...unbeaten.filter(isWorthAThought),
+  ]).slice(kept.length);
   const placeOf = ({ first }) => field.findIndex(trip => trip.first === first);
   const alternatives = [
     ...kept.slice(1),
@@ -208,7 +218,7 @@ export function gapAfter({ visits }, { detours }) {
         to.section.index > section.index ||
         (to.section === section && to.alongM > from.alongM),
     )
-    .map(to => route.leg(from, to, section.driveByPosition(from, to, false)))
+    .map(to => route.leg(from, to, section.driveByPosition(from, to)))
     .filter(leg => leg.barePct > 100);
   return {
     fromM: atM,

@@ -4,72 +4,7 @@ import { remembered } from '../lists.js';
 import { byTotal, Itinerary } from '../search/Itinerary.js';
 import { Search } from '../search/Search.js';
 import { PATIENCE_S } from '../tuning.js';
-import { quotesByCost } from './byCost.js';
-
-/** The stations of one kind along a route, and the work on them that both options share. */
-class Stations {
-  #quotes;
-  #graph;
-  #searches = new Map();
-
-  constructor(candidates) {
-    this.candidates = candidates;
-  }
-
-  get quotes() {
-    if (this.#quotes === undefined)
-      this.#quotes = quotesByCost(this.candidates);
-    return this.#quotes;
-  }
-
-  get graph() {
-    return (this.#graph ??= new StopGraph(this.candidates));
-  }
-
-  search(keepsToHighway) {
-    return remembered(
-      this.#searches,
-      keepsToHighway,
-      () => new Search(this.graph, keepsToHighway),
-    );
-  }
-}
-
-/** Gives `stationsAlong(route, kind, withFallback)` for one trip. */
-export function stationFinder(sources) {
-  const found = new Map();
-  return (route, kind, withFallback) =>
-    remembered(
-      remembered(found, route, () => new Map()),
-      `${kind} ${withFallback}`,
-      () =>
-        new Stations(
-          new Candidates(route, kind, ({ leaveAt }) =>
-            sources.at(leaveAt, kind, withFallback),
-          ),
-        ),
-    );
-}
-
-/** The spec's way. Highway-first puts its own carriageway before a lower cost. */
-function chooseByCost({ quotes, candidates }, keepsToHighway) {
-  const { trip } = candidates;
-  quotes.trips ??= quotes.admitted.map(({ stop }) => Itinerary.withOnly(stop));
-  const isOnCarriageway = ({ first }) =>
-    first.detour.staysOnHighway && first.offer.unitPriceWon !== null;
-  // Only a plug-in hybrid's charging stop gets here with another preference.
-  const field =
-    trip.prefer === 'balanced'
-      ? quotes.trips
-      : quotes.trips.toSorted((a, b) => a.totalWon - b.totalWon);
-  return {
-    chosenBy: trip.prefer === 'balanced' ? 'cost' : 'total',
-    best: (keepsToHighway && field.find(isOnCarriageway)) || field[0],
-    field,
-    others: [],
-    quotes,
-  };
-}
+import { CostRanking } from './CostRanking.js';
 
 /** A backup, well-spaced stops or the expressway are not worth over a quarter of an hour against a trip that is also the better deal. */
 const outdoes = (rival, trip) =>
@@ -77,8 +12,7 @@ const outdoes = (rival, trip) =>
   rival.seconds < trip.seconds - PATIENCE_S &&
   rival.totalWon < trip.totalWon;
 
-/** The search chooses every stop. */
-function chooseByTotal({ graph }, search) {
+function chooseByTotal(graph, search) {
   let { firsts } = graph;
   while (firsts.length > 0) {
     const best = search.bestTrip(firsts);
@@ -102,66 +36,135 @@ function chooseByTotal({ graph }, search) {
   return null;
 }
 
+/** Chooses among the stations of one kind along a route. Both options share it where they take the same roads. */
+class Chooser {
+  #ranking;
+  #field;
+  #graph;
+  #searches = new Map();
+  #choices = new Map();
+
+  constructor(candidates) {
+    this.candidates = candidates;
+  }
+
+  get graph() {
+    return (this.#graph ??= new StopGraph(this.candidates));
+  }
+
+  search(keepsToHighway) {
+    return remembered(
+      this.#searches,
+      keepsToHighway,
+      () => new Search(this.graph, keepsToHighway),
+    );
+  }
+
+  /** The spec's way, or null if no stop makes the trip on the amount. Highway-first puts its own carriageway before a lower cost. */
+  byCost(keepsToHighway) {
+    const ranking = (this.#ranking ??= new CostRanking(this.candidates));
+    const { admitted, onCarriageway } = ranking;
+    if (admitted.length === 0) return null;
+    const trips = (this.#field ??= admitted.map(({ stop }) =>
+      Itinerary.withOnly(stop),
+    ));
+    // Only a plug-in hybrid's charging stop gets here with another preference.
+    const isBalanced = this.candidates.trip.prefer === 'balanced';
+    const field = isBalanced
+      ? trips
+      : trips.toSorted((a, b) => a.totalWon - b.totalWon);
+    const best =
+      (keepsToHighway && trips[admitted.indexOf(onCarriageway)]) || field[0];
+    return {
+      chosenBy: isBalanced ? 'cost' : 'total',
+      best,
+      field,
+      others: [],
+      ranking,
+    };
+  }
+
+  /** The search chooses every stop. Where its best trip of all stays on the expressway, that is highway-first's too. */
+  byTotal(keepsToHighway) {
+    const free = this.#choices.get(false);
+    if (free?.best.visits.every(({ stop }) => !stop.detour.leavesHighway))
+      return free;
+    return remembered(this.#choices, keepsToHighway, () =>
+      chooseByTotal(this.graph, this.search(keepsToHighway)),
+    );
+  }
+}
+
+/** Gives `choosersOf(route, kind)` for one trip: the Choosers to try in turn, each made when it is called. */
+export function choosersFor(sources) {
+  const made = new Map();
+  return (route, kind) =>
+    sources.triesOf(kind).map(
+      withFallback => () =>
+        remembered(
+          remembered(made, route, () => new Map()),
+          `${kind} ${withFallback}`,
+          () =>
+            new Chooser(
+              new Candidates(route, kind, ({ leaveAt }) =>
+                sources.at(leaveAt, kind, withFallback),
+              ),
+            ),
+        ),
+    );
+}
+
 /**
  * An option's first stop of one kind on a route, or `{ reason }`. `best` is the planner's Itinerary and `chosen` the
  * driver's, if they picked a stop. `field` has the trips that it is fair to set beside them, in order of merit, and
  * `others` those with a worse violation. `completed(itinerary)` adds the further stops that one of the field lacks.
  */
-export function chooseFirstStop(
-  { sources, stationsAlong },
-  route,
-  kind,
-  optionKind,
-) {
+export function chooseFirstStop(choosersOf, route, kind, optionKind) {
   const { car, prefer, request } = route.trip;
   const store = car.stores[kind];
   if (store.amount === 0) return { reason: 'full' };
   const isMain = store === car.mainStore;
+  const mayGoByCost = !isMain || (store.amount > 0 && prefer === 'balanced');
   const keepsToHighway = optionKind === 'highway' && route.expresswayM > 0;
 
-  let choice, stations, tried;
-  const search = () =>
-    (isMain ? stations : stationsAlong(route, 'fuel', false)).search(
-      keepsToHighway,
-    );
-  for (const withFallback of sources.triesOf(kind)) {
-    tried = stationsAlong(route, kind, withFallback);
-    const isByCost =
-      (!isMain || (store.amount > 0 && prefer === 'balanced')) && tried.quotes;
-    const next = isByCost
-      ? chooseByCost(tried, keepsToHighway)
-      : isMain && chooseByTotal(tried, tried.search(keepsToHighway));
-    if (next && (!choice || byTotal(next.best, choice.best) < 0))
-      [choice, stations] = [next, tried];
-    if (choice?.best.finishes || (choice && !isMain)) break;
+  let choice, chooser, tried;
+  for (const next of choosersOf(route, kind)) {
+    tried = next();
+    const found =
+      (mayGoByCost && tried.byCost(keepsToHighway)) ||
+      (isMain && tried.byTotal(keepsToHighway));
+    if (found && (!choice || byTotal(found.best, choice.best) < 0))
+      [choice, chooser] = [found, tried];
+    if (choice && (choice.best.finishes || !isMain)) break;
   }
   if (!choice) return { reason: tried.candidates.reasonForNone() };
 
+  const search = () =>
+    (isMain ? chooser : choosersOf(route, 'fuel')[0]()).search(keepsToHighway);
   const completed = itinerary =>
     isMain || itinerary.first.asFirst.endsOnAmount
       ? itinerary
       : search().bestTrip([itinerary.first]);
-  const pickedId = request.pick?.[optionKind];
-  const isPicked = stop => stop.candidate.id === pickedId;
-  const pickedTrip = () => {
-    const quoted =
-      choice.quotes &&
-      [...choice.quotes.admitted, ...choice.quotes.quotes].find(({ stop }) =>
-        isPicked(stop),
-      );
-    if (quoted && (!isMain || quoted.stop.asFirst.endsOnAmount))
-      return completed(Itinerary.withOnly(quoted.stop));
-    const firsts = isMain ? stations.graph.firsts.filter(isPicked) : [];
-    return firsts.length > 0 ? search().bestTrip(firsts) : undefined;
-  };
-  const picked = pickedId && pickedTrip();
+  function tripThrough(id) {
+    const { admitted = [], quotes = [] } = choice.ranking ?? {};
+    const { stop } =
+      [...admitted, ...quotes].find(quote => quote.id === id) ?? {};
+    if (stop && (!isMain || stop.asFirst.endsOnAmount))
+      return completed(Itinerary.withOnly(stop));
+    const firsts = isMain
+      ? chooser.graph.firsts.filter(({ candidate }) => candidate.id === id)
+      : [];
+    return firsts.length > 0 && search().bestTrip(firsts);
+  }
+  const picked =
+    request.pick?.[optionKind] && tripThrough(request.pick[optionKind]);
   const best = completed(choice.best);
   return {
     ...choice,
     best,
     chosen: picked || best,
     isPicked: Boolean(picked),
-    candidates: stations.candidates,
+    candidates: chooser.candidates,
     completed,
   };
 }

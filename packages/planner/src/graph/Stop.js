@@ -35,6 +35,8 @@ export class Stop {
     this.enoughPct = enoughPctFor(trip, detour.lastLeg);
     /** The range that reaching its backup takes. One is assumed until `backup` is asked for. */
     this.backupPct = 0;
+    /** What stopping here weighs after an earlier stop. The graph sets it. */
+    this.laterWeight = Infinity;
   }
 
   /** The spec's cost of buying `amount` here, detour included; null when the price is unknown. */
@@ -87,15 +89,8 @@ export class Stop {
     return (
       this.trip.wonPerSecond * (STOP_S + this.waitS(time, isFirst)) +
       Math.max(0, this.detour.tolls.addedWon) +
+      (this.detour.isTolledAgainstWish ? VIOLATION.unwantedToll : 0) +
       (this.offer.isFallback ? VIOLATION.slowCharger : 0)
-    );
-  }
-
-  /** Arriving with `pct`, less the filling that this spares. */
-  arriveWeight(pct) {
-    return (
-      (pct < this.backupPct ? discomfortWeight(this.trip) : 0) -
-      this.fillWeight(pct)
     );
   }
 
@@ -117,7 +112,7 @@ export class Stop {
     const mayFail =
       car.isElectric ||
       source.hoursUnknown(index, this.detour.firstAt) ||
-      source.table.traitsOf(index).approximate;
+      source.table.columns.isApproximate[index] === 1;
     return mayFail ? Math.min(reservePct, car.startPct / 2) : 0;
   }
 
@@ -136,7 +131,7 @@ export class Stop {
     const arrivePct = car.rangePct(levels);
     const ownPct = levels[store.kind];
     const roomPct = 100 - ownPct + SLACK_PCT;
-    const amountPct = (store.amount ?? 0) / store.unitsPerPct;
+    const { amountPct } = store;
     const share = car.shareOf(store.kind);
     const endsOnAmount =
       amountPct > 0 &&
@@ -159,15 +154,24 @@ export class Stop {
     });
   }
 
-  /** From the origin until it stands here as the first stop. */
-  get startWeight() {
-    const { trip, detour, asFirst } = this;
+  /** What stopping here weighs as the first stop. */
+  get firstWeight() {
+    const { shortPct, isCramped } = this.asFirst;
     return (
-      trip.wonPerSecond * detour.firstLeg.seconds +
-      shortfallWeight(trip, asFirst.shortPct) +
-      this.callWeight(detour.firstAt, true) +
-      this.arriveWeight(asFirst.arrivePct) +
-      (asFirst.isCramped ? VIOLATION.pastCap : 0)
+      this.callWeight(this.detour.firstAt, true) +
+      shortfallWeight(this.trip, shortPct) +
+      (isCramped ? VIOLATION.pastCap : 0)
+    );
+  }
+
+  /** From the origin until it stands here as the first stop, less the filling that the level on arrival spares. */
+  get startWeight() {
+    const { arrivePct } = this.asFirst;
+    return (
+      this.trip.wonPerSecond * this.detour.firstLeg.seconds +
+      this.firstWeight +
+      (arrivePct < this.backupPct ? discomfortWeight(this.trip) : 0) -
+      this.fillWeight(arrivePct)
     );
   }
 

@@ -7,11 +7,12 @@ const RANK = 2 ** 27;
 export const VIOLATION = {
   /** A battery goes past its cap, or a stop has room for less than the least purchase. */
   pastCap: RANK,
-  belowArriveLevel: 16 * RANK,
-  belowReserve: 16 ** 2 * RANK,
-  slowCharger: 16 ** 3 * RANK,
+  unwantedToll: 8 * RANK,
+  belowArriveLevel: 8 ** 2 * RANK,
+  belowReserve: 8 ** 3 * RANK,
+  slowCharger: 8 ** 4 * RANK,
   /** For each km that the car falls short of the destination. */
-  gap: 16 ** 4 * RANK,
+  gap: 8 ** 6 * RANK,
 };
 
 export const rankOf = weight => Math.round(weight / RANK);

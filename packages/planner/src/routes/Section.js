@@ -43,7 +43,7 @@ export class Section {
     };
   }
 
-  /** The drives that a query's `from`, `to` or `between` finds, at the driver's speed; null where no road leads. */
+  /** The drives that a query's `from`, `to`, `between` or `toStop` finds, at the driver's speed; null where no road leads. */
   drives(measure, root, spots, withTolls = true) {
     const { world, cruiseKmh } = this.trip;
     const found = world.query[measure](
@@ -156,30 +156,21 @@ export class Section {
     return leg;
   }
 
-  /**
-   * The drive between two stops by their positions. It is likely to go back to the direct route, along it and off
-   * again. With `isHopeful` it is the least that it can be, as where both stops lie on one side road.
-   */
-  driveByPosition(from, to, isHopeful) {
+  /** The drive between two stops if it went back to the direct route, along it and off again. */
+  driveByPosition({ there, onward }, to) {
     const { direct } = this;
-    const figure = (onward, there, whole, ahead, behind) =>
-      Math.max(isHopeful ? 0 : onward + there - whole, ahead, behind, 0);
-    const metres = figure(
-      from.onward.metres,
-      to.there.metres,
-      direct.metres,
-      to.there.metres - from.there.metres,
-      from.onward.metres - to.onward.metres,
+    const metres = Math.max(
+      onward.metres + to.there.metres - direct.metres,
+      to.there.metres - there.metres,
+      0,
     );
-    const seconds = figure(
-      from.onward.seconds,
-      to.there.seconds,
-      direct.seconds,
-      to.there.seconds - from.there.seconds,
-      from.onward.seconds - to.onward.seconds,
+    const seconds = Math.max(
+      onward.seconds + to.there.seconds - direct.seconds,
+      to.there.seconds - there.seconds,
+      0,
     );
     const expresswayM =
-      from.onward.expresswayM + to.there.expresswayM - direct.expresswayM;
+      onward.expresswayM + to.there.expresswayM - direct.expresswayM;
     return {
       metres,
       seconds,

@@ -1,7 +1,11 @@
-import { shortfallWeight, VIOLATION } from '../graph/weights.js';
+import {
+  discomfortWeight,
+  shortfallWeight,
+  VIOLATION,
+} from '../graph/weights.js';
 import { leastBy } from '../lists.js';
 import { SLACK_PCT } from '../routes/Leg.js';
-import { HOPEFUL_STOPS, STAYING_ON_HIGHWAY_MIN } from '../tuning.js';
+import { STAYING_ON_HIGHWAY_MIN } from '../tuning.js';
 import { Itinerary } from './Itinerary.js';
 
 /** A row has each whole percent, and one more place for a purchase that does not fit. */
@@ -18,32 +22,38 @@ const placeOf = pct => Math.min(CRAMPED, Math.ceil(pct - SLACK_PCT));
  */
 export class Search {
   #graph;
-  #stops;
+  #trip;
   #offHighwayWeight;
-  /** By node: what stopping there after another stop weighs. */
+  /** By stop: what stopping there after another weighs. */
   #laterWeights;
-  /** By node and percent: the least weight when leaving with that much or more, and the level that gives it. */
+  /** By stop and percent: its `fillWeight`, the least weight when leaving with that much or more, and the level that gives it. */
+  #fills;
   #weights;
   #levels;
   /** The rows up to this one must be filled again. */
   #staleUpTo;
-  #isHopeful = false;
-  /** The edge that the last `#onwardWeight` chose. */
-  #edge = null;
+  /** What `#weighEdges` last found, by its step in level: the least weight onward, and the edge that gives it. */
+  #onward = new Float64Array(ROW);
+  #onwardEdges = new Int32Array(ROW);
 
   constructor(graph, keepsToHighway) {
-    const { nodes, candidates } = graph;
+    const { stops, candidates } = graph;
     this.#graph = graph;
-    this.#stops = nodes.map(({ stop }) => stop);
+    this.#trip = candidates.trip;
     this.#offHighwayWeight = keepsToHighway
-      ? STAYING_ON_HIGHWAY_MIN * candidates.trip.comfortWonPerMinute
+      ? STAYING_ON_HIGHWAY_MIN * this.#trip.comfortWonPerMinute
       : 0;
-    this.#laterWeights = nodes.map(
-      ({ stop, laterWeight }) => laterWeight + this.#exitWeight(stop),
+    this.#laterWeights = stops.map(
+      stop => stop.laterWeight + this.#exitWeight(stop),
     );
-    this.#weights = new Float64Array(ROW * nodes.length);
-    this.#levels = new Uint8Array(ROW * nodes.length);
-    this.#staleUpTo = nodes.length - 1;
+    this.#fills = new Float64Array(ROW * stops.length);
+    stops.forEach((stop, at) => {
+      for (let pct = 0; pct <= 100; pct++)
+        this.#fills[ROW * at + pct] = stop.fillWeight(pct);
+    });
+    this.#weights = new Float64Array(ROW * stops.length);
+    this.#levels = new Uint8Array(ROW * stops.length);
+    this.#staleUpTo = stops.length - 1;
   }
 
   #exitWeight({ detour }) {
@@ -52,47 +62,63 @@ export class Search {
       : 0;
   }
 
-  /** The least weight by one of `edges` on to the destination, leaving with `pct`. */
-  #onwardWeight(edges, pct) {
-    let least = Infinity;
-    for (let at = 0; at < edges.length && edges[at].leastPct <= pct; at++) {
-      const edge = edges[at];
-      const stop = this.#stops[edge.to];
-      const arrivePct = edge.leg.arrivalPct(pct);
-      const weight =
-        edge.weight +
-        (pct < edge.safePct
-          ? shortfallWeight(stop.trip, edge.safePct - pct)
-          : 0) +
-        this.#laterWeights[edge.to] +
-        stop.arriveWeight(arrivePct) +
-        this.#weights[
-          ROW * edge.to + placeOf(arrivePct + stop.store.leastBuyPct)
-        ];
-      if (weight < least) {
-        least = weight;
-        this.#edge = edge;
+  /** Finds the best edge on from a stop for `count` levels, a percent apart from `lowestPct`. Most of the search's time is here. */
+  #weighEdges(edges, lowestPct, count) {
+    const [trip, fills, weights, onward] = [
+      this.#trip,
+      this.#fills,
+      this.#weights,
+      this.#onward,
+    ];
+    const noBackupWeight = discomfortWeight(trip);
+    onward.fill(Infinity, 0, count);
+    for (let at = 0; at < edges.length; at++) {
+      const { to, leg, weight, leastPct, safePct } = edges[at];
+      const { backupPct, store } = this.#graph.stops[to];
+      const callWeight = weight + this.#laterWeights[to];
+      const row = ROW * to;
+      for (
+        let step =
+          Math.min(count, Math.max(0, Math.ceil(leastPct - lowestPct))) | 0;
+        step < count;
+        step++
+      ) {
+        const pct = lowestPct + step;
+        const arrivePct = leg.arrivalPct(pct);
+        const whole = row + (arrivePct | 0);
+        let total =
+          callWeight -
+          fills[whole] -
+          (arrivePct - (arrivePct | 0)) * (fills[whole + 1] - fills[whole]) +
+          weights[row + placeOf(arrivePct + store.leastBuyPct)];
+        if (arrivePct < backupPct) total += noBackupWeight;
+        if (pct < safePct) total += shortfallWeight(trip, safePct - pct);
+        if (total >= onward[step]) continue;
+        onward[step] = total;
+        this.#onwardEdges[step] = at;
       }
     }
-    return least;
   }
 
-  #fillRow(node) {
-    const stop = this.#stops[node];
-    const edges = this.#graph.edgesFrom(stop, this.#isHopeful);
+  #fillRow(at) {
+    const stop = this.#graph.stops[at];
+    // With enough to finish, no further stop can help.
+    const enoughPct = Math.min(CRAMPED, Math.ceil(stop.enoughPct));
+    this.#weighEdges(this.#graph.edgesFrom(stop), 0, enoughPct);
     const justEnough = stop.lastStopWeight(0);
-    const row = ROW * node;
+    const lastLeg = stop.lastStopWeight(100) - stop.leaveWeight(100);
+    const row = ROW * at;
     let [least, level] = [Infinity, 100];
     for (let pct = 100; pct >= 0; pct--) {
-      // With enough to finish, no further stop can help.
+      const leaving = stop.leaveWeight(pct);
       const weight =
-        pct >= stop.enoughPct
-          ? stop.lastStopWeight(pct)
-          : Math.min(
-              justEnough,
-              stop.leaveWeight(pct) + this.#onwardWeight(edges, pct),
-            );
-      if (weight <= least) [least, level] = [weight, pct];
+        pct >= enoughPct
+          ? leaving + lastLeg
+          : Math.min(justEnough, leaving + this.#onward[pct]);
+      if (weight <= least) {
+        least = weight;
+        level = pct;
+      }
       this.#weights[row + pct] = least;
       this.#levels[row + pct] = level;
     }
@@ -107,30 +133,30 @@ export class Search {
 
   /** The way on from a stop that leaves with `pct` or, as the last, with enough: `{ leavePct, edge, weight }`. */
   #moveFrom(stop, pct) {
-    const edges =
-      pct < stop.enoughPct ? this.#graph.edgesFrom(stop, this.#isHopeful) : [];
-    const weight = stop.leaveWeight(pct) + this.#onwardWeight(edges, pct);
+    const edges = pct < stop.enoughPct ? this.#graph.edgesFrom(stop) : [];
+    this.#weighEdges(edges, pct, 1);
+    const weight = stop.leaveWeight(pct) + this.#onward[0];
     const lastWeight = stop.lastStopWeight(pct);
     return weight < lastWeight
-      ? { leavePct: pct, edge: this.#edge, weight }
+      ? { leavePct: pct, edge: edges[this.#onwardEdges[0]], weight }
       : { leavePct: stop.lastLeavePct(pct), edge: null, weight: lastWeight };
   }
 
-  #moveAt(node, leastPct) {
+  #moveAt(at, leastPct) {
     return this.#moveFrom(
-      this.#stops[node],
-      this.#levels[ROW * node + placeOf(leastPct)],
+      this.#graph.stops[at],
+      this.#levels[ROW * at + placeOf(leastPct)],
     );
   }
 
-  /** The best start from a first stop, with the whole trip's weight. One that is no node of the graph buys its least. */
+  /** The best start from a first stop, with the whole trip's weight. One that is not in the graph buys its least. */
   #firstMove(first) {
     const { leastPct } = first.asFirst;
-    const node = this.#stops.indexOf(first);
+    const at = this.#graph.stops.indexOf(first);
     let move =
-      node < 0
+      at < 0
         ? this.#moveFrom(first, leastPct)
-        : this.#moveAt(node, Math.min(100, leastPct));
+        : this.#moveAt(at, Math.min(100, leastPct));
     const { aloneWeight } = first;
     if (!move.edge || aloneWeight <= move.weight)
       move = {
@@ -153,7 +179,7 @@ export class Search {
     ];
     while (move.edge) {
       const { to, leg } = move.edge;
-      const stop = this.#stops[to];
+      const stop = this.#graph.stops[to];
       move = this.#moveAt(
         to,
         leg.arrivalPct(move.leavePct) + stop.store.leastBuyPct,
@@ -163,25 +189,31 @@ export class Search {
     return new Itinerary(first.detour.route, moves, weight);
   }
 
-  /** Routes a trip's legs, then checks its stops' hours and finds their backups. Gives whether it must be weighed again. */
-  #verify({ visits }) {
+  /**
+   * Routes the legs to and from a trip's stops, so that the table is exact wherever one of them is replaced. Then it
+   * checks their hours and finds their backups. Gives whether the trip must be weighed again.
+   */
+  #verify({ visits, finishes }) {
+    const graph = this.#graph;
     const learnAt = test => {
       const changed = visits
         .filter(test)
-        .map(({ stop }) => this.#stops.indexOf(stop));
+        .map(({ stop }) => graph.stops.indexOf(stop));
       this.#staleUpTo = Math.max(this.#staleUpTo, ...changed);
       return changed.length > 0;
     };
-    const isUnrouted = ({ stop }, at) =>
-      stop.detour.section === visits[at + 1]?.stop.detour.section &&
-      this.#graph.route(stop);
+    const hadEstimates = ({ stop }, at) => {
+      const from =
+        (at + 1 < visits.length || !finishes) && graph.routeFrom(stop);
+      return (at > 0 && graph.routeTo(stop)) || from;
+    };
     const isShut = ({ stop, arriveAt }, at) => {
       if (
         at === 0 ||
         stop.candidate.source.isOpen(stop.candidate.index, arriveAt)
       )
         return false;
-      this.#laterWeights[this.#stops.indexOf(stop)] = Infinity;
+      this.#laterWeights[graph.stops.indexOf(stop)] = Infinity;
       return true;
     };
     const lacksBackup = ({ stop, arriveAt, arrivePct }) => {
@@ -189,29 +221,17 @@ export class Search {
       stop.backupAt(arriveAt);
       return wasBacked && arrivePct < stop.backupPct;
     };
-    return learnAt(isUnrouted) || learnAt(isShut) || learnAt(lacksBackup);
+    return learnAt(isShut) || learnAt(lacksBackup) || learnAt(hadEstimates);
   }
 
-  #setHopeful(isHopeful) {
-    if (isHopeful !== this.#isHopeful) this.#staleUpTo = this.#stops.length - 1;
-    this.#isHopeful = isHopeful;
-  }
-
-  /**
-   * The best trip that starts with one of `firsts`, on routed legs. While legs are taken at the least that they can be,
-   * a trip that stands is the best of the graph. That takes many rounds, so after a few they are taken as they are likely to be.
-   */
+  /** The best trip that starts with one of `firsts`, on routed legs. */
   bestTrip(firsts) {
-    const isWorthHoping = () => this.#graph.routedCount < HOPEFUL_STOPS;
     for (;;) {
-      this.#setHopeful(isWorthHoping());
       this.#refresh();
       const trip = this.tripFrom(
         leastBy(firsts, first => this.#firstMove(first).weight),
       );
-      if (this.#verify(trip)) continue;
-      this.#setHopeful(false);
-      return trip;
+      if (!this.#verify(trip)) return trip;
     }
   }
 }

@@ -15,6 +15,9 @@ export const cellKeyAt = (lat, lng) =>
 /** A search for the nearest stations widens from this. */
 const FIRST_RADIUS_M = 2000;
 
+/** In `columns.topSpeed`, the quickest of a station's chargers that anyone may use. It is 0 with none. */
+export const TOP_SPEED = { slow: 1, fast: 2 };
+
 /** In `columns.busyPct`, an hour that was never observed. */
 export const NOT_OBSERVED = 255;
 

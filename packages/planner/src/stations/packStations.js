@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { attachStop } from '#roads';
+import { attachStop, describeSpot } from '#roads';
 import { CHARGER_STATUSES, FUEL_TYPES } from '#rules';
 import {
   asBuffer,
@@ -9,7 +9,12 @@ import {
   sharedCopy,
   sharedJson,
 } from './columns.js';
-import { CELL_DEGREES, cellKeyAt, NOT_OBSERVED } from './StationTable.js';
+import {
+  CELL_DEGREES,
+  cellKeyAt,
+  NOT_OBSERVED,
+  TOP_SPEED,
+} from './StationTable.js';
 
 const STATIONS_PER_TURN = 1000;
 
@@ -21,8 +26,11 @@ async function inSlices(items, visit) {
   }
 }
 
-/** NaN marks a station that has not been attached to the roads yet. */
-const noSpots = count => sharedArray(Float64Array, count).fill(NaN);
+/** The columns that attaching fills. A spot of NaN marks a station that has not been attached to the roads yet. */
+const unattached = count => ({
+  spot: sharedArray(Float64Array, count).fill(NaN),
+  isOnExpressway: sharedArray(Uint8Array, count),
+});
 
 const cellOf = ({ lat, lng }) => cellKeyAt(lat, lng);
 
@@ -86,7 +94,8 @@ async function packPlaces(unordered, traitsOf) {
     isHighway: column(Uint8Array),
     idHash: column(Uint32Array),
     traitsNumber: column(Uint32Array),
-    spot: noSpots(stations.length),
+    isApproximate: column(Uint8Array),
+    ...unattached(stations.length),
   };
   const traits = new Catalogue();
   const indexById = new Map();
@@ -96,6 +105,7 @@ async function packPlaces(unordered, traitsOf) {
     columns.lat[index] = station.lat;
     columns.lng[index] = station.lng;
     columns.isHighway[index] = Number(Boolean(station.isHighway));
+    columns.isApproximate[index] = Number(Boolean(station.approximate));
     columns.idHash[index] = hashOfId(station.id);
     columns.traitsNumber[index] = traits.numberOf(traitsOf(station));
     if (index === 0 || cellOf(station) !== cellOf(stations[index - 1]))
@@ -178,6 +188,7 @@ export async function packChargeStations(chargeStations) {
   const column = Type => sharedArray(Type, chargerStart.at(-1));
   Object.assign(columns, {
     chargerStart,
+    topSpeed: sharedArray(Uint8Array, stations.length),
     modelNumber: column(Uint32Array),
     status: column(Uint8Array),
     statusAt: column(Float64Array),
@@ -204,10 +215,14 @@ export async function packChargeStations(chargeStations) {
   const table = { columns, indexById };
   await inSlices(stations, (station, index) => {
     station.chargers.forEach((charger, at) => {
-      columns.modelNumber[chargerStart[index] + at] = modelNumberOf(
-        station,
-        charger,
-      );
+      const number = modelNumberOf(station, charger);
+      const { speed, restricted } = models.records[number];
+      columns.modelNumber[chargerStart[index] + at] = number;
+      if (!restricted)
+        columns.topSpeed[index] = Math.max(
+          columns.topSpeed[index],
+          TOP_SPEED[speed],
+        );
     });
     writeStatuses(table, station);
     if (station.hourlyBusy) writeCongestion(table, station);
@@ -246,7 +261,7 @@ export function confirmStatuses({ columns }, time) {
 /** The same stations and statuses, to be attached to another graph. */
 export const detached = table => ({
   ...table,
-  columns: { ...table.columns, spot: noSpots(table.columns.spot.length) },
+  columns: { ...table.columns, ...unattached(table.columns.spot.length) },
 });
 
 /** Takes over from `earlier` each station's congestion, and its road attachment if it has not moved. */
@@ -254,10 +269,12 @@ export async function carryOver({ columns, indexById }, earlier) {
   await inSlices([...earlier.indexById], ([id, was]) => {
     const index = indexById.get(id);
     if (index === undefined) return;
-    const unmoved = ['lat', 'lng', 'isHighway'].every(
+    const unmoved = ['lat', 'lng', 'isHighway', 'isApproximate'].every(
       name => earlier.columns[name][was] === columns[name][index],
     );
-    if (unmoved) columns.spot[index] = earlier.columns.spot[was];
+    if (unmoved)
+      for (const name of ['spot', 'isOnExpressway'])
+        columns[name][index] = earlier.columns[name][was];
     columns.busyPct?.set(
       earlier.columns.busyPct.subarray(24 * was, 24 * was + 24),
       24 * index,
@@ -268,7 +285,7 @@ export async function carryOver({ columns, indexById }, earlier) {
 /** Attaches to `graph` those stations from `start` to `end` that have no spot yet. */
 export function attachStations(
   graph,
-  { lat, lng, isHighway, spot },
+  { lat, lng, isHighway, isApproximate, spot, isOnExpressway },
   start = 0,
   end = spot.length,
 ) {
@@ -278,6 +295,10 @@ export function attachStations(
       lat: lat[index],
       lng: lng[index],
       isHighway: isHighway[index] === 1,
+      approximate: isApproximate[index] === 1,
     });
+    isOnExpressway[index] = describeSpot(graph, spot[index])?.onExpressway
+      ? 1
+      : 0;
   }
 }

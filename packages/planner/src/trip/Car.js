@@ -25,6 +25,7 @@ function storeOf(vehicle, kind, { levelPct, targetPct, rangePct, typicalWon }) {
     unitsPerPct,
     /** The target less the level, in L or kWh. It is undefined with no target. */
     amount: targetPct && amountToBuy(store, levelPct, targetPct),
+    amountPct: targetPct ? targetPct - levelPct : 0,
     metresPerPct: 10 * rangeKm(store, 1) * rangePct,
     typicalWonPerPct: typicalWon * unitsPerPct,
     capPct: isFuel ? 100 : Math.max(BATTERY_CAP_PCT, targetPct ?? 0),

@@ -9,7 +9,9 @@ import { walk } from './plainTrip.js';
 
 /** Each violation outweighs all the lesser ones, and all of them any total. */
 export const PAST_CAP = 1e8;
-const [BELOW_ARRIVE_LEVEL, BELOW_RESERVE, SLOW_CHARGER] = [2e9, 4e10, 8e11];
+const [UNWANTED_TOLL, BELOW_ARRIVE_LEVEL, BELOW_RESERVE, SLOW_CHARGER] = [
+  1e9, 1e10, 1e11, 1e12,
+];
 
 const WON_PER_MINUTE = { cheapest: 20, balanced: 170, quickest: 2000 };
 
@@ -99,7 +101,10 @@ export function admittedByCost(trip) {
             Math.min(100, leavePct),
           ),
         isSafe: first.shortPct <= 1e-9,
-        finishes: leavePct <= 100 + 1e-9 && finishes(trip, stop, leavePct),
+        finishes:
+          leavePct <= 100 + 1e-9 &&
+          !stop.isTolledAgainstWish() &&
+          finishes(trip, stop, leavePct),
       };
     }),
   );
@@ -132,15 +137,16 @@ function scalesOf(trip, { typicalWon, backupPctOf }, slackPct) {
       { km: sumOf(direct, 'km'), expresswayKm: sumOf(direct, 'expresswayKm') },
       0,
     ) / sumOf(direct, 'km');
-  const shortfall = pct => {
+  const shortfall = (pct, slack = slackPct) => {
     const mildPct = Math.min(pct, reservePct / 2);
-    return pct > slackPct
+    return pct > slack
       ? BELOW_RESERVE + comfortWon * (mildPct + 10 * (pct - mildPct))
       : 0;
   };
   const call = (stop, offer, waitMin) =>
     minuteWon * (5 + waitMin) +
     Math.max(0, stop.addedTollWon()) +
+    (stop.isTolledAgainstWish() ? UNWANTED_TOLL : 0) +
     (offer.isFallback ? SLOW_CHARGER : 0);
   const drive = (parts, leavePct) => {
     const { pct, lowestPct } = walk(parts, leavePct);
@@ -165,7 +171,7 @@ function scalesOf(trip, { typicalWon, backupPctOf }, slackPct) {
         ? PAST_CAP + 3 * comfortWon * (pct - car.capPct)
         : 0,
     noBackup: (stop, offer, pct) =>
-      car.isElectric && pct + slackPct < backupPctOf(stop, offer)
+      car.isElectric && pct + slackPct / 10 < backupPctOf(stop, offer)
         ? 15 * comfortWon
         : 0,
     closeStops: parts =>
@@ -174,7 +180,7 @@ function scalesOf(trip, { typicalWon, backupPctOf }, slackPct) {
         : 0,
     firstCall: (stop, offer, first) =>
       minuteWon * (stop.firstMin - stop.stayMin) +
-      shortfall(first.shortPct) +
+      shortfall(first.shortPct, 1e-9) +
       call(stop, offer, firstWaitMin(stop, offer)),
     laterCall(stop, offer) {
       const isBusyInReach =
@@ -184,6 +190,7 @@ function scalesOf(trip, { typicalWon, backupPctOf }, slackPct) {
       return (
         call(stop, offer, waitMinutes(stop.station, offer)) +
         Math.max(0, -stop.addedKm * pctPerKm * wonPerPct(offer)) +
+        Math.max(0, -stop.addedMin * minuteWon) +
         (isBusyInReach ? 15 * comfortWon : 0)
       );
     },

@@ -178,6 +178,8 @@ export function plainTrip(world, request, weightings) {
       const firstKm = total(part => part.km);
       let tollWon;
       return Object.assign(stop, {
+        isTolledAgainstWish: () =>
+          weighting === 'tollFree' && stop.addedTollWon() > 0,
         stayMin,
         firstAt,
         firstMin: (firstAt - departAt) / MINUTE,
@@ -213,7 +215,11 @@ export function plainTrip(world, request, weightings) {
 export function walk(parts, leavePct) {
   let [pct, fullPct, lowestPct, isBare] = [leavePct, leavePct, Infinity, true];
   for (const { via, usedPct } of parts) {
-    if (via?.leavePct > pct) pct = fullPct = via.leavePct;
+    if (via?.leavePct) {
+      fullPct =
+        via.leavePct > pct ? via.leavePct : Math.min(fullPct, via.leavePct);
+      pct = Math.max(pct, via.leavePct);
+    }
     pct = Math.min(100, pct - usedPct);
     lowestPct = Math.min(lowestPct, pct);
     isBare &&= pct >= 0.1 * fullPct - 1e-9;

@@ -238,7 +238,8 @@ function remarks(plan) {
   ];
 }
 
-const placeName = ({ name, region }) => (region ? `${name} (${region})` : name);
+export const placeName = ({ name, region }) =>
+  region ? `${name} (${region})` : name;
 
 /** A plan for a terminal. */
 export function planText(plan, places) {

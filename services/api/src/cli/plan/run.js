@@ -1,6 +1,6 @@
 import { readSettings } from '../../platform/config/settings.js';
 import { openBackend } from './backends.js';
-import { planText } from './planText.js';
+import { placeName, planText } from './planText.js';
 import { placesIn, readPosition, requestFrom } from './request.js';
 
 const SAMPLE_NOTICE =
@@ -10,6 +10,10 @@ async function findPlace(backend, text) {
   const position = readPosition(text);
   if (position) return { name: text, ...position };
   const place = await backend.findPlace(text);
+  if (place && place.match !== 'whole')
+    console.error(
+      `No place is called "${text}", so the plan takes a guess: ${placeName(place)}.`,
+    );
   if (place) return place;
   throw new Error(
     `No place is called "${text}". Give lat,lng, or import names with: evfuel import places FILE`,
