@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { isInland } from '#api/importing/land.js';
 import { TollNetwork } from '#planner';
 import {
   attachEnd,
@@ -13,7 +14,6 @@ import { straightKm } from '#rules';
 import { sampleRecalls } from '#stand-in/world/announcements.js';
 import { placeChargeStations } from '#stand-in/world/chargeStations.js';
 import { placeFuelStations } from '#stand-in/world/fuelStations.js';
-import { isOnLand } from '#stand-in/world/land.js';
 import { sampleHeightTiles } from '#stand-in/world/mountain.js';
 import { samplePlaces } from '#stand-in/world/places.js';
 import { drawRoadNetwork } from '#stand-in/world/roadNetwork.js';
@@ -41,7 +41,7 @@ test('the world is the same each time', () => {
 test('streets, places and stations are on land', () => {
   const corners = network.towns.flatMap(town => town.corners);
   const all = [...corners, ...samplePlaces(), ...fuel, ...charge];
-  expect(all.filter(point => !isOnLand(point))).toEqual([]);
+  expect(all.filter(point => !isInland(point))).toEqual([]);
 });
 
 test.each([

@@ -1,3 +1,4 @@
+import { isInland } from '#api/importing/land.js';
 import { straightKm } from '#rules';
 import { EXPRESSWAYS, NAMED_INTERCHANGES } from './expresswayLines.js';
 import {
@@ -8,7 +9,6 @@ import {
   pointsBetween,
   RIGHT,
 } from './geometry.js';
-import { isOnLand } from './land.js';
 import { between } from './noise.js';
 import { gridRadiusKm } from './townGrids.js';
 
@@ -25,7 +25,7 @@ function bypassOf(town, before, after) {
   const along = headingOf(before, after);
   const sides = [RIGHT, -RIGHT]
     .map(turn => moved(town, along + turn, gridRadiusKm(town) + BYPASS_KM))
-    .filter(isOnLand);
+    .filter(isInland);
   return nearestTo(partWay(before, after, 0.5), sides);
 }
 
@@ -71,7 +71,7 @@ function centreLine({ stops }, interchanges) {
     });
     const middle = Math.floor(points.length / 2);
     const restsHere =
-      sinceRestKm + km >= REST_AREA_EVERY_KM && isOnLand(points[middle]);
+      sinceRestKm + km >= REST_AREA_EVERY_KM && isInland(points[middle]);
     sinceRestKm = restsHere ? 0 : sinceRestKm + km;
     points.forEach((point, at) =>
       line.push({ point, hasRestArea: restsHere && at === middle }),

@@ -1,6 +1,6 @@
+import { isInland } from '#api/importing/land.js';
 import { straightKm } from '#rules';
 import { nearestTo, partWay, pointsBetween } from './geometry.js';
-import { isOnLand } from './land.js';
 import { between } from './noise.js';
 
 const STEP_KM = 1.5;
@@ -30,7 +30,7 @@ function plannedRoad({ from, to, km }) {
   const end = nearestTo(start, to.corners);
   const bend = between(-0.09, 0.09, 'bend', from.area, to.area);
   const points = pointsBetween(start, end, { stepKm: STEP_KM, bend });
-  const pointsAtSea = points.filter(point => !isOnLand(point)).length;
+  const pointsAtSea = points.filter(point => !isInland(point)).length;
   return { from, to, km, start, end, points, pointsAtSea };
 }
 

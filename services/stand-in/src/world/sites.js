@@ -1,6 +1,6 @@
+import { isInland } from '#api/importing/land.js';
 import { straightKm } from '#rules';
 import { headingOf, moved, nearestTo, partWay, RIGHT } from './geometry.js';
-import { isOnLand } from './land.js';
 import { between, chance, oneOf } from './noise.js';
 
 // Creatures and people of folk tales, so that no station is taken for a real one.
@@ -23,7 +23,7 @@ export function placeSites(network, kind, density) {
   function addBeside([from, to], setting, share, nameFor) {
     const kerb = headingOf(from, to) + RIGHT;
     const point = moved(partWay(from, to, share), kerb, KERB_KM);
-    if (!isOnLand(point)) return;
+    if (!isInland(point)) return;
     const town = nearestTo(point, network.towns);
     const number = sites.length + 1;
     const turn = sites.filter(site => site.town === town).length;

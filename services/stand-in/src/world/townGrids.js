@@ -1,5 +1,5 @@
+import { isInland } from '#api/importing/land.js';
 import { moved, partWay, RIGHT } from './geometry.js';
-import { isOnLand } from './land.js';
 
 /** Blocks from the centre to the edge, and the length of a block. */
 const GRIDS = {
@@ -38,7 +38,7 @@ export function drawTownGrid(sketch, town) {
       const nextKey = `${x},${y}`;
       if (finished.has(nextKey) || Math.hypot(x, y) > reach + 0.5) continue;
       const point = moved(moved(town, 0, y * blockKm), RIGHT, x * blockKm);
-      if (!isOnLand(point) || !isOnLand(partWay(corner, point, 0.5))) continue;
+      if (!isInland(point) || !isInland(partWay(corner, point, 0.5))) continue;
       if (!corners.has(nextKey)) corners.set(nextKey, sketch.node(point));
       const street = [corner, corners.get(nextKey)];
       sketch.way(
