@@ -1,6 +1,12 @@
 import { screen, fireEventAsync, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { HOUR_MS, KM_PER_DEGREE, levelAtKm, MINUTE_MS } from '#rules';
+import {
+  HOUR_MS,
+  KM_PER_DEGREE,
+  levelAtKm,
+  MINUTE_MS,
+  straightKm,
+} from '#rules';
 import { openDatabase } from '@/device/database';
 import { openScreen } from '@/navigation/openScreen';
 import { findOffers } from '@/services/guidance/offers';
@@ -441,9 +447,11 @@ describe('at a stop', () => {
     await screen.findByText(`Last seen at ${seenAt}: None free`);
     expect(screen.getAllByTestId('replacement')).toHaveLength(3);
     expect(screen.getByText(/may be out of date/)).toBeVisible();
+    expect(screen.queryAllByText(/free now/)).toHaveLength(0);
 
     app.setAirplaneMode(false);
-    await screen.findByText(/when one is free, or switch/);
+    await screen.findByText('None free');
+    expect(screen.getByLabelText(LEAVING)).toHaveDisplayValue('');
     await expectGone(/may be out of date/);
     await app.control('free-station', { stationId });
     pass();
@@ -458,6 +466,23 @@ describe('at a stop', () => {
     await press(choice.stop.name);
     expect((await placesInLink(2))[0]).toBe(choice.stop.name);
     expect(shownTitles()).toHaveLength(1);
+  });
+
+  test('a driver who has driven on is asked for the level now, and it holds from there', async () => {
+    const { stop } = await launchSmallEv();
+    phone.moveTo(stop);
+    await screen.findByText(/^Charge to \d+%$/);
+    driveAlong(20, 1);
+    await press('Continue trip');
+    await screen.findByText('Not watching');
+    await fill({ 'Battery now': '79' });
+    await press('Continue trip');
+    await screen.findByText(/^(Battery about|Go this way)/);
+    if (tripOf(app).phase !== 'driving') await press('Go this way');
+    await screen.findByText('Battery about 79%');
+    expect(
+      straightKm(tripOf(app).legs[0].road[0], phone.position),
+    ).toBeLessThan(0.3);
   });
 
   test('a fuel trip gives TMAP one leg at a time, across a restart, to its end', async () => {
@@ -506,7 +531,7 @@ test('a trip that version 1.1.0 saved goes on, from whatever moment', async () =
   await reopenOn('stopped', SEOUL);
   await screen.findByText('No trip is under way');
   await reopenOn('expired', position);
-  await screen.findByText('The watch ended after 3 hours');
+  await screen.findByText('Not watching');
   expect(goalNames(app)).toEqual([...places, BUSAN]);
   await reopenOn('waiting', stop);
   await screen.findByText('You have arrived · Stop 1 of 3');
@@ -580,7 +605,7 @@ describe('the end of a watch', () => {
     pass(3 * HOUR_MS - MINUTE_MS);
     expect(tripOf(app).phase).toBe('driving');
     pass();
-    await screen.findByText('The watch ended after 3 hours');
+    await screen.findByText('Not watching');
     await expectCarLeftAlone();
     expect(shownTitles()).toEqual([`${stop.name} is no longer watched`]);
 
@@ -595,7 +620,7 @@ describe('the end of a watch', () => {
     await app.close();
     Date.now = () => now() + 3 * HOUR_MS;
     await app.open();
-    expect(tripOf(app).phase).toBe('expired');
+    expect(tripOf(app).phase).toBe('unwatched');
     await expectCarLeftAlone();
   });
 

@@ -10,7 +10,8 @@ export const en = {
     passed: 'Stop passed',
     waiting: 'None free',
     staying: 'Your stay',
-    expired: 'Not watching',
+    lastSeenFull: 'Status unknown',
+    unwatched: 'Not watching',
   },
   heading: {
     fuel: 'Fuel stop ahead',
@@ -68,7 +69,7 @@ export const en = {
   filledSince:
     'The last free charger here has been taken. If that was not you, wait or switch.',
   waitsForYou: 'The trip waits here. Enter your level when you leave.',
-  expiredLead: 'The watch ended after 3 hours',
+  whyUnwatched: 'A watch ends at each stop, and after 3 hours.',
   watchAgain: 'Enter your level to go on from where you are.',
   restOfTrip: 'The rest of the trip',
   continue: 'Continue trip',
@@ -92,11 +93,15 @@ export const en = {
       title: 'Still no free charger at {{name}}',
       body: 'Tap to see other stops.',
     },
+    lastSeenFull: {
+      title: '{{name}} was full when last checked',
+      body: 'Tap to see other stops.',
+    },
     staying: {
       title: 'You have arrived at {{name}}',
       body: 'Tap to continue the trip when you leave.',
     },
-    expired: {
+    unwatched: {
       title: '{{name}} is no longer watched',
       body: 'A watch ends after 3 hours. Tap to watch again.',
     },
@@ -164,7 +169,8 @@ export const ko = {
     passed: '지나쳤어요',
     waiting: '빈 충전기 없음',
     staying: '머무는 중',
-    expired: '지켜보기 멈춤',
+    lastSeenFull: '상태 미확인',
+    unwatched: '지켜보기 멈춤',
   },
   heading: {
     fuel: '주유소로 가는 중',
@@ -222,7 +228,7 @@ export const ko = {
   filledSince:
     '마지막 빈 충전기도 사용 중이에요. 내 차가 아니라면 기다리거나 다른 곳으로 가세요.',
   waitsForYou: '여정은 여기서 기다려요. 떠날 때 잔량을 입력하세요.',
-  expiredLead: '3시간이 지나 끝났어요',
+  whyUnwatched: '들를 곳에 도착하거나 3시간이 지나면 지켜보기가 끝나요.',
   watchAgain: '잔량을 입력하면 현재 위치에서 이어 가요.',
   restOfTrip: '남은 길',
   continue: '이어서 가기',
@@ -246,11 +252,15 @@ export const ko = {
       title: '{{name}}에 아직 빈 충전기가 없어요',
       body: '눌러서 다른 충전소를 확인하세요.',
     },
+    lastSeenFull: {
+      title: '{{name}}, 마지막 확인 때 빈 충전기가 없었어요',
+      body: '눌러서 다른 충전소를 확인하세요.',
+    },
     staying: {
       title: '{{name}}에 도착했어요',
       body: '떠날 때 눌러서 이어 가세요.',
     },
-    expired: {
+    unwatched: {
       title: '{{name}} 지켜보기가 끝났어요',
       body: '3시간이 지났어요. 눌러서 다시 지켜보세요.',
     },

@@ -27,6 +27,7 @@ export function StopRow({
   headline,
   aside,
   highlighted,
+  isCountOld,
   ...props
 }) {
   const { t } = useTranslation();
@@ -39,7 +40,10 @@ export function StopRow({
       describeDetour(t, choice),
       describeUnitPrice(stopKind, unitPriceWon),
     ),
-    joinFacts(describeChargers(t, choice), describeChargeTime(t, choice)),
+    joinFacts(
+      describeChargers(t, choice, { isLater: isCountOld }),
+      describeChargeTime(t, choice),
+    ),
     choice.extraTollWon > 0 && describeExit(t, choice),
   ];
   return (

@@ -67,6 +67,7 @@ function OfferList({ controls }) {
               testID="replacement"
               choice={choice}
               headline={headlineOf(choice)}
+              isCountOld={!isCurrent}
               aside={<SwitchMark />}
               disabled={isRerouting}
               onPress={() => controls.switchToChoice(choice)}

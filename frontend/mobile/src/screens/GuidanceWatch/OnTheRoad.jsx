@@ -4,6 +4,7 @@ import { ActionButton } from '@/components/common/ActionButton';
 import { Caption } from '@/components/common/Caption';
 import { Notice } from '@/components/common/Notice';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
+import { forecastAtRefill } from '@/services/guidance/forecastRules';
 import { handOffOf } from '@/services/guidance/handOffRules';
 import { haltOf, isHalt, isStation } from '@/services/guidance/legRules';
 import { areOffersCurrent } from '@/services/guidance/statusRules';
@@ -23,20 +24,35 @@ import { TripStatus } from './TripStatus';
 import { WatchMap } from './WatchMap';
 import { WatchNotices } from './WatchNotices';
 
-/** What the driver can do, the likeliest first. On a small screen the list of stops is below the fold, so its best is here too. */
-function actionsFor(t, controls) {
+/** The best of the other stops, or with none on the route a usable one that is nearer than the stop. */
+function switchingFor(t, controls) {
   const { watch, now } = controls;
   const { trip } = watch;
+  if (!troubleOf(trip) || !trip.offers || !areOffersCurrent(watch, now))
+    return null;
+  const action = (km, onPress) => ({
+    label: t('watch.switchToBest', { km: formatKm(km) }),
+    onPress,
+  });
+  const [best] = trip.offers.choices;
+  if (best) return action(best.toStopKm, () => controls.switchToChoice(best));
+  const nearer = trip.offers.nearest.find(
+    ({ state, roadKm }) =>
+      state === 'usable' &&
+      roadKm !== null &&
+      roadKm < forecastAtRefill(trip).km,
+  );
+  return (
+    nearer && action(nearer.roadKm, () => controls.switchToNearest(nearer))
+  );
+}
+
+/** What the driver can do, the likeliest first. On a small screen the list of stops is below the fold, so its best is here too. */
+function actionsFor(t, controls) {
+  const { trip } = controls.watch;
   const trouble = troubleOf(trip);
-  const [best] =
-    trouble && trip.offers && areOffersCurrent(watch, now)
-      ? trip.offers.choices
-      : [];
   const { goal } = trip.legs[0];
-  const switching = best && {
-    label: t('watch.switchToBest', { km: formatKm(best.toStopKm) }),
-    onPress: () => controls.switchToChoice(best),
-  };
+  const switching = switchingFor(t, controls);
   const skipping = isStation(haltOf(trip)) && {
     label: t('watch.skipStop'),
     icon: 'debug-step-over',

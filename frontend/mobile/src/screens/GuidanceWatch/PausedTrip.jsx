@@ -10,7 +10,7 @@ import {
   forecastAtHalt,
   forecastAtRefill,
 } from '@/services/guidance/forecastRules';
-import { haltOf, isStation, legsToStay } from '@/services/guidance/legRules';
+import { legsToStay } from '@/services/guidance/legRules';
 import { eachStore } from '@/services/guidance/levelRules';
 import { chargersNow, statusOf } from '@/services/guidance/statusRules';
 import { wantsOffers, withPlan } from '@/services/guidance/tripRules';
@@ -26,19 +26,16 @@ import { TripStatus } from './TripStatus';
 // A notice is scrolled to with this much above it, which keeps the level field in view.
 const FIELD_DP = 88;
 
-const isAtStation = trip => trip.phase === 'arrived' && isStation(haltOf(trip));
-
-/** At a station the levels to leave with are known. After a stay or an unwatched drive, only the driver knows them. */
-function suggestedLevels(trip) {
-  const leaving = isAtStation(trip) && forecastAtHalt(trip).leaving;
+/** Only a car that is being filled has levels to leave with. Otherwise the driver alone knows them. */
+function suggestedLevels(trip, status) {
+  const leaving = status === 'filling' && forecastAtHalt(trip).leaving;
   return eachStore(trip.terms.vehicle, kind =>
     leaving ? Math.round(leaving[kind]) : '',
   );
 }
 
 /** The form of the levels to go on with. It follows the suggestion until the driver types. */
-function useLeavingForm(trip) {
-  const suggested = suggestedLevels(trip);
+function useLeavingForm(suggested) {
   const form = useLevelsForm(suggested);
   const { isDirty } = form.formState;
   const suggest = useEffectEvent(() => isDirty || form.reset(suggested));
@@ -49,9 +46,9 @@ function useLeavingForm(trip) {
   return form;
 }
 
-/** Why Continue has not left yet. A stop that is busy now may be free on arrival, so the earlier plan is always on offer. */
+/** Why Continue has not left yet. A stop that is busy now may be free on arrival, so the earlier plan stays on offer. */
 function OnwardNotice({
-  found: { outcome, onward, departure, isShort },
+  found: { outcome, onward, departure, isShort, plan },
   controls,
 }) {
   const { t } = useTranslation();
@@ -65,12 +62,14 @@ function OnwardNotice({
   return (
     <View aria-live="polite">
       <Notice icon="alert-outline" text={text} />
-      <ActionButton
-        mode="text"
-        onPress={() => controls.continueTrip({ departure, keepsBusyStop })}
-      >
-        {t(isShort ? 'watch.onward.anyway' : 'watch.onward.keep')}
-      </ActionButton>
+      {!(isShort && plan) && (
+        <ActionButton
+          mode="text"
+          onPress={() => controls.continueTrip({ departure, keepsBusyStop })}
+        >
+          {t(isShort ? 'watch.onward.anyway' : 'watch.onward.keep')}
+        </ActionButton>
+      )}
     </View>
   );
 }
@@ -81,10 +80,10 @@ function Shortcuts({ controls }) {
   const { trip } = controls.watch;
   const last = legsToStay(trip).length - 1;
   const { place } = trip.legs[last].goal;
-  const isExpired = trip.phase === 'expired';
+  const isUnwatched = trip.phase === 'unwatched';
   return (
     <View style={styles.links}>
-      {isExpired && (
+      {isUnwatched && (
         <ActionButton
           mode="text"
           icon="navigation-variant-outline"
@@ -93,7 +92,7 @@ function Shortcuts({ controls }) {
           {t('watch.navigate')}
         </ActionButton>
       )}
-      {(isExpired || last > 0) && (
+      {(isUnwatched || last > 0) && (
         <ActionButton
           mode="text"
           icon="map-marker-check-outline"
@@ -106,13 +105,16 @@ function Shortcuts({ controls }) {
   );
 }
 
-/** A trip that stands at a stop or a stay, or whose watch has expired, and the way on. */
+/** A trip that stands at a stop or a stay, or that nobody is watching, and the way on. */
 export function PausedTrip({ controls }) {
   const { t } = useTranslation();
   const { watch, now } = controls;
   const { trip } = watch;
   const status = statusOf(watch, now);
-  const { control, handleSubmit, formState } = useLeavingForm(trip);
+  const isWaiting = ['waiting', 'lastSeenFull'].includes(status);
+  const { control, handleSubmit, formState } = useLeavingForm(
+    suggestedLevels(trip, status),
+  );
   // What the last Continue found, where that was not the way shown on screen.
   const [found, setFound] = useState(null);
   const scroller = useRef(null);
@@ -137,7 +139,7 @@ export function PausedTrip({ controls }) {
   const footer = (
     <TripActions
       onStop={controls.stop}
-      mode={status === 'waiting' ? 'outlined' : 'contained'}
+      mode={isWaiting ? 'outlined' : 'contained'}
       isBusy={formState.isSubmitting}
       {...main}
     />
@@ -150,7 +152,7 @@ export function PausedTrip({ controls }) {
     <ScreenFrame footer={footer} scrollRef={scroller}>
       <TripStatus controls={controls} />
       {trip.phase === 'arrived' && <LevelsLeft controls={controls} />}
-      {status === 'waiting' && offers}
+      {isWaiting && offers}
       <View style={styles.group}>
         <SectionTitle>{t('watch.restOfTrip')}</SectionTitle>
         <LevelFields
@@ -175,7 +177,7 @@ export function PausedTrip({ controls }) {
       {status === 'filling' && chargersNow(watch, now) === 'full' && (
         <Caption>{t('watch.filledSince')}</Caption>
       )}
-      {status !== 'waiting' && offers}
+      {!isWaiting && offers}
       <Shortcuts controls={controls} />
     </ScreenFrame>
   );

@@ -137,6 +137,14 @@ const CARDS = {
       detail: t('watch.waitOrSwitch', { fill: describeFill(t, watch.trip) }),
     }),
   ],
+  lastSeenFull: [
+    'unknown',
+    'help-circle-outline',
+    (t, watch, now) => ({
+      detail: t('watch.waitOrSwitch', { fill: describeFill(t, watch.trip) }),
+      note: describeLastCount(t, watch, now),
+    }),
+  ],
   staying: [
     'good',
     GOAL_ICONS.via,
@@ -151,10 +159,10 @@ const CARDS = {
       };
     },
   ],
-  expired: [
+  unwatched: [
     'unknown',
     'timer-sand-complete',
-    t => ({ lead: t('watch.expiredLead'), detail: t('watch.watchAgain') }),
+    t => ({ detail: t('watch.watchAgain'), note: t('watch.whyUnwatched') }),
   ],
 };
 

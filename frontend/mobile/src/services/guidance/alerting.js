@@ -47,7 +47,7 @@ async function alertOnce({ dispatch, getState, condition }, trouble) {
 const pauses = (action, state, before) =>
   selectTrip(before) &&
   needsTracking(selectTrip(before)) &&
-  ['arrived', 'expired'].includes(selectTrip(state)?.phase);
+  ['arrived', 'unwatched'].includes(selectTrip(state)?.phase);
 
 /** Leaves a way back into the trip over the navigation app. A driver who is no longer watched must hear of it. */
 function notifyOfPause({ alertPrefs: { muted, mode }, watch }) {
@@ -59,7 +59,7 @@ function notifyOfPause({ alertPrefs: { muted, mode }, watch }) {
   };
   showNotification({
     id: 'guidance-paused',
-    mode: status === 'expired' ? mode : 'silent',
+    mode: status === 'unwatched' ? mode : 'silent',
     title: i18n.t(`watch.paused.${status}.title`, facts),
     body: i18n.t(`watch.paused.${status}.body`, facts),
     data: { type: 'guidance' },

@@ -29,7 +29,7 @@ export const isOffRoad = ({ offKm }) => offKm > ON_ROAD_KM;
 
 /** Whether the levels belong to a known place on the road. One entered with no position does not. */
 export const isPlaced = ({ position, phase, readings }) =>
-  phase !== 'expired' && Boolean(position || readings.at(-1).usedKm !== null);
+  phase !== 'unwatched' && Boolean(position || readings.at(-1).usedKm !== null);
 
 /** What is left of the first leg. */
 function wayLeft(trip) {

@@ -52,7 +52,7 @@ export const guidance = {
 
     function followStore() {
       const trip = selectTrip(getState());
-      const halt = trip && trip.phase !== 'expired' && haltOf(trip);
+      const halt = trip && trip.phase !== 'unwatched' && haltOf(trip);
       clock.hold(Boolean(halt), () => {
         const timer = setInterval(tick, POLL_MS);
         return { stop: () => clearInterval(timer) };

@@ -23,18 +23,17 @@ export const areOffersCurrent = ({ trip, offersFailure }, now) =>
 
 /**
  * The one thing to know about a trip. On the road it is passed, outOfReach, what `chargersNow` gives, or
- * onTheWay where there is no charger to watch. Otherwise it is waiting (for a charger), filling, staying or expired.
+ * onTheWay where there is no charger to watch. Otherwise it is filling, waiting (for a charger), lastSeenFull, staying or unwatched.
  */
 export function statusOf(watch, now) {
   const { trip } = watch;
   const { kind } = haltOf(trip);
-  if (trip.phase === 'expired') return 'expired';
+  if (trip.phase === 'unwatched') return 'unwatched';
   if (trip.phase === 'arrived') {
     if (kind === 'via') return 'staying';
     // A station that fills after arrival may have been filled by this very car.
-    const isWaiting =
-      trip.fullSince <= trip.since && chargersNow(watch, now) === 'full';
-    return isWaiting ? 'waiting' : 'filling';
+    if (!trip.fullSince || trip.fullSince > trip.since) return 'filling';
+    return chargersNow(watch, now) === 'full' ? 'waiting' : 'lastSeenFull';
   }
   const trouble = troubleOf(trip);
   if (trouble && trouble !== 'full') return trouble;

@@ -29,7 +29,7 @@ import {
 import { eachStore, settingOutWith, withReading } from './levelRules';
 
 // The one model of a trip in progress; docs/guidance.md describes it. Each function here gives a new trip.
-// Its `phase` has been driving, arrived or expired `since` a time. Whatever the driver changes raises
+// Its `phase` has been driving, arrived or unwatched `since` a time. Whatever the driver changes raises
 // `revision`, and the plan is out of date until `plannedRevision` has caught up.
 
 export const POLL_MS = MINUTE_MS;
@@ -43,6 +43,9 @@ const REMINDER_KM = 30;
 
 // A car parked this near a place is at it.
 const NEARBY_KM = 1;
+
+// The driver may walk this far while the car charges.
+const WALKING_KM = 3;
 
 const NO_TROUBLES = { passed: null, outOfReach: null, full: null };
 
@@ -168,19 +171,17 @@ export const keepingBusyStop = trip => ({
   quietBeyondKm: Math.min(REMINDER_KM, forecastAtHalt(trip).km / 2),
 });
 
-/** The watch's 3 hours are over. The legs stay, and the car's place on them is forgotten. */
-export const expired = trip =>
-  placedAt(
-    {
-      ...trip,
-      ...UNWATCHED,
-      phase: 'expired',
-      since: trip.since + WATCH_LIFETIME_MS,
-    },
-    null,
-  );
+/** The trip with nobody watching. It keeps how far along the legs its levels held, and no position. */
+export const unwatched = (trip, since) => ({
+  ...trip,
+  ...UNWATCHED,
+  phase: 'unwatched',
+  since,
+  position: null,
+  offKm: 0,
+});
 
-/** The trip going on from a halt, or after its watch has expired, with `levels` at `position` if that is known. */
+/** The trip going on from a halt, or after being unwatched, with `levels` at `position` if that is known. */
 export function continued(trip, { levels, position }, at) {
   const { goal } = trip.legs[0];
   const isAtHalt = trip.phase === 'arrived';
@@ -309,7 +310,7 @@ export function forgottenAt(trip) {
 export const hasLeftHalt = (trip, position) =>
   straightKm(position, haltOf(trip).place) > NEARBY_KM;
 
-/** A trip that is not following the car gets one fix when the app opens. The car may be at the next stay or the destination by then. */
+/** A trip that is not following the car gets one fix when the app opens. The car may have driven on by then, even to the next stay or the destination. */
 export function sighted(trip, position, at) {
   if (needsTracking(trip)) return trip;
   const { length } = legsToStay(trip);
@@ -321,5 +322,14 @@ export function sighted(trip, position, at) {
     straightKm(position, goal.place) <= NEARBY_KM &&
     (trip.phase !== 'arrived' || hasLeftHalt(trip, position));
   if (isThere) return reached(trip, length - 1, at);
-  return isAhead(trip) ? moved(trip, position, 'approximate', at) : trip;
+  if (isAhead(trip)) return moved(trip, position, 'approximate', at);
+  const halt = haltOf(trip);
+  const hasDrivenOn =
+    trip.phase === 'arrived' &&
+    isStation(halt) &&
+    straightKm(position, halt.place) > WALKING_KM;
+  if (!hasDrivenOn) return trip;
+  // What was bought there, and what is left of it, only the driver knows.
+  const levels = forecastAtHalt(trip).leaving;
+  return unwatched(continued(trip, { levels }, at), trip.since);
 }

@@ -61,7 +61,7 @@ export function tripFromWatch(watch) {
   return placedAnew(
     {
       ...trip,
-      phase: endedBy ?? 'driving',
+      phase: { arrived: 'arrived', expired: 'unwatched' }[endedBy] ?? 'driving',
       stopsMade: watch.stopsMade ?? 0,
       levels,
       readings: [{ ...levels, usedKm: 0 }],

@@ -4,7 +4,6 @@ import { haltOf, isStation } from '@/services/guidance/legRules';
 import {
   continued,
   corrected,
-  expired,
   forgottenAt,
   judged,
   keepingBusyStop,
@@ -13,6 +12,7 @@ import {
   stageOf,
   startedFrom,
   switched,
+  unwatched,
   WATCH_LIFETIME_MS,
   withChargers,
   withPlan,
@@ -42,7 +42,7 @@ function holding(state, trip, at) {
   if (trip === state.trip) return state;
   const halt = haltOf(trip);
   if (trip.phase === 'arrived' && halt.kind === 'destination')
-    return ended('arrived');
+    return ended('arrived', state.trip);
   const isSameStop =
     state.trip && haltOf(state.trip).stationId === halt.stationId;
   return {
@@ -59,7 +59,7 @@ const timed = reduce => ({
     reduce(original(state), payload, meta.at),
 });
 
-const ANY_PHASE = ['driving', 'arrived', 'expired'];
+const ANY_PHASE = ['driving', 'arrived', 'unwatched'];
 
 /** A reducer that changes the trip, if there is one in any of `phases`. */
 const changing = (phases, change) =>
@@ -73,9 +73,10 @@ function aged(state, at) {
   const { trip } = state;
   if (!trip) return state;
   if (at > forgottenAt(trip)) return initialState;
-  const isOver =
-    trip.phase === 'driving' && at >= trip.since + WATCH_LIFETIME_MS;
-  return isOver ? holding(state, expired(trip), at) : state;
+  const endsAt = trip.since + WATCH_LIFETIME_MS;
+  return trip.phase === 'driving' && at >= endsAt
+    ? holding(state, unwatched(trip, endsAt), at)
+    : state;
 }
 
 export const watchSlice = createSlice({
@@ -124,7 +125,7 @@ export const watchSlice = createSlice({
 
     /** Goes on from `departure`, by a new `plan` or else on the earlier legs. */
     tripContinued: changing(
-      ['arrived', 'expired'],
+      ['arrived', 'unwatched'],
       (trip, { departure, plan, keepsBusyStop }, at) => {
         const onward = continued(trip, departure, at);
         if (plan) return withPlan(onward, plan);
