@@ -40,6 +40,8 @@ const t = i18n.getFixedT('en');
 
 const trip = (comparedWon, tripMin, more) => ({
   stop: {},
+  stopStationId: `stop of ${comparedWon} and ${tripMin}`,
+  furtherStops: [],
   stopKind: 'fuel',
   stopCount: 1,
   canFinish: true,
@@ -88,6 +90,16 @@ test.each([
     'Recommended is about ₩500 cheaper and 1 h quicker.',
   ],
   [trip(null, 250), trip(null, 240), 'Recommended is 10 min quicker.'],
+  [
+    trip(9030, 240, { stopStationId: 'A' }),
+    trip(9000, 241, { stopStationId: 'A' }),
+    'Both take the same roads and stops.',
+  ],
+  [
+    trip(9000, 240, { stopStationId: 'A' }),
+    trip(9400, 240, { stopStationId: 'A' }),
+    'Highway-first is about ₩400 cheaper and takes as long.',
+  ],
   [trip(null, 240), trip(null, 250), 'Highway-first is 10 min quicker.'],
   [
     trip(9000, 250),

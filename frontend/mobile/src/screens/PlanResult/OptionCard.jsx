@@ -133,7 +133,7 @@ function whatTotalHolds({ stopCount, tollWon }) {
   return tollWon > 0 ? 'withTolls' : 'tollFree';
 }
 
-function Trip({ plan, option }) {
+function Trip({ plan, option, isBoth }) {
   const { t } = useTranslation();
   const { canFinish, tripWon, tollWon, tripMin, stopCount } = option;
   const other = plan.options.find(each => each !== option);
@@ -161,8 +161,8 @@ function Trip({ plan, option }) {
       {roads ? (
         <Caption
           variant="bodySmall"
-          numberOfLines={plan.sameOptions ? 3 : 2}
-          style={!plan.sameOptions && styles.roads}
+          numberOfLines={isBoth ? 3 : 2}
+          style={!isBoth && styles.roads}
         >
           {roads}
         </Caption>
@@ -171,27 +171,27 @@ function Trip({ plan, option }) {
   );
 }
 
-/** The whole trip first, then its first stop. Where both options are the same, one wide card stands for them. */
-export function OptionCard({ plan, request, option, chosen, onPress }) {
+/** The whole trip first, then its first stop. With `isBoth`, one wide card stands for two options that are alike. */
+export function OptionCard({ plan, request, option, isBoth, chosen, onPress }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isTight = useIsTight();
   const { kind } = option;
   const look = OPTION_LOOK[kind];
   const color = colors[look.color];
-  const trip = <Trip plan={plan} option={option} />;
+  const trip = <Trip isBoth={isBoth} plan={plan} option={option} />;
   const Stop = option.stop ? FirstStop : Nonstop;
   const warning = <LowArrival plan={plan} request={request} option={option} />;
   return (
     <ChoiceCard
       testID={`option-${kind}`}
-      title={t(`result.kinds.${plan.sameOptions ? 'both' : kind}`)}
+      title={t(`result.kinds.${isBoth ? 'both' : kind}`)}
       color={color}
       chosen={chosen}
       onPress={onPress}
       mark={!isTight && <LineKey color={color} dashed={look.dashed} />}
     >
-      {plan.sameOptions && !isTight ? (
+      {isBoth && !isTight ? (
         <View style={styles.halves}>
           <View style={styles.fill}>
             {trip}

@@ -12,6 +12,7 @@ import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { useOffline } from '@/hooks/useOffline';
 import { factorsOf, noticesFor } from '@/services/planning/noticeWording';
 import { compareOptions } from '@/services/planning/comparisonWording';
+import { optionsAreAlike } from '@/services/planning/rules';
 import { BetterStop } from './BetterStop';
 import { CardPair } from './ChoiceCard';
 import { HybridChoice } from './HybridChoice';
@@ -26,6 +27,7 @@ import { WhyStop } from './WhyStop';
 
 function OptionCards({ plan, request, option: chosen, onChoose }) {
   const { t } = useTranslation();
+  const isBoth = optionsAreAlike(plan);
   const cardFor = kind => {
     const isOwn = each => each.kind === kind;
     const option = plan.options.find(isOwn);
@@ -37,6 +39,7 @@ function OptionCards({ plan, request, option: chosen, onChoose }) {
         plan={plan}
         request={request}
         option={option}
+        isBoth={isBoth}
         chosen={option === chosen}
         onPress={() => onChoose(kind)}
       />
@@ -44,7 +47,7 @@ function OptionCards({ plan, request, option: chosen, onChoose }) {
   };
   return (
     <CardPair label={t('result.options')}>
-      {(plan.sameOptions ? [chosen.kind] : OPTION_KINDS).map(cardFor)}
+      {(isBoth ? [chosen.kind] : OPTION_KINDS).map(cardFor)}
     </CardPair>
   );
 }

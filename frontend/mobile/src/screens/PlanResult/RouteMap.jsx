@@ -7,7 +7,7 @@ import { KM_PER_DEGREE } from '#rules';
 import { IconAction } from '@/components/common/IconAction';
 import { StationMap } from '@/device/StationMap';
 import { isReturnTrip, viaLetter } from '@/services/planning/routeRules';
-import { stopsOf } from '@/services/planning/rules';
+import { optionsAreAlike, stopsOf } from '@/services/planning/rules';
 import { describeUnitPrice } from '@/services/planning/wording';
 import { withLabelSides } from './labelSides';
 import { OPTION_LOOK } from './optionLook';
@@ -85,19 +85,16 @@ function placeMarkers(request) {
 
 /** Both routes with their stops, never clustered. */
 export function RouteMap({ request, plan, chosen, onChoose }) {
-  const { sameOptions } = plan;
+  const isOne = optionsAreAlike(plan);
   const options = useMemo(
-    () =>
-      plan.options.filter(
-        ({ kind }) => !plan.sameOptions || kind === chosen.kind,
-      ),
-    [plan, chosen.kind],
+    () => plan.options.filter(({ kind }) => !isOne || kind === chosen.kind),
+    [plan, isOne, chosen.kind],
   );
   const { t } = useTranslation();
   const { colors } = useTheme();
   const screen = useWindowDimensions();
   const share =
-    HEIGHT_SHARE[sameOptions ? 'oneCard' : 'twoCards'] -
+    HEIGHT_SHARE[isOne ? 'oneCard' : 'twoCards'] -
     (chosen.hybrid ? HEIGHT_SHARE.lessForHybrid : 0);
   const height = Math.max(LEAST_HEIGHT, Math.round(screen.height * share));
   const [isClose, setClose] = useState(false);

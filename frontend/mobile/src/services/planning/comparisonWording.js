@@ -1,4 +1,5 @@
 import { formatMinutes, formatWon, joinFacts } from '@/utils/format';
+import { optionsAreAlike } from './rules';
 import { describeStopCount } from './wording';
 
 // Tolls and levels are estimates, so whole trips are compared no more finely than this.
@@ -49,9 +50,10 @@ function losesTo(other, trip) {
 }
 
 /** One sentence on why the suggested option is. One that is suggested only to avoid tolls may lose, and the sentence is then the winner's. */
-export function compareOptions(t, { options, sameOptions, suggested }) {
+export function compareOptions(t, plan) {
+  const { options, suggested } = plan;
   if (options.length < 2) return null;
-  if (sameOptions)
+  if (optionsAreAlike(plan))
     return t(`result.compare.${options[0].stop ? 'same' : 'sameRoads'}`);
   const ranked =
     options[0].kind === suggested ? options : [options[1], options[0]];

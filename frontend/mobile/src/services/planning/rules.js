@@ -58,6 +58,26 @@ export function levelsAtVia({ levels }, via) {
 export const followsStay = ({ via, section }) =>
   via.slice(0, section).some(({ stayMin }) => stayMin > 0);
 
+// Less than these is within the error of the estimates.
+const SLIGHT = { won: 100, min: 2 };
+
+/** Whether a driver could not tell a plan's options apart: the same stops and main roads, for about the same money and time. */
+export function optionsAreAlike({ sameOptions, options }) {
+  if (sameOptions || options.length < 2) return sameOptions;
+  const [a, b] = options;
+  const outlineOf = option =>
+    JSON.stringify([
+      option.roads,
+      option.canFinish,
+      stopsOf(option).map(stop => stop.stopStationId),
+    ]);
+  return (
+    Math.abs(a.tripWon - b.tripWon) < SLIGHT.won &&
+    Math.abs(a.tripMin - b.tripMin) < SLIGHT.min &&
+    outlineOf(a) === outlineOf(b)
+  );
+}
+
 /** All that a stop adds: the detour, the wait and the charging. */
 export const addedMinOf = ({ addedMin, waitMin = 0, chargeMin = 0 }) =>
   addedMin + waitMin + chargeMin;
