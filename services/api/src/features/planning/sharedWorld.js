@@ -34,13 +34,13 @@ export function createSharedWorld(mirror, pool) {
 
   const versioned = value => ({ version: ++lastVersion, value });
 
-  async function attach(roads, { columns: { lat, lng, isHighway, spot } }) {
+  async function attach(roads, { columns }) {
+    const { spot } = columns;
     const starts = [];
     for (let start = 0; start < spot.length; start += STATIONS_PER_TASK) {
       if (spot.subarray(start, start + STATIONS_PER_TASK).includes(NaN))
         starts.push(start);
     }
-    const columns = { lat, lng, isHighway, spot };
     const work = async () => {
       while (starts.length > 0) {
         const start = starts.pop();
