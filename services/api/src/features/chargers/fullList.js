@@ -59,15 +59,14 @@ export function openFullList(trx, keys, { asOf, synced }) {
   const stationIds = [];
   const absent = [];
 
+  // Station by station: asked for all at once, a database with no statistics reads every charger each time.
   async function readStored(ids) {
     const { rows } = await sql`
-      select (
-        select string_agg(${textOf(keys.station)}, ${ROW}::text)
-        from charge_stations where id = any (${ids}::text[]) and listed
-      ) as stations, (
+      select string_agg(case when listed then ${textOf(keys.station)} end, ${ROW}::text) as stations, string_agg((
         select string_agg(${textOf(keys.charger)} || case when synced or not ${synced}::boolean then '' else '!' end, ${ROW}::text)
-        from chargers where station_id = any (${ids}::text[]) and listed
-      ) as chargers
+        from chargers where station_id = charge_stations.id and listed
+      ), ${ROW}::text) as chargers
+      from charge_stations where id = any (${ids}::text[])
     `.execute(trx);
     return [rows[0].stations, rows[0].chargers].map(
       text => new Set(text?.split(ROW)),

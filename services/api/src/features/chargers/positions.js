@@ -20,7 +20,7 @@ export async function holdDoubtedStations(trx, { confirm, report }) {
   const { rows } = await sql`
     select id, name, address, lat, lng from charge_stations station
     where is_doubted and confirmed_position is distinct from array[lat, lng]
-      and exists (select from chargers where station_id = station.id and not removed)
+      and (select count(*) from chargers where station_id = station.id and not removed) > 0
   `.execute(trx);
   if (confirm && rows.length) await confirmPositions(trx, rows);
   const held = (confirm ? [] : rows).map(({ id, name, address, lat, lng }) => ({
