@@ -1580,6 +1580,7 @@ components:
           }
         address: { type: string }
         brand: { $ref: '#/components/schemas/Brand' }
+        operator: { type: string }
         operatorName: { type: string }
         isHighway: { type: boolean }
         hoursText: { type: string }

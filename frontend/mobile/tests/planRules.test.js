@@ -321,7 +321,11 @@ test('an option gets its own notices, the gravest first, also about its later st
     stop: { hoursText: '상이' },
     backup: {},
     furtherStops: [
-      { stop: { name: '외딴곳' }, unitPriceWon: null, backup: null },
+      {
+        stop: { name: '외딴곳', operator: 'EV' },
+        unitPriceWon: null,
+        backup: null,
+      },
     ],
   };
   const notes = [
@@ -347,7 +351,10 @@ test('an option gets its own notices, the gravest first, also about its later st
       'Only 412 of 10,773',
     ].map(part => expect.stringContaining(part)),
   );
-  expect(textsWith({ card: {} })[3]).toContain('may not work');
+  const textWithCardOf = operator =>
+    textsWith({ card: { type: 'member', operator } })[3];
+  expect(textWithCardOf('PI')).toContain('may not work');
+  expect(textWithCardOf('EV')).toContain('rate is not known');
 });
 
 test('a departure that has passed means now, and a car gets only the settings that are its own', () => {

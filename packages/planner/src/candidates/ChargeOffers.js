@@ -201,7 +201,14 @@ export class ChargeOffers {
   }
 
   stopOf(index) {
-    const { operatorName, isHighway, hoursText } = this.table.traitsOf(index);
-    return { ...this.table.placeOf(index), operatorName, isHighway, hoursText };
+    const { operator, operatorName, isHighway, hoursText } =
+      this.table.traitsOf(index);
+    return {
+      ...this.table.placeOf(index),
+      operator,
+      operatorName,
+      isHighway,
+      hoursText,
+    };
   }
 }

@@ -1,5 +1,5 @@
 import { formatKm, formatMinutes, formatNumber } from '@/utils/format';
-import { levelsAtVia, stopsOf } from './rules';
+import { levelsAtVia, mayRefuseCard, stopsOf } from './rules';
 import { formatKmh, formatPct } from './wording';
 
 /** The server's note with this code, if it is about this option. */
@@ -64,7 +64,7 @@ export function noticesFor(t, plan, option, { card, arrivePct }) {
         },
       ),
     stops.some(({ unitPriceWon }) => unitPriceWon === null) &&
-      (card
+      (stops.some(each => mayRefuseCard(card, each))
         ? { icon: 'credit-card-off-outline', text: t('fees.mayNotWork') }
         : notice('priceUnknown', 'help-circle-outline')),
     option.hoursUnknown &&

@@ -1,4 +1,5 @@
 import { energyStore, rangeKm, stopKindsOf, WON_PER_MINUTE } from '#rules';
+import { isOwnOperator } from '../fees/rules';
 import { viaLetter } from './routeRules';
 
 /** The km in one store. `rangePct` is the battery's, in a car that has one. */
@@ -77,6 +78,10 @@ export function optionsAreAlike({ sameOptions, options }) {
     outlineOf(a) === outlineOf(b)
   );
 }
+
+/** Whether the driver's card has no listed rate at a stop that belongs to another operator. */
+export const mayRefuseCard = (card, { unitPriceWon, stop }) =>
+  Boolean(card) && unitPriceWon === null && !isOwnOperator(card, stop);
 
 /** All that a stop adds: the detour, the wait and the charging. */
 export const addedMinOf = ({ addedMin, waitMin = 0, chargeMin = 0 }) =>

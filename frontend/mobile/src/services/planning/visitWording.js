@@ -7,7 +7,7 @@ import {
   formatWon,
   joinFacts,
 } from '@/utils/format';
-import { kmLeft, levelsAtVia, levelsFor } from './rules';
+import { kmLeft, levelsAtVia, levelsFor, mayRefuseCard } from './rules';
 import {
   describeChargers,
   describeChargeTime,
@@ -91,7 +91,7 @@ export function factsOfVisit(t, visit, { request, isHybrid, isLater }) {
     },
     {
       icon: 'credit-card-off-outline',
-      text: unitPriceWon === null && request.card && t('fees.mayNotWorkShort'),
+      text: mayRefuseCard(request.card, visit) && t('fees.mayNotWorkShort'),
     },
     {
       icon: 'gauge-low',
