@@ -129,7 +129,9 @@ function savingsOf({ chosen, field }, amount) {
 
 /** The other first stops that are set beside a choice's own. Those that are shown are whole Itineraries. */
 export function compareStops(choice) {
-  const { chosen, best, field, others, chosenBy, completed } = choice;
+  const { chosen, best, others, chosenBy, completed } = choice;
+  // Picking a station gives its best trip, so that is the one to show.
+  const field = onePerStation(choice.field);
   const { amount, arriveAt } = chosen.visits[0];
   const moneyOf = trip =>
     chosenBy === 'cost' ? (trip.costWon ?? Infinity) : trip.moneyWon;

@@ -39,6 +39,19 @@ export class Stop {
     this.laterWeight = Infinity;
   }
 
+  /** How many stops it takes, by position, to get here and to get on from here, within the cap and the reserve. */
+  get stopsAround() {
+    const { trip, store, detour } = this;
+    const stopsFor = pct =>
+      Math.max(0, Math.ceil(pct / (store.capPct - trip.reservePct)));
+    return {
+      before: stopsFor(
+        detour.firstLeg.safePct(trip.reservePct) - trip.car.startPct,
+      ),
+      after: stopsFor(this.enoughPct - store.capPct),
+    };
+  }
+
   /** The spec's cost of buying `amount` here, detour included; null when the price is unknown. */
   costWon(amount, detourM = this.detour.detourM) {
     const { unitPriceWon } = this.offer;

@@ -20,12 +20,9 @@ const inRouteOrder = ({ detour: a }, { detour: b }) =>
 /** What stopping weighs after an earlier stop, at about the time that the car would come; Infinity if it is shut then. */
 function laterWeightOf(stop) {
   const { trip, detour, candidate, store, offer } = stop;
-  const { firstLeg, firstAt } = detour;
-  const stopsBefore =
-    (firstLeg.safePct(trip.reservePct) - trip.car.startPct) /
-    (store.capPct - trip.reservePct);
+  const { firstAt } = detour;
   const time =
-    firstAt + 1000 * SESSION_S.fast * Math.max(1, Math.ceil(stopsBefore));
+    firstAt + 1000 * SESSION_S.fast * Math.max(1, stop.stopsAround.before);
   const { source, index } = candidate;
   if (!source.isOpen(index, time) && !source.isOpen(index, firstAt))
     return Infinity;

@@ -1,12 +1,13 @@
 import { STOP_S } from '../tuning.js';
 import { fullLegOf, largePurchaseOf, stretchOf } from './likeliest.js';
 
-/** Of a stop's merits, these many come first and are weights. The others are 1 for each thing that it is not good for. */
+/** Of a stop's merits, these many come first and are weights. The others count its drawbacks. */
 const WEIGHTS = 4;
 
 /** A stop's weights for a small and a large purchase, as a later stop and as the first, and its drawbacks. Lower is better. */
 function meritsOf(stop, [fromPct, toPct]) {
-  const { trip, detour, store, candidate, asFirst, laterWeight } = stop;
+  const { trip, detour, store, candidate, asFirst, laterWeight, stopsAround } =
+    stop;
   const addedPct =
     detour.firstLeg.usedPct +
     detour.lastLeg.usedPct -
@@ -27,7 +28,9 @@ function meritsOf(stop, [fromPct, toPct]) {
     firstWeight + small,
     firstWeight + large,
     Number(detour.leavesHighway),
-    Number(stop.enoughPct > store.capPct),
+    stopsAround.before,
+    stopsAround.after,
+    Number(asFirst?.leastPct > store.capPct),
     Number(stop.enoughPct > 100),
     Number(!candidate.source.isAlwaysOpen(candidate.index)),
   ];

@@ -48,8 +48,13 @@ export class Car {
     this.#vehicle = vehicle;
     this.kinds = stopKindsOf(vehicle);
     this.isHybrid = this.kinds.length === 2;
+    // A driver who can fill to the target at a via point has no need of a stop for it.
+    const isMetAtVia =
+      !this.isHybrid &&
+      request.via?.some(({ leavePct }) => leavePct >= request.targetPct);
+    const asked = isMetAtVia ? { levelPct: request.levelPct } : request;
     const askedOf = kind =>
-      (this.isHybrid && kind === 'charge' && request.battery) || request;
+      (this.isHybrid && kind === 'charge' && request.battery) || asked;
     this.hasTarget = this.kinds.some(kind => askedOf(kind).targetPct);
 
     this.stores = {};

@@ -1,6 +1,13 @@
 // A trip's roads, stops and energy, written again from the docs with none of the planner's or #rules' code. It routes
 // every station of the corridor. Its hills must be too gentle for a summit to matter.
-import { attachEnd, attachStop, describeSpot, heightAt, NO_SPOT } from '#roads';
+import {
+  attachEnd,
+  attachStop,
+  describeSpot,
+  heightAt,
+  NO_SPOT,
+  roadHeightAt,
+} from '#roads';
 import {
   chargeOffers,
   corridorOf,
@@ -46,7 +53,11 @@ function carOf(
 const spotsByStation = new WeakMap();
 
 /** One request on one weighting for each section. `world` is `{ graph, query, tolls, stations, now }`. */
-export function plainTrip(world, request, weightings) {
+export function plainTrip(world, asked, weightings) {
+  const isMetAtVia = asked.via?.some(
+    ({ leavePct }) => leavePct >= asked.targetPct,
+  );
+  const request = isMetAtVia ? { ...asked, targetPct: undefined } : asked;
   const { graph, query, stations, now } = world;
   const { via = [], cruiseKmh = 105, levelPct } = request;
   const departAt = request.departAt ? Date.parse(request.departAt) : now;
@@ -56,7 +67,11 @@ export function plainTrip(world, request, weightings) {
   const ends = [request.origin, ...via, request.destination].map(end => ({
     ...end,
     spot: attachEnd(graph, end),
-    heightM: heightOf(end),
+    heightM: roadHeightAt(
+      graph,
+      stations.heights ?? null,
+      attachEnd(graph, end),
+    ),
   }));
   const spotOf = station => {
     if (!spotsByStation.has(station))
