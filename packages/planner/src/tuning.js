@@ -56,6 +56,8 @@ export const DETOUR_KMH = 40;
 /** A stretch is this share of the route or of a full leg, whichever is shorter, but no shorter than a town. */
 export const STRETCHES = { inRoute: 20, inLeg: 6, inFirstLeg: 4 };
 export const SHORTEST_STRETCH_M = 5000;
+/** Before a trip breaks a limit, its stops are pruned again within this share of those distances. */
+export const CLOSER_LOOK = 0.2;
 /** The stations of a stretch that are routed, besides its rest areas. */
 export const ROUTED_IN_STRETCH = { least: 3, most: 10 };
 /** When cost alone chooses: the stations routed for each other claim, such as being the quickest. */

@@ -63,7 +63,7 @@ test('where one purchase of the amount makes the trip, the stop equals brute for
     await onRandomTrips(
       {
         size: TOWN,
-        worlds: 24,
+        worlds: 36,
         viaCounts: [0, 0, 0, 0, 1, 2],
         asked: { prefer: 'balanced' },
       },
@@ -111,4 +111,48 @@ describe.each([
       const isEqual = ({ overWon, overShare }) =>
         Math.abs(overWon) < 30 || Math.abs(overShare) < 0.001;
       const others = results.filter(result => !isEqual(result));
-      expect(others.length).toBeLessThanOrEqual(0.15 * results.length);
+      expect(others.length).toBeLessThanOrEqual(0.1 * results.length);
+      for (const { overShare } of others) {
+        expect(overShare).toBeGreaterThan(0);
+        expect(overShare).toBeLessThan(0.1);
+      }
+    });
+
+    test('the trips are of every kind', () => {
+      const count = counter(results);
+      for (const isOfInterest of [
+        option => option.stopKind === 'fuel' && option.stopCount > 1,
+        option => option.stopKind === 'charge' && option.stopCount > 2,
+        option => option.request.targetPct && option.stopCount > 1,
+        option => !option.request.targetPct && option.stopCount > 1,
+        option => option.request.cruiseKmh && option.stopKind === 'charge',
+        option => visitsOf(option).some(visit => visit.extraTollWon > 0),
+      ])
+        expect(count(isOfInterest)).toBeGreaterThan(0);
+    });
+  },
+);
+
+test('picking an alternative that ends the trip gives the trip that was shown', async () => {
+  const count = counter(
+    await onRandomTrips(
+      { size: TOWN, worlds: 16, viaCounts: [0, 0, 0, 1] },
+      ({ option, replan }) => {
+        const shown = option.alternatives.filter(
+          ({ stopCount }) => stopCount === 1,
+        );
+        for (const { stopStationId, tripMin, tripWon } of shown) {
+          const { options } = replan({
+            pick: { [option.kind]: stopStationId },
+          });
+          const picked = options.find(({ kind }) => kind === option.kind);
+          expect(picked).toMatchObject({ stopStationId, picked: true });
+          if (picked.directKm === option.directKm && picked.stopCount === 1)
+            expect(picked).toMatchObject({ tripMin, tripWon });
+        }
+        return { picks: shown.length };
+      },
+    ),
+  );
+  expect(count(({ picks }) => picks > 0)).toBeGreaterThan(10);
+});

@@ -1,9 +1,10 @@
 import { Candidates } from '../candidates/Candidates.js';
 import { StopGraph } from '../graph/StopGraph.js';
+import { rankOf } from '../graph/weights.js';
 import { remembered } from '../lists.js';
 import { byTotal, Itinerary } from '../search/Itinerary.js';
 import { Search } from '../search/Search.js';
-import { PATIENCE_S } from '../tuning.js';
+import { CLOSER_LOOK, PATIENCE_S } from '../tuning.js';
 import { CostRanking } from './CostRanking.js';
 
 /** A backup, well-spaced stops or the expressway are not worth over a quarter of an hour against a trip that is also the better deal. */
@@ -89,9 +90,16 @@ class Chooser {
     const free = this.#choices.get(false);
     if (free?.best.visits.every(({ stop }) => !stop.detour.leavesHighway))
       return free;
-    return remembered(this.#choices, keepsToHighway, () =>
+    const choice = remembered(this.#choices, keepsToHighway, () =>
       chooseByTotal(this.graph, this.search(keepsToHighway)),
     );
+    const breaksLaterLimit =
+      choice && choice.best.rank > rankOf(choice.best.first.firstWeight);
+    if (!breaksLaterLimit || this.graph.share === CLOSER_LOOK) return choice;
+    this.#graph = new StopGraph(this.candidates, CLOSER_LOOK);
+    this.#searches.clear();
+    this.#choices.clear();
+    return this.byTotal(keepsToHighway);
   }
 }
 

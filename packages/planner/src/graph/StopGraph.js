@@ -63,14 +63,16 @@ function mayRepay(from, to) {
 export class StopGraph {
   #edges = new Map();
 
-  constructor(candidates) {
+  /** A stop gives way to better ones within this `share` of the usual distances. */
+  constructor(candidates, share = 1) {
     this.candidates = candidates;
+    this.share = share;
     routeLikeliest(candidates);
     const stops = stopsAt(
       candidates.detours.filter(detour => !detour.addsTooMuch),
     ).sort(inRouteOrder);
     for (const stop of stops) stop.laterWeight = laterWeightOf(stop);
-    this.stops = unbeaten(stops, candidates);
+    this.stops = unbeaten(stops, candidates, share);
     this.firsts = this.stops.filter(stop => stop.asFirst);
   }
 

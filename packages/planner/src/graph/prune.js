@@ -52,9 +52,9 @@ function leadOf(rival, merits) {
  * end, since a trip through it could use one of those two. They must lie within a stretch of it, and may lie up to a
  * third of a leg away if they beat it by the time of a further stop. `stops` are in order along the route.
  */
-export function unbeaten(stops, candidates) {
-  const stretchM = stretchOf(candidates);
-  const farthestM = Math.max(stretchM, fullLegOf(candidates) / 3);
+export function unbeaten(stops, candidates, share) {
+  const stretchM = share * stretchOf(candidates);
+  const farthestM = Math.max(stretchM, (share * fullLegOf(candidates)) / 3);
   const { comfortWonPerMinute } = candidates.trip;
   const purchase = largePurchaseOf(candidates);
   const merits = stops.map(stop => meritsOf(stop, purchase));
