@@ -175,9 +175,9 @@ test('with no position, a small phone picks a region, pans the map and opens a m
   await shot('31-home-region');
 
   const map = await page.getByLabel('Map of nearby stations').boundingBox();
-  await page.mouse.move(map.x + 10, map.y + 10);
+  await page.mouse.move(map.x + 10, map.y + 75);
   await page.mouse.down();
-  await page.mouse.move(map.x + 110, map.y + 10, { steps: 5 });
+  await page.mouse.move(map.x + 110, map.y + 75, { steps: 5 });
   await page.waitForTimeout(200);
   await page.mouse.up();
   await shot('32-home-panned');

@@ -1,5 +1,6 @@
 import { configure } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import './quickerRendering';
 import './fakes/homeScreen';
 import { tray } from './fakes/notifee';
 import { phone } from './phone';
@@ -48,6 +49,3 @@ phone.onWipe(() => tray.reset());
 
 // Replies come from a real server, perhaps on a busy machine.
 configure({ asyncUtilTimeout: 20_000 });
-
-// React records a stack for every element that it makes, which is slow with Jest's 100 frames.
-Error.stackTraceLimit = 10;
