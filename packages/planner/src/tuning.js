@@ -13,6 +13,8 @@ export const PATIENCE_S = 15 * 60;
 export const CLOSE_STOPS_M = 30_000;
 /** A plug-in hybrid takes fuel where charging would add this much more. */
 export const HYBRID_PATIENCE_S = 30 * 60;
+/** An option leaves the fastest road only to save this much, or for this much more expressway. Less is no choice worth showing. */
+export const WORTH_ANOTHER_ROAD = { won: 300, expresswayM: 2000 };
 /** Highway-first gives way to the fastest roads past this many times their driving time. */
 export const LONGEST_HIGHWAY_RATIO = 1.3;
 /** What highway-first would spend to stay on the expressway, in minutes' worth. */

@@ -55,7 +55,9 @@ export class FuelOffers {
     return true;
   }
 
-  hoursUnknown(_index, time) {
+  /** A rest area's station is open all night. */
+  hoursUnknown(index, time) {
+    if (this.table.columns.isHighway[index] === 1) return false;
     const hour = koreanHour(time);
     return hour >= NIGHT.fromHour || hour < NIGHT.toHour;
   }

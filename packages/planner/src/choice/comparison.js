@@ -158,9 +158,7 @@ export function compareStops(choice) {
   // At night a fuel station may be shut, and a rest area's is not.
   const { candidate, offer } = chosen.first;
   const mayBeShut =
-    !offer.charger &&
-    !candidate.isRestArea &&
-    candidate.source.hoursUnknown(candidate.index, arriveAt);
+    !offer.charger && candidate.source.hoursUnknown(candidate.index, arriveAt);
   const restAreas = mayBeShut
     ? field.filter(({ first }) => first.candidate.isRestArea)
     : [];

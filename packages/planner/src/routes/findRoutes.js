@@ -1,6 +1,6 @@
 import { NO_SPOT } from '#roads';
 import { remembered } from '../lists.js';
-import { LONGEST_HIGHWAY_RATIO } from '../tuning.js';
+import { LONGEST_HIGHWAY_RATIO, WORTH_ANOTHER_ROAD } from '../tuning.js';
 import { Route } from './Route.js';
 import { Section } from './Section.js';
 
@@ -16,20 +16,8 @@ function totalWon(section) {
   );
 }
 
-/** The same section under another weighting. On the same roads it is the same object, so that the options share their work. */
-function under(weighting, fastest) {
-  const section = new Section(
-    fastest.trip,
-    fastest.index,
-    weighting,
-    fastest.leaveAt,
-  );
-  const isSame = ['metres', 'seconds'].every(
-    figure => section.direct[figure] === fastest.direct[figure],
-  );
-  // A toll-free trip must keep its detours off the toll roads too.
-  return isSame && weighting !== 'tollFree' ? fastest : section;
-}
+const under = (weighting, { trip, index, leaveAt }) =>
+  new Section(trip, index, weighting, leaveAt);
 
 /** `{ reason }` for an end that no road reaches, which it names if it is a via point. */
 function refusal({ ends }, at, reason) {
@@ -68,6 +56,7 @@ export function findRoutes(trip) {
   const { sections: fastest, ...refused } = fastestSections(trip);
   if (!fastest) return refused;
 
+  // Options on the same roads get the same Route, and so share their work.
   const routes = new Map();
   const routeBy = choose => {
     const sections = fastest.map(choose);
@@ -76,13 +65,18 @@ export function findRoutes(trip) {
   };
   const thrifty = section => {
     const other = under('thrifty', section);
-    return other !== section && totalWon(other) < totalWon(section)
+    return totalWon(other) <= totalWon(section) - WORTH_ANOTHER_ROAD.won
       ? other
       : section;
   };
   let highwayTooSlow = false;
   const highway = routeBy(section => {
     const other = under('expressway', section);
+    if (
+      other.direct.expresswayM <
+      section.direct.expresswayM + WORTH_ANOTHER_ROAD.expresswayM
+    )
+      return section;
     const isTooSlow =
       other.direct.seconds > LONGEST_HIGHWAY_RATIO * section.direct.seconds;
     highwayTooSlow ||= isTooSlow;

@@ -47,7 +47,9 @@ function asFirst(trip, stop, offer) {
     return null;
   const hour = koreanClock(stop.firstAt).getUTCHours();
   const mayFail =
-    car.isElectric || stop.station.approximate || hour >= 22 || hour < 6;
+    car.isElectric ||
+    stop.station.approximate ||
+    (!stop.station.isHighway && (hour >= 22 || hour < 6));
   let { reservePct } = termsOf(trip);
   if (request.targetPct)
     reservePct = mayFail ? Math.min(reservePct, request.levelPct / 2) : 0;

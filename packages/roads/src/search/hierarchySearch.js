@@ -115,6 +115,8 @@ export class HierarchySearch {
       this.vertexAt[slot] = vertex;
     }
     for (let link = runs[run], end = runs[run + 2]; link < end; link++) {
+      // On a short trip this spares the far parts of the country.
+      if (links[link * LINK_DOUBLES] > bestMajor) continue;
       const higher = ints[link * LINK_INTS + OTHER];
       let from = slotOf[higher];
       if (from <= 0) from = this.#descendTo(higher);
