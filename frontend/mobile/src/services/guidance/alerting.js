@@ -31,7 +31,7 @@ async function alertOnce({ dispatch, getState, condition }, trouble) {
     trouble === 'outOfReach' ? forecastAtRefill(trip).goal : haltOf(trip);
   await dispatch(
     recordAlert({
-      id: `guidance-${stationId}-${at}`,
+      id: `guidance-${stationId ?? 'trip'}-${at}`,
       type: 'guidance',
       targetId: stationId,
       data: {

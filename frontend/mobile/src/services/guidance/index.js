@@ -60,8 +60,10 @@ export const guidance = {
       // Only screens read the permission, so a headless start, where Android forbids the service, skips this.
       const canTrack = getState().location.permission === 'granted';
       car.hold(trip && canTrack && needsTracking(trip), () => trackCar(app));
-      const isCharger = halt?.kind === 'charge' && halt.stationId;
-      chargers.hold(isCharger && `${halt.stationId} ${trip.since}`, () => {
+      const { kind, stationId, need } = halt || {};
+      const isCharger = kind === 'charge' && stationId;
+      const counted = JSON.stringify([stationId, need, trip?.since]);
+      chargers.hold(isCharger && counted, () => {
         const watcher = watchChargers(dispatch, halt);
         watcher.poll();
         return watcher;

@@ -39,6 +39,22 @@ export function byUseNow({
     total(a) - total(b);
 }
 
+/** An option's own stop, without the route that would be saved with it. */
+const choiceOf = ({
+  path,
+  levels,
+  chart,
+  cheapest,
+  alternatives,
+  furtherStops,
+  ...choice
+}) => choice;
+
+const distinct = (items, isSame) =>
+  items.filter(
+    (item, at) => items.findIndex(other => isSame(item, other)) === at,
+  );
+
 async function searchFor(trip) {
   const stop = firstStationOf(trip);
   // With too little to go on, the charger just left may be the one to go back to.
@@ -52,14 +68,15 @@ async function searchFor(trip) {
   const found = option?.stop
     ? [...option.cheapest, ...option.alternatives, choiceOf(option)]
     : [];
-  const choices = found
+  const ranked = found
     .filter(choice => choice.stopKind === option.stopKind)
     .filter(choice => !left || !isSameSite(choice.stop, left.place))
-    .sort(byUseNow(trip.terms))
-    .filter(
-      ({ stopStationId }, at, all) =>
-        all.findIndex(other => other.stopStationId === stopStationId) === at,
-    );
+    .sort(byUseNow(trip.terms));
+  // A site's second station is offered only where there are too few sites.
+  const choices = distinct(
+    [...distinct(ranked, (a, b) => isSameSite(a.stop, b.stop)), ...ranked],
+    (a, b) => a.stopStationId === b.stopStationId,
+  );
   return {
     choices: choices.slice(0, OFFERED),
     nearest: plan.nearest ?? [],
@@ -67,17 +84,6 @@ async function searchFor(trip) {
       stop && option && !option.stop ? option.destinationLevelPct : null,
   };
 }
-
-/** An option's own stop, without the route that would be saved with it. */
-const choiceOf = ({
-  path,
-  levels,
-  chart,
-  cheapest,
-  alternatives,
-  furtherStops,
-  ...choice
-}) => choice;
 
 /** Asks for the three best other stops, if the trip has a use for them. */
 export const findOffers = () => async (dispatch, getState) => {
