@@ -119,13 +119,13 @@ async function trueNeedPct(origin, destination, via = []) {
 }
 
 /** Only a start has a heading, and so a carriageway. A move is therefore measured by what it leaves of the way to `place`. */
-async function driveTo(position, place) {
+async function driveTo(position, place, fixes = []) {
   const usePct =
     (await trueNeedPct(phone.position, place)) -
     (position.heading === undefined ? 0 : await trueNeedPct(position, place));
   if (!(Math.abs(usePct) < truth.pct)) return;
   truth.pct -= usePct;
-  phone.moveTo(position);
+  for (const fix of [...fixes, position]) phone.moveTo(fix);
   // A tank's last leg is not followed, so the driver opens the app.
   if (phone.positionListeners.size === 0) await dispatch(locate());
 }
@@ -143,7 +143,14 @@ const EVENTS = {
     const km = atKm + 15 + 80 * share;
     const { place } = leg.goal;
     const isOnTheWay = leg.isPlanned && km < leg.km - 1;
-    await driveTo(isOnTheWay ? positionOn(leg, km) : place, place);
+    const fixes = [];
+    for (
+      let at = atKm + 5;
+      leg.isPlanned && at < Math.min(km, leg.km - 1);
+      at += 5
+    )
+      fixes.push(positionOn(leg, at));
+    await driveTo(isOnTheWay ? positionOn(leg, km) : place, place, fixes);
   },
   async missStop() {
     const { legs, atKm } = tripOf(app);

@@ -350,6 +350,37 @@ describe('a stop off the road', () => {
   });
 });
 
+test('the rest area across the road is reached only by driving round to it', () => {
+  // South for 10 km, and back on the other carriageway.
+  const twin = {
+    destination: named('End', -20),
+    option: {
+      ...stopAt(20.1, 'C1', [0, 0.1]),
+      furtherStops: [],
+      path: pathThrough([at(0), at(10), at(10, 0.1), at(0, 0.1), at(-20)]),
+      totalKm: 40.1,
+      levels: line([0, 60], [20.1, 55], [20.1, 60], [40.1, 55]),
+    },
+  };
+  expect(tripAfter([driveTo(0.1)], twin).phase).toBe('driving');
+  const round = [
+    ...times(11, km => driveTo(km)),
+    ...times(11, km => driveTo(10 - km, 0.1)),
+  ];
+  expect(tripAfter(round, twin)).toMatchObject({
+    phase: 'arrived',
+    levels: { charge: expect.closeTo(55, 0) },
+  });
+
+  const goal = { kind: 'charge', place: named('Twin', 200, 0.1), leavePct: 60 };
+  const offline = [
+    driveTo(200),
+    stopSwitched({ goal }),
+    fixQualityChanged('precise'),
+  ];
+  expect(tripAfter([...offline, driveTo(200)]).phase).toBe('driving');
+});
+
 test('a switch with no network keeps the later stops, promises nothing, and ends the link at the new stop', () => {
   const goal = {
     kind: 'charge',

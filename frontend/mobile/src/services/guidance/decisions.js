@@ -12,7 +12,7 @@ import {
   isShort,
 } from './forecastRules';
 import { haltOf, stationGoal } from './legRules';
-import { isSameHalt, planOn, replan } from './replanning';
+import { isSameHalt, planFreely, planOn, replan } from './replanning';
 import { firstStationOf } from './requests';
 import {
   continued,
@@ -80,7 +80,7 @@ export const turnBack = () => (dispatch, getState) =>
 
 /** Leaves out the next stop, and lets the planner choose the rest. Nobody is sent off on too little. */
 export const skipStop = () => async (dispatch, getState) =>
-  (await dispatch(reroute(stopSkipped(), planOn))) &&
+  (await dispatch(reroute(stopSkipped(), planFreely))) &&
   !selectTrip(getState()).troubles.outOfReach;
 
 function outcomeOf(onward, plan, { pickedId, isEarlierShort }) {

@@ -15,13 +15,16 @@ import { approachOf, placeOn, ROAD_WINDING } from './roadRules';
 
 export const ARRIVAL_KM = 0.2;
 
+// With more of the planned road left than this, a car near its goal is only driving by.
+const LAST_STRETCH_KM = 3;
+
 // Fixes closer together than this are the wander of a parked car's receiver.
 const LEAST_MOVE_KM = { precise: 0.05, approximate: 5 };
 
 // Across a longer gap between fixes (a tunnel, a restart) the road is longer than the straight line.
 const LONG_GAP_KM = 2;
 
-// The planned road counts as the one driven unless it is this many times longer or shorter than the move.
+// The planned road counts as the one driven unless it is this many times shorter than the move, or longer than a short one.
 const MOST_WINDING = 2;
 
 // Driving past a stop's exit jumps over its whole detour.
@@ -65,7 +68,7 @@ function needOfMove(before, from, after) {
     !isOffRoad(before) &&
     !isOffRoad(after) &&
     alongKm * MOST_WINDING >= straight &&
-    alongKm <= straight * MOST_WINDING + ARRIVAL_KM;
+    (straight > LONG_GAP_KM || alongKm <= straight * MOST_WINDING + ARRIVAL_KM);
   let startKm = 0;
   const driven = joinLegs(
     legsToStay(before).filter(leg => {
@@ -112,20 +115,29 @@ function standing(trip, at) {
   );
 }
 
-const isAtEnd = ({ goal, road }, position) =>
+const isNearEnd = ({ goal, road }, position) =>
   straightKm(position, goal.place) <= ARRIVAL_KM ||
   // A town or a beach may lie some way from the road that leads to it.
   (!isStation(goal) && straightKm(position, road.at(-1)) <= ARRIVAL_KM);
 
+/** Whether the car is at its first goal. The rest area across the expressway is near, yet 20 km away by road. */
+function isAtGoal(trip) {
+  const [leg] = trip.legs;
+  const hasDriven = leg.isPlanned
+    ? isOffRoad(trip) || leg.km - trip.atKm <= LAST_STRETCH_KM
+    : leg.km > 2 * ARRIVAL_KM;
+  return hasDriven && isNearEnd(leg, trip.position);
+}
+
 /** The trip after a fix, whose `quality` is precise or approximate. */
 export function moved(trip, position, quality, at) {
-  const isThere = leg => quality === 'precise' && isAtEnd(leg, position);
+  const isThere = placed => quality === 'precise' && isAtGoal(placed);
   const from = trip.position ?? trip.legs[0].road[0];
   const movedKm = straightKm(from, position);
-  const isStill = movedKm < LEAST_MOVE_KM[quality] && !isThere(trip.legs[0]);
-  if (trip.position && isStill) return trip;
-
   let next = placedAt(trip, position, movedKm);
+  if (trip.position && movedKm < LEAST_MOVE_KM[quality] && !isThere(next))
+    return trip;
+
   // A first fix may show that the level was entered some way from where the leg starts.
   const mostKm = trip.position
     ? Infinity
@@ -138,10 +150,10 @@ export function moved(trip, position, quality, at) {
     usedKm: trip.usedKm + needKm,
   };
   while (!isHalt(next.legs[0].goal)) {
-    if (!isThere(next.legs[0]) && !hasPassed(next, 0)) return next;
+    if (!isThere(next) && !hasPassed(next, 0)) return next;
     next = withoutFirstLeg(next);
   }
-  return isThere(next.legs[0]) ? standing(next, at) : next;
+  return isThere(next) ? standing(next, at) : next;
 }
 
 /** The trip once the driver says that the car is at the goal of leg `index`, with the level that it should have there. */

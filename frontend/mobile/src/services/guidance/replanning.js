@@ -79,6 +79,10 @@ async function planThroughHalt(trip) {
   return plan && isSameHalt(haltOf(plan), halt) ? plan : planInTwoParts(trip);
 }
 
+/** Plans the rest with any stops. Where none is in reach, the next halt stands. */
+export const planFreely = async trip =>
+  (await planOn(trip)) ?? planInTwoParts(trip);
+
 /** Plans the rest again if it is out of date. A failure changes nothing, so the next call tries again. */
 export const replan =
   (planRest = planThroughHalt) =>

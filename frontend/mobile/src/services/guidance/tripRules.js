@@ -219,7 +219,7 @@ export function switched(trip, { goal, section = 0 }, at) {
   const vias = others.filter(leg => leg.goal.kind === 'via').slice(0, section);
   const later = others
     .slice(others.indexOf(vias.at(-1)) + 1)
-    .filter(leg => leg.goal.stationId !== goal.stationId);
+    .filter(leg => !goal.stationId || leg.goal.stationId !== goal.stationId);
 
   let from = { place: whereabouts(trip) };
   const legs = [...vias, { goal }, ...later].map(leg => {
