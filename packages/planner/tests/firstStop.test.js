@@ -173,6 +173,34 @@ describe('a cheaper charger', () => {
     });
   });
 
+  test('at a station with two kinds is the same when it is picked as when it was shown', async () => {
+    const chargers = [100, 60].flatMap(kw => Array(6).fill(charger({ kw })));
+    const plan = await plannerOn(road, {
+      charge: [
+        chargeStation('A', km(30), {
+          operator: 'XX',
+          chargers: Array(6).fill(charger({ kw: 50 })),
+        }),
+        chargeStation('B', km(31), { chargers }),
+      ],
+      rates: [
+        rate('XX', 200),
+        rate('ME', 300, { maxKw: 100 }),
+        rate('ME', 400, { minKw: 100 }),
+      ],
+    });
+    const request = { ...EV, levelPct: 40 };
+    const [shown] = plan('a', km(100), request).recommended.alternatives;
+    expect(shown.stopStationId).toBe('B');
+    expect(
+      plan('a', km(100), { ...request, pick: { recommended: 'B' } })
+        .recommended,
+    ).toMatchObject({
+      chargerKw: shown.chargerKw,
+      tripMin: shown.tripMin,
+    });
+  });
+
   test('loses where its wait takes it past that', async () => {
     const busy = { operator: 'B', hourlyBusy: Array(24).fill(80) };
     const plan = await plannerOn(road, {

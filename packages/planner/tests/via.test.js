@@ -222,6 +222,13 @@ describe('a level to leave a via point with', () => {
     expect(via).toMatchObject([{ arriveLevelPct: 15, leaveLevelPct: 60 }]);
   });
 
+  test('that reaches the target meets it there, so nothing is bought for its sake', async () => {
+    const fuel = [fuelStation('F', km(100), 1600)];
+    const stopsWith = async leavePct =>
+      (await outAndBack({ fuel }, leavePct, { levelPct: 60 })).stopCount;
+    expect([await stopsWith(80), await stopsWith(70)]).toEqual([0, 1]);
+  });
+
   test('never lowers the level', async () => {
     const { via } = await outAndBack({}, 30, { levelPct: 90, ...NO_TARGET });
     expect(via).toMatchObject([{ arriveLevelPct: 65, leaveLevelPct: 65 }]);
