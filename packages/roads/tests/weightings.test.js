@@ -62,6 +62,12 @@ test.each([
   [{ name: '올림픽대로', toll: 'yes' }, ['straight', 'straight']],
   [{ toll: 'no' }, ['expressway', 'expressway']],
   [{ highway: 'trunk', toll: 'yes' }, ['straight', 'straight']],
+  [{ highway: 'trunk', name: '우면산터널' }, ['straight', 'straight']],
+  [{ name: '강남순환로' }, ['straight', 'straight']],
+  [
+    { highway: 'trunk', name: '우면산터널', toll: 'no' },
+    ['expressway', 'expressway'],
+  ],
   [{ 'toll:forward': 'yes' }, ['straight', 'expressway']],
   [{ 'toll:forward': 'no' }, ['expressway', 'straight']],
   [{ toll: 'yes', 'toll:backward': 'no' }, ['straight', 'expressway']],
