@@ -33,8 +33,7 @@ function quoteOf(stop) {
     stop,
     id: stop.candidate.id,
     costWon: stop.costWon(store.amount) ?? UNKNOWN_COST_WON,
-    delayS:
-      Math.max(0, detour.addedS) + stop.waitS(detour.firstAt, true) + chargeS,
+    delayS: detour.addedS + stop.waitS(detour.firstAt, true) + chargeS,
     isSafe: asFirst.shortPct <= SLACK_PCT,
     /** The condition that it fails: 'reserve', 'slower' or 'wholeTrip'; null if it is admitted. */
     lostBy: null,

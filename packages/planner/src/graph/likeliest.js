@@ -30,8 +30,9 @@ export const stretchOf = candidates =>
 /** Gives `weigh(candidate, metres, seconds, limit)`: a large purchase there after that detour, or anything not under `limit`. */
 function scaleOf(candidates) {
   const { route, trip, store } = candidates;
-  const [fromPct, toPct] = largePurchaseOf(candidates);
-  const amount = (toPct - fromPct) * store.unitsPerPct;
+  const [lowestPct, toPct] = largePurchaseOf(candidates);
+  const buyPct = toPct - lowestPct;
+  const amount = buyPct * store.unitsPerPct;
   const wonPerM = route.pctPerM * store.typicalWonPerPct;
   const secondsPerM = route.direct.seconds / route.direct.metres || 0;
   return (
@@ -40,12 +41,18 @@ function scaleOf(candidates) {
     seconds,
     limit,
   ) => {
+    // Near the start a battery is still high on its curve, where it charges slowly.
+    const fromPct = Math.min(
+      100 - buyPct,
+      Math.max(lowestPct, trip.car.startPct - likelyM * route.pctPerM),
+    );
     let least = limit;
     for (const offer of offers) {
       let weight =
         wonPerM * metres +
         offer.assumedWon * amount +
-        trip.wonPerSecond * (seconds + offer.chargeSeconds(fromPct, toPct)) +
+        trip.wonPerSecond *
+          (seconds + offer.chargeSeconds(fromPct, fromPct + buyPct)) +
         (offer.isFallback ? VIOLATION.slowCharger : 0);
       if (weight >= least) continue;
       const time = trip.timeAfter(

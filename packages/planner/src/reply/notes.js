@@ -119,8 +119,7 @@ const OPTION_NOTES = [
   },
   {
     code: 'tollsUnavoidable',
-    message:
-      'No road is free of tolls all the way, so this one pays as little as it can',
+    message: 'No road was found that is free of tolls all the way',
     applies: (option, trip) =>
       paysDespiteAvoiding(option, trip) && knowsTollFreeRoads(trip),
   },

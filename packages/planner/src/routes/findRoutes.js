@@ -1,10 +1,11 @@
 import { NO_SPOT } from '#roads';
+import { WON_PER_MINUTE } from '#rules';
 import { remembered } from '../lists.js';
 import { LONGEST_HIGHWAY_RATIO, WORTH_ANOTHER_ROAD } from '../tuning.js';
 import { Route } from './Route.js';
 import { Section } from './Section.js';
 
-/** A section's energy, toll and time, in won. */
+/** A section's energy, toll and time, in won. A shorter road may spare a stop, so even Quickest keeps the one that Balanced would. */
 function totalWon(section) {
   const { trip, direct } = section;
   const { car } = trip;
@@ -12,7 +13,7 @@ function totalWon(section) {
     car.usedPct(direct.metres, direct.expresswayM, 0) *
       car.mainStore.typicalWonPerPct +
     section.tollWon +
-    trip.wonPerSecond * direct.seconds
+    Math.min(trip.wonPerSecond, WON_PER_MINUTE.balanced / 60) * direct.seconds
   );
 }
 

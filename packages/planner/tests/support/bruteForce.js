@@ -94,7 +94,7 @@ export function admittedByCost(trip) {
         addedMin: Math.max(0, Math.round(10 * stop.addedMin)),
         free: offer.free,
         delayMin:
-          Math.max(0, stop.addedMin) +
+          stop.addedMin +
           firstWaitMin(stop, offer) +
           chargeMinutes(
             request.vehicle,
