@@ -21,6 +21,9 @@ const neverClosing = charge =>
 const plainRates = rates =>
   rates.filter(({ cardType, validFrom }) => cardType === 'member' && validFrom);
 
+/** A reply gives each amount to a hundredth, which is up to 8 won of a total of 30,000 or more. */
+const ROUNDING_SHARE = 3e-4;
+
 const byCost = (count, more) =>
   randomRequests(count, { highestPct: 45, ...more }).map(request => ({
     ...request,
@@ -99,7 +102,7 @@ describe('against a search that routes every pair of stops', () => {
     const shares = results.map(({ overShare }) => overShare);
     report('Totals against brute force', {
       trips: results.length,
-      equal: shares.filter(share => share < 1e-4).length,
+      equal: shares.filter(share => share < ROUNDING_SHARE).length,
       mostExcess: Math.max(...shares),
     });
     expect(
@@ -107,7 +110,7 @@ describe('against a search that routes every pair of stops', () => {
     ).toBeGreaterThan(15);
     expectNone(
       results.filter(
-        ({ overShare }) => !(overShare > -1e-4 && overShare < 0.01),
+        ({ overShare }) => !(overShare > -ROUNDING_SHARE && overShare < 0.01),
       ),
     );
   });
