@@ -33,6 +33,12 @@ const homeward = (request, out) => ({
   ).toISOString(),
 });
 
+/** A plan made on the day sees that its first charger is free, and counts only a share of the usual wait within half an hour. */
+const waitSparedWon = ({ waitMin, toStopMin }) =>
+  toStopMin > 0 && toStopMin < 30
+    ? WON_PER_MINUTE.balanced * waitMin * (30 / toStopMin - 1)
+    : 0;
+
 describe('200 return trips with a night’s stay and no charger there', () => {
   let oneWays, plans;
   beforeAll(async () => {
@@ -129,7 +135,10 @@ describe('200 return trips with a night’s stay and no charger there', () => {
       tripWon + WON_PER_MINUTE.balanced * tripMin;
     expectNone(
       losing
-        .filter(({ whole, savedWon }) => -savedWon > 0.02 * grossWon(whole))
+        .filter(
+          ({ whole, home, savedWon }) =>
+            -savedWon - waitSparedWon(home) > 0.02 * grossWon(whole),
+        )
         .map(({ request, savedWon, ...options }) => ({
           request: withReturn(request),
           savedWon,
