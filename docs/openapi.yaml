@@ -1,7 +1,7 @@
 openapi: 3.1.0
 info:
   title: evfuel API
-  version: 1.1.0
+  version: 1.2.0
   description: >-
     The calls that the phone app makes. Times are ISO 8601, dates are Korean calendar days, and prices
     are in won. Errors are worded in English or Korean by Accept-Language. See api.md for limits and sockets.
