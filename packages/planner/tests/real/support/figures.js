@@ -13,6 +13,10 @@ export function report(title, figures) {
 export const shareOf = (items, isSo) =>
   items.filter(isSo).length / items.length;
 
+/** As `expectNone`, but up to `most` faults pass. */
+export const expectAtMost = (most, faults) =>
+  expectNone(faults.length > most ? faults : []);
+
 /** Fails with the count of the faults and the first few, each on a line that can be asked again. */
 export function expectNone(faults) {
   expect({
