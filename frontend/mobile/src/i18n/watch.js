@@ -119,6 +119,7 @@ export const en = {
   switch: 'Switch',
   switchToBest: 'Switch · {{km}}',
   ahead: '{{km}} away · arrive at {{level}}',
+  wasAhead: 'Was {{km}} away at {{time}}',
   fromStart:
     'Your position is not known, so these are measured from the start.',
   notRefreshed: 'These were found at {{time}} and may be out of date.',
@@ -278,6 +279,7 @@ export const ko = {
   switch: '여기로',
   switchToBest: '다른 곳으로 · {{km}}',
   ahead: '{{km}} 앞 · 도착 시 {{level}}',
+  wasAhead: '{{time}} 기준 {{km}} 앞',
   fromStart: '현재 위치를 몰라 출발지 기준으로 계산했어요.',
   notRefreshed: '{{time}}에 찾은 곳이라 지금과 다를 수 있어요.',
   noneInReach:

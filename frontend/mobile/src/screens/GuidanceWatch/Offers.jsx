@@ -2,7 +2,6 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Divider, Text, useTheme } from 'react-native-paper';
-import { straightKm } from '#rules';
 import { NearestRow } from '@/components/cards/NearestRow';
 import { StopRow } from '@/components/cards/StopRow';
 import { Caption } from '@/components/common/Caption';
@@ -10,7 +9,6 @@ import { Notice } from '@/components/common/Notice';
 import { SectionTitle } from '@/components/common/SectionTitle';
 import { ServerData } from '@/components/common/ServerData';
 import { areOffersCurrent } from '@/services/guidance/statusRules';
-import { whereabouts } from '@/services/guidance/tripRules';
 import { formatPct } from '@/services/planning/wording';
 import { formatKm, formatTime } from '@/utils/format';
 import { styles } from './styles';
@@ -36,15 +34,12 @@ function OfferList({ controls }) {
     ? !trip.position && trip.phase === 'driving' && t('watch.fromStart')
     : t('watch.notRefreshed', { time: formatTime(at) });
   // The car has moved on from where an old list was measured.
-  const headlineOf = ({ stop, toStopKm, arriveLevelPct }) =>
-    isCurrent
-      ? t('watch.ahead', {
-          km: formatKm(toStopKm),
-          level: formatPct(arriveLevelPct),
-        })
-      : t('plan.straight', {
-          distance: formatKm(straightKm(whereabouts(trip), stop)),
-        });
+  const headlineOf = ({ toStopKm, arriveLevelPct }) =>
+    t(isCurrent ? 'watch.ahead' : 'watch.wasAhead', {
+      km: formatKm(toStopKm),
+      level: formatPct(arriveLevelPct),
+      time: formatTime(at),
+    });
   return (
     <>
       {caveat ? <Caption>{caveat}</Caption> : null}
