@@ -474,7 +474,7 @@ describe('news', () => {
     ])
       await api.write(publishInboxItem, { ...item, ...fields });
     expect(await driver.news()).toMatchObject([
-      { type: 'inbox', targetId: 'hello', data: { title: '안내' } },
+      { type: 'inbox', targetId: 'hello', data: { title: '고침' } },
     ]);
   });
 });
