@@ -274,13 +274,13 @@ test('a plan with via points, and one with a via point that no road reaches, are
     holdToDescription('POST', '/routes/plan', reply);
     return reply.body;
   };
-  const stay = { name: '펜션', ...kmNorth(100), stayMin: 900, leavePct: 90 };
+  const stay = { name: '펜션', ...kmNorth(100), stayMin: 900, leavePct: 70 };
   const { options } = await returning([stay, kmNorth(50)]);
   expect(options[0]).toMatchObject({
     section: 0,
     totalKm: 200,
     via: [
-      { name: '펜션', atKm: 100, leaveLevelPct: 90 },
+      { name: '펜션', atKm: 100, leaveLevelPct: 70 },
       { atKm: 150, stayMin: 0 },
     ],
   });

@@ -29,6 +29,8 @@ async function plan(from, to) {
     destination: await place(to),
     levelPct: 20,
     targetPct: 80,
+    // By day, when no station may be shut.
+    departAt: '2027-05-20T10:00:00+09:00',
     vehicle: { powertrain: 'ICE', fuelType: 'gasoline', tankL: 50, kmPerL: 12 },
   });
   return body;
