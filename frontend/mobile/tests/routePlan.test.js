@@ -320,6 +320,7 @@ describe('the result', () => {
 
   test('a failed plan can be tried again, and a failed or refused pick is explained beside Start', async () => {
     await app.launch();
+    leaveInMay(app);
     const failOnce = () =>
       app.control('fail', { path: '/routes/plan', status: 429, times: 1 });
     await failOnce();
@@ -425,6 +426,7 @@ describe('Start', () => {
   test('asks once for the app, and sends the chosen option’s stop as the via point', async () => {
     const opened = installApps('nmap', 'kakaomap');
     await app.launch();
+    leaveInMay(app);
     const {
       options: [recommended, highway],
       destination,
