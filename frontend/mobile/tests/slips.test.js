@@ -1,5 +1,7 @@
 import * as Sentry from '@sentry/react-native';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Snackbar } from 'react-native-paper';
+import { toastShown } from '@/store/slices/toastSlice';
 import { openFromMore } from './support/alerting';
 import {
   expectGone,
@@ -81,4 +83,18 @@ test('a screen that fails says so, is reported, leaves the others working, and c
   await press('Try again');
   await expectGone('This screen could not be shown');
   await screen.findAllByText('서울특별시');
+});
+
+test('a message is not taken away by the timer of the one before it', async () => {
+  await app.launch();
+  const show = async text => {
+    await act(async () => app.store.dispatch(toastShown(text)));
+    return screen.UNSAFE_getByType(Snackbar).props.onDismiss;
+  };
+  const endFirst = await show('First');
+  const endSecond = await show('Second');
+  await act(async () => endFirst());
+  expect(screen.getByText('Second')).toBeOnTheScreen();
+  await act(async () => endSecond());
+  expect(screen.queryByText('Second')).toBeNull();
 });

@@ -10,8 +10,6 @@ export function useToast() {
 
 export function useShownToast() {
   const dispatch = useDispatch();
-  return {
-    ...useSelector(state => state.toast),
-    hide: () => dispatch(toastHidden()),
-  };
+  const toast = useSelector(state => state.toast);
+  return { ...toast, hide: () => dispatch(toastHidden(toast.serial)) };
 }

@@ -8,7 +8,10 @@ export const toastSlice = createSlice({
       text,
       serial: serial + 1,
     }),
-    toastHidden: ({ serial }) => ({ text: null, serial }),
+    // A toast's timer may fire after the next has taken its place.
+    toastHidden(state, { payload: serial }) {
+      if (serial === state.serial) state.text = null;
+    },
   },
 });
 
