@@ -92,6 +92,7 @@ export function admittedByCost(trip) {
               offer.unitPriceWon,
           ),
         addedMin: Math.max(0, Math.round(10 * stop.addedMin)),
+        gainMin: Math.max(0, -stop.addedMin),
         free: offer.free,
         delayMin:
           stop.addedMin +
@@ -116,9 +117,11 @@ export function admittedByCost(trip) {
   const limitMin = car.isElectric
     ? 15 + Math.min(...safe.map(({ delayMin }) => delayMin))
     : Infinity;
+  const ownRoadLimitMin =
+    15 + Math.min(...safe.map(({ delayMin, gainMin }) => delayMin + gainMin));
   return safe
     .filter(each => each.finishes && each.delayMin <= limitMin)
-    .map(each => ({ ...each, limitMin }))
+    .map(each => ({ ...each, limitMin, ownRoadLimitMin }))
     .sort(
       (a, b) =>
         (a.costWon ?? 1e9) - (b.costWon ?? 1e9) ||

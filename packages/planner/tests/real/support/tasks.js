@@ -52,12 +52,13 @@ export function compareCost(request) {
     trips[weighting] ??= plainTrip(plainWorld, request, [weighting]);
     const trip = trips[weighting];
     const [best] = admittedByCost(trip);
-    const overMin =
-      option.addedMin + option.waitMin + option.chargeMin - best?.limitMin;
+    const delayMin = option.addedMin + option.waitMin + option.chargeMin;
+    // The sample is taken by position, which cannot tell a charger on a road that is quicker than the option's own.
     const isWithinSlack =
-      overMin > -0.15 &&
-      overMin <= SAMPLE_SLACK_MIN &&
-      option.costWon < best.costWon;
+      delayMin > best?.limitMin - 0.15 &&
+      delayMin <= best.ownRoadLimitMin + SAMPLE_SLACK_MIN &&
+      (option.costWon < best.costWon ||
+        (option.kind === 'highway' && option.staysOnHighway));
     if (isWithinSlack) return 'withinSlack';
     return checkByCost(trip, option) ? 'equal' : 'byTotal';
   });
