@@ -2,14 +2,11 @@
 export class Lowest {
   items = [];
   #figures = [];
+  /** An item must be under this to be kept. */
+  limit = Infinity;
 
   constructor(count) {
     this.count = count;
-  }
-
-  /** An item must be under this to be kept. */
-  get limit() {
-    return this.items.length < this.count ? Infinity : this.#figures.at(-1);
   }
 
   offer(item, figure) {
@@ -21,6 +18,7 @@ export class Lowest {
     }
     this.items[at] = item;
     this.#figures[at] = figure;
+    if (this.items.length === this.count) this.limit = this.#figures.at(-1);
   }
 }
 
@@ -54,6 +52,6 @@ export function median(numbers) {
 
 /** What `map` has for `key`, which `make` gives the first time. */
 export function remembered(map, key, make) {
-  if (!map.has(key)) map.set(key, make());
-  return map.get(key);
+  const known = map.get(key);
+  return known === undefined ? map.set(key, make()).get(key) : known;
 }

@@ -21,10 +21,9 @@ export const koreanDate = time =>
 export const koreanHour = time =>
   Math.floor((epochMs(time) + KOREAN_OFFSET_MS) / HOUR_MS) % 24;
 
+/** 1970 began on a Thursday. */
+const SUNDAY_BEFORE_EPOCH_MS = -4 * DAY_MS;
+
 /** Minutes since Sunday 00:00 in Korea. */
-export function koreanMinuteOfWeek(time) {
-  const clock = onKoreanClock(time);
-  return (
-    (clock.getUTCDay() * 24 + clock.getUTCHours()) * 60 + clock.getUTCMinutes()
-  );
-}
+export const koreanMinuteOfWeek = time =>
+  Math.floor((epochMs(time) + KOREAN_OFFSET_MS - SUNDAY_BEFORE_EPOCH_MS) / MINUTE_MS) % (7 * 24 * 60);

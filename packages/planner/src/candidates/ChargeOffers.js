@@ -71,6 +71,8 @@ export class ChargeOffers {
   /** What `at` has found, so that all routes read a station's chargers once, and its place there by station. */
   #found = [undefined, 'noStations'];
   #placeOf;
+  /** One station's offers. A copy of them has none of the spare room that a growing list leaves. */
+  #gathered = [];
 
   constructor({ world, request, car, now }, date, withFallback) {
     const { charge: table, ratesByOperator } = world;
@@ -136,7 +138,8 @@ export class ChargeOffers {
     const { table } = this;
     const { chargerStart, modelNumber, status } = table.columns;
     let shortfall = RESTRICTED;
-    let offers = null;
+    const offers = this.#gathered;
+    let count = 0;
     for (let at = chargerStart[index]; at < chargerStart[index + 1]; at++) {
       const make = (this.#makes[modelNumber[at]] ??= this.#makeOf(
         table.models[modelNumber[at]],
@@ -151,18 +154,18 @@ export class ChargeOffers {
         shortfall = Math.max(shortfall, now === UNKNOWN ? STALE : BUSY);
         continue;
       }
-      offers ??= [];
       let place = 0;
-      while (place < offers.length && offers[place].charger !== make) place++;
-      const offer = (offers[place] ??= new Offer(make.unitPriceWon, make));
+      while (place < count && offers[place].charger !== make) place++;
+      if (place === count) offers[count++] = new Offer(make.unitPriceWon, make);
+      const offer = offers[place];
       offer.workingChargers += 1;
       if (now === AVAILABLE) {
         offer.freeChargers += 1;
         offer.isFree = true;
       }
     }
-    if (offers === null) return SHORTFALLS[shortfall];
-    return offers.length > 1 ? countTogether(offers) : offers;
+    if (count === 0) return SHORTFALLS[shortfall];
+    return count === 1 ? [offers[0]] : countTogether(offers.slice(0, count));
   }
 
   /** False where `at` is sure to give no offer. It is much the quicker. */

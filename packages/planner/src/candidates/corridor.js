@@ -51,13 +51,17 @@ export function forStationsAlong(table, path, isWanted, visit) {
   for (const cell of cells) {
     const [start, end] = [columns.cellStart[cell], columns.cellStart[cell + 1]];
     const eastScale = eastScaleAt(columns.lat[start]);
+    const first = firstNear[cell];
+    const beyond = endNear[cell];
     for (let index = start; index < end; index++) {
       if (!isWanted(index)) continue;
+      const ownLat = columns.lat[index];
+      const ownLng = columns.lng[index];
       let nearest = -1;
       let leastSquare = REACH_M * REACH_M;
-      for (let at = firstNear[cell]; at < endNear[cell]; at++) {
-        const north = (columns.lat[index] - lat[at]) * M_PER_DEGREE;
-        const east = (columns.lng[index] - lng[at]) * eastScale;
+      for (let at = first; at < beyond; at++) {
+        const north = (ownLat - lat[at]) * M_PER_DEGREE;
+        const east = (ownLng - lng[at]) * eastScale;
         if (north * north + east * east > leastSquare) continue;
         leastSquare = north * north + east * east;
         nearest = at;
@@ -70,8 +74,8 @@ export function forStationsAlong(table, path, isWanted, visit) {
       const up = (lat[after] - lat[before]) * M_PER_DEGREE;
       const across = (lng[after] - lng[before]) * eastScale;
       const aheadM =
-        ((columns.lat[index] - lat[nearest]) * M_PER_DEGREE * up +
-          (columns.lng[index] - lng[nearest]) * eastScale * across) /
+        ((ownLat - lat[nearest]) * M_PER_DEGREE * up +
+          (ownLng - lng[nearest]) * eastScale * across) /
         (lengthOf(up, across) || 1);
       const onPathM = Math.min(
         (after - nearest) * SAMPLE_M,
