@@ -5,7 +5,7 @@ import { startStandIn } from '../../../../../services/stand-in/src/launch.js';
 import { launchChromium } from '../../../../tests/support/chromium.js';
 import { SEOUL } from '../../support/samples.mjs';
 
-const THUMB = { restsMs: 400, reachPx: 25 };
+export const THUMB = { restsMs: 400, reachPx: 25 };
 
 /**
  * Runs in the page. No driver taps one spot twice within a double tap's time, unless by a slip, which
