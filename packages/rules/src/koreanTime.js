@@ -26,4 +26,7 @@ const SUNDAY_BEFORE_EPOCH_MS = -4 * DAY_MS;
 
 /** Minutes since Sunday 00:00 in Korea. */
 export const koreanMinuteOfWeek = time =>
-  Math.floor((epochMs(time) + KOREAN_OFFSET_MS - SUNDAY_BEFORE_EPOCH_MS) / MINUTE_MS) % (7 * 24 * 60);
+  Math.floor(
+    (epochMs(time) + KOREAN_OFFSET_MS - SUNDAY_BEFORE_EPOCH_MS) / MINUTE_MS,
+  ) %
+  (7 * 24 * 60);
