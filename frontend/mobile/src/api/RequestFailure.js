@@ -16,6 +16,11 @@ export class RequestFailure extends Error {
   }
 }
 
+/** For `catch`: a failed call gives undefined, and any other error is thrown on. */
+export function ignoreFailedRequest(error) {
+  if (error.name !== 'RequestFailure') throw error;
+}
+
 /** What a slice can hold of an error. */
 export const plainFailure = ({ kind, status, code, field, message }) => ({
   kind,

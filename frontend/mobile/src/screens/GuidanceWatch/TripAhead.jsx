@@ -9,8 +9,8 @@ import {
   isShort,
 } from '@/services/guidance/forecastRules';
 import { isStation } from '@/services/guidance/legRules';
-import { describeArrival } from '@/services/guidance/wording';
-import { formatPct, formatStay } from '@/services/planning/wording';
+import { describeArrival, describeStay } from '@/services/guidance/wording';
+import { formatPct } from '@/services/planning/wording';
 import { formatKm, formatMinutes, joinFacts } from '@/utils/format';
 import { styles } from './styles';
 
@@ -52,13 +52,6 @@ function describeCall(t, forecast) {
   );
 }
 
-const describeStay = (t, { kind, stayMin, leavePct }) =>
-  kind === 'via' &&
-  joinFacts(
-    stayMin && formatStay(t, stayMin),
-    leavePct && t('watch.leaveWith', { level: formatPct(leavePct) }),
-  );
-
 function describeBackup(t, { kind, backup }) {
   if (backup)
     return t('watch.backup', {
@@ -86,7 +79,7 @@ export function TripAhead({ trip }) {
                 !step.isRough && formatKm(step.km),
                 describeCall(t, step),
               ),
-            describeStay(t, step.goal),
+            step.goal.kind === 'via' && describeStay(t, step.goal),
             index === 0 && describeBackup(t, step.goal),
           ]}
           isWarning={isKnown && isShort(step)}

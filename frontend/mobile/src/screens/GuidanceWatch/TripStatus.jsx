@@ -15,9 +15,10 @@ import {
   describeArrival,
   describeFill,
   describeStatus,
+  describeStay,
   describeStopNumber,
 } from '@/services/guidance/wording';
-import { formatPct, formatStay } from '@/services/planning/wording';
+import { formatPct } from '@/services/planning/wording';
 import { formatKm, formatTime, joinFacts } from '@/utils/format';
 import { StatusCard } from './StatusCard';
 
@@ -148,16 +149,10 @@ const CARDS = {
   staying: [
     'good',
     GOAL_ICONS.via,
-    (t, { trip }) => {
-      const { stayMin, leavePct } = haltOf(trip);
-      return {
-        detail: joinFacts(
-          stayMin && formatStay(t, stayMin),
-          leavePct && t('watch.leaveWith', { level: formatPct(leavePct) }),
-        ),
-        note: t('watch.waitsForYou'),
-      };
-    },
+    (t, { trip }) => ({
+      detail: describeStay(t, haltOf(trip)),
+      note: t('watch.waitsForYou'),
+    }),
   ],
   unwatched: [
     'unknown',

@@ -19,7 +19,7 @@ export function StartBar({
   option,
 }) {
   const { t } = useTranslation();
-  const { start } = useStartTrip();
+  const start = useStartTrip();
   const { canFinish, stop, stopCount, tripWon } = option;
   const problems = [
     failure && t('result.unchanged', { reason: failure.message }),

@@ -1,3 +1,4 @@
+import { ignoreFailedRequest } from '@/api/RequestFailure';
 import {
   selectTrip,
   stopSkipped,
@@ -40,9 +41,7 @@ function withinPatience(promise) {
     timer = setTimeout(resolve, PATIENCE_MS);
   });
   return Promise.race([promise, late])
-    .catch(error => {
-      if (error.name !== 'RequestFailure') throw error;
-    })
+    .catch(ignoreFailedRequest)
     .finally(() => clearTimeout(timer));
 }
 
@@ -61,13 +60,13 @@ export const switchToChoice = choice =>
 
 /** Makes one of the `nearest` stations the next stop, wherever it lies. */
 export const switchToNearest = station => (dispatch, getState) => {
-  const { id, kind, name, lat, lng, address, approximate, need } = station;
+  const { id, kind, name, lat, lng, address, approximate } = station;
   const { connectors } = selectTrip(getState()).terms.vehicle;
   const goal = {
     kind,
     place: { name, lat, lng, address, approximate },
     stationId: id,
-    need: need ?? { connectors },
+    need: { connectors },
     leavePct: USUAL_FILL_PCT,
   };
   const isBusy = station.state === 'allBusy';

@@ -3,7 +3,6 @@ import {
   DEFAULT_RESERVE_PCT,
   OPTION_KINDS,
   usesFuel,
-  WON_PER_MINUTE,
 } from '#rules';
 import { plainFailure } from '@/api/RequestFailure';
 import { fetchChargingPlan } from '@/store/slices/planSlice';
@@ -12,6 +11,7 @@ import {
   offersFound,
   selectTrip,
 } from '@/store/slices/watchSlice';
+import { totalWonOf } from '../planning/rules';
 import { firstStationOf, optionIn, requestFor } from './requests';
 import { isSameSite, stageOf, wantsOffers } from './tripRules';
 
@@ -30,13 +30,11 @@ export function byUseNow({
     usesFuel(vehicle) && stopKind === 'charge'
       ? 0
       : Math.max(0, Math.round(reservePct - arriveLevelPct));
-  const total = ({ comparedWon, tripMin }) =>
-    (comparedWon ?? 0) + tripMin * WON_PER_MINUTE[prefer];
   return (a, b) =>
     lackPct(a) - lackPct(b) ||
     b.canFinish - a.canFinish ||
     (a.comparedWon === null) - (b.comparedWon === null) ||
-    total(a) - total(b);
+    totalWonOf(a, prefer) - totalWonOf(b, prefer);
 }
 
 /** An option's own stop, without the route that would be saved with it. */

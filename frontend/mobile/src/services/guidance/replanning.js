@@ -1,4 +1,5 @@
 import { LEVEL_RANGE } from '#rules';
+import { ignoreFailedRequest } from '@/api/RequestFailure';
 import { selectTrip, tripReplanned } from '@/store/slices/watchSlice';
 import { forecastAtHalt } from './forecastRules';
 import { haltIndexOf, haltOf, isStation } from './legRules';
@@ -89,8 +90,6 @@ export const replan =
   async (dispatch, getState) => {
     const trip = selectTrip(getState());
     if (!trip || !isOutOfDate(trip)) return;
-    const plan = await planRest(trip).catch(error => {
-      if (error.name !== 'RequestFailure') throw error;
-    });
+    const plan = await planRest(trip).catch(ignoreFailedRequest);
     if (plan) dispatch(tripReplanned({ stage: stageOf(trip), plan }));
   };

@@ -16,13 +16,19 @@ const leastBy = (items, measure) =>
 
 const toMetre = km => Number(km.toFixed(3));
 
+/** A road with the km of the straight lines between its points. */
+function asDrawn(points) {
+  let km = 0;
+  return points.map(({ lat, lng }, at) => {
+    if (at > 0) km += straightKm(points[at - 1], points[at]);
+    return { lat, lng, km };
+  });
+}
+
 /** The drawn line through `points` as a road. It cuts corners, so it is stretched to the routed `km`. */
 function roadThrough(points, km) {
-  let drawnKm = 0;
-  const drawn = points.map(({ lat, lng }, at) => {
-    if (at > 0) drawnKm += straightKm(points[at - 1], points[at]);
-    return { lat, lng, km: drawnKm };
-  });
+  const drawn = asDrawn(points);
+  const drawnKm = drawn.at(-1).km;
   const kept = [drawn[0]];
   for (let at = 1; at < drawn.length; at++) {
     const [last, next] = [kept.at(-1), drawn[at + 1]];
@@ -35,9 +41,7 @@ function roadThrough(points, km) {
 
 /** Cuts a drawn line into one road for each of `ends`, which are `{ place, atKm }` in driving order. */
 export function roadsTo(points, ends) {
-  const lengths = [0];
-  for (let at = 1; at < points.length; at++)
-    lengths.push(lengths[at - 1] + straightKm(points[at - 1], points[at]));
+  const lengths = asDrawn(points).map(({ km }) => km);
   const stretch = ends.at(-1).atKm / lengths.at(-1) || 0;
   let from = { index: 0, atKm: 0 };
   return ends.map(({ place, atKm }) => {

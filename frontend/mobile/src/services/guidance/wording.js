@@ -1,4 +1,5 @@
-import { formatPct } from '../planning/wording';
+import { joinFacts } from '@/utils/format';
+import { formatPct, formatStay } from '../planning/wording';
 import { forecastAtHalt, isShort } from './forecastRules';
 import { haltOf, isStation } from './legRules';
 import { statusOf } from './statusRules';
@@ -21,6 +22,13 @@ export function describeArrival(t, forecast) {
     level: describeLevels(t, forecast.arrival),
   });
 }
+
+/** How long the car stays at a via, and the level that it leaves with. */
+export const describeStay = (t, { stayMin, leavePct }) =>
+  joinFacts(
+    stayMin && formatStay(t, stayMin),
+    leavePct && t('watch.leaveWith', { level: formatPct(leavePct) }),
+  );
 
 /** "Charge to 68%" or "Fill to 80%", for the next halt. */
 export function describeFill(t, trip) {

@@ -124,6 +124,10 @@ export const choicesOf = option => [
   ...[...option.alternatives].sort(byWholeTrip),
 ];
 
+/** A whole trip's cost with the value of its time. One with an unknown price counts its time alone. */
+export const totalWonOf = ({ comparedWon, tripMin }, prefer) =>
+  (comparedWon ?? 0) + tripMin * WON_PER_MINUTE[prefer];
+
 // About two minutes under Balanced. A smaller gain is within the error of the estimates.
 const NOTABLE_GAIN_WON = 300;
 
@@ -133,7 +137,6 @@ export function betterStopThan(option, prefer) {
     ({ tags, canFinish }) => canFinish && tags.includes('bestValue'),
   );
   if (!best || option.comparedWon === null) return best;
-  const totalOf = trip =>
-    trip.comparedWon + trip.tripMin * WON_PER_MINUTE[prefer];
-  return totalOf(option) - totalOf(best) >= NOTABLE_GAIN_WON ? best : undefined;
+  const gainWon = totalWonOf(option, prefer) - totalWonOf(best, prefer);
+  return gainWon >= NOTABLE_GAIN_WON ? best : undefined;
 }
